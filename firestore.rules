@@ -1,0 +1,175 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. A client writes only documents whose
+// id is its own uid, and only the listed fields. Functions write the rest.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // Anyone can make a password account for any address, so it must be verified.
+    function signedIn() {
+      return request.auth != null && request.auth.token.get('email_verified', false) == true;
+    }
+
+    function isOwner(uid) {
+      return signedIn() && request.auth.uid == uid;
+    }
+
+    function isAmong(ids) {
+      return signedIn() && request.auth.uid in ids;
+    }
+
+    function isMember(groupId) {
+      return isAmong(get(/databases/$(database)/documents/groups/$(groupId)).data.memberIds);
+    }
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    // `at` orders one person's changes, so a late copy cannot undo a newer one.
+    function isOwnChange(uid, fields) {
+      return isOwner(uid)
+        && incoming().keys().hasOnly(fields.concat(['v', 'at']))
+        && incoming().v == 1
+        && incoming().at is int
+        && (resource == null || incoming().at >= resource.data.at);
+    }
+
+    function isText(value, longest) {
+      return value is string && value.size() > 0 && value.size() <= longest;
+    }
+
+    function isOptionalText(data, field, longest) {
+      return data.get(field, null) == null || isText(data[field], longest);
+    }
+
+    function isFlags(value, most) {
+      return value is map && value.size() <= most && value.values().hasOnly([true, false]);
+    }
+
+    match /users/{uid} {
+      function isPayment(details) {
+        return details.keys().hasOnly(['gcash', 'maya', 'bankName', 'bankAccount', 'accountName'])
+          && isOptionalText(details, 'gcash', 20)
+          && isOptionalText(details, 'maya', 20)
+          && isOptionalText(details, 'bankName', 160)
+          && isOptionalText(details, 'bankAccount', 40)
+          && isOptionalText(details, 'accountName', 240);
+      }
+
+      allow get: if isOwner(uid);
+      allow create, update: if isOwnChange(uid, ['displayName', 'phone', 'notices', 'mailNotices', 'inboxSeenAt', 'payment', 'pushToken', 'blocked', 'createdAt'])
+        && isText(incoming().displayName, 160)
+        && isOptionalText(incoming(), 'phone', 20)
+        && isOptionalText(incoming(), 'pushToken', 4096)
+        && isFlags(incoming().get('notices', {}), 20)
+        && isFlags(incoming().get('blocked', {}), 1000)
+        && isPayment(incoming().get('payment', {}))
+        && incoming().get('mailNotices', true) is bool
+        && incoming().get('inboxSeenAt', 0) is int
+        && incoming().createdAt is int;
+
+      match /inbox/{noticeId} {
+        allow read: if isOwner(uid);
+      }
+
+      match /photos/{photoId} {
+        allow get: if isOwner(uid);
+      }
+    }
+
+    match /groups/{groupId} {
+      allow read: if isAmong(resource.data.memberIds);
+
+      match /plans/{planId} {
+        function plan() {
+          return get(/databases/$(database)/documents/groups/$(groupId)/plans/$(planId)).data;
+        }
+
+        allow read: if isMember(groupId);
+
+        match /ballots/{uid} {
+          function takesBallots(plan) {
+            return plan.state == 'voting' && request.time.toMillis() < plan.voteDeadline;
+          }
+
+          allow read: if isMember(groupId);
+          allow create, update: if isOwnChange(uid, ['votes', 'none', 'seenAt'])
+            && isFlags(incoming().get('votes', {}), 500)
+            && incoming().get('none', false) is bool
+            && incoming().get('seenAt', 0) is int
+            && isMember(groupId)
+            && takesBallots(plan());
+        }
+
+        match /rsvps/{uid} {
+          function takesRsvp(plan) {
+            return plan.state in ['decided', 'booked'] && incoming().optionId == plan.decision.optionId;
+          }
+
+          allow read: if isMember(groupId);
+          allow create, update: if isOwnChange(uid, ['status', 'guests', 'optionId'])
+            && incoming().status in ['yes', 'maybe', 'no']
+            && incoming().guests in [0, 1, 2, 3]
+            && isMember(groupId)
+            && takesRsvp(plan());
+        }
+      }
+    }
+
+    match /bills/{billId} {
+      function bill() {
+        return get(/databases/$(database)/documents/bills/$(billId)).data;
+      }
+
+      function maySee(bill) {
+        return isAmong(bill.peopleIds) || isMember(bill.groupId);
+      }
+
+      allow read: if isAmong(resource.data.peopleIds);
+      allow read: if isMember(resource.data.groupId);
+
+      match /claims/{uid} {
+        function takesClaims(bill) {
+          return bill.state == 'draft' && maySee(bill);
+        }
+
+        allow read: if maySee(bill());
+        // Rules cannot loop, so whoever reads `lines` checks each entry.
+        allow create, update: if isOwnChange(uid, ['lines', 'done'])
+          && incoming().get('lines', {}) is map
+          && incoming().get('lines', {}).size() <= 1500
+          && incoming().get('done', false) is bool
+          && takesClaims(bill());
+      }
+
+      match /shares/{dinerId} {
+        allow read: if maySee(bill());
+      }
+
+      // A receipt may show ID numbers, so these are for the people on the bill alone.
+      match /photos/{photoId} {
+        allow get: if isAmong(bill().peopleIds);
+      }
+
+      match /payment/{uid} {
+        allow get: if isAmong(bill().peopleIds);
+      }
+    }
+
+    match /{bill=**}/shares/{dinerId} {
+      allow list: if isAmong(resource.data.openFor);
+    }
+
+    match /restaurants/{restaurantId} {
+      allow get: if signedIn();
+    }
+
+    match /reviews/{reviewId} {
+      allow read: if signedIn();
+
+      match /photos/{photoId} {
+        allow get: if signedIn();
+      }
+    }
+  }
+}

@@ -1,0 +1,18 @@
+export const LIMITS = {
+  membersPerGroup: 200,
+  groupsPerPerson: 100,
+  openPlansPerGroup: 50,
+  restaurantsPerPlan: 5,
+  datesPerPlan: 5,
+  guestsPerRsvp: 3,
+  linesPerBill: 300,
+  dinersPerBill: 200,
+  billCentavos: 10_000_000_00,
+  photoBytes: 8 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  signInCodeMinutes: 10,
+  signInCodeTries: 5,
+  signInCodesPerHour: 5,
+  wrongInviteCodesPerHour: 10,
+  receiptScansPerHour: 60,
+} as const;

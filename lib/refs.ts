@@ -1,0 +1,57 @@
+/**
+ * Documents and queries as plain data. The app and the server read through the
+ * same declarations, and a test checks each query against the indexes.
+ */
+
+export const FORMAT_VERSION = 1;
+
+export type WithId<T> = T & { id: string };
+
+type Scalar = string | number | boolean | null;
+
+export type Filter =
+  | [
+      field: string,
+      op: '==' | '<' | '<=' | '>' | '>=' | 'array-contains',
+      value: Scalar,
+    ]
+  | [field: string, op: 'in', value: Scalar[]];
+
+type RefOptions = {
+  /** Kept out of the device's saved copy, as photos must be. */
+  transient?: boolean;
+};
+
+export type DocRef<T> = RefOptions & { kind: 'doc'; path: string; shape?: T };
+
+type QueryOptions = RefOptions & {
+  /** Reads every collection of this name, under any parent. */
+  anyParent?: boolean;
+  where?: Filter[];
+  orderBy?: [field: string, direction: 'asc' | 'desc'];
+  limit?: number;
+};
+
+export type QueryRef<T> = QueryOptions & {
+  kind: 'query';
+  path: string;
+  shape?: T;
+};
+
+export type Ref = DocRef<unknown> | QueryRef<unknown>;
+
+/** What reading a ref gives: a list, or a document that may be absent. */
+export type Contents<R> =
+  R extends QueryRef<infer T>
+    ? WithId<T>[]
+    : R extends DocRef<infer T>
+      ? WithId<T> | null
+      : never;
+
+export function docRef<T>(path: string, options?: RefOptions): DocRef<T> {
+  return { kind: 'doc', path, ...options };
+}
+
+export function queryRef<T>(path: string, options?: QueryOptions): QueryRef<T> {
+  return { kind: 'query', path, ...options };
+}

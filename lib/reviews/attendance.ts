@@ -1,0 +1,3 @@
+import type { Instant } from '../time';
+
+export type Attendance = { verifiedBy: 'checkin' | 'organizer'; at: Instant };
