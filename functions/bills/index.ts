@@ -1,0 +1,3 @@
+import { createBill, finalizeBill } from './billing';
+
+export const billHandlers = { createBill, finalizeBill };

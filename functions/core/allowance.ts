@@ -1,0 +1,30 @@
+import { createHash } from 'node:crypto';
+import { docRef } from '@/lib/refs';
+import { refuse } from '@/lib/refusal';
+import { HOUR, type Instant } from '@/lib/time';
+import type { Tx } from './store';
+
+type Allowance = { key: string; perHour: number; refusal: string };
+
+export const sha256 = (text: string) =>
+  createHash('sha256').update(text).digest('hex');
+
+/**
+ * Refuses when the last hour's allowance is used up. Otherwise returns the
+ * write that spends one use, to call once the transaction's reads are done.
+ */
+export async function checkAllowance(
+  tx: Tx,
+  now: Instant,
+  { key, perHour, refusal }: Allowance,
+) {
+  const counter = docRef<{ uses: Instant[]; expiresAt: Date }>(
+    `counters/${sha256(key)}`,
+  );
+  const uses = ((await tx.get(counter))?.uses ?? []).filter(
+    (at) => at > now - HOUR,
+  );
+  if (uses.length >= perHour) refuse('resource-exhausted', refusal);
+  return () =>
+    tx.set(counter, { uses: [...uses, now], expiresAt: new Date(now + HOUR) });
+}

@@ -1,0 +1,100 @@
+import type {
+  DocumentSnapshot,
+  Firestore,
+  Query,
+  Transaction,
+  UpdateData,
+} from 'firebase-admin/firestore';
+import {
+  FORMAT_VERSION,
+  type DocRef,
+  type QueryRef,
+  type WithId,
+} from '@/lib/refs';
+
+export type Reader = {
+  get<T>(ref: DocRef<T>): Promise<WithId<T> | null>;
+  getAll<T>(refs: DocRef<T>[]): Promise<(WithId<T> | null)[]>;
+  list<T>(ref: QueryRef<T>): Promise<WithId<T>[]>;
+};
+
+/** As in any Firestore transaction, every read comes before the first write. */
+export type Tx = Reader & {
+  set<T extends object>(ref: DocRef<T>, data: NoInfer<T>): void;
+  update<T>(ref: DocRef<T>, fields: NoInfer<Partial<T> | UpdateData<T>>): void;
+  delete(ref: DocRef<unknown>): void;
+};
+
+export type Store = Reader & {
+  transact<R>(work: (tx: Tx) => Promise<R>): Promise<R>;
+  count(ref: QueryRef<unknown>): Promise<number>;
+  /** Deletes a document and everything under it. */
+  deleteTree(ref: DocRef<unknown>): Promise<void>;
+  newId(): string;
+};
+
+const contents = <T>(snapshot: DocumentSnapshot) =>
+  ({ ...snapshot.data(), id: snapshot.id }) as WithId<T>;
+
+function toQuery(db: Firestore, ref: QueryRef<unknown>): Query {
+  let query: Query = ref.anyParent
+    ? db.collectionGroup(ref.path)
+    : db.collection(ref.path);
+  for (const [field, op, value] of ref.where ?? [])
+    query = query.where(field, op, value);
+  if (ref.orderBy) query = query.orderBy(...ref.orderBy);
+  return ref.limit ? query.limit(ref.limit) : query;
+}
+
+function createReader(db: Firestore, transaction?: Transaction): Reader {
+  async function getAll<T>(refs: DocRef<T>[]) {
+    if (refs.length === 0) return [];
+    const docs = refs.map((ref) => db.doc(ref.path));
+    const snapshots = await (transaction
+      ? transaction.getAll(...docs)
+      : db.getAll(...docs));
+    return snapshots.map((snapshot) =>
+      snapshot.exists ? contents<T>(snapshot) : null,
+    );
+  }
+  return {
+    getAll,
+    get: async (ref) => (await getAll([ref]))[0] ?? null,
+    async list<T>(ref: QueryRef<T>) {
+      const query = toQuery(db, ref);
+      const { docs } = await (transaction
+        ? transaction.get(query)
+        : query.get());
+      return docs.map(contents<T>);
+    },
+  };
+}
+
+function createTx(db: Firestore, transaction: Transaction): Tx {
+  return {
+    ...createReader(db, transaction),
+    // `id` comes from the path, so a document that was read is stored without it.
+    set: (ref, data) =>
+      transaction.set(db.doc(ref.path), {
+        ...data,
+        id: undefined,
+        v: FORMAT_VERSION,
+      }),
+    update: (ref, fields) =>
+      transaction.update(db.doc(ref.path), fields as object),
+    delete: (ref) => transaction.delete(db.doc(ref.path)),
+  };
+}
+
+/** Firestore, typed by the refs in `lib/`. */
+export function createStore(db: Firestore): Store {
+  db.settings({ ignoreUndefinedProperties: true });
+  return {
+    ...createReader(db),
+    transact: (work) =>
+      db.runTransaction((transaction) => work(createTx(db, transaction))),
+    count: async (ref) => (await toQuery(db, ref).count().get()).data().count,
+    deleteTree: (ref) => db.recursiveDelete(db.doc(ref.path)),
+    newId: () => db.collection('ids').doc().id,
+  };
+}

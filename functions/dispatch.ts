@@ -1,0 +1,87 @@
+import { z } from 'zod/v3';
+import type { Callable, CommandSpec } from '@/lib/command';
+import { COMMANDS, type CommandName } from '@/lib/commands';
+import { idField } from '@/lib/fields';
+import { refuse } from '@/lib/refusal';
+import { accountHandlers } from './account';
+import { billHandlers } from './bills';
+import type { Call, Handlers, OpenCall } from './core/handler';
+import { oncePerRequest } from './core/once';
+import type { Server } from './core/server';
+import { groupHandlers } from './groups';
+import { noticeHandlers } from './notices';
+import { outingHandlers } from './outings';
+import { placeHandlers } from './places';
+import { planHandlers } from './plans';
+import { receiptHandlers } from './receipts';
+import { reviewHandlers } from './reviews';
+import { settleHandlers } from './settle';
+
+const HANDLERS: Handlers = {
+  ...accountHandlers,
+  ...billHandlers,
+  ...groupHandlers,
+  ...noticeHandlers,
+  ...outingHandlers,
+  ...placeHandlers,
+  ...planHandlers,
+  ...receiptHandlers,
+  ...reviewHandlers,
+  ...settleHandlers,
+};
+
+const NOT_UNDERSTOOD =
+  'The server did not understand that. Update the app and try again.';
+
+const envelopeSchema = z.object({
+  name: z.enum(Object.keys(COMMANDS) as [CommandName]),
+  requestId: idField,
+  input: z.unknown(),
+});
+
+/** `uid` is null unless the caller's email is verified. */
+export type Caller = { uid: string | null; address: string };
+
+function check<Schema extends z.ZodTypeAny>(
+  schema: Schema,
+  value: unknown,
+): z.output<Schema> {
+  // A field's own sentence wins. Zod's stock wording is for programmers.
+  const checked = schema.safeParse(value);
+  if (checked.success) return checked.data;
+  const [issue] = checked.error.issues;
+  const stock =
+    issue &&
+    z.defaultErrorMap(issue, { data: value, defaultError: '' }).message;
+  return refuse(
+    'invalid-argument',
+    issue && issue.message !== stock ? issue.message : NOT_UNDERSTOOD,
+  );
+}
+
+/** The one way in for every command: who asks, is the input sound, then the handler. */
+export async function dispatch(
+  server: Server,
+  callable: Callable,
+  caller: Caller,
+  envelope: unknown,
+) {
+  const { name, requestId, input } = check(envelopeSchema, envelope);
+  const spec: CommandSpec = COMMANDS[name];
+  if ((spec.callable ?? 'api') !== callable)
+    refuse('invalid-argument', NOT_UNDERSTOOD);
+
+  const handler = HANDLERS[name] as (
+    input: unknown,
+    call: OpenCall | Call,
+  ) => Promise<unknown>;
+  const call = { ...server, now: server.clock.now(), address: caller.address };
+  if (spec.open) return handler(check(spec.input, input), call);
+
+  const uid = caller.uid ?? refuse('unauthenticated', 'Sign in to do that.');
+  return handler(check(spec.input, input), {
+    ...call,
+    uid,
+    once: oncePerRequest(server, uid, `${name}-${requestId}`),
+  });
+}

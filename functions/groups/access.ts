@@ -1,0 +1,14 @@
+import { groupDoc } from '@/lib/groups/refs';
+import { refuse } from '@/lib/refusal';
+import type { Reader } from '../core/store';
+
+export async function groupOfMember(
+  reader: Reader,
+  groupId: string,
+  uid: string,
+) {
+  const group = await reader.get(groupDoc(groupId));
+  if (!group?.memberIds.includes(uid))
+    refuse('permission-denied', 'You are not in this group.');
+  return group;
+}

@@ -1,0 +1,5 @@
+import type { Server } from '../core/server';
+
+export const noticeHandlers = {};
+export const noticeChores = [];
+export const noticeTriggers = (_server: () => Server) => ({});

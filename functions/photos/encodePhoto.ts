@@ -1,0 +1,64 @@
+import type { Sharp } from 'sharp';
+import { LIMITS } from '@/lib/limits';
+import type { Photo } from '@/lib/photos';
+import { refuse } from '@/lib/refusal';
+import type { EncodedPhoto } from './photoStore';
+
+const STORED_BYTES = 300_000;
+const FORMATS = ['jpeg', 'png', 'webp'];
+
+const unreadable = () =>
+  refuse(
+    'invalid-argument',
+    'That file is damaged, or is not a JPEG, PNG or WebP photo.',
+  );
+
+/** Checks an upload's header against the limits, before any pixel is decoded. */
+export async function openPhoto(bytes: Buffer): Promise<Sharp> {
+  if (bytes.length === 0) unreadable();
+  if (bytes.length > LIMITS.photoBytes)
+    refuse('resource-exhausted', 'A photo can be at most 8 MB.');
+  // A native module: loaded on first use, so that cold starts do not pay for it.
+  const { default: sharp } = await import('sharp');
+  const image = sharp(bytes, {
+    autoOrient: true,
+    limitInputPixels: false,
+    failOn: 'truncated',
+  });
+  const { format, width, height } = await image.metadata().catch(unreadable);
+  if (!FORMATS.includes(format)) unreadable();
+  if (width * height > LIMITS.photoPixels)
+    refuse('resource-exhausted', 'A photo can be at most 50 megapixels.');
+  return image.flatten({ background: 'white' });
+}
+
+async function fitWithin(image: Sharp, side: number): Promise<Photo> {
+  const { data, info } = await image
+    .clone()
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 70 })
+    .toBuffer({ resolveWithObject: true });
+  if (data.length > STORED_BYTES)
+    return fitWithin(
+      image,
+      Math.round(Math.max(info.width, info.height) * 0.75),
+    );
+  return {
+    jpeg: data.toString('base64'),
+    width: info.width,
+    height: info.height,
+  };
+}
+
+/** Re-encodes an upload, which also drops its metadata, such as where it was taken. */
+export async function encodePhoto(
+  bytes: Buffer,
+  longestSide = 1600,
+): Promise<EncodedPhoto> {
+  const image = await openPhoto(bytes);
+  const [full, thumb] = await Promise.all([
+    fitWithin(image, longestSide),
+    fitWithin(image, 480),
+  ]).catch(unreadable);
+  return { full, thumb };
+}

@@ -1,0 +1,46 @@
+import { serveStatic } from '@hono/node-server/serve-static';
+import { accountPages } from '../account';
+import { groupPages } from '../groups';
+import { outingPages } from '../outings';
+import { settlePages } from '../settle';
+import { appShell } from './appShell';
+import { createPages } from './page';
+
+// The build names these files by their contents.
+const FINGERPRINTED = /^\/(_expo|assets)\//;
+
+export const site = createPages()
+  .use(async (c, next) => {
+    await next();
+    const forever = c.res.ok && FINGERPRINTED.test(c.req.path);
+    c.header(
+      'Cache-Control',
+      forever ? 'public, max-age=31536000, immutable' : 'no-store',
+    );
+    // Invite, booking and guest links carry their secret in the path.
+    c.header('Referrer-Policy', 'strict-origin');
+    c.header('X-Content-Type-Options', 'nosniff');
+    c.header('X-Frame-Options', 'DENY');
+  })
+  .route('/', accountPages)
+  .route('/', groupPages)
+  .route('/', outingPages)
+  .route('/', settlePages)
+  .on(
+    'GET',
+    [
+      '/_expo/*',
+      '/assets/*',
+      '/favicon.ico',
+      '/card.png',
+      '/service-worker.js',
+    ],
+    async (c) => {
+      const serve = serveStatic({
+        root: c.env.settings.webRoot,
+        precompressed: true,
+      });
+      return (await serve(c, async () => {})) ?? c.notFound();
+    },
+  )
+  .get('*', (c) => c.html(appShell(c.env)));
