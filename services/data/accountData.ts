@@ -1,0 +1,65 @@
+import type { Patch } from '@/lib/patch';
+import { FORMAT_VERSION, type DocRef } from '@/lib/refs';
+import { createLiveReads } from './liveReads';
+import { createOutbox, type Launch } from './outbox';
+import type { Database, DeviceStorage } from './ports';
+import { createSavedReads } from './savedReads';
+
+// Housekeeping waits until the first screen is up.
+const TRIM_AFTER_MS = 20_000;
+
+type Parts = {
+  uid: string;
+  database: Database;
+  storage: DeviceStorage;
+  launch: Launch;
+};
+
+export type AccountData = ReturnType<typeof openAccountData>;
+
+/** One account's reads and queued writes on this device. */
+export function openAccountData(parts: Parts) {
+  const { uid, database, storage } = parts;
+  const saved = createSavedReads(storage, uid);
+  const outbox = createOutbox(parts);
+  const reads = createLiveReads(database, saved, outbox);
+  const trimming = setTimeout(saved.trim, TRIM_AFTER_MS);
+  let lastAt = 0;
+
+  function close() {
+    clearTimeout(trimming);
+    outbox.close();
+    reads.close();
+  }
+
+  return {
+    uid,
+    reads,
+    outbox,
+    close,
+
+    /** Shows a change to one's own document at once, and sends it when it can. */
+    queue<T extends { at: number }>(
+      ref: DocRef<T>,
+      patch: Patch<Omit<T, 'at'>>,
+      ifRefused: string,
+    ) {
+      // Later than anything seen, even if this device's clock runs behind another's.
+      lastAt = Math.max(Date.now(), lastAt + 1, reads.lastStamp(ref.path) + 1);
+      return outbox.add({
+        path: ref.path,
+        fields: { ...patch, at: lastAt, v: FORMAT_VERSION },
+        ifRefused,
+      });
+    },
+
+    /** Removes every key of this account from the device: they all start with its uid. */
+    async erase() {
+      close();
+      await saved.forget(() => true);
+      await storage.multiRemove(
+        (await storage.getAllKeys()).filter((key) => key.startsWith(`${uid}:`)),
+      );
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import uuid from 'react-native-uuid';
+import type { Launch } from './data/outbox';
+
+/** A phone runs one copy of the app, so every other launch has ended. */
+export const beginLaunch = (): Launch & { end(): void } => ({
+  id: uuid.v4(),
+  afterEndOf: (_otherId, takeOver) => takeOver(),
+  end: () => {},
+});

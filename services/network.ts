@@ -1,0 +1,10 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Network } from './devices';
+
+export const deviceNetwork: Network = {
+  watch(onChange) {
+    // By default NetInfo probes a Google address.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    NetInfo.addEventListener((state) => onChange(state.isConnected !== false));
+  },
+};

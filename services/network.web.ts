@@ -1,0 +1,11 @@
+import type { Network } from './devices';
+
+// In Chromium, NetInfo listens only for a change of connection type, and misses these events.
+export const deviceNetwork: Network = {
+  watch(onChange) {
+    const report = () => onChange(navigator.onLine);
+    window.addEventListener('online', report);
+    window.addEventListener('offline', report);
+    report();
+  },
+};
