@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space, tones, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const ICONS: Partial<Record<Tone, IconName>> = {
+  red: 'error-outline',
+  amber: 'warning-amber',
+  mint: 'check-circle',
+};
+
+type Props = {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ReactNode;
+};
+
+export function Banner({ message, tone = 'sky', icon, action }: Props) {
+  const { fill, edge, solid, label } = tones[tone];
+  return (
+    <Row
+      role={tone === 'red' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: fill, borderColor: edge }]}
+    >
+      <Icon name={icon ?? ICONS[tone] ?? 'info-outline'} color={solid} />
+      <Text variant="secondary" grow style={{ color: label }}>
+        {message}
+      </Text>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: space.md, borderRadius: radius.input, borderWidth: 1 },
+});

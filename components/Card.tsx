@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radius, space, tones, type Tone } from '@/theme';
+import { Touchable } from './Touchable';
+
+type Props = {
+  children: ReactNode;
+  onPress?(): void;
+  /** Names a pressable card, when its text would be too long a name. */
+  label?: string;
+  /** Colours the rim: amber while waiting, mint when settled. */
+  tone?: Tone;
+  /** No padding, for rows or a photo that run edge to edge. */
+  flush?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+};
+
+export function Card({ onPress, label, tone, flush, style, ...rest }: Props) {
+  const look = [
+    styles.card,
+    flush ? styles.flush : styles.padded,
+    tone && { borderColor: tones[tone].edge },
+    style,
+  ];
+  return onPress ? (
+    <Touchable aria-label={label} onPress={onPress} style={look} {...rest} />
+  ) : (
+    <View style={look} {...rest} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  padded: { padding: space.lg, gap: space.md },
+  flush: { overflow: 'hidden' },
+});

@@ -1,0 +1,86 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, size, space } from '@/theme';
+import { Appear } from './Appear';
+import { Header, type HeaderProps } from './Header';
+
+type Props = HeaderProps & {
+  children: ReactNode;
+  /** A tab has no Back, and the tab bar clears the home bar for it. */
+  tab?: boolean;
+  /** Stays in view above the keyboard: the main action, or a running total. */
+  footer?: ReactNode;
+  /** The child is a list that scrolls by itself. */
+  list?: boolean;
+  scrollRef?: Ref<ScrollView>;
+};
+
+export function Screen({
+  children,
+  tab,
+  footer,
+  list,
+  scrollRef,
+  onBack,
+  ...header
+}: Props) {
+  const navigation = useNavigation();
+  const goBack = () =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.dispatch(StackActions.replace('Tabs'));
+  return (
+    <SafeAreaView
+      edges={tab ? ['top', 'left', 'right'] : undefined}
+      style={styles.page}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.column, styles.top]}>
+          <Header {...header} onBack={tab ? undefined : (onBack ?? goBack)} />
+        </View>
+        {list ? (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Appear style={[styles.column, styles.content]}>{children}</Appear>
+          </ScrollView>
+        )}
+        {!!footer && (
+          <View style={styles.footer}>
+            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+  top: { paddingVertical: space.sm },
+  content: {
+    gap: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.section,
+  },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border },
+  footerContent: { gap: space.sm, paddingVertical: space.md },
+});

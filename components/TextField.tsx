@@ -1,0 +1,109 @@
+import { useState, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, radius, size, space, textStyles } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  /** The label is left to screen readers, as in a search box. */
+  hideLabel?: boolean;
+  hint?: string;
+  problem?: string | null;
+  icon?: IconName;
+  grow?: boolean;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  problem,
+  icon,
+  grow,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: TextFieldProps) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.field, grow && styles.grow]}>
+      {!hideLabel && (
+        <Text variant="label" color="muted" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          !!problem && styles.wrong,
+        ]}
+      >
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} />
+          </View>
+        )}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.orange}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, rest.multiline && styles.multiline, style]}
+          {...rest}
+        />
+      </View>
+      {problem ? (
+        <Text role="alert" variant="secondary" color="red">
+          {problem}
+        </Text>
+      ) : (
+        !!hint && (
+          <Text variant="secondary" color="muted">
+            {hint}
+          </Text>
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  grow: { flex: 1, minWidth: 0 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.inputEdge,
+    backgroundColor: colors.input,
+  },
+  focused: { borderColor: colors.orange },
+  wrong: { borderColor: colors.red },
+  icon: { paddingLeft: space.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.button - 2,
+    padding: space.md,
+    color: colors.text,
+    fontSize: textStyles.body.fontSize,
+    // The box shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+});

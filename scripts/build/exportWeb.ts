@@ -1,0 +1,77 @@
+import { execFile } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join, resolve, sep } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+const COMPRESSIBLE = /\.(js|css|ttf)$/;
+const SERVED_FOREVER = /^(_expo|assets)\/.*\.(js|css|ttf|png)$/;
+
+export async function expo(
+  project: string,
+  args: string[],
+  env: Record<string, string> = {},
+): Promise<string> {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), ...args],
+    {
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        CI: '1',
+        ...env,
+      },
+      cwd: project,
+      maxBuffer: Infinity,
+    },
+  );
+  return stdout;
+}
+
+async function compress(file: string, quality: number) {
+  const bytes = await readFile(file);
+  await writeFile(
+    `${file}.gz`,
+    await promisify(gzip)(bytes, { level: Math.min(quality, 9) }),
+  );
+  await writeFile(
+    `${file}.br`,
+    await promisify(brotliCompress)(bytes, {
+      params: { [constants.BROTLI_PARAM_QUALITY]: quality },
+    }),
+  );
+}
+
+/** Exports an Expo project's web app, ready for the web function to serve. */
+export async function exportWeb(
+  project: string,
+  folder: string,
+  quality = constants.BROTLI_MAX_QUALITY,
+) {
+  await expo(project, [
+    'export',
+    '--platform',
+    'web',
+    '--output-dir',
+    resolve(folder),
+  ]);
+  const files = (await readdir(folder, { recursive: true })).map((file) =>
+    file.replaceAll(sep, '/'),
+  );
+
+  const worker = join(folder, 'service-worker.js');
+  const assets = files
+    .filter((file) => SERVED_FOREVER.test(file))
+    .map((file) => `/${file}`);
+  await writeFile(
+    worker,
+    `const ASSETS = ${JSON.stringify(assets)};\n${await readFile(worker, 'utf8')}`,
+  );
+  await Promise.all(
+    files
+      .filter((file) => COMPRESSIBLE.test(file))
+      .map((file) => compress(join(folder, file), quality)),
+  );
+}

@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { Server } from '@/functions/core/server';
+import { createStore } from '@/functions/core/store';
+import { refuse, Refusal } from '@/lib/refusal';
+
+export type Operator = Pick<Server, 'store' | 'clock'>;
+
+/** Runs an operator's command on the project named in `.env`. A refusal prints as one sentence. */
+export async function operate(
+  work: (operator: Operator, args: string[]) => Promise<void>,
+) {
+  try {
+    if (existsSync('.env')) process.loadEnvFile('.env');
+    const projectId =
+      process.env.SALUSALO_PROJECT_ID ||
+      refuse(
+        'failed-precondition',
+        'Set SALUSALO_PROJECT_ID in .env, or reach the emulators with: npm run local -- COMMAND …',
+      );
+    const app = initializeApp({ projectId });
+    // npm moves to the project's root, but paths were typed elsewhere.
+    process.chdir(process.env.INIT_CWD ?? '.');
+    await work(
+      { store: createStore(getFirestore(app)), clock: Date },
+      process.argv.slice(2),
+    );
+    await deleteApp(app);
+  } catch (error) {
+    console.error(error instanceof Refusal ? error.message : error);
+    process.exit(1);
+  }
+}
