@@ -1,0 +1,39 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { SessionContext } from '@/hooks/useSession';
+import { useSignal } from '@/hooks/useSignal';
+import { session, type Session } from '@/services/session';
+import { SignedIn } from './SignedIn';
+import { SignedOut } from './SignedOut';
+
+function Visit({ account }: { account: Session | null }) {
+  const [queryClient] = useState(() => new QueryClient());
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SessionContext value={account}>
+        {account ? <SignedIn /> : <SignedOut />}
+      </SessionContext>
+    </QueryClientProvider>
+  );
+}
+
+export function App() {
+  const account = useSignal(session);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="light" />
+      <ErrorBoundary>
+        {/* Keyed, so that nothing in memory passes from one account to the next. */}
+        {account !== undefined && (
+          <Visit key={account?.uid} account={account} />
+        )}
+      </ErrorBoundary>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { SearchScreen } from '@/screens/places/SearchScreen';
+import type { TabRoutes } from '@/screens/routes';
+import { colors, size } from '@/theme';
+import { haptics } from '@/utils/haptics';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Search: 'search',
+  Guide: 'workspace-premium',
+  Profile: 'person',
+};
+
+export function Tabs() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenListeners={{ tabPress: haptics.tap }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarIcon: ({ color }) => (
+          <Icon name={ICONS[route.name]} size={26} color={color} />
+        ),
+        tabBarActiveTintColor: colors.orange,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabel: ({ color }) => (
+          <Text variant="pill" allowFontScaling={false} style={{ color }}>
+            {route.name}
+          </Text>
+        ),
+        tabBarStyle: { height: size.tabBar + insets.bottom },
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export type AccountRoutes = Record<never, never>;
+
+export const accountScreens = {};

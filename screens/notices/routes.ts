@@ -1,0 +1,3 @@
+export type NoticeRoutes = Record<never, never>;
+
+export const noticeScreens = {};

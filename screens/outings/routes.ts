@@ -1,0 +1,3 @@
+export type OutingRoutes = Record<never, never>;
+
+export const outingScreens = {};

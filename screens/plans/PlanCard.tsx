@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import type { Plan } from '@/lib/plans/plan';
+import type { WithId } from '@/lib/refs';
+
+export function PlanCard({ plan }: { plan: WithId<Plan> }) {
+  const { navigate } = useNavigation();
+  return (
+    <Card
+      onPress={() =>
+        navigate('Plan', { groupId: plan.groupId, planId: plan.id })
+      }
+    >
+      <Text variant="heading">{plan.title}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export type ReviewRoutes = Record<never, never>;
+
+export const reviewScreens = {};

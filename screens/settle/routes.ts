@@ -1,0 +1,3 @@
+export type SettleRoutes = Record<never, never>;
+
+export const settleScreens = {};
