@@ -1,0 +1,37 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { startApp } from '@/app/startApp';
+import { connectFirebase } from '@/services/backend';
+import { deviceBiometrics } from '@/services/biometrics';
+import type { AppConfig } from '@/services/config';
+import { deviceLocator } from '@/services/locator';
+import { deviceNetwork } from '@/services/network';
+import { PROJECT_ID } from '../ports';
+import { host, ports } from './addresses';
+import { createLocalClock, createLocalPush } from './localGateways';
+
+const config: AppConfig = {
+  firebase: { projectId: PROJECT_ID, apiKey: 'local', authDomain: host },
+  publicUrl: `http://${host}:${ports.app}`,
+  contactEmail: 'hello@salusalo.example',
+  google: null,
+  hasMapsKey: false,
+};
+
+const firebase = connectFirebase(config);
+connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, {
+  disableWarnings: true,
+});
+connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+connectFunctionsEmulator(firebase.functions, host, ports.functions);
+
+startApp({
+  config,
+  ...firebase,
+  clock: createLocalClock(),
+  push: createLocalPush(firebase.auth),
+  network: deviceNetwork,
+  locator: deviceLocator,
+  biometrics: deviceBiometrics,
+});

@@ -1,0 +1,42 @@
+import type { Auth } from 'firebase/auth';
+import type { Clock, PushMessage } from '@/lib/gateways';
+import type { AppGateways } from '@/services/backend';
+import { online } from '@/services/connection';
+import { tryOutUrl } from './addresses';
+
+const POLL_MS = 2000;
+
+function poll<T>(path: string, onAnswer: (answer: T) => void): () => void {
+  // A poll that fails, as while the stack restarts, is made good by the next.
+  const ask = () =>
+    online.get() &&
+    fetch(tryOutUrl + path)
+      .then((response) => response.json())
+      .then(onAnswer, () => {});
+  void ask();
+  const timer = setInterval(ask, POLL_MS);
+  return () => clearInterval(timer);
+}
+
+/** Follows the clock that the try-out page moves. */
+export function createLocalClock(): Clock {
+  let offset = 0;
+  poll<number>('/clock', (answer) => (offset = answer));
+  return { now: () => Date.now() + offset };
+}
+
+export function createLocalPush(auth: Auth): AppGateways['push'] {
+  return {
+    register: async () => `local:${auth.currentUser?.uid}`,
+    onReceive(handler) {
+      let seen: number | undefined;
+      return poll<PushMessage[]>(
+        `/pushes?userId=${auth.currentUser?.uid}`,
+        (pushes) => {
+          pushes.slice(seen ?? pushes.length).forEach((push) => handler(push));
+          seen = pushes.length;
+        },
+      );
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import './noMetadata';
+import { readFileSync } from 'node:fs';
+import { initializeApp } from 'firebase-admin/app';
+import {
+  createServer,
+  type Server,
+  type ServerGateways,
+} from '@/functions/core/server';
+import { createSmtpMail } from '@/functions/gateways/smtp';
+import { PROJECT_ID } from '../ports';
+import {
+  appUrl,
+  clockFile,
+  LOOPBACK,
+  ports,
+  tryOutUrl,
+  webRoot,
+} from './place';
+
+process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${ports.firestore}`;
+process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${ports.auth}`;
+
+export const clockOffset = (): number =>
+  Number(readFileSync(clockFile, 'utf8'));
+
+export const localGateways: ServerGateways = {
+  mail: createSmtpMail(
+    `smtp://${LOOPBACK}:${ports.smtp}`,
+    'Salusalo <hello@salusalo.example>',
+  ),
+  push: {
+    async send(userId, title, body) {
+      await fetch(`${tryOutUrl}/pushes`, {
+        method: 'POST',
+        body: JSON.stringify({ userId, title, body }),
+      });
+    },
+  },
+  clock: { now: () => Date.now() + clockOffset() },
+  settings: {
+    publicUrl: appUrl,
+    webRoot,
+    contactEmail: 'hello@salusalo.example',
+    appId: 'example.salusalo',
+    androidCertFingerprints: [],
+    apple: null,
+  },
+};
+
+let server: Server | undefined;
+
+/** The product's server code, on this stack's emulators. */
+export const localServer = () =>
+  (server ??= createServer(
+    initializeApp({ projectId: PROJECT_ID }, 'local'),
+    localGateways,
+  ));

@@ -1,0 +1,22 @@
+import { resolve } from 'node:path';
+import { REGION } from '@/lib/command';
+import { portsAround, PROJECT_ID } from '../ports';
+
+export const LOOPBACK = '127.0.0.1';
+
+export const ports = portsAround(Number(process.env.SALUSALO_PORT ?? 4700));
+
+/** The address that a phone reaches this computer at. Setting it opens the stack to the network. */
+export const publicHost = process.env.SALUSALO_HOST ?? LOOPBACK;
+export const listenHost = publicHost === LOOPBACK ? LOOPBACK : '0.0.0.0';
+
+export const appUrl = `http://${publicHost}:${ports.app}`;
+export const tryOutUrl = `http://${LOOPBACK}:${ports.tryOut}`;
+export const functionUrl = (name: string) =>
+  `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${REGION}/${name}`;
+
+/** The emulator runs functions in another folder, so they are told where this one is. */
+export const localRoot = process.env.SALUSALO_LOCAL ?? resolve('.local');
+export const webRoot = resolve(localRoot, 'web');
+export const emulatorRoot = resolve(localRoot, `emulator-${ports.app}`);
+export const clockFile = resolve(emulatorRoot, 'clock-offset.json');

@@ -1,0 +1,110 @@
+import '@/dev/stack/noMetadata';
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { setClockOffset } from '@/dev/stack/clock';
+import { localServer } from '@/dev/stack/localServer';
+import { appUrl, tryOutUrl } from '@/dev/stack/place';
+import { PHONE, signedInState } from '../support/phone';
+
+export { expect };
+
+export const test = base.extend({
+  /** The stack's own server, to set up what a test is not about. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  server: async ({}, provide) => {
+    await provide(localServer());
+    setClockOffset(0);
+  },
+
+  /** Opens a path on a new phone, signed in as `actor` unless that is null. */
+  openPhone: async ({ browser }, provide) => {
+    const contexts = [];
+    const crashes = [];
+    await provide(async (actor, path = '/', options = {}) => {
+      const storageState = actor ? await signedInState(actor) : undefined;
+      const context = await browser.newContext({
+        ...PHONE,
+        baseURL: appUrl,
+        storageState,
+        ...options,
+      });
+      contexts.push(context);
+      context.on('weberror', (failure) =>
+        crashes.push(failure.error().message),
+      );
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});
+
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
+export const tap = (page, name) => button(page, name).last().click();
+
+export const field = (page, name) =>
+  page.getByRole('textbox', { name, exact: true });
+
+/** Screens lower in the stack stay in the page, hidden. */
+export const shown = (page, text) =>
+  page.getByText(text).filter({ visible: true });
+
+export const sees = (page, text) =>
+  expect(shown(page, text).first()).toBeVisible();
+
+const ask = async (path) => (await fetch(tryOutUrl + path)).json();
+
+export const mailsTo = (email) => ask(`/mails?to=${encodeURIComponent(email)}`);
+
+export const pushesTo = (uid) => ask(`/pushes?userId=${uid}`);
+
+/** Moves the stack's clock and sweeps. Use the `server` fixture, which moves it back. */
+export const advanceClock = (ms) =>
+  fetch(`${tryOutUrl}/clock/${ms}`, { method: 'POST' });
+
+/** Airplane mode. The page can still be reloaded, as the app can be restarted. */
+export async function goOffline(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await sees(page, 'You are offline');
+}
+
+export const goOnline = (page) => page.context().setOffline(false);
+
+const CONTROLS =
+  'button, a, input:not([type=file]), textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+
+/** Saves a picture to `.local/screens/`, and checks access, target sizes and overflow. */
+export async function inspect(page, name) {
+  await page.evaluate(() => document.fonts.ready);
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  await page.screenshot({ path: `.local/screens/${name}.png` });
+  const serious = violations.filter(
+    ({ impact }) => impact === 'serious' || impact === 'critical',
+  );
+  expect
+    .soft(
+      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+      `axe on ${name}`,
+    )
+    .toEqual([]);
+  const misfits = await page.locator(CONTROLS).evaluateAll((controls) =>
+    controls
+      .filter((control) => {
+        const { width, height } = control.getBoundingClientRect();
+        return (
+          control.checkVisibility() &&
+          (Math.min(width, height) < 43.5 || width > innerWidth)
+        );
+      })
+      .map((control) => control.ariaLabel ?? control.textContent),
+  );
+  expect.soft(misfits, `controls too small or too wide on ${name}`).toEqual([]);
+}

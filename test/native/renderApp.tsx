@@ -1,0 +1,89 @@
+import { render } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '@/app/App';
+import { installBackend } from '@/services/backend';
+import { openAccountData } from '@/services/data/accountData';
+import { splitPath } from '@/services/data/overlay';
+import { beginLaunch } from '@/services/launch';
+import { session } from '@/services/session';
+import { storage } from '@/services/storage';
+
+const MATCHERS = {
+  '==': (held, wanted) => held === wanted,
+  '>': (held, wanted) => held > wanted,
+  in: (held, wanted) => wanted.includes(held),
+  'array-contains': (held, wanted) => held.includes(wanted),
+};
+
+function contentsOf(documents, ref) {
+  const all = Object.entries(documents).map(([path, data]) => ({
+    path,
+    data: { ...data, id: splitPath(path).id },
+  }));
+  if (ref.kind === 'doc')
+    return all.find(({ path }) => path === ref.path)?.data ?? null;
+  return all
+    .filter(
+      ({ path }) =>
+        (ref.anyParent
+          ? path.split('/').at(-2)
+          : splitPath(path).collection) === ref.path,
+    )
+    .map(({ data }) => data)
+    .filter((data) =>
+      (ref.where ?? []).every(([field, op, wanted]) =>
+        MATCHERS[op](data[field], wanted),
+      ),
+    );
+}
+
+/**
+ * The whole native app, opened at `path` as `uid` (null is signed out), over
+ * fixed documents keyed by their paths. `gateways` replaces parts of the backend.
+ */
+export function renderApp({
+  uid = 'ana',
+  path = '',
+  documents = {},
+  gateways = {},
+} = {}) {
+  const held = {
+    'users/ana': { displayName: 'Ana', createdAt: 1, at: 1 },
+    ...documents,
+  };
+  installBackend({
+    config: {
+      publicUrl: 'https://salusalo.example',
+      contactEmail: 'hello@salusalo.example',
+      google: { webClientId: 'web', iosClientId: 'ios' },
+      hasMapsKey: true,
+    },
+    auth: {
+      currentUser: uid && { uid, providerData: [] },
+      signOut: async () => session.set(null),
+    },
+    clock: Date,
+    locator: { isDenied: async () => false, locate: async () => null },
+    biometrics: { isAvailable: async () => true, check: async () => true },
+    ...gateways,
+  });
+  const database = {
+    listen(ref, onData) {
+      void Promise.resolve().then(() => onData(contentsOf(held, ref)));
+      return () => {};
+    },
+    merge: async () => {},
+  };
+  session.set(
+    uid && {
+      ...openAccountData({ uid, database, storage, launch: beginLaunch() }),
+      email: `${uid}@example.com`,
+    },
+  );
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockResolvedValue(`https://salusalo.example${path}`);
+  return render(<App />);
+}
+
+afterEach(() => session.get()?.erase());
