@@ -1,0 +1,33 @@
+import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
+import type { Position } from './devices';
+
+/** The maps app knows where the phone is, so we never ask for a position. */
+export async function openDirections({
+  name,
+  lat,
+  lng,
+}: Position & { name: string }): Promise<void> {
+  const pin = `${lat},${lng}`;
+  // Android reads a label up to the first closing bracket.
+  const label = encodeURIComponent(name.replace(/[()]/g, ''));
+  await openURL(
+    Platform.select({
+      ios: `https://maps.apple.com/?daddr=${pin}&q=${label}`,
+      android: `geo:${pin}?q=${pin}(${label})`,
+      default: `https://www.google.com/maps/dir/?api=1&destination=${pin}`,
+    }),
+  );
+}
+
+/** For a place that we know only by name. */
+export async function lookUpPlace(name: string): Promise<void> {
+  const words = encodeURIComponent(`${name}, Metro Manila`);
+  await openURL(
+    Platform.select({
+      ios: `https://maps.apple.com/?q=${words}`,
+      android: `geo:0,0?q=${words}`,
+      default: `https://www.google.com/maps/search/?api=1&query=${words}`,
+    }),
+  );
+}
