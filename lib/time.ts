@@ -10,6 +10,10 @@ export const DAY = 24 * HOUR;
 
 // Manila has no daylight saving, and a fixed offset needs no Intl data.
 const MANILA = '+08:00';
+const MANILA_OFFSET = 8 * HOUR;
+
+export const startOfManilaDay = (instant: Instant): Instant =>
+  Math.floor((instant + MANILA_OFFSET) / DAY) * DAY - MANILA_OFFSET;
 
 export function formatManila(instant: Instant, pattern: string): string {
   return formatInTimeZone(instant, MANILA, pattern);

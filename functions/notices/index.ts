@@ -1,5 +1,13 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import type { Server } from '../core/server';
+import { deliver, deliverDue } from './deliver';
 
 export const noticeHandlers = {};
-export const noticeChores = [];
-export const noticeTriggers = (_server: () => Server) => ({});
+export const noticeChores = [deliverDue];
+
+export const noticeTriggers = (server: () => Server) => ({
+  deliver: onDocumentCreated(
+    { document: 'deliveries/{deliveryId}', timeoutSeconds: 540 },
+    ({ params }) => deliver(server(), params.deliveryId),
+  ),
+});

@@ -1,6 +1,7 @@
 import {
   closeVoting,
   createPlan,
+  proposeByName,
   proposeDate,
   proposeRestaurant,
 } from './planning';
@@ -8,6 +9,7 @@ import {
 export const planHandlers = {
   createPlan,
   proposeRestaurant,
+  proposeByName,
   proposeDate,
   closeVoting,
 };

@@ -53,6 +53,20 @@ export const proposeRestaurant: Handler<'proposeRestaurant'> = (
     });
   });
 
+export const proposeByName: Handler<'proposeByName'> = (
+  { name, ...key },
+  { once, store, uid, now },
+) =>
+  once(async (tx) => {
+    const { plan } = await planOfMember(tx, key, uid);
+    tx.update(planDoc(key), {
+      restaurants: [
+        ...plan.restaurants,
+        { id: store.newId(), name, listing: null, addedBy: uid, addedAt: now },
+      ],
+    });
+  });
+
 export const proposeDate: Handler<'proposeDate'> = (
   { startsAt, ...key },
   { once, store, uid, now },

@@ -21,6 +21,8 @@ export type Notice = {
   body: string;
   /** The screen that it opens, as a link path. */
   path: string;
+  /** A push or mail that has not gone out by then is dropped. */
+  staleAt?: Instant;
 };
 
-export type InboxNotice = Notice & { createdAt: Instant };
+export type InboxNotice = Notice & { createdAt: Instant; expiresAt: Date };

@@ -9,6 +9,9 @@ export const planCommands = {
     z.object({ groupId: idField, title: lineField('a title', 60) }),
   ),
   proposeRestaurant: command()(planKeyFields.extend({ restaurantId: idField })),
+  proposeByName: command()(
+    planKeyFields.extend({ name: lineField('the name of the place', 60) }),
+  ),
   proposeDate: command()(planKeyFields.extend({ startsAt: instantField })),
   closeVoting: command()(planKeyFields.extend({ revision: revisionField })),
 };

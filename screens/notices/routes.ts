@@ -1,3 +1,7 @@
-export type NoticeRoutes = Record<never, never>;
+import { InboxScreen } from './InboxScreen';
 
-export const noticeScreens = {};
+export type NoticeRoutes = { Inbox: undefined };
+
+export const noticeScreens = {
+  Inbox: { path: 'inbox', component: InboxScreen },
+};

@@ -4,7 +4,9 @@ import { Text } from '@/components/Text';
 import type { Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 
-export function PlanCard({ plan }: { plan: WithId<Plan> }) {
+type Props = { plan: WithId<Plan>; groupName?: string };
+
+export function PlanCard({ plan, groupName }: Props) {
   const { navigate } = useNavigation();
   return (
     <Card
@@ -13,6 +15,7 @@ export function PlanCard({ plan }: { plan: WithId<Plan> }) {
       }
     >
       <Text variant="heading">{plan.title}</Text>
+      {!!groupName && <Text color="muted">{groupName}</Text>}
     </Card>
   );
 }

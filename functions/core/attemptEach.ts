@@ -1,0 +1,25 @@
+import { logger } from 'firebase-functions/logger';
+
+const AT_ONCE = 10;
+
+/** Works through items a few at a time, so that a bad one holds up no other. Returns those that failed. */
+export async function attemptEach<Item>(
+  what: string,
+  items: Item[],
+  work: (item: Item) => Promise<unknown>,
+): Promise<Item[]> {
+  const failed: Item[] = [];
+  const waiting = items.values();
+  async function takeTurns() {
+    for (const item of waiting) {
+      try {
+        await work(item);
+      } catch (error) {
+        logger.error(`Could not ${what}`, error);
+        failed.push(item);
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: AT_ONCE }, takeTurns));
+  return failed;
+}

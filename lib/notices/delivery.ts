@@ -1,0 +1,56 @@
+import type { User } from '../account/user';
+import type { Mail } from '../gateways';
+import { HOUR, MINUTE, type Instant } from '../time';
+import { NOTICE_KINDS, type Notice } from './notice';
+import { afterQuietHours } from './quietHours';
+
+/** One person, by one route. */
+export type Target = { uid: string; by: 'push' | 'mail' };
+
+/** A notice with the targets that it has yet to reach, or one mail to an outsider. */
+export type Parcel = { notice: Notice; targets: Target[] } | { mail: Mail };
+
+export type Delivery = {
+  parcel: Parcel;
+  /** Nobody sends before this. Whoever starts sending moves it on, as a lease. */
+  dueAt: Instant;
+  tries: number;
+  expiresAt: Date;
+};
+
+const RETRY_AFTER = [MINUTE, 5 * MINUTE, 30 * MINUTE, 2 * HOUR, 6 * HOUR];
+
+export function targetsOf({ kind }: Notice, userIds: string[]): Target[] {
+  const routes: Target['by'][] = NOTICE_KINDS[kind].mailed
+    ? ['push', 'mail']
+    : ['push'];
+  return routes.flatMap((by) => userIds.map((uid) => ({ uid, by })));
+}
+
+export const isWanted = (user: User, { kind }: Notice, { by }: Target) =>
+  user.notices?.[kind] !== false &&
+  (by === 'push' || user.mailNotices !== false);
+
+/** The first moment from `earliest` on at which a parcel may go out. Null is never. */
+export function sendableAt(parcel: Parcel, earliest: Instant): Instant | null {
+  if ('mail' in parcel) return earliest;
+  const { kind, staleAt = Infinity } = parcel.notice;
+  const at = kind === 'rsvpNudge' ? afterQuietHours(earliest) : earliest;
+  return at < staleAt ? at : null;
+}
+
+/** Null once the tries are used up. */
+export function retryAt(triesMade: number, now: Instant): Instant | null {
+  const wait = RETRY_AFTER[triesMade - 1];
+  return wait === undefined ? null : now + wait;
+}
+
+export const mailOf = (notice: Notice, to: string, appUrl: string): Mail => ({
+  to,
+  subject: notice.title,
+  text: [
+    notice.body,
+    `Open it in Salusalo: ${appUrl}${notice.path}`,
+    `Choose which notices you get: ${appUrl}/profile`,
+  ].join('\n\n'),
+});
