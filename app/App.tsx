@@ -6,18 +6,20 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { Splash } from '@/components/Splash';
 import { SessionContext } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
 import { session, type Session } from '@/services/session';
-import { SignedIn } from './SignedIn';
+import { accountCode } from './accountCode';
 import { SignedOut } from './SignedOut';
 
 function Visit({ account }: { account: Session | null }) {
+  const code = useSignal(accountCode);
   const [queryClient] = useState(() => new QueryClient());
   return (
     <QueryClientProvider client={queryClient}>
       <SessionContext value={account}>
-        {account ? <SignedIn /> : <SignedOut />}
+        {account && code ? <code.SignedIn /> : <SignedOut />}
       </SessionContext>
     </QueryClientProvider>
   );
@@ -30,7 +32,9 @@ export function App() {
       <StatusBar style="light" />
       <ErrorBoundary>
         {/* Keyed, so that nothing in memory passes from one account to the next. */}
-        {account !== undefined && (
+        {account === undefined ? (
+          <Splash />
+        ) : (
           <Visit key={account?.uid} account={account} />
         )}
       </ErrorBoundary>

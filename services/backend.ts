@@ -1,6 +1,5 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { REGION } from '@/lib/command';
 import type { Clock, PushGateway } from '@/lib/gateways';
@@ -20,7 +19,6 @@ export function connectFirebase(config: AppConfig) {
   const app = initializeApp(config.firebase);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
     functions: getFunctions(app, REGION),
   };
 }

@@ -1,12 +1,14 @@
 import Constants from 'expo-constants';
 import type { FirebaseOptions } from 'firebase/app';
+import type { FirestoreSettings } from 'firebase/firestore';
 
 export type AppConfig = {
   firebase: FirebaseOptions;
+  firestore?: FirestoreSettings;
   /** Where the web function is reached, with no trailing slash. Links start with it. */
   publicUrl: string;
   contactEmail: string;
-  google: { webClientId: string; iosClientId: string } | null;
+  google?: { webClientId: string; iosClientId: string };
   hasMapsKey: boolean;
 };
 

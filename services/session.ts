@@ -1,40 +1,40 @@
-import { onIdTokenChanged, signOut, type User } from 'firebase/auth';
+import { onIdTokenChanged, signOut } from 'firebase/auth';
 import { createSignal } from '@/lib/signal';
 import { backend } from './backend';
-import { openAccountData, type AccountData } from './data/accountData';
-import { createDatabase } from './data/database';
-import { beginLaunch } from './launch';
-import { storage } from './storage';
+import type { AccountData } from './data/accountData';
+import { savedValue } from './savedValue';
 
-export type Session = AccountData & { email: string };
+export type Identity = { uid: string; email: string };
 
-/** Undefined until the saved sign-in has been read; null when signed out. */
+export type Session = AccountData & Identity;
+
+/** Undefined while an account is being opened; null when signed out. */
 export const session = createSignal<Session | null | undefined>(undefined);
 
-function openSession({ uid, email }: User): Session {
-  const launch = beginLaunch();
-  const data = openAccountData({
-    uid,
-    database: createDatabase(backend().firestore),
-    storage,
-    launch,
-  });
-  return {
-    ...data,
-    email: email ?? '',
-    close() {
-      data.close();
-      launch.end();
-    },
-  };
-}
+export function watchSession(
+  loadOpener: () => Promise<(identity: Identity) => Session>,
+): void {
+  // Auth asks the network before it names the user. On one bar of signal, Home cannot wait for that.
+  const signedIn = savedValue<Identity>('signed-in');
 
-export function watchSession(): void {
+  signedIn.subscribe(async () => {
+    const identity = signedIn.get();
+    const previous = session.get();
+    if (identity && identity.uid === previous?.uid) return;
+    previous?.close();
+    session.set(identity ? undefined : null);
+    if (!identity) return;
+    const open = await loadOpener();
+    if (signedIn.get() === identity) session.set(open(identity));
+  });
+
   onIdTokenChanged(backend().auth, (user) => {
-    const verified = user?.emailVerified ? user : null;
-    if (verified && verified.uid === session.get()?.uid) return;
-    session.get()?.close();
-    session.set(verified && openSession(verified));
+    const ended = user?.uid === session.get()?.uid ? null : session.get();
+    signedIn.set(
+      user?.emailVerified ? { uid: user.uid, email: user.email ?? '' } : null,
+    );
+    // A sign-in that was revoked elsewhere keeps its outbox for the next one, and nothing readable.
+    void ended?.reads.forget(() => true);
   });
 }
 

@@ -1,5 +1,4 @@
 import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { startApp } from '@/app/startApp';
 import { connectFirebase } from '@/services/backend';
@@ -13,9 +12,9 @@ import { createLocalClock, createLocalPush } from './localGateways';
 
 const config: AppConfig = {
   firebase: { projectId: PROJECT_ID, apiKey: 'local', authDomain: host },
+  firestore: { host: `${host}:${ports.firestore}`, ssl: false },
   publicUrl: `http://${host}:${ports.app}`,
   contactEmail: 'hello@salusalo.example',
-  google: null,
   hasMapsKey: false,
 };
 
@@ -23,7 +22,6 @@ const firebase = connectFirebase(config);
 connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, {
   disableWarnings: true,
 });
-connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
 connectFunctionsEmulator(firebase.functions, host, ports.functions);
 
 startApp({

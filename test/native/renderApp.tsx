@@ -1,6 +1,8 @@
 import { render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { accountCode } from '@/app/accountCode';
 import { App } from '@/app/App';
+import * as behindSignIn from '@/app/behindSignIn';
 import { installBackend } from '@/services/backend';
 import { openAccountData } from '@/services/data/accountData';
 import { splitPath } from '@/services/data/overlay';
@@ -83,6 +85,7 @@ export function renderApp({
   jest
     .spyOn(Linking, 'getInitialURL')
     .mockResolvedValue(`https://salusalo.example${path}`);
+  accountCode.set(behindSignIn);
   return render(<App />);
 }
 
