@@ -1,8 +1,9 @@
 import './stack/noMetadata';
+import { refuse } from '@/lib/refusal';
+import { exitOnFailure } from '@/scripts/exitOnFailure';
 import { runSweep } from './stack/clock';
 import { emulatorLog } from './stack/emulators';
 import { appUrl, tryOutUrl } from './stack/place';
-import { exitWith, SetupProblem } from './stack/preflight';
 import { newestSave, saveData } from './stack/savedData';
 import { startStack } from './stack/startStack';
 
@@ -46,8 +47,8 @@ Sign-in codes and other mail appear here and on the try-out page. Ctrl-C stops.`
 
   await emulators.exited;
   if (!stopping)
-    throw new SetupProblem(`The emulators stopped: see ${emulatorLog}.`);
+    refuse('unavailable', `The emulators stopped: see ${emulatorLog}.`);
   process.exit(0);
 }
 
-main().catch(exitWith);
+main().catch(exitOnFailure);

@@ -75,7 +75,12 @@ export async function dispatch(
     input: unknown,
     call: OpenCall | Call,
   ) => Promise<unknown>;
-  const call = { ...server, now: server.clock.now(), address: caller.address };
+  const call = {
+    ...server,
+    now: server.clock.now(),
+    address: caller.address,
+    requestId,
+  };
   if (spec.open) return handler(check(spec.input, input), call);
 
   const uid = caller.uid ?? refuse('unauthenticated', 'Sign in to do that.');

@@ -3,7 +3,8 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { Server } from '@/functions/core/server';
 import { createStore } from '@/functions/core/store';
-import { refuse, Refusal } from '@/lib/refusal';
+import { refuse } from '@/lib/refusal';
+import { exitOnFailure } from './exitOnFailure';
 
 export type Operator = Pick<Server, 'store' | 'clock'>;
 
@@ -28,7 +29,6 @@ export async function operate(
     );
     await deleteApp(app);
   } catch (error) {
-    console.error(error instanceof Refusal ? error.message : error);
-    process.exit(1);
+    exitOnFailure(error);
   }
 }

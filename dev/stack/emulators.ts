@@ -11,10 +11,10 @@ import {
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import which from 'which';
+import { refuse } from '@/lib/refusal';
 import { emulatorConfig } from '@/test/emulator/config';
 import { PROJECT_ID } from '../ports';
 import { emulatorRoot, localRoot, LOOPBACK, ports } from './place';
-import { SetupProblem } from './preflight';
 
 const FIREBASE_TOOLS = 'firebase-tools@14.27.0';
 const javaPidFile = join(emulatorRoot, 'firestore.pid');
@@ -107,9 +107,7 @@ export async function startEmulators(importFrom: string | undefined) {
       output.includes('Failed to load function definition')
     ) {
       await stop();
-      throw new SetupProblem(
-        `The emulators did not start: see ${emulatorLog}.`,
-      );
+      refuse('unavailable', `The emulators did not start: see ${emulatorLog}.`);
     }
   }
   const { firestore } = await (await fetch(`${hubUrl}/emulators`)).json();

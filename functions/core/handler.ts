@@ -8,7 +8,11 @@ import type { Instant } from '@/lib/time';
 import type { Server } from './server';
 import type { Tx } from './store';
 
-export type OpenCall = Server & { now: Instant; address: string };
+export type OpenCall = Server & {
+  now: Instant;
+  address: string;
+  requestId: string;
+};
 
 export type Call = OpenCall & {
   uid: string;

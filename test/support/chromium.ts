@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import which from 'which';
-import { SetupProblem } from '@/dev/stack/preflight';
+import { refuse } from '@/lib/refusal';
 
 const NAMES = [
   'chromium',
@@ -31,7 +31,8 @@ export function installBrowser() {
   try {
     execSync(command, { stdio: 'inherit' });
   } catch {
-    throw new SetupProblem(
+    refuse(
+      'unavailable',
       'No browser could be found or installed: install Chrome or Chromium, or set CHROME_PATH.',
     );
   }
