@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { refuse } from '@/lib/refusal';
 
-export type PickedPhoto = { uri: string };
+export type PickedPhoto = { uri: string; width: number; height: number };
 
 export const mayUseCamera = async () =>
   (await ImagePicker.requestCameraPermissionsAsync()).granted;
@@ -23,7 +23,7 @@ export async function pickPhotos(
 
 /** An upright JPEG in base64, small enough to send on mobile data. HEIC is converted. */
 export async function shrinkPhoto(
-  { uri }: PickedPhoto,
+  { uri }: Pick<PickedPhoto, 'uri'>,
   longestSide: number,
 ): Promise<string> {
   const context = ImageManipulator.manipulate(uri);

@@ -1,27 +1,72 @@
-import { parseReceipt } from '@/lib/receipts/grammar';
-import { groupRows } from '@/lib/receipts/rows';
+import { billDoc } from '@/lib/bills/refs';
+import { LIMITS } from '@/lib/limits';
+import { refuse } from '@/lib/refusal';
 import { draftRunBy } from '../bills/access';
 import { applyReading } from '../bills/applyReading';
+import { checkAllowance } from '../core/allowance';
 import type { Handler } from '../core/handler';
+import { encodePhoto } from '../photos/encodePhoto';
+import { deletePhoto, savePhoto } from '../photos/photoStore';
+
+/** Long enough that a stored photo is limited by its bytes alone. */
+const STORED_SIDE = 6000;
 
 const scanReceipt: Handler<'scanReceipt'> = async (
-  { billId, photos },
-  { once, store, uid },
+  { billId, revision, photos },
+  { now, once, store, uid },
 ) => {
-  await draftRunBy(store, billId, uid);
+  // The scan is counted before the reading, which costs as much when it fails.
+  const asFound = await store.transact(async (tx) => {
+    const bill = await draftRunBy(tx, billId, uid);
+    const spend = await checkAllowance(tx, now, {
+      key: `scans:${uid}`,
+      perHour: LIMITS.receiptScansPerHour,
+      refusal: `You can scan ${LIMITS.receiptScansPerHour} receipts an hour. Type this one in, or try again later.`,
+    });
+    spend();
+    return bill;
+  });
+
+  const files = photos.map((photo) => Buffer.from(photo, 'base64'));
+  const encoded = await Promise.all(
+    files.map((file) => encodePhoto(file, STORED_SIDE)),
+  );
   // Loaded here so that no other function's cold start pays for the native modules.
-  const { recognizeText } = await import('./recognize');
-  const pages = await Promise.all(
-    photos.map((photo) => recognizeText(Buffer.from(photo, 'base64'))),
-  );
-  const reading = parseReceipt(pages.flatMap(groupRows));
-  await once(async (tx) =>
-    applyReading(tx, await draftRunBy(tx, billId, uid), reading, []),
-  );
-  return {
-    problem:
-      reading.items.length > 0 ? null : 'We found no lines in that photo.',
-  };
+  const { readReceipt } = await import('./readReceipt');
+  const { reading, problem } = await readReceipt(files);
+
+  return once(async (tx) => {
+    const bill = await draftRunBy(tx, billId, uid);
+    if (bill.revision !== (revision ?? asFound.revision))
+      refuse(
+        'aborted',
+        'The bill changed while we read the photo, so we left it as it is. Scan again to replace its lines.',
+      );
+    // A bad photo must not cost the lines that are already there.
+    if (problem && bill.lines.length > 0) return { problem };
+
+    const parentPath = billDoc(billId).path;
+    for (const photoId of bill.photoIds)
+      deletePhoto(tx, { parentPath, photoId });
+    const photoIds = encoded.map((photo) => {
+      const photoId = store.newId();
+      savePhoto(tx, { parentPath, photoId }, photo);
+      return photoId;
+    });
+    applyReading(tx, bill, reading, photoIds);
+    return { problem };
+  });
 };
 
-export const receiptHandlers = { scanReceipt };
+/** An upload cannot be called back, so the bill moves past the revision that it names. */
+const cancelScan: Handler<'cancelScan'> = (
+  { billId, revision },
+  { once, uid },
+) =>
+  once(async (tx) => {
+    const bill = await draftRunBy(tx, billId, uid);
+    if (bill.revision === revision)
+      tx.update(billDoc(billId), { revision: revision + 1 });
+  });
+
+export const receiptHandlers = { scanReceipt, cancelScan };
