@@ -1,0 +1,30 @@
+import { isLive, withdrawn } from '@/lib/outings/booking';
+import { cancellationMail } from '@/lib/outings/bookingMail';
+import type { Booking } from '@/lib/outings/outing';
+import type { Plan } from '@/lib/plans/plan';
+import type { Server } from '../core/server';
+import type { Tx } from '../core/store';
+import { queueMail } from '../notices/notify';
+import { bookingRequestDoc } from './refs';
+
+/**
+ * The plan's new `booking`, for the caller to write. Tells the restaurant, if it
+ * was asked. Reads nothing through `tx`, so it may follow the caller's writes.
+ */
+export async function releaseBooking(
+  tx: Tx,
+  { store, clock }: Pick<Server, 'store' | 'clock'>,
+  { booking, decision }: Plan,
+): Promise<Booking | null> {
+  if (!booking || !decision || !isLive(booking)) return booking;
+  const now = clock.now();
+  const released = { ...withdrawn(booking), updatedAt: now };
+  const asked =
+    booking.request && (await store.get(bookingRequestDoc(booking.request.id)));
+  if (asked)
+    queueMail(tx, now, {
+      to: asked.email,
+      ...cancellationMail(decision, released),
+    });
+  return released;
+}

@@ -1,0 +1,76 @@
+import type { Mail } from '../gateways';
+import type { Decision } from '../plans/plan';
+import { formatManila, type Instant } from '../time';
+import type { Booking } from './outing';
+
+type Letter = Omit<Mail, 'to'>;
+
+export const formatBookedTime = (startsAt: Instant) =>
+  formatManila(startsAt, 'EEEE d MMMM yyyy, h:mm aaa');
+
+function letter(
+  heading: string,
+  { restaurant, startsAt }: Decision,
+  booking: Booking,
+  words: { opening: string; facts?: (string | null)[]; closing: string },
+): Letter {
+  const { partySize } = booking.change ?? booking;
+  const when = formatBookedTime(startsAt);
+  const reference = booking.request?.reference;
+  const facts = [
+    `When: ${when}`,
+    `Party size: ${partySize}`,
+    `Reference: ${reference}`,
+    ...(words.facts ?? []),
+  ];
+  return {
+    subject: `${heading} ${reference}: table for ${partySize}, ${when}`,
+    text: [
+      `Hello ${restaurant.name},`,
+      words.opening,
+      facts.filter(Boolean).join('\n'),
+      words.closing,
+    ].join('\n\n'),
+  };
+}
+
+type Request = {
+  decision: Decision;
+  booking: Booking;
+  /** As the restaurant last heard it, when this is a change. */
+  earlier: Booking | null;
+  guest: { name: string; phone: string | null };
+  link: string;
+};
+
+export function requestMail(request: Request): Letter {
+  const { decision, booking, earlier, guest, link } = request;
+  const { note } = booking.change ?? booking;
+  const opening = !earlier
+    ? 'A group on Salusalo would like a table.'
+    : booking.change
+      ? `The group would like to change the table for ${earlier.partySize} that you confirmed. If you decline, that table stands.`
+      : `This replaces the request for a table for ${earlier.partySize}.`;
+  return letter(
+    earlier ? 'Booking change' : 'Booking request',
+    decision,
+    booking,
+    {
+      opening,
+      facts: [
+        `Name: ${guest.name}`,
+        guest.phone && `Phone: ${guest.phone}`,
+        note && `Note from the guest: ${note}`,
+      ],
+      closing: `Confirm or decline on this page. The link is for your staff only.\n${link}`,
+    },
+  );
+}
+
+/** Names nobody, since deleting an account can be what sends it. */
+export function cancellationMail(decision: Decision, booking: Booking): Letter {
+  return letter('Booking cancelled', decision, booking, {
+    opening: 'The group no longer needs this table. Please release it.',
+    closing: 'There is no need to reply. Thank you.',
+  });
+}

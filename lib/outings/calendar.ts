@@ -1,0 +1,60 @@
+import { planPath } from '../paths';
+import type { Decision, Plan } from '../plans/plan';
+import type { WithId } from '../refs';
+import { HOUR, type Instant } from '../time';
+
+const MEAL_LENGTH = 2 * HOUR;
+
+export const REMINDERS = [
+  { minutes: 0, label: 'None' },
+  { minutes: 60, label: '1 hour' },
+  { minutes: 120, label: '2 hours' },
+  { minutes: 1440, label: '1 day' },
+] as const;
+
+/** What "Add to calendar" does on one device. */
+export type CalendarDefault = {
+  to: 'calendar' | 'file';
+  /** Zero for no reminder. */
+  reminderMinutes: number;
+};
+
+export const FIRST_CALENDAR_DEFAULT: CalendarDefault = {
+  to: 'calendar',
+  reminderMinutes: 120,
+};
+
+export type CalendarEvent = {
+  /** With `sequence`, lets a calendar replace its copy of a plan that has moved. */
+  uid: string;
+  sequence: number;
+  title: string;
+  location: string;
+  startsAt: Instant;
+  endsAt: Instant;
+  /** Opens the plan. */
+  link: string;
+  reminderMinutes: number;
+};
+
+export function calendarEventOf(
+  plan: WithId<Plan>,
+  { restaurant: { name, listing }, startsAt }: Decision,
+  {
+    publicUrl,
+    reminderMinutes,
+  }: { publicUrl: string; reminderMinutes: number },
+): CalendarEvent {
+  return {
+    uid: `${plan.id}@salusalo`,
+    sequence: plan.revision,
+    title: plan.title,
+    location: [name, listing?.address, listing?.area]
+      .filter(Boolean)
+      .join(', '),
+    startsAt,
+    endsAt: startsAt + MEAL_LENGTH,
+    link: publicUrl + planPath({ groupId: plan.groupId, planId: plan.id }),
+    reminderMinutes,
+  };
+}

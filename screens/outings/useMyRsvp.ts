@@ -1,0 +1,29 @@
+import { useLive } from '@/hooks/useLive';
+import { useQueuedWrite } from '@/hooks/useQueuedWrite';
+import { useSession } from '@/hooks/useSession';
+import { answerOf, isCurrent, type RsvpStatus } from '@/lib/outings/outing';
+import { rsvpDoc } from '@/lib/outings/refs';
+import type { Plan } from '@/lib/plans/plan';
+import type { WithId } from '@/lib/refs';
+
+export function useMyRsvp(plan: WithId<Plan>) {
+  const { uid } = useSession();
+  const ref = rsvpDoc({ groupId: plan.groupId, planId: plan.id }, uid);
+  const stored = useLive(ref).data;
+  const { write, pending } = useQueuedWrite(
+    ref,
+    'The plan changed before your RSVP arrived, so it was not saved.',
+  );
+  // An answer given offline must show even if this document was never read.
+  const latest = pending ?? stored;
+  const rsvp = isCurrent(plan, latest) ? latest : null;
+  const guests = rsvp?.guests ?? 0;
+  return {
+    status: rsvp?.status,
+    guests,
+    unsent: pending !== null,
+    answer(status: RsvpStatus, guestCount = guests) {
+      if (plan.decision) write(answerOf(plan.decision, status, guestCount));
+    },
+  };
+}

@@ -1,0 +1,2 @@
+// A page cannot reach the device's calendar.
+export const deviceCalendar = null;
