@@ -1,11 +1,10 @@
-import { createHash } from 'node:crypto';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
 
 /** The same draws for the same seed, on any machine. */
-export function seededRandom(seed: number | string) {
-  let draws = 0;
-  const next = () =>
-    createHash('sha256').update(`${seed}:${draws++}`).digest().readUInt32BE() /
-    2 ** 32;
+export function seededRandom(seed: number) {
+  const generator = mersenne(seed);
+  const next = () => uniformFloat64(generator);
   const between = (low: number, high: number) =>
     low + Math.floor(next() * (high - low + 1));
   return {
