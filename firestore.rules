@@ -66,13 +66,19 @@ service cloud.firestore {
         && isPayment(incoming().get('payment', {}))
         && incoming().get('mailNotices', true) is bool
         && incoming().get('inboxSeenAt', 0) is int
-        && incoming().createdAt is int;
+        && incoming().createdAt is int
+        // A queued change must not bring a deleted account back.
+        && (resource != null || !exists(/databases/$(database)/documents/deletions/$(uid)));
 
       match /inbox/{noticeId} {
         allow read: if isOwner(uid);
       }
 
       match /photos/{photoId} {
+        allow get: if isOwner(uid);
+      }
+
+      match /reviewed/{planId} {
         allow get: if isOwner(uid);
       }
     }

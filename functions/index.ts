@@ -28,6 +28,7 @@ function connect(): Server {
         process.env.SALUSALO_ANDROID_CERT_FINGERPRINTS?.split(/[\s,]+/) ?? [],
       apple: hasApple
         ? {
+            origin: 'https://appleid.apple.com',
             teamId: setting('SALUSALO_APPLE_TEAM_ID'),
             keyId: setting('SALUSALO_APPLE_KEY_ID'),
             privateKey: setting('APPLE_PRIVATE_KEY'),

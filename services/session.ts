@@ -1,8 +1,9 @@
 import { onIdTokenChanged, signOut } from 'firebase/auth';
 import { createSignal } from '@/lib/signal';
 import { backend } from './backend';
-import type { AccountData } from './data/accountData';
+import { eraseAccountData, type AccountData } from './data/accountData';
 import { savedValue } from './savedValue';
+import { storage } from './storage';
 
 export type Identity = { uid: string; email: string };
 
@@ -16,31 +17,27 @@ export function watchSession(
 ): void {
   // Auth asks the network before it names the user. On one bar of signal, Home cannot wait for that.
   const signedIn = savedValue<Identity>('signed-in');
+  let current: Identity | null | undefined;
 
   signedIn.subscribe(async () => {
     const identity = signedIn.get();
-    const previous = session.get();
-    if (identity && identity.uid === previous?.uid) return;
-    previous?.close();
+    if (identity && identity.uid === current?.uid) return;
+    session.get()?.close();
     session.set(identity ? undefined : null);
+    // However the sign-in ended: here, in another tab, or by deletion on another device.
+    if (current) void eraseAccountData(storage, current.uid);
+    current = identity;
     if (!identity) return;
     const open = await loadOpener();
-    if (signedIn.get() === identity) session.set(open(identity));
+    if (current === identity) session.set(open(identity));
   });
 
-  onIdTokenChanged(backend().auth, (user) => {
-    const ended = user?.uid === session.get()?.uid ? null : session.get();
+  onIdTokenChanged(backend().auth, (user) =>
     signedIn.set(
       user?.emailVerified ? { uid: user.uid, email: user.email ?? '' } : null,
-    );
-    // A sign-in that was revoked elsewhere keeps its outbox for the next one, and nothing readable.
-    void ended?.reads.forget(() => true);
-  });
+    ),
+  );
 }
 
-/** Signs out, and leaves nothing of the account on the device. */
-export async function endSession(): Promise<void> {
-  const ending = session.get();
-  await signOut(backend().auth);
-  await ending?.erase();
-}
+/** Signs out, which leaves nothing of the account on the device. */
+export const endSession = () => signOut(backend().auth);

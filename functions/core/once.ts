@@ -1,5 +1,7 @@
 import { docRef } from '@/lib/refs';
+import { refuse } from '@/lib/refusal';
 import { DAY } from '@/lib/time';
+import { deletionDoc } from '../account/refs';
 import type { Call } from './handler';
 import type { Server } from './server';
 import type { Tx } from './store';
@@ -16,7 +18,12 @@ export function oncePerRequest(
       const record = docRef<{ result: R; expiresAt: Date }>(
         `users/${uid}/requests/${requestKey}`,
       );
-      const earlier = await tx.get(record);
+      const [earlier, deletion] = await Promise.all([
+        tx.get(record),
+        tx.get(deletionDoc(uid)),
+      ]);
+      // A deleted account's token stays valid for up to an hour.
+      if (deletion) refuse('unauthenticated', 'This account has been deleted.');
       if (earlier) return earlier.result;
       const result = await work(tx);
       tx.set(record, {

@@ -7,5 +7,10 @@ export type ServerSettings = {
   /** The iOS bundle identifier and Android package name. */
   appId: string;
   androidCertFingerprints: string[];
-  apple: { teamId: string; keyId: string; privateKey: string } | null;
+  apple: {
+    origin: string;
+    teamId: string;
+    keyId: string;
+    privateKey: string;
+  } | null;
 };

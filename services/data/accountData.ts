@@ -30,6 +30,7 @@ export function openAccountData(parts: Parts) {
     clearTimeout(trimming);
     outbox.close();
     reads.close();
+    saved.close();
   }
 
   return {
@@ -52,14 +53,11 @@ export function openAccountData(parts: Parts) {
         ifRefused,
       });
     },
-
-    /** Removes every key of this account from the device: they all start with its uid. */
-    async erase() {
-      close();
-      await saved.forget(() => true);
-      await storage.multiRemove(
-        (await storage.getAllKeys()).filter((key) => key.startsWith(`${uid}:`)),
-      );
-    },
   };
+}
+
+/** Removes a closed account from the device: all its keys start with its uid. */
+export async function eraseAccountData(storage: DeviceStorage, uid: string) {
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(keys.filter((key) => key.startsWith(`${uid}:`)));
 }

@@ -141,6 +141,9 @@ export function createLiveReads(
         ...entriesOver(path).map(({ shown }) => stampIn(shown.data, path)),
       ),
 
+    /** Every read that this device holds a copy of. */
+    copies: saved.all,
+
     /** Ends the matching reads and erases their saved copies. */
     forget(matches: (ref: Ref) => boolean): Promise<void> {
       for (const entry of [...entries.values()].filter(({ ref }) =>

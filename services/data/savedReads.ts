@@ -17,6 +17,13 @@ export function createSavedReads(storage: DeviceStorage, uid: string) {
   const storedKeys = async () =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
+  const refIn = (key: string): Ref => JSON.parse(key.slice(prefix.length));
+
+  async function loadKey(key: string): Promise<unknown> {
+    if (unsaved.has(key)) return unsaved.get(key);
+    return JSON.parse((await storage.getItem(key)) ?? '{}').data;
+  }
+
   /** Drops the copies saved longest ago until the rest fit the budget. */
   async function trim() {
     const copies = await Promise.all(
@@ -47,18 +54,24 @@ export function createSavedReads(storage: DeviceStorage, uid: string) {
 
   return {
     trim,
-    async load(ref: Ref): Promise<unknown> {
-      const text = await storage.getItem(prefix + refKey(ref));
-      return text ? JSON.parse(text).data : undefined;
+    load: (ref: Ref) => loadKey(prefix + refKey(ref)),
+    async all() {
+      const keys = new Set([...unsaved.keys(), ...(await storedKeys())]);
+      return Promise.all(
+        [...keys].map(async (key) => ({
+          ref: refIn(key),
+          data: await loadKey(key),
+        })),
+      );
     },
+    close: () => unsaved.clear(),
     save(ref: Ref, data: unknown) {
       // Later, so that a burst of votes is painted first and saved once.
       if (unsaved.size === 0) setTimeout(flush, SAVE_DELAY_MS);
       unsaved.set(prefix + refKey(ref), data);
     },
     async forget(matches: (ref: Ref) => boolean) {
-      const isMatch = (key: string) =>
-        matches(JSON.parse(key.slice(prefix.length)));
+      const isMatch = (key: string) => matches(refIn(key));
       for (const key of [...unsaved.keys()].filter(isMatch))
         unsaved.delete(key);
       await storage.multiRemove((await storedKeys()).filter(isMatch));

@@ -89,4 +89,7 @@ export function renderApp({
   return render(<App />);
 }
 
-afterEach(() => session.get()?.erase());
+afterEach(() => {
+  session.get()?.close();
+  return storage.clear();
+});

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import { docRef, queryRef } from '@/lib/refs';
-import { openAccountData } from '@/services/data/accountData';
+import { eraseAccountData, openAccountData } from '@/services/data/accountData';
 import { beginLaunch } from '@/services/launch';
 import { createMemoryStorage } from '../../support/memoryStorage';
 
@@ -93,7 +93,7 @@ for (const [when, held, expected] of [
   ['says why', null, [CLOSED]],
   [
     'is silent when the server already holds it',
-    { votes: { a: true }, at: 5 },
+    { votes: { a: true }, at: 5, v: 1 },
     [],
   ],
   [
@@ -167,7 +167,8 @@ test('erasing an account leaves nothing, not even a save that was waiting', asyn
   const phone = await openWithSavedBallots(t, storage);
   await phone.queue(MINE, { votes: { a: true } }, CLOSED);
   phone.listeners[0].send([]);
-  await phone.erase();
+  phone.close();
+  await eraseAccountData(storage, 'ana');
   t.mock.timers.tick(1000);
   await settle();
   assert.deepEqual([...storage.items.keys()], []);
