@@ -1,16 +1,21 @@
+import * as answers from './answers';
+import { createPlan } from './createPlan';
+import { movePlansOn } from './movePlansOn';
 import {
-  closeVoting,
-  createPlan,
   proposeByName,
   proposeDate,
   proposeRestaurant,
-} from './planning';
+  removeProposal,
+} from './proposing';
+import * as settling from './settling';
 
 export const planHandlers = {
   createPlan,
   proposeRestaurant,
   proposeByName,
   proposeDate,
-  closeVoting,
+  removeProposal,
+  ...answers,
+  ...settling,
 };
-export const planChores = [];
+export const planChores = [movePlansOn];

@@ -3,7 +3,7 @@ import type { Instant } from '../time';
 /** `mailed` kinds need action, so they also go by mail. */
 export const NOTICE_KINDS = {
   planActivity: { label: 'New plans and changes', mailed: false },
-  planDecided: { label: 'A plan is decided', mailed: true },
+  planDecided: { label: 'A plan is decided or called off', mailed: true },
   pickNeeded: { label: 'A plan needs my pick', mailed: true },
   rsvpNudge: { label: 'RSVP nudges', mailed: true },
   reminder: { label: 'Reminders from my group', mailed: true },

@@ -4,14 +4,34 @@ import { idField, instantField, lineField, revisionField } from '../fields';
 
 export const planKeyFields = z.object({ groupId: idField, planId: idField });
 
+const atRevision = planKeyFields.extend({ revision: revisionField });
+
 export const planCommands = {
   createPlan: command<{ planId: string }>()(
-    z.object({ groupId: idField, title: lineField('a title', 60) }),
+    z.object({
+      groupId: idField,
+      title: lineField('a title', 60),
+      voteDeadline: instantField.optional(),
+      restaurantId: idField.optional(),
+      againFromPlanId: idField.optional(),
+    }),
   ),
   proposeRestaurant: command()(planKeyFields.extend({ restaurantId: idField })),
   proposeByName: command()(
     planKeyFields.extend({ name: lineField('the name of the place', 60) }),
   ),
   proposeDate: command()(planKeyFields.extend({ startsAt: instantField })),
-  closeVoting: command()(planKeyFields.extend({ revision: revisionField })),
+  removeProposal: command()(planKeyFields.extend({ proposalId: idField })),
+  /** Sent after a member's first answer, since no trigger watches the ballots. */
+  reportAnswer: command()(planKeyFields),
+  remindVoters: command<{ reminded: number }>()(planKeyFields),
+  setDeadline: command()(planKeyFields.extend({ voteDeadline: instantField })),
+  /** `optionId` is the winner that the organizer was shown. */
+  closeVoting: command()(atRevision.extend({ optionId: idField.optional() })),
+  pickOption: command()(atRevision.extend({ optionId: idField })),
+  reopenVoting: command()(
+    atRevision.extend({ voteDeadline: instantField.optional() }),
+  ),
+  handOverPlan: command()(planKeyFields.extend({ memberId: idField })),
+  cancelPlan: command()(planKeyFields),
 };

@@ -1,12 +1,16 @@
 import type { Booking, NamedGuest } from '../outings/outing';
+import type { WithId } from '../refs';
 import type { Attendance } from '../reviews/attendance';
-import type { Instant } from '../time';
+import { HOUR, type Instant } from '../time';
+
+export const OUTING_LASTS = 3 * HOUR;
 
 export type PlanKey = { groupId: string; planId: string };
 
 export type PlanState = 'voting' | 'decided' | 'booked' | 'done' | 'cancelled';
 
-type Proposal = { id: string; addedBy: string; addedAt: Instant };
+/** An id is never used again, so a vote cannot pass to a later proposal. */
+export type Proposal = { id: string; addedBy: string; addedAt: Instant };
 
 /** Carries the facts that an outing needs, so that they are there offline. */
 export type PlanRestaurant = Proposal & {
@@ -40,6 +44,10 @@ export type Plan = {
   /** Neither done nor cancelled. */
   open: boolean;
   voteDeadline: Instant;
+  /** The deadline gave no winner, and the organizer has been asked to pick or extend. */
+  awaitingPick?: boolean;
+  /** The organizer has been told that everyone has answered. */
+  allAnswered?: boolean;
   /** In the order added. */
   restaurants: PlanRestaurant[];
   dates: PlanDate[];
@@ -51,12 +59,28 @@ export type Plan = {
   dueAt: Instant | null;
   /** When the sweep must next look for pending RSVPs. */
   nudgeAt: Instant | null;
+  /** Grows with each change of state. */
   revision: number;
   createdAt: Instant;
 };
 
 export type Ballot = {
   votes?: Record<string, boolean>;
+  /** "None of these work". */
   none?: boolean;
+  /** Proposals added after this are new to the voter. */
+  seenAt?: Instant;
   at: Instant;
 };
+
+export const keyOfPlan = ({ groupId, id }: WithId<Plan>): PlanKey => ({
+  groupId,
+  planId: id,
+});
+
+/** The plan that a link or a document's path leads to, or lies under. */
+export function planKeyIn(path: string): PlanKey | null {
+  const [, groupId, planId] =
+    /^\/?groups\/([\w-]+)\/plans\/([\w-]+)/.exec(path) ?? [];
+  return groupId && planId ? { groupId, planId } : null;
+}

@@ -2,42 +2,69 @@ import type { WithId } from '../refs';
 import type { Instant } from '../time';
 import type { Ballot, Plan, PlanDate, PlanRestaurant } from './plan';
 
-export type Option = {
-  id: string;
-  restaurant: PlanRestaurant;
-  date: PlanDate;
-  voterIds: string[];
-};
+export type Proposals = Pick<Plan, 'restaurants' | 'dates'>;
 
-/** Every restaurant × date, with the current members for whom it works. */
-export function tallyOptions(
-  plan: Pick<Plan, 'restaurants' | 'dates'>,
-  ballots: WithId<Ballot>[],
-  memberIds: string[],
-): Option[] {
-  const members = new Set(memberIds);
-  const counted = ballots.filter((ballot) => members.has(ballot.id));
-  return plan.restaurants.flatMap((restaurant) =>
-    plan.dates.map((date) => {
-      const id = `${restaurant.id}_${date.id}`;
-      const voterIds = counted
-        .filter((ballot) => ballot.votes?.[id] === true)
-        .map((ballot) => ballot.id);
-      return { id, restaurant, date, voterIds };
-    }),
+type Pairing = { id: string; restaurant: PlanRestaurant; date: PlanDate };
+
+export type Tally = Pairing & { votes: number };
+
+export type Option = Tally & { voterIds: string[] };
+
+export const datesInOrder = (dates: PlanDate[]) =>
+  [...dates].sort((a, b) => a.startsAt - b.startsAt);
+
+/** Every restaurant in the order added, on every date from the earliest. */
+export function pairingsOf({ restaurants, dates }: Proposals): Pairing[] {
+  const ordered = datesInOrder(dates);
+  return restaurants.flatMap((restaurant) =>
+    ordered.map((date) => ({
+      id: `${restaurant.id}_${date.id}`,
+      restaurant,
+      date,
+    })),
   );
 }
 
-/** Most votes, then the earliest date, then (the sort is stable) the restaurant added first. */
-export function findWinner(options: Option[], now: Instant): Option | null {
-  const ranked = options
-    .filter(
-      (option) => option.voterIds.length > 0 && option.date.startsAt > now,
-    )
-    .sort(
-      (a, b) =>
-        b.voterIds.length - a.voterIds.length ||
-        a.date.startsAt - b.date.startsAt,
+/** One restaurant's row of options, or one date's column. */
+export const lineOf = <T extends Pairing>(options: T[], proposalId: string) =>
+  options.filter(
+    ({ restaurant, date }) =>
+      restaurant.id === proposalId || date.id === proposalId,
+  );
+
+export const isAhead = ({ date }: Pairing, now: Instant) => date.startsAt > now;
+
+export const takesBallots = (plan: Plan, now: Instant) =>
+  plan.state === 'voting' && now < plan.voteDeadline;
+
+/** Each option, with the current members for whom it works, in join order. */
+export function tallyOptions(
+  plan: Proposals,
+  ballots: WithId<Ballot>[],
+  memberIds: string[],
+): Option[] {
+  const votesOf = new Map(ballots.map(({ id, votes }) => [id, votes]));
+  return pairingsOf(plan).map((pairing) => {
+    const voterIds = memberIds.filter(
+      (uid) => votesOf.get(uid)?.[pairing.id] === true,
     );
-  return ranked[0] ?? null;
+    return { ...pairing, voterIds, votes: voterIds.length };
+  });
 }
+
+/**
+ * Most votes, then the earliest date, then (the sort is stable) the restaurant
+ * added first. Dates that have passed come last.
+ */
+export const rankOptions = <T extends Tally>(options: T[], now: Instant) =>
+  [...options].sort(
+    (a, b) =>
+      Number(isAhead(b, now)) - Number(isAhead(a, now)) ||
+      b.votes - a.votes ||
+      a.date.startsAt - b.date.startsAt,
+  );
+
+export const findWinner = <T extends Tally>(options: T[], now: Instant) =>
+  rankOptions(options, now).find(
+    (option) => option.votes > 0 && isAhead(option, now),
+  ) ?? null;

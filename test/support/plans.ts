@@ -1,8 +1,49 @@
-import { restaurantDoc } from '@/lib/places/refs';
 import { loadCatalogue } from '@/functions/places/loadCatalogue';
+import { inboxOf } from '@/lib/notices/refs';
+import { restaurantDoc } from '@/lib/places/refs';
 import { ballotDoc, planDoc } from '@/lib/plans/refs';
-import { tallyOptions } from '@/lib/plans/voting';
+import { pairingsOf } from '@/lib/plans/voting';
 import { DAY } from '@/lib/time';
+
+/** A plan open for votes on `places`, which are proposed by name, and `dates`. */
+export async function setUpVote(
+  server,
+  organizer,
+  groupId,
+  { title = 'Team dinner', places = [], dates = [], ...settings },
+) {
+  const created = await organizer.send('createPlan', {
+    groupId,
+    title,
+    ...settings,
+  });
+  const key = { groupId, ...created };
+  for (const name of places)
+    await organizer.send('proposeByName', { ...key, name });
+  for (const startsAt of dates)
+    await organizer.send('proposeDate', { ...key, startsAt });
+
+  const read = () => server.store.get(planDoc(key));
+  const options = pairingsOf(await read());
+  const optionId = (name, startsAt) =>
+    options.find(
+      ({ restaurant, date }) =>
+        restaurant.name === name && date.startsAt === startsAt,
+    ).id;
+  return {
+    key,
+    read,
+    options,
+    optionId,
+    /** Each choice is `[place, date]`. */
+    vote: (voter, ...choices) =>
+      voter.write(ballotDoc(key, voter.uid), {
+        votes: Object.fromEntries(
+          choices.map((choice) => [optionId(...choice), true]),
+        ),
+      }),
+  };
+}
 
 /** A plan decided for one listed restaurant and time. */
 export async function setUpOuting(
@@ -17,17 +58,21 @@ export async function setUpOuting(
 ) {
   if (!(await server.store.get(restaurantDoc(restaurantId))))
     await loadCatalogue(server);
-  const key = {
-    groupId,
-    ...(await organizer.send('createPlan', { groupId, title })),
-  };
-  await organizer.send('proposeRestaurant', { ...key, restaurantId });
-  await organizer.send('proposeDate', { ...key, startsAt });
-  const plan = await server.store.get(planDoc(key));
-  const [{ id: optionId }] = tallyOptions(plan, [], []);
+  const { key, options } = await setUpVote(server, organizer, groupId, {
+    title,
+    restaurantId,
+    dates: [startsAt],
+  });
+  const optionId = options[0].id;
   await organizer.write(ballotDoc(key, organizer.uid), {
     votes: { [optionId]: true },
   });
-  await organizer.send('closeVoting', { ...key, revision: plan.revision });
+  await organizer.send('closeVoting', { ...key, revision: 0 });
   return { key, optionId };
 }
+
+/** The titles in someone's inbox that start with these words. */
+export const noticesTo = async (server, { uid }, start = '') =>
+  (await server.store.list(inboxOf(uid, 500)))
+    .map(({ title }) => title)
+    .filter((title) => title.startsWith(start));

@@ -1,0 +1,63 @@
+import {
+  cancel,
+  close,
+  handOver,
+  moveDeadline,
+  pick,
+  reopen,
+  type Step,
+} from '@/lib/plans/lifecycle';
+import type { PlanKey } from '@/lib/plans/plan';
+import { refuse } from '@/lib/refusal';
+import type { Call, Handler } from '../core/handler';
+import type { Tx } from '../core/store';
+import { releaseBooking } from '../outings/releaseBooking';
+import { planOfOrganizer } from './access';
+import { readOptions, takeStep } from './steps';
+
+type Found = Awaited<ReturnType<typeof planOfOrganizer>>;
+
+const organize = (
+  call: Call,
+  { revision, ...key }: PlanKey & { revision?: number },
+  choose: (found: Found, tx: Tx) => Step | Promise<Step>,
+) =>
+  call.once(async (tx) => {
+    const found = await planOfOrganizer(tx, key, call.uid);
+    const step = await choose(found, tx);
+    if (revision !== undefined && revision !== found.plan.revision)
+      refuse('aborted', 'The plan has changed. Have another look.');
+    takeStep(tx, call, found, step);
+  });
+
+export const closeVoting: Handler<'closeVoting'> = (input, call) =>
+  organize(call, input, async (found, tx) =>
+    close(found.plan, await readOptions(tx, found), call.now, input.optionId),
+  );
+
+export const pickOption: Handler<'pickOption'> = (input, call) =>
+  organize(call, input, async (found, tx) =>
+    pick(found.plan, await readOptions(tx, found), call.now, input.optionId),
+  );
+
+export const setDeadline: Handler<'setDeadline'> = (input, call) =>
+  organize(call, input, ({ plan }) =>
+    moveDeadline(plan, call.now, input.voteDeadline),
+  );
+
+export const reopenVoting: Handler<'reopenVoting'> = (input, call) =>
+  organize(call, input, ({ plan }) =>
+    reopen(plan, call.now, input.voteDeadline),
+  );
+
+export const handOverPlan: Handler<'handOverPlan'> = (input, call) =>
+  organize(call, input, ({ plan, group }) =>
+    handOver(plan, group.memberIds, input.memberId),
+  );
+
+export const cancelPlan: Handler<'cancelPlan'> = (key, call) =>
+  organize(call, key, async ({ plan }, tx) => {
+    const { fields, news } = cancel(plan);
+    const booking = await releaseBooking(tx, call, plan);
+    return { fields: { ...fields, booking }, news };
+  });

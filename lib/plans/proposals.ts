@@ -1,0 +1,110 @@
+import { LIMITS } from '../limits';
+import { refuse } from '../refusal';
+import { formatDayAndClock, MINUTE, type Instant } from '../time';
+import { stateAfter } from './moves';
+import type { Plan, PlanDate, PlanRestaurant } from './plan';
+import { abandonedAt, checkAhead } from './schedule';
+import { lineOf, takesBallots, type Option, type Proposals } from './voting';
+
+const ROOM = {
+  restaurants: LIMITS.restaurantsPerPlan,
+  dates: LIMITS.datesPerPlan,
+};
+
+export const whyFull = (plan: Proposals, kind: keyof Proposals) =>
+  plan[kind].length < ROOM[kind]
+    ? null
+    : `A plan can have at most ${ROOM[kind]} ${kind}. One has to be removed first.`;
+
+/** After the deadline the organizer still may, to have something to pick. */
+export const mayPropose = (plan: Plan, uid: string, now: Instant) =>
+  takesBallots(plan, now) || plan.organizerId === uid;
+
+function checkMayPropose(plan: Plan, uid: string, now: Instant) {
+  stateAfter(plan, 'propose');
+  if (!mayPropose(plan, uid, now))
+    refuse('failed-precondition', 'Voting has closed.');
+}
+
+function checkRoom(plan: Plan, kind: keyof Proposals) {
+  const full = whyFull(plan, kind);
+  if (full) refuse('resource-exhausted', full);
+}
+
+const spellingOf = (name: string) =>
+  name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/&/g, 'and')
+    .replace(/[\s\p{M}\p{P}]/gu, '');
+
+/** Two branches of a chain share a name, so listed places are told apart by their listing. */
+const isSamePlace = (a: PlanRestaurant, b: PlanRestaurant) =>
+  a.listing && b.listing
+    ? a.listing.restaurantId === b.listing.restaurantId
+    : spellingOf(a.name) === spellingOf(b.name);
+
+export function addRestaurant(plan: Plan, added: PlanRestaurant) {
+  checkMayPropose(plan, added.addedBy, added.addedAt);
+  const twin = plan.restaurants.find((each) => isSamePlace(each, added));
+  if (twin) refuse('already-exists', `${twin.name} is already in this plan.`);
+  checkRoom(plan, 'restaurants');
+  return { restaurants: [...plan.restaurants, added] };
+}
+
+const withDates = (plan: Plan, dates: PlanDate[]): Partial<Plan> => ({
+  dates,
+  ...(plan.awaitingPick && { dueAt: abandonedAt({ ...plan, dates }) }),
+});
+
+export function addDate(plan: Plan, added: PlanDate): Partial<Plan> {
+  checkMayPropose(plan, added.addedBy, added.addedAt);
+  const startsAt = checkAhead(
+    added.startsAt - (added.startsAt % MINUTE),
+    added.addedAt,
+  );
+  if (plan.dates.some((each) => each.startsAt === startsAt))
+    refuse(
+      'already-exists',
+      `${formatDayAndClock(startsAt)} is already in this plan.`,
+    );
+  checkRoom(plan, 'dates');
+  return withDates(plan, [...plan.dates, { ...added, startsAt }]);
+}
+
+export function whyNotRemovable(
+  plan: Plan,
+  options: Option[],
+  { id, addedBy }: PlanRestaurant | PlanDate,
+  uid: string,
+): string | null {
+  if (plan.organizerId === uid) return null;
+  if (addedBy !== uid)
+    return 'Only the organizer, or whoever proposed it, can remove that.';
+  const hasOtherVoters = lineOf(options, id).some(({ voterIds }) =>
+    voterIds.some((voter) => voter !== uid),
+  );
+  return hasOtherVoters
+    ? 'Someone else has voted for that, so only the organizer can remove it.'
+    : null;
+}
+
+export function dropProposal(
+  plan: Plan,
+  options: Option[],
+  { proposalId, uid, now }: { proposalId: string; uid: string; now: Instant },
+): Partial<Plan> {
+  checkMayPropose(plan, uid, now);
+  const proposal =
+    [...plan.restaurants, ...plan.dates].find(({ id }) => id === proposalId) ??
+    refuse('not-found', 'That has already been removed.');
+  const problem = whyNotRemovable(plan, options, proposal, uid);
+  if (problem) refuse('permission-denied', problem);
+  return {
+    restaurants: plan.restaurants.filter((each) => each !== proposal),
+    ...withDates(
+      plan,
+      plan.dates.filter((each) => each !== proposal),
+    ),
+  };
+}

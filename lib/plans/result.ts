@@ -1,0 +1,51 @@
+import { countOf } from '../text';
+import type { Instant } from '../time';
+import type { Decision } from './plan';
+import {
+  isAhead,
+  pairingsOf,
+  rankOptions,
+  type Proposals,
+  type Tally,
+} from './voting';
+
+export const formatVotes = (votes: number) => countOf(votes, 'vote');
+
+/** Why the rule gives this winner. */
+export function explainWin(options: Tally[], winner: Tally, now: Instant) {
+  const rivals = rankOptions(options, now).filter(
+    (option) => option.id !== winner.id && isAhead(option, now),
+  );
+  const [next] = rivals;
+  const votes = formatVotes(winner.votes);
+  if (!next?.votes) return `The only option in the running, with ${votes}.`;
+  if (next.votes < winner.votes)
+    return `Most votes: ${winner.votes}, against ${next.votes} for the next best.`;
+  return next.date.id === winner.date.id
+    ? `Tied at ${winner.votes}; the restaurant added first wins.`
+    : `Tied at ${winner.votes}; the earlier date wins.`;
+}
+
+/** The votes as they stood at the decision, with the chosen option first. */
+export function finalTallies(plan: Proposals, decision: Decision): Tally[] {
+  const tallies = pairingsOf(plan).map((pairing) => ({
+    ...pairing,
+    votes: decision.tallies[pairing.id] ?? 0,
+  }));
+  const isChosen = ({ id }: Tally) => Number(id === decision.optionId);
+  return rankOptions(tallies, decision.decidedAt).sort(
+    (a, b) => isChosen(b) - isChosen(a),
+  );
+}
+
+export function explainDecision(plan: Proposals, decision: Decision): string {
+  const tallies = finalTallies(plan, decision);
+  const [chosen] = tallies;
+  if (decision.how === 'picked' || !chosen)
+    return `Picked by the organizer${chosen?.votes ? `, with ${formatVotes(chosen.votes)}` : ''}.`;
+  const closed =
+    decision.how === 'closed'
+      ? 'The organizer closed voting.'
+      : 'Voting closed at the deadline.';
+  return `${closed} ${explainWin(tallies, chosen, decision.decidedAt)}`;
+}

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useSession } from '@/hooks/useSession';
+import { planKeyIn } from '@/lib/plans/plan';
+import { sendCommand } from '@/services/commands';
+
+/**
+ * Tells the server when a first answer to a plan has arrived, so that the organizer
+ * hears once everyone's has. It follows the outbox, as a vote may be sent from any screen.
+ */
+export function useAnswerReports(): void {
+  const { outbox } = useSession();
+  useEffect(
+    () =>
+      outbox.subscribe(({ change, accepted }) => {
+        const key = planKeyIn(change.path);
+        if (!accepted || !key || !('seenAt' in change.fields)) return;
+        // The vote itself is safe, and the deadline settles the plan regardless.
+        sendCommand('reportAnswer', key).catch(() => {});
+      }),
+    [outbox],
+  );
+}
