@@ -1,6 +1,7 @@
-import { createPages } from '../web/page';
-import { createGroup, joinGroup } from './membership';
+import { finishDepartures } from './depart';
+import * as joining from './joining';
+import * as running from './running';
 
-export const groupHandlers = { createGroup, joinGroup };
-export const groupChores = [];
-export const groupPages = createPages();
+export const groupHandlers = { ...joining, ...running };
+export const groupChores = [finishDepartures];
+export { groupPages } from './pages';

@@ -1,4 +1,5 @@
 import type { Instant } from '../time';
+import { tellApart } from './names';
 
 export const GROUP_TYPES = ['friends', 'family', 'office'] as const;
 export type GroupType = (typeof GROUP_TYPES)[number];
@@ -28,6 +29,31 @@ export type Group = {
   createdAt: Instant;
 };
 
-export function memberName(group: Group, uid: string): string {
-  return group.members[uid]?.name ?? FORMER_MEMBER;
+export type Roster = Pick<Group, 'memberIds' | 'members'>;
+
+const shownNames = new WeakMap<Roster, Map<string, string>>();
+
+function namesIn(group: Roster): Map<string, string> {
+  const names =
+    shownNames.get(group) ??
+    tellApart(
+      group.memberIds.map((id) => ({
+        id,
+        name: group.members[id]?.name ?? FORMER_MEMBER,
+      })),
+    );
+  shownNames.set(group, names);
+  return names;
 }
+
+/** The name to show, which no other member of the group shares. */
+export function memberName(group: Roster, uid: string): string {
+  return namesIn(group).get(uid) ?? FORMER_MEMBER;
+}
+
+/** In join order. */
+export const membersOf = (group: Roster) =>
+  [...namesIn(group)].map(([id, name]) => ({ id, name }));
+
+export const organizesGroup = (group: Roster, uid: string) =>
+  group.members[uid]?.role === 'organizer';

@@ -5,6 +5,3 @@ export const groupDoc = (groupId: string) => docRef<Group>(`groups/${groupId}`);
 
 export const groupsOf = (uid: string) =>
   queryRef<Group>('groups', { where: [['memberIds', 'array-contains', uid]] });
-
-export const inviteDoc = (codeOrToken: string) =>
-  docRef<{ groupId: string }>(`invites/${codeOrToken}`);

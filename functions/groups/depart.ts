@@ -1,0 +1,110 @@
+import { organizesGroup, type Group } from '@/lib/groups/group';
+import { groupDoc } from '@/lib/groups/refs';
+import { successorOf, withoutMember } from '@/lib/groups/roster';
+import { rsvpDoc } from '@/lib/outings/refs';
+import { groupPath, planPath } from '@/lib/paths';
+import type { PlanKey } from '@/lib/plans/plan';
+import { ballotDoc, openPlansOf, planDoc } from '@/lib/plans/refs';
+import type { WithId } from '@/lib/refs';
+import { MINUTE, type Instant } from '@/lib/time';
+import type { Server } from '../core/server';
+import type { Tx } from '../core/store';
+import { notify } from '../notices/notify';
+import { releaseBooking } from '../outings/releaseBooking';
+import { revokeInvite } from './invites';
+import { closedPlansOf, departureDoc, departuresBefore } from './refs';
+
+function deleteAnswers(tx: Tx, key: PlanKey, uid: string) {
+  tx.delete(ballotDoc(key, uid));
+  tx.delete(rsvpDoc(key, uid));
+}
+
+export function tellNewOrganizer(
+  tx: Tx,
+  now: Instant,
+  group: WithId<Group>,
+  uid: string,
+): void {
+  notify(tx, now, [uid], {
+    kind: 'planActivity',
+    title: `You now organize ${group.name}`,
+    body: 'You look after its invite and its members.',
+    path: groupPath(group.id),
+  });
+}
+
+/** All that must happen at the moment a member goes. Reads, then writes. Follow it with `tidyAfter`. */
+export async function takeOut(
+  tx: Tx,
+  server: Server,
+  group: WithId<Group>,
+  uid: string,
+): Promise<void> {
+  const now = server.clock.now();
+  const plans = await tx.list(openPlansOf(group.id));
+  const successor = successorOf(group, uid);
+  tx.set(departureDoc(group.id, uid), { groupId: group.id, uid, at: now });
+
+  if (!successor) {
+    for (const plan of plans) await releaseBooking(tx, server, plan);
+    revokeInvite(tx, group.invite);
+    tx.delete(groupDoc(group.id));
+    // At once, so that the sweep never meets a due plan that has no group.
+    for (const { id } of plans)
+      tx.delete(planDoc({ groupId: group.id, planId: id }));
+    return;
+  }
+
+  tx.update(groupDoc(group.id), withoutMember(group, uid));
+  if (organizesGroup(group, uid)) tellNewOrganizer(tx, now, group, successor);
+  for (const plan of plans) {
+    const key = { groupId: group.id, planId: plan.id };
+    deleteAnswers(tx, key, uid);
+    if (plan.organizerId !== uid) continue;
+    tx.update(planDoc(key), { organizerId: successor });
+    notify(tx, now, [successor], {
+      kind: 'planActivity',
+      title: `You now organize ${plan.title}`,
+      body: 'Its organizer is no longer in the group.',
+      path: planPath(key),
+    });
+  }
+}
+
+/** The part that grows with a group's history, and so stays out of the transaction. */
+export async function tidyAfter(
+  { store }: Server,
+  groupId: string,
+  uid: string,
+): Promise<void> {
+  const [departure, group] = await Promise.all([
+    store.get(departureDoc(groupId, uid)),
+    store.get(groupDoc(groupId)),
+  ]);
+  if (!departure) return;
+  if (!group) await store.deleteTree(groupDoc(groupId));
+  const plans = await store.list(closedPlansOf(groupId));
+  await store.transact(async (tx) => {
+    for (const { id } of plans) deleteAnswers(tx, { groupId, planId: id }, uid);
+    tx.delete(departureDoc(groupId, uid));
+  });
+}
+
+/** Takes a person out of a group, if they are in it. Safe to repeat. */
+export async function departFromGroup(
+  server: Server,
+  groupId: string,
+  uid: string,
+): Promise<void> {
+  await server.store.transact(async (tx) => {
+    const group = await tx.get(groupDoc(groupId));
+    if (group?.memberIds.includes(uid)) await takeOut(tx, server, group, uid);
+  });
+  await tidyAfter(server, groupId, uid);
+}
+
+/** Picks up after a function that stopped between `takeOut` and `tidyAfter`. */
+export async function finishDepartures(server: Server, now: Instant) {
+  const stalled = await server.store.list(departuresBefore(now - MINUTE));
+  for (const { groupId, uid } of stalled) await tidyAfter(server, groupId, uid);
+}

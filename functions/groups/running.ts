@@ -1,0 +1,67 @@
+import type { Group } from '@/lib/groups/group';
+import { groupDoc } from '@/lib/groups/refs';
+import { withOrganizer } from '@/lib/groups/roster';
+import { refuse } from '@/lib/refusal';
+import type { Handler } from '../core/handler';
+import { groupOfMember, groupOfOrganizer } from './access';
+import { takeOut, tellNewOrganizer, tidyAfter } from './depart';
+import { replaceInvite, unusedInvite } from './invites';
+
+function checkOtherMember(group: Group, memberId: string, uid: string) {
+  if (memberId === uid)
+    refuse('invalid-argument', 'Choose a member other than yourself.');
+  if (!group.memberIds.includes(memberId))
+    refuse('not-found', 'That person is no longer in this group.');
+}
+
+export const editGroup: Handler<'editGroup'> = (
+  { groupId, ...details },
+  { once, uid },
+) =>
+  once(async (tx) => {
+    await groupOfOrganizer(tx, groupId, uid);
+    tx.update(groupDoc(groupId), details);
+  });
+
+export const regenerateInvite: Handler<'regenerateInvite'> = (
+  { groupId },
+  { once, uid },
+) =>
+  once(async (tx) => {
+    const group = await groupOfOrganizer(tx, groupId, uid);
+    replaceInvite(tx, group, await unusedInvite(tx));
+  });
+
+export const handOverGroup: Handler<'handOverGroup'> = (
+  { groupId, memberId },
+  { once, uid, now },
+) =>
+  once(async (tx) => {
+    const group = await groupOfOrganizer(tx, groupId, uid);
+    checkOtherMember(group, memberId, uid);
+    tx.update(groupDoc(groupId), withOrganizer(group, memberId));
+    tellNewOrganizer(tx, now, group, memberId);
+  });
+
+export const removeMember: Handler<'removeMember'> = async (
+  { groupId, memberId },
+  call,
+) => {
+  await call.once(async (tx) => {
+    const group = await groupOfOrganizer(tx, groupId, call.uid);
+    checkOtherMember(group, memberId, call.uid);
+    // They hold the old code and link, and could otherwise walk back in.
+    const invite = await unusedInvite(tx);
+    await takeOut(tx, call, group, memberId);
+    replaceInvite(tx, group, invite);
+  });
+  await tidyAfter(call, groupId, memberId);
+};
+
+export const leaveGroup: Handler<'leaveGroup'> = async ({ groupId }, call) => {
+  const { once, uid } = call;
+  await once(async (tx) =>
+    takeOut(tx, call, await groupOfMember(tx, groupId, uid), uid),
+  );
+  await tidyAfter(call, groupId, uid);
+};

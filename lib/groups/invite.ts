@@ -1,0 +1,49 @@
+import { membersOf, organizesGroup, type Group, type GroupType } from './group';
+
+/** Douglas Crockford's base 32: without I, L, O and U. */
+export const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+export const CODE_LENGTH = 6;
+/** 130 bits. */
+const TOKEN_LENGTH = 26;
+
+export const NOT_VALID = 'Code not valid';
+
+export const isCode = (codeOrToken: string) =>
+  codeOrToken.length === CODE_LENGTH;
+
+/** True of every invite, so that no word and no number is one. */
+export const mixesLettersAndDigits = (text: string) =>
+  /\d/.test(text) && /[a-z]/i.test(text);
+
+/** `randomBelow` must be cryptographically strong. */
+export function drawInvite(
+  randomBelow: (bound: number) => number,
+): Group['invite'] {
+  function draw(length: number): string {
+    const text = Array.from(
+      { length },
+      () => ALPHABET[randomBelow(ALPHABET.length)],
+    ).join('');
+    return mixesLettersAndDigits(text) ? text : draw(length);
+  }
+  return { code: draw(CODE_LENGTH), token: draw(TOKEN_LENGTH).toLowerCase() };
+}
+
+/** All that someone outside a group may learn of it. */
+export type Preview = {
+  name: string;
+  type: GroupType;
+  memberCount: number;
+  organizerName: string;
+};
+
+export const previewOf = (group: Group): Preview => ({
+  name: group.name,
+  type: group.type,
+  memberCount: group.memberIds.length,
+  organizerName:
+    membersOf(group).find(({ id }) => organizesGroup(group, id))?.name ?? '',
+});
+
+export const hasInvite = ({ invite }: Group, codeOrToken: string) =>
+  invite.code === codeOrToken || invite.token === codeOrToken;

@@ -1,0 +1,21 @@
+const ACCENTS_AND_BLANKS = /[\u0300-\u036F\s\p{Cf}]/gu;
+
+/** Equal for names that read alike, such as "José" and "jose". */
+export const plainName = (name: string) =>
+  name.normalize('NFKD').replace(ACCENTS_AND_BLANKS, '').toLowerCase();
+
+/** Names by id. The first Ana stays "Ana", and the next becomes "Ana (2)". */
+export function tellApart(people: { id: string; name: string }[]) {
+  const taken = new Set<string>();
+  return new Map(
+    people.map(({ id, name }) => {
+      const plain = plainName(name);
+      const numbered = (count: number) =>
+        count > 1 ? `${plain}(${count})` : plain;
+      let count = 1;
+      while (taken.has(numbered(count))) count++;
+      taken.add(numbered(count));
+      return [id, count > 1 ? `${name} (${count})` : name];
+    }),
+  );
+}

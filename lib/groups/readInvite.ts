@@ -1,0 +1,128 @@
+import { LANDING_KEYS, type Landing } from '../paths';
+import {
+  ALPHABET,
+  CODE_LENGTH,
+  isCode,
+  mixesLettersAndDigits,
+  NOT_VALID,
+} from './invite';
+import { withoutSharedNames } from './messages';
+
+export type Invite = { code: string } | ({ token: string } & Landing);
+
+export type InviteReading = Invite | { problem: string };
+
+const LONGEST_PASTE = 10_000;
+
+const INVISIBLE = /\p{Cf}/gu;
+const DASHES = /[\p{Pd}−ー]/gu;
+const TOKEN = /^[a-z0-9][\w-]{21,63}$/i;
+const LINK = /(?:^|\/)j\/([\w-]*[a-z0-9])(?:\/?(\?\S*))?/gi;
+// Six characters, apart from any other word, with spaces, dots or dashes between.
+const SPREAD = '(?:[a-z0-9][\\s._-]{0,3}){5}[a-z0-9]';
+const ALONE = new RegExp(`^[^\\p{L}\\d]*(${SPREAD})[^\\p{L}\\d]*$`, 'iu');
+const LABELLED = new RegExp(
+  `\\bcode(?: is| ay)?[^\\p{L}\\d]{1,6}(${SPREAD})(?![\\p{L}\\d])`,
+  'giu',
+);
+const WORD = /[\p{L}\d]+(?:-[\p{L}\d]+)*/gu;
+const OTHER_ADDRESS = /[@/]|\w\.\w/;
+// Six characters that a chat is likelier to hold for another reason: Team42, 1230pm, PHP500.
+const EVERYDAY = /^[A-Z][a-z]{2,}\d+$|^\d+([ap]m|[AP]M|pax)$|^(P|PHP|php)\d+$/;
+
+const captures = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map(([, found = '']) => found);
+
+function asCode(typed: string): InviteReading {
+  const code = typed
+    .toUpperCase()
+    .replace(/[^A-Z\d]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+  return isCode(code) && [...code].every((each) => ALPHABET.includes(each))
+    ? { code }
+    : { problem: NOT_VALID };
+}
+
+function landingIn(query: string): Landing {
+  const found = LANDING_KEYS.flatMap((key) =>
+    captures(query, new RegExp(`[?&]${key}=([a-z0-9]+)`, 'gi')).map((id) => [
+      key,
+      id,
+    ]),
+  );
+  return Object.fromEntries(found);
+}
+
+function links(text: string): InviteReading[] {
+  return [...text.matchAll(LINK)].map(([, secret = '', query = '']) => {
+    if (TOKEN.test(secret)) return { token: secret, ...landingIn(query) };
+    return isCode(secret)
+      ? asCode(secret)
+      : { problem: 'That link is not complete. Copy all of it and try again.' };
+  });
+}
+
+function wholeText(text: string): InviteReading[] {
+  const [, code] = ALONE.exec(text) ?? [];
+  if (code) return [asCode(code)];
+  return TOKEN.test(text) && mixesLettersAndDigits(text)
+    ? [{ token: text }]
+    : [];
+}
+
+const isEvenlyGrouped = (typed: string) =>
+  new Set(typed.split(/[\s._-]+/).map((part) => part.length)).size === 1;
+
+/** After the word "code", as long as it is not prose, as in "code please" or "code at 7 pm". */
+const labelledCodes = (text: string) =>
+  captures(text, LABELLED)
+    .filter(isEvenlyGrouped)
+    .filter(
+      (typed) =>
+        /\d/.test(typed) ||
+        (/^[^a-km-z]*[OIl][^a-km-z]*$/.test(typed) && text.includes(':')),
+    )
+    .map(asCode);
+
+const looseCodes = (text: string) =>
+  text
+    .split(/\s/)
+    .filter((part) => !OTHER_ADDRESS.test(part))
+    .flatMap((part) => part.match(WORD) ?? [])
+    .filter((word) => /^[a-z\d]{3}-?[a-z\d]{3}$/i.test(word))
+    .filter((word) => mixesLettersAndDigits(word) && !EVERYDAY.test(word))
+    .map(asCode);
+
+const SUREST_FIRST = [links, wholeText, labelledCodes, looseCodes];
+
+export const secretOf = (invite: Invite) =>
+  'code' in invite ? invite.code : invite.token;
+
+export const isInvite = (reading: InviteReading): reading is Invite =>
+  !('problem' in reading);
+
+/** Finds the one invite in whatever was typed, pasted or opened. */
+export function readInvite(pasted: string): InviteReading {
+  if (pasted.length > LONGEST_PASTE)
+    return { problem: 'That is too long. Paste only the code or the link.' };
+  const text = withoutSharedNames(pasted)
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .replace(DASHES, '-')
+    // Messenger and mail filters wrap a link inside one of their own.
+    .replace(/%(2F|3F|3D|26)/gi, decodeURIComponent)
+    .trim();
+
+  const readings = SUREST_FIRST.map((find) => find(text));
+  for (const invites of readings.map((found) => found.filter(isInvite))) {
+    if (new Set(invites.map(secretOf)).size > 1)
+      return { problem: 'That holds more than one invite. Paste just one.' };
+    if (invites[0]) return invites[0];
+  }
+  return (
+    readings.flat()[0] ?? {
+      problem: `Enter the ${CODE_LENGTH} letters and digits of the code, or paste the link.`,
+    }
+  );
+}

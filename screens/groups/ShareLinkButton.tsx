@@ -1,0 +1,34 @@
+import { IconButton } from '@/components/IconButton';
+import { useLive } from '@/hooks/useLive';
+import { useSession } from '@/hooks/useSession';
+import { landingMessage } from '@/lib/groups/messages';
+import { groupsOf } from '@/lib/groups/refs';
+import { backend } from '@/services/backend';
+import { shareMessage } from './shareMessage';
+
+type Props = {
+  groupId: string;
+  title: string;
+  planId?: string | null;
+  billId?: string;
+};
+
+/** Shares a link that joins the group if need be, then opens the bill or else the plan. */
+export function ShareLinkButton({ groupId, title, planId, billId }: Props) {
+  const groups = useLive(groupsOf(useSession().uid));
+  const group = groups.data?.find(({ id }) => id === groupId);
+  if (!group) return null;
+  const landing = billId
+    ? { bill: billId }
+    : { group: groupId, plan: planId ?? undefined };
+  const { publicUrl } = backend().config;
+  return (
+    <IconButton
+      icon="share"
+      label="Share link"
+      onPress={() =>
+        shareMessage(landingMessage(publicUrl, group, title, landing))
+      }
+    />
+  );
+}
