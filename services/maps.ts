@@ -1,5 +1,4 @@
-import { openURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Position } from './devices';
 
 /** The maps app knows where the phone is, so we never ask for a position. */
@@ -11,7 +10,7 @@ export async function openDirections({
   const pin = `${lat},${lng}`;
   // Android reads a label up to the first closing bracket.
   const label = encodeURIComponent(name.replace(/[()]/g, ''));
-  await openURL(
+  await Linking.openURL(
     Platform.select({
       ios: `https://maps.apple.com/?daddr=${pin}&q=${label}`,
       android: `geo:${pin}?q=${pin}(${label})`,
@@ -23,7 +22,7 @@ export async function openDirections({
 /** For a place that we know only by name. */
 export async function lookUpPlace(name: string): Promise<void> {
   const words = encodeURIComponent(`${name}, Metro Manila`);
-  await openURL(
+  await Linking.openURL(
     Platform.select({
       ios: `https://maps.apple.com/?q=${words}`,
       android: `geo:0,0?q=${words}`,
