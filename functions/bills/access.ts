@@ -1,16 +1,33 @@
-import { runsBill } from '@/lib/bills/bill';
+import { RUNNERS_ONLY, runsBill, type Bill } from '@/lib/bills/bill';
 import { billDoc } from '@/lib/bills/refs';
+import { groupDoc } from '@/lib/groups/refs';
 import { refuse } from '@/lib/refusal';
 import type { Reader } from '../core/store';
 
-export async function draftRunBy(reader: Reader, billId: string, uid: string) {
-  const bill = await reader.get(billDoc(billId));
-  if (!bill || !runsBill(bill, uid))
-    refuse(
-      'permission-denied',
-      "Only the bill's organizer or payer can do that.",
-    );
+function asDraft<B extends Bill>(bill: B): B {
   if (bill.state !== 'draft')
     refuse('failed-precondition', 'This bill is already final.');
   return bill;
+}
+
+export async function billRunBy(reader: Reader, billId: string, uid: string) {
+  const bill = await reader.get(billDoc(billId));
+  if (!bill || !runsBill(bill, uid)) refuse('permission-denied', RUNNERS_ONLY);
+  return bill;
+}
+
+export async function draftRunBy(reader: Reader, billId: string, uid: string) {
+  return asDraft(await billRunBy(reader, billId, uid));
+}
+
+/** A draft and its group, for anyone on the bill or in that group. */
+export async function draftSeenBy(reader: Reader, billId: string, uid: string) {
+  const bill = await reader.get(billDoc(billId));
+  const group = bill && (await reader.get(groupDoc(bill.groupId)));
+  if (
+    !bill ||
+    !(bill.peopleIds.includes(uid) || group?.memberIds.includes(uid))
+  )
+    refuse('permission-denied', 'You are not on this bill.');
+  return { bill: asDraft(bill), group };
 }

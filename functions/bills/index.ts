@@ -1,3 +1,13 @@
-import { createBill, finalizeBill } from './billing';
+import { remindClaims, seatClaimers } from './claiming';
+import { changeBill, createBill, deleteBill, saveReceipt } from './drafting';
+import { finalizeBill } from './finalizing';
 
-export const billHandlers = { createBill, finalizeBill };
+export const billHandlers = {
+  createBill,
+  changeBill,
+  saveReceipt,
+  seatClaimers,
+  remindClaims,
+  finalizeBill,
+  deleteBill,
+};

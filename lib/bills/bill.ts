@@ -4,6 +4,10 @@ import type { Instant } from '../time';
 /** A share of a line, or a count of its units. Zero is no claim. */
 export type Claim = 'share' | number;
 
+/** A percentage in hundredths: 1250 is 12.5%. */
+export type Rate = number;
+export const FULL_RATE = 100_00;
+
 export type BillLine = {
   id: string;
   label: string;
@@ -17,23 +21,48 @@ export type Diner = {
   id: string;
   name: string;
   guest?: boolean;
+  /** The member who brought this guest, and may claim for them. */
+  hostId?: string | null;
   treated?: boolean;
   coveredBy?: string | null;
 };
 
-/** Personal when it names diners, else for the whole table. */
+/** Comes off the diners that it names, or else off the whole table. */
 export type Discount = { label?: string; amount: Centavos; for?: string[] };
 
-export type Charges = {
+export type BillDiscount = Required<Discount> & {
+  id: string;
+  rate: Rate | null;
+  /** A senior citizen's or PWD's, even while nobody has said whose. */
+  personal: boolean;
+};
+
+export const CHARGE_NAMES = ['serviceCharge', 'tax', 'tip'] as const;
+export type ChargeName = (typeof CHARGE_NAMES)[number];
+
+export const CHARGE_LABELS: Record<ChargeName, string> = {
+  serviceCharge: 'Service charge',
+  tax: 'VAT',
+  tip: 'Tip',
+};
+
+export type Charges = Record<ChargeName, Centavos> & {
   subtotal: Centavos;
-  serviceCharge: Centavos;
-  tax: Centavos;
   taxIncluded: boolean;
-  tip: Centavos;
   discounts: Discount[];
 };
 
-export type Bill = Charges & {
+/** A claim set for someone by whoever runs the bill, or by a guest's host. */
+export type Ruling = {
+  lineId: string;
+  /** Null gives the line to every diner. */
+  dinerId: string | null;
+  claim: Claim;
+  /** The first revision of the bill that held it. */
+  revision: number;
+};
+
+export type Bill = Omit<Charges, 'discounts'> & {
   groupId: string;
   planId: string | null;
   title: string;
@@ -46,18 +75,47 @@ export type Bill = Charges & {
   diners: Diner[];
   /** The accounts on this bill: its member diners, organizer and payer. */
   peopleIds: string[];
+  /** The revision at which each member was last taken off the bill. */
+  removedAt: Record<string, number>;
+  /** The accounts that know that the lines are ready to claim. */
+  toldIds: string[];
   lines: BillLine[];
+  rulings: Ruling[];
+  /** Lines whose unclaimed units are divided among all the diners. */
+  restSharedIds: string[];
+  discounts: BillDiscount[];
+  /** A charge given as a percentage follows the subtotal. */
+  rates: Record<ChargeName, Rate | null>;
+  /** While this is null, the subtotal is the sum of the lines. */
+  printedSubtotal: Centavos | null;
   amountDue: Centavos | null;
   photoIds: string[];
+  /** A scan was unsure of its reading, and nobody has saved the lines since. */
+  unchecked?: boolean;
+  /** Reopened after money moved, so it keeps its payer and cannot be deleted. */
+  paymentsMade?: boolean;
   revision: number;
   createdAt: Instant;
 };
 
+/** `seen` is the revision of the bill that the diner was looking at. */
+export type OwnClaim = { claim: Claim; seen: number };
+
 export type Claims = {
-  lines?: Record<string, { claim: Claim; at: Instant }>;
+  lines?: Record<string, OwnClaim>;
   done?: boolean;
   at: Instant;
 };
 
 export const runsBill = (bill: Bill, uid: string) =>
   uid === bill.organizerId || uid === bill.payerId;
+
+export const RUNNERS_ONLY = "Only the bill's organizer or payer can do that.";
+
+export const mayActFor = (bill: Bill, uid: string, diner?: Diner) =>
+  runsBill(bill, uid) || diner?.hostId === uid;
+
+export const findDiner = (
+  { diners }: Pick<Bill, 'diners'>,
+  id?: string | null,
+) => diners.find((diner) => diner.id === id);

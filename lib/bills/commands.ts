@@ -1,12 +1,45 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
 import { idField, revisionField } from '../fields';
+import {
+  billTitleField,
+  centavosField,
+  changesField,
+  modeField,
+  receiptField,
+} from './fields';
+
+const billKey = z.object({ billId: idField });
 
 export const billCommands = {
+  /** `changes` seat the diners. `final` settles an equal split in the same step. */
   createBill: command<{ billId: string }>()(
-    z.object({ groupId: idField, planId: idField }),
+    z.object({
+      groupId: idField,
+      planId: idField.nullable(),
+      title: billTitleField,
+      mode: modeField,
+      total: centavosField.nullable(),
+      changes: changesField,
+      final: z.boolean(),
+    }),
   ),
+  changeBill: command<{ revision: number }>()(
+    billKey.extend({ changes: changesField.min(1) }),
+  ),
+  /** Saves the differences between `base` and `mine`. */
+  saveReceipt: command()(
+    billKey.extend({ base: receiptField, mine: receiptField }),
+  ),
+  /** Makes diners of the members who have claimed a line. */
+  seatClaimers: command()(billKey),
+  remindClaims: command<{ reminded: number }>()(billKey),
+  /** `shares` are those of the preview. */
   finalizeBill: command()(
-    z.object({ billId: idField, revision: revisionField }),
+    billKey.extend({
+      revision: revisionField,
+      shares: z.record(idField, centavosField),
+    }),
   ),
+  deleteBill: command()(billKey),
 };

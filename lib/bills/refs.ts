@@ -1,5 +1,5 @@
-import { docRef, queryRef } from '../refs';
 import type { PlanKey } from '../plans/plan';
+import { docRef, queryRef } from '../refs';
 import type { Bill, Claims } from './bill';
 
 export const billDoc = (billId: string) => docRef<Bill>(`bills/${billId}`);
@@ -11,6 +11,26 @@ export const billsOfPlan = ({ groupId, planId }: PlanKey) =>
       ['planId', '==', planId],
     ],
   });
+
+export const billsOfGroup = (groupId: string, limit: number) =>
+  queryRef<Bill>('bills', {
+    where: [['groupId', '==', groupId]],
+    orderBy: ['createdAt', 'desc'],
+    limit,
+  });
+
+export const draftsOf = (uid: string, limit: number) =>
+  queryRef<Bill>('bills', {
+    where: [
+      ['peopleIds', 'array-contains', uid],
+      ['state', '==', 'draft'],
+    ],
+    orderBy: ['createdAt', 'desc'],
+    limit,
+  });
+
+export const everyBillOf = (uid: string) =>
+  queryRef<Bill>('bills', { where: [['peopleIds', 'array-contains', uid]] });
 
 export const claimsOf = (billId: string) =>
   queryRef<Claims>(`bills/${billId}/claims`);

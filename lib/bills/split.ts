@@ -1,127 +1,71 @@
-import Fraction from 'fraction.js';
 import { sum, type Centavos } from '../money';
-import { billTotal, countClaims, type Table } from './table';
+import { coverChains, dinersCoveredBy } from './covering';
+import { reckon } from './reckon';
+import {
+  billTotal,
+  isOverclaimed,
+  isUnclaimed,
+  sumOfLines,
+  type Table,
+} from './table';
 
 export type Problem =
   | 'unclaimed'
   | 'overclaimed'
   | 'subtotal-gap'
   | 'negative-total'
-  | 'nobody-pays';
+  | 'nobody-pays'
+  | 'cover-circle';
 
-export type Split =
-  { shares: Record<string, Centavos> } | { problems: Problem[] };
+export type Shares = Record<string, Centavos>;
 
-type Seat = { id: string; treated: boolean; own: Fraction; owed: Fraction };
+/** A diner whom another covers has no share of their own. */
+export type Split = { shares: Shares } | { problems: Problem[] };
 
-const ZERO = new Fraction(0);
-const add = (amounts: Fraction[]) => amounts.reduce((a, b) => a.add(b), ZERO);
+const LARGEST_SPREAD_GAP = 1_00;
 
-export const unclaimedLines = (table: Table) =>
-  table.items.filter((line) => {
-    const { unitsLeft, sharers } = countClaims(line);
-    return line.total > 0 && unitsLeft > 0 && sharers === 0;
-  });
+export const isTooWide = (gap: Centavos) => Math.abs(gap) > LARGEST_SPREAD_GAP;
+
+/** How far the lines are above the subtotal. An equal split ignores its lines. */
+export const subtotalGap = ({ mode, items, subtotal }: Table): Centavos =>
+  mode === 'itemized' ? sumOfLines(items) - subtotal : 0;
 
 function findProblems(table: Table): Problem[] {
-  const problems: Problem[] = [];
-  if (table.mode === 'itemized') {
-    if (unclaimedLines(table).length > 0) problems.push('unclaimed');
-    if (
-      table.items
-        .map(countClaims)
-        .some(({ unitsLeft, sharers }) => unitsLeft < Math.min(sharers, 1))
-    ) {
-      problems.push('overclaimed');
-    }
-    if (
-      Math.abs(sum(table.items.map((line) => line.total)) - table.subtotal) >
-      100
-    )
-      problems.push('subtotal-gap');
-  }
-  if (billTotal(table) < 0) problems.push('negative-total');
-  return problems;
-}
-
-function ownPart(table: Table, dinerId: string): Fraction {
-  if (table.mode === 'equal') return new Fraction(1);
-  return add(
-    table.items.map((line) => {
-      const claim = line.claims[dinerId] ?? 0;
-      const { unitsLeft, sharers } = countClaims(line);
-      const units =
-        claim === 'share'
-          ? new Fraction(unitsLeft, sharers)
-          : new Fraction(claim);
-      return units.mul(line.total).div(line.qty);
-    }),
-  );
-}
-
-function spread(
-  amount: Fraction,
-  seats: Seat[],
-  weigh: (seat: Seat) => Fraction,
-) {
-  const whole = add(seats.map(weigh));
-  if (whole.equals(0)) return;
-  for (const seat of seats)
-    seat.owed = seat.owed.add(amount.mul(weigh(seat)).div(whole));
+  const lines = table.mode === 'itemized' ? table.items : [];
+  const checks: [Problem, boolean][] = [
+    ['unclaimed', lines.some(isUnclaimed)],
+    ['overclaimed', lines.some(isOverclaimed)],
+    ['subtotal-gap', isTooWide(subtotalGap(table))],
+    ['negative-total', billTotal(table) < 0],
+  ];
+  return checks.filter(([, found]) => found).map(([problem]) => problem);
 }
 
 export function splitBill(table: Table): Split {
   const problems = findProblems(table);
   if (problems.length > 0) return { problems };
+  const { seats, somebodyPays } = reckon(table);
+  if (!somebodyPays) return { problems: ['nobody-pays'] };
+  const chains = coverChains(table.diners);
+  if (!chains) return { problems: ['cover-circle'] };
 
-  const seats = table.diners.map(({ id, treated = false }) => ({
-    id,
-    treated,
-    own: ownPart(table, id),
-    owed: ZERO,
-  }));
-  const paying = seats.filter((seat) => !seat.treated && seat.own.gt(0));
-  if (paying.length === 0) return { problems: ['nobody-pays'] };
-
-  const total = billTotal(table);
-  const personal = table.discounts.filter((discount) => discount.for?.length);
-  spread(
-    new Fraction(total + sum(personal.map((d) => d.amount))),
-    seats,
-    (seat) => seat.own,
-  );
-  for (const discount of personal) {
-    spread(
-      new Fraction(-discount.amount),
-      seats.filter((seat) => discount.for?.includes(seat.id)),
-      (seat) => seat.own,
-    );
+  const shares = new Map<string, Centavos>();
+  for (const { id, amount } of seats.values()) {
+    const whoPays = chains.get(id)?.at(-1) ?? id;
+    shares.set(whoPays, (shares.get(whoPays) ?? 0) + amount);
   }
-  for (const seat of seats) if (seat.owed.lt(0)) seat.owed = ZERO;
-  spread(
-    new Fraction(total).sub(add(seats.map((seat) => seat.owed))),
-    seats,
-    (seat) => seat.owed,
-  );
+  return { shares: Object.fromEntries(shares) };
+}
 
-  for (const seat of seats.filter(({ treated }) => treated)) {
-    spread(seat.owed, paying, () => new Fraction(1));
-    seat.owed = ZERO;
-  }
+/** A draft as diners see it meanwhile: a gap too wide to finalize is charged to nobody. */
+export const withoutWideGap = (table: Table): Table =>
+  isTooWide(subtotalGap(table))
+    ? { ...table, subtotal: sumOfLines(table.items) }
+    : table;
 
-  let leftover = total - sum(seats.map((seat) => seat.owed.floor().valueOf()));
-  const coverers = new Map(
-    table.diners.map((diner) => [diner.id, diner.coveredBy]),
-  );
-  const whoPays = (id: string): string => {
-    const coverer = coverers.get(id);
-    return coverer ? whoPays(coverer) : id;
-  };
-  const shares: Record<string, Centavos> = {};
-  for (const seat of seats) {
-    const extra = seat.owed.gt(0) && leftover-- > 0 ? 1 : 0;
-    const id = whoPays(seat.id);
-    shares[id] = (shares[id] ?? 0) + seat.owed.floor().valueOf() + extra;
-  }
-  return { shares };
+/** What a diner's claims come to so far, with charges and the people they cover. */
+export function runningTotal(table: Table, dinerId: string): Centavos {
+  const { seats } = reckon(withoutWideGap(table));
+  const covered = dinersCoveredBy(table.diners, dinerId).map(({ id }) => id);
+  return sum([dinerId, ...covered].map((id) => seats.get(id)?.amount ?? 0));
 }

@@ -8,8 +8,8 @@ import { useQueuedWrite } from '@/hooks/useQueuedWrite';
 import { useSession } from '@/hooks/useSession';
 import { runsBill } from '@/lib/bills/bill';
 import { billDoc, claimsDoc, claimsOf } from '@/lib/bills/refs';
-import { splitBill, unclaimedLines } from '@/lib/bills/split';
-import { layTable } from '@/lib/bills/table';
+import { splitBill } from '@/lib/bills/split';
+import { isUnclaimed, layTable } from '@/lib/bills/table';
 import { allOf } from '@/lib/loadable';
 import { formatPesos } from '@/lib/money';
 import { countOf } from '@/lib/text';
@@ -39,6 +39,7 @@ export function BillScreen({ route }: ScreenProps<'Bill'>) {
   const { bill, claims } = loaded.data;
   if (bill.state === 'final') return <SettleView bill={bill} />;
   const table = layTable(bill, claims);
+  const split = splitBill(table);
   async function upload() {
     const [photo] = await pickPhotos('library');
     if (photo)
@@ -47,13 +48,19 @@ export function BillScreen({ route }: ScreenProps<'Bill'>) {
   return (
     <Screen
       title={bill.title}
-      subtitle={`${countOf(unclaimedLines(table).length, 'item')} unclaimed`}
+      subtitle={`${countOf(table.items.filter(isUnclaimed).length, 'item')} unclaimed`}
       footer={
         runsBill(bill, uid) && (
           <Button
             label="Finalize"
             disabled={'problems' in splitBill(table)}
-            onPress={() => finalize.run({ billId, revision: bill.revision })}
+            onPress={() =>
+              finalize.run({
+                billId,
+                revision: bill.revision,
+                shares: 'shares' in split ? split.shares : {},
+              })
+            }
           />
         )
       }
@@ -72,11 +79,11 @@ export function BillScreen({ route }: ScreenProps<'Bill'>) {
             key={line.id}
             title={line.label}
             hint={formatPesos(line.total)}
-            value={uid in line.claims}
+            value={line.claims.has(uid)}
             onChange={(mine) =>
               write({
                 lines: {
-                  [line.id]: { claim: mine ? 'share' : 0, at: Date.now() },
+                  [line.id]: { claim: mine ? 'share' : 0, seen: bill.revision },
                 },
               })
             }

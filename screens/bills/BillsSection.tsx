@@ -3,7 +3,8 @@ import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { useCommand } from '@/hooks/useCommand';
 import { useLive } from '@/hooks/useLive';
-import { billsOfPlan } from '@/lib/bills/refs';
+import { billsOfGroup, billsOfPlan } from '@/lib/bills/refs';
+import { addMembers } from '@/lib/bills/start';
 import type { Group } from '@/lib/groups/group';
 import type { Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
@@ -13,14 +14,23 @@ export function BillsSection({
   plan,
 }: {
   group: WithId<Group>;
-  plan: WithId<Plan>;
+  plan?: WithId<Plan>;
 }) {
   const { navigate } = useNavigation();
-  const key = { groupId: group.id, planId: plan.id };
-  const bills = useLive(billsOfPlan(key));
+  const key = { groupId: group.id, planId: plan?.id ?? null };
+  const bills = useLive(
+    plan ? billsOfPlan({ ...key, planId: plan.id }) : billsOfGroup(group.id, 5),
+  );
   const create = useCommand('createBill');
   async function start() {
-    const outcome = await create.run(key);
+    const outcome = await create.run({
+      ...key,
+      title: plan?.title ?? group.name,
+      mode: 'itemized',
+      total: null,
+      changes: addMembers(group.memberIds),
+      final: false,
+    });
     if (outcome.ok) navigate('Bill', outcome.reply);
   }
   return (

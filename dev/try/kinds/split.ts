@@ -1,42 +1,90 @@
 import { z } from 'zod/v3';
+import { checkLimit } from '@/lib/bills/limits';
+import { sortOutLines } from '@/lib/bills/scanned';
 import { splitBill } from '@/lib/bills/split';
+import { billTotal, sumOfLines, type Table } from '@/lib/bills/table';
+import { Refusal } from '@/lib/refusal';
 import type { Trial } from '..';
 import { readCases } from '../readCases';
 
-const centavos = z.number().int().min(0);
+const count = z.number().int().min(0);
+const charge = count.nullish().transform((amount) => amount ?? 0);
 
 const billCase = z.object({
   mode: z.enum(['equal', 'itemized']),
   diners: z.array(
     z.object({
-      id: z.string(),
-      name: z.string().default(''),
+      id: z.string().min(1),
       treated: z.boolean().optional(),
-      coveredBy: z.string().optional(),
+      coveredBy: z.string().nullish(),
     }),
   ),
   items: z
     .array(
       z.object({
-        id: z.string().default(''),
-        label: z.string(),
-        qty: z.number().int().min(1),
-        total: centavos,
-        claims: z.record(
-          z.union([z.literal('share'), z.number().int().min(0)]),
-        ),
+        label: z.string().default(''),
+        qty: z.number().positive().default(1),
+        total: z.number().int(),
+        claims: z.record(z.union([z.literal('share'), count])).default({}),
       }),
     )
     .default([]),
-  subtotal: centavos,
-  serviceCharge: centavos.default(0),
-  tax: centavos.default(0),
+  subtotal: z.number().int().nullable().default(null),
+  serviceCharge: charge,
+  tax: charge,
   taxIncluded: z.boolean().default(true),
-  tip: centavos.default(0),
+  tip: charge,
   discounts: z
-    .array(z.object({ amount: centavos, for: z.array(z.string()).optional() }))
+    .array(
+      z.object({
+        amount: count,
+        for: z
+          .array(z.string())
+          .nullish()
+          .transform((ids) => ids ?? []),
+      }),
+    )
     .default([]),
 });
 
+function toTable(bill: z.output<typeof billCase>): Table {
+  const { lines, vouchers, subtotal } = sortOutLines(bill.items, bill.subtotal);
+  const items = lines.map((line, index) => ({
+    ...line,
+    id: String(index),
+    claims: new Map(Object.entries(line.claims).filter(([, claim]) => claim)),
+  }));
+  // Whoever claims a line is a diner, listed or not.
+  const unlisted = new Set(
+    bill.mode === 'itemized'
+      ? items.flatMap(({ claims }) => [...claims.keys()])
+      : [],
+  );
+  for (const { id } of bill.diners) unlisted.delete(id);
+  const diners = [...bill.diners, ...[...unlisted].map((id) => ({ id }))];
+  return {
+    ...bill,
+    items,
+    diners: diners.map((diner) => ({ ...diner, name: diner.id })),
+    subtotal: subtotal ?? sumOfLines(items),
+    discounts: [...bill.discounts, ...vouchers],
+  };
+}
+
+function splitWithinLimits(table: Table) {
+  try {
+    checkLimit('lines', table.items.length);
+    checkLimit('diners', table.diners.length);
+    checkLimit('total', billTotal(table));
+    return splitBill(table);
+  } catch (error) {
+    if (error instanceof Refusal) return { problems: [error.message] };
+    throw error;
+  }
+}
+
 export const trial: Trial = (files) =>
-  files.flatMap((file) => readCases(file, billCase)).map(splitBill);
+  files
+    .flatMap((file) => readCases(file, billCase))
+    .map(toTable)
+    .map(splitWithinLimits);

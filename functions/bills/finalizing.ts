@@ -1,0 +1,64 @@
+import type { Bill, Claims } from '@/lib/bills/bill';
+import { nextRevision } from '@/lib/bills/changes';
+import { unseatedClaimers } from '@/lib/bills/claims';
+import { peopleOn, withClaimers } from '@/lib/bills/diners';
+import { isSame } from '@/lib/bills/merge';
+import { claimsOf } from '@/lib/bills/refs';
+import { splitBill, type Shares } from '@/lib/bills/split';
+import { layTable } from '@/lib/bills/table';
+import { describeProblem } from '@/lib/bills/wording';
+import { groupDoc } from '@/lib/groups/refs';
+import type { WithId } from '@/lib/refs';
+import { refuse } from '@/lib/refusal';
+import type { Instant } from '@/lib/time';
+import type { Handler } from '../core/handler';
+import type { Tx } from '../core/store';
+import { issueShares } from '../settle/issueShares';
+import { billRunBy } from './access';
+import { storeBill } from './storeBill';
+
+export function sharesOrRefusal(bill: Bill, claims: WithId<Claims>[]): Shares {
+  const table = layTable(bill, claims);
+  const split = splitBill(table);
+  if ('shares' in split) return split.shares;
+  const problems = split.problems.map((each) => describeProblem(each, table));
+  return refuse('failed-precondition', `${problems.join('. ')}.`);
+}
+
+export async function makeFinal(
+  tx: Tx,
+  now: Instant,
+  bill: WithId<Bill>,
+  shares: Shares,
+) {
+  await issueShares(tx, now, { ...bill, peopleIds: peopleOn(bill) }, shares);
+  storeBill(tx, { ...nextRevision(bill), state: 'final' });
+}
+
+export const finalizeBill: Handler<'finalizeBill'> = (
+  { billId, revision, shares },
+  { once, uid, now },
+) =>
+  once(async (tx) => {
+    const stored = await billRunBy(tx, billId, uid);
+    // A second tap, or a late copy of the first.
+    if (stored.state === 'final') return;
+    if (stored.revision !== revision)
+      refuse(
+        'aborted',
+        'The bill changed after that preview. Check the new shares.',
+      );
+
+    const [claims, group] = await Promise.all([
+      tx.list(claimsOf(billId)),
+      tx.get(groupDoc(stored.groupId)),
+    ]);
+    const bill = withClaimers(stored, unseatedClaimers(stored, claims), group);
+    const current = sharesOrRefusal(bill, claims);
+    if (!isSame(current, shares))
+      refuse(
+        'aborted',
+        'Claims changed after that preview. Check the new shares.',
+      );
+    await makeFinal(tx, now, bill, current);
+  });

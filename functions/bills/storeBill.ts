@@ -1,0 +1,12 @@
+import type { Bill } from '@/lib/bills/bill';
+import { peopleOn } from '@/lib/bills/diners';
+import { checkReceiptLimits } from '@/lib/bills/receipt';
+import { billDoc } from '@/lib/bills/refs';
+import type { WithId } from '@/lib/refs';
+import type { Tx } from '../core/store';
+
+/** Every write of a whole bill goes through here, which keeps its limits and who may read it. */
+export function storeBill(tx: Tx, bill: WithId<Bill>): void {
+  checkReceiptLimits(bill);
+  tx.set(billDoc(bill.id), { ...bill, peopleIds: peopleOn(bill) });
+}
