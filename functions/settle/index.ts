@@ -1,5 +1,31 @@
+import { isDeepStrictEqual } from 'node:util';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import type { Server } from '../core/server';
 import { createPages } from '../web/page';
-import { markPaid, markReceived } from './payments';
+import { refreshPaymentCopies, setPaymentQr } from './paymentCopies';
+import { takeStep } from './payments';
+import { reopenBill } from './reopenBill';
 
-export const settleHandlers = { markPaid, markReceived };
+export const settleHandlers = {
+  markPaid: takeStep('markPaid'),
+  undoPaid: takeStep('undoPaid'),
+  markReceived: takeStep('markReceived'),
+  undoReceived: takeStep('undoReceived'),
+  markNotReceived: takeStep('markNotReceived'),
+  reopenBill,
+  setPaymentQr,
+};
+
 export const settlePages = createPages();
+
+export const settleTriggers = (server: () => Server) => ({
+  // The owner writes their details, perhaps from the outbox long after leaving the screen.
+  copyPaymentDetails: onDocumentUpdated(
+    { document: 'users/{uid}', retry: true },
+    async ({ data, params }) => {
+      const [before, after] = [data?.before, data?.after];
+      if (!isDeepStrictEqual(before?.get('payment'), after?.get('payment')))
+        await refreshPaymentCopies(server().store, params.uid);
+    },
+  ),
+});

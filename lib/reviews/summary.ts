@@ -1,5 +1,6 @@
 import type { PhotoKey } from '../photos';
 import type { Diet } from '../places/diets';
+import type { Opinion } from './review';
 
 export const ASPECTS = ['food', 'ambience', 'service'] as const;
 
@@ -32,4 +33,21 @@ export function averageRating(
       ? stars[aspect]
       : (stars.food + stars.ambience + stars.service) / ASPECTS.length) / count
   );
+}
+
+/** Counts a review into a summary or, with a sign of -1, out of it. */
+export function tally(
+  summary: ReviewSummary,
+  opinion: Opinion | null,
+  sign: 1 | -1,
+): ReviewSummary {
+  if (!opinion) return summary;
+  const stars = { ...summary.stars };
+  for (const aspect of ASPECTS) stars[aspect] += sign * opinion[aspect];
+  const diets = { ...summary.diets };
+  for (const diet of opinion.diets) {
+    diets[diet] = (diets[diet] ?? 0) + sign;
+    if (diets[diet] === 0) delete diets[diet];
+  }
+  return { ...summary, count: summary.count + sign, stars, diets };
 }

@@ -1,14 +1,19 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
 import { idField, revisionField } from '../fields';
+import { photoField } from '../photos';
 
-const shareKey = z.object({
-  billId: idField,
-  dinerId: idField,
-  revision: revisionField,
-});
+const billKey = z.object({ billId: idField });
+const shareKey = billKey.extend({ dinerId: idField });
+const step = command()(shareKey.extend({ revision: revisionField }));
 
 export const settleCommands = {
-  markPaid: command()(shareKey),
-  markReceived: command()(shareKey),
+  markPaid: step,
+  undoPaid: step,
+  markReceived: step,
+  undoReceived: step,
+  markNotReceived: step,
+  reopenBill: command()(billKey.extend({ revision: revisionField })),
+  /** Null removes the image. */
+  setPaymentQr: command()(z.object({ photo: photoField.nullable() })),
 };

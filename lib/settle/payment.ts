@@ -1,3 +1,5 @@
+import type { PhotoKey } from '../photos';
+
 export type PaymentDetails = {
   gcash?: string | null;
   maya?: string | null;
@@ -5,3 +7,35 @@ export type PaymentDetails = {
   bankAccount?: string | null;
   accountName?: string | null;
 };
+
+/** The payer's details as the people on a bill see them. */
+export type PaymentCopy = {
+  billId: string;
+  ownerId: string;
+  details: PaymentDetails;
+  hasQr: boolean;
+};
+
+/** A user has one QR image, and a bill one copy of its payer's. */
+export const qrUnder = (parent: { path: string }): PhotoKey => ({
+  parentPath: parent.path,
+  photoId: 'payment-qr',
+});
+
+/** `number` is what a wallet's field accepts, and `shown` is easier to read. */
+type WayToPay = { label: string; number: string; shown: string };
+
+export function waysToPay(details: PaymentDetails): WayToPay[] {
+  const { gcash, maya, bankName, bankAccount } = details;
+  const way = (label: string, breaks: RegExp, number?: string | null) =>
+    number ? [{ label, number, shown: number.replace(breaks, '$& ') }] : [];
+  const mobileBreaks = /^\d{4}|\d{3}(?=\d{4}$)/g;
+  return [
+    ...way('GCash', mobileBreaks, gcash),
+    ...way('Maya', mobileBreaks, maya),
+    ...way(bankName ?? 'Bank', /\d{4}(?=\d)/g, bankAccount),
+  ];
+}
+
+export const hasWayToPay = (copy: PaymentCopy) =>
+  copy.hasQr || waysToPay(copy.details).length > 0;

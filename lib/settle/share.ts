@@ -1,12 +1,82 @@
-import type { Centavos } from '../money';
+import { sum, type Centavos } from '../money';
 
-/** What one diner owes on a final bill. Its id is the diner's. */
-export type Share = {
-  billId: string;
-  payerId: string;
+/** Money that changed hands: from the diner to the payer or, when negative, back. */
+export type Payment = {
   amount: Centavos;
-  state: 'owed' | 'marked_paid' | 'received';
-  /** The accounts for which this is still open money: the diner's and the payer's. */
-  openFor: string[];
+  /** Its sender said "I paid". Cash that the receiver marked has no such word. */
+  marked: boolean;
+  received: boolean;
+};
+
+/** One diner's account with the payer of a bill. It outlasts a reopening. */
+export type Ledger = {
+  billId: string;
+  billTitle: string;
+  payerId: string;
+  dinerId: string;
+  /** For a diner who paid and was then taken off the bill. */
+  name: string;
+  guest: boolean;
+  /** Those of the diner and the payer who have an account, and so can act and be told. */
+  accountIds: string[];
+  amount: Centavos;
+  payments: Payment[];
   revision: number;
 };
+
+export type ShareState = 'owed' | 'marked_paid' | 'received';
+
+/** A ledger as it is stored, under the diner's id. */
+export type Share = Ledger & {
+  state: ShareState;
+  /** The accounts for which this is still open money. */
+  openFor: string[];
+};
+
+export const totalOf = (payments: Payment[]) =>
+  sum(payments.map(({ amount }) => amount));
+
+/** What the diner has yet to send or, when negative, to get back. */
+export const balanceOf = (ledger: Ledger): Centavos =>
+  ledger.dinerId === ledger.payerId
+    ? 0
+    : ledger.amount - totalOf(ledger.payments);
+
+export const senderOf = (ledger: Ledger, amount: Centavos) =>
+  amount > 0 ? ledger.dinerId : ledger.payerId;
+
+export const receiverOf = (ledger: Ledger, amount: Centavos) =>
+  senderOf(ledger, -amount);
+
+export const otherParty = (ledger: Ledger, id: string) =>
+  id === ledger.payerId ? ledger.dinerId : ledger.payerId;
+
+/** What this person has yet to send to the other. */
+export function dueFrom(ledger: Ledger, id: string): Centavos {
+  const balance = balanceOf(ledger);
+  return senderOf(ledger, balance) === id ? Math.abs(balance) : 0;
+}
+
+/** What this person says they sent, and the other has yet to confirm. */
+export const unconfirmedFrom = (ledger: Ledger, id: string) =>
+  ledger.payments.filter(
+    ({ amount, received }) => !received && senderOf(ledger, amount) === id,
+  );
+
+function stateOf(ledger: Ledger): ShareState {
+  if (balanceOf(ledger) !== 0) return 'owed';
+  return ledger.payments.every(({ received }) => received)
+    ? 'received'
+    : 'marked_paid';
+}
+
+export function toShare(ledger: Ledger): Share {
+  const state = stateOf(ledger);
+  // A payment to a deleted account is never confirmed, so nobody waits for that.
+  const awaited = ledger.payments.some(
+    ({ amount, received }) =>
+      !received && ledger.accountIds.includes(receiverOf(ledger, amount)),
+  );
+  const open = state === 'owed' || awaited;
+  return { ...ledger, state, openFor: open ? ledger.accountIds : [] };
+}

@@ -1,3 +1,7 @@
-export type ReviewRoutes = Record<never, never>;
+import { BlockedAuthorsScreen } from './BlockedAuthorsScreen';
 
-export const reviewScreens = {};
+export type ReviewRoutes = { BlockedAuthors: undefined };
+
+export const reviewScreens = {
+  BlockedAuthors: { path: 'blocked', component: BlockedAuthorsScreen },
+};

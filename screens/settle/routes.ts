@@ -1,3 +1,9 @@
-export type SettleRoutes = Record<never, never>;
+import { MyBillsScreen } from './MyBillsScreen';
+import { PaymentDetailsScreen } from './PaymentDetailsScreen';
 
-export const settleScreens = {};
+export type SettleRoutes = { MyBills: undefined; PaymentDetails: undefined };
+
+export const settleScreens = {
+  MyBills: { path: 'my-bills', component: MyBillsScreen },
+  PaymentDetails: { path: 'payment-details', component: PaymentDetailsScreen },
+};

@@ -1,0 +1,34 @@
+import type { Plan } from '@/lib/plans/plan';
+import { refuse } from '@/lib/refusal';
+import { reviewDoc } from '@/lib/reviews/refs';
+import type { Reader } from '../core/store';
+
+/** The listed place and the time of a plan that is going ahead, or did. */
+export function outingOf({ state, decision }: Plan) {
+  if (state === 'cancelled')
+    refuse('failed-precondition', 'This plan was cancelled.');
+  if (state === 'voting' || !decision)
+    refuse('failed-precondition', 'This plan is not decided yet.');
+  const place =
+    decision.restaurant.listing ??
+    refuse(
+      'failed-precondition',
+      'This place is not in our catalogue, so it takes no check-ins or reviews.',
+    );
+  return { place, startsAt: decision.startsAt };
+}
+
+export const existingReview = async (reader: Reader, reviewId: string) =>
+  (await reader.get(reviewDoc(reviewId))) ??
+  refuse('not-found', 'This review no longer exists.');
+
+export async function reviewOfAuthor(
+  reader: Reader,
+  reviewId: string,
+  uid: string,
+) {
+  const review = await existingReview(reader, reviewId);
+  if (review.authorId !== uid)
+    refuse('permission-denied', 'Only its author can change a review.');
+  return review;
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod/v3';
+import { idField } from '../fields';
+import { DIETS } from '../places/diets';
+import { tidyLine } from '../text';
+import type { Instant } from '../time';
+
+export const REVIEW_LIMITS = {
+  characters: 1000,
+  photos: 6,
+  editDays: 30,
+  postsPerHour: 20,
+  photosPerHour: 60,
+  reportsPerHour: 30,
+} as const;
+
+const starsField = (aspect: string) => {
+  const message = `Give the ${aspect} 1 to 5 stars.`;
+  return z.number().int(message).min(1, message).max(5, message);
+};
+
+const tidyParagraphs = (text: string) =>
+  text
+    .split(/\r\n?|\n/)
+    .map(tidyLine)
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+
+const distinct = <T>(values: T[]) => [...new Set(values)];
+
+/** What a diner writes, checked alike by the form and the server. */
+export const opinionFields = z.object({
+  food: starsField('food'),
+  ambience: starsField('ambience'),
+  service: starsField('service'),
+  text: z
+    .string()
+    .transform(tidyParagraphs)
+    .refine(
+      (text) => [...text].length <= REVIEW_LIMITS.characters,
+      `Use at most ${REVIEW_LIMITS.characters} characters.`,
+    ),
+  diets: z.array(z.enum(DIETS)).transform(distinct),
+  photoIds: z
+    .array(idField)
+    .max(REVIEW_LIMITS.photos, `Add at most ${REVIEW_LIMITS.photos} photos.`)
+    .transform(distinct),
+});
+
+export type Opinion = z.output<typeof opinionFields>;
+
+/** Any signed-in person can read this, so it says nothing of the plan or the group. */
+export type Review = Opinion & {
+  restaurantId: string;
+  authorId: string;
+  authorName: string;
+  hasPhotos: boolean;
+  createdAt: Instant;
+  editedAt: Instant | null;
+  editableUntil: Instant;
+  revision: number;
+};
+
+export const isEditable = (review: Review, now: Instant) =>
+  now <= review.editableUntil;
+
+export const REPORT_REASONS = ['offensive', 'spam', 'private'] as const;
+
+export type ReportReason = (typeof REPORT_REASONS)[number];
