@@ -17,7 +17,7 @@ const NOT_YOURS: Record<StepName, string> = {
 };
 
 export const takeStep =
-  (name: StepName): Handler<StepName> =>
+  <Name extends StepName>(name: Name): Handler<Name> =>
   ({ billId, dinerId, revision }, { once, uid, now }) =>
     once(async (tx) => {
       const [bill, share] = await Promise.all([
