@@ -19,6 +19,9 @@ export function checkInWindow(startsAt: Instant, now: Instant) {
 export const isVerified = (plan: Pick<Plan, 'attendance'>, uid: string) =>
   Boolean(plan.attendance[uid]?.verifiedBy);
 
+export const hasAsked = (plan: Pick<Plan, 'attendance'>, uid: string) =>
+  plan.attendance[uid]?.verifiedBy === null;
+
 export const mayReview = (plan: Plan, uid: string, now: Instant) =>
   plan.decision !== null &&
   now >= plan.decision.startsAt &&

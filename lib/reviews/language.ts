@@ -1,18 +1,70 @@
 import {
+  DataSet,
   englishDataset,
   englishRecommendedTransformers,
+  parseRawPattern,
   RegExpMatcher,
 } from 'obscenity';
 
+// Written as the matcher reads them, with most doubled letters made single.
+const FILIPINO = [
+  'puta',
+  'putang[ ]ina',
+  'putang-ina',
+  'pukinang[ ]ina',
+  'tang[ ]ina',
+  'kingina',
+  'gago',
+  'tarantado',
+  'tarantada',
+  'ulol',
+  'punyeta',
+  'pakyu',
+  'pakshet',
+  'kupal',
+  'hindot',
+  'kantot',
+  'jakol',
+  'burat',
+  'pekpek',
+  'pokpok',
+];
+
+// At a table these are ash, arroz negro, a café cum bar, food porn and a cocktail.
+const HARMLESS = ['abo', 'negro', 'cum', 'porn', 'sex'];
+
+const words = new DataSet<{ originalWord: string }>()
+  .addAll(englishDataset)
+  .removePhrasesIf(({ metadata }) =>
+    HARMLESS.includes(metadata?.originalWord ?? ''),
+  );
+for (const word of FILIPINO)
+  words.addPhrase((phrase) => phrase.addPattern(parseRawPattern(word)));
+
 const matcher = new RegExpMatcher({
-  ...englishDataset.build(),
+  ...words.build(),
   ...englishRecommendedTransformers,
 });
 
+// The matcher also fires inside words: panalo, artisanal, assorted, puttanesca.
+// So a match counts only when the rest of its word is one of these.
+const LEAD_INS = /^(mother|bull|horse|dip|dumb|am|napaka)?$/i;
+const ENDINGS =
+  /^(e?[sd]|ers?|in|ing?|i?on|t?y|g?ots?|holes?|heads?|face|show|ng|n?mo|ka)?$/i;
+
 /** The first word that a public review may not hold, as it was typed. */
 export function findFoulWord(text: string): string | null {
-  const [match] = matcher.getAllMatches(text, true);
-  return match ? text.slice(match.startIndex, match.endIndex + 1) : null;
+  for (const { startIndex, endIndex } of matcher.getAllMatches(text, true)) {
+    const core = text.slice(startIndex, endIndex + 1);
+    const before = /[\p{L}\d]*$/u.exec(text.slice(0, startIndex))?.[0] ?? '';
+    const [, drawnOut = '', , after = ''] =
+      /^((.)\2*)([\p{L}\d]*)/iu.exec(text.slice(endIndex)) ?? [];
+    // A price such as 455 reads as letters too, and two letters are seldom an oath.
+    const isWord = /\p{L}/u.test(core) && core.length > 2;
+    if (isWord && LEAD_INS.test(before) && ENDINGS.test(after))
+      return before + core + drawnOut.slice(1) + after;
+  }
+  return null;
 }
 
 /** A name chosen for friends may not be fit for strangers. */

@@ -6,6 +6,12 @@ export const ASPECTS = ['food', 'ambience', 'service'] as const;
 
 export type Aspect = (typeof ASPECTS)[number];
 
+export const ASPECT_LABELS: Record<Aspect, string> = {
+  food: 'Food',
+  ambience: 'Ambience',
+  service: 'Service',
+};
+
 /** Kept on a restaurant. Whole stars are summed, so that averages never drift. */
 export type ReviewSummary = {
   count: number;

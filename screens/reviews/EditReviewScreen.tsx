@@ -1,0 +1,72 @@
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { StatePanel } from '@/components/StatePanel';
+import { Unloaded } from '@/components/Unloaded';
+import { useCommand } from '@/hooks/useCommand';
+import { useLive } from '@/hooks/useLive';
+import { useNow } from '@/hooks/useNow';
+import { useSavedState } from '@/hooks/useSavedState';
+import { useSession } from '@/hooks/useSession';
+import { allOf } from '@/lib/loadable';
+import { restaurantDoc } from '@/lib/places/refs';
+import { reviewDoc } from '@/lib/reviews/refs';
+import { isEditable, REVIEW_LIMITS, type Opinion } from '@/lib/reviews/review';
+import { toastDone } from '@/utils/toasts';
+import type { ScreenProps } from '../routes';
+import { ReviewForm } from './ReviewForm';
+
+export function EditReviewScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditReview'>) {
+  const { reviewId } = route.params;
+  const { uid } = useSession();
+  const now = useNow();
+  const loaded = allOf({ review: useLive(reviewDoc(reviewId)) });
+  const restaurantId = loaded.data?.review.restaurantId;
+  const place = useLive(restaurantId ? restaurantDoc(restaurantId) : null);
+  const [draft, setDraft] = useSavedState<Opinion>(`review:${reviewId}`);
+  const edit = useCommand('editReview', { inline: true });
+
+  if (loaded.status !== 'ready' || draft === undefined)
+    return (
+      <Screen title="Edit review">
+        {loaded.status === 'ready' ? (
+          <Skeleton />
+        ) : (
+          <Unloaded state={loaded} what="this review" />
+        )}
+      </Screen>
+    );
+
+  const { review } = loaded.data;
+  if (review.authorId !== uid || !isEditable(review, now))
+    return (
+      <Screen title="Edit review">
+        <StatePanel
+          icon="edit-off"
+          title="This review cannot be edited"
+          message={`Only its author can edit a review, for ${REVIEW_LIMITS.editDays} days after posting it.`}
+        />
+      </Screen>
+    );
+
+  async function submit(opinion: Opinion) {
+    const { revision } = review;
+    if (!(await edit.run({ reviewId, revision, opinion })).ok) return;
+    setDraft(null);
+    toastDone('Your review is updated.');
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <ReviewForm
+      placeName={place.data?.name}
+      posted={review}
+      draft={draft ?? review}
+      onDraft={setDraft}
+      onSubmit={submit}
+      sending={edit}
+    />
+  );
+}

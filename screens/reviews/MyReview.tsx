@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Layout';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { Unloaded } from '@/components/Unloaded';
+import { useLive } from '@/hooks/useLive';
+import { useSession } from '@/hooks/useSession';
+import type { Decision, PlanKey } from '@/lib/plans/plan';
+import { reviewDoc, reviewedDoc } from '@/lib/reviews/refs';
+import { formatWhen } from '@/lib/time';
+import { ReviewCard } from './ReviewCard';
+
+type Props = { planKey: PlanKey; decision: Decision; open: boolean };
+
+/** A verified diner's review of this meal, or the way to write it. */
+export function MyReview({ planKey, decision, open }: Props) {
+  const navigation = useNavigation();
+  const { uid } = useSession();
+  const reviewed = useLive(reviewedDoc(uid, planKey.planId));
+  const reviewId = reviewed.data?.reviewId;
+  const review = useLive(reviewId ? reviewDoc(reviewId) : null);
+
+  if (reviewId || reviewed.status === 'loading') {
+    if (review.status !== 'ready')
+      return <Unloaded state={review} what="your review" cards={1} />;
+    return review.data ? (
+      <ReviewCard review={review.data} />
+    ) : (
+      <Banner message="Your review was removed for breaking our terms." />
+    );
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Pill tone="mint" icon="verified" label="Verified diner" />
+      </Row>
+      <Text variant="secondary" color="muted">
+        {open
+          ? `How was ${decision.restaurant.name}? Your review helps the next group choose.`
+          : `You can review it from ${formatWhen(decision.startsAt)}.`}
+      </Text>
+      {open && (
+        <Button
+          small
+          kind="tinted"
+          icon="rate-review"
+          label="Review"
+          onPress={() => navigation.navigate('Review', planKey)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,152 @@
+import { useEffect, useRef } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { FormField } from '@/components/FormField';
+import { Row } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useSession } from '@/hooks/useSession';
+import { DIET_LABELS, DIETS } from '@/lib/places/diets';
+import type { WithId } from '@/lib/refs';
+import { draftPhoto, postedPhoto } from '@/lib/reviews/photos';
+import {
+  opinionFields,
+  REVIEW_LIMITS,
+  type Opinion,
+  type Review,
+} from '@/lib/reviews/review';
+import { ASPECT_LABELS, ASPECTS } from '@/lib/reviews/summary';
+import { PhotosField } from './PhotosField';
+import { StarField } from './StarField';
+import { usePhotoUploads } from './usePhotoUploads';
+
+type Props = {
+  placeName?: string;
+  /** The review that is being edited, if any. */
+  posted?: WithId<Review>;
+  draft: Opinion;
+  onDraft(opinion: Opinion): void;
+  onSubmit(opinion: Opinion): unknown;
+  sending: { busy: boolean; problem: string | null };
+};
+
+export function ReviewForm({
+  placeName,
+  posted,
+  draft,
+  onDraft,
+  onSubmit,
+  sending,
+}: Props) {
+  const { uid } = useSession();
+  const scroller = useRef<ScrollView>(null);
+  const { control, handleSubmit, getValues, setValue, subscribe } =
+    useCheckedForm(opinionFields, draft);
+  const [text, diets, photoIds] = useWatch({
+    control,
+    name: ['text', 'diets', 'photoIds'],
+  });
+  const uploads = usePhotoUploads((photoId) =>
+    setValue('photoIds', [...getValues('photoIds'), photoId]),
+  );
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onDraft(values),
+      }),
+    [subscribe, onDraft],
+  );
+
+  const showStars = () => scroller.current?.scrollTo({ y: 0 });
+
+  return (
+    <Screen
+      title={posted ? 'Edit review' : 'Review'}
+      subtitle={placeName}
+      scrollRef={scroller}
+      footer={
+        <>
+          {!!sending.problem && <Banner tone="red" message={sending.problem} />}
+          <Button
+            label={posted ? 'Save' : 'Post'}
+            busy={sending.busy}
+            disabled={uploads.waiting > 0}
+            onPress={() => handleSubmit(onSubmit, showStars)()}
+          />
+        </>
+      }
+    >
+      <Card>
+        {ASPECTS.map((aspect) => (
+          <Controller
+            key={aspect}
+            control={control}
+            name={aspect}
+            render={({ field, fieldState }) => (
+              <StarField
+                label={ASPECT_LABELS[aspect]}
+                value={field.value}
+                onChange={field.onChange}
+                problem={fieldState.error?.message}
+              />
+            )}
+          />
+        ))}
+      </Card>
+      <FormField
+        control={control}
+        name="text"
+        label="Your review (optional)"
+        placeholder="What should others order? Is it good for a group?"
+        hint={`${[...text].length} of ${REVIEW_LIMITS.characters} characters`}
+        multiline
+      />
+      <PhotosField
+        photos={photoIds.map((id) =>
+          posted?.photoIds.includes(id)
+            ? postedPhoto(posted.id, id)
+            : draftPhoto(uid, id),
+        )}
+        uploads={uploads}
+        onRemove={(removed) =>
+          setValue(
+            'photoIds',
+            photoIds.filter((_, index) => index !== removed),
+          )
+        }
+      />
+      <Text variant="label" color="muted">
+        Good for these diets (tick only what you are sure of)
+      </Text>
+      <Row wrap>
+        {DIETS.map((diet) => (
+          <Chip
+            key={diet}
+            label={DIET_LABELS[diet]}
+            selected={diets.includes(diet)}
+            onPress={() =>
+              setValue(
+                'diets',
+                DIETS.filter(
+                  (each) => diets.includes(each) !== (each === diet),
+                ),
+              )
+            }
+          />
+        ))}
+      </Row>
+      <Text variant="secondary" color="muted">
+        Everyone on Salusalo can read this under your name. Your group and plan
+        stay private. You can edit it for {REVIEW_LIMITS.editDays} days after
+        posting.
+      </Text>
+    </Screen>
+  );
+}

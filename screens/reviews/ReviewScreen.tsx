@@ -1,0 +1,78 @@
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { StatePanel } from '@/components/StatePanel';
+import { Unloaded } from '@/components/Unloaded';
+import { useCommand } from '@/hooks/useCommand';
+import { useLive } from '@/hooks/useLive';
+import { useNow } from '@/hooks/useNow';
+import { useSavedState } from '@/hooks/useSavedState';
+import { useSession } from '@/hooks/useSession';
+import { allOf } from '@/lib/loadable';
+import { planDoc } from '@/lib/plans/refs';
+import { mayReview } from '@/lib/reviews/attendance';
+import type { Opinion } from '@/lib/reviews/review';
+import { toastDone } from '@/utils/toasts';
+import type { ScreenProps } from '../routes';
+import { ReviewForm } from './ReviewForm';
+
+const BLANK: Opinion = {
+  food: 0,
+  ambience: 0,
+  service: 0,
+  text: '',
+  diets: [],
+  photoIds: [],
+};
+
+export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
+  const key = route.params;
+  const { uid } = useSession();
+  const now = useNow();
+  const loaded = allOf({ plan: useLive(planDoc(key)) });
+  const [draft, setDraft] = useSavedState<Opinion>(`review:${key.planId}`);
+  const post = useCommand('postReview', { inline: true });
+  const openPlan = () => navigation.popTo('Plan', key);
+
+  async function submit(opinion: Opinion) {
+    if (!(await post.run({ ...key, opinion })).ok) return;
+    setDraft(null);
+    toastDone('Your review is posted.');
+    if (navigation.isFocused()) openPlan();
+  }
+
+  if (loaded.status !== 'ready' || draft === undefined)
+    return (
+      <Screen title="Review">
+        {loaded.status === 'ready' ? (
+          <Skeleton />
+        ) : (
+          <Unloaded state={loaded} what="this outing" />
+        )}
+      </Screen>
+    );
+
+  const { plan } = loaded.data;
+  if (!mayReview(plan, uid, now))
+    return (
+      <Screen title="Review">
+        <StatePanel
+          icon="verified"
+          title="For verified diners"
+          message="Check in at the restaurant, or ask the organizer to verify you. Reviews open once the meal has started."
+        >
+          <Button kind="tinted" label="Open the plan" onPress={openPlan} />
+        </StatePanel>
+      </Screen>
+    );
+
+  return (
+    <ReviewForm
+      placeName={plan.decision?.restaurant.name}
+      draft={draft ?? BLANK}
+      onDraft={setDraft}
+      onSubmit={submit}
+      sending={post}
+    />
+  );
+}
