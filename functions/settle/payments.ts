@@ -1,10 +1,11 @@
 import { billDoc } from '@/lib/bills/refs';
+import type { CheckedInput } from '@/lib/commands';
 import { refuse } from '@/lib/refusal';
 import { stepNotice } from '@/lib/settle/notices';
 import { shareDoc } from '@/lib/settle/refs';
 import { toShare } from '@/lib/settle/share';
 import { isParty, stepFor, type StepName } from '@/lib/settle/steps';
-import type { Handler } from '../core/handler';
+import type { Call } from '../core/handler';
 import { notify } from '../notices/notify';
 import { preparePaymentCopy } from './paymentCopies';
 
@@ -17,8 +18,11 @@ const NOT_YOURS: Record<StepName, string> = {
 };
 
 export const takeStep =
-  <Name extends StepName>(name: Name): Handler<Name> =>
-  ({ billId, dinerId, revision }, { once, uid, now }) =>
+  (name: StepName) =>
+  (
+    { billId, dinerId, revision }: CheckedInput<StepName>,
+    { once, uid, now }: Call,
+  ) =>
     once(async (tx) => {
       const [bill, share] = await Promise.all([
         tx.get(billDoc(billId)),
