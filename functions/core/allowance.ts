@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { docRef } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
 import { HOUR, type Instant } from '@/lib/time';
+import { counterDoc } from './refs';
 import type { Tx } from './store';
 
 type Allowance = { key: string; perHour: number; refusal: string };
@@ -18,9 +18,7 @@ export async function checkAllowance(
   now: Instant,
   { key, perHour, refusal }: Allowance,
 ) {
-  const counter = docRef<{ uses: Instant[]; expiresAt: Date }>(
-    `counters/${sha256(key)}`,
-  );
+  const counter = counterDoc(sha256(key));
   const uses = ((await tx.get(counter))?.uses ?? []).filter(
     (at) => at > now - HOUR,
   );

@@ -1,8 +1,8 @@
-import { docRef } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
 import { DAY } from '@/lib/time';
 import { deletionDoc } from '../account/refs';
 import type { Call } from './handler';
+import { requestDoc } from './refs';
 import type { Server } from './server';
 import type { Tx } from './store';
 
@@ -15,9 +15,7 @@ export function oncePerRequest(
 ): Call['once'] {
   return <R>(work: (tx: Tx) => Promise<R>) =>
     server.store.transact(async (tx) => {
-      const record = docRef<{ result: R; expiresAt: Date }>(
-        `users/${uid}/requests/${requestKey}`,
-      );
+      const record = requestDoc<R>(uid, requestKey);
       const [earlier, deletion] = await Promise.all([
         tx.get(record),
         tx.get(deletionDoc(uid)),

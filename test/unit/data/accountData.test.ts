@@ -78,6 +78,15 @@ test('reads and queued changes survive a restart with no connection', async (t) 
   );
 });
 
+test('a document seen only in a list opens with no connection', async (t) => {
+  const phone = await openWithSavedBallots(t, createMemoryStorage());
+  const bens = docRef('plans/p/ballots/ben');
+  for (const ref of [bens, MINE]) phone.reads.watch(ref, () => {});
+  await settle();
+  assert.deepEqual(phone.reads.state(bens).data.votes, { a: true });
+  assert.equal(phone.reads.state(MINE).status, 'loading');
+});
+
 test('another account on the device sees and sends none of it', async (t) => {
   const storage = createMemoryStorage();
   await (

@@ -1,0 +1,160 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { allRefs } from '../support/allRefs';
+import { ACTORS, isAllowed, openWorld, WORLD } from './world';
+
+const OWNER = ['owner'];
+const MEMBERS = ['member', 'owner', 'organizer'];
+const ON_THE_BILL = ['owner', 'organizer', 'removed'];
+const MEMBERS_AND_DINERS = [...MEMBERS, 'removed'];
+const SIGNED_IN = ['stranger', ...MEMBERS_AND_DINERS];
+
+const readBy = (actors) => ({ get: actors, list: actors });
+const ownDocument = (fields) => ({
+  data: { v: 1, at: 1, ...fields },
+  create: OWNER,
+  update: OWNER,
+});
+
+/** One document of each collection, and who may do what to it. Whatever is not listed is refused. */
+const TABLE = {
+  'users/owner': {
+    get: OWNER,
+    ...ownDocument({ displayName: 'Ana', createdAt: 1 }),
+  },
+  'users/owner/inbox/x': readBy(OWNER),
+  'users/owner/photos/x': { get: OWNER },
+  'users/owner/reviewed/x': { get: OWNER },
+  'users/owner/requests/x': {},
+  'groups/g': { get: MEMBERS },
+  'groups/g/plans/voting': readBy(MEMBERS),
+  'groups/g/plans/voting/ballots/owner': {
+    ...readBy(MEMBERS),
+    ...ownDocument({ votes: { a: true } }),
+  },
+  'groups/g/plans/decided/rsvps/owner': {
+    ...readBy(MEMBERS),
+    ...ownDocument({ status: 'yes', guests: 0, optionId: 'won' }),
+  },
+  'bills/draft': { get: MEMBERS_AND_DINERS },
+  'bills/draft/claims/owner': {
+    ...readBy(MEMBERS_AND_DINERS),
+    ...ownDocument({ lines: {} }),
+  },
+  'bills/draft/shares/owner': readBy(MEMBERS_AND_DINERS),
+  'bills/draft/photos/x': { get: ON_THE_BILL },
+  'bills/draft/payment/owner': { get: ON_THE_BILL },
+  'restaurants/x': { get: SIGNED_IN },
+  'reviews/owner': readBy(SIGNED_IN),
+  'reviews/owner/photos/x': { get: SIGNED_IN },
+  'appleTokens/owner': {},
+  'counters/owner': {},
+  'deletions/stranger': {},
+  'deliveries/owner': {},
+  'departures/owner': {},
+  'invites/owner': {},
+  'signInCodes/owner': {},
+  'usage/owner': {},
+  'anythingElse/owner': {},
+};
+
+const collectionsIn = (path) =>
+  path.split('/').filter((_, index) => index % 2 === 0);
+
+test('every collection × actor × operation', async (t) => {
+  const { as, store } = await openWorld(t);
+  for (const [
+    path,
+    { data = WORLD[path] ?? { v: 1 }, ...expected },
+  ] of Object.entries(TABLE)) {
+    await t.test(path, async () => {
+      const operations = {
+        create: (document) => document.set(data),
+        get: (document) => document.get({ source: 'server' }),
+        list: (document) => document.parent.get({ source: 'server' }),
+        update: (document) => document.update(data),
+        delete: (document) => document.delete(),
+      };
+      const allowed = {};
+      for (const [operation, attempt] of Object.entries(operations)) {
+        const reset = () =>
+          store({ [path]: operation === 'create' ? null : data });
+        await reset();
+        for (const actor of ACTORS) {
+          if (!(await isAllowed(attempt(as[actor].doc(path))))) continue;
+          (allowed[operation] ??= []).push(actor);
+          if (operation === 'create') await reset();
+        }
+      }
+      assert.deepEqual(allowed, expected);
+    });
+  }
+});
+
+test('the table has every collection that the code or the rules name', async () => {
+  const tabled = Object.keys(TABLE).map((path) =>
+    collectionsIn(path).join('/'),
+  );
+  const inCode = (await allRefs())
+    .filter((ref) => !ref.anyParent)
+    .map((ref) => collectionsIn(ref.path).join('/'));
+  const nesting = [];
+  const inRules = [
+    ...readFileSync('firestore.rules', 'utf8').matchAll(
+      /^ {4}( *)match \/(\w+)\//gm,
+    ),
+  ].map(([, indent, name]) => {
+    nesting.splice(indent.length / 2, Infinity, name);
+    return nesting.join('/');
+  });
+  assert.ok(inRules.includes('groups/plans/ballots'));
+  assert.deepEqual(
+    [...new Set([...inCode, ...inRules])].filter(
+      (collection) => !tabled.includes(collection),
+    ),
+    [],
+  );
+});
+
+test("a query across collections finds only what is one's own", async (t) => {
+  const { as } = await openWorld(t);
+  const queries = {
+    groups: [
+      (db) =>
+        db.collection('groups').where('memberIds', 'array-contains', 'owner'),
+      OWNER,
+    ],
+    bills: [
+      (db) =>
+        db.collection('bills').where('peopleIds', 'array-contains', 'removed'),
+      ['removed'],
+    ],
+    "a group's bills": [
+      (db) => db.collection('bills').where('groupId', '==', 'g'),
+      MEMBERS,
+    ],
+    debts: [
+      (db) =>
+        db
+          .collectionGroup('shares')
+          .where('openFor', 'array-contains', 'owner'),
+      OWNER,
+    ],
+    'all debts': [(db) => db.collectionGroup('shares'), []],
+    'all plans': [(db) => db.collectionGroup('plans'), []],
+    'all photos': [(db) => db.collectionGroup('photos'), []],
+  };
+  for (const [name, [query, expected]] of Object.entries(queries)) {
+    const answers = await Promise.all(
+      ACTORS.map((actor) =>
+        isAllowed(query(as[actor]).get({ source: 'server' })),
+      ),
+    );
+    assert.deepEqual(
+      ACTORS.filter((_, index) => answers[index]),
+      expected,
+      name,
+    );
+  }
+});

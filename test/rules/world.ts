@@ -1,0 +1,89 @@
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { setLogLevel } from 'firebase/firestore';
+import { LOOPBACK, ports } from '@/dev/stack/place';
+
+setLogLevel('silent');
+
+export const ACTORS = [
+  'signedOut',
+  'unverified',
+  'stranger',
+  'member',
+  'owner',
+  'organizer',
+  'removed',
+];
+
+const group = { memberIds: ['organizer', 'owner', 'member'] };
+const openPlan = {
+  organizerId: 'organizer',
+  voteDeadline: Date.now() + 86_400_000,
+};
+
+/** `owner` and `removed` dined, and `member` did not. `removed` has since left the group. */
+export const WORLD = {
+  'groups/g': group,
+  'groups/g/plans/voting': { ...openPlan, state: 'voting', decision: null },
+  'groups/g/plans/decided': {
+    ...openPlan,
+    state: 'decided',
+    decision: { optionId: 'won' },
+  },
+  'bills/draft': {
+    groupId: 'g',
+    state: 'draft',
+    peopleIds: ['organizer', 'owner', 'removed'],
+  },
+};
+
+/** The rules on an empty emulator project, holding WORLD. */
+export async function openWorld(t) {
+  const environment = await initializeTestEnvironment({
+    projectId: `demo-${crypto.randomUUID().slice(0, 18)}`,
+    firestore: {
+      host: LOOPBACK,
+      port: ports.firestore,
+      rules: readFileSync('firestore.rules', 'utf8'),
+    },
+  });
+  t.after(() => environment.cleanup());
+
+  const contextOf = (actor) => {
+    if (actor === 'signedOut') return environment.unauthenticatedContext();
+    // The hardest case: the owner's own uid, but an address that nobody proved.
+    if (actor === 'unverified')
+      return environment.authenticatedContext('owner', {
+        email_verified: false,
+      });
+    return environment.authenticatedContext(actor, { email_verified: true });
+  };
+
+  /** Null deletes. */
+  const store = (documents) =>
+    environment.withSecurityRulesDisabled(async (context) => {
+      const db = context.firestore();
+      await Promise.all(
+        Object.entries(documents).map(([path, data]) =>
+          data ? db.doc(path).set(data) : db.doc(path).delete(),
+        ),
+      );
+    });
+
+  await store(WORLD);
+  return {
+    store,
+    as: Object.fromEntries(
+      ACTORS.map((actor) => [actor, contextOf(actor).firestore()]),
+    ),
+  };
+}
+
+export const isAllowed = (attempt) =>
+  attempt.then(
+    () => true,
+    (error) => {
+      if (error.code !== 'permission-denied') throw error;
+      return false;
+    },
+  );
