@@ -1,5 +1,6 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { APP_LINK_PREFIXES, APP_SCHEME } from './lib/paths';
 import { version } from './package.json';
 import { readSettings } from './scripts/settings';
 import type { AppConfig } from './services/config';
@@ -22,7 +23,6 @@ const extra: AppConfig = {
   hasMapsKey: Boolean(settings.MAPS_KEY_ANDROID),
 };
 
-const LINKED_PATHS = ['/j/', '/groups/', '/bills/'];
 const FACE_ID = 'Salusalo uses Face ID to unlock the app, if you turn that on.';
 
 const collected = (type: string, linked: boolean) => ({
@@ -112,7 +112,7 @@ if (iosClientId) {
 const config: ExpoConfig = {
   name: 'Salusalo',
   slug: 'salusalo',
-  scheme: 'salusalo',
+  scheme: APP_SCHEME,
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
@@ -156,7 +156,7 @@ const config: ExpoConfig = {
         action: 'VIEW',
         autoVerify: true,
         category: ['BROWSABLE', 'DEFAULT'],
-        data: LINKED_PATHS.map((pathPrefix) => ({
+        data: APP_LINK_PREFIXES.map((pathPrefix) => ({
           scheme: 'https',
           host,
           pathPrefix,

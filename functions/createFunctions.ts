@@ -13,6 +13,7 @@ import { accountTriggers } from './account';
 import type { Server } from './core/server';
 import { dispatch } from './dispatch';
 import { noticeTriggers } from './notices';
+import { settleTriggers } from './settle';
 import { sweep } from './sweep';
 import { site } from './web/site';
 
@@ -24,13 +25,11 @@ export function createFunctions(server: () => Server, secrets: string[] = []) {
     onCall(options, async ({ auth, data, rawRequest }) => {
       // Anyone can make a password account for any address, so only a verified one counts.
       const uid = auth?.token.email_verified ? auth.uid : null;
+      // Google's front end adds the last entry. A caller can write the others.
+      const address =
+        rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'local';
       try {
-        return await dispatch(
-          server(),
-          name,
-          { uid, address: rawRequest.ip ?? 'unknown' },
-          data,
-        );
+        return await dispatch(server(), name, { uid, address }, data);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         throw new HttpsError(error.code, error.message, {
@@ -60,5 +59,6 @@ export function createFunctions(server: () => Server, secrets: string[] = []) {
     ),
     ...accountTriggers(server),
     ...noticeTriggers(server),
+    ...settleTriggers(server),
   };
 }

@@ -2,8 +2,8 @@ import { readdirSync } from 'node:fs';
 import { basename, dirname, join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-// Serves as an id, a time, a limit or a plan's key.
-const ANY = Object.assign(new String('1'), { groupId: '1', planId: '1' });
+// Only a ref's shape matters here, so this does for an id, a time, a limit or a key.
+const ANY = '1';
 
 export const sourceFiles = (...folders) =>
   folders
