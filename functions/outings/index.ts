@@ -1,5 +1,21 @@
-import { createPages } from '../web/page';
+import {
+  changeBooking,
+  markBooked,
+  requestBooking,
+  withdrawBooking,
+} from './booking';
+import { addNamedGuest, removeNamedGuest } from './guests';
+import { nudgePendingMembers, remindRsvps } from './nudging';
 
-export const outingHandlers = {};
-export const outingChores = [];
-export const outingPages = createPages();
+export { replyPages as outingPages } from './reply';
+
+export const outingHandlers = {
+  addNamedGuest,
+  removeNamedGuest,
+  remindRsvps,
+  requestBooking,
+  markBooked,
+  changeBooking,
+  withdrawBooking,
+};
+export const outingChores = [nudgePendingMembers];

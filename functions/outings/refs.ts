@@ -1,3 +1,4 @@
+import type { NudgeCounts } from '@/lib/outings/nudges';
 import type { Plan, PlanKey } from '@/lib/plans/plan';
 import { planDoc } from '@/lib/plans/refs';
 import { docRef, queryRef } from '@/lib/refs';
@@ -11,14 +12,12 @@ export const bookingContactDoc = (restaurantId: string) =>
 
 /** One mail to a restaurant, under the hash of the token in its reply link. */
 export const bookingRequestDoc = (requestId: string) =>
-  docRef<PlanKey & { email: string; expiresAt: Date }>(
+  docRef<PlanKey & { email: string; reference: string; expiresAt: Date }>(
     `bookingRequests/${requestId}`,
   );
 
 export const nudgeCountsDoc = (key: PlanKey) =>
-  docRef<{ optionId: string; sent: Record<string, number> }>(
-    `${planDoc(key).path}/nudges/counts`,
-  );
+  docRef<NudgeCounts>(`${planDoc(key).path}/nudges/counts`);
 
 export const plansToNudge = (now: Instant, limit: number) =>
   queryRef<Plan>('plans', {

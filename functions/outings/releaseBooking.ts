@@ -1,4 +1,4 @@
-import { isLive, withdrawn } from '@/lib/outings/booking';
+import { liveBookingOf, withdrawn } from '@/lib/outings/booking';
 import { cancellationMail } from '@/lib/outings/bookingMail';
 import type { Booking } from '@/lib/outings/outing';
 import type { Plan } from '@/lib/plans/plan';
@@ -14,9 +14,10 @@ import { bookingRequestDoc } from './refs';
 export async function releaseBooking(
   tx: Tx,
   { store, clock }: Pick<Server, 'store' | 'clock'>,
-  { booking, decision }: Plan,
+  plan: Plan,
 ): Promise<Booking | null> {
-  if (!booking || !decision || !isLive(booking)) return booking;
+  const booking = liveBookingOf(plan);
+  if (!booking || !plan.decision) return plan.booking;
   const now = clock.now();
   const released = { ...withdrawn(booking), updatedAt: now };
   const asked =
@@ -24,7 +25,7 @@ export async function releaseBooking(
   if (asked)
     queueMail(tx, now, {
       to: asked.email,
-      ...cancellationMail(decision, released),
+      ...cancellationMail(plan.decision, released),
     });
   return released;
 }

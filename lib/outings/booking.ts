@@ -1,21 +1,33 @@
+import type { Plan } from '../plans/plan';
 import type { Booking, Party, Turnout } from './outing';
 
 export const MOST_IN_PARTY = 200;
 
-/** The restaurant holds a table, or has yet to answer. */
-export function isLive(booking: Booking | null): boolean {
-  return !!booking && !['declined', 'withdrawn'].includes(booking.status);
-}
+export const holdsTable = ({ status }: Booking) =>
+  status === 'confirmed' || status === 'manual';
+
+/** The plan's booking, unless it was declined or withdrawn. */
+export const liveBookingOf = ({ booking }: Pick<Plan, 'booking'>) =>
+  booking && (holdsTable(booking) || booking.status === 'requested')
+    ? booking
+    : null;
 
 export const suggestedPartySize = ({ going, maybe }: Turnout) =>
   Math.min(Math.max(going + maybe, 1), MOST_IN_PARTY);
 
-/** What the restaurant has been asked and has not answered. */
-export function openQuestionOf(booking: Booking): Party | null {
-  const asked = booking.change ?? booking;
-  return asked.status === 'requested'
-    ? { partySize: asked.partySize, note: asked.note }
-    : null;
+export const awaitsAnswer = (booking: Booking) =>
+  (booking.change ?? booking).status === 'requested';
+
+/** What the group is asking for, or else what it has. */
+export function partyOf(booking: Booking): Party {
+  const { partySize, note } =
+    booking.change?.status === 'requested' ? booking.change : booking;
+  return { partySize, note };
+}
+
+export function isChange(booking: Booking, { partySize, note }: Party) {
+  const standing = partyOf(booking);
+  return partySize !== standing.partySize || note !== standing.note;
 }
 
 /** A confirmed table stays as it is until the restaurant agrees to the change. */
@@ -36,4 +48,27 @@ export function answered(
 
 export function withdrawn({ change, ...booking }: Booking): Booking {
   return { ...booking, status: 'withdrawn' };
+}
+
+export function describeBooking({ status, partySize, change }: Booking) {
+  const headline = {
+    requested: `Table for ${partySize} requested`,
+    confirmed: `Table for ${partySize} confirmed`,
+    manual: `Table for ${partySize} booked`,
+    declined: 'Request declined',
+    withdrawn: 'Booking withdrawn',
+  }[status];
+  const detail = change
+    ? {
+        requested: `Waiting for the restaurant to confirm a change to a table for ${change.partySize}.`,
+        declined: `The restaurant declined the change to a table for ${change.partySize}.`,
+      }[change.status]
+    : {
+        requested: 'Waiting for the restaurant to answer.',
+        confirmed: 'The restaurant is expecting you.',
+        manual: 'The organizer booked it with the restaurant.',
+        declined: `The restaurant has no table for ${partySize} at that time.`,
+        withdrawn: 'No table is held. RSVPs stay as they were.',
+      }[status];
+  return { headline, detail };
 }

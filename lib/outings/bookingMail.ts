@@ -49,7 +49,7 @@ export function requestMail(request: Request): Letter {
   const opening = !earlier
     ? 'A group on Salusalo would like a table.'
     : booking.change
-      ? `The group would like to change the table for ${earlier.partySize} that you confirmed. If you decline, that table stands.`
+      ? `The group would like to change its booking as below. If you decline, the table for ${earlier.partySize} that you confirmed stands.`
       : `This replaces the request for a table for ${earlier.partySize}.`;
   return letter(
     earlier ? 'Booking change' : 'Booking request',

@@ -1,5 +1,5 @@
 import { planPath } from '../paths';
-import type { Decision, Plan } from '../plans/plan';
+import { keyOfPlan, type Decision, type Plan } from '../plans/plan';
 import type { WithId } from '../refs';
 import { HOUR, type Instant } from '../time';
 
@@ -54,7 +54,7 @@ export function calendarEventOf(
       .join(', '),
     startsAt,
     endsAt: startsAt + MEAL_LENGTH,
-    link: publicUrl + planPath({ groupId: plan.groupId, planId: plan.id }),
+    link: publicUrl + planPath(keyOfPlan(plan)),
     reminderMinutes,
   };
 }

@@ -26,7 +26,11 @@ export type Booking = Party & {
   change?: Party & { status: 'requested' | 'declined' };
 };
 
-export function answerOf(
+/** Decided, and neither over nor cancelled: it takes RSVPs and a booking. */
+export const isUpcoming = (plan: Plan): plan is Plan & { decision: Decision } =>
+  plan.state === 'decided' || plan.state === 'booked';
+
+export function rsvpTo(
   { optionId }: Decision,
   status: RsvpStatus,
   guests: number,

@@ -1,0 +1,61 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { formatPhone } from '@/lib/account/phone';
+import { userDoc } from '@/lib/account/refs';
+import { memberName } from '@/lib/groups/group';
+import { requestMail } from '@/lib/outings/bookingMail';
+import type { Booking } from '@/lib/outings/outing';
+import { DAY } from '@/lib/time';
+import { checkAllowance, sha256 } from '../core/allowance';
+import type { Call } from '../core/handler';
+import type { Tx } from '../core/store';
+import { queueMail } from '../notices/notify';
+import { refuseOnceStarted, type Outing } from './access';
+import { bookingRequestDoc } from './refs';
+
+const REQUESTS_PER_HOUR = 10;
+const LINK_OUTLIVES_OUTING = 7 * DAY;
+
+/** Mails a request or a change with a new reply link, and returns the booking that waits on it. */
+export async function askRestaurant(
+  tx: Tx,
+  { uid, now, settings }: Call,
+  outing: Outing,
+  { wanted, email }: { wanted: Booking; email: string },
+): Promise<Booking> {
+  refuseOnceStarted(outing, now);
+  const { key, group, plan, decision } = outing;
+  const phone = (await tx.get(userDoc(uid)))?.phone;
+  const spend = await checkAllowance(tx, now, {
+    key: `bookings:${uid}`,
+    perHour: REQUESTS_PER_HOUR,
+    refusal: `You can send at most ${REQUESTS_PER_HOUR} booking requests an hour.`,
+  });
+  spend();
+
+  const token = randomBytes(24).toString('hex');
+  const request = {
+    id: sha256(token),
+    reference: wanted.request?.reference ?? `S${randomInt(100_000, 1_000_000)}`,
+  };
+  const booking = { ...wanted, request };
+  tx.set(bookingRequestDoc(request.id), {
+    ...key,
+    email,
+    reference: request.reference,
+    expiresAt: new Date(decision.startsAt + LINK_OUTLIVES_OUTING),
+  });
+  queueMail(tx, now, {
+    to: email,
+    ...requestMail({
+      decision,
+      booking,
+      earlier: wanted.request ? plan.booking : null,
+      guest: {
+        name: memberName(group, uid),
+        phone: phone ? formatPhone(phone) : null,
+      },
+      link: `${settings.publicUrl}/booking/${token}`,
+    }),
+  });
+  return booking;
+}
