@@ -1,46 +1,53 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button } from '@/components/Button';
-import { List, ListRow } from '@/components/List';
 import { Screen } from '@/components/Screen';
-import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { groupsOf } from '@/lib/groups/refs';
 import { countOf } from '@/lib/text';
+import { DraftBills } from '../bills/DraftBills';
+import { InboxButton } from '../notices/InboxButton';
+import { DebtSummary } from '../settle/DebtSummary';
+import { useOpenMoney } from '../settle/useOpenMoney';
+import { AgendaSections } from './AgendaSections';
+import { GroupList } from './GroupList';
+import { useAgenda, type Agenda } from './useAgenda';
+import { Welcome } from './Welcome';
+
+function summaryOf({ waitingCount, upcoming }: Agenda) {
+  if (waitingCount > 0)
+    return countOf(waitingCount, 'plan needs you', 'plans need you');
+  if (upcoming.length > 0)
+    return `${countOf(upcoming.length, 'outing')} coming up`;
+  return undefined;
+}
 
 export function HomeScreen() {
-  const { navigate } = useNavigation();
-  const groups = useLive(groupsOf(useSession().uid));
+  const loaded = useLive(groupsOf(useSession().uid));
+  const groups = [...(loaded.data ?? [])].sort((a, b) =>
+    a.name.localeCompare(b.name),
+  );
+  const agenda = useAgenda(groups);
+  const money = useOpenMoney().data;
+  const hasGroups = groups.length > 0;
+  // Debts outlive the groups that they came from.
+  const showsMoney = hasGroups || !!(money?.youOwe || money?.owedToYou);
   return (
-    <Screen tab title="Salusalo">
-      {groups.status !== 'ready' && (
-        <Unloaded state={groups} what="your groups" />
+    <Screen
+      tab
+      title="Salusalo"
+      subtitle={summaryOf(agenda)}
+      actions={<InboxButton />}
+    >
+      <DraftBills />
+      {hasGroups && <AgendaSections agenda={agenda} groups={groups} />}
+      {showsMoney && <DebtSummary />}
+      {loaded.status !== 'ready' ? (
+        <Unloaded state={loaded} what="your groups" />
+      ) : hasGroups ? (
+        <GroupList groups={groups} />
+      ) : (
+        <Welcome />
       )}
-      {!!groups.data?.length && (
-        <List>
-          {groups.data.map((group) => (
-            <ListRow
-              key={group.id}
-              title={group.name}
-              hint={countOf(group.memberIds.length, 'member')}
-              onPress={() => navigate('Group', { groupId: group.id })}
-            />
-          ))}
-        </List>
-      )}
-      <StatePanel
-        icon="groups"
-        title="Who do you eat with?"
-        message="Start a group, or join one with its code."
-      >
-        <Button label="Create group" onPress={() => navigate('CreateGroup')} />
-        <Button
-          kind="quiet"
-          label="Join with code"
-          onPress={() => navigate('Join', {})}
-        />
-      </StatePanel>
     </Screen>
   );
 }

@@ -1,49 +1,43 @@
-import { Section } from '@/components/Section';
-import { Segmented } from '@/components/Segmented';
+import { Card } from '@/components/Card';
+import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
-import { useQueuedWrite } from '@/hooks/useQueuedWrite';
-import { useSession } from '@/hooks/useSession';
 import type { Group } from '@/lib/groups/group';
-import { currentRsvps } from '@/lib/outings/outing';
-import { rsvpDoc, rsvpsOf } from '@/lib/outings/refs';
-import type { Decision, Plan } from '@/lib/plans/plan';
+import { isUpcoming, turnoutOf } from '@/lib/outings/outing';
+import { rsvpsOf } from '@/lib/outings/refs';
+import { keyOfPlan, type Decision, type Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
+import { space } from '@/theme';
 import { BillsSection } from '../bills/BillsSection';
-
-const ANSWERS = [
-  { value: 'yes', label: 'Yes', tone: 'mint' },
-  { value: 'maybe', label: 'Maybe', tone: 'amber' },
-  { value: 'no', label: 'No', tone: 'red' },
-] as const;
+import { AttendancePanel } from '../reviews/AttendancePanel';
+import { BookingRow } from './BookingRow';
+import { OutingActions } from './OutingActions';
+import { RsvpControl } from './RsvpControl';
+import { RsvpList } from './RsvpList';
 
 type Props = { group: WithId<Group>; plan: WithId<Plan>; decision: Decision };
 
 export function OutingPanel({ group, plan, decision }: Props) {
-  const { uid } = useSession();
-  const key = { groupId: group.id, planId: plan.id };
-  const rsvps = currentRsvps(
-    plan,
-    useLive(rsvpsOf(key)).data ?? [],
-    group.memberIds,
-  );
-  const { write } = useQueuedWrite(
-    rsvpDoc(key, uid),
-    'The plan changed before your RSVP arrived.',
-  );
+  const rsvps = useLive(rsvpsOf(keyOfPlan(plan)));
+  const upcoming = isUpcoming(plan);
   return (
     <>
-      <Section
-        title={`${rsvps.filter(({ status }) => status === 'yes').length} going`}
-      >
-        <Segmented
-          label="Your RSVP"
-          choices={ANSWERS}
-          value={rsvps.find(({ id }) => id === uid)?.status}
-          onChange={(status) =>
-            write({ status, guests: 0, optionId: decision.optionId })
-          }
+      {upcoming && (
+        <Card style={{ paddingTop: space.xs }}>
+          <RsvpControl plan={plan} />
+        </Card>
+      )}
+      <OutingActions plan={plan} decision={decision} />
+      {upcoming && <BookingRow plan={plan} />}
+      {rsvps.status === 'ready' ? (
+        <RsvpList
+          group={group}
+          plan={plan}
+          turnout={turnoutOf(plan, rsvps.data, group.memberIds)}
         />
-      </Section>
+      ) : (
+        <Unloaded state={rsvps} what="the RSVPs" cards={1} />
+      )}
+      <AttendancePanel group={group} plan={plan} decision={decision} />
       <BillsSection group={group} plan={plan} />
     </>
   );

@@ -1,3 +1,11 @@
-export type OutingRoutes = Record<never, never>;
+import type { PlanKey } from '@/lib/plans/plan';
+import { BookingScreen } from './BookingScreen';
 
-export const outingScreens = {};
+export type OutingRoutes = { Booking: PlanKey };
+
+export const outingScreens = {
+  Booking: {
+    path: 'groups/:groupId/plans/:planId/booking',
+    component: BookingScreen,
+  },
+};

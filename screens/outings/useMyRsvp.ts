@@ -1,14 +1,14 @@
 import { useLive } from '@/hooks/useLive';
 import { useQueuedWrite } from '@/hooks/useQueuedWrite';
 import { useSession } from '@/hooks/useSession';
-import { answerOf, isCurrent, type RsvpStatus } from '@/lib/outings/outing';
+import { isCurrent, rsvpTo, type RsvpStatus } from '@/lib/outings/outing';
 import { rsvpDoc } from '@/lib/outings/refs';
-import type { Plan } from '@/lib/plans/plan';
+import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 
 export function useMyRsvp(plan: WithId<Plan>) {
   const { uid } = useSession();
-  const ref = rsvpDoc({ groupId: plan.groupId, planId: plan.id }, uid);
+  const ref = rsvpDoc(keyOfPlan(plan), uid);
   const stored = useLive(ref).data;
   const { write, pending } = useQueuedWrite(
     ref,
@@ -23,7 +23,7 @@ export function useMyRsvp(plan: WithId<Plan>) {
     guests,
     unsent: pending !== null,
     answer(status: RsvpStatus, guestCount = guests) {
-      if (plan.decision) write(answerOf(plan.decision, status, guestCount));
+      if (plan.decision) write(rsvpTo(plan.decision, status, guestCount));
     },
   };
 }

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from '@/components/Icon';
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { Decision, Plan } from '@/lib/plans/plan';
+import type { WithId } from '@/lib/refs';
+import { lookUpPlace, openDirections } from '@/services/maps';
+import { colors, radius, space } from '@/theme';
+import { toastError } from '@/utils/toasts';
+import { useAddToCalendar } from './useAddToCalendar';
+
+type TileProps = { icon: IconName; label: string; onPress(): unknown };
+
+function Tile({ icon, label, onPress }: TileProps) {
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.tile}>
+      <Icon name={icon} size={22} color={colors.sky} />
+      <Text variant="pill" centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type Props = { plan: WithId<Plan>; decision: Decision };
+
+export function OutingActions({ plan, decision }: Props) {
+  const { navigate } = useNavigation();
+  const addToCalendar = useAddToCalendar(plan, decision);
+  const { name, listing } = decision.restaurant;
+  const showTheWay = () =>
+    listing ? openDirections({ name, ...listing }) : lookUpPlace(name);
+  return (
+    <Row wrap>
+      <Tile
+        icon="directions"
+        label="Directions"
+        onPress={() => showTheWay().catch(toastError)}
+      />
+      {plan.open && (
+        <Tile icon="event" label="Add to calendar" onPress={addToCalendar} />
+      )}
+      {listing && (
+        <Tile
+          icon="storefront"
+          label="Restaurant"
+          onPress={() =>
+            navigate('Restaurant', { restaurantId: listing.restaurantId })
+          }
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.input,
+  },
+});

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import { List, ListRow } from '@/components/List';
+import { Pill } from '@/components/Pill';
+import { Section } from '@/components/Section';
+import { useNow } from '@/hooks/useNow';
+import { useSession } from '@/hooks/useSession';
+import { memberName, type Group } from '@/lib/groups/group';
+import { isUpcoming, type Turnout } from '@/lib/outings/outing';
+import { keyOfPlan, type Plan } from '@/lib/plans/plan';
+import type { WithId } from '@/lib/refs';
+import { countOf } from '@/lib/text';
+import { RemindButton } from '../notices/RemindButton';
+import { AddGuestSheet } from './AddGuestSheet';
+import { ANSWERS } from './answers';
+import { NamedGuestRow } from './NamedGuestRow';
+
+const FIRST_ROWS = 8;
+const NO_ANSWER = { label: 'No answer', tone: 'neutral' } as const;
+
+const rowsOf = ({ answers, pendingIds }: Turnout) => [
+  ...ANSWERS.flatMap(({ value, label, tone }) =>
+    answers
+      .filter(({ status }) => status === value)
+      .map(({ id, guests }) => ({ id, guests, label, tone })),
+  ),
+  ...pendingIds.map((id) => ({ id, guests: 0, ...NO_ANSWER })),
+];
+
+type Props = { group: Group; plan: WithId<Plan>; turnout: Turnout };
+
+export function RsvpList({ group, plan, turnout }: Props) {
+  const { uid } = useSession();
+  const now = useNow();
+  const [showsAll, setShowsAll] = useState(false);
+  const [adding, setAdding] = useState(false);
+  const { going, maybe, pendingIds } = turnout;
+  const planKey = keyOfPlan(plan);
+  const mayEdit = plan.organizerId === uid && isUpcoming(plan);
+  const rows = rowsOf(turnout);
+  const shown = showsAll ? rows : rows.slice(0, FIRST_ROWS);
+
+  return (
+    <Section title="RSVPs">
+      <Row wrap>
+        <Pill icon="check-circle" iconTone="mint" label={`${going} going`} />
+        {maybe > 0 && (
+          <Pill icon="help" iconTone="amber" label={`${maybe} maybe`} />
+        )}
+        {pendingIds.length > 0 && plan.open && (
+          <Pill icon="schedule" label={`${pendingIds.length} yet to answer`} />
+        )}
+      </Row>
+      <List>
+        {shown.map(({ id, guests, label, tone }) => {
+          const name = memberName(group, id);
+          return (
+            <View key={id} testID={`rsvp-${id}`}>
+              <ListRow
+                leading={<Avatar person={{ id, name }} size={32} />}
+                title={id === uid ? `${name} (you)` : name}
+                hint={
+                  guests > 0 ? `with ${countOf(guests, 'guest')}` : undefined
+                }
+                trailing={<Pill label={label} tone={tone} />}
+              />
+            </View>
+          );
+        })}
+        {shown.length < rows.length && (
+          <ListRow
+            icon="expand-more"
+            title={`Show ${rows.length - shown.length} more`}
+            trailing={null}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+        {plan.namedGuests.map((guest) => (
+          <NamedGuestRow
+            key={guest.id}
+            planKey={planKey}
+            guest={guest}
+            removable={mayEdit}
+          />
+        ))}
+      </List>
+      {mayEdit && (
+        <Row wrap>
+          <Button
+            small
+            kind="quiet"
+            icon="person-add"
+            label="Add by name"
+            onPress={() => setAdding(true)}
+          />
+          {now < plan.decision.startsAt &&
+            pendingIds.some((id) => id !== uid) && (
+              <RemindButton command="remindRsvps" input={planKey} />
+            )}
+        </Row>
+      )}
+      {adding && (
+        <AddGuestSheet planKey={planKey} onClose={() => setAdding(false)} />
+      )}
+    </Section>
+  );
+}
