@@ -54,7 +54,7 @@ export function formatWhen(instant: Instant): string {
 }
 
 /** Rounded down, so that a countdown never promises more time than there is. */
-export function formatTimeLeft(span: number): string {
+export function formatSpan(span: number): string {
   if (span >= 2 * DAY) return countOf(Math.floor(span / DAY), 'day');
   if (span >= HOUR) return countOf(Math.floor(span / HOUR), 'hour');
   if (span >= MINUTE) return countOf(Math.floor(span / MINUTE), 'minute');

@@ -28,18 +28,22 @@ const WHY_NOT: Record<PlanState, string> = {
   cancelled: 'This plan was cancelled.',
 };
 
-function lookUp({ state, booking }: Standing, move: Move) {
-  const next = (MOVES[move] as Row)[state];
-  if (!next) return { refusal: WHY_NOT[state] };
-  if (move === 'reopen' && booking?.status === 'requested')
-    return { refusal: 'A table has been requested. Withdraw that first.' };
-  return { next };
+const nextState = ({ state }: Standing, move: Move) =>
+  (MOVES[move] as Row)[state];
+
+export function whyNotMove(plan: Standing, move: Move): string | null {
+  if (!nextState(plan, move)) return WHY_NOT[plan.state];
+  if (move === 'reopen' && plan.booking?.status === 'requested')
+    return 'A table has been requested. Withdraw that first.';
+  return null;
 }
 
-export const canMove = (plan: Standing, move: Move): boolean =>
-  lookUp(plan, move).next !== undefined;
+export const canMove = (plan: Standing, move: Move) =>
+  whyNotMove(plan, move) === null;
 
 export function stateAfter(plan: Standing, move: Move): PlanState {
-  const { next, refusal } = lookUp(plan, move);
-  return next ?? refuse('failed-precondition', refusal);
+  const problem = whyNotMove(plan, move);
+  return problem
+    ? refuse('failed-precondition', problem)
+    : nextState(plan, move)!;
 }

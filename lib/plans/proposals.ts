@@ -2,7 +2,7 @@ import { LIMITS } from '../limits';
 import { refuse } from '../refusal';
 import { formatDayAndClock, MINUTE, type Instant } from '../time';
 import { stateAfter } from './moves';
-import type { Plan, PlanDate, PlanRestaurant } from './plan';
+import type { Plan, PlanDate, PlanRestaurant, Proposal } from './plan';
 import { abandonedAt, checkAhead } from './schedule';
 import { lineOf, takesBallots, type Option, type Proposals } from './voting';
 
@@ -75,7 +75,7 @@ export function addDate(plan: Plan, added: PlanDate): Partial<Plan> {
 export function whyNotRemovable(
   plan: Plan,
   options: Option[],
-  { id, addedBy }: PlanRestaurant | PlanDate,
+  { id, addedBy }: Proposal,
   uid: string,
 ): string | null {
   if (plan.organizerId === uid) return null;

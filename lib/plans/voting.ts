@@ -64,6 +64,9 @@ export const rankOptions = <T extends Tally>(options: T[], now: Instant) =>
       a.date.startsAt - b.date.startsAt,
   );
 
+export const mostVotes = (options: Tally[]) =>
+  Math.max(0, ...options.map(({ votes }) => votes));
+
 export const findWinner = <T extends Tally>(options: T[], now: Instant) =>
   rankOptions(options, now).find(
     (option) => option.votes > 0 && isAhead(option, now),

@@ -1,30 +1,120 @@
+import { useState } from 'react';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
 import { FormField } from '@/components/FormField';
+import { Row } from '@/components/Layout';
+import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useCommand } from '@/hooks/useCommand';
+import { useLive } from '@/hooks/useLive';
+import { useNow } from '@/hooks/useNow';
 import { COMMANDS } from '@/lib/commands';
-import type { ScreenProps } from '../routes';
+import { groupDoc } from '@/lib/groups/refs';
+import { restaurantDoc } from '@/lib/places/refs';
+import { planDoc } from '@/lib/plans/refs';
+import { defaultDeadline } from '@/lib/plans/schedule';
+import type { Instant } from '@/lib/time';
+import type { Routes, ScreenProps } from '../routes';
+import { DeadlineChoice } from './DeadlineChoice';
 
-export function NewPlanScreen({ navigation, route }: ScreenProps<'NewPlan'>) {
-  const { groupId } = route.params;
-  const create = useCommand('createPlan');
-  const { control, handleSubmit } = useCheckedForm(COMMANDS.createPlan.input, {
-    groupId,
-    title: '',
-  });
+const TITLES = ['Lunch', 'Dinner', 'Birthday'];
+
+function StartingPlaces({
+  groupId,
+  restaurantId,
+  againFromPlanId: planId,
+}: Routes['NewPlan']) {
+  const restaurant = useLive(
+    restaurantId ? restaurantDoc(restaurantId) : null,
+  ).data;
+  const earlier = useLive(planId ? planDoc({ groupId, planId }) : null).data;
+  const places = restaurant ? [restaurant] : (earlier?.restaurants ?? []);
+  if (places.length === 0) return null;
+  return (
+    <Card>
+      <Text variant="label" color="muted">
+        Starts with
+      </Text>
+      <Row wrap>
+        {places.map(({ id, name }) => (
+          <Pill key={id} icon="restaurant" iconTone="orange" label={name} />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+export function NewPlanScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'NewPlan'>) {
+  const { groupId } = params;
+  const now = useNow();
+  const group = useLive(groupDoc(groupId));
+  const create = useCommand('createPlan', { inline: true });
+  const { control, handleSubmit, setValue } = useCheckedForm(
+    COMMANDS.createPlan.input,
+    { ...params, title: '' },
+  );
+  const [voteDeadline, setVoteDeadline] = useState<Instant | null>(
+    defaultDeadline(now),
+  );
+
   const submit = handleSubmit(async (plan) => {
-    const outcome = await create.run(plan);
+    if (voteDeadline === null) return;
+    const outcome = await create.run({ ...plan, voteDeadline });
     if (outcome.ok) navigation.replace('Plan', { groupId, ...outcome.reply });
   });
+
   return (
     <Screen
       title="New plan"
+      subtitle={group.data?.name}
       footer={
-        <Button label="Create plan" busy={create.busy} onPress={submit} />
+        <>
+          {!!create.problem && <Banner tone="red" message={create.problem} />}
+          <Button
+            label="Create plan"
+            busy={create.busy}
+            disabled={voteDeadline === null}
+            onPress={submit}
+          />
+        </>
       }
     >
-      <FormField control={control} name="title" label="Title" />
+      <Card>
+        <FormField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="What is the occasion?"
+          autoFocus
+          returnKeyType="done"
+          onSubmitEditing={() => submit()}
+        />
+        <Row wrap>
+          {TITLES.map((title) => (
+            <Chip
+              key={title}
+              label={title}
+              onPress={() => setValue('title', title, { shouldValidate: true })}
+            />
+          ))}
+        </Row>
+      </Card>
+      <StartingPlaces {...params} />
+      <Card>
+        <DeadlineChoice
+          label="Vote for"
+          from={now}
+          value={voteDeadline}
+          onChange={setVoteDeadline}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { useLive } from '@/hooks/useLive';
+import type { Group } from '@/lib/groups/group';
+import { keyOfPlan, type Plan } from '@/lib/plans/plan';
+import { ballotsOf } from '@/lib/plans/refs';
+import { findWinner, tallyOptions } from '@/lib/plans/voting';
+import type { WithId } from '@/lib/refs';
+import type { Instant } from '@/lib/time';
+
+/** What every part of the Plan screen is handed. */
+export type PlanView = {
+  group: WithId<Group>;
+  plan: WithId<Plan>;
+  now: Instant;
+};
+
+/** The live count. Each part that shows it calls this, so that a vote repaints only those. */
+export function useVotes({ group: { memberIds }, plan, now }: PlanView) {
+  const ballots = useLive(ballotsOf(keyOfPlan(plan)));
+  const options = useMemo(
+    () => tallyOptions(plan, ballots.data ?? [], memberIds),
+    [plan, ballots.data, memberIds],
+  );
+  return { ballots, options, leader: findWinner(options, now) };
+}
