@@ -1,16 +1,18 @@
-import { runsBill } from '@/lib/bills/bill';
-import { billDoc } from '@/lib/bills/refs';
+import type { Bill } from '@/lib/bills/bill';
 import { refuse } from '@/lib/refusal';
+import { billRunBy } from '../bills/access';
 import type { Reader } from '../core/store';
 
-export async function finalRunBy(reader: Reader, billId: string, uid: string) {
-  const bill = await reader.get(billDoc(billId));
-  if (!bill || !runsBill(bill, uid))
+export function refuseUnlessFinal(bill: Bill | null) {
+  if (bill?.state !== 'final')
     refuse(
-      'permission-denied',
-      "Only the bill's organizer or payer can do that.",
+      'failed-precondition',
+      'This bill is still being worked on. Wait until it is final.',
     );
-  if (bill.state !== 'final')
-    refuse('failed-precondition', 'This bill is not final yet.');
+}
+
+export async function finalRunBy(reader: Reader, billId: string, uid: string) {
+  const bill = await billRunBy(reader, billId, uid);
+  refuseUnlessFinal(bill);
   return bill;
 }

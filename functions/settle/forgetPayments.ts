@@ -1,6 +1,5 @@
-import { FORMER_MEMBER } from '@/lib/groups/group';
 import { shareDoc } from '@/lib/settle/refs';
-import { toShare } from '@/lib/settle/share';
+import { withoutAccount } from '@/lib/settle/share';
 import type { Server } from '../core/server';
 import { deletePaymentCopy } from './paymentCopies';
 import { paymentCopiesOf, sharesOfAccount } from './refs';
@@ -13,15 +12,7 @@ export async function forgetPayments({ store }: Server, uid: string) {
   for (const { billId, dinerId } of await store.list(sharesOfAccount(uid))) {
     await store.transact(async (tx) => {
       const share = await tx.get(shareDoc(billId, dinerId));
-      if (!share) return;
-      tx.set(
-        shareDoc(billId, dinerId),
-        toShare({
-          ...share,
-          name: dinerId === uid ? FORMER_MEMBER : share.name,
-          accountIds: share.accountIds.filter((id) => id !== uid),
-        }),
-      );
+      if (share) tx.set(shareDoc(billId, dinerId), withoutAccount(share, uid));
     });
   }
 }

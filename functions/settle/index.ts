@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import type { Server } from '../core/server';
-import { createPages } from '../web/page';
+import { getGuestLink } from './guestLink';
 import { refreshPaymentCopies, setPaymentQr } from './paymentCopies';
-import { takeStep } from './payments';
+import { remindDebts, takeStep } from './payments';
 import { reopenBill } from './reopenBill';
 
 export const settleHandlers = {
@@ -13,10 +13,12 @@ export const settleHandlers = {
   undoReceived: takeStep('undoReceived'),
   markNotReceived: takeStep('markNotReceived'),
   reopenBill,
+  remindDebts,
+  getGuestLink,
   setPaymentQr,
 };
 
-export const settlePages = createPages();
+export { guestPage as settlePages } from './guestPage';
 
 export const settleTriggers = (server: () => Server) => ({
   // The owner writes their details, perhaps from the outbox long after leaving the screen.

@@ -5,22 +5,19 @@ import type { WithId } from '@/lib/refs';
 import { sharesFor } from '@/lib/settle/issue';
 import { finalNotice } from '@/lib/settle/notices';
 import { shareDoc, sharesOf } from '@/lib/settle/refs';
-import { isParty } from '@/lib/settle/steps';
+import { isParty } from '@/lib/settle/share';
 import type { Instant } from '@/lib/time';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
 import { preparePaymentCopy } from './paymentCopies';
 
-/**
- * Turns a split into debts. It reads, so call it before the transaction's first write.
- * Returns the final bill's `peopleIds`, which keep a removed diner who had paid.
- */
+/** Turns a split into debts. It reads, so call it before the transaction's first write. */
 export async function issueShares(
   tx: Tx,
   now: Instant,
   bill: WithId<Bill>,
   amounts: Record<string, Centavos>,
-): Promise<string[]> {
+) {
   const [earlier, writePaymentCopy] = await Promise.all([
     tx.list(sharesOf(bill.id)),
     preparePaymentCopy(tx, bill.id, bill.payerId),
@@ -30,19 +27,17 @@ export async function issueShares(
   const users = await tx.getAll([...uids].map(userDoc));
   const accountIds = users.flatMap((user) => user?.id ?? []);
   const shares = sharesFor({ bill, amounts, earlier, accountIds });
+  const dropped = earlier
+    .filter(({ id }) => !shares.some(({ dinerId }) => dinerId === id))
+    .map((share) => ({ ...share, billTitle: bill.title, amount: 0 }));
 
   writePaymentCopy();
-  for (const { dinerId } of earlier) {
-    if (!shares.some((share) => share.dinerId === dinerId))
-      tx.delete(shareDoc(bill.id, dinerId));
-  }
-  for (const share of shares) {
+  for (const share of shares) tx.set(shareDoc(bill.id, share.dinerId), share);
+  for (const { dinerId } of dropped) tx.delete(shareDoc(bill.id, dinerId));
+  for (const share of [...shares, ...dropped]) {
     const { dinerId } = share;
-    tx.set(shareDoc(bill.id, dinerId), share);
     const notice = finalNotice(share, earlier.length > 0);
     if (notice && dinerId !== bill.payerId && isParty(share, dinerId))
       notify(tx, now, [dinerId], notice);
   }
-  const parties = shares.flatMap((share) => share.accountIds);
-  return [...new Set([...bill.peopleIds, ...parties])];
 }

@@ -1,12 +1,14 @@
 import { billDoc } from '@/lib/bills/refs';
 import type { CheckedInput } from '@/lib/commands';
 import { refuse } from '@/lib/refusal';
-import { stepNotice } from '@/lib/settle/notices';
-import { shareDoc } from '@/lib/settle/refs';
-import { toShare } from '@/lib/settle/share';
-import { isParty, stepFor, type StepName } from '@/lib/settle/steps';
-import type { Call } from '../core/handler';
+import { debtReminder, stepNotice } from '@/lib/settle/notices';
+import { shareDoc, sharesOf } from '@/lib/settle/refs';
+import { debtorsAmong, isParty, toShare } from '@/lib/settle/share';
+import { stepFor, type StepName } from '@/lib/settle/steps';
+import type { Call, Handler } from '../core/handler';
 import { notify } from '../notices/notify';
+import { sendReminder } from '../notices/remind';
+import { finalRunBy, refuseUnlessFinal } from './access';
 import { preparePaymentCopy } from './paymentCopies';
 
 const NOT_YOURS: Record<StepName, string> = {
@@ -33,11 +35,7 @@ export const takeStep =
           'permission-denied',
           'Only the diner and the payer can settle a share.',
         );
-      if (bill?.state !== 'final')
-        refuse(
-          'failed-precondition',
-          'This bill is being corrected. Wait until it is final again.',
-        );
+      refuseUnlessFinal(bill);
       if (share.revision !== revision)
         refuse('aborted', 'This share has changed. Have another look.');
       const { amount, payments } =
@@ -56,3 +54,16 @@ export const takeStep =
       const others = share.accountIds.filter((id) => id !== uid);
       notify(tx, now, others, stepNotice(share, name, amount));
     });
+
+export const remindDebts: Handler<'remindDebts'> = (
+  { billId },
+  { once, uid, now },
+) =>
+  once(async (tx) => {
+    const bill = await finalRunBy(tx, billId, uid);
+    return sendReminder(tx, now, {
+      subject: `debts:${billId}`,
+      userIds: debtorsAmong(await tx.list(sharesOf(billId)), uid),
+      notice: debtReminder({ billId, billTitle: bill.title }),
+    });
+  });

@@ -20,7 +20,7 @@ export const reopenBill: Handler<'reopenBill'> = (
 
     tx.update(billDoc(billId), {
       state: 'draft',
-      ...{ paymentsMade: shares.some(({ payments }) => payments.length > 0) },
+      paymentsMade: shares.some(({ payments }) => payments.length > 0),
       revision: revision + 1,
     });
     for (const { dinerId } of shares)

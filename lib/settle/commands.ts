@@ -14,6 +14,8 @@ export const settleCommands = {
   undoReceived: step,
   markNotReceived: step,
   reopenBill: command()(billKey.extend({ revision: revisionField })),
+  remindDebts: command<{ reminded: number }>()(billKey),
+  getGuestLink: command<{ url: string }>()(shareKey),
   /** Null removes the image. */
   setPaymentQr: command()(z.object({ photo: photoField.nullable() })),
 };

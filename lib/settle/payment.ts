@@ -1,3 +1,4 @@
+import { formatAmount, type Centavos } from '../money';
 import type { PhotoKey } from '../photos';
 
 export type PaymentDetails = {
@@ -39,3 +40,7 @@ export function waysToPay(details: PaymentDetails): WayToPay[] {
 
 export const hasWayToPay = (copy: PaymentCopy) =>
   copy.hasQr || waysToPay(copy.details).length > 0;
+
+/** `1234.50`: a wallet's amount field takes no peso sign or comma. */
+export const amountToPaste = (amount: Centavos) =>
+  formatAmount(amount).replaceAll(',', '');

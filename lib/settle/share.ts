@@ -1,3 +1,4 @@
+import { FORMER_MEMBER } from '../groups/group';
 import { sum, type Centavos } from '../money';
 
 /** Money that changed hands: from the diner to the payer or, when negative, back. */
@@ -24,7 +25,7 @@ export type Ledger = {
   revision: number;
 };
 
-export type ShareState = 'owed' | 'marked_paid' | 'received';
+type ShareState = 'owed' | 'marked_paid' | 'received';
 
 /** A ledger as it is stored, under the diner's id. */
 export type Share = Ledger & {
@@ -42,11 +43,14 @@ export const balanceOf = (ledger: Ledger): Centavos =>
     ? 0
     : ledger.amount - totalOf(ledger.payments);
 
-export const senderOf = (ledger: Ledger, amount: Centavos) =>
+const senderOf = (ledger: Ledger, amount: Centavos) =>
   amount > 0 ? ledger.dinerId : ledger.payerId;
 
 export const receiverOf = (ledger: Ledger, amount: Centavos) =>
   senderOf(ledger, -amount);
+
+export const isParty = (ledger: Ledger, uid: string) =>
+  ledger.accountIds.includes(uid);
 
 export const otherParty = (ledger: Ledger, id: string) =>
   id === ledger.payerId ? ledger.dinerId : ledger.payerId;
@@ -62,6 +66,13 @@ export const unconfirmedFrom = (ledger: Ledger, id: string) =>
   ledger.payments.filter(
     ({ amount, received }) => !received && senderOf(ledger, amount) === id,
   );
+
+/** The accounts, other than this person's, that have yet to pay. */
+export const debtorsAmong = (ledgers: Ledger[], uid: string) =>
+  ledgers
+    .filter((each) => balanceOf(each) > 0 && isParty(each, each.dinerId))
+    .map(({ dinerId }) => dinerId)
+    .filter((dinerId) => dinerId !== uid);
 
 function stateOf(ledger: Ledger): ShareState {
   if (balanceOf(ledger) !== 0) return 'owed';
@@ -80,3 +91,17 @@ export function toShare(ledger: Ledger): Share {
   const open = state === 'owed' || awaited;
   return { ...ledger, state, openFor: open ? ledger.accountIds : [] };
 }
+
+/** A share after one of its two parties has deleted their account. */
+export function withoutAccount(share: Share, uid: string): Share {
+  const left = toShare({
+    ...share,
+    name: share.dinerId === uid ? FORMER_MEMBER : share.name,
+    accountIds: share.accountIds.filter((id) => id !== uid),
+  });
+  // The shares of a reopened bill stay out of the totals.
+  return share.openFor.length > 0 ? left : { ...left, openFor: [] };
+}
+
+export const hasGuestPage = (share: Share) =>
+  share.guest && share.state !== 'received';

@@ -1,7 +1,8 @@
-import type { Centavos } from '../money';
+import { formatPesos, type Centavos } from '../money';
 import {
   balanceOf,
   dueFrom,
+  isParty,
   otherParty,
   receiverOf,
   totalOf,
@@ -72,11 +73,23 @@ const RULES: Record<StepName, Rule> = {
     drop(ledger, unconfirmedFrom(ledger, other)),
 };
 
-export const isParty = (ledger: Ledger, uid: string) =>
-  ledger.accountIds.includes(uid);
-
 /** What this step would do if this person took it now. Null when they cannot. */
 export const stepFor = (ledger: Ledger, name: StepName, uid: string) =>
   isParty(ledger, uid)
     ? RULES[name](ledger, uid, otherParty(ledger, uid))
     : null;
+
+/** The step that moves a share towards settled. `urgent` when the other party waits for it. */
+export function nextStep(ledger: Ledger, uid: string) {
+  const name: StepName = stepFor(ledger, 'markPaid', uid)
+    ? 'markPaid'
+    : 'markReceived';
+  const step = stepFor(ledger, name, uid);
+  if (!step) return null;
+  const amount = formatPesos(step.amount);
+  if (name === 'markPaid')
+    return { name, urgent: true, question: `Sent them ${amount}?` };
+  return unconfirmedFrom(ledger, otherParty(ledger, uid)).length > 0
+    ? { name, urgent: true, question: `Did ${amount} arrive?` }
+    : { name, urgent: false, question: 'Paid you already?' };
+}

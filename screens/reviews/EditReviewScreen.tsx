@@ -63,7 +63,7 @@ export function EditReviewScreen({
     <ReviewForm
       placeName={place.data?.name}
       posted={review}
-      draft={draft ?? review}
+      draft={draft}
       onDraft={setDraft}
       onSubmit={submit}
       sending={edit}

@@ -1,15 +1,16 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { DraftNote } from '@/components/DraftNote';
 import { FormField } from '@/components/FormField';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useSession } from '@/hooks/useSession';
 import { DIET_LABELS, DIETS } from '@/lib/places/diets';
 import type { WithId } from '@/lib/refs';
@@ -25,12 +26,21 @@ import { PhotosField } from './PhotosField';
 import { StarField } from './StarField';
 import { usePhotoUploads } from './usePhotoUploads';
 
+const BLANK: Opinion = {
+  food: 0,
+  ambience: 0,
+  service: 0,
+  text: '',
+  diets: [],
+  photoIds: [],
+};
+
 type Props = {
   placeName?: string;
   /** The review that is being edited, if any. */
   posted?: WithId<Review>;
-  draft: Opinion;
-  onDraft(opinion: Opinion): void;
+  draft: Opinion | null;
+  onDraft(draft: Opinion | null): void;
   onSubmit(opinion: Opinion): unknown;
   sending: { busy: boolean; problem: string | null };
 };
@@ -45,23 +55,14 @@ export function ReviewForm({
 }: Props) {
   const { uid } = useSession();
   const scroller = useRef<ScrollView>(null);
-  const { control, handleSubmit, getValues, setValue, subscribe } =
-    useCheckedForm(opinionFields, draft);
+  const { control, handleSubmit, getValues, setValue, restored, discard } =
+    useDraftForm(opinionFields, posted ?? BLANK, draft, onDraft);
   const [text, diets, photoIds] = useWatch({
     control,
     name: ['text', 'diets', 'photoIds'],
   });
   const uploads = usePhotoUploads((photoId) =>
     setValue('photoIds', [...getValues('photoIds'), photoId]),
-  );
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => onDraft(values),
-      }),
-    [subscribe, onDraft],
   );
 
   const showStars = () => scroller.current?.scrollTo({ y: 0 });
@@ -83,6 +84,12 @@ export function ReviewForm({
         </>
       }
     >
+      {restored && (
+        <DraftNote
+          message="This is the draft that you left."
+          onDiscard={discard}
+        />
+      )}
       <Card>
         {ASPECTS.map((aspect) => (
           <Controller

@@ -16,15 +16,6 @@ import { toastDone } from '@/utils/toasts';
 import type { ScreenProps } from '../routes';
 import { ReviewForm } from './ReviewForm';
 
-const BLANK: Opinion = {
-  food: 0,
-  ambience: 0,
-  service: 0,
-  text: '',
-  diets: [],
-  photoIds: [],
-};
-
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const key = route.params;
   const { uid } = useSession();
@@ -69,7 +60,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   return (
     <ReviewForm
       placeName={plan.decision?.restaurant.name}
-      draft={draft ?? BLANK}
+      draft={draft}
       onDraft={setDraft}
       onSubmit={submit}
       sending={post}

@@ -1,10 +1,54 @@
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { StatePanel } from '@/components/StatePanel';
+import { Unloaded } from '@/components/Unloaded';
+import { useLive } from '@/hooks/useLive';
+import { useSession } from '@/hooks/useSession';
+import { finalBillsOf } from '@/lib/settle/refs';
+import { BillRow } from '../bills/BillRow';
+import { DraftBills } from '../bills/DraftBills';
 import { DebtSummary } from './DebtSummary';
 
+const PAGE = 20;
+
+/** Every bill that I am on, whether or not I am still in its group. */
 export function MyBillsScreen() {
+  const { uid } = useSession();
+  const [limit, setLimit] = useState(PAGE);
+  const bills = useLive(finalBillsOf(uid, limit));
   return (
-    <Screen title="My bills">
+    <Screen title="My bills" subtitle="They stay here if you leave a group">
       <DebtSummary most={Infinity} />
+      <DraftBills />
+      <Section title="Final bills">
+        {bills.status !== 'ready' && (
+          <Unloaded state={bills} what="your bills" />
+        )}
+        {bills.data?.length === 0 && (
+          <StatePanel
+            icon="receipt-long"
+            title="No bills yet"
+            message="After a meal, open your group and choose “Split a bill”."
+          />
+        )}
+        {!!bills.data?.length && (
+          <List>
+            {bills.data.map((bill) => (
+              <BillRow key={bill.id} bill={bill} />
+            ))}
+          </List>
+        )}
+        {bills.data?.length === limit && (
+          <Button
+            kind="quiet"
+            label="Show more"
+            onPress={() => setLimit(limit + PAGE)}
+          />
+        )}
+      </Section>
     </Screen>
   );
 }

@@ -8,11 +8,7 @@ import { shareDoc } from '@/lib/settle/refs';
 import { totalOf } from '@/lib/settle/share';
 
 /** Says, on a reopened draft, that earlier payments still count. */
-export function ReopenedNote({
-  bill,
-}: {
-  bill: WithId<Bill> & { paymentsMade?: boolean };
-}) {
+export function ReopenedNote({ bill }: { bill: WithId<Bill> }) {
   const { uid } = useSession();
   const mine = useLive(bill.paymentsMade ? shareDoc(bill.id, uid) : null);
   if (!bill.paymentsMade) return null;

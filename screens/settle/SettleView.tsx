@@ -1,48 +1,131 @@
-import { Button } from '@/components/Button';
-import { List, ListRow } from '@/components/List';
-import { Pill } from '@/components/Pill';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Column } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
-import { useCommand } from '@/hooks/useCommand';
+import { Section } from '@/components/Section';
+import { Skeleton } from '@/components/Skeleton';
+import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
-import type { Bill } from '@/lib/bills/bill';
+import { findDiner, runsBill, type Bill } from '@/lib/bills/bill';
+import { billTotal } from '@/lib/bills/table';
 import { formatPesos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
 import { sharesOf } from '@/lib/settle/refs';
-import type { Share } from '@/lib/settle/share';
+import { debtorsAmong, type Share } from '@/lib/settle/share';
+import { nextStep } from '@/lib/settle/steps';
+import { seatShares } from '@/lib/settle/summary';
+import { space } from '@/theme';
+import { ShareLinkButton } from '../groups/ShareLinkButton';
+import { RemindButton } from '../notices/RemindButton';
+import { BillExtras } from './BillExtras';
+import { DinerCard } from './DinerCard';
+import { PayerCard } from './PayerCard';
+import { ShareRow } from './ShareRow';
+import { ShareSheet } from './ShareSheet';
+import { StepButton } from './StepButton';
 
-export function SettleView({ bill }: { bill: WithId<Bill> }) {
+// A usual table is drawn whole, and only a banquet is drawn as it scrolls.
+const DRAW_DISTANCE = 1200;
+
+type Props = { bill: WithId<Bill> };
+
+function MyStanding({ bill, shares }: Props & { shares: Share[] }) {
   const { uid } = useSession();
-  const shares = useLive(sharesOf(bill.id));
-  const pay = useCommand('markPaid');
-  const receive = useCommand('markReceived');
-  function control({ id, state, revision }: WithId<Share>) {
-    const key = { billId: bill.id, dinerId: id, revision };
-    if (state === 'received') return <Pill tone="mint" label="Settled" />;
-    if (state === 'owed')
-      return (
-        id === uid && (
-          <Button small label="I paid" onPress={() => pay.run(key)} />
-        )
-      );
-    return (
-      bill.payerId === uid && (
-        <Button small label="Received" onPress={() => receive.run(key)} />
-      )
-    );
-  }
+  if (uid === bill.payerId) return <PayerCard bill={bill} shares={shares} />;
+  const mine = shares.find(({ dinerId }) => dinerId === uid);
+  if (mine) return <DinerCard bill={bill} share={mine} />;
+  const coverer = findDiner(bill, findDiner(bill, uid)?.coveredBy);
+  return coverer ? (
+    <Banner
+      tone="mint"
+      message={`You have nothing to pay: ${coverer.name} covers you.`}
+    />
+  ) : (
+    <Banner message="You have no share in this bill." />
+  );
+}
+
+export function SettleView({ bill }: Props) {
+  const { uid } = useSession();
+  const [openedId, setOpenedId] = useState<string>();
+  const stored = useLive(sharesOf(bill.id));
+  const shares = useMemo(
+    () => seatShares(bill, stored.data ?? []),
+    [bill, stored.data],
+  );
+  const shareOf = (id?: string) => shares.find(({ dinerId }) => dinerId === id);
+  const [mine, opened] = [shareOf(uid), shareOf(openedId)];
+  const myStep = mine && nextStep(mine, uid);
+  const mayRemind = runsBill(bill, uid) && debtorsAmong(shares, uid).length > 0;
+  const settled = shares.filter(({ state }) => state === 'received');
+
   return (
-    <Screen title={bill.title} subtitle="Settle">
-      <List>
-        {shares.data?.map((share) => (
-          <ListRow
-            key={share.id}
-            title={bill.diners.find(({ id }) => id === share.id)?.name ?? ''}
-            hint={formatPesos(share.amount)}
-            trailing={control(share)}
-          />
-        ))}
-      </List>
+    <Screen
+      list
+      title={bill.title}
+      subtitle={`${formatPesos(billTotal(bill))} · paid by ${uid === bill.payerId ? 'you' : bill.payerName}`}
+      actions={
+        <ShareLinkButton
+          groupId={bill.groupId}
+          title={bill.title}
+          planId={bill.planId}
+          billId={bill.id}
+        />
+      }
+      footer={myStep && <StepButton share={mine} step={myStep.name} />}
+    >
+      {stored.status !== 'ready' && (
+        <Unloaded state={stored} what="the shares" />
+      )}
+      {/* The bill can turn final a moment before its shares arrive. */}
+      {stored.data?.length === 0 && <Skeleton />}
+      {shares.length > 0 && (
+        <FlashList
+          data={shares}
+          keyExtractor={({ dinerId }) => dinerId}
+          drawDistance={DRAW_DISTANCE}
+          maintainVisibleContentPosition={{ disabled: true }}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <Column style={styles.top}>
+              <MyStanding bill={bill} shares={shares} />
+              <Section
+                title={`${settled.length} of ${shares.length} settled`}
+                action={
+                  mayRemind && (
+                    <RemindButton
+                      command="remindDebts"
+                      input={{ billId: bill.id }}
+                    />
+                  )
+                }
+              >
+                {null}
+              </Section>
+            </Column>
+          }
+          renderItem={({ item }) => (
+            <ShareRow share={item} onOpen={() => setOpenedId(item.dinerId)} />
+          )}
+          ListFooterComponent={<BillExtras bill={bill} shares={shares} />}
+        />
+      )}
+      {opened && (
+        <ShareSheet
+          bill={bill}
+          share={opened}
+          onClose={() => setOpenedId(undefined)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xs, paddingBottom: space.section },
+  top: { marginBottom: space.md },
+});

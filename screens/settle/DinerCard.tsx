@@ -1,0 +1,44 @@
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Layout';
+import type { Bill } from '@/lib/bills/bill';
+import type { WithId } from '@/lib/refs';
+import { amountToPaste } from '@/lib/settle/payment';
+import type { Share } from '@/lib/settle/share';
+import { standingOf, statusOf } from '@/lib/settle/statement';
+import { CopyButton } from './CopyButton';
+import { Headline } from './Headline';
+import { PayTo } from './PayTo';
+import { STATUS_LOOKS } from './ShareRow';
+import { StepButton } from './StepButton';
+
+/** What I owe on this bill, and where to send it. */
+export function DinerCard({
+  bill,
+  share,
+}: {
+  bill: WithId<Bill>;
+  share: Share;
+}) {
+  const status = statusOf(share);
+  const look = STATUS_LOOKS[status];
+  const standing = standingOf(share, bill.payerName);
+  const owing = status === 'owes';
+  return (
+    <Card tone={look.tone === 'neutral' ? undefined : look.tone}>
+      <Headline
+        {...standing}
+        {...look}
+        action={
+          owing && (
+            <CopyButton what="amount" text={amountToPaste(standing.amount)} />
+          )
+        }
+      />
+      {owing && <Divider />}
+      {owing && <PayTo bill={bill} />}
+      {status === 'marked' && (
+        <StepButton small kind="quiet" share={share} step="undoPaid" />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Divider, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { useLive } from '@/hooks/useLive';
+import type { Bill } from '@/lib/bills/bill';
+import { billTotal } from '@/lib/bills/table';
+import { listNames } from '@/lib/bills/wording';
+import { formatPesos } from '@/lib/money';
+import type { WithId } from '@/lib/refs';
+import { openMoney } from '@/lib/settle/openMoney';
+import { waysToPay } from '@/lib/settle/payment';
+import { paymentCopyDoc } from '@/lib/settle/refs';
+import type { Share } from '@/lib/settle/share';
+import { Headline } from './Headline';
+
+/** What the others see of my payment details. */
+function DetailsShown({ bill }: { bill: WithId<Bill> }) {
+  const navigation = useNavigation();
+  const copy = useLive(paymentCopyDoc(bill.id, bill.payerId));
+  if (copy.status !== 'ready') return null;
+  const ways = waysToPay(copy.data?.details ?? {}).map(({ label }) => label);
+  if (copy.data?.hasQr) ways.push('QR code');
+  const edit = () => navigation.navigate('PaymentDetails');
+  return ways.length > 0 ? (
+    <>
+      <Divider />
+      <Row>
+        <Text variant="secondary" color="muted" grow>
+          They see your {listNames(ways)}.
+        </Text>
+        <Button
+          kind="link"
+          label="Edit"
+          aria-label="Edit payment details"
+          onPress={edit}
+        />
+      </Row>
+    </>
+  ) : (
+    <Button
+      small
+      kind="tinted"
+      icon="account-balance-wallet"
+      label="Add payment details"
+      onPress={edit}
+    />
+  );
+}
+
+type Props = { bill: WithId<Bill>; shares: Share[] };
+
+/** What is still owed to the payer, or by them. */
+export function PayerCard({ bill, shares }: Props) {
+  const { youOwe, owedToYou, toConfirm, sent } = openMoney(
+    shares,
+    bill.payerId,
+  );
+  if (owedToYou > 0) {
+    const notes = [
+      toConfirm > 0 &&
+        `${formatPesos(toConfirm)} is marked paid, for you to confirm.`,
+      youOwe > 0 && `You have ${formatPesos(youOwe)} to pay back.`,
+    ];
+    return (
+      <Card tone="mint">
+        <Headline
+          tone="mint"
+          icon="call-received"
+          headline="Owed to you"
+          amount={owedToYou}
+          note={notes.filter(Boolean).join(' ')}
+        />
+        <DetailsShown bill={bill} />
+      </Card>
+    );
+  }
+  if (youOwe + sent > 0)
+    return (
+      <Card tone="amber">
+        <Headline
+          tone="amber"
+          icon="undo"
+          headline={youOwe > 0 ? 'To pay back' : 'Paid back, not yet confirmed'}
+          amount={youOwe || sent}
+        />
+      </Card>
+    );
+  return (
+    <Card tone="mint">
+      <Headline
+        tone="mint"
+        icon="check-circle"
+        headline="Everyone has paid"
+        amount={billTotal(bill)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useSession } from '@/hooks/useSession';
+import { listNames } from '@/lib/bills/wording';
+import { formatPesos } from '@/lib/money';
+import { describeStatus, statusOf, type Status } from '@/lib/settle/statement';
+import { nextStep } from '@/lib/settle/steps';
+import type { SeatedShare } from '@/lib/settle/summary';
+import { space, tones, type Tone } from '@/theme';
+import { StepButton } from './StepButton';
+
+export const STATUS_LOOKS: Record<Status, { tone: Tone; icon: IconName }> = {
+  payer: { tone: 'neutral', icon: 'credit-card' },
+  nothing: { tone: 'neutral', icon: 'check' },
+  owes: { tone: 'amber', icon: 'schedule' },
+  marked: { tone: 'sky', icon: 'hourglass-top' },
+  refundDue: { tone: 'amber', icon: 'undo' },
+  refundMarked: { tone: 'sky', icon: 'hourglass-top' },
+  settled: { tone: 'mint', icon: 'check-circle' },
+};
+
+type Props = { share: SeatedShare; onOpen(): void };
+
+export function ShareRow({ share, onOpen }: Props) {
+  const { uid } = useSession();
+  const { dinerId, name, covers } = share;
+  const { tone, icon } = STATUS_LOOKS[statusOf(share)];
+  const next = uid === share.payerId ? nextStep(share, uid) : null;
+  const status = describeStatus(share);
+  return (
+    <Card flush testID={`share-${dinerId}`} style={styles.card}>
+      <Touchable onPress={onOpen} style={styles.summary}>
+        <Avatar person={{ id: dinerId, name }} size={36} />
+        <Column gap="none" grow>
+          <Text variant="strong">
+            {name}
+            {dinerId === uid && ' (you)'}
+            {share.guest && ' (guest)'}
+          </Text>
+          {covers.length > 0 && (
+            <Text variant="secondary" color="muted">
+              With {listNames(covers)}
+            </Text>
+          )}
+          <Row gap="xs">
+            <Icon name={icon} size={14} color={tones[tone].solid} />
+            <Text variant="pill" style={{ color: tones[tone].solid }}>
+              {status.charAt(0).toUpperCase() + status.slice(1)}
+            </Text>
+          </Row>
+        </Column>
+        <Row gap="none">
+          <Text variant="strong" figures>
+            {formatPesos(share.amount)}
+          </Text>
+          <Icon name="chevron-right" />
+        </Row>
+      </Touchable>
+      {next && (
+        <Row style={styles.next}>
+          <Text variant="secondary" color="muted" grow>
+            {next.question}
+          </Text>
+          <StepButton
+            key={dinerId}
+            small
+            kind={next.urgent ? 'tinted' : 'quiet'}
+            tone="mint"
+            share={share}
+            step={next.name}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: space.sm },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingRight: space.sm,
+  },
+  next: { paddingHorizontal: space.md, paddingBottom: space.md },
+});

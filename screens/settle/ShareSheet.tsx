@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { Banner } from '@/components/Banner';
+import { Sheet } from '@/components/Sheet';
+import { Unloaded } from '@/components/Unloaded';
+import { useLive } from '@/hooks/useLive';
+import { useSession } from '@/hooks/useSession';
+import { findDiner, mayActFor, type Bill } from '@/lib/bills/bill';
+import { explainShare } from '@/lib/bills/explain';
+import { claimsOf } from '@/lib/bills/refs';
+import { layTable } from '@/lib/bills/table';
+import type { WithId } from '@/lib/refs';
+import { hasGuestPage, type Share } from '@/lib/settle/share';
+import { statementOf } from '@/lib/settle/statement';
+import { nextStep, stepFor } from '@/lib/settle/steps';
+import { GuestLink } from './GuestLink';
+import { StatementRows } from './StatementRows';
+import { StepButton } from './StepButton';
+
+const STEPS_BACK = ['markNotReceived', 'undoPaid', 'undoReceived'] as const;
+
+type Props = { bill: WithId<Bill>; share: Share; onClose(): void };
+
+/** One share opened into its lines and payments, with every step that I can take on it. */
+export function ShareSheet({ bill, share, onClose }: Props) {
+  const { uid } = useSession();
+  const { dinerId } = share;
+  const claims = useLive(claimsOf(bill.id));
+  const parts = useMemo(
+    () =>
+      claims.data ? explainShare(layTable(bill, claims.data), dinerId) : [],
+    [bill, claims.data, dinerId],
+  );
+  const diner = findDiner(bill, dinerId);
+  const next = nextStep(share, uid);
+  const stepsBack = STEPS_BACK.filter((step) => stepFor(share, step, uid));
+
+  return (
+    <Sheet
+      title={dinerId === uid ? 'Your share' : share.name}
+      onClose={onClose}
+      footer={
+        (next || stepsBack.length > 0) && (
+          <>
+            {stepsBack.map((step) => (
+              <StepButton key={step} kind="link" share={share} step={step} />
+            ))}
+            {next && <StepButton share={share} step={next.name} />}
+          </>
+        )
+      }
+    >
+      {!diner && <Banner message="Taken off this bill after paying." />}
+      {claims.status === 'ready' ? (
+        <StatementRows rows={statementOf(share, parts)} />
+      ) : (
+        <Unloaded state={claims} what="this share's lines" cards={1} />
+      )}
+      {hasGuestPage(share) && mayActFor(bill, uid, diner) && (
+        <GuestLink share={share} />
+      )}
+    </Sheet>
+  );
+}

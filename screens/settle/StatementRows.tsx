@@ -1,0 +1,31 @@
+import { Fragment } from 'react';
+import { Column, Divider, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { formatPesos } from '@/lib/money';
+import type { StatementRow } from '@/lib/settle/statement';
+
+/** Labelled amounts in a column, with a rule above each sum. */
+export function StatementRows({ rows }: { rows: StatementRow[] }) {
+  return (
+    <Column gap="sm" testID="statement">
+      {rows.map(({ label, detail, amount, sum }, index) => (
+        <Fragment key={index}>
+          {sum && index > 0 && <Divider />}
+          <Row accessible gap="md">
+            <Column gap="none" grow>
+              <Text variant={sum ? 'strong' : 'body'}>{label}</Text>
+              {!!detail && (
+                <Text variant="secondary" color="muted">
+                  {detail}
+                </Text>
+              )}
+            </Column>
+            <Text variant={sum ? 'strong' : 'body'} figures>
+              {formatPesos(amount)}
+            </Text>
+          </Row>
+        </Fragment>
+      ))}
+    </Column>
+  );
+}
