@@ -1,24 +1,15 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
-
-const email = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .email('Enter an email address, like ana@example.com.');
-
-const code = z
-  .string()
-  .transform((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
-  .refine(
-    (digits) => /^\d{6}$/.test(digits),
-    'Enter the 6 digits from the email.',
-  );
+import { codeField, emailField } from './fields';
 
 export const accountCommands = {
-  sendSignInCode: command()(z.object({ email }), { open: true }),
-  checkSignInCode: command<{ link: string }>()(z.object({ email, code }), {
-    open: true,
-  }),
+  sendSignInCode: command()(z.object({ email: emailField }), { open: true }),
+  checkSignInCode: command<{ link: string }>()(
+    z.object({ email: emailField, code: codeField }),
+    { open: true },
+  ),
+  keepAppleToken: command()(
+    z.object({ authorizationCode: z.string().min(1).max(1000) }),
+  ),
+  deleteAccount: command()(z.object({ confirmed: z.literal(true) })),
 };

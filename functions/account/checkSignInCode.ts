@@ -1,0 +1,56 @@
+import { isUnexpired, tryCode } from '@/lib/account/signInCode';
+import { refuse } from '@/lib/refusal';
+import { sha256 } from '../core/allowance';
+import type { Handler, OpenCall } from '../core/handler';
+import type { Tx } from '../core/store';
+import { deletionDoc, signInCodesDoc, type CodeAnswer } from './refs';
+
+/**
+ * Anyone can make a password account for an address that is not theirs. Signing
+ * its true owner in would verify that account, so it is deleted first.
+ */
+async function evictSquatter(tx: Tx, { auth, now }: OpenCall, email: string) {
+  const [holder] = (await auth.getUsers([{ email }])).users;
+  if (!holder || holder.emailVerified) return;
+  await auth.deleteUser(holder.uid);
+  tx.set(deletionDoc(holder.uid), { dueAt: now });
+}
+
+async function admit(tx: Tx, call: OpenCall, email: string) {
+  await evictSquatter(tx, call, email);
+  const link = await call.auth.generateSignInWithEmailLink(email, {
+    url: call.settings.publicUrl,
+    handleCodeInApp: true,
+  });
+  return { link };
+}
+
+export const checkSignInCode: Handler<'checkSignInCode'> = async (
+  { email, code },
+  call,
+) => {
+  const { store, now, requestId } = call;
+  const ref = signInCodesDoc(email);
+  const hash = sha256(requestId + code);
+
+  // A wrong code is returned, not thrown: a throw would roll back the spent try.
+  // If Auth is down, that same rollback keeps a right code usable.
+  const answer = await store.transact<CodeAnswer>(async (tx) => {
+    const held = await tx.get(ref);
+    if (held?.lastTry?.hash === hash && isUnexpired(held.lastTry.at, now))
+      return held.lastTry.answer;
+
+    const { codes, problem } = tryCode(
+      held?.codes ?? [],
+      now,
+      (sent) => sent.hash === sha256(sent.salt + code),
+    );
+    const answer = problem ? { problem } : await admit(tx, call, email);
+    if (held && codes !== held.codes)
+      tx.update(ref, { codes, lastTry: { hash, at: now, answer } });
+    return answer;
+  });
+  return 'link' in answer
+    ? answer
+    : refuse('permission-denied', answer.problem);
+};

@@ -1,0 +1,64 @@
+import { FORMER_MEMBER } from '@/lib/groups/group';
+import { userDoc } from '@/lib/account/refs';
+import { groupsOf } from '@/lib/groups/refs';
+import { DAY, MINUTE, type Instant } from '@/lib/time';
+import { passOnDrafts, renameDiner } from '../bills/renameDiner';
+import { attemptEach } from '../core/attemptEach';
+import type { Handler } from '../core/handler';
+import type { Server } from '../core/server';
+import { departFromGroup } from '../groups/depart';
+import { deleteReviewsOf } from '../reviews/author';
+import { forgetPayments } from '../settle/forgetPayments';
+import { revokeAppleToken } from './apple';
+import { deletionDoc, dueDeletions } from './refs';
+
+// As long as a sweep may run, so that two attempts do not overlap.
+const RETRY_AFTER = 5 * MINUTE;
+
+const unlessGone = (error: { code?: string }) => {
+  if (error.code !== 'auth/user-not-found') throw error;
+};
+
+/** Every step is safe to repeat, so an interrupted deletion simply starts again. */
+async function erase(server: Server, uid: string) {
+  const { store, auth, clock } = server;
+  // First, so that signing in again makes a new account and not a half-deleted one.
+  await auth.deleteUser(uid).catch(unlessGone);
+  for (const group of await store.list(groupsOf(uid)))
+    await departFromGroup(server, group.id, uid);
+  await passOnDrafts(server, uid);
+  await renameDiner(server, uid, FORMER_MEMBER);
+  await forgetPayments(server, uid);
+  await deleteReviewsOf(server, uid);
+  await store.deleteTree(userDoc(uid));
+  // Last, so that an outage at Apple keeps none of the data above.
+  await revokeAppleToken(server, uid);
+
+  const expiresAt = new Date(clock.now() + DAY);
+  await store.transact(async (tx) =>
+    tx.set(deletionDoc(uid), { dueAt: null, expiresAt }),
+  );
+}
+
+/** Succeeds once the job is stored: whatever this call cannot finish, the sweep does. */
+export const deleteAccount: Handler<'deleteAccount'> = async (_input, call) => {
+  const { store, uid, now } = call;
+  const isNew = await store.transact(async (tx) => {
+    if (await tx.get(deletionDoc(uid))) return false;
+    tx.set(deletionDoc(uid), { dueAt: now + RETRY_AFTER });
+    return true;
+  });
+  if (isNew)
+    await attemptEach('delete an account', [uid], () => erase(call, uid));
+};
+
+export async function finishDeletions(server: Server, now: Instant) {
+  const { store } = server;
+  const due = await store.list(dueDeletions(now));
+  await attemptEach('finish deleting an account', due, async ({ id: uid }) => {
+    await store.transact(async (tx) =>
+      tx.set(deletionDoc(uid), { dueAt: now + RETRY_AFTER }),
+    );
+    await erase(server, uid);
+  });
+}

@@ -1,0 +1,1 @@
+export type Passage = { heading: string; text: string };

@@ -1,0 +1,42 @@
+import { DELETION } from './deletion';
+import type { Passage } from './passage';
+
+export const privacy = (contactEmail: string): Passage[] => [
+  {
+    heading: 'In short',
+    text: 'We collect what it takes to plan a meal and split its bill. We show no ads, sell nothing about you, and do not track you across other apps or sites.',
+  },
+  {
+    heading: 'Contact details',
+    text: 'Your email signs you in and receives the notices that you leave on. Your name is shown to your groups, to people they invite or share a bill with, and on your reviews. Other diners never see your email or your profile’s phone number. When you request a table, the restaurant gets your name, your note and your phone number.',
+  },
+  {
+    heading: 'What you add',
+    text: 'A group’s members see its plans, votes, RSVPs, bills and claims. A receipt photo and the payer’s payment details are shown only to the people on that bill. Receipts are read on our own server. Reviews and their photos are shown to everyone signed in. We remove location and camera data from every photo.',
+  },
+  {
+    heading: 'Location',
+    text: 'When you check in, we compare your position with the restaurant’s. We keep the fact that you attended, and not the position.',
+  },
+  {
+    heading: 'Identifiers',
+    text: 'Your account has an ID, and your device may have a push token. To limit abuse we count recent requests against a hash of your email or network address, which expires after an hour.',
+  },
+  {
+    heading: 'Usage data',
+    text: 'Once a day we count the new accounts, groups, plans, bills and reviews. These totals carry nothing that identifies you or your device.',
+  },
+  {
+    heading: 'On your device',
+    text: 'Your groups and bills are saved on your device so that they open offline, until you sign out. Face ID and fingerprints are checked by the device and never reach us. Neither does your calendar.',
+  },
+  {
+    heading: 'Who handles it',
+    text: 'Google Firebase stores our data and runs our server, outside the Philippines, and keeps short-lived logs of requests. A mail provider delivers our email. Apple or Google knows when you sign in through them.',
+  },
+  {
+    heading: 'Your rights',
+    text: `Under the Data Privacy Act of 2012 you may see, correct, copy or erase your data, object to its use, and complain to the National Privacy Commission. Write to ${contactEmail}. We keep your data until you delete your account, which you can do from Profile.`,
+  },
+  ...DELETION,
+];
