@@ -9,6 +9,7 @@ export const deviceBiometrics: Biometrics = {
     (
       await LocalAuthentication.authenticateAsync({
         promptMessage: 'Unlock Salusalo',
+        disableDeviceFallback: false,
       })
     ).success,
 };

@@ -1,39 +1,46 @@
-import type { ReactNode } from 'react';
-import { z } from 'zod/v3';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { CenteredScreen } from '@/components/CenteredScreen';
-import { FormField } from '@/components/FormField';
+import { Column } from '@/components/Layout';
+import { Splash } from '@/components/Splash';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useProfile } from '@/hooks/useProfile';
-import { displayNameField } from '@/lib/account/user';
+import { useSession } from '@/hooks/useSession';
+import { endSession } from '@/services/session';
+import { leaveDeletedAccount } from '@/services/signOut';
+import { NameStep } from './NameStep';
 
+/** Shows its children only to an account that has a profile. */
 export function ProfileGate({ children }: { children: ReactNode }) {
-  const { profile, write } = useProfile();
-  const { control, handleSubmit } = useCheckedForm(
-    z.object({ displayName: displayNameField }),
-    { displayName: '' },
-  );
-  if (profile.data) return children;
+  const account = useSession();
+  const { profile, pending } = useProfile();
+  const exists = !!profile.data?.createdAt;
+  const [stored, setStored] = useState(false);
+  // Joining a group reads the name on the server, so a queued profile is not enough.
+  if (exists && !pending?.createdAt && !stored) setStored(true);
+
+  // Only deleting the account, here or on another device, removes a profile.
+  const deleted = stored && profile.status === 'ready' && !exists;
+  useEffect(() => {
+    if (deleted) void leaveDeletedAccount(account);
+  }, [deleted, account]);
+
+  if (stored && exists) return children;
+  if (deleted || profile.status === 'loading') return <Splash />;
   return (
     <CenteredScreen>
       {profile.status === 'ready' ? (
-        <>
-          <Text variant="display">What do friends call you?</Text>
-          <FormField control={control} name="displayName" label="Your name" />
-          <Button
-            label="Continue"
-            onPress={() =>
-              handleSubmit((name) =>
-                write({ ...name, createdAt: Date.now() }),
-              )()
-            }
-          />
-        </>
+        <NameStep />
       ) : (
         <Unloaded state={profile} what="your profile" />
       )}
+      <Column centered gap="none">
+        <Text variant="secondary" color="muted" centered>
+          Signed in as {account.email}
+        </Text>
+        <Button kind="link" label="Sign out" onPress={endSession} />
+      </Column>
     </CenteredScreen>
   );
 }

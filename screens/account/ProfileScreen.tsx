@@ -1,12 +1,67 @@
-import { Button } from '@/components/Button';
+import { useNavigation } from '@react-navigation/native';
+import { List, ListRow } from '@/components/List';
 import { Screen } from '@/components/Screen';
-import { useSession } from '@/hooks/useSession';
-import { endSession } from '@/services/session';
+import { Section } from '@/components/Section';
+import { CalendarSettingRow } from '../outings/CalendarSettingRow';
+import { DeleteReviewsRow } from './DeleteReviewsRow';
+import { LegalLinks } from './LegalLinks';
+import { LockSettingRow } from './LockSettingRow';
+import { ProfileCard } from './ProfileCard';
+import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen() {
+  const navigation = useNavigation();
   return (
-    <Screen tab title="Profile" subtitle={useSession().email}>
-      <Button kind="quiet" label="Sign out" onPress={endSession} />
+    <Screen tab title="Profile">
+      <ProfileCard />
+      <Section title="Money">
+        <List>
+          <ListRow
+            icon="account-balance-wallet"
+            title="Payment details"
+            hint="How friends pay you back"
+            onPress={() => navigation.navigate('PaymentDetails')}
+          />
+          <ListRow
+            icon="receipt-long"
+            title="My bills"
+            onPress={() => navigation.navigate('MyBills')}
+          />
+        </List>
+      </Section>
+      <Section title="Settings">
+        <List>
+          <ListRow
+            icon="notifications"
+            title="Notifications"
+            onPress={() => navigation.navigate('NoticeSettings')}
+          />
+          <LockSettingRow />
+          <CalendarSettingRow />
+        </List>
+      </Section>
+      <Section title="Reviews">
+        <List>
+          <ListRow
+            icon="block"
+            title="Blocked reviewers"
+            onPress={() => navigation.navigate('BlockedAuthors')}
+          />
+          <DeleteReviewsRow />
+        </List>
+      </Section>
+      <Section title="Account">
+        <List>
+          <SignOutRow />
+          <ListRow
+            icon="delete-forever"
+            title="Delete account"
+            color="red"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </List>
+      </Section>
+      <LegalLinks />
     </Screen>
   );
 }

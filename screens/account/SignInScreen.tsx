@@ -1,63 +1,69 @@
-import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { CenteredScreen } from '@/components/CenteredScreen';
 import { Column } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
+import { Splash } from '@/components/Splash';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
-import { useCommand } from '@/hooks/useCommand';
-import { signInWithCode } from '@/services/signIn';
-import { describeError } from '@/utils/describeError';
+import { useNow } from '@/hooks/useNow';
+import { useSignal } from '@/hooks/useSignal';
+import { HOUR } from '@/lib/time';
+import { awaitedCode } from '@/services/signIn';
+import { accountWasDeleted } from '@/services/signOut';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { LegalLinks } from './LegalLinks';
+import { OtherWaysIn } from './OtherWaysIn';
 
 /** `intro` takes the place of the tagline, as an invite's preview does. */
 export function SignInScreen({ intro }: { intro?: ReactNode }) {
-  const send = useCommand('sendSignInCode', { inline: true });
-  const [email, setEmail] = useState('');
-  const [sent, setSent] = useState(false);
-  const [problem, setProblem] = useState<string>();
-  const check = (code: string) =>
-    code.length === 6 &&
-    signInWithCode(email, code).catch((error) =>
-      setProblem(describeError(error)),
-    );
+  const awaited = useSignal(awaitedCode);
+  const deleted = useSignal(accountWasDeleted);
+  const now = useNow();
+  const [mistyped, setMistyped] = useState('');
+  useEffect(() => () => accountWasDeleted.set(false), []);
+
+  if (awaited === undefined) return <Splash />;
   return (
     <CenteredScreen>
       <Column centered gap="xs">
-        <Logo />
-        <Text variant="hero">Salusalo</Text>
-      </Column>
-      {intro ?? (
-        <Text color="muted" centered>
-          From “where do we eat?” to “everyone has paid”.
+        <Logo size={intro ? 48 : 72} />
+        <Text role="heading" aria-level={1} variant={intro ? 'title' : 'hero'}>
+          Salusalo
         </Text>
+        {!intro && (
+          <Text color="muted" centered>
+            From “where do we eat?”{'\n'}to “everyone has paid”.
+          </Text>
+        )}
+      </Column>
+      {intro}
+      {deleted && !awaited && (
+        <Banner tone="mint" message="Your account has been deleted." />
       )}
       <Card>
-        {sent ? (
-          <TextField
-            label="6-digit code"
-            keyboardType="number-pad"
-            problem={problem}
-            onChangeText={check}
+        {awaited && now < awaited.sentAt + HOUR ? (
+          <CodeStep
+            {...awaited}
+            onChangeEmail={() => {
+              setMistyped(awaited.email);
+              awaitedCode.set(null);
+            }}
           />
         ) : (
           <>
-            <TextField
-              label="Email"
-              inputMode="email"
-              autoCapitalize="none"
-              value={email}
-              onChangeText={setEmail}
-              problem={send.problem}
-            />
-            <Button
-              label="Email me a code"
-              busy={send.busy}
-              onPress={async () => setSent((await send.run({ email })).ok)}
-            />
+            <EmailStep lastEmail={awaited?.email ?? mistyped} />
+            <OtherWaysIn />
           </>
         )}
       </Card>
+      <Column gap="none">
+        <Text variant="secondary" color="muted" centered>
+          By signing in you accept the terms.
+        </Text>
+        <LegalLinks />
+      </Column>
     </CenteredScreen>
   );
 }

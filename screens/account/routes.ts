@@ -1,3 +1,16 @@
-export type AccountRoutes = Record<never, never>;
+import { DELETE_ACCOUNT_PATH } from '@/lib/account/legal/deletion';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { NoticeSettingsScreen } from './NoticeSettingsScreen';
 
-export const accountScreens = {};
+export type AccountRoutes = {
+  NoticeSettings: undefined;
+  DeleteAccount: undefined;
+};
+
+export const accountScreens = {
+  NoticeSettings: {
+    path: 'profile/notifications',
+    component: NoticeSettingsScreen,
+  },
+  DeleteAccount: { path: DELETE_ACCOUNT_PATH, component: DeleteAccountScreen },
+};

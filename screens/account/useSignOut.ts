@@ -1,0 +1,27 @@
+import { useState, useSyncExternalStore } from 'react';
+import { useOnline } from '@/hooks/useOnline';
+import { useProfile } from '@/hooks/useProfile';
+import { useSession } from '@/hooks/useSession';
+import { signOutWarning } from '@/lib/account/signOutWarning';
+import { backend } from '@/services/backend';
+import { signOut } from '@/services/signOut';
+import { toastError } from '@/utils/toasts';
+
+/** Where there is a `warning`, ask before calling `run`. */
+export function useSignOut() {
+  const account = useSession();
+  const { subscribe, changes } = account.outbox;
+  const unsent = useSyncExternalStore(subscribe, changes).length;
+  const online = useOnline();
+  const getsPush = !!useProfile().profile.data?.pushToken && !!backend().push;
+  const [busy, setBusy] = useState(false);
+
+  async function run() {
+    setBusy(true);
+    await signOut(account, getsPush).catch(toastError);
+    setBusy(false);
+  }
+
+  const warning = busy ? null : signOutWarning({ unsent, online, getsPush });
+  return { warning, run, busy };
+}

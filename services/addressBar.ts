@@ -1,0 +1,2 @@
+/** An installed app has none. */
+export function resetAddressBar(): void {}

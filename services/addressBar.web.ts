@@ -1,0 +1,2 @@
+/** The address decides which screen opens after the next sign-in. */
+export const resetAddressBar = () => history.replaceState(null, '', '/');

@@ -1,0 +1,29 @@
+import {
+  GoogleSignin,
+  isSuccessResponse,
+} from '@react-native-google-signin/google-signin';
+import { GoogleAuthProvider, signInWithCredential } from 'firebase/auth';
+import { refuse } from '@/lib/refusal';
+import { backend } from './backend';
+
+export const offersGoogle = () => !!backend().config.google;
+
+/** Does nothing if the person backs out. */
+export async function signInWithGoogle(): Promise<void> {
+  const { auth, config } = backend();
+  GoogleSignin.configure(config.google);
+  await GoogleSignin.hasPlayServices().catch(() =>
+    refuse(
+      'failed-precondition',
+      'Google sign-in needs Google Play services. Use an emailed code.',
+    ),
+  );
+  const response = await GoogleSignin.signIn();
+  if (!isSuccessResponse(response)) return;
+  // Firebase keeps the sign-in. Google's own would let the next person in without a choice of account.
+  await GoogleSignin.signOut();
+  await signInWithCredential(
+    auth,
+    GoogleAuthProvider.credential(response.data.idToken),
+  );
+}
