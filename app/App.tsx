@@ -1,6 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -9,6 +9,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Splash } from '@/components/Splash';
 import { SessionContext } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
+import { watchLinks } from '@/services/openedLink';
 import { session, type Session } from '@/services/session';
 import { accountCode } from './accountCode';
 import { SignedOut } from './SignedOut';
@@ -27,6 +28,7 @@ function Visit({ account }: { account: Session | null }) {
 
 export function App() {
   const account = useSignal(session);
+  useEffect(() => watchLinks(), []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />

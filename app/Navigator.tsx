@@ -1,9 +1,16 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
+import { useSignal } from '@/hooks/useSignal';
+import { useForgetLostGroups } from '@/screens/groups/useForgetLostGroups';
 import { STACK_SCREENS, type Routes } from '@/screens/routes';
+import { openedLink } from '@/services/openedLink';
 import { colors } from '@/theme';
-import { createLinking } from './linking';
+import { createLinking, followLink } from './linking';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -20,10 +27,21 @@ const THEME = {
 };
 
 export function Navigator() {
+  const navigation = useNavigationContainerRef<Routes>();
+  const [linking] = useState(createLinking);
+  const [ready, setReady] = useState(false);
+  const link = useSignal(openedLink);
+  useEffect(() => {
+    if (ready && link) followLink(navigation, link);
+  }, [navigation, ready, link]);
+  useForgetLostGroups();
+
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
       theme={THEME}
-      linking={createLinking()}
+      linking={linking}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -17,17 +17,21 @@ export type Landing = { group?: string; plan?: string; bill?: string };
 
 export const LANDING_KEYS = ['group', 'plan', 'bill'] as const;
 
+const INVITES = '/j/';
+
+export const isInvitePath = (path: string) => path.startsWith(INVITES);
+
 export function invitePath(token: string, landing: Landing = {}): string {
   const query = LANDING_KEYS.filter((key) => landing[key])
     .map((key) => `${key}=${landing[key]}`)
     .join('&');
-  return `/j/${token}${query && `?${query}`}`;
+  return INVITES + token + (query && `?${query}`);
 }
 
 export const APP_SCHEME = 'salusalo';
 
 /** Links under these open the installed app. Any other page stays in the browser. */
-export const APP_LINK_PREFIXES = ['/j/', '/groups/', '/bills/'];
+export const APP_LINK_PREFIXES = [INVITES, '/groups/', '/bills/'];
 
 const ORIGIN = new RegExp(`^(https?://[^/]+/|${APP_SCHEME}:/+)`);
 

@@ -2,8 +2,9 @@ import { organizesGroup, type Group } from '@/lib/groups/group';
 import { groupDoc } from '@/lib/groups/refs';
 import { successorOf, withoutMember } from '@/lib/groups/roster';
 import { rsvpDoc } from '@/lib/outings/refs';
-import { groupPath, planPath } from '@/lib/paths';
-import type { PlanKey } from '@/lib/plans/plan';
+import { groupPath } from '@/lib/paths';
+import { handOver } from '@/lib/plans/lifecycle';
+import { keyOfPlan, type PlanKey } from '@/lib/plans/plan';
 import { ballotDoc, openPlansOf, planDoc } from '@/lib/plans/refs';
 import type { WithId } from '@/lib/refs';
 import { MINUTE, type Instant } from '@/lib/time';
@@ -11,6 +12,7 @@ import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
 import { releaseBooking } from '../outings/releaseBooking';
+import { takeStep } from '../plans/steps';
 import { revokeInvite } from './invites';
 import { closedPlansOf, departureDoc, departuresBefore } from './refs';
 
@@ -50,24 +52,18 @@ export async function takeOut(
     revokeInvite(tx, group.invite);
     tx.delete(groupDoc(group.id));
     // At once, so that the sweep never meets a due plan that has no group.
-    for (const { id } of plans)
-      tx.delete(planDoc({ groupId: group.id, planId: id }));
+    for (const plan of plans) tx.delete(planDoc(keyOfPlan(plan)));
     return;
   }
 
-  tx.update(groupDoc(group.id), withoutMember(group, uid));
+  const rest = withoutMember(group, uid);
+  tx.update(groupDoc(group.id), rest);
   if (organizesGroup(group, uid)) tellNewOrganizer(tx, now, group, successor);
   for (const plan of plans) {
-    const key = { groupId: group.id, planId: plan.id };
-    deleteAnswers(tx, key, uid);
+    deleteAnswers(tx, keyOfPlan(plan), uid);
     if (plan.organizerId !== uid) continue;
-    tx.update(planDoc(key), { organizerId: successor });
-    notify(tx, now, [successor], {
-      kind: 'planActivity',
-      title: `You now organize ${plan.title}`,
-      body: 'Its organizer is no longer in the group.',
-      path: planPath(key),
-    });
+    const step = handOver(plan, rest.memberIds, successor);
+    takeStep(tx, { now }, { group: rest, plan }, step);
   }
 }
 
@@ -85,7 +81,7 @@ export async function tidyAfter(
   if (!group) await store.deleteTree(groupDoc(groupId));
   const plans = await store.list(closedPlansOf(groupId));
   await store.transact(async (tx) => {
-    for (const { id } of plans) deleteAnswers(tx, { groupId, planId: id }, uid);
+    for (const plan of plans) deleteAnswers(tx, keyOfPlan(plan), uid);
     tx.delete(departureDoc(groupId, uid));
   });
 }

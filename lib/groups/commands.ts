@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import { command } from '../command';
 import { idField, lineField } from '../fields';
 import { GROUP_TYPES } from './group';
-import { NOT_VALID, type Preview } from './invite';
+import { NOT_VALID, TOKEN_SHAPE, type Preview } from './invite';
 
 const secretField = (pattern: RegExp) => z.string().regex(pattern, NOT_VALID);
 
@@ -16,9 +16,9 @@ export const groupDetails = z.object({
 
 export const groupCommands = {
   createGroup: command<{ groupId: string }>()(groupDetails),
-  // Too long to be a code, which is guessable and so needs an account.
+  // Never takes a code, which is guessable and so needs an account.
   previewLink: command<Preview>()(
-    z.object({ invite: secretField(/^[a-z\d][\w-]{21,63}$/i) }),
+    z.object({ invite: secretField(TOKEN_SHAPE) }),
     { open: true },
   ),
   previewCode: command<Preview>()(

@@ -1,3 +1,4 @@
+import { countOf } from '../text';
 import type { Instant } from '../time';
 import { tellApart } from './names';
 
@@ -9,6 +10,9 @@ export const GROUP_TYPE_LABELS: Record<GroupType, string> = {
   family: 'Family',
   office: 'Office',
 };
+
+export const describeGroup = (type: GroupType, memberCount: number) =>
+  `${GROUP_TYPE_LABELS[type]} · ${countOf(memberCount, 'member')}`;
 
 export const FORMER_MEMBER = 'former member';
 
@@ -57,3 +61,11 @@ export const membersOf = (group: Roster) =>
 
 export const organizesGroup = (group: Roster, uid: string) =>
   group.members[uid]?.role === 'organizer';
+
+export function organizerFirst(group: Roster) {
+  const members = membersOf(group);
+  return [
+    ...members.filter(({ id }) => organizesGroup(group, id)),
+    ...members.filter(({ id }) => !organizesGroup(group, id)),
+  ];
+}

@@ -1,3 +1,5 @@
+import type { Landing } from '../paths';
+import type { WithId } from '../refs';
 import { membersOf, organizesGroup, type Group, type GroupType } from './group';
 
 /** Douglas Crockford's base 32: without I, L, O and U. */
@@ -5,8 +7,17 @@ export const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const CODE_LENGTH = 6;
 /** 130 bits. */
 const TOKEN_LENGTH = 26;
+/** Long enough to hold 128 bits, and safe as a document's id. */
+export const TOKEN_SHAPE = /^[a-z\d][\w-]{21,63}$/i;
 
 export const NOT_VALID = 'Code not valid';
+export const ASK_AGAIN =
+  'The invite may have been replaced. Ask someone in the group for a new one.';
+
+export type Invite = { code: string } | ({ token: string } & Landing);
+
+export const secretOf = (invite: Invite) =>
+  'code' in invite ? invite.code : invite.token;
 
 export const isCode = (codeOrToken: string) =>
   codeOrToken.length === CODE_LENGTH;
@@ -45,5 +56,9 @@ export const previewOf = (group: Group): Preview => ({
     membersOf(group).find(({ id }) => organizesGroup(group, id))?.name ?? '',
 });
 
-export const hasInvite = ({ invite }: Group, codeOrToken: string) =>
-  invite.code === codeOrToken || invite.token === codeOrToken;
+/** For a member. A plan's link names its group, so it outlives the invite that it carries. */
+export function leadsInto(invite: Invite, group: WithId<Group>): boolean {
+  return 'code' in invite
+    ? invite.code === group.invite.code
+    : invite.token === group.invite.token || invite.group === group.id;
+}

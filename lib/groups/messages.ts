@@ -17,4 +17,4 @@ export const landingMessage = (
 
 /** Whatever a group or plan is called, its name is never the invite. */
 export const withoutSharedNames = (text: string) =>
-  text.replace(/[“"].{0,60}[”"] on Salusalo/gu, ' ');
+  text.replace(/[“"].{0,80}[”"] on Salusalo/gu, ' ');

@@ -5,26 +5,22 @@ import {
   isCode,
   mixesLettersAndDigits,
   NOT_VALID,
+  secretOf,
+  TOKEN_SHAPE,
+  type Invite,
 } from './invite';
 import { withoutSharedNames } from './messages';
 
-export type Invite = { code: string } | ({ token: string } & Landing);
-
-export type InviteReading = Invite | { problem: string };
+type InviteReading = Invite | { problem: string };
 
 const LONGEST_PASTE = 10_000;
 
 const INVISIBLE = /\p{Cf}/gu;
 const DASHES = /[\p{Pd}−ー]/gu;
-const TOKEN = /^[a-z0-9][\w-]{21,63}$/i;
 const LINK = /(?:^|\/)j\/([\w-]*[a-z0-9])(?:\/?(\?\S*))?/gi;
-// Six characters, apart from any other word, with spaces, dots or dashes between.
-const SPREAD = '(?:[a-z0-9][\\s._-]{0,3}){5}[a-z0-9]';
-const ALONE = new RegExp(`^[^\\p{L}\\d]*(${SPREAD})[^\\p{L}\\d]*$`, 'iu');
-const LABELLED = new RegExp(
-  `\\bcode(?: is| ay)?[^\\p{L}\\d]{1,6}(${SPREAD})(?![\\p{L}\\d])`,
-  'giu',
-);
+const ALONE = /^[^\p{L}\d]*((?:[a-z\d][\s._-]*){5}[a-z\d])[^\p{L}\d]*$/iu;
+const LABELLED =
+  /\bcode(?: is| ay)?[^\p{L}\d]{1,6}([a-z\d]{3}[ -]{0,3}[a-z\d]{3})(?![\p{L}\d])/giu;
 const WORD = /[\p{L}\d]+(?:-[\p{L}\d]+)*/gu;
 const OTHER_ADDRESS = /[@/]|\w\.\w/;
 // Six characters that a chat is likelier to hold for another reason: Team42, 1230pm, PHP500.
@@ -56,7 +52,7 @@ function landingIn(query: string): Landing {
 
 function links(text: string): InviteReading[] {
   return [...text.matchAll(LINK)].map(([, secret = '', query = '']) => {
-    if (TOKEN.test(secret)) return { token: secret, ...landingIn(query) };
+    if (TOKEN_SHAPE.test(secret)) return { token: secret, ...landingIn(query) };
     return isCode(secret)
       ? asCode(secret)
       : { problem: 'That link is not complete. Copy all of it and try again.' };
@@ -66,24 +62,20 @@ function links(text: string): InviteReading[] {
 function wholeText(text: string): InviteReading[] {
   const [, code] = ALONE.exec(text) ?? [];
   if (code) return [asCode(code)];
-  return TOKEN.test(text) && mixesLettersAndDigits(text)
+  return TOKEN_SHAPE.test(text) && mixesLettersAndDigits(text)
     ? [{ token: text }]
     : [];
 }
 
-const isEvenlyGrouped = (typed: string) =>
-  new Set(typed.split(/[\s._-]+/).map((part) => part.length)).size === 1;
-
-/** After the word "code", as long as it is not prose, as in "code please" or "code at 7 pm". */
-const labelledCodes = (text: string) =>
-  captures(text, LABELLED)
-    .filter(isEvenlyGrouped)
+/** After the word "code", if it stands out from prose as "code please" does not. */
+function labelledCodes(text: string): InviteReading[] {
+  const inCapitals = (words: string) => !/[a-km-z]/.test(words);
+  return captures(text, LABELLED)
     .filter(
-      (typed) =>
-        /\d/.test(typed) ||
-        (/^[^a-km-z]*[OIl][^a-km-z]*$/.test(typed) && text.includes(':')),
+      (typed) => /\d/.test(typed) || (inCapitals(typed) && !inCapitals(text)),
     )
     .map(asCode);
+}
 
 const looseCodes = (text: string) =>
   text
@@ -96,8 +88,9 @@ const looseCodes = (text: string) =>
 
 const SUREST_FIRST = [links, wholeText, labelledCodes, looseCodes];
 
-export const secretOf = (invite: Invite) =>
-  'code' in invite ? invite.code : invite.token;
+/** Too short yet to be told that it is wrong. */
+export const isHalfTyped = (typed: string) =>
+  typed.replace(/[^\p{L}\p{N}]/gu, '').length < CODE_LENGTH;
 
 export const isInvite = (reading: InviteReading): reading is Invite =>
   !('problem' in reading);

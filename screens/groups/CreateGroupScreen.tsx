@@ -1,29 +1,29 @@
-import { Controller } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/FormField';
 import { Screen } from '@/components/Screen';
-import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useCommand } from '@/hooks/useCommand';
-import { COMMANDS } from '@/lib/commands';
-import { GROUP_TYPE_LABELS, GROUP_TYPES } from '@/lib/groups/group';
+import { groupDetails } from '@/lib/groups/commands';
 import type { ScreenProps } from '../routes';
+import { GroupFields } from './GroupFields';
 
-const TYPES = GROUP_TYPES.map((value) => ({
-  value,
-  label: GROUP_TYPE_LABELS[value],
-}));
-
-export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>) {
+export function CreateGroupScreen({
+  navigation,
+  route,
+}: ScreenProps<'CreateGroup'>) {
+  const restaurantId = route.params?.restaurantId;
   const create = useCommand('createGroup', { inline: true });
-  const { control, handleSubmit } = useCheckedForm(COMMANDS.createGroup.input, {
+  const { control, handleSubmit } = useCheckedForm(groupDetails, {
     name: '',
     type: 'friends',
   });
-  const submit = handleSubmit(async (group) => {
-    const outcome = await create.run(group);
-    if (outcome.ok) navigation.replace('Group', outcome.reply);
+  const submit = handleSubmit(async (details) => {
+    const outcome = await create.run(details);
+    if (!outcome.ok) return;
+    if (restaurantId)
+      navigation.replace('NewPlan', { ...outcome.reply, restaurantId });
+    else navigation.replace('Group', outcome.reply);
   });
   return (
     <Screen
@@ -32,25 +32,11 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>) {
         <Button label="Create group" busy={create.busy} onPress={submit} />
       }
     >
-      <FormField
-        control={control}
-        name="name"
-        label="Group name"
-        autoFocus
-        onSubmitEditing={submit}
-      />
-      <Controller
-        control={control}
-        name="type"
-        render={({ field }) => (
-          <Segmented
-            label="Type of group"
-            choices={TYPES}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <GroupFields control={control} onSubmit={submit} />
+      <Text variant="secondary" color="muted">
+        You will be its organizer, and get a link and a code to invite the
+        others with.
+      </Text>
       {create.problem && <Banner tone="red" message={create.problem} />}
     </Screen>
   );

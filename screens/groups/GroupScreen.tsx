@@ -1,37 +1,61 @@
-import { Avatar } from '@/components/Avatar';
+import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { List, ListRow } from '@/components/List';
+import { showMenu } from '@/components/Dialogs';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Skeleton } from '@/components/Skeleton';
 import { Unloaded } from '@/components/Unloaded';
-import { useLive } from '@/hooks/useLive';
-import { groupDoc } from '@/lib/groups/refs';
-import { allOf } from '@/lib/loadable';
-import { openPlansOf } from '@/lib/plans/refs';
-import { countOf } from '@/lib/text';
-import { backend } from '@/services/backend';
-import { shareText } from '@/services/sharing';
-import { PlanCard } from '../plans/PlanCard';
+import { useSession } from '@/hooks/useSession';
+import { describeGroup, organizesGroup } from '@/lib/groups/group';
+import { BillsSection } from '../bills/BillsSection';
 import type { ScreenProps } from '../routes';
+import { ActivePlans, PastOutings } from './GroupPlans';
+import { InviteStrip } from './InviteStrip';
+import { MembersSection } from './MembersSection';
+import { RenameGroupSheet } from './RenameGroupSheet';
+import { useGroup } from './useGroup';
+import { useLeaveGroup } from './useLeaveGroup';
 
 export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
   const { groupId } = route.params;
-  const loaded = allOf({
-    group: useLive(groupDoc(groupId)),
-    plans: useLive(openPlansOf(groupId)),
-  });
+  const { uid } = useSession();
+  const loaded = useGroup(groupId);
+  const { leave, leaving } = useLeaveGroup();
+  const [renaming, setRenaming] = useState(false);
   if (loaded.status !== 'ready')
     return (
       <Screen title="Group">
-        <Unloaded state={loaded} what="this group" />
+        {leaving ? <Skeleton /> : <Unloaded state={loaded} what="this group" />}
       </Screen>
     );
-  const { group, plans } = loaded.data;
+
+  const { group } = loaded.data;
+  const openMenu = () =>
+    showMenu(group.name, [
+      organizesGroup(group, uid) && {
+        label: 'Rename group',
+        icon: 'edit',
+        onPress: () => setRenaming(true),
+      },
+      {
+        label: 'Members',
+        icon: 'groups',
+        onPress: () => navigation.navigate('Members', { groupId }),
+      },
+      {
+        label: 'Leave group',
+        icon: 'logout',
+        destructive: true,
+        onPress: () => leave(group),
+      },
+    ]);
   return (
     <Screen
       title={group.name}
-      subtitle={countOf(group.memberIds.length, 'member')}
+      subtitle={describeGroup(group.type, group.memberIds.length)}
+      actions={
+        <IconButton icon="more-vert" label="Group menu" onPress={openMenu} />
+      }
       footer={
         <Button
           label="New plan"
@@ -40,31 +64,14 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
         />
       }
     >
-      <Card>
-        <Text variant="code" centered testID="invite-code">
-          {group.invite.code}
-        </Text>
-        <Button
-          kind="tinted"
-          label="Share invite"
-          onPress={() =>
-            shareText(`${backend().config.publicUrl}/j/${group.invite.token}`)
-          }
-        />
-      </Card>
-      {plans.map((plan) => (
-        <PlanCard key={plan.id} plan={plan} />
-      ))}
-      <List>
-        {Object.entries(group.members).map(([id, { name, role }]) => (
-          <ListRow
-            key={id}
-            title={name}
-            hint={role}
-            leading={<Avatar person={{ id, name }} />}
-          />
-        ))}
-      </List>
+      <InviteStrip group={group} />
+      <ActivePlans groupId={groupId} />
+      <BillsSection group={group} />
+      <MembersSection group={group} />
+      <PastOutings groupId={groupId} />
+      {renaming && (
+        <RenameGroupSheet group={group} onClose={() => setRenaming(false)} />
+      )}
     </Screen>
   );
 }

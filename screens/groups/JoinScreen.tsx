@@ -1,29 +1,97 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
-import { useCommand } from '@/hooks/useCommand';
+import { Unloaded } from '@/components/Unloaded';
+import { useProfile } from '@/hooks/useProfile';
+import { ASK_AGAIN, NOT_VALID } from '@/lib/groups/invite';
+import { isInvite, readInvite } from '@/lib/groups/readInvite';
+import { isFull } from '@/lib/groups/roster';
+import { invitePath } from '@/lib/paths';
+import { openedLink } from '@/services/openedLink';
 import type { ScreenProps } from '../routes';
+import { CodeField } from './CodeField';
+import { InviteCard } from './InviteCard';
+import { useJoining } from './useJoining';
 
-export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
-  const join = useCommand('joinGroup');
-  const [code, setCode] = useState('');
-  const token = route.params?.token;
-  async function submit() {
-    const outcome = await join.run({ invite: token ?? code.toUpperCase() });
-    if (outcome.ok) navigation.replace('Group', outcome.reply);
-  }
+const TITLE = 'Join a group';
+
+const dropOpenedLink = () => openedLink.set(null);
+
+function Join({ link }: { link?: string }) {
+  const { profile } = useProfile();
+  const [typed, setTyped] = useState<string>();
+  const reading = readInvite(typed ?? link ?? '');
+  const invite = isInvite(reading) ? reading : null;
+  const { isOutside, preview, refusal, join, busy, problem } =
+    useJoining(invite);
+
+  const byLink = !!link && typed === undefined;
+  const linkIsDead = byLink && (!invite || !!refusal);
+  const canJoin = !!preview.data && !isFull(preview.data.memberCount);
+
+  useEffect(() => {
+    if (linkIsDead) dropOpenedLink();
+  }, [linkIsDead]);
+  useEffect(() => {
+    if (preview.data) Keyboard.dismiss();
+  }, [preview.data]);
+
+  if (!isOutside)
+    return (
+      <Screen title={TITLE}>
+        <Skeleton cards={1} />
+      </Screen>
+    );
   return (
     <Screen
-      title="Join a group"
-      footer={<Button label="Join group" busy={join.busy} onPress={submit} />}
+      title={TITLE}
+      footer={
+        <Button
+          label="Join group"
+          disabled={!canJoin}
+          busy={busy}
+          onPress={join}
+        />
+      }
     >
-      {token ? (
-        <Text>You have been invited to a group.</Text>
-      ) : (
-        <TextField label="Invite code" value={code} onChangeText={setCode} />
+      {linkIsDead && (
+        <StatePanel icon="link-off" title={NOT_VALID} message={ASK_AGAIN} />
       )}
+      {(!byLink || linkIsDead) && (
+        <CodeField
+          value={typed ?? ''}
+          onChange={setTyped}
+          refusal={byLink ? undefined : refusal?.message}
+          autoFocus={!link}
+        />
+      )}
+      {invite && !refusal && preview.status !== 'ready' && (
+        <Unloaded state={preview} what="your invite" cards={1} />
+      )}
+      {preview.data && <InviteCard preview={preview.data} />}
+      {canJoin && (
+        <Text variant="secondary" color="muted" centered>
+          You join as {profile.data?.displayName}. Members see your name, not
+          your email or phone.
+        </Text>
+      )}
+      {canJoin && problem && <Banner tone="red" message={problem} />}
     </Screen>
   );
+}
+
+export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
+  const { token, ...landing } = route.params ?? {};
+  const link = token && invitePath(token, landing);
+  // Joining and backing out both answer the invite. A restart does neither.
+  useEffect(
+    () => navigation.addListener('beforeRemove', dropOpenedLink),
+    [navigation],
+  );
+  return <Join key={link} link={link} />;
 }

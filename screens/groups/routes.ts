@@ -1,15 +1,23 @@
+import type { Landing } from '@/lib/paths';
 import { CreateGroupScreen } from './CreateGroupScreen';
 import { GroupScreen } from './GroupScreen';
+import { InviteScreen } from './InviteScreen';
 import { JoinScreen } from './JoinScreen';
+import { MembersScreen } from './MembersScreen';
 
 export type GroupRoutes = {
-  CreateGroup: undefined;
-  Join: { token?: string };
+  /** With a restaurant, it goes on to a new plan for that place. */
+  CreateGroup: { restaurantId?: string } | undefined;
+  Join: ({ token?: string } & Landing) | undefined;
   Group: { groupId: string };
+  Invite: { groupId: string };
+  Members: { groupId: string };
 };
 
 export const groupScreens = {
   CreateGroup: { path: 'new-group', component: CreateGroupScreen },
   Join: { path: 'j/:token?', component: JoinScreen },
   Group: { path: 'groups/:groupId', component: GroupScreen },
+  Invite: { path: 'groups/:groupId/invite', component: InviteScreen },
+  Members: { path: 'groups/:groupId/members', component: MembersScreen },
 };

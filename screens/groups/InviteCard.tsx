@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { Column, Divider, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { describeGroup, type GroupType } from '@/lib/groups/group';
+import type { Preview } from '@/lib/groups/invite';
+import { GROUP_FULL, isFull } from '@/lib/groups/roster';
+import { colors, radius, tones } from '@/theme';
+
+const ICONS: Record<GroupType, IconName> = {
+  friends: 'celebration',
+  family: 'family-restroom',
+  office: 'work',
+};
+
+export function InviteCard({ preview }: { preview: Preview }) {
+  const { name, type, memberCount, organizerName } = preview;
+  return (
+    <Card tone="orange" testID="invite-preview">
+      <Row gap="md">
+        <View style={styles.badge}>
+          <Icon name={ICONS[type]} size={28} color={colors.orange} />
+        </View>
+        <Column gap="none" grow>
+          <Text variant="overline" color="orange">
+            You are invited to
+          </Text>
+          <Text role="heading" aria-level={2} variant="title">
+            {name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {describeGroup(type, memberCount)}
+          </Text>
+        </Column>
+      </Row>
+      <Divider />
+      <Row>
+        <Avatar person={{ id: organizerName, name: organizerName }} size={28} />
+        <Text variant="secondary" color="muted" grow>
+          Organized by <Text variant="label">{organizerName}</Text>
+        </Text>
+      </Row>
+      {isFull(memberCount) && <Banner tone="amber" message={GROUP_FULL} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    padding: 14,
+    borderRadius: radius.dialog,
+    backgroundColor: tones.orange.fill,
+  },
+});

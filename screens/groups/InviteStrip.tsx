@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { AvatarStack } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { organizerFirst, type Group } from '@/lib/groups/group';
+import { inviteMessage } from '@/lib/groups/messages';
+import type { WithId } from '@/lib/refs';
+import { backend } from '@/services/backend';
+import { InviteCode } from './InviteCode';
+import { shareMessage } from './shareMessage';
+
+/** Who is here, and the way to bring more. Someone still alone gets the invite itself. */
+export function InviteStrip({ group }: { group: WithId<Group> }) {
+  const { navigate } = useNavigation();
+  const key = { groupId: group.id };
+  if (group.memberIds.length > 1)
+    return (
+      <Row spread>
+        <Touchable
+          aria-label="All members"
+          onPress={() => navigate('Members', key)}
+        >
+          <AvatarStack people={organizerFirst(group)} size={36} most={4} />
+        </Touchable>
+        <Button
+          small
+          kind="tinted"
+          icon="person-add"
+          label="Invite"
+          onPress={() => navigate('Invite', key)}
+        />
+      </Row>
+    );
+  return (
+    <Card tone="orange">
+      <InviteCode code={group.invite.code} />
+      <Text variant="secondary" color="muted" centered>
+        It is just you so far. Send the invite to your group chat: nobody has to
+        install anything.
+      </Text>
+      <Row>
+        <Button
+          grow
+          small
+          kind="tinted"
+          icon="share"
+          label="Share invite"
+          onPress={() =>
+            shareMessage(inviteMessage(backend().config.publicUrl, group))
+          }
+        />
+        <Button
+          grow
+          small
+          kind="quiet"
+          icon="qr-code"
+          label="QR and more"
+          onPress={() => navigate('Invite', key)}
+        />
+      </Row>
+    </Card>
+  );
+}

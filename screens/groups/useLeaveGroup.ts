@@ -1,0 +1,38 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { askFirst } from '@/components/Dialogs';
+import { useCommand } from '@/hooks/useCommand';
+import { useSession } from '@/hooks/useSession';
+import { memberName, organizesGroup, type Group } from '@/lib/groups/group';
+import { successorOf } from '@/lib/groups/roster';
+import type { WithId } from '@/lib/refs';
+import { toastDone } from '@/utils/toasts';
+
+function consequence(group: Group, uid: string): string {
+  const successor = successorOf(group, uid);
+  if (!successor)
+    return 'You are its last member, so the group and its plans will be deleted for good.';
+  const roles = organizesGroup(group, uid)
+    ? 'the group and any open plans of yours'
+    : 'any open plans of yours';
+  return `Your votes and RSVPs go with you, and ${memberName(group, successor)} will organize ${roles}.`;
+}
+
+export function useLeaveGroup() {
+  const navigation = useNavigation();
+  const { uid } = useSession();
+  const command = useCommand('leaveGroup');
+
+  async function leave(group: WithId<Group>) {
+    const sure = await askFirst({
+      title: `Leave ${group.name}?`,
+      message: `${consequence(group, uid)} You keep the bills that you are on.`,
+      yes: successorOf(group, uid) ? 'Leave' : 'Delete group',
+      destructive: true,
+    });
+    if (!sure || !(await command.run({ groupId: group.id })).ok) return;
+    navigation.dispatch(StackActions.popTo('Tabs'));
+    toastDone(`You left ${group.name}.`);
+  }
+
+  return { leave, leaving: command.busy };
+}

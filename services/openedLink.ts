@@ -1,0 +1,37 @@
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+import { APP_SCHEME, appLinkPath } from '@/lib/paths';
+import { savedValue } from './savedValue';
+
+/**
+ * The path of the last app link that was opened and not yet dealt with. It belongs
+ * to no account, so it outlasts sign-in, the lock and a restart.
+ */
+export const openedLink = savedValue<string>('openedLink');
+
+function keep(url: string | null) {
+  const path = url && appLinkPath(url);
+  if (path) openedLink.set(path);
+}
+
+export function watchLinks() {
+  void Linking.getInitialURL().then(keep);
+  // In a browser every link loads the page afresh.
+  if (Platform.OS === 'web') return;
+  const watch = Linking.addEventListener('url', ({ url }) => keep(url));
+  return () => watch.remove();
+}
+
+/** Chat apps open links in a browser of their own, even when the app is installed. */
+export const mayHaveApp = () =>
+  Platform.OS === 'web' && /Android|iPhone|iPad/.test(navigator.userAgent);
+
+export function openInApp(path: string): void {
+  // Android shows an error page for an unknown scheme, but an intent can fall back to here.
+  const fallback = encodeURIComponent(window.location.href);
+  void Linking.openURL(
+    navigator.userAgent.includes('Android')
+      ? `intent:/${path}#Intent;scheme=${APP_SCHEME};S.browser_fallback_url=${fallback};end`
+      : `${APP_SCHEME}:/${path}`,
+  );
+}
