@@ -1,0 +1,305 @@
+import { appUrl } from '@/dev/stack/place';
+import { groupDoc } from '@/lib/groups/refs';
+import { billPath, groupPath, invitePath, planPath } from '@/lib/paths';
+import { createActors } from '../support/actors';
+import { finalize, setUpBill } from '../support/bills';
+import { fillGroup, setUpGroup } from '../support/groups';
+import { setUpVote } from '../support/plans';
+import {
+  button,
+  expect,
+  field,
+  goOffline,
+  goOnline,
+  inspect,
+  sees,
+  shown,
+  tap,
+  test,
+} from './phones';
+import { askForCode, enterCode, enterName, newAddress, signUp } from './signIn';
+
+const IN_APP_BROWSERS = {
+  Messenger:
+    'Mozilla/5.0 (iPhone; CPU iPhone OS 18_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Mobile/22F76 [FBAN/MessengerForiOS;FBAV/512.0.0.38.107;FBDV/iPhone15,2;FBSN/iOS;FBLC/en_PH]',
+  Viber:
+    'Mozilla/5.0 (Linux; Android 14; SM-A155F; wv) AppleWebKit/537.36 (KHTML, like Gecko) Version/4.0 Chrome/137.0.0.0 Mobile Safari/537.36 Viber/25.6.1.0',
+};
+
+const copied = (page) => page.evaluate(() => navigator.clipboard.readText());
+const preview = (page) => page.getByTestId('invite-preview');
+const isAt = (page, path) => expect(page).toHaveURL(appUrl + path);
+const shownCode = (page) =>
+  page.getByTestId('invite-code').filter({ visible: true });
+
+/** The name of each button pressed on this phone from its next page load on. */
+async function recordTaps(page) {
+  const taps = [];
+  await page.exposeFunction('tapped', (name) => taps.push(name));
+  await page.addInitScript(() =>
+    addEventListener(
+      'pointerdown',
+      ({ target }) => window.tapped(target.closest('button')?.ariaLabel),
+      true,
+    ),
+  );
+  return taps;
+}
+
+async function office(server, name) {
+  const [ana, ben] = await createActors(server, 'Ana', 'Ben');
+  const { groupId, invite } = await setUpGroup(server, [ana], name);
+  return { ana, ben, groupId, ...invite, link: invitePath(invite.token) };
+}
+
+async function sharedLink(page) {
+  await tap(page, 'Share link');
+  await sees(page, 'Paste it into your group chat');
+  return (await copied(page)).split(' ').at(-1);
+}
+
+test('acceptance 1: a new account creates "Office", a second joins with its code, and both see 2 members', async ({
+  openPhone,
+}) => {
+  const ana = await openPhone(null);
+  await signUp(ana, 'Ana');
+  await expect(button(ana, 'Join with code')).toBeVisible();
+  await expect(shown(ana, /\d+ members?/)).toHaveCount(0);
+  await tap(ana, 'Create group');
+  await field(ana, 'Group name').press('Enter');
+  await sees(ana, 'Enter a group name.');
+  await field(ana, 'Group name').fill('Office');
+  await ana.getByRole('radio', { name: 'Office' }).click();
+  await inspect(ana, 'groups-new');
+  await tap(ana, 'Create group');
+  await sees(ana, 'Where do we eat?');
+  await inspect(ana, 'groups-alone');
+  const code = await shownCode(ana).innerText();
+
+  const ben = await openPhone(null);
+  await signUp(ben, 'Ben');
+  await tap(ben, 'Join with code');
+  await expect(button(ben, 'Join group')).toBeDisabled();
+  await inspect(ben, 'invites-code-empty');
+  await field(ben, 'Invite code').pressSequentially(code.toLowerCase());
+  await expect(preview(ben)).toContainText('Organized by Ana');
+  await inspect(ben, 'invites-code');
+  await tap(ben, 'Join group');
+  for (const page of [ana, ben]) await sees(page, 'Office · 2 members');
+});
+
+for (const [app, userAgent] of Object.entries(IN_APP_BROWSERS))
+  test(`R10 in ${app}: an email, a code, a name and one tap land a newcomer on the plan, through reloads`, async ({
+    server,
+    openPhone,
+  }) => {
+    const { ana, groupId } = await office(server);
+    const { key } = await setUpVote(server, ana, groupId, {});
+    const anas = await openPhone(ana, planPath(key));
+    const link = `${await sharedLink(anas)}&fbclid=IwAR0x-y_z`;
+
+    const ben = await openPhone(null, 'about:blank', { userAgent });
+    const taps = await recordTaps(ben);
+    await ben.goto(link);
+    await expect(preview(ben)).toContainText('Office · 1 member');
+    await expect(button(ben, /Google/)).toHaveCount(0);
+    await expect(button(ben, 'Have the app? Open it there')).toBeVisible();
+    await inspect(ben, 'invites-signed-out');
+    const mailed = await askForCode(ben, newAddress());
+    await expect(field(ben, '6-digit code')).toBeVisible();
+    await ben.reload();
+    await expect(preview(ben)).toBeVisible();
+    await enterCode(ben, mailed);
+    await expect(field(ben, 'Your name')).toBeVisible();
+    await ben.reload();
+    await enterName(ben, 'Ben');
+    await tap(ben, 'Join group');
+    await isAt(ben, planPath(key));
+    await sees(ben, 'Team dinner');
+
+    await ben.goto(link);
+    await isAt(ben, planPath(key));
+    expect(taps).toEqual(['Email me a code', 'Continue', 'Join group']);
+    for (const page of [anas, ben]) {
+      await page.goto(groupPath(groupId));
+      await sees(page, 'Office · 2 members');
+    }
+  });
+
+test('signed in, a link is one tap from membership; a member needs none, even offline', async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, ben, groupId, link } = await office(server, 'Lunch crew 🍜');
+  const page = await openPhone(ben, 'about:blank');
+  const taps = await recordTaps(page);
+  await page.goto(`${link}.`);
+  await expect(preview(page)).toContainText('Lunch crew 🍜');
+  await inspect(page, 'invites-link');
+  const { memberIds } = await server.store.get(groupDoc(groupId));
+  expect(memberIds).toEqual([ana.uid]);
+  await tap(page, 'Join group');
+  await sees(page, 'Active plans');
+
+  await page.goto(link);
+  await isAt(page, groupPath(groupId));
+  await page.goto('/');
+  await sees(page, 'Lunch crew 🍜');
+  await isAt(page, '/');
+  await goOffline(page);
+  await page.goto(link);
+  await isAt(page, groupPath(groupId));
+  await sees(page, 'Office · 2 members');
+  await inspect(page, 'groups-offline');
+  expect(taps).toEqual(['Join group']);
+});
+
+test('the newest invite survives a cold start and sign-in, until it is turned down', async ({
+  server,
+  openPhone,
+}) => {
+  const first = await office(server, 'First');
+  const second = await office(server, 'Second');
+  const page = await openPhone(null, first.link);
+  await expect(preview(page)).toContainText('First');
+  await page.goto(invitePath(second.code));
+  await sees(page, 'Sign in to see your invite.');
+  await expect(shown(page, 'Second')).toHaveCount(0);
+
+  await page.goto('/');
+  await signUp(page, 'Cai');
+  await expect(preview(page)).toContainText('Second');
+  await page.goto('/');
+  await expect(preview(page)).toContainText('Second');
+  await tap(page, 'Back');
+  await isAt(page, '/');
+  await page.reload();
+  await tap(page, 'Join with code');
+  await expect(field(page, 'Invite code')).toBeEmpty();
+});
+
+test("a bill's link joins and lands on the bill, and members' links outlive a regenerated invite", async ({
+  server,
+  openPhone,
+}) => {
+  const { ana, ben, groupId, token } = await office(server);
+  const { key } = await setUpVote(server, ana, groupId, {});
+  const { billId } = await setUpBill(server, ana, groupId, {
+    mode: 'equal',
+    dinerIds: [ana.uid],
+    total: 750_00,
+  });
+  await finalize(server, ana, billId);
+  const link = await sharedLink(await openPhone(ana, billPath(billId)));
+  const page = await openPhone(ben, link);
+  await tap(page, 'Join group');
+  await isAt(page, billPath(billId));
+  await sees(page, '₱750.00');
+
+  await ana.send('regenerateInvite', { groupId });
+  await page.goto(link);
+  await isAt(page, billPath(billId));
+  await page.goto(invitePath(token, { group: groupId, plan: key.planId }));
+  await isAt(page, planPath(key));
+});
+
+test('any member shares the invite, whose whole message can be pasted; the organizer regenerates it', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, ben, cai] = await createActors(server, 'Ana', 'Ben', 'Cai');
+  const { groupId, invite } = await setUpGroup(server, [ana, ben], 'BATCH9');
+  const link = appUrl + invitePath(invite.token);
+  const bens = await openPhone(ben, groupPath(groupId));
+  await tap(bens, 'Invite');
+  await tap(bens, 'Copy code');
+  expect(await copied(bens)).toBe(invite.code);
+  await tap(bens, 'Copy link');
+  expect(await copied(bens)).toBe(link);
+  await expect(button(bens, 'Regenerate invite')).toHaveCount(0);
+  await bens.evaluate(() => {
+    navigator.share = async ({ text }) => void (window.shared = text);
+  });
+  await tap(bens, 'Share invite');
+  const message = await bens.evaluate(() => window.shared);
+  expect(message).toBe(
+    `Join “BATCH9” on Salusalo with code ${invite.code}, or tap ${link}`,
+  );
+
+  const cais = await openPhone(cai, '/j');
+  await field(cais, 'Invite code').fill(message);
+  await expect(preview(cais)).toContainText('BATCH9');
+  await inspect(cais, 'invites-pasted');
+
+  const anas = await openPhone(ana, `${groupPath(groupId)}/invite`);
+  const qr = anas.getByRole('img', { name: 'QR code of the invite link' });
+  const oldQr = await qr.innerHTML();
+  await inspect(anas, 'invites-invite');
+  await tap(anas, 'Regenerate invite');
+  await tap(anas, 'Regenerate');
+  for (const page of [anas, bens])
+    await expect(shownCode(page)).not.toHaveText(invite.code);
+  expect(await qr.innerHTML()).not.toBe(oldQr);
+
+  await tap(cais, 'Join group');
+  await expect(preview(cais)).toHaveCount(0);
+  await sees(cais, 'Code not valid');
+  await field(cais, 'Invite code').fill(await shownCode(bens).innerText());
+  await tap(cais, 'Join group');
+  await sees(cais, 'Office · 3 members');
+});
+
+test('a dead link, a wrong code, no connection, a full group and too many guesses each say so', async ({
+  server,
+  openPhone,
+}) => {
+  const { ben, groupId, code } = await office(server);
+  await fillGroup(server, groupId, 200);
+  const deadLink = invitePath('z1'.repeat(13));
+  const signedOut = await openPhone(null, deadLink);
+  await sees(signedOut, 'Code not valid');
+  await inspect(signedOut, 'invites-dead-signed-out');
+  await tap(signedOut, 'Dismiss');
+  await expect(shown(signedOut, 'Code not valid')).toHaveCount(0);
+
+  const page = await openPhone(ben, deadLink);
+  await sees(page, 'Code not valid');
+  await inspect(page, 'invites-dead');
+  const enter = (text) => field(page, 'Invite code').fill(text);
+  await enter('see you all there');
+  await sees(page, 'Enter the 6 letters and digits');
+  await enter('ZZZ-ZZZ');
+  await sees(page, 'Code not valid');
+  await inspect(page, 'invites-wrong');
+
+  await goOffline(page);
+  await enter(code);
+  await sees(page, 'Needs connection');
+  await inspect(page, 'invites-offline');
+  await goOnline(page);
+  await sees(page, 'This group is full');
+  await expect(button(page, 'Join group')).toBeDisabled();
+  await inspect(page, 'invites-full');
+
+  for (let guess = 2; guess <= 10; guess++)
+    await expect(ben.send('previewCode', { invite: 'ZZZZZZ' })).rejects.toThrow(
+      'Code not valid',
+    );
+  await enter('YYYYYY');
+  await sees(page, '10 wrong codes in an hour');
+});
+
+test('a preview that gets no answer can be tried again', async ({
+  server,
+  openPhone,
+}) => {
+  const { ben, link } = await office(server);
+  const page = await openPhone(ben, 'about:blank', { serviceWorkers: 'block' });
+  await page.route('**/api', (route) => route.abort());
+  await page.goto(link);
+  await sees(page, 'That did not load');
+  await inspect(page, 'invites-failed');
+  await page.unroute('**/api');
+  await tap(page, 'Try again');
+  await expect(preview(page)).toContainText('Office');
+});
