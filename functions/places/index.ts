@@ -1,10 +1,12 @@
-import { allRestaurants } from '@/lib/places/refs';
+import { search } from '@/lib/places/search/search';
 import type { Handler } from '../core/handler';
+import { readQuery } from './bundled';
+import { liveIndex } from './liveIndex';
+import { repackChanges } from './pack';
 
-const searchPlaces: Handler<'searchPlaces'> = async ({ text }, { store }) => ({
-  results: (await store.list(allRestaurants())).filter(({ name }) =>
-    name.toLowerCase().includes(text.toLowerCase()),
-  ),
-});
+const searchPlaces: Handler<'searchPlaces'> = async (request, { store, now }) =>
+  search(await liveIndex(store, now), readQuery(request.text), request);
 
 export const placeHandlers = { searchPlaces };
+
+export const placeChores = [repackChanges];

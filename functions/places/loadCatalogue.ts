@@ -1,20 +1,14 @@
-import catalogue from '@/data/restaurants.json';
-import { restaurantDoc } from '@/lib/places/refs';
-import { NO_REVIEWS } from '@/lib/reviews/summary';
-import type { Server } from '../core/server';
+import { sha256 } from '../core/allowance';
+import { BUNDLED_PLACES } from './bundled';
+import { importPlaces, type Importer } from './importPlaces';
+import { bundleStampDoc } from './refs';
 
-/** Writes the bundled catalogue. Safe to repeat. */
-export async function loadCatalogue({
-  store,
-  clock,
-}: Pick<Server, 'store' | 'clock'>): Promise<void> {
-  await store.transact(async (tx) => {
-    for (const { id, ...facts } of catalogue)
-      tx.set(restaurantDoc(id), {
-        ...facts,
-        bookingMode: 'phone',
-        reviews: NO_REVIEWS,
-        updatedAt: clock.now(),
-      });
-  });
+/** Writes the bundled catalogue, unless this version of it is there already. */
+export async function loadCatalogue(importer: Importer) {
+  const { store } = importer;
+  const digest = sha256(JSON.stringify(BUNDLED_PLACES));
+  if ((await store.get(bundleStampDoc()))?.digest === digest) return null;
+  const counts = await importPlaces(importer, BUNDLED_PLACES);
+  await store.transact(async (tx) => tx.set(bundleStampDoc(), { digest }));
+  return counts;
 }

@@ -1,13 +1,40 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
-import type { WithId } from '../refs';
-import type { Restaurant } from './restaurant';
+import { CUISINES } from './cuisines';
+import { DIETS } from './diets';
+import type { SearchReply } from './search/reply';
+
+export const LONGEST_SEARCH = 200;
+
+const MOST_CHIPS = 100;
+const TOO_MANY_CHIPS = `A search can have at most ${MOST_CHIPS} filters.`;
+
+const filterField = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('cuisine'), value: z.enum(CUISINES) }),
+  z.object({
+    kind: z.literal('budget'),
+    value: z.union([z.literal(1), z.literal(2), z.literal(3), z.literal(4)]),
+  }),
+  z.object({ kind: z.literal('diet'), value: z.enum(DIETS) }),
+]);
+
+const searchFields = z.object({
+  text: z
+    .string()
+    .max(
+      LONGEST_SEARCH,
+      `A search can be at most ${LONGEST_SEARCH} characters.`,
+    ),
+  filters: z.array(filterField).max(MOST_CHIPS, TOO_MANY_CHIPS).default([]),
+  /** The keys of chips that were read from the text and then removed. */
+  dropped: z.array(z.string()).max(MOST_CHIPS, TOO_MANY_CHIPS).default([]),
+  /** Only the guide's picks, tier by tier. */
+  byTier: z.boolean().default(false),
+  offset: z.number().int().min(0).default(0),
+});
+
+export type SearchRequest = z.output<typeof searchFields>;
 
 export const placeCommands = {
-  searchPlaces: command<{ results: WithId<Restaurant>[] }>()(
-    z.object({ text: z.string().max(200) }),
-    {
-      callable: 'search',
-    },
-  ),
+  searchPlaces: command<SearchReply>()(searchFields, { callable: 'search' }),
 };

@@ -1,7 +1,5 @@
-import { docRef, queryRef } from '../refs';
+import { docRef } from '../refs';
 import type { Restaurant } from './restaurant';
 
 export const restaurantDoc = (restaurantId: string) =>
   docRef<Restaurant>(`restaurants/${restaurantId}`);
-
-export const allRestaurants = () => queryRef<Restaurant>('restaurants');

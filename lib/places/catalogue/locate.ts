@@ -1,0 +1,61 @@
+import { sum } from '../../money';
+import { AREA_LABELS, type Area } from '../areas';
+import type { PlaceFacts } from '../restaurant';
+
+type Position = Pick<PlaceFacts, 'lat' | 'lng'>;
+type Anchor = [lat: number, lng: number];
+type Circle = [...Anchor, metres: number];
+
+/** A district is a few circles. A point is in the city of its nearest anchor. */
+export type AreaMap = {
+  districts: Partial<Record<Area, Circle[]>>;
+  cities: Partial<Record<Area, Anchor[]>>;
+  /** Anchors in the provinces around the metro. */
+  outside: Anchor[];
+};
+
+/** No part of the metro is this far from an anchor. */
+const FURTHEST_METRES = 4000;
+
+/** On a flat map, which at Manila's latitude and the metro's size errs by under 1%. */
+export const metresBetween = (a: Position, b: Position) =>
+  Math.sqrt(
+    ((a.lat - b.lat) * 110_600) ** 2 + ((a.lng - b.lng) * 107_700) ** 2,
+  );
+
+const entriesOf = <T>(table: Partial<Record<Area, T>>) =>
+  Object.entries(table) as [Area, T][];
+
+const sizeOf = (circles: Circle[]) =>
+  sum(circles.map(([, , metres]) => metres ** 2));
+
+/** Names the areas that hold a point, or gives null outside Metro Manila. */
+export function createLocator({ districts, cities, outside }: AreaMap) {
+  const smallestFirst = entriesOf(districts).sort(
+    ([, a], [, b]) => sizeOf(a) - sizeOf(b),
+  );
+  const anchors = [...entriesOf(cities), [null, outside] as const].flatMap(
+    ([city, points]) => points.map(([lat, lng]) => ({ city, lat, lng })),
+  );
+
+  return (at: Position): Pick<PlaceFacts, 'area' | 'areas'> | null => {
+    const nearest = anchors.reduce((a, b) =>
+      metresBetween(at, b) < metresBetween(at, a) ? b : a,
+    );
+    if (!nearest.city || metresBetween(at, nearest) > FURTHEST_METRES)
+      return null;
+    const within = smallestFirst
+      .filter(([, circles]) =>
+        circles.some(
+          ([lat, lng, metres]) => metresBetween(at, { lat, lng }) <= metres,
+        ),
+      )
+      .map(([district]) => district);
+    return {
+      area: AREA_LABELS[within[0] ?? nearest.city],
+      areas: [...within, nearest.city],
+    };
+  };
+}
+
+export type Locator = ReturnType<typeof createLocator>;

@@ -1,0 +1,26 @@
+export const GUIDE_NAME = 'Michelin Guide';
+
+export const GUIDE_YEAR = 2026;
+
+/** Highest first. */
+export const GUIDE_TIERS = [
+  'star3',
+  'star2',
+  'star1',
+  'value',
+  'selected',
+] as const;
+
+export type GuideTier = (typeof GUIDE_TIERS)[number];
+
+export const GUIDE_TIER_LABELS: Record<GuideTier, string> = {
+  star3: '3 stars',
+  star2: '2 stars',
+  star1: '1 star',
+  value: 'Value pick',
+  selected: 'Selected',
+};
+
+export type GuidePick = { tier: GuideTier; year: number; url: string };
+
+export const isStarred = (tier: GuideTier) => tier.startsWith('star');

@@ -1,0 +1,88 @@
+import { AREA_LABELS } from '../areas';
+import { CUISINE_LABELS } from '../cuisines';
+import type { Meaning, Term } from './term';
+import { AREA_WORDS } from './vocabulary/areas';
+import { FILLER } from './vocabulary/filler';
+import {
+  CUISINE_WORDS,
+  DIET_WORDS,
+  DISHES,
+  HINTS,
+  INGREDIENTS,
+  VENUE_WORDS,
+} from './vocabulary/food';
+import {
+  GRAMMAR,
+  GUIDE_WORDS,
+  MULTIPLIERS,
+  NUMBER_WORDS,
+  RELATIVES,
+} from './vocabulary/grammar';
+import { nameWords } from './words';
+
+/** Terms by their words, joined with single spaces. */
+export type Lexicon = Map<string, Term>;
+
+export const phrasesOf = (list: string) =>
+  list
+    .split(',')
+    .map((phrase) => nameWords(phrase).join(' '))
+    .filter(Boolean);
+
+const termsOf = (list: string, meaning: object) =>
+  phrasesOf(list).map((text) => ({ ...meaning, text }) as Term);
+
+const termsByValue = (
+  role: Meaning['role'],
+  table: Record<string, string>,
+  read: (key: string) => Meaning['value'] | string = String,
+) =>
+  Object.entries(table).flatMap(([key, list]) =>
+    termsOf(list, { role, value: read(key) }),
+  );
+
+// Where two tables hold a phrase, the later one wins.
+const TERMS = [
+  ...termsOf(FILLER, { role: 'filler' }),
+  ...Object.entries(GRAMMAR).flatMap(([role, list]) => termsOf(list, { role })),
+  ...termsByValue('area', AREA_LABELS),
+  ...termsByValue('area', AREA_WORDS),
+  ...termsByValue('cuisine', CUISINE_LABELS),
+  ...termsByValue('cuisine', CUISINE_WORDS),
+  ...termsByValue('dish', DISHES),
+  ...termsOf(HINTS, { role: 'hint' }),
+  ...termsByValue('diet', DIET_WORDS),
+  ...termsByValue('ingredient', INGREDIENTS),
+  ...termsByValue('venue', VENUE_WORDS),
+  ...termsByValue('guide', GUIDE_WORDS),
+  ...termsByValue('number', NUMBER_WORDS, Number),
+  ...termsByValue('multiplier', MULTIPLIERS, Number),
+  ...termsByValue('relative', RELATIVES, Number),
+];
+
+/** Each phrase is also known run together: "dimsum", "sanjuan". */
+export const VOCABULARY: Lexicon = new Map([
+  ...TERMS.map((term) => [term.text.replaceAll(' ', ''), term] as const),
+  ...TERMS.map((term) => [term.text, term] as const),
+  [',', { role: 'pause', text: ',' }],
+]);
+
+// English plurals, and Tagalog linkers and affixes: "murang", "magkape", "paresan".
+const AFFIXES = [
+  /s$/,
+  /ng$/,
+  /(?<=n)g$/,
+  /(?<=.{4})h?an$/,
+  /^(?:mag|nag|pang|naka)/,
+];
+const SHORTEST_STEM = 3;
+
+export function lookUp(lexicon: Lexicon, phrase: string): Term | undefined {
+  const known = lexicon.get(phrase);
+  if (known) return known;
+  for (const affix of AFFIXES) {
+    const stem = phrase.replace(affix, '');
+    if (stem.length >= SHORTEST_STEM && lexicon.has(stem))
+      return lexicon.get(stem);
+  }
+}

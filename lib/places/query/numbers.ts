@@ -1,0 +1,76 @@
+import { plays, type Term } from './term';
+
+/** Nobody books for this many, and no meal costs less. */
+const PESOS_FROM = 100;
+const LARGEST_PARTY = 200;
+
+const isYear = (value: number) => value > 2020 && value < 2040;
+
+/** Makes one number of "twenty five", "limang daan" and "6 to 8" (the upper end). */
+export function joinNumbers(terms: Term[]): Term[] {
+  const joined: Term[] = [];
+  const replace = (count: number, value: number) =>
+    joined.splice(joined.length - count, count, {
+      role: 'number',
+      value,
+      text: String(value),
+    });
+
+  for (const term of terms) {
+    const [earlier, last] = [joined.at(-2), joined.at(-1)];
+    if (term.role === 'multiplier') {
+      if (last?.role === 'number') replace(1, last.value * term.value);
+      // Alone, "daan" is a road.
+      else if (term.value !== 100) replace(0, term.value);
+    } else if (term.role !== 'number') {
+      joined.push(term);
+    } else if (
+      last?.role === 'number' &&
+      last.text.endsWith('ty') &&
+      /^\D/.test(term.text)
+    ) {
+      replace(1, last.value + term.value);
+    } else if (earlier?.role === 'number' && plays(last, 'to', 'or')) {
+      replace(2, term.value);
+    } else {
+      joined.push(term);
+    }
+  }
+  return joined;
+}
+
+/** What the number at a position counts, going by its neighbours. */
+type Counted =
+  'pesos' | 'everyone' | 'companions' | 'stars' | 'unsaid' | 'other';
+
+function countedAt(terms: Term[], at: number, value: number): Counted {
+  const [before, after] = [terms[at - 1], terms[at + 1]];
+  if (plays(after, 'unit')) return 'other';
+  if (
+    value <= 5 &&
+    (plays(after, 'star') || after?.value === 'starred') &&
+    !plays(before, 'for')
+  )
+    return 'stars';
+  if (plays(before, 'peso') && value >= PESOS_FROM / 2) return 'pesos';
+
+  const mayBeHeads =
+    Number.isInteger(value) && value >= 1 && value <= LARGEST_PARTY;
+  const besidesMe = plays(before, 'and') && plays(terms[at - 2], 'me');
+  if (mayBeHeads && (plays(after, 'companions') || besidesMe))
+    return 'companions';
+  if (mayBeHeads && plays(after, 'people', 'we')) return 'everyone';
+  if (value >= PESOS_FROM / 2 && plays(after, 'peso', 'each')) return 'pesos';
+  if (value >= PESOS_FROM) return isYear(value) ? 'other' : 'pesos';
+  if (!mayBeHeads || plays(before, 'label') || before?.text === 'at')
+    return 'other';
+  if (plays(before, 'for', 'we')) return 'everyone';
+  return plays(after, 'diet', 'dish', 'unknown') ? 'other' : 'unsaid';
+}
+
+export type Count = { at: number; value: number; of: Counted };
+
+export const countsIn = (terms: Term[]): Count[] =>
+  terms.flatMap(({ role, value }, at) =>
+    role === 'number' ? [{ at, value, of: countedAt(terms, at, value) }] : [],
+  );

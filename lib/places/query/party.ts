@@ -1,0 +1,55 @@
+import { sum } from '../../money';
+import type { Count } from './numbers';
+import { plays, type Term } from './term';
+
+/** "Me and 3 friends", "my wife and I" and "with 2 kids" leave the speaker to be added. */
+function addsSpeaker(terms: Term[], companions: Count[]): boolean {
+  const isCompany = (at: number) =>
+    plays(terms[at], 'relative') || companions.some((count) => count.at === at);
+  const joinsCompany = (at: number) =>
+    (plays(terms[at + 1], 'and', 'with', 'pause') && isCompany(at + 2)) ||
+    (plays(terms[at - 1], 'and') && (isCompany(at - 2) || isCompany(at - 3)));
+  return (
+    companions.some(({ at }) => plays(terms[at - 1], 'with')) ||
+    terms.some(
+      (term, at) =>
+        (plays(term, 'me') && joinsCompany(at)) ||
+        (plays(term, 'we') &&
+          isCompany(at + 1) &&
+          !plays(terms[at + 1], 'number')) ||
+        (plays(term, 'with') && isCompany(at + 1) && companions.length > 0),
+    )
+  );
+}
+
+/** Those in a list of diners, and not the mom of "mom's birthday". */
+const relativesListed = (terms: Term[]) =>
+  sum(
+    terms.map(({ role, value }, at) =>
+      role === 'relative' &&
+      (plays(terms[at - 1], 'and', 'with', 'we') ||
+        plays(terms[at + 1], 'and') ||
+        (plays(terms[at + 1], 'pause') && plays(terms[at + 2], 'relative')))
+        ? value
+        : 0,
+    ),
+  );
+
+export function readPartySize(terms: Term[], counts: Count[]): number | null {
+  const countsOf = (wanted: Count['of']) =>
+    counts.filter(({ of }) => of === wanted);
+  const valuesOf = (wanted: Count['of']) =>
+    countsOf(wanted).map(({ value }) => value);
+
+  const counted =
+    sum(valuesOf('companions')) +
+    Number(addsSpeaker(terms, countsOf('companions')));
+  const listed = counted && counted + relativesListed(terms);
+  const alone = terms.some((term) => plays(term, 'alone')) ? 1 : 0;
+
+  // The largest, since "8 pax, 2 kids" and "one person is vegan" count parts of the whole.
+  return (
+    Math.max(listed, alone, ...valuesOf('everyone')) ||
+    (valuesOf('unsaid').find((value) => value > 1) ?? null)
+  );
+}

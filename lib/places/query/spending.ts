@@ -1,0 +1,53 @@
+import { tierOfPesos } from '../budget';
+import type { Criterion } from '../criteria';
+import type { Count } from './numbers';
+import { plays, type Role, type Term } from './term';
+
+function readAmount(
+  terms: Term[],
+  { at, value }: Count,
+  partySize: number | null,
+): Criterion {
+  const before = terms
+    .slice(0, at)
+    .findLast((term) => !plays(term, 'peso', 'budget'));
+  const after = terms
+    .slice(at + 1)
+    .find((term) => !plays(term, 'peso', 'budget'));
+  const isShared =
+    !plays(after, 'each') && (plays(before, 'total') || plays(after, 'total'));
+  const perHead = isShared ? value / (partySize ?? 1) : value;
+  return plays(before, 'above') || plays(after, 'upwards')
+    ? { kind: 'minBudget', value: tierOfPesos(perHead + 1) }
+    : { kind: 'maxBudget', value: tierOfPesos(perHead) };
+}
+
+/** An amount outranks a word: "budget 800" is not a wish for the cheapest. */
+export function readBudget(
+  terms: Term[],
+  counts: Count[],
+  refused: Set<Term>,
+  partySize: number | null,
+): Criterion[] {
+  const says = (...roles: Role[]) =>
+    terms.some((term) => plays(term, ...roles) && !refused.has(term));
+  const fancy: Criterion[] = says('fancy', 'costly')
+    ? [{ kind: 'minBudget', value: 3 }]
+    : [];
+
+  const [largest] = counts
+    .filter(({ of }) => of === 'pesos')
+    .sort((a, b) => b.value - a.value);
+  if (largest) {
+    const amount = readAmount(terms, largest, partySize);
+    return amount.kind === 'maxBudget' && amount.value >= 3
+      ? [amount, ...fancy]
+      : [amount];
+  }
+  if (says('moderate')) return [{ kind: 'maxBudget', value: 2 }];
+  const isThrifty =
+    says('cheap') ||
+    (says('budget') && fancy.length === 0) ||
+    [...refused].some((term) => plays(term, 'costly'));
+  return isThrifty ? [{ kind: 'maxBudget', value: 1 }] : fancy;
+}
