@@ -4,6 +4,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { GuideScreen } from '@/screens/places/GuideScreen';
 import { SearchScreen } from '@/screens/places/SearchScreen';
 import type { TabRoutes } from '@/screens/routes';
 import { colors, size } from '@/theme';
@@ -41,6 +42,7 @@ export function Tabs() {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Guide" component={GuideScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

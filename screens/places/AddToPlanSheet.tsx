@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/Button';
+import { List, ListRow } from '@/components/List';
+import { Pill } from '@/components/Pill';
+import { Sheet } from '@/components/Sheet';
+import { StatePanel } from '@/components/StatePanel';
+import { Unloaded } from '@/components/Unloaded';
+import { useCommand } from '@/hooks/useCommand';
+import { useLiveAll } from '@/hooks/useLiveAll';
+import { useNow } from '@/hooks/useNow';
+import { useSession } from '@/hooks/useSession';
+import type { Group } from '@/lib/groups/group';
+import { isProposedIn } from '@/lib/places/proposed';
+import { canMove } from '@/lib/plans/moves';
+import { keyOfPlan, type Plan } from '@/lib/plans/plan';
+import { mayPropose, whyFull } from '@/lib/plans/proposals';
+import { openPlansOf } from '@/lib/plans/refs';
+import type { WithId } from '@/lib/refs';
+import { AddMark } from './AddMark';
+
+type RowProps = {
+  plan: WithId<Plan>;
+  groupName?: string;
+  restaurantId: string;
+  onOpen(): void;
+};
+
+function PlanRow({ plan, groupName, restaurantId, onOpen }: RowProps) {
+  const propose = useCommand('proposeRestaurant');
+  const isAdded = isProposedIn(plan, restaurantId);
+
+  async function add() {
+    if (isAdded || (await propose.run({ ...keyOfPlan(plan), restaurantId })).ok)
+      onOpen();
+  }
+
+  const mark =
+    !isAdded && whyFull(plan, 'restaurants') ? (
+      <Pill label="Full" />
+    ) : (
+      <AddMark added={isAdded} busy={propose.busy} />
+    );
+  return (
+    <ListRow
+      title={plan.title}
+      hint={groupName}
+      trailing={mark}
+      onPress={add}
+    />
+  );
+}
+
+type Props = {
+  restaurantId: string;
+  groups: WithId<Group>[];
+  onStartPlan(): void;
+  onClose(): void;
+};
+
+export function AddToPlanSheet({
+  restaurantId,
+  groups,
+  onStartPlan,
+  onClose,
+}: Props) {
+  const navigation = useNavigation();
+  const { uid } = useSession();
+  const now = useNow();
+  const lists = useLiveAll(groups.map(({ id }) => openPlansOf(id)));
+  const unloaded = lists.find((list) => list.status !== 'ready');
+  const plans = lists
+    .flatMap(({ data }) => data ?? [])
+    .filter((plan) => canMove(plan, 'propose') && mayPropose(plan, uid, now))
+    .sort((a, b) => b.createdAt - a.createdAt);
+
+  function open(plan: WithId<Plan>) {
+    onClose();
+    navigation.navigate('Plan', keyOfPlan(plan));
+  }
+
+  return (
+    <Sheet title="Add to plan" onClose={onClose}>
+      {plans.length > 0 && (
+        <List>
+          {plans.map((plan) => (
+            <PlanRow
+              key={plan.id}
+              plan={plan}
+              groupName={groups.find(({ id }) => id === plan.groupId)?.name}
+              restaurantId={restaurantId}
+              onOpen={() => open(plan)}
+            />
+          ))}
+        </List>
+      )}
+      {unloaded && <Unloaded state={unloaded} what="your plans" cards={1} />}
+      {!unloaded && plans.length === 0 && (
+        <StatePanel
+          icon="how-to-vote"
+          title="No plan is open for voting"
+          message="Start one with this place, and your group can add others."
+        >
+          <Button kind="tinted" label="Start a plan" onPress={onStartPlan} />
+        </StatePanel>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import type { PhotoKey, PhotoSize } from '@/lib/photos';
+import type { Cuisine } from '@/lib/places/cuisines';
+import { radius } from '@/theme';
+import { StoredPhoto } from '../photos/StoredPhoto';
+import { CuisineArtwork } from './artwork/CuisineArtwork';
+
+const ARTWORK_SIZES = { thumb: 84, full: 144 };
+
+type Props = { cover: PhotoKey | null; cuisines: Cuisine[]; size: PhotoSize };
+
+/** A diner's photo, or else our drawing of the cuisine. */
+export function PlacePicture({ cover, cuisines, size }: Props) {
+  const artwork = (
+    <CuisineArtwork cuisine={cuisines[0]} size={ARTWORK_SIZES[size]} />
+  );
+  return cover ? (
+    <StoredPhoto
+      photo={cover}
+      size={size}
+      alt="A diner’s photo"
+      fallback={artwork}
+      style={styles[size]}
+    />
+  ) : (
+    <View style={styles[size]}>{artwork}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumb: { width: 100, minHeight: 108 },
+  full: { aspectRatio: 16 / 9, borderRadius: radius.card, overflow: 'hidden' },
+});

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { Column, Row } from '@/components/Layout';
+import {
+  describeCriterion,
+  keyOf,
+  withoutRepeats,
+} from '@/lib/places/criteria';
+import { FILTER_MENUS, FilterSheet, type FilterMenu } from './FilterSheet';
+import type { PlaceSearch } from './usePlaceSearch';
+
+/** The three filters, then a chip for each thing understood or chosen. */
+export function SearchChips({ search }: { search: PlaceSearch }) {
+  const [opened, setOpened] = useState<FilterMenu | null>(null);
+  const criteria = withoutRepeats([
+    ...search.understood,
+    ...search.asked.filters,
+  ]);
+
+  function open(menu: FilterMenu) {
+    Keyboard.dismiss();
+    setOpened(menu);
+  }
+
+  return (
+    <Column gap="sm">
+      <Row wrap gap="xs">
+        {FILTER_MENUS.map((menu) => (
+          <Chip
+            key={menu.title}
+            icon="expand-more"
+            label={menu.title}
+            onPress={() => open(menu)}
+          />
+        ))}
+      </Row>
+      {criteria.length > 0 && (
+        <Row wrap gap="xs">
+          {criteria.map((criterion) => (
+            <Chip
+              key={keyOf(criterion)}
+              removable
+              label={describeCriterion(criterion)}
+              onPress={() => search.drop([criterion])}
+            />
+          ))}
+        </Row>
+      )}
+      {opened && (
+        <FilterSheet
+          menu={opened}
+          search={search}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </Column>
+  );
+}
