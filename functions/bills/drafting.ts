@@ -26,14 +26,11 @@ export const createBill: Handler<'createBill'> = (
           'Only a plan that is going ahead can have a bill.',
         );
     }
-    const blank = blankBill(group, {
-      planId,
-      title,
-      mode,
-      organizerId: uid,
-      printedSubtotal: total,
-      createdAt: now,
-    });
+    const blank = blankBill(
+      group,
+      { planId, title, mode, organizerId: uid, createdAt: now },
+      total,
+    );
     const bill = {
       ...applyChanges(blank, changes, { uid, group }),
       id: store.newId(),

@@ -1,12 +1,11 @@
 import type { Bill, Claims } from '@/lib/bills/bill';
-import { nextRevision } from '@/lib/bills/changes';
 import { unseatedClaimers } from '@/lib/bills/claims';
 import { peopleOn, withClaimers } from '@/lib/bills/diners';
 import { isSame } from '@/lib/bills/merge';
+import { previewBill } from '@/lib/bills/preview';
 import { claimsOf } from '@/lib/bills/refs';
-import { splitBill, type Shares } from '@/lib/bills/split';
+import type { Shares } from '@/lib/bills/split';
 import { layTable } from '@/lib/bills/table';
-import { describeProblem } from '@/lib/bills/wording';
 import { groupDoc } from '@/lib/groups/refs';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
@@ -18,11 +17,8 @@ import { billRunBy } from './access';
 import { storeBill } from './storeBill';
 
 export function sharesOrRefusal(bill: Bill, claims: WithId<Claims>[]): Shares {
-  const table = layTable(bill, claims);
-  const split = splitBill(table);
-  if ('shares' in split) return split.shares;
-  const problems = split.problems.map((each) => describeProblem(each, table));
-  return refuse('failed-precondition', `${problems.join('. ')}.`);
+  const { shares, blockers } = previewBill(bill, layTable(bill, claims));
+  return shares ?? refuse('failed-precondition', blockers);
 }
 
 export async function makeFinal(
@@ -32,7 +28,8 @@ export async function makeFinal(
   shares: Shares,
 ) {
   await issueShares(tx, now, { ...bill, peopleIds: peopleOn(bill) }, shares);
-  storeBill(tx, { ...nextRevision(bill), state: 'final' });
+  // The revision stays, so that the claims are read ever after as they were just now.
+  storeBill(tx, { ...bill, state: 'final' });
 }
 
 export const finalizeBill: Handler<'finalizeBill'> = (

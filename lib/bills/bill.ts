@@ -119,3 +119,6 @@ export const findDiner = (
   { diners }: Pick<Bill, 'diners'>,
   id?: string | null,
 ) => diners.find((diner) => diner.id === id);
+
+export const maySeePhoto = (bill: Bill, uid: string) =>
+  bill.photoIds.length > 0 && bill.peopleIds.includes(uid);

@@ -157,16 +157,13 @@ export function previewChanges<B extends Bill>(
   bill: B,
   changes: Change[],
   changer: Changer,
-) {
-  let preview = nextRevision(bill);
-  const fitting = changes.filter((change) => {
+): B {
+  return changes.reduce((preview, change) => {
     try {
-      preview = applyChange(preview, change, changer);
-      return true;
+      return applyChange(preview, change, changer);
     } catch (error) {
-      if (error instanceof Refusal) return false;
+      if (error instanceof Refusal) return preview;
       throw error;
     }
-  });
-  return { preview, fitting };
+  }, nextRevision(bill));
 }

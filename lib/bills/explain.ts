@@ -1,17 +1,20 @@
-import { formatPesos, sum, type Centavos } from '../money';
-import { CHARGE_LABELS, CHARGE_NAMES } from './bill';
+import { formatPesos, type Centavos } from '../money';
 import { dinersCoveredBy } from './covering';
 import { sliceLine } from './ownParts';
 import { namesDiners, portion, reckon, type Reckoning } from './reckon';
 import { subtotalGap } from './split';
-import { countClaims, type ClaimedLine, type Table } from './table';
-import { listNames } from './wording';
+import {
+  addedCharges,
+  countClaims,
+  sumOfAmounts,
+  type ClaimedLine,
+  type Table,
+} from './table';
+import { namesOf } from './wording';
 
 export type ShareRow = { label: string; detail?: string; amount: Centavos };
 
 type Seat = NonNullable<ReturnType<Reckoning['seats']['get']>>;
-
-const totalOf = (rows: ShareRow[]) => sum(rows.map(({ amount }) => amount));
 
 /** What one line costs a diner before charges, or null if they have none of it. */
 export function explainLine(
@@ -56,9 +59,7 @@ function ownRows(table: Table, seat: Seat, whole: bigint): ShareRow[] {
 /** The whole table's charges and vouchers, which are divided like the food. */
 function tableCharges(table: Table): ShareRow[] {
   return [
-    ...CHARGE_NAMES.filter((name) => name !== 'tax' || !table.taxIncluded).map(
-      (name) => ({ label: CHARGE_LABELS[name], amount: table[name] }),
-    ),
+    ...addedCharges(table),
     ...table.discounts
       .filter((discount) => !namesDiners(discount))
       .map(({ label = 'Discount', amount }) => ({ label, amount: -amount })),
@@ -68,11 +69,7 @@ function tableCharges(table: Table): ShareRow[] {
 
 function discountRows(reckoning: Reckoning, seat: Seat): ShareRow[] {
   const { personal, total, whole, scale, allOwing } = reckoning;
-  let left = portion(
-    total + sum(personal.map((d) => d.amount)),
-    seat.own,
-    whole,
-  );
+  let left = portion(total + sumOfAmounts(personal), seat.own, whole);
   const own = personal
     .filter(({ named }) => named.has(seat.id))
     .map(({ label = 'Personal discount', ...discount }) => {
@@ -100,7 +97,7 @@ function treatRow(
   const treated = table.diners.filter((diner) => diner.treated);
   return {
     label: 'Treat',
-    detail: `For ${listNames(treated.map(({ name }) => name))}`,
+    detail: `For ${namesOf(treated)}`,
     amount: seat.weight > 0n ? treatEach : 0,
   };
 }
@@ -123,7 +120,7 @@ export function explainShare(table: Table, dinerId: string): ShareRow[] {
   ];
   const balance = {
     label: seat.treated ? 'Treated by the table' : 'Rounding',
-    amount: seat.amount - totalOf([...own, ...adjustments]),
+    amount: seat.amount - sumOfAmounts([...own, ...adjustments]),
   };
   const covered = dinersCoveredBy(table.diners, dinerId).map(
     ({ id, name }) => ({

@@ -13,6 +13,16 @@ export const isSame = (a: unknown, b: unknown) =>
   (holdsPatch({ value: a }, { value: b }) &&
     holdsPatch({ value: b }, { value: a }));
 
+// As maps, since lists are compared as text, in which the order of keys would count.
+const keyed = (receipt: Receipt) => ({
+  ...receipt,
+  lines: { ...receipt.lines },
+  discounts: { ...receipt.discounts },
+});
+
+export const isSameReceipt = (a: Receipt, b: Receipt) =>
+  a === b || isSame(keyed(a), keyed(b));
+
 const describeFigure = (figure: Figure) =>
   'rate' in figure ? formatRate(figure.rate) : formatPesos(figure.amount);
 

@@ -1,7 +1,7 @@
-import { sum, type Centavos } from '../money';
+import type { Centavos } from '../money';
 import type { Discount } from './bill';
 import { ownParts } from './ownParts';
-import { billTotal, type Table } from './table';
+import { billTotal, sumOfAmounts, type Table } from './table';
 
 const add = (values: bigint[]) => values.reduce((a, b) => a + b, 0n);
 
@@ -36,10 +36,7 @@ function chargeAndDiscount(table: Table, total: Centavos) {
   ].reduce((product, each) => product * (each || 1n), 1n);
   const perPart = (amount: Centavos, among: bigint) =>
     among === 0n ? 0n : BigInt(amount) * (scale / among);
-  const charge = perPart(
-    total + sum(personal.map(({ amount }) => amount)),
-    whole,
-  );
+  const charge = perPart(total + sumOfAmounts(personal), whole);
   const reliefs = personal.map((each) => ({
     named: each.named,
     relief: perPart(each.amount, each.whole),
@@ -80,9 +77,7 @@ export function reckon(table: Table) {
   });
 
   const allClaimed = add(floored.map(({ weight }) => weight)) === allWeight;
-  let leftover = allClaimed
-    ? total - sum(floored.map(({ amount }) => amount))
-    : 0;
+  let leftover = allClaimed ? total - sumOfAmounts(floored) : 0;
   const seats = floored.map((seat) =>
     seat.weight > 0n && leftover-- > 0
       ? { ...seat, amount: seat.amount + 1 }

@@ -1,18 +1,25 @@
 import { memberName, type Group } from '../groups/group';
+import type { Centavos } from '../money';
 import { currentRsvps, type Rsvp } from '../outings/outing';
 import type { Plan } from '../plans/plan';
 import type { WithId } from '../refs';
 import { formatDay, type Instant } from '../time';
-import type { Bill } from './bill';
+import { findDiner, type Bill, type Diner } from './bill';
 import { GUEST_PREFIX, type Change } from './fields';
 
 type Start = Pick<
   Bill,
-  'planId' | 'title' | 'mode' | 'organizerId' | 'printedSubtotal' | 'createdAt'
+  'planId' | 'title' | 'mode' | 'organizerId' | 'createdAt'
 >;
 
-export function blankBill(group: WithId<Group>, start: Start): Bill {
-  const { organizerId, printedSubtotal } = start;
+/** A typed total is what an equal split divides, and what an itemized bill is checked against. */
+export function blankBill(
+  group: WithId<Group>,
+  start: Start,
+  total: Centavos | null,
+): Bill {
+  const { organizerId, mode } = start;
+  const printedSubtotal = mode === 'equal' ? total : null;
   return {
     ...start,
     groupId: group.id,
@@ -33,7 +40,8 @@ export function blankBill(group: WithId<Group>, start: Start): Bill {
     tip: 0,
     rates: { serviceCharge: null, tax: null, tip: null },
     discounts: [],
-    amountDue: null,
+    printedSubtotal,
+    amountDue: mode === 'equal' ? null : total,
     photoIds: [],
     revision: 0,
   };
@@ -73,6 +81,36 @@ export function expectedDiners(
       name,
       hostId,
     })),
+  ];
+}
+
+/** The shortest way from a blank bill to this one's diners, treats, covering and payer. */
+export function seatingOf(bill: Bill): Change[] {
+  const ids = (diners: Diner[]) => diners.map(({ id }) => id);
+  const members = bill.diners.filter(({ guest }) => !guest);
+  const guests = bill.diners.filter(({ guest }) => guest);
+  return [
+    ...addMembers(ids(members)),
+    ...guests.map(({ id, name, hostId }): Change => ({
+      kind: 'addGuest',
+      dinerId: id,
+      name,
+      hostId: findDiner(bill, hostId)?.id ?? null,
+    })),
+    // Guests first: until then their hosts cover them, which could close a circle.
+    ...[...guests, ...members.filter(({ coveredBy }) => coveredBy)].map(
+      ({ id, coveredBy = null }): Change => ({
+        kind: 'cover',
+        dinerId: id,
+        by: coveredBy,
+      }),
+    ),
+    {
+      kind: 'treat',
+      dinerIds: ids(bill.diners.filter(({ treated }) => treated)),
+      on: true,
+    },
+    { kind: 'payer', uid: bill.payerId },
   ];
 }
 

@@ -1,13 +1,15 @@
 import { sum, type Centavos } from '../money';
 import type { WithId } from '../refs';
-import type {
-  Bill,
-  BillLine,
-  Charges,
-  Claim,
-  Claims,
-  Diner,
-  Ruling,
+import {
+  CHARGE_LABELS,
+  CHARGE_NAMES,
+  type Bill,
+  type BillLine,
+  type Charges,
+  type Claim,
+  type Claims,
+  type Diner,
+  type Ruling,
 } from './bill';
 import { cameAfter, ownClaims } from './claims';
 
@@ -16,6 +18,8 @@ export type ClaimedLine = BillLine & {
   claims: Map<string, Claim>;
   /** Units that nobody has are divided among all the diners. */
   restShared?: boolean;
+  /** Every diner was given a share, though some may have dropped theirs since. */
+  givenToAll?: boolean;
 };
 
 /** A bill with everyone's claims laid on its lines: all that a split needs. */
@@ -28,10 +32,14 @@ export type Table = Charges & {
 /** For each diner and line, the later of their own claim and a ruling stands. */
 export function layTable(bill: Bill, claims: WithId<Claims>[]): Table {
   const restShared = new Set(bill.restSharedIds);
+  const givenToAll = new Set(
+    bill.rulings.filter(({ dinerId }) => !dinerId).map(({ lineId }) => lineId),
+  );
   const items = bill.lines.map((line) => ({
     ...line,
     claims: new Map<string, Claim>(),
     restShared: restShared.has(line.id),
+    givenToAll: givenToAll.has(line.id),
   }));
   const claimsOn = new Map(items.map((line) => [line.id, line.claims]));
   const documents = new Map(claims.map((document) => [document.id, document]));
@@ -57,16 +65,19 @@ export function layTable(bill: Bill, claims: WithId<Claims>[]): Table {
 export const sumOfLines = (lines: { total: Centavos }[]) =>
   sum(lines.map((line) => line.total));
 
-export function billTotal(charges: Charges): Centavos {
-  const { subtotal, serviceCharge, tax, taxIncluded, tip, discounts } = charges;
-  return (
-    subtotal +
-    serviceCharge +
-    (taxIncluded ? 0 : tax) +
-    tip -
-    sum(discounts.map((d) => d.amount))
+/** VAT that the prices already include is never added. */
+export const addedCharges = (charges: Charges) =>
+  CHARGE_NAMES.filter((name) => name !== 'tax' || !charges.taxIncluded).map(
+    (name) => ({ label: CHARGE_LABELS[name], amount: charges[name] }),
   );
-}
+
+export const sumOfAmounts = (rows: { amount: Centavos }[]) =>
+  sum(rows.map(({ amount }) => amount));
+
+export const billTotal = (charges: Charges): Centavos =>
+  charges.subtotal +
+  sumOfAmounts(addedCharges(charges)) -
+  sumOfAmounts(charges.discounts);
 
 /** `unitsLeft` are those that nobody has counted, which go to the sharers. */
 export function countClaims(line: ClaimedLine) {

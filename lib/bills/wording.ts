@@ -86,3 +86,29 @@ export function describeProblem(problem: Problem, table: Table): string {
       return 'Diners cover each other in a circle';
   }
 }
+
+export const namesOf = (diners: Diner[]) =>
+  listNames(diners.map(({ name }) => name));
+
+export function describeTreats(diners: Diner[]): string | null {
+  const treated = diners.filter((diner) => diner.treated);
+  const paying = diners.filter((diner) => !diner.treated);
+  if (treated.length === 0) return null;
+  if (paying.length === 0) return 'Everyone is treated.';
+  if (paying.length <= treated.length)
+    return `${namesOf(paying)} ${paying.length > 1 ? 'pay' : 'pays'} for everyone.`;
+  return `${namesOf(treated)} ${treated.length > 1 ? 'are' : 'is'} treated.`;
+}
+
+export function describeCovering(diners: Diner[]): string | null {
+  const sentences = diners.flatMap(({ id, name }) => {
+    const covered = diners.filter(({ coveredBy }) => coveredBy === id);
+    return covered.length > 0 ? `${name} covers ${namesOf(covered)}.` : [];
+  });
+  return sentences.join(' ') || null;
+}
+
+export const describeWhoPays = (diners: Diner[]) =>
+  [describeTreats(diners), describeCovering(diners)]
+    .filter(Boolean)
+    .join(' ') || 'Each their own share';

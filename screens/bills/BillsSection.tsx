@@ -1,54 +1,86 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import { List } from '@/components/List';
 import { Section } from '@/components/Section';
-import { useCommand } from '@/hooks/useCommand';
+import { Text } from '@/components/Text';
+import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
+import type { Bill } from '@/lib/bills/bill';
 import { billsOfGroup, billsOfPlan } from '@/lib/bills/refs';
-import { addMembers } from '@/lib/bills/start';
 import type { Group } from '@/lib/groups/group';
 import type { Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
+import { BillRow } from './BillRow';
 
-export function BillsSection({
-  group,
-  plan,
-}: {
-  group: WithId<Group>;
-  plan?: WithId<Plan>;
-}) {
+const PAGE = 5;
+
+type Props = { group: WithId<Group>; plan?: WithId<Plan> };
+
+/** An outing's bills or, with no plan, the group's recent ones. */
+export function BillsSection({ group, plan }: Props) {
   const { navigate } = useNavigation();
-  const key = { groupId: group.id, planId: plan?.id ?? null };
+  const [limit, setLimit] = useState(PAGE);
+  const groupId = group.id;
   const bills = useLive(
-    plan ? billsOfPlan({ ...key, planId: plan.id }) : billsOfGroup(group.id, 5),
+    plan
+      ? billsOfPlan({ groupId, planId: plan.id })
+      : billsOfGroup(groupId, limit),
   );
-  const create = useCommand('createBill');
-  async function start() {
-    const outcome = await create.run({
-      ...key,
-      title: plan?.title ?? group.name,
-      mode: 'itemized',
-      total: null,
-      changes: addMembers(group.memberIds),
-      final: false,
-    });
-    if (outcome.ok) navigate('Bill', outcome.reply);
-  }
+  const newestFirst = [...(bills.data ?? [])].sort(
+    (a, b) => b.createdAt - a.createdAt,
+  );
+  const start = (mode: Bill['mode']) => () =>
+    navigate('NewBill', { groupId, mode, ...(plan && { planId: plan.id }) });
+
   return (
     <Section title="Bills">
-      {bills.data?.map(({ id }) => (
+      {bills.status !== 'ready' && (
+        <Unloaded state={bills} what="the bills" cards={1} />
+      )}
+      {newestFirst.length > 0 && (
+        <List>
+          {newestFirst.map((bill) => (
+            <BillRow key={bill.id} bill={bill} />
+          ))}
+        </List>
+      )}
+      {!plan && newestFirst.length === limit && (
         <Button
-          key={id}
-          kind="quiet"
-          label="Open bill"
-          onPress={() => navigate('Bill', { billId: id })}
+          kind="link"
+          label="Show more bills"
+          onPress={() => setLimit(limit * 2)}
         />
-      ))}
-      <Button
-        kind="tinted"
-        label="Split the bill"
-        busy={create.busy}
-        onPress={start}
-      />
+      )}
+      {plan && newestFirst.length > 0 && (
+        <Text variant="secondary" color="muted">
+          Dessert or drinks elsewhere? Add another bill.
+        </Text>
+      )}
+      {plan ? (
+        <Row>
+          <Button
+            grow
+            kind="tinted"
+            label="Split equally"
+            onPress={start('equal')}
+          />
+          <Button
+            grow
+            kind="tinted"
+            label="Split by item"
+            onPress={start('itemized')}
+          />
+        </Row>
+      ) : (
+        <Button
+          kind="tinted"
+          icon="receipt-long"
+          label="Split a bill"
+          onPress={start('equal')}
+        />
+      )}
     </Section>
   );
 }

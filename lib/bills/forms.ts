@@ -1,0 +1,119 @@
+import { z } from 'zod/v3';
+import { formatAmount } from '../money';
+import { parseAmount, parseRate, type Unreadable } from './amount';
+import { labelField, type Figure } from './fields';
+import { BILL_LIMITS, describeLimit, MOST_UNITS } from './limits';
+import { unitsOf } from './scanned';
+
+function reject(
+  context: z.RefinementCtx,
+  field: string,
+  { problem }: Unreadable,
+) {
+  context.addIssue({ code: 'custom', path: [field], message: problem });
+  return z.NEVER;
+}
+
+const quantityField = z
+  .string()
+  .trim()
+  // "1,250" could be a weight or a count.
+  .regex(
+    /^(?![1-9]\d*,\d{3}$)\d*[.,]?\d+$/,
+    'Enter a quantity, like 2 or 0.35.',
+  )
+  .transform((typed) => Number(typed.replace(',', '.')))
+  .refine((qty) => qty > 0, 'Enter a quantity above zero.')
+  .refine(
+    (qty) => qty <= MOST_UNITS,
+    `A quantity can be at most ${MOST_UNITS}.`,
+  );
+
+/** A negative total is for the caller to turn into a discount. */
+export const lineForm = z
+  .object({
+    label: labelField,
+    qty: quantityField,
+    price: z.string(),
+    priceOf: z.enum(['line', 'unit']),
+  })
+  .transform(({ label, qty, price, priceOf }, context) => {
+    const read = parseAmount(price, { signed: true });
+    if ('problem' in read) return reject(context, 'price', read);
+    const thousandths = priceOf === 'unit' ? Math.round(qty * 1000) : 1000;
+    const total = Math.round((read.centavos * thousandths) / 1000);
+    if (Math.abs(total) > BILL_LIMITS.total)
+      return reject(context, 'price', { problem: describeLimit('total') });
+    return { label, qty: unitsOf(qty), total };
+  });
+
+const typedFigure = z.object({
+  typed: z.string(),
+  unit: z.enum(['pesos', 'percent']),
+});
+
+export type TypedFigure = z.output<typeof typedFigure>;
+
+export function typeFigure(figure: Figure): TypedFigure {
+  if ('rate' in figure)
+    return { typed: String(figure.rate / 100), unit: 'percent' };
+  return {
+    typed: figure.amount ? formatAmount(figure.amount) : '',
+    unit: 'pesos',
+  };
+}
+
+/** Blank is nothing, and a typed % sign outranks the chosen unit. */
+export function readFigure(
+  { typed, unit }: TypedFigure,
+  { signed = false } = {},
+): Figure | Unreadable {
+  if (!typed.trim()) return { amount: 0 };
+  if (unit === 'percent' || typed.includes('%')) return parseRate(typed);
+  const read = parseAmount(typed, { signed });
+  return 'problem' in read ? read : { amount: Math.abs(read.centavos) };
+}
+
+export const chargeForm = z
+  .object({ figure: typedFigure, included: z.boolean() })
+  .transform((charge, context) => {
+    const figure = readFigure(charge.figure);
+    return 'problem' in figure
+      ? reject(context, 'figure', figure)
+      : { ...charge, figure };
+  });
+
+export const discountForm = z
+  .object({
+    label: labelField,
+    figure: typedFigure,
+    personal: z.boolean(),
+    for: z.array(z.string()),
+  })
+  .transform((discount, context) => {
+    // Receipts print a discount with a minus as often as without.
+    const figure = readFigure(discount.figure, { signed: true });
+    if ('problem' in figure) return reject(context, 'figure', figure);
+    if (!discount.figure.typed.trim())
+      return reject(context, 'figure', { problem: 'Enter the discount.' });
+    if (discount.personal && 'rate' in figure)
+      return reject(context, 'figure', {
+        problem: 'Enter the amount that the receipt prints.',
+      });
+    return { ...discount, figure, for: discount.personal ? discount.for : [] };
+  });
+
+/** Blank means that the receipt does not print it. */
+export const printedForm = z
+  .object({ amount: z.string() })
+  .transform(({ amount }, context) => {
+    const read = amount.trim() ? parseAmount(amount) : { centavos: null };
+    return 'problem' in read ? reject(context, 'amount', read) : read;
+  });
+
+export function parseTotal(typed: string) {
+  const read = parseAmount(typed);
+  return 'centavos' in read && read.centavos === 0
+    ? { problem: 'Enter a total above zero.' }
+    : read;
+}

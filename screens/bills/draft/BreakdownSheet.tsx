@@ -1,0 +1,25 @@
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { explainShare } from '@/lib/bills/explain';
+import { withoutWideGap } from '@/lib/bills/split';
+import { sumOfAmounts } from '@/lib/bills/table';
+import { StatementRows } from '../../settle/StatementRows';
+import type { DraftSheetProps } from './openDraft';
+
+export function BreakdownSheet({
+  draft: { table, dinerId, other },
+  onClose,
+}: DraftSheetProps) {
+  const rows = explainShare(withoutWideGap(table), dinerId);
+  const total = { label: 'So far', amount: sumOfAmounts(rows), sum: true };
+  return (
+    <Sheet title={other?.name ?? 'Your share'} onClose={onClose}>
+      {rows.length > 0 && <StatementRows rows={[...rows, total]} />}
+      <Text variant="secondary" color="muted">
+        {rows.length > 0
+          ? 'This can still change until the bill is finalized.'
+          : 'Nothing is claimed yet.'}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { findDiner, mayActFor, maySeePhoto } from '@/lib/bills/bill';
+import { stillClaiming } from '@/lib/bills/claims';
+import { isUnclaimed } from '@/lib/bills/table';
+import { colors, radius, space } from '@/theme';
+import { DraftNotes } from './DraftNotes';
+import { useOpenDraft } from './openDraft';
+
+export function ClaimingHeader() {
+  const { bill, table, claims, uid, runs, other, showSheet, openEditor } =
+    useOpenDraft();
+  const members = bill.diners.filter(({ guest }) => !guest).length;
+  const done = members - stillClaiming(bill, claims).length;
+  const taken = 1 - table.items.filter(isUnclaimed).length / table.items.length;
+  const claimsForOthers =
+    runs || bill.diners.some((diner) => mayActFor(bill, uid, diner));
+
+  return (
+    <Column gap="sm" style={styles.header}>
+      <DraftNotes />
+      <Column gap="none">
+        <Row spread>
+          <Text role="heading" aria-level={2} variant="heading">
+            Tap what {other ? 'they' : 'you'} had
+          </Text>
+          <Button
+            kind="link"
+            icon="group"
+            label={`${done} of ${members} done`}
+            style={styles.done}
+            onPress={() => showSheet('progress')}
+          />
+        </Row>
+        <View
+          role="progressbar"
+          aria-label="Lines claimed"
+          aria-valuenow={Math.floor(taken * 100)}
+          style={styles.track}
+        >
+          <View style={[styles.taken, { width: `${taken * 100}%` }]} />
+        </View>
+      </Column>
+      {!other && !findDiner(bill, uid) && (
+        <Text variant="secondary" color="muted">
+          You are not among the diners. Claim a line to join them.
+        </Text>
+      )}
+      <Row wrap style={styles.tools}>
+        {claimsForOthers && (
+          <Chip label="Claim for…" onPress={() => showSheet('progress')} />
+        )}
+        {runs && <Chip label="Who pays" onPress={() => showSheet('whoPays')} />}
+        {runs ? (
+          <Chip icon="edit" label="Edit" onPress={() => openEditor()} />
+        ) : (
+          maySeePhoto(bill, uid) && (
+            <Chip
+              icon="receipt-long"
+              label="Receipt"
+              onPress={() => showSheet('photo')}
+            />
+          )
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.xs },
+  done: { paddingRight: 0 },
+  tools: { marginTop: space.xs },
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.input,
+  },
+  taken: {
+    height: '100%',
+    borderRadius: radius.round,
+    backgroundColor: colors.mint,
+  },
+});

@@ -1,0 +1,55 @@
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { unnamedDiscounts } from '@/lib/bills/receipt';
+import { ReopenedNote } from '../../settle/ReopenedNote';
+import { useReceiptEdits } from '../edit/useReceiptEdits';
+import { useOpenDraft } from './openDraft';
+
+/** Loose ends that are easy to miss. */
+export function DraftNotes() {
+  const { bill, runs, openEditor, showSheet } = useOpenDraft();
+  const { unsaved } = useReceiptEdits(bill);
+  const review = runs && (
+    <Button
+      kind="link"
+      tone="amber"
+      label="Review"
+      onPress={() => openEditor()}
+    />
+  );
+  return (
+    <>
+      <ReopenedNote bill={bill} />
+      {runs && unsaved ? (
+        <Banner
+          tone="amber"
+          message="You have edits that are not saved yet."
+          action={review}
+        />
+      ) : (
+        bill.unchecked && (
+          <Banner
+            tone="amber"
+            message="The scan has not been checked against the receipt yet."
+            action={review}
+          />
+        )
+      )}
+      {runs && unnamedDiscounts(bill).length > 0 && (
+        <Banner
+          tone="amber"
+          icon="elderly"
+          message="Whose senior or PWD discount is it?"
+          action={
+            <Button
+              kind="link"
+              tone="amber"
+              label="Choose"
+              onPress={() => showSheet('whoPays')}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}

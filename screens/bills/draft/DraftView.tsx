@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useRef, useState, type Ref } from 'react';
+import { Screen } from '@/components/Screen';
+import type { Bill, BillLine, Claims } from '@/lib/bills/bill';
+import { isReadyToClaim } from '@/lib/bills/claims';
+import { billTotal } from '@/lib/bills/table';
+import { formatPesos } from '@/lib/money';
+import type { WithId } from '@/lib/refs';
+import { ShareLinkButton } from '../../groups/ShareLinkButton';
+import { DraftFooter } from './DraftFooter';
+import { DraftMenu } from './DraftMenu';
+import { DRAFT_SHEETS } from './draftSheets';
+import { DraftSummary } from './DraftSummary';
+import { LineList } from './LineList';
+import { OpenDraftContext, type OpenDraft, type SheetName } from './openDraft';
+import { useDraft } from './useDraft';
+
+type FrameProps = { bill: WithId<Bill>; listRef: Ref<FlashListRef<BillLine>> };
+
+const Frame = memo(function Frame({ bill, listRef }: FrameProps) {
+  const claiming = isReadyToClaim(bill);
+  return (
+    <Screen
+      list={claiming}
+      title={bill.title}
+      subtitle={`${formatPesos(billTotal(bill))} · ${bill.payerName} paid`}
+      actions={
+        <>
+          <ShareLinkButton
+            groupId={bill.groupId}
+            billId={bill.id}
+            title={bill.title}
+          />
+          <DraftMenu />
+        </>
+      }
+      footer={(claiming || bill.mode === 'equal') && <DraftFooter />}
+    >
+      {claiming ? (
+        <LineList ref={listRef} lines={bill.lines} />
+      ) : (
+        <DraftSummary />
+      )}
+    </Screen>
+  );
+});
+
+type Props = { saved: WithId<Bill>; claims: WithId<Claims>[] };
+
+export function DraftView({ saved, claims }: Props) {
+  const { navigate } = useNavigation();
+  const draft = useDraft(saved, claims);
+  const [sheet, showSheet] = useState<SheetName | null>(null);
+  const [pointingOut, setPointingOut] = useState(false);
+  const listRef = useRef<FlashListRef<BillLine>>(null);
+
+  const open: OpenDraft = {
+    ...draft,
+    pointingOut,
+    showSheet,
+    showLine(lineId) {
+      setPointingOut(true);
+      const index = draft.bill.lines.findIndex(({ id }) => id === lineId);
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    },
+    openEditor(start) {
+      showSheet(null);
+      navigate('EditBill', { billId: saved.id, ...(start && { start }) });
+    },
+  };
+  const OpenSheet = sheet && DRAFT_SHEETS[sheet];
+  return (
+    <OpenDraftContext value={open}>
+      <Frame bill={draft.bill} listRef={listRef} />
+      {OpenSheet && <OpenSheet draft={open} onClose={() => showSheet(null)} />}
+    </OpenDraftContext>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useCommand } from '@/hooks/useCommand';
+import { isSame } from '@/lib/bills/merge';
+import { previewBill } from '@/lib/bills/preview';
+import { billTotal } from '@/lib/bills/table';
+import { formatPesos } from '@/lib/money';
+import { haptics } from '@/utils/haptics';
+import type { DraftSheetProps } from './openDraft';
+import { ShareList } from './ShareList';
+
+export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
+  const finalize = useCommand('finalizeBill', { inline: true });
+  const live = previewBill(draft.bill, draft.table);
+  // The figures hold still, so that what is confirmed is what was read. They
+  // move on only while my own changes are landing, and after a refusal.
+  const [shown, show] = useState({
+    ...live,
+    landing: draft.sending,
+    refused: false,
+  });
+  const { bill, shares, blockers, warnings, landing, refused } = shown;
+  const outdated =
+    bill.revision !== live.bill.revision || !isSame(shares, live.shares);
+  if ((landing && !draft.sending) || (refused && outdated))
+    show({ ...live, landing: false, refused: !live.shares });
+
+  async function confirm() {
+    if (!shares) return;
+    const outcome = await finalize.run({
+      billId: bill.id,
+      revision: bill.revision,
+      shares,
+    });
+    if (outcome.ok) haptics.success();
+    else if (outcome.error) show({ ...shown, refused: true });
+  }
+
+  return (
+    <Sheet
+      title="Check the shares"
+      onClose={onClose}
+      footer={
+        shares ? (
+          <>
+            {finalize.problem && (
+              <Banner tone="red" message={finalize.problem} />
+            )}
+            <Row spread>
+              <Text variant="strong">Total</Text>
+              <Text variant="heading" figures>
+                {formatPesos(billTotal(bill))}
+              </Text>
+            </Row>
+            <Button
+              label="Confirm shares"
+              busy={finalize.busy}
+              disabled={draft.sending}
+              onPress={confirm}
+            />
+          </>
+        ) : (
+          <Button label="Back to the bill" onPress={onClose} />
+        )
+      }
+    >
+      {shares ? (
+        <>
+          {draft.sending && (
+            <Banner
+              icon="schedule"
+              message="Waiting for your last changes to be sent."
+            />
+          )}
+          {warnings.map((warning) => (
+            <Banner key={warning} tone="amber" message={warning} />
+          ))}
+          <ShareList bill={bill} shares={shares} />
+        </>
+      ) : (
+        <Banner
+          tone="red"
+          message={`The bill changed after that preview. ${blockers}`}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,86 @@
+import { useMemo, useRef } from 'react';
+import { useCommand } from '@/hooks/useCommand';
+import { useSession } from '@/hooks/useSession';
+import { useSignal } from '@/hooks/useSignal';
+import type { Bill } from '@/lib/bills/bill';
+import type { Receipt } from '@/lib/bills/fields';
+import { isSameReceipt, mergeEdits, type Edits } from '@/lib/bills/merge';
+import { receiptOf, withReceipt } from '@/lib/bills/receipt';
+import type { WithId } from '@/lib/refs';
+import type { Signal } from '@/lib/signal';
+import { savedValue } from '@/services/savedValue';
+import type { Session } from '@/services/session';
+
+type Store = Signal<Edits | null | undefined>;
+
+// The editor and the bill beneath it follow the same edits.
+const stores = new WeakMap<Session, Map<string, Store>>();
+
+function storeFor(session: Session, billId: string): Store {
+  const byBill = stores.get(session) ?? new Map<string, Store>();
+  const store =
+    byBill.get(billId) ??
+    savedValue<Edits>(`${session.uid}:billEdits:${billId}`);
+  stores.set(session, byBill.set(billId, store));
+  return store;
+}
+
+/** My edits to a bill's receipt, kept on this device until the server has them. */
+export function useReceiptEdits(saved: WithId<Bill>) {
+  const store = storeFor(useSession(), saved.id);
+  const kept = useSignal(store);
+  const saving = useCommand('saveReceipt', { inline: true });
+  const held = useRef<Edits | null>(null);
+
+  const { theirs, edits, ...shown } = useMemo(() => {
+    const theirs = receiptOf(saved);
+    const { merged, clashes } = kept
+      ? mergeEdits(kept, theirs)
+      : { merged: theirs, clashes: [] };
+    return {
+      theirs,
+      edits: {
+        base: kept && clashes.length > 0 ? kept.base : theirs,
+        mine: merged,
+      },
+      receipt: merged,
+      bill: withReceipt(saved, merged),
+      clashes,
+      unsaved: !isSameReceipt(merged, theirs),
+    };
+  }, [saved, kept]);
+
+  function keep(next: Edits) {
+    held.current = next;
+    store.set(isSameReceipt(next.base, next.mine) ? null : next);
+  }
+
+  return {
+    ...shown,
+    loaded: kept !== undefined,
+    saving,
+    /** Call on opening a form, so that what others save meanwhile is not taken as seen. */
+    hold() {
+      held.current = edits;
+    },
+    edit(change: (receipt: Receipt) => Receipt) {
+      const { base, mine } = held.current ?? edits;
+      keep({ base, mine: change(mine) });
+    },
+    keepMine: () => keep({ base: theirs, mine: edits.mine }),
+    takeTheirs: () =>
+      keep({
+        base: theirs,
+        mine: mergeEdits({ base: edits.base, mine: theirs }, edits.mine).merged,
+      }),
+    discard: () => keep({ base: theirs, mine: theirs }),
+    async save(): Promise<boolean> {
+      held.current = edits;
+      const { ok } = await saving.run({ billId: saved.id, ...edits });
+      if (ok) keep({ base: edits.mine, mine: held.current.mine });
+      return ok;
+    },
+  };
+}
+
+export type ReceiptEdits = ReturnType<typeof useReceiptEdits>;
