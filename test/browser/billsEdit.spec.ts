@@ -1,0 +1,179 @@
+import {
+  choose,
+  confirmShares,
+  line,
+  seesShares,
+  setUpTable,
+  typeCharge,
+  typeLines,
+} from './bills';
+import {
+  button,
+  expect,
+  field,
+  goOffline,
+  goOnline,
+  inspect,
+  sees,
+  shown,
+  tap,
+  test,
+} from './phones';
+
+const total = (page) => page.getByTestId('editor-total');
+
+async function reprice(page, label, price) {
+  await tap(page, new RegExp(`^${label}`));
+  await field(page, 'Price').fill(price);
+  await tap(page, 'Done');
+}
+
+const twoDishes = (ana, ben) => ({
+  lines: [
+    { label: 'Kare-kare', total: 672_00, claims: { [ana]: 'share' } },
+    {
+      label: 'Sinigang',
+      total: 448_00,
+      claims: { [ben]: 'share' },
+      doubtful: true,
+    },
+  ],
+});
+
+test('R04: VAT that is in the prices is shown and not added', async ({
+  server,
+  openPhone,
+}) => {
+  const { people, path } = await setUpTable(server, ['Ana', 'Ben'], twoDishes);
+  const ana = await openPhone(people[0], `${path}/edit`);
+  await typeCharge(ana, 'Service charge', '100');
+  await typeCharge(ana, 'Amount due', '1,220.00');
+  await tap(ana, /^VAT/);
+  await field(ana, 'Amount').fill('120');
+  await ana.getByRole('switch', { name: 'Already in the prices' }).click();
+  await inspect(ana, 'bills-vat');
+  await tap(ana, 'Done');
+  await sees(ana, 'Total is ₱120.00 over the amount due');
+  await inspect(ana, 'bills-editor-gap');
+  await tap(ana, /^VAT/);
+  await ana.getByRole('switch', { name: 'Already in the prices' }).click();
+  await tap(ana, 'Done');
+  await sees(ana, 'Matches the receipt');
+  await tap(ana, 'Save');
+  await sees(ana, 'Prices include ₱120.00 VAT');
+  await confirmShares(ana);
+  await seesShares(ana, people, ['₱732.00', '₱488.00']);
+});
+
+test('R05: a voucher typed as a line is a deduction', async ({
+  server,
+  openPhone,
+}) => {
+  const { people, path } = await setUpTable(server, ['Ana', 'Ben'], () => ({}));
+  const ana = await openPhone(people[0], path);
+  await tap(ana, 'Type the lines');
+  await typeLines(ana, ['Platter', '1,200'], ['Voucher', '−₱500.00']);
+  await expect(button(ana, /^Voucher.*−₱500.00/)).toBeVisible();
+  await typeCharge(ana, 'Service charge', '120');
+  await typeCharge(ana, 'Amount due', '820');
+  await sees(ana, 'Matches the receipt');
+  await tap(ana, 'Start claiming');
+  await ana.getByRole('switch', { name: 'Everyone had Platter' }).click();
+  await confirmShares(ana);
+  await seesShares(ana, people, ['₱410.00', '₱410.00']);
+});
+
+test('edits survive a reload, a failed save and leaving the screen', async ({
+  server,
+  openPhone,
+}) => {
+  const { people, path } = await setUpTable(server, ['Ana', 'Ben'], twoDishes);
+  const ana = await openPhone(people[0], path);
+  await tap(ana, 'Edit');
+  await sees(ana, 'Check 1 marked line');
+  await inspect(ana, 'bills-editor');
+  await tap(ana, /^Sinigang/);
+  await field(ana, 'Quantity').fill('2');
+  await choose(ana, 'Price of one');
+  await field(ana, 'Price').fill('2,50,0');
+  await tap(ana, 'Done');
+  await sees(ana, 'not clear where the centavos start');
+  await inspect(ana, 'bills-line');
+  await field(ana, 'Price').fill('250');
+  await tap(ana, 'Close');
+  await tap(ana, 'Keep editing');
+  await tap(ana, 'Done');
+  await expect(shown(ana, 'marked line')).toHaveCount(0);
+
+  await tap(ana, /^Kare-kare/);
+  await tap(ana, 'Delete');
+  await expect(total(ana)).toHaveText('₱500.00');
+  await tap(ana, 'Undo');
+  await expect(total(ana)).toHaveText('₱1,172.00');
+
+  await tap(ana, 'Back');
+  await sees(ana, 'edits that are not saved yet');
+  await tap(ana, 'Review');
+  await goOffline(ana);
+  await tap(ana, 'Save');
+  await sees(ana, 'Your edits are kept');
+  await inspect(ana, 'bills-editor-offline');
+  await ana.reload();
+  await expect(total(ana)).toHaveText('₱1,172.00');
+  await goOnline(ana);
+  await expect(shown(ana, 'You are offline')).toHaveCount(0);
+  await tap(ana, 'Save');
+  await expect(line(ana, 'Sinigang')).toHaveAccessibleName(
+    'Sinigang, ₱500.00, Ben',
+  );
+  await expect(line(ana, 'Kare-kare')).toBeChecked();
+  await expect(shown(ana, 'not saved yet')).toHaveCount(0);
+});
+
+test('the organizer and the payer edit at once, and a clash is put to the second', async ({
+  server,
+  openPhone,
+}) => {
+  const { people, path } = await setUpTable(
+    server,
+    ['Ana', 'Ben', 'Cai'],
+    (ana, ben) => ({ ...twoDishes(ana, ben), payerId: ben }),
+  );
+  const [ana, ben, cai] = await Promise.all(
+    people.map((person) => openPhone(person, `${path}/edit`)),
+  );
+  await sees(cai, 'You cannot edit this bill');
+
+  await typeCharge(ben, 'Tip', '50');
+  await tap(ben, /^Kare-kare/);
+  await reprice(ana, 'Kare-kare', '700');
+  await reprice(ana, 'Sinigang', '450');
+  await tap(ana, 'Save');
+  await expect(total(ben)).toHaveText('₱1,200.00');
+  await field(ben, 'Item').fill('Kare-kare, large');
+  await tap(ben, 'Done');
+  await sees(ben, 'Kare-kare is now 1 × ₱700.00');
+  await inspect(ben, 'bills-clash');
+  await tap(ben, 'Use theirs');
+  await tap(ben, 'Save');
+  await sees(ana, '₱1,200.00 · Ben paid');
+});
+
+test('a gap blocks Finalize, which jumps to where it is put right', async ({
+  server,
+  openPhone,
+}) => {
+  const { people, path } = await setUpTable(
+    server,
+    ['Ana', 'Ben'],
+    (...ids) => ({ ...twoDishes(...ids), total: 1180_00 }),
+  );
+  const ana = await openPhone(people[0], path);
+  await expect(button(ana, 'Finalize')).toBeDisabled();
+  await tap(ana, 'Lines are ₱60.00 short of the subtotal');
+  await tap(ana, /^Subtotal/);
+  await inspect(ana, 'bills-subtotal');
+  await tap(ana, 'Use the sum of the lines, ₱1,120.00');
+  await tap(ana, 'Save');
+  await expect(button(ana, 'Finalize')).toBeEnabled();
+});

@@ -1,0 +1,433 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { passOnDrafts, renameDiner } from '@/functions/bills/renameDiner';
+import { userDoc } from '@/lib/account/refs';
+import { receiptOf } from '@/lib/bills/receipt';
+import { billDoc, billsOfGroup, claimsDoc, claimsOf } from '@/lib/bills/refs';
+import { addMembers } from '@/lib/bills/start';
+import { FORMER_MEMBER } from '@/lib/groups/group';
+import { planDoc } from '@/lib/plans/refs';
+import { sharesOf } from '@/lib/settle/refs';
+import { createActors } from '../../support/actors';
+import {
+  editReceipt,
+  finalize,
+  previewOf,
+  setUpBill,
+} from '../../support/bills';
+import { setUpGroup } from '../../support/groups';
+import { noticesTo, setUpOuting, setUpVote } from '../../support/plans';
+import { createTestServer } from '../../support/testServer';
+
+/** Ana runs a bill with Ben and his guest on it. Cai is in the group, and Zed is not. */
+async function setUp(t, options = () => ({})) {
+  const server = createTestServer(t);
+  const [ana, ben, cai, zed] = await createActors(
+    server,
+    'Ana',
+    'Ben',
+    'Cai',
+    'Zed',
+  );
+  const { groupId } = await setUpGroup(server, [ana, ben, cai]);
+  const { billId } = await setUpBill(server, ana, groupId, {
+    mode: 'itemized',
+    dinerIds: [ana.uid, ben.uid],
+    guests: [{ name: 'Pinsan', hostId: ben.uid }],
+    lines: [
+      { label: 'Sisig', total: 300_00, claims: { [ana.uid]: 'share' } },
+      { label: 'Laing', total: 200_00, claims: { [ben.uid]: 'share' } },
+    ],
+    ...options({ ana, ben, cai }),
+  });
+  const start = (actor, fields, requestId) =>
+    actor.send(
+      'createBill',
+      {
+        groupId,
+        planId: null,
+        title: 'Lunch',
+        mode: 'equal',
+        total: 1000_00,
+        final: true,
+        changes: addMembers([cai.uid, ben.uid, ana.uid]),
+        ...fields,
+      },
+      requestId,
+    );
+  const read = () => server.store.get(billDoc(billId));
+  return {
+    server,
+    ana,
+    ben,
+    cai,
+    zed,
+    groupId,
+    billId,
+    start,
+    read,
+    change: (actor, ...changes) =>
+      actor.send('changeBill', { billId, changes }),
+    claim: async (actor, lineId, claim) =>
+      actor.write(claimsDoc(billId, actor.uid), {
+        lines: { [lineId]: { claim, seen: (await read()).revision } },
+      }),
+    shares: async (field = 'amount', id = billId) =>
+      Object.fromEntries(
+        (await server.store.list(sharesOf(id))).map((share) => [
+          share.name,
+          share[field],
+        ]),
+      ),
+  };
+}
+
+test('an equal split is made and settled by one command, once', async (t) => {
+  const { server, ben, groupId, start, shares } = await setUp(t);
+  const replies = await Promise.all([1, 2].map(() => start(ben, {}, 'tap')));
+  assert.deepEqual(replies[0], replies[1]);
+  assert.deepEqual(await shares('amount', replies[0].billId), {
+    Ana: 333_34,
+    Ben: 333_33,
+    Cai: 333_33,
+  });
+  assert.equal(await server.store.count(billsOfGroup(groupId, 9)), 2);
+});
+
+test('a bill that cannot start says why, and leaves nothing', async (t) => {
+  const { server, ana, zed, groupId, start } = await setUp(t);
+  const voting = await setUpVote(server, ana, groupId, {});
+  const { key } = await setUpOuting(server, ana, groupId);
+  await ana.send('cancelPlan', {
+    ...key,
+    revision: (await server.store.get(planDoc(key))).revision,
+  });
+  const guests = Array.from({ length: 201 }, (_, index) => ({
+    kind: 'addGuest',
+    dinerId: `guest-${index}`,
+    name: 'Guest',
+    hostId: null,
+  }));
+
+  await assert.rejects(start(zed, {}), /not in this group/);
+  for (const [fields, why] of [
+    [{ planId: voting.key.planId }, /going ahead/],
+    [{ planId: key.planId }, /going ahead/],
+    [{ changes: addMembers([zed.uid]) }, /not in this group/],
+    [{ changes: [{ kind: 'payer', uid: zed.uid }] }, /not in this group/],
+    [{ changes: [{ ...guests[0], dinerId: zed.uid }] }, /did not understand/],
+    [{ changes: [] }, /Nobody is left to pay/],
+    [{ changes: guests }, /at most 200 diners/],
+    [{ total: 10_000_000_01 }, /at most ₱10,000,000/],
+    [{ title: ' ' }, /Enter a name/],
+  ])
+    await assert.rejects(start(ana, fields), why);
+  assert.equal(await server.store.count(billsOfGroup(groupId, 9)), 1);
+});
+
+test('only the organizer and the payer run a bill, and only while it is a draft', async (t) => {
+  const { server, ana, ben, cai, zed, billId, read, change } = await setUp(t);
+  const base = receiptOf(await read());
+  const commands = {
+    changeBill: { changes: [{ kind: 'payer', uid: ben.uid }] },
+    saveReceipt: { base, mine: { ...base, lines: [] } },
+    remindClaims: {},
+    deleteBill: {},
+  };
+  async function refuses(actor, more, code) {
+    const before = await read();
+    for (const [name, input] of Object.entries({ ...commands, ...more }))
+      await assert.rejects(
+        actor.send(name, { billId, ...input }),
+        { code },
+        `${actor.name}: ${name}`,
+      );
+    assert.deepEqual(await read(), before);
+  }
+  const finalizeBill = await previewOf(server, billId);
+  await refuses(zed, { finalizeBill, seatClaimers: {} }, 'permission-denied');
+  for (const member of [ben, cai])
+    await refuses(member, { finalizeBill }, 'permission-denied');
+
+  await change(ana, { kind: 'payer', uid: cai.uid });
+  await finalize(server, cai, billId);
+  await refuses(ana, { seatClaimers: {} }, 'failed-precondition');
+});
+
+test('a host claims for and names their own guest, and nothing more', async (t) => {
+  const { server, ana, ben, cai, billId, change, shares } = await setUp(t);
+  const claimFor = (dinerId) => ({
+    kind: 'claim',
+    lineId: 'line-0',
+    dinerId,
+    claim: 'share',
+  });
+  for (const [actor, refused] of [
+    [cai, claimFor('guest-0')],
+    [ben, claimFor(ana.uid)],
+    [ben, { kind: 'cover', dinerId: 'guest-0', by: null }],
+    [ben, { kind: 'everyone', lineId: 'line-1', on: true }],
+  ])
+    await assert.rejects(change(actor, refused), { code: 'permission-denied' });
+  await assert.rejects(
+    change(ana, { kind: 'nameGuest', dinerId: ben.uid, name: 'X' }),
+    /own names/,
+  );
+  await assert.rejects(
+    change(ana, { ...claimFor(ben.uid), lineId: 'gone' }),
+    /no longer/,
+  );
+
+  await change(ben, claimFor('guest-0'), {
+    kind: 'nameGuest',
+    dinerId: 'guest-0',
+    name: 'Jun',
+  });
+  await change(ana, { kind: 'cover', dinerId: 'guest-0', by: null });
+  await finalize(server, ana, billId);
+  assert.deepEqual(await shares(), { Ana: 150_00, Ben: 200_00, Jun: 150_00 });
+});
+
+test('a late copy of a change does not undo what came after it', async (t) => {
+  const { server, ana, ben, billId, claim, shares } = await setUp(t);
+  const give = {
+    billId,
+    changes: [
+      { kind: 'claim', lineId: 'line-0', dinerId: ben.uid, claim: 'share' },
+    ],
+  };
+  await ana.send('changeBill', give, 'slow');
+  await claim(ben, 'line-0', 0);
+  await ana.send('changeBill', give, 'slow');
+  await finalize(server, ana, billId);
+  assert.deepEqual(await shares(), { Ana: 300_00, Ben: 200_00 });
+});
+
+test('two people editing at once lose nothing, and an edited line keeps its claims', async (t) => {
+  const { server, ana, ben, billId, read, shares } = await setUp(
+    t,
+    ({ ben }) => ({ payerId: ben.uid }),
+  );
+  const base = receiptOf(await read());
+  const price = (actor, id, total) =>
+    actor.send('saveReceipt', {
+      billId,
+      base,
+      mine: {
+        ...base,
+        lines: base.lines.map((line) =>
+          line.id === id ? { ...line, total } : line,
+        ),
+      },
+    });
+  await Promise.all([
+    price(ana, 'line-0', 380_00),
+    price(ben, 'line-1', 250_00),
+  ]);
+  await assert.rejects(
+    price(ben, 'line-0', 310_00),
+    /Sisig is now 1 × ₱380.00/,
+  );
+  await finalize(server, ana, billId);
+  assert.deepEqual(await shares(), { Ana: 380_00, Ben: 250_00 });
+});
+
+test('a bill at every limit finalizes, and one step past any is refused', async (t) => {
+  const { server, ana, cai, billId, read, change, claim, shares } = await setUp(
+    t,
+    () => ({
+      guests: Array.from({ length: 198 }, (_, index) => ({
+        name: `Guest ${index}`,
+      })),
+      lines: Array.from({ length: 300 }, () => ({
+        label: 'ñ'.repeat(80),
+        total: 33_333_33,
+      })),
+      serviceCharge: 1_00,
+    }),
+  );
+  const full = await read();
+  const extra = { id: 'extra', label: 'Water', qty: 1, total: 0 };
+  const discounts = full.lines
+    .slice(0, 21)
+    .map(({ id }) => ({
+      id,
+      label: 'Less',
+      figure: { amount: 1 },
+      personal: false,
+      for: [],
+    }));
+  const edit = (fields) => editReceipt(server, ana, billId, fields);
+  await assert.rejects(
+    edit({ lines: [...full.lines, extra] }),
+    /at most 300 lines/,
+  );
+  const unaware = { ...receiptOf(full), lines: [] };
+  await assert.rejects(
+    ana.send('saveReceipt', {
+      billId,
+      base: unaware,
+      mine: { ...unaware, lines: [extra] },
+    }),
+    /at most 300 lines/,
+  );
+  await assert.rejects(edit({ tip: { amount: 1 } }), /at most ₱10,000,000/);
+  await assert.rejects(edit({ discounts }), /at most 20 discounts/);
+  await assert.rejects(
+    change(ana, ...addMembers([cai.uid])),
+    /at most 200 diners/,
+  );
+  await claim(cai, 'line-0', 'share');
+  await assert.rejects(
+    cai.send('seatClaimers', { billId }),
+    /at most 200 diners/,
+  );
+  assert.deepEqual(await read(), full);
+
+  await change(
+    ana,
+    ...full.lines.map(({ id }) => ({ kind: 'everyone', lineId: id, on: true })),
+  );
+  await ana.send('finalizeBill', await previewOf(server, billId));
+  assert.deepEqual(Object.values(await shares()), Array(200).fill(50_000_00));
+});
+
+test('finalizing is refused while blocked, or once the preview is out of date', async (t) => {
+  const { server, ana, ben, billId, change, claim, shares } = await setUp(t);
+  const preview = await previewOf(server, billId);
+  await claim(ben, 'line-0', 'share');
+  await assert.rejects(ana.send('finalizeBill', preview), /Claims changed/);
+  await claim(ben, 'line-1', 0);
+  await assert.rejects(ana.send('finalizeBill', preview), /1 item unclaimed/);
+  await change(ana, { kind: 'shareRest', lineIds: ['line-1'], on: true });
+  await assert.rejects(ana.send('finalizeBill', preview), /bill changed/);
+  assert.deepEqual(await shares(), {});
+});
+
+test('R07: a double tap and a late copy make one set of shares', async (t) => {
+  const { server, ana, ben, billId, shares } = await setUp(
+    t,
+    ({ ana, ben, cai }) => ({
+      mode: 'equal',
+      total: 1500_00,
+      dinerIds: [ana.uid, ben.uid, cai.uid],
+      guests: [],
+      lines: [],
+    }),
+  );
+  const preview = await previewOf(server, billId);
+  await Promise.all(
+    ['first', 'second'].map((tap) => ana.send('finalizeBill', preview, tap)),
+  );
+  assert.deepEqual(await shares(), { Ana: 500_00, Ben: 500_00, Cai: 500_00 });
+  assert.equal((await noticesTo(server, ben, 'You owe')).length, 1);
+
+  await ben.send('markPaid', {
+    billId,
+    dinerId: ben.uid,
+    revision: (await shares('revision')).Ben,
+  });
+  for (const tap of ['first', 'third'])
+    await ana.send('finalizeBill', preview, tap);
+  assert.deepEqual(await shares('state'), {
+    Ana: 'received',
+    Ben: 'marked_paid',
+    Cai: 'owed',
+  });
+});
+
+test('a member who claims joins the people on the bill, at the latest when it is finalized', async (t) => {
+  const asked = await setUp(t);
+  await asked.cai.send('seatClaimers', { billId: asked.billId });
+  assert.ok(!(await asked.read()).peopleIds.includes(asked.cai.uid));
+  await asked.claim(asked.cai, 'line-0', 'share');
+  await asked.cai.send('seatClaimers', { billId: asked.billId });
+  assert.ok((await asked.read()).peopleIds.includes(asked.cai.uid));
+
+  const { ana, ben, cai, billId, read, claim } = await setUp(t);
+  await claim(cai, 'line-0', 'share');
+  const shares = { [ana.uid]: 150_00, [ben.uid]: 200_00, [cai.uid]: 150_00 };
+  await ana.send('finalizeBill', {
+    billId,
+    revision: (await read()).revision,
+    shares,
+  });
+  assert.deepEqual(
+    (await read()).diners.map(({ name }) => name),
+    ['Ana', 'Ben', 'Cai', 'Pinsan'],
+  );
+});
+
+test('each diner hears once that the bill is ready, and those not done can be reminded', async (t) => {
+  const { server, ana, ben, cai, billId, change } = await setUp(t);
+  const heard = (words) =>
+    Promise.all(
+      [ana, ben, cai].map(
+        async (each) => (await noticesTo(server, each, words)).length,
+      ),
+    );
+  assert.deepEqual(await heard('The bill is ready'), [0, 1, 0]);
+  await change(ana, ...addMembers([cai.uid]));
+  await editReceipt(server, ana, billId, { tip: { amount: 50_00 } });
+  assert.deepEqual(await heard('The bill is ready'), [0, 1, 1]);
+
+  await ben.write(claimsDoc(billId, ben.uid), { done: true });
+  assert.deepEqual(await ana.send('remindClaims', { billId }), { reminded: 1 });
+  await assert.rejects(
+    ana.send('remindClaims', { billId }),
+    /less than an hour/,
+  );
+  assert.deepEqual(await heard('The table is waiting'), [0, 0, 1]);
+});
+
+test('deleting takes everything under a draft, and a repeat cannot reach another bill', async (t) => {
+  const { server, ana, ben, billId, read, start } = await setUp(t);
+  const other = await start(ben, {});
+  await ana.send('deleteBill', { billId }, 'same');
+  await ana.send('deleteBill', other, 'same');
+  assert.deepEqual(
+    [await read(), await server.store.list(claimsOf(billId))],
+    [null, []],
+  );
+  assert.ok(await server.store.get(billDoc(other.billId)));
+});
+
+test('once money has moved, a reopened bill keeps its payer and its people', async (t) => {
+  const { server, ana, ben, billId, read, change, shares } = await setUp(t);
+  const preview = await previewOf(server, billId);
+  await ana.send('finalizeBill', preview);
+  await ana.send('markReceived', {
+    billId,
+    dinerId: ben.uid,
+    revision: (await shares('revision')).Ben,
+  });
+  await ana.send('reopenBill', { billId, revision: (await read()).revision });
+  await assert.rejects(ana.send('finalizeBill', preview), /bill changed/);
+  await assert.rejects(
+    change(ana, { kind: 'payer', uid: ben.uid }),
+    /payer cannot change/,
+  );
+  await assert.rejects(ana.send('deleteBill', { billId }), /cannot be deleted/);
+  await change(ana, { kind: 'removeDiner', dinerId: ben.uid });
+  assert.ok((await read()).peopleIds.includes(ben.uid));
+});
+
+test('a deleted account leaves no name on a bill, and no draft without someone to run it', async (t) => {
+  const { server, ana, ben, cai, read } = await setUp(t);
+  async function close({ uid }) {
+    await passOnDrafts(server, uid);
+    await renameDiner(server, uid, FORMER_MEMBER);
+    await server.store.deleteTree(userDoc(uid));
+  }
+  await close(ana);
+  const bill = await read();
+  assert.doesNotMatch(JSON.stringify(bill), /"Ana"/);
+  assert.deepEqual(
+    [bill.organizerId, bill.payerId, bill.payerName],
+    [ben.uid, ana.uid, FORMER_MEMBER],
+  );
+  await close(ben);
+  assert.equal((await read()).organizerId, cai.uid);
+  await close(cai);
+  assert.equal(await read(), null);
+});
