@@ -5,6 +5,7 @@ import type { Server } from './core/server';
 import { groupChores } from './groups';
 import { noticeChores } from './notices';
 import { outingChores } from './outings';
+import { placeChores } from './places';
 import { planChores } from './plans';
 
 /** Queries only what is due, and is safe to repeat or overlap. */
@@ -16,6 +17,7 @@ const CHORES: Chore[] = [
   ...outingChores,
   ...groupChores,
   ...accountChores,
+  ...placeChores,
   ...noticeChores,
 ];
 

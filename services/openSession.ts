@@ -2,7 +2,7 @@ import {
   disableNetwork,
   enableNetwork,
   initializeFirestore,
-  type Firestore,
+  terminate,
 } from 'firebase/firestore';
 import { backend } from './backend';
 import { online } from './connection';
@@ -12,28 +12,22 @@ import { beginLaunch } from './launch';
 import type { Identity, Session } from './session';
 import { storage } from './storage';
 
-let firestore: Firestore | undefined;
-
-function connectFirestore(): Firestore {
+export function openSession(identity: Identity): Session {
   const { auth, config } = backend();
   const db = initializeFirestore(auth.app, {
     ignoreUndefinedProperties: true,
     ...config.firestore,
   });
   // Told of each change, Firestore reconnects at once instead of after a back-off.
-  online.subscribe(
+  const stopFollowing = online.subscribe(
     () => void (online.get() ? enableNetwork(db) : disableNetwork(db)),
   );
   if (!online.get()) void disableNetwork(db);
-  return db;
-}
 
-export function openSession(identity: Identity): Session {
   const launch = beginLaunch();
-  const database = createDatabase((firestore ??= connectFirestore()));
   const data = openAccountData({
     uid: identity.uid,
-    database,
+    database: createDatabase(db),
     storage,
     launch,
   });
@@ -43,6 +37,9 @@ export function openSession(identity: Identity): Session {
     close() {
       data.close();
       launch.end();
+      stopFollowing();
+      // Otherwise the SDK would keep this account's reads and unsent writes in memory.
+      void terminate(db);
     },
   };
 }

@@ -75,14 +75,14 @@ function createTx(db: Firestore, transaction: Transaction): Tx {
     ...createReader(db, transaction),
     // `id` comes from the path, so a document that was read is stored without it.
     set: (ref, data) =>
-      transaction.set(db.doc(ref.path), {
+      void transaction.set(db.doc(ref.path), {
         ...data,
         id: undefined,
         v: FORMAT_VERSION,
       }),
     update: (ref, fields) =>
-      transaction.update(db.doc(ref.path), fields as object),
-    delete: (ref) => transaction.delete(db.doc(ref.path)),
+      void transaction.update(db.doc(ref.path), fields as object),
+    delete: (ref) => void transaction.delete(db.doc(ref.path)),
   };
 }
 

@@ -8,6 +8,7 @@ import {
   orderBy,
   query,
   setDoc,
+  waitForPendingWrites,
   where,
   type DocumentSnapshot,
   type Firestore,
@@ -62,7 +63,11 @@ export function createDatabase(db: Firestore): Database {
         onError,
       );
     },
-    read: async (path) => contents(await getDocFromServer(doc(db, path))),
+    async read(path) {
+      // The SDK lays writes that are still unanswered over any read.
+      await waitForPendingWrites(db);
+      return contents(await getDocFromServer(doc(db, path)));
+    },
     merge: (path, fields) => setDoc(doc(db, path), fields, { merge: true }),
   };
 }

@@ -90,12 +90,12 @@ export function createLiveReads(
   const entriesOver = (path: string) =>
     [...entries.values()].filter(({ ref }) => covers(ref, path));
 
-  outbox.subscribe(({ change, accepted }) => {
+  outbox.subscribe(({ change, outcome }) => {
     for (const entry of entriesOver(change.path)) {
       const { known } = entry;
       // After a reconnect the answer to a write can outrun the listener.
       if (
-        accepted &&
+        outcome === 'written' &&
         known.status === 'ready' &&
         stampIn(known.data, change.path) < change.fields.at
       ) {

@@ -1,4 +1,4 @@
-import { holdsPatch } from '@/lib/patch';
+import { applyPatch, holdsPatch } from '@/lib/patch';
 import type { Change } from './overlay';
 import { isDenial, type Database, type DeviceStorage } from './ports';
 
@@ -7,11 +7,17 @@ const RETRY_MS = 3000;
 /** `ifRefused` is the sentence to show should the server say no. */
 type QueuedChange = Change & { ifRefused: string };
 
-export type OutboxEvent = {
-  change: Change;
-  accepted?: boolean;
-  problem?: string;
-};
+/** `held` is a refused copy of a change that the server already has. */
+type Verdict =
+  | { outcome: 'queued' | 'written' | 'held'; problem?: undefined }
+  | { outcome: 'refused'; problem: string };
+
+type OutboxEvent = Verdict & { change: Change };
+
+const refused = (problem: string): Verdict => ({ outcome: 'refused', problem });
+
+const inOrder = (changes: QueuedChange[]) =>
+  changes.sort((a, b) => a.fields.at - b.fields.at);
 
 /** One run of the app: a launch on a phone, or a tab in a browser. */
 export type Launch = {
@@ -35,6 +41,7 @@ export function createOutbox({ database, storage, uid, launch }: OutboxParts) {
   const ownKey = prefix + launch.id;
   const listeners = new Set<(event: OutboxEvent) => void>();
   let queue: QueuedChange[] = [];
+  let history: QueuedChange[] = [];
   let closed = false;
 
   const announce = (event: OutboxEvent) =>
@@ -45,44 +52,54 @@ export function createOutbox({ database, storage, uid, launch }: OutboxParts) {
       ? storage.setItem(ownKey, JSON.stringify(queue))
       : storage.multiRemove([ownKey]);
 
-  /** Null when the server holds the change anyway, as when its first answer was lost. */
-  async function whyRefused(change: QueuedChange): Promise<string | null> {
+  async function explainRefusal(change: QueuedChange): Promise<Verdict> {
     const { at, ...fields } = change.fields;
-    try {
-      const held = await database.read(change.path);
-      if (holdsPatch(held, fields)) return null;
-      const heldAt = Number(held?.at ?? 0);
-      if (heldAt <= at) return change.ifRefused;
-      const ours = queue.some(
-        (later) => later.path === change.path && later.fields.at === heldAt,
-      );
-      return ours
-        ? null
-        : 'You changed this later on another device, so that change was kept.';
-    } catch (error) {
-      if (isDenial(error))
-        return 'You are no longer in that group, so your change was not saved.';
-      throw error;
-    }
+    const held = await database.read(change.path);
+    const heldAt = Number(held?.at ?? 0);
+    // An answer can be lost, so the server may hold this change under our later ones.
+    const later = history.filter(
+      (each) =>
+        each.path === change.path &&
+        each.fields.at > at &&
+        each.fields.at <= heldAt,
+    );
+    const expected = later
+      .map((each) => each.fields)
+      .reduce(applyPatch, fields);
+    if (
+      holdsPatch(held, fields) ||
+      holdsPatch(held, { ...expected, at: heldAt })
+    )
+      return { outcome: 'held' };
+    return refused(
+      heldAt > at
+        ? 'You changed this later on another device, so that change was kept.'
+        : change.ifRefused,
+    );
   }
 
-  async function deliver(change: QueuedChange): Promise<string | null> {
+  async function deliver(change: QueuedChange): Promise<Verdict> {
     try {
       await database.merge(change.path, change.fields);
-      return null;
+      return { outcome: 'written' };
     } catch (error) {
-      if (isDenial(error)) return whyRefused(change);
-      throw error;
+      if (!isDenial(error)) throw error;
     }
+    return explainRefusal(change).catch((error) => {
+      if (!isDenial(error)) throw error;
+      return refused(
+        'Your change was not saved: that was deleted, or you are no longer in its group.',
+      );
+    });
   }
 
   function send(change: QueuedChange) {
     if (closed) return;
     deliver(change).then(
-      (problem) => {
+      (verdict) => {
         if (closed) return;
         queue = queue.filter((each) => each !== change);
-        announce(problem ? { change, problem } : { change, accepted: true });
+        announce({ change, ...verdict });
         return save();
       },
       () => closed || setTimeout(() => send(change), RETRY_MS),
@@ -90,10 +107,11 @@ export function createOutbox({ database, storage, uid, launch }: OutboxParts) {
   }
 
   function enqueue(changes: QueuedChange[]): Promise<void> {
-    queue = [...queue, ...changes].sort((a, b) => a.fields.at - b.fields.at);
+    queue = inOrder([...queue, ...changes]);
+    history = inOrder([...history, ...changes]);
     for (const change of changes) {
       send(change);
-      announce({ change });
+      announce({ change, outcome: 'queued' });
     }
     return save();
   }

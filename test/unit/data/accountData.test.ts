@@ -119,9 +119,10 @@ for (const [when, held, expected] of [
     phone.writes[0].reject(DENIED);
     await settle();
     assert.deepEqual(phone.problems, expected);
-    assert.deepEqual(
+    assert.equal(
       phone.myVotes(),
-      expected.length > 0 ? undefined : { a: true },
+      undefined,
+      'only the server has the last word',
     );
   });
 }
