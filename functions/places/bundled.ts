@@ -3,7 +3,6 @@ import rows from '@/data/restaurants.json';
 import { AREA_LABELS, type Area } from '@/lib/places/areas';
 import type { BudgetTier } from '@/lib/places/budget';
 import { createLocator, type AreaMap } from '@/lib/places/catalogue/locate';
-import { createQueryReader } from '@/lib/places/query/readQuery';
 import type { PlaceFacts } from '@/lib/places/restaurant';
 import type { WithId } from '@/lib/refs';
 
@@ -34,9 +33,3 @@ export const BUNDLED_PLACES = (rows as Row[]).map(
 );
 
 export const locate = createLocator(areaMap as unknown as AreaMap);
-
-let reader: ReturnType<typeof createQueryReader> | undefined;
-
-/** Built on first use, to keep it out of the other functions' cold starts. */
-export const readQuery = (text: string) =>
-  (reader ??= createQueryReader(BUNDLED_PLACES.map(({ name }) => name)))(text);

@@ -1,11 +1,10 @@
 import { search } from '@/lib/places/search/search';
 import type { Handler } from '../core/handler';
-import { readQuery } from './bundled';
 import { liveIndex } from './liveIndex';
 import { repackChanges } from './pack';
 
 const searchPlaces: Handler<'searchPlaces'> = async (request, { store, now }) =>
-  search(await liveIndex(store, now), readQuery(request.text), request);
+  search(await liveIndex(store, now), request);
 
 export const placeHandlers = { searchPlaces };
 

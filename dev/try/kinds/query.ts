@@ -1,7 +1,12 @@
-import { readQuery } from '@/functions/places/bundled';
+import { BUNDLED_PLACES } from '@/functions/places/bundled';
 import { placeCommands } from '@/lib/places/commands';
 import type { Criterion } from '@/lib/places/criteria';
+import { createQueryReader } from '@/lib/places/query/readQuery';
 import type { Trial } from '..';
+
+export const readQuery = createQueryReader(
+  BUNDLED_PLACES.map(({ name }) => name),
+);
 
 export function labelQuery(q: string) {
   const { error } = placeCommands.searchPlaces.input.safeParse({ text: q });

@@ -1,4 +1,5 @@
 import type { WithId } from '../../refs';
+import { pushUnder } from '../pushUnder';
 import { nameWords } from '../query/words';
 import type { PlaceFacts } from '../restaurant';
 import { metresBetween } from './locate';
@@ -79,9 +80,7 @@ export function mergePlaces(catalogue: Place[], incoming: Place[]): Place[] {
 
   function register(place: Place, match: Match): void {
     for (const key of [place.id, ...place.osmIds]) byKey.set(key, match);
-    const alike = byInitials.get(initialsOf(place)) ?? [];
-    alike.push([place, match]);
-    byInitials.set(initialsOf(place), alike);
+    pushUnder(byInitials, initialsOf(place), [place, match]);
   }
 
   for (const held of catalogue) register(held, { held, records: [] });

@@ -81,7 +81,7 @@ export function readOverpass(json: unknown, locate: Locator) {
     if (!data) {
       const [issue] = error.issues;
       skipped.push(
-        `record ${position + 1}: ${issue?.path.join('.')} ${issue?.message.toLowerCase()}`,
+        `record ${[position + 1, ...(issue?.path ?? [])].join(', ')}: ${issue?.message.toLowerCase()}`,
       );
       return;
     }

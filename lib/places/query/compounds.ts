@@ -39,7 +39,11 @@ export function joinDishes(terms: Term[]): Term[] {
           'refused',
         )) ||
       (plays(term, 'ingredient') && plays(terms[at + 1], 'refused'));
-    const head = last && !isAvoided && headOf(last, term);
+    // So is "ayoko ng korean ramen na lang".
+    const startsAlternative =
+      plays(joined.at(-2), 'not', 'refused') &&
+      terms[at + 1]?.text === 'na lang';
+    const head = last && !isAvoided && !startsAlternative && headOf(last, term);
     if (head) joined[joined.length - 1] = head;
     else joined.push(term);
   });

@@ -21,7 +21,7 @@ import {
 import { nameWords } from './words';
 
 /** Terms by their words, joined with single spaces. */
-export type Lexicon = Map<string, Term>;
+export type Lexicon = { get(phrase: string): Term | undefined };
 
 export const phrasesOf = (list: string) =>
   list
@@ -61,7 +61,7 @@ const TERMS = [
 ];
 
 /** Each phrase is also known run together: "dimsum", "sanjuan". */
-export const VOCABULARY: Lexicon = new Map([
+export const VOCABULARY = new Map<string, Term>([
   ...TERMS.map((term) => [term.text.replaceAll(' ', ''), term] as const),
   ...TERMS.map((term) => [term.text, term] as const),
   [',', { role: 'pause', text: ',' }],
@@ -82,7 +82,8 @@ export function lookUp(lexicon: Lexicon, phrase: string): Term | undefined {
   if (known) return known;
   for (const affix of AFFIXES) {
     const stem = phrase.replace(affix, '');
-    if (stem.length >= SHORTEST_STEM && lexicon.has(stem))
-      return lexicon.get(stem);
+    const term =
+      stem !== phrase && stem.length >= SHORTEST_STEM && lexicon.get(stem);
+    if (term) return term;
   }
 }

@@ -48,10 +48,16 @@ function listAtHead([first, ...rest]: Term[]): Term[] {
   }
 }
 
+/** Who is refusing does not matter: "allergic yung isa sa hipon", "ayaw ni Ana ng thai". */
+const saysWho = (term: Term, before?: Term, after?: Term) =>
+  plays(term, 'me', 'we', 'to', 'with', 'relative', 'companions') ||
+  term.text === 'isa' ||
+  (plays(before, 'refused') && plays(term, 'unknown') && isFood(after));
+
 /** The terms that the search says no to. */
 export function findRefused(allTerms: Term[]): Set<Term> {
   const terms = allTerms.filter(
-    (term) => !plays(term, 'me', 'we', 'to', 'relative', 'companions'),
+    (term, at) => !saysWho(term, allTerms[at - 1], allTerms[at + 1]),
   );
   return new Set(
     terms.flatMap((term, at) => {

@@ -1,7 +1,8 @@
 import { withoutRepeats, type Criterion, type GuideWish } from '../criteria';
 import { GUIDE_TIERS } from '../guide';
 import { dropAddressCities, joinDishes, markPossessedNames } from './compounds';
-import { phrasesOf, VOCABULARY, type Lexicon } from './lexicon';
+import { VOCABULARY } from './lexicon';
+import { withNames } from './names';
 import { findRefused } from './negation';
 import { countsIn, joinNumbers, type Count } from './numbers';
 import { readPartySize } from './party';
@@ -9,7 +10,6 @@ import { scan } from './scan';
 import { readBudget } from './spending';
 import { plays, type Role, type Term } from './term';
 import { createSpeller } from './typos';
-import { WELL_KNOWN_NAMES } from './vocabulary/names';
 import { nameWords, possessivesIn, queryWords } from './words';
 
 export type Reading = {
@@ -72,32 +72,10 @@ function readGuide(wanted: Term[], counts: Count[]): Criterion[] {
   return [...wishes].map((value) => ({ kind: 'guide', value }));
 }
 
-/** A name made only of a wish and everyday words, as "Some Thai" is, stays a wish. */
-function isDistinctive(words: string[]): boolean {
-  const terms = scan(words, VOCABULARY);
-  return (
-    terms.some((term) => plays(term, 'unknown')) ||
-    (terms.length > 1 && terms.every((term) => !wishOf(term, false)))
-  );
-}
-
-function withNames(names: string[]): Lexicon {
-  const phrases = names
-    .map(nameWords)
-    .filter(isDistinctive)
-    .map((words) => words.join(' '));
-  return new Map([
-    ...VOCABULARY,
-    ...[...phrases, ...phrasesOf(WELL_KNOWN_NAMES)].map(
-      (text): [string, Term] => [text, { role: 'name', text }],
-    ),
-  ]);
-}
-
 /** Reads searches in English and Taglish. The words of these restaurants' names set no filter. */
 export function createQueryReader(restaurantNames: string[]) {
   const lexicon = withNames(restaurantNames);
-  const respell = createSpeller(lexicon);
+  const respell = createSpeller(VOCABULARY);
 
   return (text: string): Reading => {
     const scanned = markPossessedNames(

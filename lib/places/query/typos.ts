@@ -1,17 +1,30 @@
 import { distance } from 'fastest-levenshtein';
-import type { Lexicon } from './lexicon';
-import type { Term } from './term';
+import { pushUnder } from '../pushUnder';
+import { phrasesOf } from './lexicon';
+import { plays, type Term } from './term';
+
+const SHORTEST_TYPO = 4;
+
+/** Below this length, one slip too often makes another word: "picky" is not "pricy". */
+const ONE_SLIP_FROM = 7;
+const TWO_SLIPS_FROM = 9;
+
+/** Short, but asked for so often that a near miss is most likely one of them. */
+const OFTEN_ASKED = new Set(
+  phrasesOf(`makati, manila, taguig, malate, ermita, quiapo, banawe, quezon, morato, pasig, pasay,
+    cubao, korean, french, indian, pinoy, vegan, halal, gluten, ramen, sushi, steak, sisig, pizza,
+    dimsum, paella, lechon, burger, coffee, cheap, budget, sosyal`),
+);
 
 /** Evens out doubled letters, and those that Filipino spelling swaps freely. */
-const soundOf = (phrase: string) =>
-  phrase
-    .replaceAll(' ', '')
+const soundOf = (letters: string) =>
+  letters
     .replace(/c/g, 'k')
     .replace(/z/g, 's')
     .replace(/y/g, 'i')
     .replace(/(.)\1+/g, '$1');
 
-const consonantsOf = (sound: string) => sound.replace(/[aeiou]/g, '');
+const consonantsOf = (letters: string) => letters.replace(/[aeiou]/g, '');
 
 function swapsNeighbours(typed: string, meant: string): boolean {
   const at = [...typed].findIndex((letter, index) => letter !== meant[index]);
@@ -21,37 +34,57 @@ function swapsNeighbours(typed: string, meant: string): boolean {
   );
 }
 
-/** A longer word can take more slips before it turns into some other word. */
-function slipsBetween(typed: string, meant: string): number {
-  if (typed === meant) return 0;
-  const length = Math.max(typed.length, meant.length);
-  const edits = distance(typed, meant);
-  if (edits === 2 && length >= 4 && swapsNeighbours(typed, meant)) return 1;
-  if (edits === 2 && length >= 9) return 2;
-  if (edits !== 1 || length < 5) return Infinity;
-  const isMild =
-    typed.length < meant.length || consonantsOf(typed) === consonantsOf(meant);
-  return length > 5 || isMild ? 1 : Infinity;
+type Spelling = { letters: string; sound: string };
+
+function spellingOf(phrase: string): Spelling {
+  const letters = phrase.replaceAll(' ', '');
+  return { letters, sound: soundOf(letters) };
 }
 
-/** Finds the term that a misspelling is nearest to. Its first letter must be right. */
-export function createSpeller(lexicon: Lexicon) {
-  const byInitial = new Map<string | undefined, [string, Term][]>();
-  for (const [phrase, term] of lexicon) {
-    const sound = soundOf(phrase);
-    if (!byInitial.has(sound[0])) byInitial.set(sound[0], []);
-    byInitial.get(sound[0])?.push([sound, term]);
+/** Infinite where it is more likely another word than a slip. */
+function slipsBetween(
+  { letters: typed, sound }: Spelling,
+  meant: Spelling,
+  term: Term,
+): number {
+  if (sound === meant.sound) return 0;
+  const { letters } = meant;
+  if (Math.abs(typed.length - letters.length) > 2) return Infinity;
+  const edits = distance(typed, letters);
+  if (edits === 2 && swapsNeighbours(typed, letters)) return 1;
+  if (edits === 2) {
+    const isLong =
+      letters.length >= TWO_SLIPS_FROM && letters.startsWith(typed.slice(0, 3));
+    return isLong && plays(term, 'area', 'cuisine', 'dish', 'diet')
+      ? 2
+      : Infinity;
+  }
+  if (edits !== 1) return Infinity;
+  const isMild =
+    letters.length > 5 ||
+    typed.length !== letters.length ||
+    consonantsOf(typed) === consonantsOf(letters);
+  return letters.length >= ONE_SLIP_FROM || (isMild && OFTEN_ASKED.has(letters))
+    ? 1
+    : Infinity;
+}
+
+/** Finds the term that a misspelling is nearest to. Its first letter must sound right. */
+export function createSpeller(vocabulary: Map<string, Term>) {
+  const byInitial = new Map<string | undefined, [Spelling, Term][]>();
+  for (const [phrase, term] of vocabulary) {
+    const spelling = spellingOf(phrase);
+    pushUnder(byInitial, spelling.sound[0], [spelling, term]);
   }
 
   return (phrase: string): Term | undefined => {
-    const typed = soundOf(phrase);
+    if (phrase.length < SHORTEST_TYPO) return undefined;
+    const typed = spellingOf(phrase);
     const wordCount = phrase.split(' ').length;
     let nearest: Term | undefined;
     let fewest = Infinity;
-    if (typed.length < 3) return undefined;
-    for (const [sound, term] of byInitial.get(typed[0]) ?? []) {
-      if (Math.abs(sound.length - typed.length) > 2) continue;
-      const slips = slipsBetween(typed, sound);
+    for (const [meant, term] of byInitial.get(typed.sound[0]) ?? []) {
+      const slips = slipsBetween(typed, meant, term);
       // A whole extra word is no slip: "chinse o" must leave its "o".
       if (
         slips < fewest &&

@@ -1,5 +1,6 @@
 import { keyOf, type Criterion } from '../criteria';
 import { isStarred } from '../guide';
+import { pushUnder } from '../pushUnder';
 import type { Entry } from './entry';
 import type { Loosening } from './reply';
 
@@ -63,7 +64,7 @@ export function conditionsOf(
     const group = ALTERNATIVES.includes(criterion.kind)
       ? criterion.kind
       : keyOf(criterion);
-    groups.set(group, [...(groups.get(group) ?? []), criterion]);
+    pushUnder(groups, group, criterion);
   }
   return [...groups.values()].map((group) => ({
     criteria: group,

@@ -2,13 +2,12 @@ import type { SearchRequest } from '../commands';
 import { keyOf, type Criterion } from '../criteria';
 import type { Diet } from '../diets';
 import { GUIDE_TIERS } from '../guide';
-import type { Reading } from '../query/readQuery';
-import { conditionsOf, findLoosenings } from './conditions';
-import { nameKeyOf, summaryOf, type Entry } from './entry';
+import { conditionsOf, findLoosenings, type Condition } from './conditions';
+import { summaryOf, type Entry } from './entry';
 import type { SearchReply } from './reply';
 import type { SearchIndex } from './searchIndex';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 /** Moves some to the front, and otherwise keeps the order. */
 function favour(
@@ -21,70 +20,74 @@ function favour(
   return first.concat(rest);
 }
 
-/** Within the ranking: the very name that was typed, then sure diets, then the dish wanted. */
-function order(
-  found: Entry[],
-  typed: string,
-  diets: Diet[],
-  knownFor: Set<string>[],
-) {
+/** Sure diets come first, then places known for the dish, each in the order of the ranking. */
+function order(found: Entry[], diets: Diet[], knownFor: Set<string>[]) {
   if (knownFor.length > 0)
     found = favour(found, ({ place }) =>
       knownFor.some((ids) => ids.has(place.id)),
     );
-  if (diets.length > 0)
-    found = favour(found, ({ fits }) =>
-      fits.every(
-        ({ diet, basis }) => basis !== 'likely' || !diets.includes(diet),
-      ),
-    );
-  const typedKey = nameKeyOf(typed);
-  return typedKey
-    ? favour(found, ({ nameKey }) => nameKey === typedKey)
-    : found;
+  if (diets.length === 0) return found;
+  return favour(found, ({ fits }) =>
+    fits.every(
+      ({ diet, basis }) => basis !== 'likely' || !diets.includes(diet),
+    ),
+  );
+}
+
+const meeting = (conditions: Condition[], entries: Entry[]) =>
+  conditions.reduce((left, { isMetBy }) => left.filter(isMetBy), entries);
+
+function understand(
+  { readQuery, names }: SearchIndex,
+  { text, dropped }: SearchRequest,
+) {
+  const { criteria, nameWords, cravings } = readQuery(text);
+  const { ids, words } = names.named(nameWords);
+  if (words.length > 0)
+    criteria.unshift({ kind: 'name', value: words.join(' ') });
+  const unmatched = nameWords.filter((word) => !words.includes(word)).join(' ');
+  return {
+    understood: criteria.filter((each) => !dropped.includes(keyOf(each))),
+    unmatched,
+    namedIds: ids,
+    knownFor: cravings.map(names.knownFor),
+    isGibberish: unmatched !== '' && criteria.length + cravings.length === 0,
+  };
 }
 
 export function search(
-  { entries, names }: SearchIndex,
-  { criteria, nameWords, cravings }: Reading,
-  { text, filters, dropped, byTier, offset }: SearchRequest,
+  index: SearchIndex,
+  request: SearchRequest,
 ): SearchReply {
-  const named = names.named(nameWords);
-  const name: Criterion[] =
-    named.words.length > 0
-      ? [{ kind: 'name', value: named.words.join(' ') }]
-      : [];
-  const understood = [...name, ...criteria].filter(
-    (each) => !dropped.includes(keyOf(each)),
+  const { text, filters, byTier, offset } = request;
+  const { understood, unmatched, namedIds, knownFor, isGibberish } = understand(
+    index,
+    request,
   );
-  const unmatched = nameWords
-    .filter((word) => !named.words.includes(word))
-    .join(' ');
+  const dietary = [...understood, ...filters].filter(
+    (each) => each.kind === 'diet',
+  );
+  const diets = dietary.map(({ value }) => value);
 
-  // Gibberish finds nothing, rather than everything.
-  const isGibberish =
-    unmatched !== '' && name.length + criteria.length + cravings.length === 0;
-  let pool = isGibberish ? [] : entries;
+  let pool = isGibberish ? [] : index.entries;
   if (byTier) pool = pool.filter(({ place }) => place.tier);
 
   // Kept apart, so that a filter can only narrow what was typed.
   const conditions = [understood, filters].flatMap((each) =>
-    conditionsOf(each, named.ids),
+    conditionsOf(each, namedIds),
   );
-  const diets = [...understood, ...filters].flatMap(({ kind, value }) =>
-    kind === 'diet' ? value : [],
+  let found = order(meeting(conditions, pool), diets, knownFor);
+
+  // "Manila House" is in Taguig, so a place with the very name leads, however that was read.
+  const namesakes = meeting(
+    conditionsOf([...dietary, ...filters], namedIds),
+    index.namesakesOf(text),
   );
-  const ranked = order(
-    conditions.reduce((left, { isMetBy }) => left.filter(isMetBy), pool),
-    text,
-    diets,
-    cravings.map(names.knownFor),
-  );
-  const found = byTier
-    ? GUIDE_TIERS.flatMap((tier) =>
-        ranked.filter(({ place }) => place.tier === tier),
-      )
-    : ranked;
+  if (namesakes.length > 0) found = [...new Set([...namesakes, ...found])];
+  if (byTier)
+    found = GUIDE_TIERS.flatMap((tier) =>
+      found.filter(({ place }) => place.tier === tier),
+    );
 
   const end = offset + PAGE_SIZE;
   return {

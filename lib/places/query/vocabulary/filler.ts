@@ -16,14 +16,12 @@ export const FILLER = `
   binyag, baptism, debut, christmas, xmas, pasko, valentine, holiday, meeting, meet, meetup,
   catch, hang, hangout, tambay, tambayan, outing, gathering, event, together, business, work,
   office, company, team, building, group, family, fam, pamilya, squad, crew, gang, couple,
-  student, study, tita, tito, lola, lolo, kuya, ate, laws, visitors, balikbayan, foreigner,
+  student, study,  laws, visitors, balikbayan, foreigner,
   payday, sweldo, sahod, salu salo, handaan, chinese new year, mothers day, fathers day,
 
-  today, tonight, tomorrow, tmrw, later, now, soon, morning, noon, afternoon, evening, night,
-  midnight, late, early, weekend, weekday, next, last, first, time, open, still, again,
-  yesterday, monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, tues, wed,
-  thu, thur, thurs, fri, sat, sun, ngayon, mamaya, bukas, kahapon, kagabi, umaga, tanghali,
-  hapon, gabi, araw, lunes, martes, miyerkules, huwebes, biyernes, sabado, linggo,
+  now, soon, morning, noon, afternoon, evening, midnight, late, early, weekend, weekday, next,
+  last, first, time, open, still, again, yesterday, ngayon, kahapon, kagabi, umaga, tanghali,
+  hapon, gabi, araw, noche buena,
 
   good, best, better, great, nice, decent, tasty, yummy, delicious, authentic, legit, real,
   proper, classic, traditional, modern, new, popular, famous, trending, viral, rated, rating,
@@ -60,4 +58,6 @@ export const FILLER = `
   saan, san, ano, alin, sino, kahit, basta, tara, kain, kakain, kainin, makakain, gutom, hanap,
   naghahanap, meron, mayroon, ba, bang, wala bang, di ba, kaya, kasi, dahil, kung, kapag, pag,
   tapos, dapat, kailangan, alam, medyo, mas, lahat, buong, iba, halos, puro, siguro, ulit, nga,
-  eh, ha, ka, mo, kayo, nyo, niyo, amin, akin, kay, ito, yan, yun, salamat, pare, bes, mars`;
+  social, started, starved, stared, gallery, monument, passing, teen, tattoo, cape, core, streak,
+  burner, making, hall, extensive, shall, picky, malabo, malabong, malamang, tapang,
+   eh, ha, ka, mo, kayo, nyo, niyo, amin, akin, kay, ito, yan, yun, salamat, pare, bes, mars`;

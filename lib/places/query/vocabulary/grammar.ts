@@ -12,7 +12,7 @@ export const GRAMMAR = {
     neither, dont, doesnt, cant, cannot, wont, isnt, hate, dislike, tired of, sick of,
     other than, besides, aside from, apart from, instead of, rather than, outside, away from,
     far from, anywhere but, hindi, di, hnd, wala, walang, wag, huwag, maliban, bukod,
-    iwas, malayo`,
+    iwas, malayo, wag sana, huwag sana, hindi sana, wala sanang, wag na lang`,
   /** Refuses what follows it or, with nothing there, what came before. */
   refused: `bawal, ayoko, ayaw, yoko, pass, sawa, umay, nakakasawa, allergic, allergy,
     allergies, intolerant, intolerance, not allowed`,
@@ -24,10 +24,10 @@ export const GRAMMAR = {
   we: 'kami, tayo, we, were, of us',
   me: 'me, myself, i, ako',
   with: 'with, kasama',
-  alone: 'solo, alone, mag isa, just me, by myself, for myself',
+  alone: 'solo, alone, mag isa, just me, by myself, for myself, pang isang tao',
   /** Counts everybody. */
   people:
-    'pax, people, ppl, person, persons, tao, katao, heads, guests, diners, seater',
+    'pax, px,  people, ppl, person, persons, tao, katao, heads, guests, diners, seater',
   /** Counts some of the party. */
   companions: `friend, other, other people, officemate, workmate, coworker, co worker,
     colleague, teammate, classmate, cousin, client, buddies, adult, kid, child, children,
@@ -40,7 +40,10 @@ export const GRAMMAR = {
   /** Nor does the number after it. */
   label: `alas, top, until, till, by, after, before, project, terminal, level, tower, phase,
     jan, january, feb, february, mar, march, apr, april, jun, june, jul, july, aug, august,
-    sep, sept, september, oct, october, nov, november, dec, december`,
+    sep, sept, september, oct, october, nov, november, dec, december, monday, mon, tuesday,
+    tue, wednesday, wed, thursday, thu, thur, friday, fri, saturday, sat, sunday, sun, lunes,
+    martes, miyerkules, huwebes, biyernes, sabado, linggo, today, tonight, tomorrow, tmrw,
+    later, night, past, mamaya, bukas, lunch around, dinner around`,
   star: 'star, stars',
 
   peso: 'php, peso, pesos, piso',
@@ -114,6 +117,7 @@ export const MULTIPLIERS = {
 export const RELATIVES = {
   1: `wife, husband, hubby, wifey, partner, girlfriend, boyfriend, gf, my bf, bf ko, si bf,
     ni bf, with bf, and bf, jowa, asawa, misis, mister, mom, mother, mama, nanay, dad, father,
-    papa, tatay, sister, brother, son, daughter, boss, bestie, best friend, a friend, my friend`,
+    papa, tatay, sister, brother, son, daughter, boss, bestie, best friend, a friend, my friend,
+    tita, tito, lola, lolo, kuya, ate`,
   2: 'parents, magulang, grandparents',
 };

@@ -1,7 +1,4 @@
-/**
- * Well-known restaurants whose names hold, or look like, a dish, a place or a
- * number. The bundled catalogue's names are added to these.
- */
+/** Read as names, in the catalogue or not, though they look like a dish, a place or small talk. */
 export const WELL_KNOWN_NAMES = `
   8 cuts, 8 cuts burger, 24 chicken, 19 east, angels burger, angels pizza, bacolod chicken inasal,
   bar pintxos, baliwag lechon manok, barrio fiesta, bonchon chicken, bos coffee, brothers burger,
@@ -20,4 +17,4 @@ export const WELL_KNOWN_NAMES = `
   shake shack, siomai house, sisig hooray, sisig society, soban k town grill, sushi nori,
   taco bell, tapa king, teriyaki boy, tgi fridays, tim ho wan, tokyo bubble tea, tokyo tokyo,
   turks shawarma, wildflour cafe, wolfgangs steakhouse, yabu house of katsu, yakiniku like,
-  yellow cab, zarks burgers, zus coffee`;
+  now now, old manila, yellow cab, your local, zarks burgers, zus coffee`;

@@ -1,0 +1,234 @@
+import { planDoc } from '@/lib/plans/refs';
+import { createActors } from '../support/actors';
+import { setUpGroup } from '../support/groups';
+import { setUpVote } from '../support/plans';
+import {
+  button,
+  expect,
+  field,
+  goOffline,
+  goOnline,
+  inspect,
+  sees,
+  shown,
+  tap,
+  test,
+} from './phones';
+
+const cards = (page) => page.getByTestId('place').filter({ visible: true });
+const searchFor = (page, text) => field(page, 'Search restaurants').fill(text);
+const heading = (page, name) =>
+  page.getByRole('heading', { name, exact: true });
+
+async function choose(page, menu, choice) {
+  await tap(page, menu);
+  await page.getByRole('checkbox', { name: choice }).click();
+  const done = button(page, /^Show \d+ places?$/);
+  await expect(done).toBeVisible();
+  await inspect(page, `places-filter-${menu.toLowerCase()}`);
+  await done.click();
+}
+
+test('acceptance 8: a search in plain language finds Japanese places in BGC, and filters narrow it', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana] = await createActors(server, 'Ana');
+  const page = await openPhone(ana, '/search');
+  await expect(cards(page).first()).toBeVisible();
+  await inspect(page, 'places-search-start');
+
+  await searchFor(page, 'birthday dinner for 10 in BGC, Japanese');
+  for (const chip of ['BGC', 'Japanese', '10 people'])
+    await expect(button(page, `Remove ${chip}`)).toBeVisible();
+  await sees(page, /^8 places$/);
+  await expect(cards(page).first()).toContainText(/Japanese.* · BGC/);
+  await expect(
+    cards(page).filter({ hasNotText: /Japanese.* · BGC/ }),
+  ).toHaveCount(0);
+  await inspect(page, 'places-search-results');
+
+  await choose(page, 'Budget', '₱501 to ₱1,000');
+  await sees(page, /^4 places$/);
+  await choose(page, 'Dietary', 'Vegetarian');
+  await expect(cards(page)).toHaveText([
+    /Izakaya Geronimo.*₱₱ est\..*Vegetarian · listed/,
+  ]);
+  await inspect(page, 'places-search-filtered');
+
+  await tap(page, 'Remove Vegetarian');
+  await sees(page, /^4 places$/);
+});
+
+test('a search with no results says which chip to drop', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana] = await createActors(server, 'Ana');
+  const page = await openPhone(ana, '/search');
+  await searchFor(page, 'samgyup sa intramuros 8 pax');
+  await sees(page, 'No places found');
+  await inspect(page, 'places-search-none');
+  await tap(page, /^Drop Intramuros/);
+  await expect(cards(page).first()).toContainText(/Samgyup.*Korean/);
+  await expect(button(page, 'Remove Intramuros')).toBeHidden();
+
+  await searchFor(page, 'bawal baboy, intramuros');
+  await expect(button(page, 'Remove Intramuros')).toBeVisible();
+  await expect(cards(page).first()).toContainText('No pork · likely');
+
+  await searchFor(page, 'zxqvw');
+  await sees(page, 'no name has “zxqvw”');
+  await inspect(page, 'places-search-gibberish');
+});
+
+test('Search and Guide say when they are loading, have failed or are offline', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana] = await createActors(server, 'Ana');
+  const page = await openPhone(ana);
+  let cutOff;
+  const cut = new Promise((resolve) => (cutOff = resolve));
+  await page
+    .context()
+    .route(/\/search$/, (route) => cut.then(() => route.abort()));
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await inspect(page, 'places-search-loading');
+  cutOff();
+  await sees(page, 'That did not load');
+  await inspect(page, 'places-search-failed');
+  await page.context().unrouteAll();
+  await tap(page, 'Try again');
+  await expect(cards(page).first()).toBeVisible();
+
+  await goOffline(page);
+  await expect(heading(page, 'Needs connection')).toBeVisible();
+  await inspect(page, 'places-search-offline');
+  await page.getByRole('tab', { name: 'Guide' }).click();
+  await expect(heading(page, 'Guide picks')).toBeVisible();
+  await expect(heading(page, 'Needs connection')).toBeVisible();
+  await goOnline(page);
+  await expect(heading(page, 'Two stars')).toBeVisible();
+});
+
+test('guide picks are grouped by tier, filter, and open a restaurant with directions', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana] = await createActors(server, 'Ana');
+  const page = await openPhone(ana, '/guide');
+  await sees(page, '88 places');
+  await expect(heading(page, 'One star')).toBeVisible();
+  await inspect(page, 'places-guide');
+
+  await cards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(shown(page, 'has three stars')).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass({ intervals: [0] });
+  await inspect(page, 'places-guide-end');
+
+  await choose(page, 'Cuisine', 'Vietnamese');
+  await expect(heading(page, 'Value picks')).toBeVisible();
+  await expect(cards(page)).toHaveText([/Em Hà Nội/]);
+  await cards(page).click();
+  await sees(page, 'F1 Hotel');
+  await sees(page, /^Not listed$/);
+  await inspect(page, 'places-restaurant');
+
+  await page.evaluate(() => (window.open = (url) => (window.opened = url)));
+  await tap(page, 'Directions');
+  await expect
+    .poll(() => page.evaluate(() => window.opened))
+    .toMatch(/destination=14\.553451,121\.0492/);
+});
+
+test('a plan starts from a restaurant with no group, one or several', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana] = await createActors(server, 'Ana');
+  const path = '/restaurants/101-hawker-food-house';
+  const page = await openPhone(ana, path);
+  await heading(page, 'Dietary options').scrollIntoViewIfNeeded();
+  await inspect(page, 'places-restaurant-facts');
+  await tap(page, 'Add to plan');
+  await sees(page, 'No plan is open for voting');
+  await inspect(page, 'places-add-no-plan');
+  await tap(page, 'Start a plan');
+  await inspect(page, 'places-start-no-group');
+  await tap(page, 'Continue');
+  await page.getByRole('textbox').fill('Barkada');
+  await tap(page, 'Create group');
+  await tap(page, 'Dinner');
+  await tap(page, 'Create plan');
+  await expect(heading(page, 'Dinner')).toBeVisible();
+  await sees(page, '101 Hawker Food House');
+
+  await page.goto(path);
+  await tap(page, 'Start plan');
+  await expect(heading(page, 'New plan')).toBeVisible();
+  await tap(page, 'Back');
+
+  const { groupId } = await setUpGroup(
+    server,
+    [ana],
+    'The whole third floor accounting crew',
+  );
+  await setUpVote(server, ana, groupId, { title: 'Payday lunch' });
+  await setUpVote(server, ana, groupId, {
+    title: 'Despedida',
+    places: [...'ABCDE'],
+  });
+  await tap(page, 'Add to plan');
+  await expect(button(page, /Dinner.*Added/)).toBeVisible();
+  await expect(button(page, /Despedida.*Full/)).toBeVisible();
+  await inspect(page, 'places-add-to-plan');
+  await tap(page, /Payday lunch/);
+  await expect(heading(page, 'Payday lunch')).toBeVisible();
+  await sees(page, '101 Hawker Food House');
+
+  await tap(page, 'Back');
+  await tap(page, 'Start plan');
+  await inspect(page, 'places-start-which-group');
+  await tap(page, /third floor/);
+  await expect(page).toHaveURL(new RegExp(`${groupId}/new-plan`));
+});
+
+test('a plan takes a listed place, or any other by its name', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana] = await createActors(server, 'Ana');
+  const { groupId } = await setUpGroup(server, [ana]);
+  const { key } = await setUpVote(server, ana, groupId, {});
+  const page = await openPhone(ana, `/groups/${groupId}/plans/${key.planId}`);
+  await tap(page, 'Add restaurant');
+  await searchFor(page, 'red crab');
+  await tap(page, /Talaba House/);
+  await tap(page, 'Add restaurant');
+  await searchFor(page, 'red crab');
+  await expect(button(page, /Talaba House.*Added/)).toBeVisible();
+  await inspect(page, 'places-pick');
+  await searchFor(page, 'Kay Aling Puring');
+  await sees(page, 'No places found');
+  await inspect(page, 'places-pick-unlisted');
+  await tap(page, 'Add “Kay Aling Puring”');
+  await expect(heading(page, 'Team dinner')).toBeVisible();
+
+  const { restaurants } = await server.store.get(planDoc(key));
+  expect(restaurants.map(({ name, listing }) => [name, listing?.area])).toEqual(
+    [
+      ['The Red Crab Alimango & Talaba House', 'BGC'],
+      ['Kay Aling Puring', undefined],
+    ],
+  );
+
+  await page.goto('/restaurants/kay-aling-puring');
+  await sees(page, 'We do not list this place');
+  await inspect(page, 'places-restaurant-missing');
+});
