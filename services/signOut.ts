@@ -4,6 +4,7 @@ import { resetAddressBar } from './addressBar';
 import { online } from './connection';
 import { saveLockSetting } from './lockSetting';
 import { endSession, session, type Session } from './session';
+import { awaitedCode } from './signIn';
 
 // On one bar of signal, signing out must still end.
 const PATIENCE_MS = 5000;
@@ -29,6 +30,7 @@ function clearPushToken({ uid, outbox, queue }: Session): Promise<void> {
 }
 
 async function leaveDevice({ uid }: Session) {
+  awaitedCode.set(null);
   await endSession();
   resetAddressBar();
   await saveLockSetting(uid, false);

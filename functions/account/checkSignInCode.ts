@@ -6,18 +6,22 @@ import type { Tx } from '../core/store';
 import { deletionDoc, signInCodesDoc, type CodeAnswer } from './refs';
 
 /**
- * Anyone can make a password account for an address that is not theirs. Signing
- * its true owner in would verify that account, so it is deleted first.
+ * Anyone can make a password account for an address that is not theirs, and
+ * signing its true owner in would verify that account. So the address gets a
+ * verified account of its own before the link goes out.
  */
-async function evictSquatter(tx: Tx, { auth, now }: OpenCall, email: string) {
+async function secureAddress(tx: Tx, { auth, now }: OpenCall, email: string) {
   const [holder] = (await auth.getUsers([{ email }])).users;
-  if (!holder || holder.emailVerified) return;
-  await auth.deleteUser(holder.uid);
-  tx.set(deletionDoc(holder.uid), { dueAt: now });
+  if (holder?.emailVerified) return;
+  if (holder) {
+    await auth.deleteUser(holder.uid);
+    tx.set(deletionDoc(holder.uid), { dueAt: now });
+  }
+  await auth.createUser({ email, emailVerified: true });
 }
 
 async function admit(tx: Tx, call: OpenCall, email: string) {
-  await evictSquatter(tx, call, email);
+  await secureAddress(tx, call, email);
   const link = await call.auth.generateSignInWithEmailLink(email, {
     url: call.settings.publicUrl,
     handleCodeInApp: true,

@@ -1,5 +1,5 @@
-import { FORMER_MEMBER } from '@/lib/groups/group';
 import { userDoc } from '@/lib/account/refs';
+import { FORMER_MEMBER } from '@/lib/groups/group';
 import { groupsOf } from '@/lib/groups/refs';
 import { DAY, MINUTE, type Instant } from '@/lib/time';
 import { passOnDrafts, renameDiner } from '../bills/renameDiner';
@@ -26,11 +26,12 @@ async function erase(server: Server, uid: string) {
   await auth.deleteUser(uid).catch(unlessGone);
   for (const group of await store.list(groupsOf(uid)))
     await departFromGroup(server, group.id, uid);
+  // Before the bills, so that one finalized meanwhile finds no payment details to copy.
+  await store.deleteTree(userDoc(uid));
   await passOnDrafts(server, uid);
   await renameDiner(server, uid, FORMER_MEMBER);
   await forgetPayments(server, uid);
   await deleteReviewsOf(server, uid);
-  await store.deleteTree(userDoc(uid));
   // Last, so that an outage at Apple keeps none of the data above.
   await revokeAppleToken(server, uid);
 

@@ -1,6 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { logger } from 'firebase-functions/logger';
-import { addCode, isUnexpired, type SentCode } from '@/lib/account/signInCode';
+import {
+  addCode,
+  isUnexpired,
+  withdrawCode,
+  type SentCode,
+} from '@/lib/account/signInCode';
 import type { Mail } from '@/lib/gateways';
 import { LIMITS } from '@/lib/limits';
 import { refuse } from '@/lib/refusal';
@@ -25,6 +30,7 @@ export const sendSignInCode: Handler<'sendSignInCode'> = async (
   const ref = signInCodesDoc(email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const salt = randomUUID();
+  const hash = sha256(salt + code);
 
   const isRepeat = await store.transact(async (tx) => {
     const codes = (await tx.get(ref))?.codes ?? [];
@@ -32,7 +38,6 @@ export const sendSignInCode: Handler<'sendSignInCode'> = async (
       sent.requestId === requestId && isUnexpired(sent.sentAt, now);
     if (codes.some(isThisRequest)) return true;
 
-    const hash = sha256(salt + code);
     const more = addCode(codes, { requestId, sentAt: now, salt, hash });
     const spend = await checkAllowance(tx, now, {
       key: `sign-in-from:${address}`,
@@ -45,24 +50,17 @@ export const sendSignInCode: Handler<'sendSignInCode'> = async (
   });
   if (isRepeat) return;
 
-  const replaceCode = (by: (sent: SentCode) => SentCode[]) =>
-    store.transact(async (tx) => {
-      const codes = (await tx.get(ref))?.codes ?? [];
-      tx.update(ref, {
-        codes: codes.flatMap((sent) => (sent.salt === salt ? by(sent) : sent)),
-      });
-    });
-
   try {
     await mail.send(codeMail(email, code));
   } catch (error) {
     logger.error('Could not mail a sign-in code', error);
-    // An outage must not use up the address's allowance.
-    await replaceCode(() => []);
+    await store.transact(async (tx) => {
+      const codes = (await tx.get(ref))?.codes ?? [];
+      tx.update(ref, { codes: withdrawCode(codes, hash) });
+    });
     refuse(
       'unavailable',
       'We could not send the email. Check the address, and try again in a moment.',
     );
   }
-  await replaceCode((sent) => [{ ...sent, state: 'live' }]);
 };

@@ -8,8 +8,7 @@ export type SentCode = {
   sentAt: Instant;
   salt: string;
   hash: string;
-  /** A code cannot be guessed at until the mail server has taken it. */
-  state: 'mailing' | 'live' | 'used';
+  used: boolean;
   triesLeft: number;
 };
 
@@ -19,7 +18,7 @@ export const isUnexpired = (sentAt: Instant, now: Instant) =>
 /** An address's codes of the last hour, with one more if its allowance has room. */
 export function addCode(
   codes: SentCode[],
-  code: Omit<SentCode, 'state' | 'triesLeft'>,
+  code: Omit<SentCode, 'used' | 'triesLeft'>,
 ): SentCode[] {
   const recent = codes.filter(({ sentAt }) => sentAt > code.sentAt - HOUR);
   if (recent.length >= LIMITS.signInCodesPerHour) {
@@ -32,9 +31,15 @@ export function addCode(
   }
   return [
     ...recent,
-    { ...code, state: 'mailing', triesLeft: LIMITS.signInCodeTries },
+    { ...code, used: false, triesLeft: LIMITS.signInCodeTries },
   ];
 }
+
+/** Gives back the allowance for a code that was never mailed, unless it has been guessed at. */
+export const withdrawCode = (codes: SentCode[], hash: string) =>
+  codes.filter(
+    (code) => code.hash !== hash || code.triesLeft < LIMITS.signInCodeTries,
+  );
 
 const EXPIRED = `That code has expired: each lasts ${LIMITS.signInCodeMinutes} minutes. Send a new one.`;
 const USED = 'That code has been used. Send a new one.';
@@ -42,8 +47,7 @@ const OUT_OF_TRIES = `That was ${LIMITS.signInCodeTries} wrong tries. Send a new
 
 function whyUnusable(code: SentCode | undefined, now: Instant): string | null {
   if (!code || !isUnexpired(code.sentAt, now)) return EXPIRED;
-  if (code.state === 'used') return USED;
-  if (code.state === 'mailing') return 'Your code is still on its way.';
+  if (code.used) return USED;
   return code.triesLeft === 0 ? OUT_OF_TRIES : null;
 }
 
@@ -64,7 +68,7 @@ export function tryCode(
     codes.map((code) => (usable.includes(code) ? to(code) : code));
   if (usable.some(matches))
     return {
-      codes: change((code) => ({ ...code, state: 'used' })),
+      codes: change((code) => ({ ...code, used: true })),
       problem: null,
     };
 

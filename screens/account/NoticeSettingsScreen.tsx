@@ -16,7 +16,7 @@ export function NoticeSettingsScreen() {
         <SwitchRow
           icon="mail-outline"
           title="Email me too"
-          hint="Only when something needs you"
+          hint="When something needs you"
           value={mailNotices}
           onChange={(on) => write({ mailNotices: on })}
         />

@@ -25,14 +25,17 @@ export function SignInScreen({ intro }: { intro?: ReactNode }) {
   useEffect(() => () => accountWasDeleted.set(false), []);
 
   if (awaited === undefined) return <Splash />;
+  const awaitsCode = awaited && now < awaited.sentAt + HOUR;
+  // The code step opens the keyboard, which must not cover its field.
+  const roomy = !intro && !awaitsCode;
   return (
     <CenteredScreen>
       <Column centered gap="xs">
-        <Logo size={intro ? 48 : 72} />
-        <Text role="heading" aria-level={1} variant={intro ? 'title' : 'hero'}>
+        <Logo size={roomy ? 72 : 48} />
+        <Text role="heading" aria-level={1} variant={roomy ? 'hero' : 'title'}>
           Salusalo
         </Text>
-        {!intro && (
+        {roomy && (
           <Text color="muted" centered>
             From “where do we eat?”{'\n'}to “everyone has paid”.
           </Text>
@@ -43,7 +46,7 @@ export function SignInScreen({ intro }: { intro?: ReactNode }) {
         <Banner tone="mint" message="Your account has been deleted." />
       )}
       <Card>
-        {awaited && now < awaited.sentAt + HOUR ? (
+        {awaitsCode ? (
           <CodeStep
             {...awaited}
             onChangeEmail={() => {

@@ -1,9 +1,10 @@
+import { OSM_COPYRIGHT_URL, OSM_CREDIT } from '../../places/credits';
 import type { Passage } from './passage';
 
 export const credits = (): Passage[] => [
   {
     heading: 'Restaurants',
-    text: '© OpenStreetMap contributors, under the Open Database License 1.0. See openstreetmap.org/copyright.',
+    text: `${OSM_CREDIT}, under the Open Database License 1.0. See ${OSM_COPYRIGHT_URL}`,
   },
   {
     heading: 'Guide picks',

@@ -131,10 +131,7 @@ test('however sends and tries interleave, no code is guessed at more than 5 time
         if (next === 'wait') now += 3 * MINUTE;
         else if (next === 'guess') ({ codes } = tryCode(codes, now, noteGuess));
         else if (codes.length < 5)
-          codes = addCode(codes, { hash, sentAt: now }).map((code) => ({
-            ...code,
-            state: 'live',
-          }));
+          codes = addCode(codes, { hash, sentAt: now });
       }
       assert.ok(Math.max(...guesses.values()) <= 5);
     }),
