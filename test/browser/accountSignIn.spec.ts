@@ -1,0 +1,127 @@
+import { userDoc } from '@/lib/account/refs';
+import { otherThan } from '../support/account';
+import { createActor } from '../support/actors';
+import {
+  button,
+  expect,
+  field,
+  inspect,
+  mailsTo,
+  sees,
+  tap,
+  test,
+} from './phones';
+import { askForCode, enterCode, newAddress } from './signIn';
+
+test('a new person gives an email, a code and a name, through mistakes and a reload', async ({
+  server,
+  openPhone,
+}) => {
+  const page = await openPhone(null);
+  const hosts = new Set();
+  page.on('request', (request) => hosts.add(new URL(request.url()).hostname));
+  await expect(button(page, 'Continue with Google')).toBeVisible();
+  await inspect(page, 'account-sign-in');
+
+  await field(page, 'Email').fill('ana@example');
+  await field(page, 'Email').press('Enter');
+  await sees(page, 'Enter an email address');
+  await inspect(page, 'account-sign-in-wrong');
+  const mistyped = newAddress();
+  await askForCode(page, mistyped);
+  await tap(page, 'Change email');
+  await expect(field(page, 'Email')).toHaveValue(mistyped);
+
+  const email = newAddress();
+  const code = await askForCode(page, email);
+  await sees(page, email);
+  await page.reload();
+  await expect(field(page, '6-digit code')).toBeFocused();
+  await inspect(page, 'account-code');
+  await page.keyboard.type(otherThan(code));
+  await sees(page, 'You have 4 tries left');
+  await expect(field(page, '6-digit code')).toHaveValue('');
+  await inspect(page, 'account-code-wrong');
+  await tap(page, 'Send a new code');
+  await sees(page, 'A new code is on its way');
+  await enterCode(page, (await mailsTo(email))[1].subject);
+
+  await expect(field(page, 'Your name')).toBeFocused();
+  await inspect(page, 'account-name');
+  await field(page, 'Phone (optional)').fill('0917 123');
+  await tap(page, 'Continue');
+  await sees(page, 'Enter your name');
+  await sees(page, 'Enter one full number');
+  await inspect(page, 'account-name-wrong');
+  await field(page, 'Your name').fill(' Niño  Cruz ');
+  await field(page, 'Phone (optional)').fill('(+63) 917-123-4567');
+  await tap(page, 'Continue');
+  await sees(page, 'Join with code');
+
+  const { uid } = await server.auth.getUserByEmail(email);
+  expect(await server.store.get(userDoc(uid))).toMatchObject({
+    displayName: 'Niño Cruz',
+    phone: '+639171234567',
+  });
+  expect([...hosts]).toEqual(['127.0.0.1']);
+});
+
+test('sign-in gets through a lost connection and lost replies, with one email', async ({
+  server,
+  openPhone,
+}) => {
+  const { email } = await createActor(server, 'Ana');
+  const page = await openPhone(null);
+  await field(page, 'Email').fill(email);
+  await page.context().setOffline(true);
+  await tap(page, 'Email me a code');
+  await sees(page, 'Needs connection');
+  await inspect(page, 'account-sign-in-offline');
+  await page.context().setOffline(false);
+
+  const answered = new Set();
+  await page.route('**/api', async (route) => {
+    const { name } = route.request().postDataJSON().data;
+    if (answered.has(name)) return route.continue();
+    answered.add(name);
+    await route.fetch();
+    await route.abort();
+  });
+  await page.route(/signInWithEmailLink/, (route) => route.abort(), {
+    times: 1,
+  });
+  await enterCode(page, await askForCode(page, email));
+  await sees(page, 'We could not reach Salusalo');
+  await tap(page, 'Sign in');
+  await sees(page, 'Join with code');
+  expect(await mailsTo(email)).toHaveLength(1);
+});
+
+test('a chat app’s browser is not offered Google', async ({ openPhone }) => {
+  const page = await openPhone(null, '/', {
+    userAgent: 'Mozilla/5.0 (Linux; Android 14; wv) [FB_IAB/Orca-Android;]',
+  });
+  await sees(page, 'Email me a code');
+  await expect(button(page, 'Continue with Google')).toHaveCount(0);
+});
+
+test('terms, privacy and credits read the same in the app and on the web', async ({
+  openPhone,
+}) => {
+  const app = await openPhone(null);
+  const web = await openPhone(null, '/terms');
+  for (const [title, name, words] of [
+    ['Terms', 'terms', 'hello@salusalo.example'],
+    ['Privacy', 'privacy', 'Usage data'],
+    ['Data credits', 'credits', '© OpenStreetMap contributors'],
+  ]) {
+    await web.goto(`/${name}`);
+    await sees(web, words);
+    await inspect(web, `account-web-${name}`);
+    await tap(app, title);
+    for (const text of await web.locator('p').allInnerTexts())
+      await sees(app, text);
+    await inspect(app, `account-${name}`);
+    await tap(app, 'Close');
+  }
+});

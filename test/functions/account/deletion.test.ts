@@ -1,0 +1,236 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import sharp from 'sharp';
+import { deletionDoc } from '@/functions/account/refs';
+import { spreadName } from '@/functions/account/spreadName';
+import { setBookingRequests } from '@/functions/outings/bookingContacts';
+import { sweep } from '@/functions/sweep';
+import { userDoc } from '@/lib/account/refs';
+import { billDoc } from '@/lib/bills/refs';
+import { groupDoc } from '@/lib/groups/refs';
+import { rsvpDoc } from '@/lib/outings/refs';
+import { restaurantDoc } from '@/lib/places/refs';
+import { planDoc } from '@/lib/plans/refs';
+import { reviewsBy } from '@/lib/reviews/refs';
+import { shareDoc } from '@/lib/settle/refs';
+import { DAY, HOUR, MINUTE } from '@/lib/time';
+import { everyDocument, setUpDinner } from '../../support/account';
+import { createActors } from '../../support/actors';
+import { setUpBill } from '../../support/bills';
+import { setUpGroup } from '../../support/groups';
+import { setUpOuting } from '../../support/plans';
+import { createTestServer } from '../../support/testServer';
+
+const NAME = 'Anastacia Quisumbing';
+const CONFIRMED = { confirmed: true };
+
+async function setUp(t) {
+  const server = createTestServer(t);
+  const [ana, ben, cai] = await createActors(server, NAME, 'Ben', 'Cai');
+  await ana.write(userDoc(ana.uid), {
+    phone: '+639171234567',
+    payment: { gcash: '+639171234567', accountName: NAME },
+  });
+  const dinner = await setUpDinner(server, [ana, ben, cai]);
+  return { server, ana, ben, cai, ...dinner };
+}
+
+async function payAndBeTakenOff(server, diner, payer) {
+  const { groupId, billId } = await setUpDinner(server, [payer, diner]);
+  const dinerId = diner.uid;
+  const share = await server.store.get(shareDoc(billId, dinerId));
+  await diner.send('markPaid', { billId, dinerId, revision: share.revision });
+  const { revision } = await server.store.get(billDoc(billId));
+  await payer.send('reopenBill', { billId, revision });
+  const changes = [{ kind: 'removeDiner', dinerId }];
+  await payer.send('changeBill', { billId, changes });
+  await payer.send('removeMember', { groupId, memberId: dinerId });
+}
+
+/** Leaves Ana's details in every place that the product can put them. */
+async function liveALittle({ server, ana, ben, cai, groupId }) {
+  const create = { width: 64, height: 64, channels: 3, background: 'orange' };
+  const photo = (await sharp({ create }).jpeg().toBuffer()).toString('base64');
+  await ana.send('sendSignInCode', { email: ana.email });
+  await ana.send('setPaymentQr', { photo });
+
+  const outing = async (startsAt) => {
+    const { key, optionId } = await setUpOuting(server, ana, groupId, {
+      startsAt: server.clock.now() + startsAt,
+    });
+    const yes = { status: 'yes', guests: 1, optionId };
+    await ana.write(rsvpDoc(key, ana.uid), yes);
+    return key;
+  };
+  const [past, coming] = [await outing(DAY), await outing(9 * DAY)];
+  await setBookingRequests(server, 'helm', 'tables@example.com');
+  await ana.send('requestBooking', { ...coming, partySize: 3, note: '' });
+
+  server.advance(DAY + HOUR);
+  for (const [diner, stars] of [
+    [ben, 5],
+    [ana, 1],
+  ]) {
+    const { lat, lng } = await server.store.get(restaurantDoc('helm'));
+    await diner.send('checkIn', { ...past, lat, lng });
+    const { photoId } = await diner.send('addReviewPhoto', { photo });
+    const ratings = { food: stars, ambience: stars, service: stars };
+    const opinion = { ...ratings, text: '', diets: [], photoIds: [photoId] };
+    await diner.send('postReview', { ...past, opinion });
+  }
+  const [review] = await server.store.list(reviewsBy(ana.uid));
+  await cai.send('reportReview', { reviewId: review.id, reason: 'spam' });
+  await ana.send('addReviewPhoto', { photo });
+
+  const draft = await setUpBill(server, ana, groupId, {
+    mode: 'itemized',
+    planId: past.planId,
+    dinerIds: [ana.uid, ben.uid],
+    lines: [{ label: 'Sisig', total: 380_00, claims: { [ana.uid]: 'share' } }],
+  });
+  const left = await setUpDinner(server, [ben, ana]);
+  await ana.send('leaveGroup', { groupId: left.groupId });
+  await payAndBeTakenOff(server, ana, cai);
+  const alone = await setUpGroup(server, [ana]);
+  server.advance(3 * HOUR);
+  await sweep(server);
+  return { coming, draft, alone };
+}
+
+async function pathsNaming(server, { email }) {
+  const details = new RegExp(
+    `${NAME.replace(' ', '|')}|${email}|917 ?123 ?4567`,
+    'i',
+  );
+  return Object.entries(await everyDocument(server))
+    .filter((entry) => details.test(JSON.stringify(entry)))
+    .map(([path]) => path);
+}
+
+test('deleting an account leaves no name, email or phone anywhere, and passes on its roles', async (t) => {
+  const world = await setUp(t);
+  const { server, ana, ben, cai, groupId } = world;
+  const { store } = server;
+  const { coming, draft, alone } = await liveALittle(world);
+  const roots = (await pathsNaming(server, ana)).map((p) => p.split('/')[0]);
+  for (const root of ['users', 'groups', 'bills', 'reviews'])
+    assert.ok(roots.includes(root), `the scan finds her in ${root}`);
+
+  await ana.send('deleteAccount', CONFIRMED);
+
+  assert.deepEqual(await pathsNaming(server, ana), []);
+  await assert.rejects(server.auth.getUser(ana.uid), /no user record/i);
+  const paths = Object.keys(await everyDocument(server));
+  const stillHers = paths.filter((path) => path.includes(ana.uid));
+  assert.deepEqual(stillHers.map((path) => path.split('/').at(-2)).sort(), [
+    'claims',
+    'deletions',
+    'shares',
+    'shares',
+    'shares',
+  ]);
+  const [kept] = await store.list(reviewsBy(ben.uid));
+  const photos = paths.filter((path) => path.includes('/photos/'));
+  assert.deepEqual(
+    photos.map((path) => path.split('/photos/')[0]),
+    [`reviews/${kept.id}`, `reviews/${kept.id}`],
+  );
+  const { reviews } = await store.get(restaurantDoc('helm'));
+  assert.deepEqual([reviews.count, reviews.stars.food], [1, 5]);
+
+  const group = await store.get(groupDoc(groupId));
+  assert.deepEqual(group.memberIds, [ben.uid, cai.uid]);
+  assert.equal(group.members[ben.uid].role, 'organizer');
+  assert.equal((await store.get(planDoc(coming))).organizerId, ben.uid);
+  assert.equal((await store.get(billDoc(draft.billId))).organizerId, ben.uid);
+  assert.equal(await store.get(groupDoc(alone.groupId)), null);
+});
+
+test('R09: after the payer deletes their account, the bill adds up and can still be paid', async (t) => {
+  const { server, ana, ben, cai, billId } = await setUp(t);
+  const { store } = server;
+  await ana.send('deleteAccount', CONFIRMED);
+  const { revision } = await store.get(shareDoc(billId, ben.uid));
+  await ben.send('markPaid', { billId, dinerId: ben.uid, revision });
+
+  const bill = await store.get(billDoc(billId));
+  assert.deepEqual([bill.payerId, bill.payerName], [ana.uid, 'former member']);
+  const shares = await store.getAll(
+    [ana, ben, cai].map(({ uid }) => shareDoc(billId, uid)),
+  );
+  assert.deepEqual(
+    shares.map(({ amount, state }, i) => [bill.diners[i].name, amount, state]),
+    [
+      ['former member', 600_00, 'received'],
+      ['Ben', 600_00, 'marked_paid'],
+      ['Cai', 600_00, 'owed'],
+    ],
+  );
+  assert.deepEqual(await pathsNaming(server, ana), []);
+});
+
+test('a deletion that is cut off at any write is finished by the sweep', async (t) => {
+  for (let writes = 1; ; writes++) {
+    const { server, ana } = await setUp(t);
+    const { transact } = server.store;
+    let left = writes;
+    const outage = t.mock.method(server.store, 'transact', (work) =>
+      left-- > 0 ? transact(work) : Promise.reject(new Error('Cut off.')),
+    );
+    await ana.send('deleteAccount', CONFIRMED);
+    outage.mock.restore();
+    if (left >= 0) return assert.ok(writes > 4);
+
+    server.advance(5 * MINUTE);
+    await sweep(server);
+    assert.deepEqual(await pathsNaming(server, ana), [], `after ${writes}`);
+    assert.equal((await server.store.get(deletionDoc(ana.uid))).dueAt, null);
+  }
+});
+
+test('a deleted account’s token can repeat the deletion, and do nothing else', async (t) => {
+  const { server, ana, groupId } = await setUp(t);
+  const { invite } = await server.store.get(groupDoc(groupId));
+  await assert.rejects(ana.send('deleteAccount', {}), /did not understand/);
+  await Promise.all([1, 2].map(() => ana.send('deleteAccount', CONFIRMED)));
+  const before = await everyDocument(server);
+
+  await ana.send('deleteAccount', CONFIRMED);
+  await spreadName(server, ana.uid);
+  for (const [name, input] of [
+    ['joinGroup', { invite: invite.token }],
+    ['createGroup', { name: 'Ghosts', type: 'friends' }],
+    ['setPaymentQr', { photo: null }],
+  ])
+    await assert.rejects(ana.send(name, input), /has been deleted/);
+  assert.deepEqual(await everyDocument(server), before);
+});
+
+test('a new name replaces the old one everywhere, even if it changes again midway', async (t) => {
+  const world = await setUp(t);
+  const { server, ana, groupId, billId } = world;
+  const { store } = server;
+  await liveALittle(world);
+  await ana.write(userDoc(ana.uid), { displayName: 'Annie' });
+  const { list } = store;
+  async function renameAgain(ref) {
+    await ana.write(userDoc(ana.uid), { displayName: 'Tasya' });
+    return list(ref);
+  }
+  t.mock.method(store, 'list', renameAgain, { times: 1 });
+
+  await spreadName(server, ana.uid);
+
+  const { members } = await store.get(groupDoc(groupId));
+  const [review] = await store.list(reviewsBy(ana.uid));
+  const bill = await store.get(billDoc(billId));
+  assert.deepEqual(
+    [members[ana.uid].name, bill.payerName, review.authorName],
+    ['Tasya', 'Tasya', 'Tasya'],
+  );
+  // Her GCash account name is hers to edit, and a share is shown under the bill's name for her.
+  const stale = (await pathsNaming(server, ana)).filter(
+    (path) => !/^users|\/(payment|shares)\//.test(path),
+  );
+  assert.deepEqual(stale, []);
+});

@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  connectAuthEmulator,
+  createUserWithEmailAndPassword,
+  getAuth,
+  signInWithEmailAndPassword,
+  signInWithEmailLink,
+} from 'firebase/auth';
+import { PROJECT_ID } from '@/dev/ports';
+import { localServer } from '@/dev/stack/localServer';
+import { LOOPBACK, ports } from '@/dev/stack/place';
+import { sha256 } from '@/functions/core/allowance';
+import { describeError } from '@/utils/describeError';
+import { codeIn } from '../../support/account';
+import { senderFor } from '../../support/actors';
+import { createTestServer } from '../../support/testServer';
+
+// The phone's own sign-in services run here, on the Auth emulator. Only what they import is stood in for.
+const device = {};
+const STAND_INS = {
+  'expo-apple-authentication': {
+    AppleAuthenticationScope: { FULL_NAME: 0, EMAIL: 1 },
+    signInAsync: async (request) => device.apple(request),
+    formatFullName: ({ givenName, familyName }) => `${givenName} ${familyName}`,
+  },
+  'expo-crypto': {
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digestStringAsync: async (_algorithm, text) => sha256(text),
+    randomUUID: () => (device.rawNonce = randomUUID()),
+  },
+  '@react-native-google-signin/google-signin': {
+    isSuccessResponse: ({ type }) => type === 'success',
+    GoogleSignin: {
+      configure() {},
+      hasPlayServices: async () => true,
+      signIn: async () => device.google(),
+      signOut: async () => null,
+    },
+  },
+  '@/services/backend': { backend: () => ({ auth: device.auth, config: {} }) },
+  '@/services/commands': {
+    sendCommand: async (...command) => device.commands.push(command),
+  },
+};
+for (const [name, exports] of Object.entries(STAND_INS))
+  require.cache[require.resolve(name)] = { exports, loaded: true };
+
+const { signInWithApple, signInWithGoogle, suggestedName } = Object.assign(
+  {},
+  ...['signInApple', 'signInGoogle', 'suggestedName'].map((name) =>
+    module.require(`@/services/${name}`),
+  ),
+);
+
+function newAuth(t) {
+  const options = { projectId: PROJECT_ID, apiKey: 'local' };
+  const app = initializeApp(options, randomUUID());
+  t.after(() => deleteApp(app));
+  const auth = getAuth(app);
+  connectAuthEmulator(auth, `http://${LOOPBACK}:${ports.auth}`, {
+    disableWarnings: true,
+  });
+  return auth;
+}
+
+const idToken = (sub, email, more = {}) =>
+  JSON.stringify({ sub, email, email_verified: true, ...more });
+
+/** Each way of signing in on one phone, resolving to the user. */
+function setUp(t) {
+  const auth = newAuth(t);
+  Object.assign(device, { auth, commands: [] });
+  // The emulator puts every client in the stack's own project.
+  const server = { ...createTestServer(t), auth: localServer().auth };
+  const send = senderFor(server, null);
+  return {
+    email: `${randomUUID()}@example.com`,
+    async byCode(email, meanwhile = () => {}) {
+      await send('sendSignInCode', { email });
+      const code = codeIn(server.mails.at(-1));
+      const { link } = await send('checkSignInCode', { email, code });
+      await meanwhile();
+      return (await signInWithEmailLink(auth, email, link)).user;
+    },
+    async byApple(email, fullName = null) {
+      const user = sha256(email);
+      device.apple = (request) => {
+        device.appleRequest = request;
+        const identityToken = idToken(user, email);
+        return { user, fullName, identityToken, authorizationCode: 'one-use' };
+      };
+      await signInWithApple();
+      return auth.currentUser;
+    },
+    async byGoogle(email, claims = {}) {
+      const data = { idToken: idToken(sha256(email), email, claims) };
+      device.google = () => ({ type: 'success', data });
+      await signInWithGoogle();
+      return auth.currentUser;
+    },
+  };
+}
+
+for (const order of [
+  ['byCode', 'byGoogle', 'byApple'],
+  ['byGoogle', 'byApple', 'byCode'],
+  ['byApple', 'byCode', 'byGoogle'],
+]) {
+  test(`one address is one account in any letter case: ${order.join(', ')}`, async (t) => {
+    const ways = setUp(t);
+    const { email } = ways;
+    const spellings = [email.toUpperCase(), email, email.replace('@e', '@E')];
+    const uids = new Set();
+    for (const [index, way] of order.entries()) {
+      const user = await ways[way](spellings[index]);
+      assert.equal(user.emailVerified, true);
+      uids.add(user.uid);
+      await device.auth.signOut();
+    }
+    assert.equal(uids.size, 1);
+  });
+}
+
+test('Apple gets a hashed nonce, its code goes to the server, and its name is kept', async (t) => {
+  const { email, byApple } = setUp(t);
+  const { uid } = await byApple(email, { givenName: 'Ana', familyName: 'Sy' });
+  assert.equal(device.appleRequest.nonce, sha256(device.rawNonce));
+  assert.deepEqual(device.commands, [
+    ['keepAppleToken', { authorizationCode: 'one-use' }],
+  ]);
+  assert.equal(suggestedName(), 'Ana Sy');
+  assert.equal((await localServer().auth.getUser(uid)).displayName, 'Ana Sy');
+});
+
+test('Google’s name is suggested, and an emailed code suggests none', async (t) => {
+  const { email, byCode, byGoogle } = setUp(t);
+  await byGoogle(email, { name: 'Ben Uy' });
+  assert.equal(suggestedName(), 'Ben Uy');
+  await byCode(`other-${email}`);
+  assert.equal(suggestedName(), '');
+});
+
+test('backing out of Apple or Google is not an error', async (t) => {
+  setUp(t);
+  device.apple = () => Promise.reject({ code: 'ERR_REQUEST_CANCELED' });
+  device.google = () => ({ type: 'cancelled', data: null });
+  await signInWithApple();
+  await signInWithGoogle();
+  assert.equal(device.auth.currentUser, null);
+});
+
+test('an address that Google has not verified does not open its owner’s account', async (t) => {
+  const { email, byCode, byGoogle } = setUp(t);
+  await byCode(email);
+  await device.auth.signOut();
+  const sentence = await byGoogle(email, { email_verified: false }).catch(
+    describeError,
+  );
+  assert.match(sentence, /Sign in with an emailed code/);
+  assert.equal(device.auth.currentUser, null);
+});
+
+test('whoever registered an address with a password loses it when its owner signs in', async (t) => {
+  const { email, byCode } = setUp(t);
+  const theirs = newAuth(t);
+  const register = () =>
+    createUserWithEmailAndPassword(theirs, email, 'hunter22');
+  const early = await register();
+  const owner = await byCode(email, () => assert.rejects(register(), /in-use/));
+  assert.notEqual(owner.uid, early.user.uid);
+  await assert.rejects(early.user.getIdToken(true));
+  await assert.rejects(signInWithEmailAndPassword(theirs, email, 'hunter22'));
+});
+
+for (const way of ['byGoogle', 'byApple']) {
+  test(`that password also stops working when the owner signs in ${way}`, async (t) => {
+    const { email, ...ways } = setUp(t);
+    const theirs = newAuth(t);
+    await createUserWithEmailAndPassword(theirs, email, 'hunter22');
+    await ways[way](email);
+    await assert.rejects(signInWithEmailAndPassword(theirs, email, 'hunter22'));
+  });
+}

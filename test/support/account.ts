@@ -1,0 +1,41 @@
+import { LOOPBACK, ports } from '@/dev/stack/place';
+import { finalize, setUpBill } from './bills';
+import { setUpGroup } from './groups';
+
+export const codeIn = (mail) => mail.text.match(/\d{6}/)[0];
+
+export const otherThan = (code) =>
+  String((Number(code) + 1) % 1_000_000).padStart(6, '0');
+
+/** A test server's whole database by path. A query that names no collection reads them all. */
+export async function everyDocument({ projectId }) {
+  const root = `projects/${projectId}/databases/(default)/documents`;
+  const response = await fetch(
+    `http://${LOOPBACK}:${ports.firestore}/v1/${root}:runQuery`,
+    {
+      method: 'POST',
+      headers: { Authorization: 'Bearer owner' },
+      body: JSON.stringify({
+        structuredQuery: { from: [{ allDescendants: true }] },
+      }),
+    },
+  );
+  return Object.fromEntries(
+    (await response.json())
+      .flatMap(({ document }) => document ?? [])
+      .map(({ name, fields }) => [name.slice(root.length + 1), fields]),
+  );
+}
+
+/** A group with a final bill of ₱1,800.00, split equally, which its first member paid. */
+export async function setUpDinner(server, diners) {
+  const [payer] = diners;
+  const { groupId } = await setUpGroup(server, diners);
+  const { billId } = await setUpBill(server, payer, groupId, {
+    mode: 'equal',
+    total: 1800_00,
+    dinerIds: diners.map(({ uid }) => uid),
+  });
+  await finalize(server, payer, billId);
+  return { groupId, billId };
+}
