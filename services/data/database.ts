@@ -12,12 +12,17 @@ import {
   where,
   type DocumentSnapshot,
   type Firestore,
+  type SnapshotMetadata,
 } from 'firebase/firestore';
 import type { QueryRef } from '@/lib/refs';
 import type { Database } from './ports';
 
 // Without these, nothing tells us when a cached answer is confirmed unchanged.
 const WITH_METADATA = { includeMetadataChanges: true };
+
+// Under an unanswered write the SDK can show a document that holds only the changed fields.
+const isConfirmed = ({ fromCache, hasPendingWrites }: SnapshotMetadata) =>
+  !fromCache && !hasPendingWrites;
 
 const contents = (snapshot: DocumentSnapshot) =>
   snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
@@ -39,7 +44,7 @@ export function createDatabase(db: Firestore): Database {
           doc(db, ref.path),
           WITH_METADATA,
           (snapshot) => {
-            if (!snapshot.metadata.fromCache) onData(contents(snapshot));
+            if (isConfirmed(snapshot.metadata)) onData(contents(snapshot));
           },
           onError,
         );
@@ -56,7 +61,7 @@ export function createDatabase(db: Firestore): Database {
             else decoded.set(change.doc.ref.path, contents(change.doc));
             unreported = true;
           }
-          if (snapshot.metadata.fromCache || !unreported) return;
+          if (!isConfirmed(snapshot.metadata) || !unreported) return;
           unreported = false;
           onData(snapshot.docs.map((each) => decoded.get(each.ref.path)));
         },
