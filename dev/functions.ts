@@ -1,14 +1,27 @@
 import './stack/noMetadata';
 import { onRequest } from 'firebase-functions/https';
+import type { Server } from '@/functions/core/server';
 import { createFunctions } from '@/functions/createFunctions';
 import { sweep } from '@/functions/sweep';
 import { localServer } from './stack/localServer';
+import { meterStore } from './stack/meter';
+
+const usage = { reads: 0, writes: 0 };
+let metered: Server | undefined;
 
 module.exports = {
-  ...createFunctions(localServer),
+  ...createFunctions(
+    () =>
+      (metered ??= {
+        ...localServer(),
+        store: meterStore(localServer().store, usage),
+      }),
+  ),
   // The emulator never fires a schedule, so the local runner calls this instead.
   sweep: onRequest(async (_request, response) => {
     await sweep(localServer());
     response.end();
   }),
+  // For the benchmark that prices a dinner.
+  usage: onRequest((_request, response) => void response.json(usage)),
 };

@@ -8,9 +8,6 @@ export function portsAround(port: number) {
   return {
     app: first,
     tryOut: first + 1,
-    phone1: first + 2,
-    phone2: first + 3,
-    phone3: first + 4,
     smtp: first + 5,
     auth: first + 6,
     firestore: first + 7,
@@ -21,5 +18,10 @@ export function portsAround(port: number) {
     eventarc: first + 12,
     tasks: first + 13,
     inspector: first + 14,
+    // A browser keeps one sign-in, and six connections, per address: each try-out phone has its own.
+    phones: [0, 1, 2].map((n) => ({
+      app: first + 2 + n,
+      firestore: first + 15 + n,
+    })),
   };
 }

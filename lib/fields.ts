@@ -13,7 +13,7 @@ export const instantField = z
   .min(0)
   .max(Date.UTC(2100, 0), 'That date is too far away.');
 
-export const revisionField = z.number().int().min(0);
+export const revisionField = z.number().int().safe().min(0);
 
 /** A required single line, such as a name, measured in characters. */
 export function lineField(what: string, longest: number) {

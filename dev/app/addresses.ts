@@ -9,3 +9,6 @@ const [hostname = '', port] = (
 export const host = hostname;
 export const ports = portsAround(Number(port));
 export const tryOutUrl = `http://${host}:${ports.tryOut}`;
+export const firestorePort = (
+  ports.phones.find(({ app }) => app === Number(port)) ?? ports
+).firestore;

@@ -7,12 +7,13 @@ import type { AppConfig } from '@/services/config';
 import { deviceLocator } from '@/services/locator';
 import { deviceNetwork } from '@/services/network';
 import { PROJECT_ID } from '../ports';
-import { host, ports } from './addresses';
+import { firestorePort, host, ports } from './addresses';
 import { createLocalClock, createLocalPush } from './localGateways';
+import { withStandIns } from './standIns';
 
 const config: AppConfig = {
   firebase: { projectId: PROJECT_ID, apiKey: 'local', authDomain: host },
-  firestore: { host: `${host}:${ports.firestore}`, ssl: false },
+  firestore: { host: `${host}:${firestorePort}`, ssl: false },
   publicUrl: `http://${host}:${ports.app}`,
   contactEmail: 'hello@salusalo.example',
   hasMapsKey: false,
@@ -27,9 +28,11 @@ connectFunctionsEmulator(firebase.functions, host, ports.functions);
 startApp({
   config,
   ...firebase,
-  clock: createLocalClock(),
-  push: createLocalPush(firebase.auth),
-  network: deviceNetwork,
-  locator: deviceLocator,
-  biometrics: deviceBiometrics,
+  ...withStandIns({
+    clock: createLocalClock(),
+    push: createLocalPush(firebase.auth),
+    network: deviceNetwork,
+    locator: deviceLocator,
+    biometrics: deviceBiometrics,
+  }),
 });

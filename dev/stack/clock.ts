@@ -1,5 +1,9 @@
 import { renameSync, writeFileSync } from 'node:fs';
+import { HOUR } from '@/lib/time';
+import { clockOffset } from './localServer';
 import { clockFile, functionUrl } from './place';
+
+const MOST_SWEEPS = 48;
 
 export async function runSweep(): Promise<void> {
   const response = await fetch(functionUrl('sweep'), { method: 'POST' });
@@ -10,4 +14,14 @@ export function setClockOffset(offset: number): void {
   // By rename, since the functions may be reading it.
   writeFileSync(`${clockFile}.next`, String(offset));
   renameSync(`${clockFile}.next`, clockFile);
+}
+
+/** Sweeps along the way, so that four days bring what four real days would. */
+export async function advanceClock(ms: number): Promise<void> {
+  const start = clockOffset();
+  const steps = Math.min(Math.ceil(ms / HOUR), MOST_SWEEPS) || 1;
+  for (let step = 1; step <= steps; step++) {
+    setClockOffset(start + Math.round((ms * step) / steps));
+    await runSweep();
+  }
 }

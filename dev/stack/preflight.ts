@@ -20,7 +20,8 @@ const isFree = (port: number) =>
   });
 
 export async function requireFreePorts(): Promise<void> {
-  for (const port of Object.values(ports)) {
+  const { phones, ...services } = ports;
+  for (const port of [services, ...phones].flatMap(Object.values<number>)) {
     if (await isFree(port)) continue;
     refuse(
       'unavailable',

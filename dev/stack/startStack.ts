@@ -4,7 +4,7 @@ import { loadCatalogue } from '@/functions/places/loadCatalogue';
 import { startTryOut } from '../tryOut/server';
 import { buildLocalApp, buildLocalFunctions } from './build';
 import { endLeftovers, startEmulators } from './emulators';
-import { openFrontDoor } from './frontDoor';
+import { openFrontDoor, relayFirestore } from './frontDoor';
 import { localServer } from './localServer';
 import { startMailCatcher } from './mailCatcher';
 import { clockFile, emulatorRoot, ports } from './place';
@@ -37,8 +37,9 @@ export async function startStack({ save, print, compression }: Options = {}) {
 
   startMailCatcher(startTryOut(print).onMail);
   openFrontDoor(ports.app);
-  // A browser keeps one sign-in per address, so each phone on the try-out page has its own.
-  for (const port of [ports.phone1, ports.phone2, ports.phone3])
-    openFrontDoor(port, { framed: true });
+  for (const phone of ports.phones) {
+    openFrontDoor(phone.app, { framed: true });
+    relayFirestore(phone.firestore);
+  }
   return emulators;
 }

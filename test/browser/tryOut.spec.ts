@@ -1,0 +1,49 @@
+import { tryOutUrl } from '@/dev/stack/place';
+import { deliveriesDue } from '@/functions/notices/refs';
+import { expect, sees, shown, tap, test } from './phones';
+import { askForCode, enterCode } from './signIn';
+
+test('one person can try a group on the try-out page', async ({
+  openPhone,
+  server,
+}) => {
+  const page = await openPhone(null, tryOutUrl, {
+    viewport: { width: 1440, height: 900 },
+  });
+  await tap(page, 'Load sample people and groups');
+  await sees(page, 'Sign in as ana@sample.example');
+  await expect.poll(() => server.store.count(deliveriesDue(Infinity))).toBe(0);
+
+  const phones = [0, 1, 2].map((index) =>
+    page.locator('iframe').nth(index).contentFrame(),
+  );
+  for (const [index, name] of ['ana', 'ben', 'cai'].entries()) {
+    const code = await askForCode(phones[index], `${name}@sample.example`);
+    await sees(page, code);
+    await enterCode(phones[index], code);
+    await sees(phones[index], 'Payday dinner');
+  }
+  await page.screenshot({ path: '.local/screens/try-out.png' });
+  const [ana, ben] = phones;
+  const controls = page.locator('form').first();
+
+  await controls.getByLabel('Airplane mode').check();
+  await tap(controls, 'Restart');
+  await sees(ana, 'You are offline');
+  await sees(ana, 'Payday dinner');
+  await expect(shown(ben, 'You are offline')).toHaveCount(0);
+  await controls.getByLabel('Airplane mode').uncheck();
+
+  await ana.getByRole('tab', { name: 'Profile' }).click();
+  await ana.getByRole('switch', { name: 'Face ID lock' }).click();
+  await expect(ana.getByRole('switch', { name: 'Face ID lock' })).toBeChecked();
+  await controls.getByLabel('Face ID matches').uncheck();
+  await tap(controls, 'Away for 6 minutes');
+  await sees(ana, 'Salusalo is locked');
+  await expect(shown(ana, 'ana@sample.example')).toHaveCount(0);
+
+  await tap(page, '+1 hour');
+  await expect
+    .poll(() => server.clock.now() - Date.now())
+    .toBeGreaterThan(3_500_000);
+});
