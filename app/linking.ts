@@ -1,10 +1,11 @@
 import {
-  getActionFromState,
+  CommonActions,
   getStateFromPath,
+  StackActions,
   type LinkingOptions,
   type NavigationContainerRef,
 } from '@react-navigation/native';
-import { APP_SCHEME, appLinkPath, isInvitePath } from '@/lib/paths';
+import { APP_SCHEME, appLinkPath } from '@/lib/paths';
 import { STACK_SCREENS, type Routes } from '@/screens/routes';
 import { backend } from '@/services/backend';
 import { openedLink } from '@/services/openedLink';
@@ -35,13 +36,23 @@ export function createLinking(): LinkingOptions<Routes> {
   };
 }
 
+const identify = (route?: { name: string; params?: object }) =>
+  JSON.stringify([route?.name, route?.params]);
+
 export function followLink(
   navigation: NavigationContainerRef<Routes>,
   path: string,
 ): void {
-  const state = getStateFromPath(path, CONFIG);
-  const action = state && getActionFromState(state, CONFIG);
+  const target = getStateFromPath(path, CONFIG)?.routes.at(-1);
   // An invite stays until the Join screen has an answer to it.
-  if (!action || !isInvitePath(path)) openedLink.set(null);
-  if (action) navigation.dispatch(action);
+  if (target?.name !== 'Join') openedLink.set(null);
+  // In a browser the address has already opened it.
+  if (!target || identify(target) === identify(navigation.getCurrentRoute()))
+    return;
+  // A second invite takes the first one's place. Any other screen keeps its unsaved work.
+  navigation.dispatch(
+    target.name === 'Join'
+      ? CommonActions.navigate(target.name, target.params)
+      : StackActions.push(target.name, target.params),
+  );
 }

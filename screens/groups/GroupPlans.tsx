@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
+import { usePaged } from '@/hooks/usePaged';
 import type { Plan } from '@/lib/plans/plan';
 import { openPlansOf, pastPlansOf } from '@/lib/plans/refs';
 import { PlanCard } from '../plans/PlanCard';
@@ -37,21 +37,20 @@ export function ActivePlans({ groupId }: { groupId: string }) {
 }
 
 export function PastOutings({ groupId }: { groupId: string }) {
-  const [shown, setShown] = useState(PAGE);
-  const plans = useLive(pastPlansOf(groupId, shown + 1));
-  if (!plans.data?.length) return null;
+  const { state, rows, showMore } = usePaged(
+    (limit) => pastPlansOf(groupId, limit),
+    PAGE,
+  );
+  if (rows.length === 0) return null;
   return (
     <Section title="Past outings">
-      {plans.data.slice(0, shown).map((plan) => (
+      {rows.map((plan) => (
         <PlanCard key={plan.id} plan={plan} />
       ))}
-      {plans.data.length > shown && (
-        <Button
-          kind="quiet"
-          label="Show more"
-          onPress={() => setShown(shown + PAGE)}
-        />
+      {state.status !== 'ready' && (
+        <Unloaded state={state} what="earlier outings" cards={1} />
       )}
+      {showMore && <Button kind="quiet" label="Show more" onPress={showMore} />}
     </Section>
   );
 }

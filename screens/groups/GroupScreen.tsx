@@ -38,6 +38,11 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
         onPress: () => setRenaming(true),
       },
       {
+        label: 'Invite people',
+        icon: 'person-add',
+        onPress: () => navigation.navigate('Invite', { groupId }),
+      },
+      {
         label: 'Members',
         icon: 'groups',
         onPress: () => navigation.navigate('Members', { groupId }),

@@ -57,7 +57,7 @@ export function InviteStrip({ group }: { group: WithId<Group> }) {
           small
           kind="quiet"
           icon="qr-code"
-          label="QR and more"
+          label="QR code"
           onPress={() => navigate('Invite', key)}
         />
       </Row>

@@ -17,6 +17,7 @@ import type { ScreenProps } from '../routes';
 import { CodeField } from './CodeField';
 import { InviteCard } from './InviteCard';
 import { useJoining } from './useJoining';
+import { WhatMembersDo } from './WhatMembersDo';
 
 const TITLE = 'Join a group';
 
@@ -70,17 +71,22 @@ function Join({ link }: { link?: string }) {
           autoFocus={!link}
         />
       )}
+      {!byLink && refusal?.code === 'not-found' && (
+        <Banner message={ASK_AGAIN} />
+      )}
       {invite && !refusal && preview.status !== 'ready' && (
         <Unloaded state={preview} what="your invite" cards={1} />
       )}
       {preview.data && <InviteCard preview={preview.data} />}
       {canJoin && (
-        <Text variant="secondary" color="muted" centered>
-          You join as {profile.data?.displayName}. Members see your name, not
-          your email or phone.
-        </Text>
+        <>
+          {problem && <Banner tone="red" message={problem} />}
+          {byLink && <WhatMembersDo />}
+          <Text variant="secondary" color="muted" centered>
+            You join as {profile.data?.displayName}, and can leave at any time.
+          </Text>
+        </>
       )}
-      {canJoin && problem && <Banner tone="red" message={problem} />}
     </Screen>
   );
 }

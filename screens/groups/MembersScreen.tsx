@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/Card';
 import { Column, Divider } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { StatePanel } from '@/components/StatePanel';
@@ -10,7 +9,7 @@ import { Unloaded } from '@/components/Unloaded';
 import { organizerFirst } from '@/lib/groups/group';
 import { plainName } from '@/lib/groups/names';
 import { countOf } from '@/lib/text';
-import { space } from '@/theme';
+import { colors, radius, space } from '@/theme';
 import type { ScreenProps } from '../routes';
 import { MemberRow } from './MemberRow';
 import { useGroup } from './useGroup';
@@ -45,19 +44,16 @@ export function MembersScreen({ route }: ScreenProps<'Members'>) {
           onChangeText={setWanted}
         />
         {found.length > 0 ? (
-          <Card flush style={styles.list}>
-            <FlashList
-              data={found}
-              keyExtractor={({ id }) => id}
-              renderItem={({ item }) => (
-                <MemberRow group={group} member={item} />
-              )}
-              ItemSeparatorComponent={Divider}
-              maintainVisibleContentPosition={{ disabled: true }}
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-            />
-          </Card>
+          <FlashList
+            data={found}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <MemberRow group={group} member={item} />}
+            ItemSeparatorComponent={Divider}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={styles.card}
+          />
         ) : (
           <StatePanel
             icon="person-search"
@@ -72,5 +68,5 @@ export function MembersScreen({ route }: ScreenProps<'Members'>) {
 
 const styles = StyleSheet.create({
   page: { paddingTop: space.xs, paddingBottom: space.lg },
-  list: { flex: 1 },
+  card: { borderRadius: radius.card, backgroundColor: colors.card },
 });

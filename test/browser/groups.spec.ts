@@ -54,7 +54,8 @@ test('a group of 200 shows its plans, past outings and members, and finds one by
   for (const text of ['200 members', 'Payday ramen', 'Team dinner', 'Week 6'])
     await sees(page, text);
   await inspect(page, 'groups-group');
-  await shown(page, 'ana (2)').scrollIntoViewIfNeeded();
+  await sees(page, 'ana (2)');
+  await button(page, 'See all 200').scrollIntoViewIfNeeded();
   await inspect(page, 'groups-group-members');
   await expect(shown(page, 'Week 1 lunch')).toHaveCount(0);
   await tap(page, 'Show more');

@@ -178,6 +178,25 @@ test('the newest invite survives a cold start and sign-in, until it is turned do
   await expect(field(page, 'Invite code')).toBeEmpty();
 });
 
+test('an invite waits behind the lock, even for someone who signs out there', async ({
+  server,
+  openPhone,
+}) => {
+  const { ben, link } = await office(server);
+  const page = await openPhone(ben);
+  await page.evaluate(
+    (uid) => localStorage.setItem(`${uid}:lock`, 'on'),
+    ben.uid,
+  );
+  await page.goto(link);
+  await sees(page, 'Salusalo is locked');
+  await expect(button(page, 'Join group')).toHaveCount(0);
+  await tap(page, 'Sign out');
+  await enterCode(page, await askForCode(page, ben.email));
+  await tap(page, 'Join group');
+  await sees(page, 'Active plans');
+});
+
 test("a bill's link joins and lands on the bill, and members' links outlive a regenerated invite", async ({
   server,
   openPhone,

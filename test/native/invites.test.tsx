@@ -1,0 +1,84 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { sendCommand } from '@/services/commands';
+import { readLockSetting } from '@/services/lockSetting';
+import { openedLink } from '@/services/openedLink';
+import { session } from '@/services/session';
+import { renderApp } from './renderApp';
+
+jest.mock('@/services/commands');
+jest.mock('@/services/lockSetting');
+
+const FIRST = 'a1'.repeat(13);
+const SECOND = 'b2'.repeat(13);
+const NAMES = { [FIRST]: 'First crew', [SECOND]: 'Second crew' };
+
+const FAMILY = {
+  'groups/family': {
+    name: 'Sunday lunch',
+    type: 'family',
+    memberIds: ['ana'],
+    members: { ana: { name: 'Ana', role: 'organizer', joinedAt: 1 } },
+    invite: { code: 'K70M1P', token: 'c3'.repeat(13) },
+  },
+};
+
+const listeners = new Set();
+const openLink = (url) =>
+  act(async () => listeners.forEach((listener) => listener({ url })));
+
+beforeEach(() => {
+  openedLink.set(null);
+  readLockSetting.mockReturnValue(false);
+  sendCommand.mockImplementation(async (_name, { invite }) => ({
+    name: NAMES[invite],
+    type: 'office',
+    memberCount: 3,
+    organizerName: 'Ben',
+  }));
+  jest.spyOn(Linking, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+});
+
+test('a second invite, opened through the scheme while the app runs, replaces the first', async () => {
+  renderApp({ path: `/j/${FIRST}` });
+  expect(await screen.findByText('First crew')).toBeOnTheScreen();
+  await openLink(`salusalo://j/${SECOND}`);
+  expect(await screen.findByText('Second crew')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByLabelText('Back'));
+  expect(await screen.findByText('Join with code')).toBeOnTheScreen();
+  expect(openedLink.get()).toBeNull();
+});
+
+test.each([
+  [`/j/${FIRST}`, 'First crew', 'Join group'],
+  ['/groups/family', 'Sign in to open your link.', 'Active plans'],
+])(
+  '%s, opened on Sign-in, is followed after it',
+  async (path, before, after) => {
+    renderApp({ documents: FAMILY });
+    await screen.findByText('Sunday lunch');
+    const account = session.get();
+    await act(async () => session.set(null));
+    await openLink(`https://salusalo.example${path}`);
+    expect(await screen.findByText(before)).toBeOnTheScreen();
+    await act(async () => session.set(account));
+    expect(await screen.findByText(after)).toBeOnTheScreen();
+  },
+);
+
+test('an invite opened while the app is locked shows once it is unlocked', async () => {
+  readLockSetting.mockReturnValue(true);
+  let recognize;
+  const face = new Promise((resolve) => (recognize = resolve));
+  renderApp({ gateways: { biometrics: { check: () => face } } });
+  await screen.findByText('Salusalo is locked');
+  await openLink(`https://salusalo.example/j/${FIRST}`);
+  await screen.findByText('First crew', { includeHiddenElements: true });
+  expect(screen.queryByText('First crew')).toBeNull();
+  await act(async () => recognize(true));
+  expect(await screen.findByText('First crew')).toBeOnTheScreen();
+});
