@@ -3,6 +3,7 @@ import type { Instant } from '../time';
 import type { Decision } from './plan';
 import {
   isAhead,
+  lineOf,
   pairingsOf,
   rankOptions,
   type Proposals,
@@ -21,9 +22,12 @@ export function explainWin(options: Tally[], winner: Tally, now: Instant) {
   if (!next?.votes) return `The only option in the running, with ${votes}.`;
   if (next.votes < winner.votes)
     return `Most votes: ${winner.votes}, against ${next.votes} for the next best.`;
-  return next.date.id === winner.date.id
-    ? `Tied at ${winner.votes}; the restaurant added first wins.`
-    : `Tied at ${winner.votes}; the earlier date wins.`;
+  const tied = rivals.filter((option) => option.votes === winner.votes);
+  const sameDate = lineOf(tied, winner.date.id).length;
+  if (sameDate === tied.length)
+    return `Tied at ${winner.votes}; the restaurant added first wins.`;
+  const then = sameDate > 0 ? ', then the restaurant added first' : '';
+  return `Tied at ${winner.votes}; the earlier date wins${then}.`;
 }
 
 /** The votes as they stood at the decision, with the chosen option first. */
