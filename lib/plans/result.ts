@@ -4,6 +4,7 @@ import type { Decision } from './plan';
 import {
   isAhead,
   lineOf,
+  mostVotes,
   pairingsOf,
   rankOptions,
   type Proposals,
@@ -12,22 +13,30 @@ import {
 
 export const formatVotes = (votes: number) => countOf(votes, 'vote');
 
-/** Why the rule gives this winner. */
-export function explainWin(options: Tally[], winner: Tally, now: Instant) {
-  const rivals = rankOptions(options, now).filter(
-    (option) => option.id !== winner.id && isAhead(option, now),
-  );
-  const [next] = rivals;
+function explainLead(winner: Tally, rivals: Tally[]): string {
+  const nextBest = mostVotes(rivals);
   const votes = formatVotes(winner.votes);
-  if (!next?.votes) return `The only option in the running, with ${votes}.`;
-  if (next.votes < winner.votes)
-    return `Most votes: ${winner.votes}, against ${next.votes} for the next best.`;
+  if (nextBest === 0) return `The only option in the running, with ${votes}.`;
+  if (nextBest < winner.votes)
+    return `Most votes: ${winner.votes}, against ${nextBest} for the next best.`;
   const tied = rivals.filter((option) => option.votes === winner.votes);
   const sameDate = lineOf(tied, winner.date.id).length;
   if (sameDate === tied.length)
     return `Tied at ${winner.votes}; the restaurant added first wins.`;
   const then = sameDate > 0 ? ', then the restaurant added first' : '';
   return `Tied at ${winner.votes}; the earlier date wins${then}.`;
+}
+
+/** Why the rule gives this winner. */
+export function explainWin(options: Tally[], winner: Tally, now: Instant) {
+  const rivals = options.filter(
+    (option) => option.id !== winner.id && isAhead(option, now),
+  );
+  const passed = options.filter((option) => !isAhead(option, now));
+  const lead = explainLead(winner, rivals);
+  return mostVotes(passed) < winner.votes
+    ? lead
+    : `${lead} A date that has passed cannot win.`;
 }
 
 /** The votes as they stood at the decision, with the chosen option first. */

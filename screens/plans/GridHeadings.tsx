@@ -55,7 +55,7 @@ export const DateHeading = memo(function DateHeading({
       style={[
         styles.date,
         ticked === true && styles.ticked,
-        disabled && styles.disabled,
+        passed && styles.passed,
       ]}
     >
       <Text
@@ -98,7 +98,7 @@ export const RestaurantHeading = memo(function RestaurantHeading({
         onPress={() => onToggle(id)}
         style={styles.restaurant}
       >
-        <Tick ticked={ticked} size={22} />
+        {!disabled && <Tick ticked={ticked} size={22} />}
         <Column gap="none" grow>
           <Text variant="strong">{name}</Text>
           {listing && (
@@ -110,7 +110,7 @@ export const RestaurantHeading = memo(function RestaurantHeading({
         {isNew && <NewMark />}
       </Touchable>
       <IconButton
-        icon={listing ? 'info-outline' : 'travel-explore'}
+        icon={listing ? 'info-outline' : 'search'}
         label={listing ? `About ${name}` : `Look up ${name} on a map`}
         color={colors.muted}
         onPress={() =>
@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   ticked: { borderColor: colors.orange, backgroundColor: tones.orange.fill },
-  disabled: { opacity: opacity.disabled },
+  passed: { opacity: opacity.disabled },
   restaurant: {
     flex: 1,
     flexDirection: 'row',

@@ -29,6 +29,7 @@ type Props = {
   leading: boolean;
   pending: boolean;
   isNew: boolean;
+  passed: boolean;
   disabled: boolean;
   onToggle(id: string): void;
   onInspect(id: string): void;
@@ -60,16 +61,16 @@ export const OptionCell = memo(function OptionCell(cell: Props) {
         { backgroundColor: cell.shade },
         ticked && styles.ticked,
         pending && styles.pending,
-        disabled && styles.disabled,
+        cell.passed && styles.passed,
       ]}
     >
       {pending ? (
         <Icon name="schedule" size={16} color={colors.amber} />
       ) : (
-        <Tick ticked={ticked} size={16} />
+        (ticked || !disabled) && <Tick ticked={ticked} size={16} />
       )}
       <Text
-        variant={votes < 100 ? 'heading' : 'label'}
+        variant={votes > 0 && votes < 100 ? 'heading' : 'pill'}
         color={votes > 0 ? 'text' : 'muted'}
         figures
         selectable={false}
@@ -99,7 +100,7 @@ const styles = StyleSheet.create({
   },
   ticked: { borderColor: colors.orange },
   pending: { borderStyle: 'dashed' },
-  disabled: { opacity: opacity.disabled },
+  passed: { opacity: opacity.disabled },
   star: {
     position: 'absolute',
     top: -9,

@@ -4,7 +4,7 @@ import { askFirst, showMenu, type MenuItem } from '@/components/Dialogs';
 import { IconButton } from '@/components/IconButton';
 import { useCommand } from '@/hooks/useCommand';
 import { useSession } from '@/hooks/useSession';
-import { isLive } from '@/lib/outings/booking';
+import { liveBookingOf } from '@/lib/outings/booking';
 import { canMove, whyNotMove } from '@/lib/plans/moves';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import { formatWhen } from '@/lib/time';
@@ -14,9 +14,10 @@ import { HandOverSheet } from './HandOverSheet';
 import { usePlanAgain } from './usePlanAgain';
 import type { PlanView } from './useVotes';
 
-function tableWarning({ booking }: Plan): string {
-  if (!isLive(booking)) return '';
-  return booking?.status === 'manual'
+function tableWarning(plan: Plan): string {
+  const booking = liveBookingOf(plan);
+  if (!booking) return '';
+  return booking.status === 'manual'
     ? ' Call the restaurant to give up your table.'
     : ' We tell the restaurant too.';
 }

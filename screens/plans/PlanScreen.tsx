@@ -30,7 +30,7 @@ function SettledScreen(view: PlanView) {
               overline={plan.open ? 'We are going to' : 'We went to'}
               {...decision}
             />
-            <HowDecided plan={plan} decision={decision} />
+            <HowDecided plan={plan} decision={decision} peek={2} />
           </Card>
           <OutingPanel group={group} plan={plan} decision={decision} />
           {!plan.open && <Button kind="tinted" {...planAgain} />}

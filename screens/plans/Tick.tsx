@@ -1,15 +1,17 @@
 import { Icon } from '@/components/Icon';
-import { colors } from '@/theme';
+import { colors, tones } from '@/theme';
 
 export type Ticked = boolean | 'mixed';
 
 export function Tick({ ticked, size }: { ticked: Ticked; size: number }) {
-  if (!ticked) return <Icon name="radio-button-unchecked" size={size} />;
-  return (
+  if (!ticked) return <Icon name="check-box-outline-blank" size={size} />;
+  return ticked === 'mixed' ? (
     <Icon
-      name={ticked === 'mixed' ? 'remove-circle-outline' : 'check-circle'}
+      name="indeterminate-check-box"
       size={size}
-      color={colors.orange}
+      color={tones.orange.label}
     />
+  ) : (
+    <Icon name="check-box" size={size} color={colors.orange} />
   );
 }

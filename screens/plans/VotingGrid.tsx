@@ -97,6 +97,7 @@ export function VotingGrid({ view, above, below, onInspect }: Props) {
                     newIds.includes(restaurant.id) ||
                     newIds.includes(option.date.id)
                   }
+                  passed={!isAhead(option, now)}
                   disabled={!votable.includes(option)}
                   onToggle={toggle}
                   onInspect={onInspect}

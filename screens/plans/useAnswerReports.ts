@@ -11,9 +11,10 @@ export function useAnswerReports(): void {
   const { outbox } = useSession();
   useEffect(
     () =>
-      outbox.subscribe(({ change, accepted }) => {
+      outbox.subscribe(({ change, outcome }) => {
         const key = planKeyIn(change.path);
-        if (!accepted || !key || !('seenAt' in change.fields)) return;
+        const arrived = outcome === 'written' || outcome === 'held';
+        if (!arrived || !key || !('seenAt' in change.fields)) return;
         // The vote itself is safe, and the deadline settles the plan regardless.
         sendCommand('reportAnswer', key).catch(() => {});
       }),

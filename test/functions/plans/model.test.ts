@@ -215,9 +215,9 @@ async function replay(server, people, history, reached) {
       [
         state,
         decision && [decision.restaurant.name, decision.startsAt],
-        organizerId,
+        open && organizerId,
       ],
-      [model.state, model.winner, model.members[0].uid],
+      [model.state, model.winner, open && model.members[0].uid],
     );
     assert.equal(
       dueAt !== null,

@@ -115,7 +115,7 @@ test('a win is explained by the rule that settled it', () => {
   );
   assert.equal(
     why(150, ballotFor('a', 'x_fri', 'y_sat'), ballotFor('b', 'x_fri')),
-    'The only option in the running, with 1 vote.',
+    'The only option in the running, with 1 vote. A date that has passed cannot win.',
   );
 });
 
