@@ -4,6 +4,7 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   '@gorhom',
   'p-retry',
+  'p-timeout',
   'is-network-error',
   'nanoid',
 ];

@@ -1,8 +1,8 @@
 import uuid from 'react-native-uuid';
-import type { Launch } from './data/outbox';
+import type { Launch } from './data/ports';
 
 /** Each tab holds a lock in its own name, which the browser frees when the tab goes. */
-export function beginLaunch(): Launch & { end(): void } {
+export function beginLaunch(): Launch {
   const id = uuid.v4();
   // Browsers offer locks only on HTTPS and on loopback.
   const holding = (name: string, work: () => Promise<void>) =>

@@ -1,9 +1,5 @@
-import {
-  disableNetwork,
-  enableNetwork,
-  initializeFirestore,
-  terminate,
-} from 'firebase/firestore';
+import { initializeFirestore } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { backend } from './backend';
 import { online } from './connection';
 import { openAccountData } from './data/accountData';
@@ -12,34 +8,22 @@ import { beginLaunch } from './launch';
 import type { Identity, Session } from './session';
 import { storage } from './storage';
 
-export function openSession(identity: Identity): Session {
+export function openSession({ uid, email }: Identity): Session {
   const { auth, config } = backend();
-  const db = initializeFirestore(auth.app, {
-    ignoreUndefinedProperties: true,
-    ...config.firestore,
-  });
-  // Told of each change, Firestore reconnects at once instead of after a back-off.
-  const stopFollowing = online.subscribe(
-    () => void (online.get() ? enableNetwork(db) : disableNetwork(db)),
+  const settings = { ignoreUndefinedProperties: true, ...config.firestore };
+  const database = createDatabase(
+    initializeFirestore(auth.app, settings),
+    lite.initializeFirestore(auth.app, settings),
+    online,
   );
-  if (!online.get()) void disableNetwork(db);
-
-  const launch = beginLaunch();
-  const data = openAccountData({
-    uid: identity.uid,
-    database: createDatabase(db),
-    storage,
-    launch,
-  });
   return {
-    ...data,
-    ...identity,
-    close() {
-      data.close();
-      launch.end();
-      stopFollowing();
-      // Otherwise the SDK would keep this account's reads and unsent writes in memory.
-      void terminate(db);
-    },
+    ...openAccountData({
+      uid,
+      database,
+      storage,
+      launch: beginLaunch(),
+      online,
+    }),
+    email,
   };
 }

@@ -1,25 +1,18 @@
 import type { Patch } from '@/lib/patch';
 import { FORMAT_VERSION, type DocRef } from '@/lib/refs';
 import { createLiveReads } from './liveReads';
-import { createOutbox, type Launch } from './outbox';
-import type { Database, DeviceStorage } from './ports';
+import { createOutbox, type OutboxParts } from './outbox';
+import type { DeviceStorage } from './ports';
 import { createSavedReads } from './savedReads';
 
 // Housekeeping waits until the first screen is up.
 const TRIM_AFTER_MS = 20_000;
 
-type Parts = {
-  uid: string;
-  database: Database;
-  storage: DeviceStorage;
-  launch: Launch;
-};
-
 export type AccountData = ReturnType<typeof openAccountData>;
 
 /** One account's reads and queued writes on this device. */
-export function openAccountData(parts: Parts) {
-  const { uid, database, storage } = parts;
+export function openAccountData(parts: OutboxParts) {
+  const { uid, database, storage, launch } = parts;
   const saved = createSavedReads(storage, uid);
   const outbox = createOutbox(parts);
   const reads = createLiveReads(database, saved, outbox);
@@ -31,6 +24,8 @@ export function openAccountData(parts: Parts) {
     outbox.close();
     reads.close();
     saved.close();
+    database.close();
+    launch.end();
   }
 
   return {

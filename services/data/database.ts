@@ -1,78 +1,48 @@
 import {
-  collection,
-  collectionGroup,
-  doc,
-  getDocFromServer,
-  limit,
-  onSnapshot,
-  orderBy,
-  query,
-  setDoc,
-  waitForPendingWrites,
-  where,
-  type DocumentSnapshot,
+  disableNetwork,
+  enableNetwork,
+  terminate,
   type Firestore,
-  type SnapshotMetadata,
 } from 'firebase/firestore';
-import type { QueryRef } from '@/lib/refs';
+import * as lite from 'firebase/firestore/lite';
+import pTimeout from 'p-timeout';
+import type { Signal } from '@/lib/signal';
+import { listen } from './listen';
 import type { Database } from './ports';
 
-// Without these, nothing tells us when a cached answer is confirmed unchanged.
-const WITH_METADATA = { includeMetadataChanges: true };
+// On a weak signal a request can hang for minutes. Sending it again is harmless.
+const PATIENCE = { milliseconds: 15_000 };
 
-// Under an unanswered write the SDK can show a document that holds only the changed fields.
-const isConfirmed = ({ fromCache, hasPendingWrites }: SnapshotMetadata) =>
-  !fromCache && !hasPendingWrites;
-
-const contents = (snapshot: DocumentSnapshot) =>
-  snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
-
-function toQuery(db: Firestore, ref: QueryRef<unknown>) {
-  return query(
-    ref.anyParent ? collectionGroup(db, ref.path) : collection(db, ref.path),
-    ...(ref.where ?? []).map(([field, op, value]) => where(field, op, value)),
-    ...(ref.orderBy ? [orderBy(...ref.orderBy)] : []),
-    ...(ref.limit ? [limit(ref.limit)] : []),
+/**
+ * The full SDK listens, and the lite one writes. That has no queue and no cache,
+ * so the outbox is the only queue, and a listener only ever sees the server's word.
+ */
+export function createDatabase(
+  listener: Firestore,
+  writer: lite.Firestore,
+  online: Signal<boolean>,
+): Database {
+  // Told of each change, Firestore reconnects at once instead of after a back-off.
+  const stopFollowing = online.subscribe(
+    () =>
+      void (online.get() ? enableNetwork(listener) : disableNetwork(listener)),
   );
-}
+  if (!online.get()) void disableNetwork(listener);
 
-export function createDatabase(db: Firestore): Database {
   return {
-    listen(ref, onData, onError) {
-      if (ref.kind === 'doc') {
-        return onSnapshot(
-          doc(db, ref.path),
-          WITH_METADATA,
-          (snapshot) => {
-            if (isConfirmed(snapshot.metadata)) onData(contents(snapshot));
-          },
-          onError,
-        );
-      }
-      // Only changed documents are decoded again, and the rest keep their identity.
-      const decoded = new Map<string, unknown>();
-      let unreported = true;
-      return onSnapshot(
-        toQuery(db, ref),
-        WITH_METADATA,
-        (snapshot) => {
-          for (const change of snapshot.docChanges()) {
-            if (change.type === 'removed') decoded.delete(change.doc.ref.path);
-            else decoded.set(change.doc.ref.path, contents(change.doc));
-            unreported = true;
-          }
-          if (!isConfirmed(snapshot.metadata) || !unreported) return;
-          unreported = false;
-          onData(snapshot.docs.map((each) => decoded.get(each.ref.path)));
-        },
-        onError,
-      );
+    listen: (...request) => listen(listener, ...request),
+    read: async (path) =>
+      (await pTimeout(lite.getDoc(lite.doc(writer, path)), PATIENCE)).data(),
+    merge: (path, fields) =>
+      pTimeout(
+        lite.setDoc(lite.doc(writer, path), fields, { merge: true }),
+        PATIENCE,
+      ),
+    close() {
+      stopFollowing();
+      // Otherwise the SDK would keep this account's reads in memory.
+      void terminate(listener);
+      void lite.terminate(writer);
     },
-    async read(path) {
-      // The SDK lays writes that are still unanswered over any read.
-      await waitForPendingWrites(db);
-      return contents(await getDocFromServer(doc(db, path)));
-    },
-    merge: (path, fields) => setDoc(doc(db, path), fields, { merge: true }),
   };
 }

@@ -1,47 +1,41 @@
-import { applyPatch, holdsPatch } from '@/lib/patch';
+import type { Signal } from '@/lib/signal';
+import {
+  deliverChange,
+  type QueuedChange,
+  type Verdict,
+} from './deliverChange';
 import type { Change } from './overlay';
-import { isDenial, type Database, type DeviceStorage } from './ports';
+import type { Database, DeviceStorage, Launch } from './ports';
 
-const RETRY_MS = 3000;
+const RETRY_MS = 2000;
 
-/** `ifRefused` is the sentence to show should the server say no. */
-type QueuedChange = Change & { ifRefused: string };
-
-/** `held` is a refused copy of a change that the server already has. */
-type Verdict =
-  | { outcome: 'queued' | 'written' | 'held'; problem?: undefined }
-  | { outcome: 'refused'; problem: string };
-
-type OutboxEvent = Verdict & { change: Change };
-
-const refused = (problem: string): Verdict => ({ outcome: 'refused', problem });
-
-const inOrder = (changes: QueuedChange[]) =>
-  changes.sort((a, b) => a.fields.at - b.fields.at);
-
-/** One run of the app: a launch on a phone, or a tab in a browser. */
-export type Launch = {
-  id: string;
-  /** Runs `takeOver` once the other launch has ended, in one launch at a time. */
-  afterEndOf(otherId: string, takeOver: () => Promise<void>): Promise<void>;
+type OutboxEvent = (Verdict | { outcome: 'queued'; problem?: undefined }) & {
+  change: Change;
 };
 
-type OutboxParts = {
+export type OutboxParts = {
+  uid: string;
   database: Database;
   storage: DeviceStorage;
-  uid: string;
   launch: Launch;
+  online: Signal<boolean>;
 };
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
 /** Changes to one's own documents, kept on the device until the server has answered. */
-export function createOutbox({ database, storage, uid, launch }: OutboxParts) {
+export function createOutbox({
+  uid,
+  database,
+  storage,
+  launch,
+  online,
+}: OutboxParts) {
   const prefix = `${uid}:outbox:`;
   const ownKey = prefix + launch.id;
   const listeners = new Set<(event: OutboxEvent) => void>();
+  const busyPaths = new Set<string>();
   let queue: QueuedChange[] = [];
-  let history: QueuedChange[] = [];
   let closed = false;
 
   const announce = (event: OutboxEvent) =>
@@ -52,67 +46,33 @@ export function createOutbox({ database, storage, uid, launch }: OutboxParts) {
       ? storage.setItem(ownKey, JSON.stringify(queue))
       : storage.multiRemove([ownKey]);
 
-  async function explainRefusal(change: QueuedChange): Promise<Verdict> {
-    const { at, ...fields } = change.fields;
-    const held = await database.read(change.path);
-    const heldAt = Number(held?.at ?? 0);
-    // An answer can be lost, so the server may hold this change under our later ones.
-    const later = history.filter(
-      (each) =>
-        each.path === change.path &&
-        each.fields.at > at &&
-        each.fields.at <= heldAt,
-    );
-    const expected = later
-      .map((each) => each.fields)
-      .reduce(applyPatch, fields);
-    if (
-      holdsPatch(held, fields) ||
-      holdsPatch(held, { ...expected, at: heldAt })
-    )
-      return { outcome: 'held' };
-    return refused(
-      heldAt > at
-        ? 'You changed this later on another device, so that change was kept.'
-        : change.ifRefused,
-    );
-  }
-
-  async function deliver(change: QueuedChange): Promise<Verdict> {
-    try {
-      await database.merge(change.path, change.fields);
-      return { outcome: 'written' };
-    } catch (error) {
-      if (!isDenial(error)) throw error;
-    }
-    return explainRefusal(change).catch((error) => {
-      if (!isDenial(error)) throw error;
-      return refused(
-        'Your change was not saved: that was deleted, or you are no longer in its group.',
-      );
-    });
-  }
-
-  function send(change: QueuedChange) {
+  async function send(change: QueuedChange) {
+    const verdict = await deliverChange(database, change);
     if (closed) return;
-    deliver(change).then(
-      (verdict) => {
-        if (closed) return;
-        queue = queue.filter((each) => each !== change);
-        announce({ change, ...verdict });
-        return save();
-      },
-      () => closed || setTimeout(() => send(change), RETRY_MS),
-    );
+    queue = queue.filter((each) => each !== change);
+    announce({ change, ...verdict });
+    await save();
+  }
+
+  /** One change at a time for each document, so that they arrive in order. */
+  function sendNext() {
+    if (closed || !online.get()) return;
+    for (const change of queue) {
+      if (busyPaths.has(change.path)) continue;
+      busyPaths.add(change.path);
+      void send(change)
+        .catch(() => new Promise((retry) => setTimeout(retry, RETRY_MS)))
+        .then(() => {
+          busyPaths.delete(change.path);
+          sendNext();
+        });
+    }
   }
 
   function enqueue(changes: QueuedChange[]): Promise<void> {
-    queue = inOrder([...queue, ...changes]);
-    history = inOrder([...history, ...changes]);
-    for (const change of changes) {
-      send(change);
-      announce({ change, outcome: 'queued' });
-    }
+    queue = [...queue, ...changes].sort((a, b) => a.fields.at - b.fields.at);
+    sendNext();
+    for (const change of changes) announce({ change, outcome: 'queued' });
     return save();
   }
 
@@ -131,6 +91,7 @@ export function createOutbox({ database, storage, uid, launch }: OutboxParts) {
       void launch.afterEndOf(key.slice(prefix.length), () => takeOver(key));
     }
   });
+  const stopFollowing = online.subscribe(sendNext);
 
   return {
     changes: (): readonly Change[] => queue,
@@ -141,6 +102,7 @@ export function createOutbox({ database, storage, uid, launch }: OutboxParts) {
     },
     close() {
       closed = true;
+      stopFollowing();
     },
   };
 }

@@ -16,9 +16,18 @@ export type Database = {
     onData: (data: unknown) => void,
     onError: (error: unknown) => void,
   ): () => void;
-  read(path: string): Promise<Fields | null>;
+  read(path: string): Promise<Fields | undefined>;
   /** Settles only once the server has answered. */
   merge(path: string, fields: Fields): Promise<void>;
+  close(): void;
+};
+
+/** One run of the app: a launch on a phone, or a tab in a browser. */
+export type Launch = {
+  id: string;
+  /** Runs `takeOver` once the other launch has ended, in one launch at a time. */
+  afterEndOf(otherId: string, takeOver: () => Promise<void>): Promise<void>;
+  end(): void;
 };
 
 export const isDenial = (error: unknown) =>

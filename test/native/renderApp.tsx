@@ -4,6 +4,7 @@ import { accountCode } from '@/app/accountCode';
 import { App } from '@/app/App';
 import * as behindSignIn from '@/app/behindSignIn';
 import { installBackend } from '@/services/backend';
+import { online } from '@/services/connection';
 import { openAccountData } from '@/services/data/accountData';
 import { splitPath } from '@/services/data/overlay';
 import { beginLaunch } from '@/services/launch';
@@ -75,10 +76,17 @@ export function renderApp({
       return () => {};
     },
     merge: async () => {},
+    close() {},
   };
   session.set(
     uid && {
-      ...openAccountData({ uid, database, storage, launch: beginLaunch() }),
+      ...openAccountData({
+        uid,
+        database,
+        storage,
+        launch: beginLaunch(),
+        online,
+      }),
       email: `${uid}@example.com`,
     },
   );

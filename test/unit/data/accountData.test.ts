@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import { docRef, queryRef } from '@/lib/refs';
+import { createSignal } from '@/lib/signal';
 import { eraseAccountData, openAccountData } from '@/services/data/accountData';
 import { beginLaunch } from '@/services/launch';
 import { createMemoryStorage } from '../../support/memoryStorage';
@@ -20,6 +21,7 @@ function open(
   const listeners = [];
   const writes = [];
   const problems = [];
+  const online = createSignal(true);
   const database = {
     listen: (_ref, send, fail) => {
       listeners.push({ send, fail });
@@ -28,14 +30,15 @@ function open(
     merge: (_path, fields) =>
       new Promise((accept, reject) => writes.push({ fields, accept, reject })),
     read: async () => held,
+    close() {},
   };
-  const data = openAccountData({ uid, database, storage, launch });
+  const data = openAccountData({ uid, database, storage, launch, online });
   t.after(data.close);
   data.outbox.subscribe(({ problem }) => problem && problems.push(problem));
   data.reads.watch(BALLOTS, () => {});
   const myVotes = () =>
     data.reads.state(BALLOTS).data?.find(({ id }) => id === 'ana')?.votes;
-  return { ...data, listeners, writes, problems, myVotes };
+  return { ...data, listeners, writes, problems, myVotes, online };
 }
 
 async function openWithSavedBallots(t, storage, options) {
@@ -59,13 +62,16 @@ test('reads and queued changes survive a restart with no connection', async (t) 
   assert.equal(after.reads.state(BALLOTS).fresh, false);
   assert.equal(after.reads.state(BALLOTS).data[0].id, 'ben');
   assert.deepEqual(after.myVotes(), { a: true, b: false });
-  assert.deepEqual(
-    after.writes.map(({ fields }) => fields.votes),
-    [{ a: true, b: true }, { b: false }],
-  );
 
-  after.writes.forEach(({ accept }) => accept());
-  await settle();
+  for (const votes of [{ a: true, b: true }, { b: false }]) {
+    assert.deepEqual(
+      after.writes.map(({ fields }) => fields.votes),
+      [votes],
+      'one at a time, in order',
+    );
+    after.writes.pop().accept();
+    await settle();
+  }
   assert.deepEqual(after.outbox.changes(), []);
   assert.deepEqual(
     after.myVotes(),
@@ -85,6 +91,15 @@ test('a document seen only in a list opens with no connection', async (t) => {
   await settle();
   assert.deepEqual(phone.reads.state(bens).data.votes, { a: true });
   assert.equal(phone.reads.state(MINE).status, 'loading');
+});
+
+test('nothing is sent offline, and everything as soon as the connection is back', async (t) => {
+  const phone = open(t, createMemoryStorage());
+  phone.online.set(false);
+  await phone.queue(MINE, { votes: { a: true } }, CLOSED);
+  assert.equal(phone.writes.length, 0);
+  phone.online.set(true);
+  assert.equal(phone.writes.length, 1);
 });
 
 test('another account on the device sees and sends none of it', async (t) => {
@@ -133,6 +148,7 @@ test('a write that fails for any other reason is kept and sent again', async (t)
   phone.writes[0].reject({ code: 'unavailable' });
   await settle();
   t.mock.timers.tick(5000);
+  await settle();
   assert.equal(phone.writes.length, 2);
   assert.deepEqual(phone.myVotes(), { a: true });
 });
@@ -143,7 +159,7 @@ test("a second tab sends the first one's changes only once that has gone", async
   await first.queue(MINE, { votes: { a: true } }, CLOSED);
   let takeOver;
   const second = open(t, storage, {
-    launch: { id: 'second', afterEndOf: (_id, work) => (takeOver = work) },
+    launch: { ...beginLaunch(), afterEndOf: (_id, work) => (takeOver = work) },
   });
   await settle();
   assert.equal(second.writes.length, 0);
