@@ -1,24 +1,30 @@
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { groupsOf } from '@/lib/groups/refs';
+import { formatPesos, type Centavos } from '@/lib/money';
 import { countOf } from '@/lib/text';
 import { DraftBills } from '../bills/DraftBills';
 import { InboxButton } from '../notices/InboxButton';
 import { DebtSummary } from '../settle/DebtSummary';
 import { useOpenMoney } from '../settle/useOpenMoney';
-import { AgendaSections } from './AgendaSections';
 import { GroupList } from './GroupList';
+import { NothingPlanned } from './NothingPlanned';
+import { PlanSection } from './PlanSection';
 import { useAgenda, type Agenda } from './useAgenda';
+import { usePlanMeal } from './usePlanMeal';
 import { Welcome } from './Welcome';
 
-function summaryOf({ waitingCount, upcoming }: Agenda) {
-  if (waitingCount > 0)
-    return countOf(waitingCount, 'plan needs you', 'plans need you');
-  if (upcoming.length > 0)
-    return `${countOf(upcoming.length, 'outing')} coming up`;
-  return undefined;
+function summaryOf({ waitingCount, upcoming }: Agenda, youOwe: Centavos) {
+  const plans =
+    waitingCount > 0
+      ? countOf(waitingCount, 'plan needs you', 'plans need you')
+      : upcoming.length > 0 && `${countOf(upcoming.length, 'outing')} ahead`;
+  const debt = youOwe > 0 && `${formatPesos(youOwe)}\u00A0due`;
+  return [plans, debt].filter(Boolean).join(' · ');
 }
 
 export function HomeScreen() {
@@ -27,20 +33,45 @@ export function HomeScreen() {
     a.name.localeCompare(b.name),
   );
   const agenda = useAgenda(groups);
-  const money = useOpenMoney().data;
+  const planMeal = usePlanMeal(groups);
+  const { youOwe = 0, owedToYou = 0 } = useOpenMoney().data ?? {};
   const hasGroups = groups.length > 0;
-  // Debts outlive the groups that they came from.
-  const showsMoney = hasGroups || !!(money?.youOwe || money?.owedToYou);
+
   return (
     <Screen
       tab
       title="Salusalo"
-      subtitle={summaryOf(agenda)}
-      actions={<InboxButton />}
+      subtitle={summaryOf(agenda, youOwe)}
+      actions={
+        <>
+          {!agenda.isEmpty && <IconButton {...planMeal} />}
+          <InboxButton />
+        </>
+      }
     >
       <DraftBills />
-      {hasGroups && <AgendaSections agenda={agenda} groups={groups} />}
-      {showsMoney && <DebtSummary />}
+      <PlanSection title="Needs you" plans={agenda.first} groups={groups} />
+      <PlanSection title="Upcoming" plans={agenda.upcoming} groups={groups} />
+      <PlanSection
+        title="Being voted on"
+        plans={agenda.voting}
+        groups={groups}
+      />
+      {agenda.unloaded ? (
+        <Unloaded
+          state={agenda.unloaded}
+          what={agenda.isEmpty ? 'your plans' : 'your other plans'}
+          cards={1}
+        />
+      ) : (
+        hasGroups && agenda.isEmpty && <NothingPlanned groups={groups} />
+      )}
+      {/* Debts outlive the groups that they came from. */}
+      {(hasGroups || youOwe > 0 || owedToYou > 0) && (
+        <Section title="Money">
+          <DebtSummary />
+        </Section>
+      )}
       {loaded.status !== 'ready' ? (
         <Unloaded state={loaded} what="your groups" />
       ) : hasGroups ? (

@@ -6,7 +6,7 @@ import type { Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { PlanCard } from '../plans/PlanCard';
 
-const PAGE = 5;
+const PAGE = 3;
 
 type Props = { title: string; plans: WithId<Plan>[]; groups: WithId<Group>[] };
 
@@ -25,7 +25,7 @@ export function PlanSection({ title, plans, groups }: Props) {
       {plans.length > most && (
         <Button
           kind="link"
-          label="Show more"
+          label={`Show more (${plans.length - most})`}
           onPress={() => setMost(most + PAGE)}
         />
       )}

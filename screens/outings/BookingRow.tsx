@@ -2,29 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { useSession } from '@/hooks/useSession';
 import { liveBookingOf } from '@/lib/outings/booking';
+import type { Turnout } from '@/lib/outings/outing';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { BookingStatus } from './BookingStatus';
+import { ShortOfSeats } from './ShortOfSeats';
 
-export function BookingRow({ plan }: { plan: WithId<Plan> }) {
+type Props = { plan: WithId<Plan>; turnout: Turnout };
+
+export function BookingRow({ plan, turnout }: Props) {
   const { navigate } = useNavigation();
-  const { uid } = useSession();
+  const organizes = useSession().uid === plan.organizerId;
   const { booking } = plan;
-  const mayBook = plan.organizerId === uid && !liveBookingOf(plan);
+  const live = liveBookingOf(plan);
   const open = () => navigate('Booking', keyOfPlan(plan));
   return (
     <>
-      {(booking || !mayBook) && (
+      {(booking || !organizes) && (
         <BookingStatus booking={booking} onPress={booking ? open : undefined} />
       )}
-      {mayBook && (
-        <Button
-          kind="tinted"
-          icon="table-restaurant"
-          label="Book a table"
-          onPress={open}
-        />
-      )}
+      {organizes &&
+        (live ? (
+          <ShortOfSeats booking={live} turnout={turnout} />
+        ) : (
+          <Button
+            kind="tinted"
+            icon="table-restaurant"
+            label="Book a table"
+            onPress={open}
+          />
+        ))}
     </>
   );
 }

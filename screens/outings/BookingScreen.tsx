@@ -13,6 +13,7 @@ import { planDoc } from '@/lib/plans/refs';
 import { formatWhen } from '@/lib/time';
 import type { ScreenProps } from '../routes';
 import { BookingDetails } from './BookingDetails';
+import { ContactRow } from './ContactRow';
 import { ManageBooking } from './ManageBooking';
 import { NewBooking } from './NewBooking';
 
@@ -51,7 +52,7 @@ export function BookingScreen({
     );
 
   const { restaurant, startsAt } = plan.decision;
-  const subtitle = `${restaurant.name} · ${formatWhen(startsAt)}`;
+  const subtitle = `${formatWhen(startsAt)} · ${restaurant.name}`;
   const turnout = turnoutOf(plan, rsvps, group.memberIds);
   const place = { name: restaurant.name, phone: listed.data?.phone ?? null };
   const organizes = plan.organizerId === uid;
@@ -60,12 +61,12 @@ export function BookingScreen({
     return (
       <Screen title="Booking" subtitle={subtitle}>
         <BookingDetails booking={plan.booking} />
+        <ContactRow place={place} callLabel="Call the restaurant" />
         {organizes && plan.booking && (
           <ManageBooking
             planKey={planKey}
             booking={plan.booking}
             turnout={turnout}
-            place={place}
           />
         )}
       </Screen>

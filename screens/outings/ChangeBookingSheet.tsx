@@ -1,11 +1,10 @@
+import { useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useCommand } from '@/hooks/useCommand';
 import { partyOf } from '@/lib/outings/booking';
-import { partyFields } from '@/lib/outings/commands';
 import type { Booking, Turnout } from '@/lib/outings/outing';
 import type { PlanKey } from '@/lib/plans/plan';
 import { PartyFields } from './PartyFields';
@@ -26,13 +25,10 @@ type Props = {
 export function ChangeBookingSheet(props: Props) {
   const { planKey, booking, turnout, onClose } = props;
   const change = useCommand('changeBooking', { inline: true });
-  const { control, handleSubmit } = useCheckedForm(
-    partyFields,
-    partyOf(booking),
-  );
-  const submit = handleSubmit(async (party) => {
+  const [party, setParty] = useState(partyOf(booking));
+  async function submit() {
     if ((await change.run({ ...planKey, ...party })).ok) onClose();
-  });
+  }
   return (
     <Sheet
       title="Change the booking"
@@ -45,7 +41,12 @@ export function ChangeBookingSheet(props: Props) {
         />
       }
     >
-      <PartyFields control={control} turnout={turnout} />
+      <PartyFields
+        party={party}
+        turnout={turnout}
+        onPartySize={(partySize) => setParty({ ...party, partySize })}
+        onNote={(note) => setParty({ ...party, note })}
+      />
       <Text variant="secondary" color="muted">
         {WHAT_HAPPENS[booking.status]}
       </Text>

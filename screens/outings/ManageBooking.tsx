@@ -1,26 +1,17 @@
 import { useState } from 'react';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { askFirst } from '@/components/Dialogs';
 import { useCommand } from '@/hooks/useCommand';
-import { partyOf } from '@/lib/outings/booking';
 import type { Booking, Turnout } from '@/lib/outings/outing';
 import type { PlanKey } from '@/lib/plans/plan';
 import { ChangeBookingSheet } from './ChangeBookingSheet';
-import { ContactRow, type Place } from './ContactRow';
+import { ShortOfSeats } from './ShortOfSeats';
 
-type Props = {
-  planKey: PlanKey;
-  booking: Booking;
-  turnout: Turnout;
-  place: Place;
-};
+type Props = { planKey: PlanKey; booking: Booking; turnout: Turnout };
 
-export function ManageBooking({ planKey, booking, turnout, place }: Props) {
+export function ManageBooking({ planKey, booking, turnout }: Props) {
   const withdrawal = useCommand('withdrawBooking');
   const [changing, setChanging] = useState(false);
-  const { partySize } = partyOf(booking);
-  const expected = turnout.going + turnout.maybe;
 
   async function withdraw() {
     const sure = await askFirst({
@@ -37,13 +28,7 @@ export function ManageBooking({ planKey, booking, turnout, place }: Props) {
 
   return (
     <>
-      {expected > partySize && (
-        <Banner
-          tone="amber"
-          message={`${expected} people may come, and the table is for ${partySize}.`}
-        />
-      )}
-      <ContactRow place={place} callLabel="Call the restaurant" />
+      <ShortOfSeats booking={booking} turnout={turnout} />
       <Button
         kind="tinted"
         icon="group"

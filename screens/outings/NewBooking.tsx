@@ -1,13 +1,12 @@
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useProfile } from '@/hooks/useProfile';
+import { useSavedState } from '@/hooks/useSavedState';
 import { suggestedPartySize } from '@/lib/outings/booking';
-import { partyFields } from '@/lib/outings/commands';
 import type { Booking, Turnout } from '@/lib/outings/outing';
 import type { PlanKey } from '@/lib/plans/plan';
 import { BookingStatus } from './BookingStatus';
@@ -29,25 +28,19 @@ export function NewBooking(props: Props) {
   const request = useCommand('requestBooking');
   const mark = useCommand('markBooked');
   const myPhone = useProfile().profile.data?.phone;
-  const suggested = suggestedPartySize(turnout);
-  const {
-    control,
-    handleSubmit,
-    resetField,
-    formState: { dirtyFields },
-  } = useCheckedForm(partyFields, {
-    partySize: suggested,
-    note: earlier?.note ?? '',
-  });
-
   // The size follows the RSVPs as they come in, until the organizer sets it.
-  useEffect(() => {
-    if (!dirtyFields.partySize)
-      resetField('partySize', { defaultValue: suggested });
-  }, [suggested, dirtyFields.partySize, resetField]);
+  const [chosenSize, chooseSize] = useState<number>();
+  const [typedNote, saveNote] = useSavedState<string>(
+    `bookingNote:${planKey.planId}`,
+  );
+  const party = {
+    partySize: chosenSize ?? suggestedPartySize(turnout),
+    note: typedNote ?? earlier?.note ?? '',
+  };
 
-  const submitTo = (command: typeof request | typeof mark) =>
-    handleSubmit((party) => command.run({ ...planKey, ...party }));
+  async function submit(command: typeof request | typeof mark) {
+    if ((await command.run({ ...planKey, ...party })).ok) saveNote(null);
+  }
 
   return (
     <Screen
@@ -58,13 +51,13 @@ export function NewBooking(props: Props) {
           <Button
             label="Send request"
             busy={request.busy}
-            onPress={submitTo(request)}
+            onPress={() => submit(request)}
           />
         ) : (
           <Button
             label="Mark as booked"
             busy={mark.busy}
-            onPress={submitTo(mark)}
+            onPress={() => submit(mark)}
           />
         )
       }
@@ -72,21 +65,26 @@ export function NewBooking(props: Props) {
       {earlier && <BookingStatus booking={earlier} />}
       {!takesRequests && <ContactRow place={place} callLabel="Call to book" />}
       <Card>
-        <PartyFields control={control} turnout={turnout} />
+        <PartyFields
+          party={party}
+          turnout={turnout}
+          onPartySize={chooseSize}
+          onNote={saveNote}
+        />
       </Card>
       <Text variant="secondary" color="muted">
         {!takesRequests
           ? 'This place takes no requests through Salusalo. Once you have a table, mark it as booked and the group is told.'
           : myPhone
             ? 'We mail the restaurant your name, phone number and note. The group sees its answer.'
-            : 'We mail the restaurant your name and note. Add a phone number in Profile first if it should be able to call you.'}
+            : 'We mail the restaurant your name and note. To let it call you, first add a phone number in Profile.'}
       </Text>
       {takesRequests && (
         <Button
           kind="link"
           label="Booked it yourself? Mark as booked"
           busy={mark.busy}
-          onPress={submitTo(mark)}
+          onPress={() => submit(mark)}
         />
       )}
     </Screen>

@@ -24,9 +24,9 @@ function Tile({ icon, label, onPress }: TileProps) {
   );
 }
 
-type Props = { plan: WithId<Plan>; decision: Decision };
+type Props = { plan: WithId<Plan>; decision: Decision; started: boolean };
 
-export function OutingActions({ plan, decision }: Props) {
+export function OutingActions({ plan, decision, started }: Props) {
   const { navigate } = useNavigation();
   const addToCalendar = useAddToCalendar(plan, decision);
   const { name, listing } = decision.restaurant;
@@ -39,7 +39,7 @@ export function OutingActions({ plan, decision }: Props) {
         label="Directions"
         onPress={() => showTheWay().catch(toastError)}
       />
-      {plan.open && (
+      {!started && (
         <Tile icon="event" label="Add to calendar" onPress={addToCalendar} />
       )}
       {listing && (

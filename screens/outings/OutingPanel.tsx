@@ -1,8 +1,12 @@
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
+import { Column } from '@/components/Layout';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
+import { useNow } from '@/hooks/useNow';
 import type { Group } from '@/lib/groups/group';
-import { isUpcoming, turnoutOf } from '@/lib/outings/outing';
+import { liveBookingOf } from '@/lib/outings/booking';
+import { turnoutOf } from '@/lib/outings/outing';
 import { rsvpsOf } from '@/lib/outings/refs';
 import { keyOfPlan, type Decision, type Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
@@ -16,29 +20,44 @@ import { RsvpList } from './RsvpList';
 
 type Props = { group: WithId<Group>; plan: WithId<Plan>; decision: Decision };
 
-export function OutingPanel({ group, plan, decision }: Props) {
+function Preparations(props: Props & { started: boolean }) {
+  const { group, plan, decision, started } = props;
   const rsvps = useLive(rsvpsOf(keyOfPlan(plan)));
-  const upcoming = isUpcoming(plan);
+  const turnout = turnoutOf(plan, rsvps.data ?? [], group.memberIds);
+  const showsBooking = !started || (plan.open && liveBookingOf(plan));
   return (
-    <>
-      {upcoming && (
-        <Card style={{ paddingTop: space.xs }}>
+    <Column>
+      {plan.open && (
+        <Card style={styles.rsvp}>
           <RsvpControl plan={plan} />
         </Card>
       )}
-      <OutingActions plan={plan} decision={decision} />
-      {upcoming && <BookingRow plan={plan} />}
+      <OutingActions plan={plan} decision={decision} started={started} />
+      {showsBooking && <BookingRow plan={plan} turnout={turnout} />}
       {rsvps.status === 'ready' ? (
         <RsvpList
           group={group}
           plan={plan}
-          turnout={turnoutOf(plan, rsvps.data, group.memberIds)}
+          turnout={turnout}
+          started={started}
         />
       ) : (
         <Unloaded state={rsvps} what="the RSVPs" cards={1} />
       )}
-      <AttendancePanel group={group} plan={plan} decision={decision} />
-      <BillsSection group={group} plan={plan} />
-    </>
+    </Column>
   );
 }
+
+export function OutingPanel(props: Props) {
+  const { group, plan, decision } = props;
+  const started = useNow() >= decision.startsAt || !plan.open;
+  const parts = [
+    <Preparations key="preparations" {...props} started={started} />,
+    <AttendancePanel key="attendance" {...props} />,
+    <BillsSection key="bills" group={group} plan={plan} />,
+  ];
+  // At the table and after it, the bill comes first.
+  return started ? parts.reverse() : parts;
+}
+
+const styles = StyleSheet.create({ rsvp: { paddingTop: space.xs } });

@@ -1,14 +1,20 @@
-import { Controller, type Control } from 'react-hook-form';
-import { FormField } from '@/components/FormField';
 import { Column, Row } from '@/components/Layout';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
 import { MOST_IN_PARTY } from '@/lib/outings/booking';
+import { partyFields } from '@/lib/outings/commands';
 import type { Party, Turnout } from '@/lib/outings/outing';
 
-type Props = { control: Control<Party, unknown, Party>; turnout: Turnout };
+type Props = {
+  party: Party;
+  turnout: Turnout;
+  onPartySize(partySize: number): void;
+  onNote(note: string): void;
+};
 
-export function PartyFields({ control, turnout: { going, maybe } }: Props) {
+export function PartyFields({ party, turnout, onPartySize, onNote }: Props) {
+  const { going, maybe, pendingIds } = turnout;
   return (
     <>
       <Row testID="party-size">
@@ -16,28 +22,24 @@ export function PartyFields({ control, turnout: { going, maybe } }: Props) {
           <Text variant="strong">Party size</Text>
           <Text variant="secondary" color="muted">
             {going} going, {maybe} maybe
+            {pendingIds.length > 0 && `\n${pendingIds.length} yet to answer`}
           </Text>
         </Column>
-        <Controller
-          control={control}
-          name="partySize"
-          render={({ field: { value, onChange } }) => (
-            <Stepper
-              label="people"
-              value={value}
-              min={1}
-              max={MOST_IN_PARTY}
-              onChange={onChange}
-            />
-          )}
+        <Stepper
+          label="people"
+          value={party.partySize}
+          min={1}
+          max={MOST_IN_PARTY}
+          onChange={onPartySize}
         />
       </Row>
-      <FormField
-        control={control}
-        name="note"
+      <TextField
         label="Note (optional)"
         placeholder="A birthday, a high chair, an allergy"
         multiline
+        value={party.note}
+        onChangeText={onNote}
+        problem={partyFields.safeParse(party).error?.issues[0]?.message}
       />
     </>
   );

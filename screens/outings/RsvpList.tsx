@@ -6,7 +6,6 @@ import { Row } from '@/components/Layout';
 import { List, ListRow } from '@/components/List';
 import { Pill } from '@/components/Pill';
 import { Section } from '@/components/Section';
-import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { memberName, type Group } from '@/lib/groups/group';
 import { isUpcoming, type Turnout } from '@/lib/outings/outing';
@@ -30,11 +29,15 @@ const rowsOf = ({ answers, pendingIds }: Turnout) => [
   ...pendingIds.map((id) => ({ id, guests: 0, ...NO_ANSWER })),
 ];
 
-type Props = { group: Group; plan: WithId<Plan>; turnout: Turnout };
+type Props = {
+  group: Group;
+  plan: WithId<Plan>;
+  turnout: Turnout;
+  started: boolean;
+};
 
-export function RsvpList({ group, plan, turnout }: Props) {
+export function RsvpList({ group, plan, turnout, started }: Props) {
   const { uid } = useSession();
-  const now = useNow();
   const [showsAll, setShowsAll] = useState(false);
   const [adding, setAdding] = useState(false);
   const { going, maybe, pendingIds } = turnout;
@@ -50,7 +53,7 @@ export function RsvpList({ group, plan, turnout }: Props) {
         {maybe > 0 && (
           <Pill icon="help" iconTone="amber" label={`${maybe} maybe`} />
         )}
-        {pendingIds.length > 0 && plan.open && (
+        {pendingIds.length > 0 && !started && (
           <Pill icon="schedule" label={`${pendingIds.length} yet to answer`} />
         )}
       </Row>
@@ -73,7 +76,7 @@ export function RsvpList({ group, plan, turnout }: Props) {
         {shown.length < rows.length && (
           <ListRow
             icon="expand-more"
-            title={`Show ${rows.length - shown.length} more`}
+            title="Show everyone"
             trailing={null}
             onPress={() => setShowsAll(true)}
           />
@@ -96,10 +99,9 @@ export function RsvpList({ group, plan, turnout }: Props) {
             label="Add by name"
             onPress={() => setAdding(true)}
           />
-          {now < plan.decision.startsAt &&
-            pendingIds.some((id) => id !== uid) && (
-              <RemindButton command="remindRsvps" input={planKey} />
-            )}
+          {!started && pendingIds.some((id) => id !== uid) && (
+            <RemindButton command="remindRsvps" input={planKey} />
+          )}
         </Row>
       )}
       {adding && (
