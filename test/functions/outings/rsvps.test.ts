@@ -119,7 +119,7 @@ test('answers and counts outlast the same decision, and start afresh with anothe
 test('the organizer reminds the others who are pending, once an hour', async (t) => {
   const { ana, ben, cora, key, answer, asked, pass, refuses } = await setUp(t);
   await answer(cora, 'no');
-  for (const _copy of [1, 2])
+  for (let copy = 0; copy < 2; copy++)
     assert.deepEqual(await ana.send('remindRsvps', key, 'tap'), {
       reminded: 1,
     });
@@ -130,7 +130,7 @@ test('the organizer reminds the others who are pending, once an hour', async (t)
 
 test('the organizer adds and removes people by name', async (t) => {
   const { server, ana, key, plan, refuses } = await setUp(t);
-  for (const _copy of [1, 2])
+  for (let copy = 0; copy < 2; copy++)
     await ana.send('addNamedGuest', { ...key, name: ' Lola\n Iñigo ' }, 'tap');
   await refuses(ana, 'addNamedGuest', { name: 'LOLA IÑIGO' }, /on the list/);
   await refuses(ana, 'addNamedGuest', { name: ' ' }, /Enter their name/);
@@ -139,7 +139,7 @@ test('the organizer adds and removes people by name', async (t) => {
   const [lola, tito] = (await plan()).namedGuests;
   assert.deepEqual([lola.name, tito.name], ['Lola Iñigo', 'Tito Boy']);
 
-  for (const _copy of [1, 2])
+  for (let copy = 0; copy < 2; copy++)
     await ana.send('removeNamedGuest', { ...key, guestId: lola.id });
   assert.deepEqual((await plan()).namedGuests, [tito]);
 

@@ -1,0 +1,191 @@
+import {
+  configure,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import * as Calendar from 'expo-calendar';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { DAY, formatManila, fromManila, HOUR } from '@/lib/time';
+import { readIcs } from '../support/outings';
+import { renderApp } from './renderApp';
+
+jest.mock('expo-calendar', () => ({
+  EntityTypes: { EVENT: 'event' },
+  requestCalendarPermissions: jest.fn(),
+  getCalendars: jest.fn(),
+  getDefaultCalendarSync: jest.fn(),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+// The first render loads React Native, which takes seconds.
+configure({ asyncUtilTimeout: 30_000 });
+
+const TITLE = 'Niño’s birthday, part 2';
+const PLACE = 'Señora Luz, 2/F; Tower 1\nDoña Soledad Avenue, Parañaque';
+const LINK = 'https://salusalo.example/groups/g/plans/p';
+const STARTS_AT = fromManila(
+  formatManila(Date.now() + 7 * DAY, "yyyy-MM-dd'T19:30'"),
+);
+
+const restaurant = {
+  id: 'r',
+  name: 'Señora Luz',
+  listing: {
+    restaurantId: 'luz',
+    address: '2/F; Tower 1\nDoña Soledad Avenue',
+    area: 'Parañaque',
+    lat: 14.48,
+    lng: 121.04,
+  },
+};
+
+const documents = {
+  'groups/g': {
+    name: 'Family',
+    type: 'family',
+    memberIds: ['ana'],
+    members: { ana: { name: 'Ana', role: 'organizer', joinedAt: 1 } },
+    invite: { code: 'ABC234', token: 'token' },
+  },
+  'groups/g/plans/p': {
+    groupId: 'g',
+    title: TITLE,
+    organizerId: 'ana',
+    state: 'decided',
+    open: true,
+    restaurants: [restaurant],
+    dates: [{ id: 'd', startsAt: STARTS_AT }],
+    decision: {
+      optionId: 'r_d',
+      restaurant,
+      startsAt: STARTS_AT,
+      how: 'picked',
+      tallies: {},
+      decidedAt: 1,
+    },
+    booking: null,
+    namedGuests: [],
+    attendance: {},
+    revision: 1,
+  },
+};
+
+function createCalendar(traits) {
+  const events = [];
+  return {
+    ...traits,
+    events,
+    listEvents: async (from, to) =>
+      events.filter(({ startDate }) => startDate >= from && startDate <= to),
+    async createEvent(details) {
+      const event = {
+        ...details,
+        update: async (changes) => Object.assign(event, changes),
+      };
+      events.push(event);
+    },
+  };
+}
+
+function setUpPhone({ granted }) {
+  const holidays = createCalendar({ isPrimary: true });
+  const work = createCalendar({ allowsModifications: true });
+  const own = createCalendar({ allowsModifications: true, isPrimary: true });
+  Calendar.requestCalendarPermissions.mockResolvedValue({ granted });
+  Calendar.getCalendars.mockResolvedValue([holidays, work, own]);
+  Calendar.getDefaultCalendarSync.mockReturnValue(own);
+  return { holidays, work, own };
+}
+
+const press = async (label) => fireEvent.press(await screen.findByText(label));
+
+async function addToCalendar() {
+  renderApp({ path: '/groups/g/plans/p', documents });
+  await press('Add to calendar');
+}
+
+async function sharedEvent() {
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  const [uri, { mimeType }] = shareAsync.mock.calls[0];
+  expect([uri.slice(-4), mimeType]).toEqual(['.ics', 'text/calendar']);
+  return readIcs(await new File(uri).text());
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  // As on Hermes.
+  delete globalThis.crypto;
+});
+
+test('acceptance 12: with calendar permission denied, an .ics file with the time and place is shared', async () => {
+  const { own } = setUpPhone({ granted: false });
+  await addToCalendar();
+  expect(await sharedEvent()).toMatchObject({
+    title: TITLE,
+    location: PLACE,
+    startsAt: STARTS_AT,
+  });
+  expect(own.events).toEqual([]);
+});
+
+test('with permission, the outing is added once, to the default calendar', async () => {
+  const { holidays, work, own } = setUpPhone({ granted: true });
+  renderApp({ path: '/groups/g/plans/p', documents });
+  const button = await screen.findByText('Add to calendar');
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await screen.findByText('Added to your calendar.');
+  fireEvent.press(button);
+  await screen.findByText('This is already in your calendar.');
+  expect(own.events).toMatchObject([
+    {
+      title: TITLE,
+      location: PLACE,
+      notes: LINK,
+      startDate: new Date(STARTS_AT),
+      endDate: new Date(STARTS_AT + 2 * HOUR),
+      alarms: [{ relativeOffset: -120 }],
+    },
+  ]);
+  expect([...holidays.events, ...work.events]).toEqual([]);
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('a plan that was decided again moves its entry', async () => {
+  const { own } = setUpPhone({ granted: true });
+  const dentist = { title: 'Dentist', startDate: new Date(STARTS_AT - DAY) };
+  await own.createEvent(dentist);
+  await own.createEvent({ notes: LINK, startDate: new Date(STARTS_AT - DAY) });
+  await addToCalendar();
+  await screen.findByText('Updated in your calendar.');
+  expect(own.events).toMatchObject([
+    dentist,
+    { location: PLACE, startDate: new Date(STARTS_AT) },
+  ]);
+});
+
+test('a phone with no calendar that takes events gets the file', async () => {
+  const { holidays } = setUpPhone({ granted: true });
+  Calendar.getCalendars.mockResolvedValue([holidays]);
+  await addToCalendar();
+  expect((await sharedEvent()).startsAt).toBe(STARTS_AT);
+});
+
+test('the calendar default chooses the file, and no permission is asked for', async () => {
+  setUpPhone({ granted: true });
+  renderApp({ path: '/profile', documents });
+  for (const label of [
+    'Calendar default',
+    'An .ics file',
+    '1 day',
+    'Done',
+    'Home',
+    TITLE,
+    'Add to calendar',
+  ])
+    await press(label);
+  expect((await sharedEvent()).alertMinutes).toEqual([-1440]);
+  expect(Calendar.requestCalendarPermissions).not.toHaveBeenCalled();
+});
