@@ -30,8 +30,8 @@ const FILIPINO = [
   'pokpok',
 ];
 
-// At a table these are ash, arroz negro, a café cum bar, food porn and a cocktail.
-const HARMLESS = ['abo', 'negro', 'cum', 'porn', 'sex'];
+// At a table these are ash, a kanal, arroz negro, a café cum bar, food porn and a cocktail.
+const HARMLESS = ['abo', 'anal', 'negro', 'cum', 'porn', 'sex'];
 
 const words = new DataSet<{ originalWord: string }>()
   .addAll(englishDataset)
@@ -52,15 +52,18 @@ const LEAD_INS = /^(mother|bull|horse|dip|dumb|am|napaka)?$/i;
 const ENDINGS =
   /^(e?[sd]|ers?|in|ing?|i?on|t?y|g?ots?|holes?|heads?|face|show|ng|n?mo|ka)?$/i;
 
-/** The first word that a public review may not hold, as it was typed. */
+/** A word that a public review may not hold, as it was typed. */
 export function findFoulWord(text: string): string | null {
-  for (const { startIndex, endIndex } of matcher.getAllMatches(text, true)) {
+  const longestFirst = matcher
+    .getAllMatches(text)
+    .sort((a, b) => b.matchLength - a.matchLength);
+  for (const { startIndex, endIndex } of longestFirst) {
     const core = text.slice(startIndex, endIndex + 1);
     const before = /[\p{L}\d]*$/u.exec(text.slice(0, startIndex))?.[0] ?? '';
     const [, drawnOut = '', , after = ''] =
       /^((.)\2*)([\p{L}\d]*)/iu.exec(text.slice(endIndex)) ?? [];
     // A price such as 455 reads as letters too, and two letters are seldom an oath.
-    const isWord = /\p{L}/u.test(core) && core.length > 2;
+    const isWord = !/\d\d/.test(core) && core.length > 2;
     if (isWord && LEAD_INS.test(before) && ENDINGS.test(after))
       return before + core + drawnOut.slice(1) + after;
   }

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
-import { useLive } from '@/hooks/useLive';
+import { usePaged } from '@/hooks/usePaged';
 import { reviewsOf } from '@/lib/reviews/refs';
 import { countOf } from '@/lib/text';
 import { ReviewCard } from './ReviewCard';
@@ -12,9 +11,12 @@ import { useBlocks } from './useBlocks';
 const PAGE = 10;
 
 export function ReviewList({ restaurantId }: { restaurantId: string }) {
-  const [limit, setLimit] = useState(PAGE);
   const { isShown } = useBlocks();
-  const reviews = useLive(reviewsOf(restaurantId, limit));
+  const {
+    list: reviews,
+    showMore,
+    growing,
+  } = usePaged((limit) => reviewsOf(restaurantId, limit), PAGE);
   if (reviews.status !== 'ready')
     return <Unloaded state={reviews} what="the reviews" cards={1} />;
   if (reviews.data.length === 0)
@@ -37,11 +39,12 @@ export function ReviewList({ restaurantId }: { restaurantId: string }) {
           {countOf(hidden, 'review')} hidden, from people you blocked
         </Text>
       )}
-      {reviews.data.length === limit && (
+      {showMore && (
         <Button
           kind="quiet"
           label="Show more"
-          onPress={() => setLimit(limit + PAGE)}
+          busy={growing}
+          onPress={showMore}
         />
       )}
     </>

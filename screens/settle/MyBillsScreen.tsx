@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
-import { useLive } from '@/hooks/useLive';
+import { usePaged } from '@/hooks/usePaged';
 import { useSession } from '@/hooks/useSession';
 import { finalBillsOf } from '@/lib/settle/refs';
 import { BillRow } from '../bills/BillRow';
@@ -17,8 +16,11 @@ const PAGE = 20;
 /** Every bill that I am on, whether or not I am still in its group. */
 export function MyBillsScreen() {
   const { uid } = useSession();
-  const [limit, setLimit] = useState(PAGE);
-  const bills = useLive(finalBillsOf(uid, limit));
+  const {
+    list: bills,
+    showMore,
+    growing,
+  } = usePaged((limit) => finalBillsOf(uid, limit), PAGE);
   return (
     <Screen title="My bills" subtitle="They stay here if you leave a group">
       <DebtSummary most={Infinity} />
@@ -41,11 +43,12 @@ export function MyBillsScreen() {
             ))}
           </List>
         )}
-        {bills.data?.length === limit && (
+        {showMore && (
           <Button
             kind="quiet"
             label="Show more"
-            onPress={() => setLimit(limit + PAGE)}
+            busy={growing}
+            onPress={showMore}
           />
         )}
       </Section>

@@ -1,0 +1,43 @@
+import * as Location from 'expo-location';
+import { deviceLocator } from '@/services/locator';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+const answer = (status) =>
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status });
+
+beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.useRealTimers());
+
+test('looking at the permission never prompts', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({
+    status: 'undetermined',
+  });
+  expect(await deviceLocator.isDenied()).toBe(false);
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a position is read only once it is allowed', async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 14.5, longitude: 121 },
+  });
+  answer('denied');
+  expect(await deviceLocator.locate()).toBeNull();
+  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+  answer('granted');
+  expect(await deviceLocator.locate()).toEqual({ lat: 14.5, lng: 121 });
+});
+
+test('a search that never ends gives up with a sentence', async () => {
+  jest.useFakeTimers();
+  answer('granted');
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  const outcome = deviceLocator.locate().catch(({ message }) => message);
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(await outcome).toMatch(/could not find where you are/);
+});
