@@ -19,6 +19,10 @@ export const photosOf = (review: WithId<Review>) =>
   review.photoIds.map((photoId) => postedPhoto(review.id, photoId));
 
 /** The first photo of the newest review that has one. */
-export const coverAmong = (reviews: WithId<Review>[]) =>
-  [...reviews].sort((a, b) => b.createdAt - a.createdAt).flatMap(photosOf)[0] ??
-  null;
+export function coverAmong(reviews: WithId<Review>[]) {
+  for (const review of [...reviews].sort((a, b) => b.createdAt - a.createdAt)) {
+    const [photo] = photosOf(review);
+    if (photo) return { ...photo, authorId: review.authorId };
+  }
+  return null;
+}

@@ -18,7 +18,7 @@ export type ReviewSummary = {
   stars: Record<Aspect, number>;
   /** How many verified diners ticked each diet. */
   diets: Partial<Record<Diet, number>>;
-  cover: PhotoKey | null;
+  cover: (PhotoKey & { authorId: string }) | null;
 };
 
 export const NO_REVIEWS: ReviewSummary = {

@@ -136,11 +136,20 @@ test('photos lose their position, follow their review and supply the cover', asy
 
   server.advance(MINUTE);
   const bens = await post(ben, { photoIds: [second] });
-  assert.deepEqual((await summary()).cover, postedPhoto(bens, second));
+  assert.deepEqual((await summary()).cover, {
+    ...postedPhoto(bens, second),
+    authorId: ben.uid,
+  });
   await edit(ben, bens, { photoIds: [third] });
-  assert.deepEqual((await summary()).cover, postedPhoto(bens, third));
+  assert.deepEqual((await summary()).cover, {
+    ...postedPhoto(bens, third),
+    authorId: ben.uid,
+  });
   await ben.send('deleteReview', { reviewId: bens });
-  assert.deepEqual((await summary()).cover, postedPhoto(anas, first));
+  assert.deepEqual((await summary()).cover, {
+    ...postedPhoto(anas, first),
+    authorId: ana.uid,
+  });
   for (const photoId of [second, third])
     assert.equal(await stored(postedPhoto(bens, photoId)), null);
 });
