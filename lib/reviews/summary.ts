@@ -4,7 +4,7 @@ import type { Opinion } from './review';
 
 export const ASPECTS = ['food', 'ambience', 'service'] as const;
 
-export type Aspect = (typeof ASPECTS)[number];
+type Aspect = (typeof ASPECTS)[number];
 
 export const ASPECT_LABELS: Record<Aspect, string> = {
   food: 'Food',

@@ -12,14 +12,11 @@ const PAGE = 10;
 
 export function ReviewList({ restaurantId }: { restaurantId: string }) {
   const { isShown } = useBlocks();
-  const {
-    list: reviews,
-    showMore,
-    growing,
-  } = usePaged((limit) => reviewsOf(restaurantId, limit), PAGE);
-  if (reviews.status !== 'ready')
-    return <Unloaded state={reviews} what="the reviews" cards={1} />;
-  if (reviews.data.length === 0)
+  const { state, rows, showMore } = usePaged(
+    (limit) => reviewsOf(restaurantId, limit),
+    PAGE,
+  );
+  if (state.data?.length === 0)
     return (
       <StatePanel
         icon="rate-review"
@@ -27,8 +24,8 @@ export function ReviewList({ restaurantId }: { restaurantId: string }) {
         message="Only diners who were there can write one. Plan a meal here, check in, and be the first."
       />
     );
-  const shown = reviews.data.filter(isShown);
-  const hidden = reviews.data.length - shown.length;
+  const shown = rows.filter(isShown);
+  const hidden = rows.length - shown.length;
   return (
     <>
       {shown.map((review) => (
@@ -39,11 +36,14 @@ export function ReviewList({ restaurantId }: { restaurantId: string }) {
           {countOf(hidden, 'review')} hidden, from people you blocked
         </Text>
       )}
+      {state.status !== 'ready' && (
+        <Unloaded state={state} what="the reviews" cards={1} />
+      )}
       {showMore && (
         <Button
           kind="quiet"
           label="Show more"
-          busy={growing}
+
           onPress={showMore}
         />
       )}

@@ -20,14 +20,17 @@ export function DinerCard({
   share: Share;
 }) {
   const status = statusOf(share);
-  const look = STATUS_LOOKS[status];
+  const { icon, tone: tableTone } = STATUS_LOOKS[status];
+  // To the table a refund is pending, but to me it is money coming.
+  const tone = status === 'refundDue' ? 'mint' : tableTone;
   const standing = standingOf(share, bill.payerName);
   const owing = status === 'owes';
   return (
-    <Card tone={look.tone === 'neutral' ? undefined : look.tone}>
+    <Card tone={tone === 'neutral' ? undefined : tone}>
       <Headline
         {...standing}
-        {...look}
+        tone={tone}
+        icon={icon}
         action={
           owing && (
             <CopyButton what="amount" text={amountToPaste(standing.amount)} />

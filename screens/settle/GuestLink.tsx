@@ -5,15 +5,21 @@ import { Text } from '@/components/Text';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { Share } from '@/lib/settle/share';
 import { guestMessage } from '@/lib/settle/summary';
+import { shareText } from '@/services/sharing';
 import { describeError } from '@/utils/describeError';
-import { shareMessage } from '../groups/shareMessage';
+import { toastDone, toastError } from '@/utils/toasts';
 
 export function GuestLink({ share }: { share: Share }) {
   const { billId, dinerId } = share;
   // Fetched ahead, since a browser opens its share sheet only straight after a tap.
   const link = useAnswer('getGuestLink', { billId, dinerId });
-  const send = () =>
-    link.data ? shareMessage(guestMessage(share, link.data.url)) : link.retry();
+
+  async function send() {
+    if (!link.data) return link.retry();
+    const how = await shareText(guestMessage(share, link.data.url));
+    if (how === 'copied') toastDone(`Copied. Send it to ${share.name} alone.`);
+  }
+
   return (
     <Card>
       <Text variant="secondary" color="muted">
@@ -33,7 +39,7 @@ export function GuestLink({ share }: { share: Share }) {
         }
         busy={link.status === 'loading'}
         disabled={link.status === 'offline'}
-        onPress={send}
+        onPress={() => send().catch(toastError)}
       />
     </Card>
   );

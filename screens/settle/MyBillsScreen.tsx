@@ -16,38 +16,37 @@ const PAGE = 20;
 /** Every bill that I am on, whether or not I am still in its group. */
 export function MyBillsScreen() {
   const { uid } = useSession();
-  const {
-    list: bills,
-    showMore,
-    growing,
-  } = usePaged((limit) => finalBillsOf(uid, limit), PAGE);
+  const { state, rows, showMore } = usePaged(
+    (limit) => finalBillsOf(uid, limit),
+    PAGE,
+  );
   return (
     <Screen title="My bills" subtitle="They stay here if you leave a group">
       <DebtSummary most={Infinity} />
       <DraftBills />
       <Section title="Final bills">
-        {bills.status !== 'ready' && (
-          <Unloaded state={bills} what="your bills" />
-        )}
-        {bills.data?.length === 0 && (
+        {state.data?.length === 0 && (
           <StatePanel
             icon="receipt-long"
             title="No bills yet"
             message="After a meal, open your group and choose “Split a bill”."
           />
         )}
-        {!!bills.data?.length && (
+        {rows.length > 0 && (
           <List>
-            {bills.data.map((bill) => (
+            {rows.map((bill) => (
               <BillRow key={bill.id} bill={bill} />
             ))}
           </List>
+        )}
+        {state.status !== 'ready' && (
+          <Unloaded state={state} what="your bills" cards={1} />
         )}
         {showMore && (
           <Button
             kind="quiet"
             label="Show more"
-            busy={growing}
+
             onPress={showMore}
           />
         )}

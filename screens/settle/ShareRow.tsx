@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
@@ -66,6 +67,9 @@ export function ShareRow({ share, onOpen }: Props) {
           <Text variant="secondary" color="muted" grow>
             {next.question}
           </Text>
+          {share.guest && (
+            <Button kind="link" label="Send link" onPress={onOpen} />
+          )}
           <StepButton
             key={dinerId}
             small

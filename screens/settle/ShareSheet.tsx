@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
@@ -11,7 +12,7 @@ import { layTable } from '@/lib/bills/table';
 import type { WithId } from '@/lib/refs';
 import { hasGuestPage, type Share } from '@/lib/settle/share';
 import { statementOf } from '@/lib/settle/statement';
-import { nextStep, stepFor } from '@/lib/settle/steps';
+import { nextStep } from '@/lib/settle/steps';
 import { GuestLink } from './GuestLink';
 import { StatementRows } from './StatementRows';
 import { StepButton } from './StepButton';
@@ -32,21 +33,23 @@ export function ShareSheet({ bill, share, onClose }: Props) {
   );
   const diner = findDiner(bill, dinerId);
   const next = nextStep(share, uid);
-  const stepsBack = STEPS_BACK.filter((step) => stepFor(share, step, uid));
 
   return (
     <Sheet
       title={dinerId === uid ? 'Your share' : share.name}
       onClose={onClose}
       footer={
-        (next || stepsBack.length > 0) && (
-          <>
-            {stepsBack.map((step) => (
-              <StepButton key={step} kind="link" share={share} step={step} />
-            ))}
-            {next && <StepButton share={share} step={next.name} />}
-          </>
-        )
+        <>
+          {STEPS_BACK.map((step) => (
+            <StepButton key={step} kind="link" share={share} step={step} />
+          ))}
+          {/* This place is always taken, so that a double tap cannot land on an undo. */}
+          {next ? (
+            <StepButton share={share} step={next.name} />
+          ) : (
+            <Button kind="quiet" label="Done" onPress={onClose} />
+          )}
+        </>
       }
     >
       {!diner && <Banner message="Taken off this bill after paying." />}

@@ -172,7 +172,9 @@ test('the summary goes to the chat, and a guest gets a private page', async ({
     .poll(() => clipboard(payer))
     .toContain('• Tito Boy: ₱2,469,135.80, to pay\n\nMaya: 09998887777');
 
-  await openShare(payer, guest);
+  await row(payer, guest).scrollIntoViewIfNeeded();
+  await inspect(payer, 'settle-guest-row');
+  await tap(row(payer, guest), 'Send link');
   await tap(payer, 'Send private link');
   await expect.poll(() => clipboard(payer)).toContain('/share/');
   await inspect(payer, 'settle-guest-sheet');
@@ -187,6 +189,7 @@ test('the summary goes to the chat, and a guest gets a private page', async ({
 
   await tap(payer.getByRole('dialog'), 'Received');
   await expect(button(payer, 'Undo “Received”')).toBeVisible();
+  await inspect(payer, 'settle-guest-received');
   await visitor.reload();
   await sees(visitor, 'This link is closed');
   await inspect(visitor, 'settle-guest-closed');
@@ -278,4 +281,39 @@ test('a final bill and its receipt stay reachable after leaving the group, and o
   await expect(shown(diner, 'You are offline')).toHaveCount(0);
   await tap(diner.getByRole('dialog'), 'I paid');
   await sees(diner, 'Not confirmed yet');
+});
+
+test('a table of 200 scrolls to its end, and settles after its payer is gone', async ({
+  server,
+  openPhone,
+}) => {
+  const { trio, groupId } = await setUpTrio(server);
+  const [ana, ben, cai] = trio;
+  const guests = Array.from({ length: 197 }, (_, index) => ({
+    name: `Cousin ${index + 1}`,
+  }));
+  const billId = await setUpFinalBill(server, trio, groupId, 120_000_00, {
+    guests,
+  });
+  await correctBill(server, ana, billId, {
+    changes: [{ kind: 'cover', dinerId: cai.uid, by: ben.uid }],
+  });
+  await ana.send('deleteAccount', { confirmed: true });
+
+  const covered = await openPhone(cai, billPath(billId));
+  await sees(covered, 'Ben covers you');
+  await inspect(covered, 'settle-covered');
+  await covered.mouse.move(180, 400);
+  await expect(async () => {
+    await covered.mouse.wheel(0, 20_000);
+    await expect(shown(covered, 'Cousin 197')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  const diner = await openPhone(ben, billPath(billId));
+  await expect(row(diner, ana)).toContainText('former member');
+  await tap(diner, 'I paid');
+  await expect(standing(diner)).toContainText(
+    /You paid a former member.*₱1,200\.00/,
+  );
+  await inspect(diner, 'settle-payer-gone');
 });
