@@ -19,14 +19,12 @@ export const inks = {
 export type Ink = keyof typeof inks;
 
 /** The gradients behind them. */
-export const grounds = {
-  ember: ['#8A3B12', '#3D1709'],
-  wine: ['#7D2238', '#340E1A'],
-  indigo: ['#34418C', '#161B42'],
-  lagoon: ['#12667A', '#082C38'],
-  forest: ['#23664A', '#0D2C21'],
-  plum: ['#5E3580', '#27143B'],
-  slate: ['#3D4A5E', '#1A212D'],
-} as const;
-
-export type Ground = keyof typeof grounds;
+export const grounds = [
+  ['#8A3B12', '#3D1709'],
+  ['#7D2238', '#340E1A'],
+  ['#34418C', '#161B42'],
+  ['#12667A', '#082C38'],
+  ['#23664A', '#0D2C21'],
+  ['#5E3580', '#27143B'],
+  ['#3D4A5E', '#1A212D'],
+] as const;

@@ -1,4 +1,3 @@
-import { searchableOf } from '@/lib/places/search/entry';
 import {
   createSearchIndex,
   type SearchIndex,
@@ -28,7 +27,7 @@ async function catchUp(
   snapshot: Snapshot,
 ): Promise<Snapshot> {
   const changed = await store.list(changesSince(Math.min(snapshot.asOf, now)));
-  snapshot.index.update(changed.map(searchableOf));
+  snapshot.index.takeReviews(changed);
   return { ...snapshot, asOf: now };
 }
 

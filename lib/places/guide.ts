@@ -18,7 +18,8 @@ export const GUIDE_TIER_LABELS: Record<GuideTier, string> = {
   star2: '2 stars',
   star1: '1 star',
   value: 'Value pick',
-  selected: 'Selected',
+  // On a badge, the guide's own "Selected" reads as if one had ticked the place.
+  selected: 'Guide pick',
 };
 
 export type GuidePick = { tier: GuideTier; year: number; url: string };

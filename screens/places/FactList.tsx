@@ -70,7 +70,7 @@ export function FactList({ place }: { place: PlaceFacts }) {
           <ListRow
             icon="info-outline"
             title="Check before you go"
-            hint={`Details may be out of date. ${OSM_CREDIT}`}
+            hint={`Details may be out of date.\n${OSM_CREDIT}`}
             {...linkTo(OSM_COPYRIGHT_URL)}
           />
         )}

@@ -15,29 +15,30 @@ export function PlaceCard({ place, onPress, mark }: Props) {
   return (
     <Card flush testID="place" onPress={onPress} style={styles.card}>
       <PlacePicture
+        placeId={place.id}
         size="thumb"
         cover={place.cover}
         cuisines={place.cuisines}
       />
       <Column grow gap="sm" style={styles.body}>
-        <Row>
-          <Column grow gap="none">
-            <Text variant="heading" numberOfLines={2}>
-              {place.name}
-            </Text>
-            <Text variant="secondary" color="muted">
-              {describePlace(place)}
-            </Text>
-          </Column>
+        <Column gap="none">
+          <Text variant="heading" numberOfLines={2}>
+            {place.name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {describePlace(place)}
+          </Text>
+        </Column>
+        <Row gap="xs">
+          <Row grow wrap gap="xs">
+            {place.tier && <GuideBadge tier={place.tier} />}
+            <BudgetPill budget={place.budget} />
+            <RatingPill rating={place.rating} count={place.reviewCount} />
+            {place.fits.map((fit) => (
+              <DietPill key={fit.diet} fit={fit} />
+            ))}
+          </Row>
           {mark}
-        </Row>
-        <Row wrap gap="xs">
-          {place.tier && <GuideBadge tier={place.tier} />}
-          <BudgetPill budget={place.budget} />
-          <RatingPill rating={place.rating} count={place.reviewCount} />
-          {place.fits.map((fit) => (
-            <DietPill key={fit.diet} fit={fit} />
-          ))}
         </Row>
       </Column>
     </Card>

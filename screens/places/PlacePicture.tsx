@@ -7,12 +7,21 @@ import { CuisineArtwork } from './artwork/CuisineArtwork';
 
 const ARTWORK_SIZES = { thumb: 84, full: 144 };
 
-type Props = { cover: PhotoKey | null; cuisines: Cuisine[]; size: PhotoSize };
+type Props = {
+  placeId: string;
+  cover: PhotoKey | null;
+  cuisines: Cuisine[];
+  size: PhotoSize;
+};
 
 /** A diner's photo, or else our drawing of the cuisine. */
-export function PlacePicture({ cover, cuisines, size }: Props) {
+export function PlacePicture({ placeId, cover, cuisines, size }: Props) {
   const artwork = (
-    <CuisineArtwork cuisine={cuisines[0]} size={ARTWORK_SIZES[size]} />
+    <CuisineArtwork
+      placeId={placeId}
+      cuisine={cuisines[0]}
+      size={ARTWORK_SIZES[size]}
+    />
   );
   return cover ? (
     <StoredPhoto

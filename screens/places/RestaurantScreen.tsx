@@ -50,6 +50,7 @@ export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
       footer={<PlanButtons restaurantId={restaurantId} />}
     >
       <PlacePicture
+        placeId={place.id}
         size="full"
         cover={reviews.cover}
         cuisines={place.cuisines}

@@ -25,7 +25,7 @@ export function SearchChips({ search }: { search: PlaceSearch }) {
 
   return (
     <Column gap="sm">
-      <Row wrap gap="xs">
+      <Row wrap>
         {FILTER_MENUS.map((menu) => (
           <Chip
             key={menu.title}
@@ -36,7 +36,7 @@ export function SearchChips({ search }: { search: PlaceSearch }) {
         ))}
       </Row>
       {criteria.length > 0 && (
-        <Row wrap gap="xs">
+        <Row wrap>
           {criteria.map((criterion) => (
             <Chip
               key={keyOf(criterion)}

@@ -1,13 +1,15 @@
 import { keyOf, type Criterion } from '../criteria';
 import { isStarred } from '../guide';
 import { pushUnder } from '../pushUnder';
+import { both, either, sizeOf, type Bits } from './bits';
 import type { Entry } from './entry';
 import type { Loosening } from './reply';
+import type { Ranking } from './searchIndex';
 
 type Test = (entry: Entry) => boolean;
 
 /** Met by a place that meets any of its criteria. A result meets every condition. */
-export type Condition = { criteria: Criterion[]; isMetBy: Test };
+type Condition = { criteria: Criterion[]; metBy: Bits };
 
 /** Two of one of these kinds are alternatives. Two diets are both needed. */
 const ALTERNATIVES: Criterion['kind'][] = [
@@ -20,10 +22,8 @@ const ALTERNATIVES: Criterion['kind'][] = [
 
 const MOST_LOOSENINGS = 3;
 
-function testOf({ kind, value }: Criterion, named: Set<string>): Test {
+function testOf({ kind, value }: Exclude<Criterion, { kind: 'name' }>): Test {
   switch (kind) {
-    case 'name':
-      return ({ place }) => named.has(place.id);
     case 'area':
       return ({ place }) => place.areas.includes(value);
     case 'notArea':
@@ -55,48 +55,68 @@ function testOf({ kind, value }: Criterion, named: Set<string>): Test {
   }
 }
 
-export function conditionsOf(
-  criteria: Criterion[],
-  named: Set<string>,
-): Condition[] {
+type SetOf = (criterion: Criterion) => Bits;
+
+export const holdersOf =
+  (ranking: Ranking, named: Bits): SetOf =>
+  (criterion) =>
+    criterion.kind === 'name'
+      ? named
+      : ranking.where(keyOf(criterion), testOf(criterion));
+
+export function conditionsOf(criteria: Criterion[], setOf: SetOf): Condition[] {
   const groups = new Map<string, Criterion[]>();
-  for (const criterion of criteria) {
-    const group = ALTERNATIVES.includes(criterion.kind)
-      ? criterion.kind
-      : keyOf(criterion);
-    pushUnder(groups, group, criterion);
-  }
+  for (const each of criteria)
+    pushUnder(
+      groups,
+      ALTERNATIVES.includes(each.kind) ? each.kind : keyOf(each),
+      each,
+    );
   return [...groups.values()].map((group) => ({
     criteria: group,
-    isMetBy: group
-      .map((criterion) => testOf(criterion, named))
-      .reduce((either, or) => (entry) => either(entry) || or(entry)),
+    metBy: group.map(setOf).reduce(either),
   }));
 }
 
-/** The smallest sets of chips whose removal finds something. A diet is the last thing to give up. */
-export function findLoosenings(
-  entries: Entry[],
-  conditions: Condition[],
-): Loosening[] {
-  const byChips = new Map<string, Loosening>();
-  let fewest = Infinity;
-  for (const entry of entries) {
-    const unmet = conditions.filter(({ isMetBy }) => !isMetBy(entry));
-    if (unmet.length > fewest) continue;
-    if (unmet.length < fewest) byChips.clear();
-    fewest = unmet.length;
-    const key = unmet.map((condition) => conditions.indexOf(condition)).join();
-    const loosening = byChips.get(key) ?? {
-      drop: unmet.flatMap(({ criteria }) => criteria),
-      count: 0,
-    };
-    loosening.count++;
-    byChips.set(key, loosening);
+export const meeting = (conditions: Condition[], pool: Bits) =>
+  conditions.reduce((left, { metBy }) => both(left, metBy), pool);
+
+const hasDiet = (criteria: Criterion[]) =>
+  Number(criteria.some(({ kind }) => kind === 'diet'));
+
+/** Keeps each condition in turn, unless it would leave nothing. */
+function loosen(conditions: Condition[], pool: Bits): Loosening {
+  const drop: Criterion[] = [];
+  for (const { criteria, metBy } of conditions) {
+    const left = both(pool, metBy);
+    if (left.some(Boolean)) pool = left;
+    else drop.push(...criteria);
   }
-  const dropsDiet = ({ drop }: Loosening) =>
-    Number(drop.some(({ kind }) => kind === 'diet'));
-  return [...byChips.values()]
-    .sort((a, b) => dropsDiet(a) - dropsDiet(b) || a.count - b.count)
+  return { drop, count: sizeOf(pool) };
+}
+
+/** Ways to find something by removing a few chips. A diet is the last thing to give up. */
+export function findLoosenings(
+  conditions: Condition[],
+  pool: Bits,
+): Loosening[] {
+  const dietsFirst = [...conditions].sort(
+    (a, b) => hasDiet(b.criteria) - hasDiet(a.criteria),
+  );
+  const ways = conditions.map((last) =>
+    loosen([...dietsFirst.filter((each) => each !== last), last], pool),
+  );
+  return [
+    ...new Map(
+      ways.map((way) => [way.drop.map(keyOf).sort().join(), way]),
+    ).values(),
+  ]
+    .filter(({ count }) => count > 0)
+    .sort(
+      (a, b) =>
+        hasDiet(a.drop) - hasDiet(b.drop) ||
+        a.drop.length - b.drop.length ||
+        a.count - b.count,
+    )
     .slice(0, MOST_LOOSENINGS);
 }

@@ -19,45 +19,36 @@ export function createNameIndex(places: Searchable[]) {
   });
   index.addAll(places);
 
-  const idsOf = (words: string, options?: SearchOptions) =>
-    new Set<string>(index.search(words, options).map(({ id }) => id));
+  const idsOf = (words: string, options?: SearchOptions): string[] =>
+    index.search(words, { fields: ['name'], ...options }).map(({ id }) => id);
 
-  function holdersOf(word: string): Set<string> {
-    const fields = ['name'];
-    const ids = idsOf(word, { fields, prefix: word.length >= SHORTEST_PREFIX });
-    return ids.size > 0 || word.length < SHORTEST_MISSPELLING
+  function idsWith(word: string): string[] {
+    const ids = idsOf(word, { prefix: word.length >= SHORTEST_PREFIX });
+    return ids.length > 0 || word.length < SHORTEST_MISSPELLING
       ? ids
-      : idsOf(word, { fields, fuzzy: 0.2, maxFuzzy: 2 });
+      : idsOf(word, { fuzzy: 0.2, maxFuzzy: 2 });
   }
 
-  // Cravings come from the vocabulary, which bounds this.
-  const knownFor = new Map<string, Set<string>>();
-
   return {
-    /** The places that hold every word that any name holds, and those words. */
-    named(words: string[]): { ids: Set<string>; words: string[] } {
+    /** Sets aside the words that are in no name, and finds the places with all the rest. */
+    named(words: string[]): { ids: string[]; words: string[] } {
       const hits = words
-        .map((word) => ({ word, ids: holdersOf(word) }))
+        .map((word) => ({ word, ids: new Set(idsWith(word)) }))
         .filter(({ ids }) => ids.size > 0);
       const inAll = [...(hits[0]?.ids ?? [])].filter((id) =>
         hits.every(({ ids }) => ids.has(id)),
       );
-      const runTogether =
-        words.length > 1
-          ? [...idsOf(words.join(''), { fields: ['name'] })]
-          : [];
+      const runTogether = words.length > 1 ? idsOf(words.join('')) : [];
       if (runTogether.length > 0 && hits.length < words.length)
-        return { ids: new Set(runTogether), words };
-      const ids = new Set([...inAll, ...runTogether]);
-      return { ids, words: ids.size > 0 ? hits.map(({ word }) => word) : [] };
+        return { ids: runTogether, words };
+      const ids = inAll.concat(runTogether);
+      return { ids, words: ids.length > 0 ? hits.map(({ word }) => word) : [] };
     },
 
-    knownFor(craving: string): Set<string> {
-      const ids =
-        knownFor.get(craving) ??
-        idsOf(craving.replace(/s$/, ''), { prefix: craving.length > 3 });
-      knownFor.set(craving, ids);
-      return ids;
-    },
+    knownFor: (dish: string) =>
+      idsOf(dish.replace(/s$/, ''), {
+        fields: ['name', 'serves'],
+        prefix: dish.length > SHORTEST_PREFIX,
+      }),
   };
 }

@@ -1,44 +1,36 @@
 import type { SearchRequest } from '../commands';
-import { keyOf, type Criterion } from '../criteria';
+import { keyOf } from '../criteria';
 import type { Diet } from '../diets';
 import { GUIDE_TIERS } from '../guide';
-import { conditionsOf, findLoosenings, type Condition } from './conditions';
-import { summaryOf, type Entry } from './entry';
+import { both, either, firstOf, sizeOf, without, type Bits } from './bits';
+import { conditionsOf, findLoosenings, holdersOf, meeting } from './conditions';
+import { summaryOf } from './entry';
 import type { SearchReply } from './reply';
-import type { SearchIndex } from './searchIndex';
+import type { Ranking, SearchIndex } from './searchIndex';
 
 const PAGE_SIZE = 20;
 
-/** Moves some to the front, and otherwise keeps the order. */
-function favour(
-  entries: Entry[],
-  isFavoured: (entry: Entry) => boolean,
-): Entry[] {
-  const first: Entry[] = [];
-  const rest: Entry[] = [];
-  for (const entry of entries) (isFavoured(entry) ? first : rest).push(entry);
-  return first.concat(rest);
-}
-
-/** Sure diets come first, then places known for the dish, each in the order of the ranking. */
-function order(found: Entry[], diets: Diet[], knownFor: Set<string>[]) {
-  if (knownFor.length > 0)
-    found = favour(found, ({ place }) =>
-      knownFor.some((ids) => ids.has(place.id)),
-    );
-  if (diets.length === 0) return found;
-  return favour(found, ({ fits }) =>
-    fits.every(
-      ({ diet, basis }) => basis !== 'likely' || !diets.includes(diet),
-    ),
+/** The first places in the ranking, once each preference in turn has moved its own to the front. */
+function bestOf(
+  found: Bits,
+  [preferred, ...rest]: Bits[],
+  count: number,
+): number[] {
+  if (count === 0 || !found.some(Boolean)) return [];
+  if (!preferred) return firstOf(found, count);
+  const front = bestOf(both(found, preferred), rest, count);
+  return front.concat(
+    bestOf(without(found, preferred), rest, count - front.length),
   );
 }
 
-const meeting = (conditions: Condition[], entries: Entry[]) =>
-  conditions.reduce((left, { isMetBy }) => left.filter(isMetBy), entries);
+const sureOf = (ranking: Ranking, wanted: Diet) =>
+  ranking.where(`sure:${wanted}`, ({ fits }) =>
+    fits.some(({ diet, basis }) => diet === wanted && basis !== 'likely'),
+  );
 
 function understand(
-  { readQuery, names }: SearchIndex,
+  { readQuery, names, ranking }: SearchIndex,
   { text, dropped }: SearchRequest,
 ) {
   const { criteria, nameWords, cravings } = readQuery(text);
@@ -49,8 +41,12 @@ function understand(
   return {
     understood: criteria.filter((each) => !dropped.includes(keyOf(each))),
     unmatched,
-    namedIds: ids,
-    knownFor: cravings.map(names.knownFor),
+    named: ranking.withIds(ids),
+    craved: cravings.map((dish) =>
+      ranking.remembered(`dish:${dish}`, () =>
+        ranking.withIds(names.knownFor(dish)),
+      ),
+    ),
     isGibberish: unmatched !== '' && criteria.length + cravings.length === 0,
   };
 }
@@ -59,43 +55,50 @@ export function search(
   index: SearchIndex,
   request: SearchRequest,
 ): SearchReply {
+  const { ranking } = index;
   const { text, filters, byTier, offset } = request;
-  const { understood, unmatched, namedIds, knownFor, isGibberish } = understand(
+  const { understood, unmatched, named, craved, isGibberish } = understand(
     index,
     request,
   );
+  const setOf = holdersOf(ranking, named);
   const dietary = [...understood, ...filters].filter(
     (each) => each.kind === 'diet',
   );
-  const diets = dietary.map(({ value }) => value);
+  const diets = [...new Set(dietary.map(({ value }) => value))];
 
-  let pool = isGibberish ? [] : index.entries;
-  if (byTier) pool = pool.filter(({ place }) => place.tier);
-
+  const scope = byTier ? setOf({ kind: 'guide', value: 'any' }) : ranking.all;
+  const pool = isGibberish ? ranking.withIds([]) : scope;
   // Kept apart, so that a filter can only narrow what was typed.
   const conditions = [understood, filters].flatMap((each) =>
-    conditionsOf(each, namedIds),
+    conditionsOf(each, setOf),
   );
-  let found = order(meeting(conditions, pool), diets, knownFor);
-
-  // "Manila House" is in Taguig, so a place with the very name leads, however that was read.
+  // "Manila House" is in Taguig, so a place with the very name is found, however that was read.
   const namesakes = meeting(
-    conditionsOf([...dietary, ...filters], namedIds),
-    index.namesakesOf(text),
+    conditionsOf([...dietary, ...filters], setOf),
+    both(scope, ranking.withIds(index.namesakesOf(text))),
   );
-  if (namesakes.length > 0) found = [...new Set([...namesakes, ...found])];
-  if (byTier)
-    found = GUIDE_TIERS.flatMap((tier) =>
-      found.filter(({ place }) => place.tier === tier),
-    );
+  const found = either(meeting(conditions, pool), namesakes);
 
+  const preferences = [
+    ...(byTier
+      ? GUIDE_TIERS.map((value) => setOf({ kind: 'guide', value }))
+      : []),
+    namesakes,
+    ...diets.map((diet) => sureOf(ranking, diet)),
+    ...craved,
+  ];
+  const total = sizeOf(found);
   const end = offset + PAGE_SIZE;
   return {
-    results: found.slice(offset, end).map((entry) => summaryOf(entry, diets)),
-    total: found.length,
-    nextOffset: end < found.length ? end : null,
+    results: bestOf(found, preferences, end)
+      .slice(offset)
+      .flatMap((position) => ranking.entries[position] ?? [])
+      .map((entry) => summaryOf(entry, diets)),
+    total,
+    nextOffset: end < total ? end : null,
     understood,
     unmatched,
-    loosenings: found.length > 0 ? [] : findLoosenings(pool, conditions),
+    loosenings: total > 0 ? [] : findLoosenings(conditions, pool),
   };
 }

@@ -1,5 +1,6 @@
 import { pushUnder } from '../pushUnder';
 import { createQueryReader } from '../query/readQuery';
+import { bitsOf, type Bits } from './bits';
 import { entryOf, nameKeyOf, type Entry, type Searchable } from './entry';
 import { createNameIndex } from './names';
 
@@ -11,27 +12,62 @@ const bestFirst = (a: Entry, b: Entry) =>
   alphabetically(a.nameKey, b.nameKey) ||
   alphabetically(a.place.id, b.place.id);
 
-export function createSearchIndex(places: Searchable[]) {
-  const entries = places.map(entryOf).sort(bestFirst);
-  const byId = new Map(entries.map((entry) => [entry.place.id, entry]));
-  const byName = new Map<string, Entry[]>();
-  for (const entry of entries) pushUnder(byName, entry.nameKey, entry);
-  byName.delete('');
+/** The places, best first, and sets of them. */
+function rank(unranked: Iterable<Entry>) {
+  const entries = [...unranked].sort(bestFirst);
+  const positions = new Map(entries.map(({ place }, at) => [place.id, at]));
+  const sets = new Map<string, Bits>();
+
+  function remembered(key: string, workOut: () => Bits): Bits {
+    const bits = sets.get(key) ?? workOut();
+    sets.set(key, bits);
+    return bits;
+  }
 
   return {
-    /** Best first. */
     entries,
+    all: bitsOf(entries.length, entries, (_entry, at) => at),
+    withIds: (ids: string[]) =>
+      bitsOf(entries.length, ids, (id) => positions.get(id)),
+    /** Works a set out once. Keys must come from a fixed list, never from typed text. */
+    remembered,
+    where: (key: string, test: (entry: Entry) => boolean) =>
+      remembered(key, () =>
+        bitsOf(entries.length, entries, (entry, at) =>
+          test(entry) ? at : undefined,
+        ),
+      ),
+  };
+}
+
+export type Ranking = ReturnType<typeof rank>;
+
+export function createSearchIndex(places: Searchable[]) {
+  const byId = new Map(places.map((place) => [place.id, entryOf(place)]));
+  const idsByName = new Map<string, string[]>();
+  for (const [id, { nameKey }] of byId)
+    if (nameKey) pushUnder(idsByName, nameKey, id);
+
+  const index = {
+    ranking: rank(byId.values()),
     names: createNameIndex(places),
     readQuery: createQueryReader(places.map(({ name }) => name)),
-    namesakesOf: (text: string) =>
-      byName.get(nameKeyOf(text))?.sort(bestFirst) ?? [],
-    /** Takes in new reviews. Places and their names change only with a new index. */
-    update(changed: Searchable[]): void {
-      for (const place of changed)
-        Object.assign(byId.get(place.id) ?? {}, entryOf(place));
-      if (changed.length > 0) entries.sort(bestFirst);
+    namesakesOf: (text: string) => idsByName.get(nameKeyOf(text)) ?? [],
+
+    /** All else about a place changes only with a new index. */
+    takeReviews(changed: Pick<Searchable, 'id' | 'reviews'>[]): void {
+      let isNews = false;
+      for (const { id, reviews } of changed) {
+        const place = byId.get(id)?.place;
+        if (!place || JSON.stringify(place.reviews) === JSON.stringify(reviews))
+          continue;
+        byId.set(id, entryOf({ ...place, reviews }));
+        isNews = true;
+      }
+      if (isNews) index.ranking = rank(byId.values());
     },
   };
+  return index;
 }
 
 export type SearchIndex = ReturnType<typeof createSearchIndex>;

@@ -2,58 +2,67 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { sum } from '@/lib/money';
 import type { Cuisine } from '@/lib/places/cuisines';
-import { grounds, inks, type Ground } from '@/theme/artwork';
+import { grounds, inks } from '@/theme/artwork';
 import { DRAWINGS, type Stroke } from './drawings';
 
-type Scene = [keyof typeof DRAWINGS, Ground];
-
-const SCENES: Record<Cuisine, Scene> = {
-  filipino: ['bananaLeaf', 'ember'],
-  japanese: ['sushi', 'indigo'],
-  korean: ['riceBowl', 'wine'],
-  chinese: ['dumplings', 'wine'],
-  italian: ['pizza', 'forest'],
-  american: ['burger', 'indigo'],
-  cafe: ['cup', 'forest'],
-  seafood: ['fish', 'lagoon'],
-  steakhouse: ['steak', 'wine'],
-  spanish: ['paella', 'ember'],
-  thai: ['curry', 'plum'],
-  vietnamese: ['noodles', 'forest'],
-  indian: ['curry', 'wine'],
-  mexican: ['taco', 'lagoon'],
-  french: ['wineAndCheese', 'indigo'],
-  'middle-eastern': ['skewers', 'plum'],
-  mediterranean: ['skewers', 'lagoon'],
-  pizza: ['pizza', 'wine'],
-  burger: ['burger', 'lagoon'],
-  chicken: ['drumstick', 'wine'],
-  barbecue: ['skewers', 'slate'],
-  dessert: ['iceCream', 'plum'],
-  taiwanese: ['dumplings', 'lagoon'],
-  singaporean: ['noodles', 'plum'],
-  malaysian: ['curry', 'lagoon'],
-  indonesian: ['skewers', 'forest'],
-  greek: ['skewers', 'indigo'],
-  'latin-american': ['steak', 'forest'],
-  asian: ['noodles', 'lagoon'],
-  european: ['wineAndCheese', 'plum'],
-  contemporary: ['cloche', 'plum'],
-  international: ['plate', 'slate'],
+const SUBJECTS: Record<Cuisine, keyof typeof DRAWINGS> = {
+  filipino: 'bananaLeaf',
+  japanese: 'sushi',
+  korean: 'riceBowl',
+  chinese: 'dumplings',
+  italian: 'pizza',
+  american: 'burger',
+  cafe: 'cup',
+  seafood: 'fish',
+  steakhouse: 'steak',
+  spanish: 'paella',
+  thai: 'curry',
+  vietnamese: 'noodles',
+  indian: 'curry',
+  mexican: 'taco',
+  french: 'wineAndCheese',
+  'middle-eastern': 'skewers',
+  mediterranean: 'skewers',
+  pizza: 'pizza',
+  burger: 'burger',
+  chicken: 'drumstick',
+  barbecue: 'skewers',
+  dessert: 'iceCream',
+  taiwanese: 'dumplings',
+  singaporean: 'noodles',
+  malaysian: 'curry',
+  indonesian: 'skewers',
+  greek: 'skewers',
+  'latin-american': 'steak',
+  asian: 'noodles',
+  european: 'wineAndCheese',
+  contemporary: 'cloche',
+  international: 'plate',
 };
 
-type Props = { cuisine: Cuisine | undefined; size: number };
+/** Each place keeps one colour, so that a list of one cuisine does not all look alike. */
+const groundOf = (placeId: string) =>
+  grounds[
+    sum([...placeId].map((letter) => letter.charCodeAt(0))) % grounds.length
+  ] ?? grounds[0];
+
+type Props = { placeId: string; cuisine: Cuisine | undefined; size: number };
 
 /** Fills its parent. */
 export const CuisineArtwork = memo(function CuisineArtwork({
+  placeId,
   cuisine = 'international',
   size,
 }: Props) {
-  const [drawing, ground] = SCENES[cuisine];
-  const strokes: Stroke[] = DRAWINGS[drawing];
+  const strokes: Stroke[] = DRAWINGS[SUBJECTS[cuisine]];
   return (
-    <LinearGradient aria-hidden colors={grounds[ground]} style={styles.ground}>
+    <LinearGradient
+      aria-hidden
+      colors={groundOf(placeId)}
+      style={styles.ground}
+    >
       <Svg width={size} height={size} viewBox="0 0 100 100">
         {strokes.map(([ink, path, width], index) => (
           <Path
