@@ -31,6 +31,8 @@ function platform(name) {
 }
 
 module.exports = {
+  // React Query keeps an answer for five minutes, on a timer.
+  forceExit: true,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map(platform),
 };

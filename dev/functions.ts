@@ -1,4 +1,5 @@
 import './stack/noMetadata';
+import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 import type { Server } from '@/functions/core/server';
 import { createFunctions } from '@/functions/createFunctions';
@@ -22,6 +23,12 @@ module.exports = {
     await sweep(localServer());
     response.end();
   }),
-  // For the benchmark that prices a dinner.
+  // For the benchmarks: the baseline of a call, and the price of a dinner.
+  bareWrite: onRequest(async (_request, response) => {
+    await getFirestore(localServer().auth.app)
+      .doc('bench/counter')
+      .set({ at: Date.now() });
+    response.end();
+  }),
   usage: onRequest((_request, response) => void response.json(usage)),
 };

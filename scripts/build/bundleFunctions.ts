@@ -46,5 +46,4 @@ export async function bundleFunctions(entry: string, folder: string) {
   await Promise.all(
     outputFiles.map(({ path, contents }) => writeFile(path, contents)),
   );
-  return { sources: Object.keys(metafile.inputs) };
 }

@@ -8,6 +8,7 @@ import { online } from '@/services/connection';
 import { openAccountData } from '@/services/data/accountData';
 import { splitPath } from '@/services/data/overlay';
 import { beginLaunch } from '@/services/launch';
+import { openedLink } from '@/services/openedLink';
 import { session } from '@/services/session';
 import { storage } from '@/services/storage';
 
@@ -99,5 +100,6 @@ export function renderApp({
 
 afterEach(() => {
   session.get()?.close();
+  openedLink.set(null);
   return storage.clear();
 });

@@ -1,0 +1,157 @@
+import '@/dev/stack/noMetadata';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { meterStore } from '@/dev/stack/meter';
+import { dispatch } from '@/functions/dispatch';
+import { COMMANDS } from '@/lib/commands';
+import { Refusal } from '@/lib/refusal';
+import { everyDocument } from '../support/account';
+import { createActors, senderFor } from '../support/actors';
+import { callOverHttp } from '../support/callOverHttp';
+import { sendEveryCommand } from '../support/everyCommand';
+import { createTestServer } from '../support/testServer';
+
+const TOO_LONG = 'x'.repeat(12_000_000);
+const JUNK = {
+  string: [7, TOO_LONG],
+  number: ['7', 1e18],
+  boolean: ['yes'],
+  object: [true],
+};
+
+function malformed(input) {
+  const withJunk = Object.entries(input).flatMap(([field, value]) =>
+    [
+      ...JUNK[typeof value],
+      ...(field.endsWith('Id') ? ['a/b', '', '__proto__', 'constructor'] : []),
+    ].map((junk) => ({ ...input, [field]: junk })),
+  );
+  return [undefined, null, 'text', [], ...withJunk];
+}
+
+test('every command refuses the wrong sender and malformed input, and is safe to repeat', async (t) => {
+  const usage = { reads: 0, writes: 0 };
+  const unmetered = createTestServer(t);
+  const server = { ...unmetered, store: meterStore(unmetered.store, usage) };
+  const [stranger, ...people] = await createActors(
+    server,
+    'Stranger',
+    'Ana',
+    'Ben',
+    'Cai',
+    'Dan',
+  );
+  const tried = new Set();
+
+  // A repeated scan is read again, so it does count against the hourly limit.
+  const everythingButCounters = async () =>
+    Object.entries(await everyDocument(server)).filter(
+      ([path]) => !path.startsWith('counters/'),
+    );
+
+  async function assertRefused(why, sending, code) {
+    const before = usage.writes;
+    const refusal = await sending.then(
+      () => assert.fail(`${why}: not refused`),
+      (error) => error,
+    );
+    assert.ok(refusal instanceof Refusal, `${why}: ${refusal}`);
+    assert.match(refusal.message, /^[A-Z].{8,200}$/, why);
+    assert.match(refusal.code, code, why);
+    assert.equal(usage.writes, before, `${why}: something changed`);
+  }
+
+  async function guard(sender, name, input, { not, forAnyone } = {}) {
+    tried.add(name);
+    await t.test(`${name} is guarded`, async () => {
+      if (!COMMANDS[name].open)
+        await assertRefused(
+          'signed out',
+          senderFor(server, null)(name, input),
+          /unauthenticated/,
+        );
+      if (!forAnyone)
+        await assertRefused(
+          'a stranger',
+          stranger.send(name, input),
+          /permission-denied/,
+        );
+      if (not)
+        await assertRefused(
+          'the wrong role',
+          not.send(name, input),
+          /permission-denied/,
+        );
+      for (const bad of malformed(input)) {
+        await assertRefused(
+          `input ${JSON.stringify(bad)?.slice(0, 200)}`,
+          sender.send(name, bad),
+          /invalid-argument/,
+        );
+      }
+    });
+  }
+
+  async function step(sender, name, input, roles) {
+    await guard(sender, name, input, roles);
+    const requestId = crypto.randomUUID();
+    const reply = await sender.send(name, input, requestId);
+    await t.test(`${name} has one effect when repeated`, async () => {
+      const before = await everythingButCounters();
+      assert.deepEqual(await sender.send(name, input, requestId), reply);
+      assert.deepEqual(await everythingButCounters(), before);
+    });
+    return reply;
+  }
+
+  const { email } = stranger;
+  await step(stranger, 'sendSignInCode', { email }, { forAnyone: true });
+  await step(
+    stranger,
+    'checkSignInCode',
+    { email, code: server.mails[0].text.match(/\d{6}/)[0] },
+    { forAnyone: true },
+  );
+  // Sent for real, this one calls Apple.
+  await guard(
+    stranger,
+    'keepAppleToken',
+    { authorizationCode: 'abc' },
+    { forAnyone: true },
+  );
+  await sendEveryCommand(server, people, 3, step);
+  assert.deepEqual(
+    Object.keys(COMMANDS).filter((name) => !tried.has(name)),
+    [],
+  );
+});
+
+test('an envelope that names no command of this callable is refused', async (t) => {
+  const server = createTestServer(t);
+  const named = (name) => ({ name, requestId: 'a', input: { text: 'ramen' } });
+  for (const envelope of [
+    null,
+    'text',
+    {},
+    named('constructor'),
+    named('searchPlaces'),
+  ]) {
+    await assert.rejects(
+      dispatch(server, 'api', { uid: 'ana', address: '' }, envelope),
+      { code: 'invalid-argument' },
+    );
+  }
+});
+
+test('the callable takes an unverified address for signed out', async () => {
+  const statusFor = async (verified) =>
+    (
+      await callOverHttp(
+        'search',
+        { sub: 'ana', email_verified: verified },
+        'searchPlaces',
+        { text: 'ramen' },
+      )
+    ).status;
+  assert.deepEqual([await statusFor(false), await statusFor(true)], [401, 200]);
+});

@@ -1,0 +1,275 @@
+import { setBookingRequests } from '@/functions/outings/bookingContacts';
+import { loadCatalogue } from '@/functions/places/loadCatalogue';
+import { receiptOf } from '@/lib/bills/receipt';
+import { billDoc } from '@/lib/bills/refs';
+import { addMembers } from '@/lib/bills/start';
+import { groupDoc } from '@/lib/groups/refs';
+import { ballotDoc, planDoc } from '@/lib/plans/refs';
+import { pairingsOf } from '@/lib/plans/voting';
+import { shareDoc } from '@/lib/settle/refs';
+import { MINUTE } from '@/lib/time';
+import { previewOf } from './bills';
+import { drawReceipt } from './receipts';
+
+const RESTAURANT = 'locavore';
+const GUEST = 'guest-1';
+const FOR_ANYONE = { forAnyone: true };
+
+async function gather({ server, step, people }) {
+  const [ana, ben] = people;
+  const { groupId } = await step(
+    ana,
+    'createGroup',
+    { name: 'Office', type: 'office' },
+    FOR_ANYONE,
+  );
+  const { invite } = await server.store.get(groupDoc(groupId));
+  await step(ben, 'previewLink', { invite: invite.token }, FOR_ANYONE);
+  await step(ben, 'previewCode', { invite: invite.code }, FOR_ANYONE);
+  for (const person of people.slice(2))
+    await person.send('joinGroup', { invite: invite.token });
+  await step(ben, 'joinGroup', { invite: invite.token }, FOR_ANYONE);
+  await step(
+    ana,
+    'editGroup',
+    { groupId, name: 'Lunch crew', type: 'friends' },
+    { not: ben },
+  );
+  await step(ana, 'regenerateInvite', { groupId }, { not: ben });
+  return groupId;
+}
+
+async function decide({ server, step, people }, groupId) {
+  const [ana, ben, cai] = people;
+  const soon = (minutes) => server.clock.now() + minutes * MINUTE;
+  await step(ben, 'searchPlaces', { text: 'filipino in bgc' }, FOR_ANYONE);
+  const key = {
+    groupId,
+    ...(await step(ben, 'createPlan', { groupId, title: 'Dinner' })),
+  };
+  const atRevision = async () => ({
+    ...key,
+    revision: (await server.store.get(planDoc(key))).revision,
+  });
+  await step(ben, 'handOverPlan', { ...key, memberId: ana.uid }, { not: cai });
+  await step(ben, 'proposeRestaurant', { ...key, restaurantId: RESTAURANT });
+  await step(ben, 'proposeByName', { ...key, name: "Lola's" });
+  await step(ben, 'proposeDate', { ...key, startsAt: soon(25) });
+  const [{ id: optionId }, spare] = pairingsOf(
+    await server.store.get(planDoc(key)),
+  );
+  await step(
+    ben,
+    'removeProposal',
+    { ...key, proposalId: spare.restaurant.id },
+    { not: cai },
+  );
+  await step(
+    ana,
+    'setDeadline',
+    { ...key, voteDeadline: soon(20) },
+    { not: ben },
+  );
+  await step(ana, 'remindVoters', key);
+  await server.store.transact(async (tx) =>
+    people.forEach(({ uid }) =>
+      tx.set(ballotDoc(key, uid), { votes: { [optionId]: true }, at: 1 }),
+    ),
+  );
+  await step(ben, 'reportAnswer', key);
+  await step(
+    ana,
+    'pickOption',
+    { ...(await atRevision()), optionId },
+    { not: ben },
+  );
+  await step(
+    ana,
+    'reopenVoting',
+    { ...(await atRevision()), voteDeadline: soon(20) },
+    { not: ben },
+  );
+  await step(ana, 'closeVoting', await atRevision(), { not: ben });
+  return key;
+}
+
+async function book({ server, step, people: [ana, ben] }, key) {
+  const party = { ...key, partySize: 8, note: '' };
+  await step(ana, 'remindRsvps', key);
+  await step(ana, 'addNamedGuest', { ...key, name: 'Tita' }, { not: ben });
+  const [guest] = (await server.store.get(planDoc(key))).namedGuests;
+  await step(
+    ana,
+    'removeNamedGuest',
+    { ...key, guestId: guest.id },
+    { not: ben },
+  );
+  await setBookingRequests(server, RESTAURANT, 'tables@restaurant.example');
+  await step(ana, 'requestBooking', party, { not: ben });
+  await step(ana, 'changeBooking', { ...party, partySize: 9 }, { not: ben });
+  await step(ana, 'withdrawBooking', key, { not: ben });
+  await setBookingRequests(server, RESTAURANT, null);
+  await step(ana, 'markBooked', party, { not: ben });
+}
+
+async function split({ server, step, people, lines, photo }, key) {
+  const [ana, ben] = people;
+  const changes = [
+    ...addMembers(people.map(({ uid }) => uid)),
+    { kind: 'addGuest', dinerId: GUEST, name: 'Tita', hostId: null },
+  ];
+  const draft = {
+    ...key,
+    title: 'Dinner',
+    mode: 'itemized',
+    total: null,
+    final: false,
+    changes,
+  };
+  await step(ana, 'deleteBill', await ana.send('createBill', draft), {
+    not: ben,
+  });
+  const { billId } = await step(ana, 'createBill', draft);
+  const read = () => server.store.get(billDoc(billId));
+  await step(
+    ana,
+    'cancelScan',
+    { billId, revision: (await read()).revision },
+    { not: ben },
+  );
+  await step(ana, 'scanReceipt', { billId, photos: [photo] }, { not: ben });
+  const base = receiptOf(await read());
+  await step(
+    ana,
+    'saveReceipt',
+    {
+      billId,
+      base,
+      mine: { ...base, lines, printedSubtotal: null, amountDue: null },
+    },
+    { not: ben },
+  );
+  await step(ben, 'seatClaimers', { billId });
+  await step(ana, 'remindClaims', { billId });
+  await step(
+    ana,
+    'changeBill',
+    {
+      billId,
+      changes: lines.map(({ id }) => ({
+        kind: 'everyone',
+        lineId: id,
+        on: true,
+      })),
+    },
+    { not: ben },
+  );
+  await step(ana, 'finalizeBill', await previewOf(server, billId), {
+    not: ben,
+  });
+  return billId;
+}
+
+async function settle(
+  { server, step, people: [ana, ben, cai], photo },
+  billId,
+) {
+  const bensShare = async () => ({
+    billId,
+    dinerId: ben.uid,
+    revision: (await server.store.get(shareDoc(billId, ben.uid))).revision,
+  });
+  await step(ana, 'setPaymentQr', { photo }, FOR_ANYONE);
+  await step(ana, 'getGuestLink', { billId, dinerId: GUEST }, { not: ben });
+  await step(ana, 'remindDebts', { billId });
+  await step(ben, 'markPaid', await bensShare(), { not: cai });
+  await step(ben, 'undoPaid', await bensShare(), { not: cai });
+  await ben.send('markPaid', await bensShare());
+  await step(ana, 'markNotReceived', await bensShare(), { not: cai });
+  await step(ana, 'markReceived', await bensShare(), { not: cai });
+  await step(ana, 'undoReceived', await bensShare(), { not: cai });
+  await step(
+    ana,
+    'reopenBill',
+    { billId, revision: (await server.store.get(billDoc(billId))).revision },
+    { not: ben },
+  );
+}
+
+async function review({ server, step, people: [ana, ben, cai], photo }, key) {
+  const { lat, lng } = (await server.store.get(planDoc(key))).decision
+    .restaurant.listing;
+  server.advance(30 * MINUTE);
+  await step(ben, 'checkIn', { ...key, lat, lng });
+  await step(cai, 'askToVerify', key);
+  await step(
+    ana,
+    'markAttendance',
+    { ...key, memberId: cai.uid, attended: true },
+    { not: cai },
+  );
+  const { photoId } = await step(ben, 'addReviewPhoto', { photo }, FOR_ANYONE);
+  const opinion = {
+    food: 5,
+    ambience: 4,
+    service: 3,
+    text: 'Sarap!',
+    diets: [],
+    photoIds: [],
+  };
+  const { reviewId } = await step(
+    ben,
+    'postReview',
+    { ...key, opinion: { ...opinion, photoIds: [photoId] } },
+    { not: ana },
+  );
+  await step(
+    ben,
+    'editReview',
+    { reviewId, revision: 0, opinion },
+    { not: ana },
+  );
+  await step(cai, 'reportReview', { reviewId, reason: 'spam' }, FOR_ANYONE);
+  await step(ben, 'deleteReview', { reviewId }, { not: ana });
+  await cai.send('postReview', { ...key, opinion });
+  await step(cai, 'deleteMyReviews', {}, FOR_ANYONE);
+}
+
+async function disperse(
+  { step, people: [ana, ben, cai] },
+  { groupId, planId },
+) {
+  await step(ana, 'cancelPlan', { groupId, planId }, { not: ben });
+  await step(ana, 'removeMember', { groupId, memberId: cai.uid }, { not: ben });
+  await step(
+    ana,
+    'handOverGroup',
+    { groupId, memberId: ben.uid },
+    { not: ben },
+  );
+  await step(ana, 'leaveGroup', { groupId });
+  await step(ben, 'deleteAccount', { confirmed: true }, FOR_ANYONE);
+}
+
+/**
+ * One group's life, which sends each command at a moment when it should work.
+ * `step(sender, name, input, {not, forAnyone})` sends it; `not` is a member in the wrong role.
+ */
+export async function sendEveryCommand(server, people, lineCount, step) {
+  await loadCatalogue(server);
+  const lines = Array.from({ length: lineCount }, (_, index) => ({
+    id: `line-${index}`,
+    label: `Dish ${index}`,
+    qty: 1,
+    total: 100_01 + index,
+  }));
+  const photo = (
+    await drawReceipt({ items: [{ label: 'Sisig', qty: 1, total: 380_00 }] })
+  ).toString('base64');
+  const story = { server, step, people, lines, photo };
+  const key = await decide(story, await gather(story));
+  await book(story, key);
+  await settle(story, await split(story, key));
+  await review(story, key);
+  await disperse(story, key);
+}
