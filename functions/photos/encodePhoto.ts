@@ -7,7 +7,7 @@ import type { EncodedPhoto } from './photoStore';
 const STORED_BYTES = 300_000;
 const FORMATS = ['jpeg', 'png', 'webp'];
 
-const unreadable = () =>
+export const refuseDamagedPhoto = () =>
   refuse(
     'invalid-argument',
     'That file is damaged, or is not a JPEG, PNG or WebP photo.',
@@ -15,7 +15,7 @@ const unreadable = () =>
 
 /** Checks an upload's header against the limits, before any pixel is decoded. */
 export async function openPhoto(bytes: Buffer): Promise<Sharp> {
-  if (bytes.length === 0) unreadable();
+  if (bytes.length === 0) refuseDamagedPhoto();
   if (bytes.length > LIMITS.photoBytes)
     refuse('resource-exhausted', 'A photo can be at most 8 MB.');
   // A native module: loaded on first use, so that cold starts do not pay for it.
@@ -25,8 +25,10 @@ export async function openPhoto(bytes: Buffer): Promise<Sharp> {
     limitInputPixels: false,
     failOn: 'truncated',
   });
-  const { format, width, height } = await image.metadata().catch(unreadable);
-  if (!FORMATS.includes(format)) unreadable();
+  const { format, width, height } = await image
+    .metadata()
+    .catch(refuseDamagedPhoto);
+  if (!FORMATS.includes(format)) refuseDamagedPhoto();
   if (width * height > LIMITS.photoPixels)
     refuse('resource-exhausted', 'A photo can be at most 50 megapixels.');
   return image.flatten({ background: 'white' });
@@ -59,6 +61,6 @@ export async function encodePhoto(
   const [full, thumb] = await Promise.all([
     fitWithin(image, longestSide),
     fitWithin(image, 480),
-  ]).catch(unreadable);
+  ]).catch(refuseDamagedPhoto);
   return { full, thumb };
 }

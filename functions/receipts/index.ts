@@ -1,5 +1,6 @@
 import { billDoc } from '@/lib/bills/refs';
 import { LIMITS } from '@/lib/limits';
+import { problemWith } from '@/lib/receipts/reading';
 import { refuse } from '@/lib/refusal';
 import { draftRunBy } from '../bills/access';
 import { applyReading } from '../bills/applyReading';
@@ -33,7 +34,8 @@ const scanReceipt: Handler<'scanReceipt'> = async (
   );
   // Loaded here so that no other function's cold start pays for the native modules.
   const { readReceipt } = await import('./readReceipt');
-  const { reading, problem } = await readReceipt(files);
+  const { reading } = await readReceipt(files);
+  const problem = problemWith(reading);
 
   return once(async (tx) => {
     const bill = await draftRunBy(tx, billId, uid);

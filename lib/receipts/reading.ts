@@ -20,3 +20,11 @@ export type ReceiptReading = {
   total: Centavos | null;
   confident: boolean;
 };
+
+/** Why a reading has no lines for a bill, or null. */
+export function problemWith({ items, total }: ReceiptReading): string | null {
+  if (items.length > 0) return null;
+  return total
+    ? 'We found a total in that photo, but no items that we could read. Scan the itemized bill from closer up, or type the lines in.'
+    : 'We found no receipt in that photo. Try again from closer up, or type the lines in.';
+}

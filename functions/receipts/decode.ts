@@ -1,0 +1,111 @@
+import { sum } from '@/lib/money';
+import { printOf, type Print, type Spelling } from '@/lib/receipts/print';
+import { median, rankBy } from '@/lib/receipts/ranking';
+
+/** What may stand in one narrow slice of a strip, likeliest first. Empty text is "nothing". */
+type Slice = Spelling[];
+
+const LEAST_CHANCE = 0.001;
+const MOST_SPELLINGS = 40;
+const SPACE_CHANCE = 0.05;
+
+function slicesOf(scores: Float32Array, alphabet: (string | null)[]): Slice[] {
+  const slices = [];
+  for (let start = 0; start < scores.length; start += alphabet.length) {
+    const slice = [{ text: '', chance: scores[start]! + 1e-6 }];
+    for (let index = 1; index < alphabet.length; index++) {
+      const chance = scores[start + index]!;
+      if (chance >= LEAST_CHANCE && alphabet[index])
+        slice.push({ text: alphabet[index]!, chance });
+    }
+    slices.push(rankBy(slice, ({ chance }) => chance));
+  }
+  return slices;
+}
+
+/** The likeliest characters, each with the slices that it spans. */
+function charactersOf(slices: Slice[]) {
+  const characters: (Spelling & { from: number; to: number })[] = [];
+  slices.forEach(([likeliest], at) => {
+    const { text, chance } = likeliest!;
+    const last = characters.at(-1);
+    if (last?.text === text && last.to === at - 1)
+      Object.assign(last, { to: at, chance: Math.max(chance, last.chance) });
+    else if (text.trim()) characters.push({ text, chance, from: at, to: at });
+  });
+  return characters;
+}
+
+/** The model learned mostly on Chinese, and leaves spaces out unless they are put back. */
+function markSpaces(slices: Slice[]): Slice[] {
+  const characters = charactersOf(slices);
+  const strides = characters.slice(1).map((next, index) => {
+    const last = characters[index]!;
+    return (next.from + next.to - last.from - last.to) / 2;
+  });
+  const pitch =
+    sum(strides.map((stride) => Math.min(stride, 1.5 * median(strides)))) /
+    strides.length;
+  const marked = [...slices];
+  strides.forEach((stride, index) => {
+    const [last, next] = [characters[index]!, characters[index + 1]!];
+    const between = slices.slice(last.to + 1, next.from).flat();
+    const hint = sum(
+      between.map(({ text, chance }) => (text === ' ' ? chance : 0)),
+    );
+    const letters = /[a-z]{2}/i.test(last.text + next.text);
+    if (
+      between.length > 0 &&
+      (stride > 1.9 * pitch ||
+        (hint > SPACE_CHANCE && (letters || stride > 1.4 * pitch)))
+    )
+      marked[Math.floor((last.to + next.from) / 2)] = [
+        { text: ' ', chance: 1 },
+      ];
+  });
+  return marked;
+}
+
+/** The likeliest texts. They differ only around figures, which arithmetic can later judge. */
+function spell(slices: Slice[]): Spelling[] {
+  let paths = [{ text: '', last: '', chance: 1 }];
+  for (const slice of slices) {
+    const options = slice.some(({ text }) => /[\d.-]/.test(text))
+      ? slice.slice(0, 6)
+      : slice.slice(0, 1);
+    const whole = sum(options.map(({ chance }) => chance));
+    const next = new Map<string, (typeof paths)[number]>();
+    for (const path of paths) {
+      for (const option of options) {
+        const repeats =
+          option.text === path.last ||
+          (option.text === ' ' && path.text.endsWith(' '));
+        const text = repeats ? path.text : path.text + option.text;
+        const key = `${text}\n${option.text}`;
+        const chance =
+          (path.chance * option.chance) / whole + (next.get(key)?.chance ?? 0);
+        next.set(key, { text, last: option.text, chance });
+      }
+    }
+    paths = rankBy(next.values(), ({ chance }) => chance).slice(
+      0,
+      MOST_SPELLINGS,
+    );
+  }
+  return paths
+    .filter(({ chance }) => chance >= paths[0]!.chance * LEAST_CHANCE)
+    .map(({ text, chance }) => ({ text: text.trim(), chance }));
+}
+
+/** Turns the recognizer's scores for each slice of a strip into text. */
+export function decodeStrip(
+  scores: Float32Array,
+  alphabet: (string | null)[],
+): Print {
+  const slices = slicesOf(scores, alphabet);
+  const certainties = charactersOf(slices).map(({ chance }) => chance);
+  return printOf(
+    spell(markSpaces(slices)),
+    sum(certainties) / certainties.length || 0,
+  );
+}

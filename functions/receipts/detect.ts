@@ -1,0 +1,87 @@
+import { turnBox, type Box } from '@/lib/receipts/layout/boxes';
+import type { Heat } from './blobs';
+import { loadModels, runModel } from './models';
+import { evenLighting, shrinkPage, type Page } from './page';
+import { findRegions, type Region } from './regions';
+import { straighten } from './straighten';
+
+/** The part of a page to search, and how to show it to the detector. */
+export type View = {
+  frame: Box;
+  zoom: number;
+  /** Extra height, which parts tightly spaced rows. */
+  stretch?: number;
+  evenLight?: boolean;
+};
+
+const GRID = 32;
+const MOST_PIXELS = 2_500_000;
+const LONGEST_SIDE = { across: 2048, down: 8192 };
+/** The detector's memory grows with its input, so a large view goes through in bands. */
+const BAND_PIXELS = 700_000;
+
+const toGrid = (length: number) =>
+  Math.max(1, Math.round(length / GRID)) * GRID;
+
+async function heatOf({ pixels, width, height }: Page): Promise<Heat> {
+  const { detector } = await loadModels();
+  const chances = new Float32Array(pixels.length);
+  const rows =
+    Math.ceil(height / Math.ceil(pixels.length / BAND_PIXELS) / GRID) * GRID;
+  for (let top = 0; top < height; top += rows) {
+    const from = Math.max(0, top - GRID) * width;
+    const tones = new Float32Array(
+      pixels.subarray(from, (top + rows + GRID) * width),
+    );
+    for (let at = 0; at < tones.length; at++)
+      tones[at] = (tones[at]! - 115) / 58;
+    const band = await runModel(detector, tones, width);
+    chances.set(band.subarray(top * width - from), top * width);
+  }
+  return { chances, width };
+}
+
+async function pictureOf(
+  page: Page,
+  { frame, zoom: wanted, stretch = 1, evenLight }: View,
+) {
+  const zoom = Math.min(
+    wanted,
+    Math.sqrt(MOST_PIXELS / (frame.width * frame.height * stretch)),
+    LONGEST_SIDE.across / frame.width,
+    LONGEST_SIDE.down / frame.height,
+  );
+  // Sampling skips pixels, so a page is first shrunk properly.
+  const source = zoom < 0.7 ? await shrinkPage(page, zoom * stretch) : page;
+  const scale = source.height / page.height;
+  const picture = straighten(
+    source,
+    {
+      x: (frame.x * source.width) / page.width,
+      y: frame.y * scale,
+      width: frame.width * scale,
+      height: frame.height * scale,
+      angle: frame.angle,
+      sag: 0,
+    },
+    toGrid(frame.width * zoom),
+    toGrid(frame.height * zoom * stretch),
+  );
+  return evenLight ? evenLighting(picture, GRID / 2) : picture;
+}
+
+/** Finds the phrases of print in a view, placed on the page. */
+export async function detectPrint(page: Page, view: View): Promise<Region[]> {
+  const { frame } = view;
+  const picture = await pictureOf(page, view);
+  return findRegions(await heatOf(picture), ({ x, y }) => ({
+    x: ((x + 0.5) / picture.width - 0.5) * frame.width,
+    y: ((y + 0.5) / picture.height - 0.5) * frame.height,
+  }))
+    .map((region) => turnBox(region, frame.angle))
+    .map((region) => ({
+      ...region,
+      x: region.x + frame.x,
+      y: region.y + frame.y,
+    }));
+}

@@ -1,0 +1,46 @@
+/** The words of a till, as opposed to those of a menu, each with the ways it is printed. */
+export const VOCABULARY = {
+  subtotal: 'subtotal subttl sbtl subtl subtot stotal sbttl subt',
+  sub: 'sub',
+  total: 'total totals ttl totl tot tl',
+  due: 'due payable owed',
+  balance: 'balance bal',
+  amount: 'amount amt',
+  gross: 'gross',
+  net: 'net excl exclusive excluding before pre',
+  with: 'with incl inclusive including included after inc w',
+  sales: 'sales sale purchase',
+  items: 'items item itm sold',
+  tax: 'tax taxes tx txtl gst hst pst',
+  vat: 'vat evat uat',
+  vatable: 'vatable taxable txbl nontaxable nonvat',
+  exempt: 'exempt exemption exempted ext exmpt ex adj adjustment',
+  zero: 'zero zerorated',
+  service: 'service svc srv serv svce srvc svchg scharge',
+  gratuity: 'gratuity grat autograt',
+  charge: 'charge charges chg chrg',
+  fee: 'fee fees surcharge delivery packaging',
+  sc: 'sc',
+  tip: 'tip tips',
+  suggested: 'suggested suggestion suggestions recommended guide convenience',
+  discount: 'discount discounts disc dsc dscnt coupon voucher',
+  promo: 'promo promotion comp comps off reward rewards loyalty employee',
+  saved: 'saved savings',
+  senior: 'senior snr sr citizen ctzn pwd osca scd soloparent',
+  less: 'less',
+  void: 'void voided cancel cancelled refund',
+  rounding: 'rounding roundoff',
+  payment:
+    'cash tender tendered tend paid payment payments pymt received card credit debit visa mastercard master mc amex americanexpress discover gcash maya paymaya grabpay bdo bpi',
+  change: 'change cg chng',
+  pay: 'pay',
+  column:
+    'qty quantity description descriptions desc price cost unit particulars',
+  detail:
+    'table tbl guest guests covers pax server cashier date time tel phone fax tin invoice receipt trans transaction terminal serial permit auth approval ref station reprint ticket number code points',
+  /** Food that would otherwise pass for a misprint of the words above. */
+  dish: 'tenders tots salsa lime pints stoli grass disco chang',
+  order: 'order check chk bill no',
+  filler:
+    'grand final new dine eat in take out takeout carry togo to go here for drive thru other of add plus bag you your please state city county local food liquor beverage bar meals auto added rate rated php usd peso dinein eatin',
+};

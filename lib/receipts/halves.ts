@@ -1,0 +1,48 @@
+import { sum } from '../money';
+import { parseReceipt, type ParsedReceipt } from './grammar/parseReceipt';
+import type { Print } from './print';
+import { bestBy, rankBy } from './ranking';
+import { similarity } from './similarity';
+
+const SAME_ROW = 0.8;
+/** Rows at a photo's edge may be cut through, and so match nothing. */
+const RAGGED_ROWS = 2;
+const MOST_SEAMS = 3;
+
+/** The ways in which the end of `top` may be the start of `bottom`, each joined once. */
+function seamsOf(top: Print[], bottom: Print[]) {
+  return top.flatMap((_, start) => {
+    const likeness = top
+      .slice(start, start + bottom.length)
+      .map((row, index) => similarity(row.text, bottom[index]!.text));
+    const shared = likeness.flatMap((alike, index) =>
+      alike >= SAME_ROW ? [index] : [],
+    );
+    const unshared = top.length - start - shared.length;
+    if (shared.length === 0 || unshared > shared.length + 2 * RAGGED_ROWS)
+      return [];
+    const cut = shared[shared.length >> 1]!;
+    return {
+      rows: [...top.slice(0, start + cut), ...bottom.slice(cut)],
+      fit: sum(shared.map((index) => likeness[index]!)),
+    };
+  });
+}
+
+/**
+ * Reads a receipt from two photos, in either order. Rounds of the same order
+ * can look like an overlap, so the sums decide between the likely seams.
+ */
+export function parseHalves(one: Print[], other: Print[]): ParsedReceipt {
+  const seams = rankBy(
+    [...seamsOf(one, other), ...seamsOf(other, one)],
+    ({ fit }) => fit,
+  ).slice(0, MOST_SEAMS);
+  const readings = [
+    ...seams,
+    { rows: [...one, ...other], fit: 0.1 },
+    { rows: [...other, ...one], fit: 0 },
+  ].map(({ rows, fit }) => ({ parsed: parseReceipt(rows), fit }));
+  return bestBy(readings, ({ parsed, fit }) => parsed.score + Math.min(fit, 5))!
+    .parsed;
+}

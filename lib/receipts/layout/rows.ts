@@ -1,0 +1,144 @@
+import { sum } from '../../money';
+import { endsInPrice, isFigures } from '../grammar/amounts';
+import { printOf, type Print } from '../print';
+import { median } from '../ranking';
+import {
+  boxAround,
+  gapBetween,
+  leftOf,
+  rightOf,
+  usualHeight,
+  type TextBox,
+} from './boxes';
+import { withoutClutter } from './clutter';
+import { flatten } from './flatten';
+import { pairPrices, type Run } from './pairPrices';
+
+const LEAST_CLARITY = 0.35;
+/** The blank at each end of a box, in heights of it. */
+const PADDING = 0.25;
+
+function runOf(boxes: TextBox[]): Run {
+  const y =
+    sum(boxes.map((box) => box.y * box.width)) /
+    sum(boxes.map((box) => box.width));
+  return {
+    ...boxAround(boxes),
+    y,
+    boxes: [...boxes].sort((a, b) => a.x - b.x),
+  };
+}
+
+const topFirst = (runs: Run[]) => [...runs].sort((a, b) => a.y - b.y);
+
+/** Joins level boxes up to `reach` apart, the nearest first, and never one above another. */
+function joinLevel(boxes: TextBox[], height: number, reach: number): Run[] {
+  const links = boxes
+    .flatMap((a, index) =>
+      boxes
+        .slice(index + 1)
+        .filter(
+          (b) => Math.abs(a.y - b.y) < 0.5 * height && gapBetween(a, b) < reach,
+        )
+        .map((b) => ({
+          a,
+          b,
+          distance: Math.abs(a.y - b.y) + 0.02 * gapBetween(a, b),
+        })),
+    )
+    .sort((one, other) => one.distance - other.distance);
+  const groups = new Map(boxes.map((box) => [box, [box]]));
+  const stacked = (a: TextBox, b: TextBox) =>
+    -gapBetween(a, b) > Math.min(height, 0.6 * a.width, 0.6 * b.width);
+  for (const link of links) {
+    const [ours, theirs] = [groups.get(link.a)!, groups.get(link.b)!];
+    if (ours.some((a) => theirs.some((b) => a === b || stacked(a, b))))
+      continue;
+    const joined = [...ours, ...theirs];
+    for (const box of joined) groups.set(box, joined);
+  }
+  return topFirst([...new Set(groups.values())].map(runOf));
+}
+
+/** Sets a row as a till would, with spaces that keep its indent and its columns. */
+function typeset({ boxes }: Run, margin: number, pitch: number): Print {
+  const read = boxes.filter((box) => box.text);
+  const figures = read.findLast((box) => /\d/.test(box.text));
+  const set = (spelling: string) =>
+    read.reduce((row, box) => {
+      const text = box === figures ? spelling : box.text;
+      const column = isFigures(box.text)
+        ? (rightOf(box) - PADDING * box.height - margin) / pitch - text.length
+        : (leftOf(box) + PADDING * box.height - margin) / pitch;
+      return (
+        (row && `${row}  `).padEnd(Math.min(Math.round(column), 200)) + text
+      );
+    }, '');
+  const words = read.filter((box) => !isFigures(box.text));
+  const judged = words.length > 0 ? words : read;
+  return printOf(
+    (figures?.spellings ?? [{ text: '', chance: 1 }]).map(
+      ({ text, chance }) => ({ text: set(text), chance }),
+    ),
+    sum(judged.map((box) => box.clarity * box.text.length)) /
+      sum(judged.map((box) => box.text.length)) || 0,
+  );
+}
+
+/** Turns the print found on a photo into the receipt's rows, top to bottom. */
+export function groupRows(found: TextBox[]): Print[] {
+  const boxes = withoutClutter(
+    flatten(found).map((box) =>
+      box.clarity < LEAST_CLARITY ? { ...box, text: '' } : box,
+    ),
+  );
+  const height = usualHeight(boxes);
+  const isPrice = ({ boxes: run }: Run) => {
+    const text = run.map((box) => box.text).join(' ');
+    const wordsFollow = boxes.some(
+      (box) =>
+        Math.abs(box.y - run[0]!.y) < height / 2 &&
+        box.x > run[0]!.x &&
+        /[a-z]{4}/i.test(box.text),
+    );
+    return isFigures(text) && endsInPrice(text) && !wordsFollow;
+  };
+  const priced = joinLevel(boxes, height, 3 * height).filter(isPrice);
+  const prices = priced.filter(
+    (run) =>
+      !priced.some(
+        (other) =>
+          leftOf(other) > rightOf(run) &&
+          Math.abs(other.y - run.y) < 0.7 * height,
+      ),
+  );
+  const inPrices = new Set(prices.flatMap((price) => price.boxes));
+  const labels = joinLevel(
+    boxes.filter((box) => !inPrices.has(box)),
+    height,
+    Infinity,
+  );
+
+  const priceOf = pairPrices(labels, prices);
+  const paired = new Set(priceOf.values());
+  const rows = topFirst([
+    ...labels.map((label) => ({
+      ...runOf([...label.boxes, ...(priceOf.get(label)?.boxes ?? [])]),
+      y: label.y,
+    })),
+    ...prices.filter((price) => !paired.has(price)),
+  ]);
+  const margin = Math.min(...boxes.map(leftOf)) + PADDING * height;
+  const pitch =
+    median(
+      boxes
+        .filter((box) => box.text.length > 3)
+        .map(
+          (box) =>
+            Math.max(1, box.width - 2 * PADDING * box.height) / box.text.length,
+        ),
+    ) || height / 2;
+  return rows
+    .map((row) => typeset(row, margin, pitch))
+    .filter((row) => row.text);
+}

@@ -1,0 +1,36 @@
+import { sum } from '../money';
+import { rankBy } from './ranking';
+
+/** One way to read some print, and its chance of being the right one. */
+export type Spelling = { text: string; chance: number };
+
+/**
+ * Print as the recognizer saw it. `text` is the likeliest of the `spellings`,
+ * and `clarity` the mean certainty of its characters, from 0 to 1.
+ */
+export type Print = { text: string; clarity: number; spellings: Spelling[] };
+
+/** Adds up the chances of equal texts, and scales them all to a sum of 1. */
+export function printOf(spellings: Spelling[], clarity: number): Print {
+  const whole = sum(spellings.map(({ chance }) => chance));
+  const chances = new Map<string, number>();
+  for (const { text, chance } of spellings)
+    chances.set(text, (chances.get(text) ?? 0) + chance / whole);
+  const ranked = rankBy(chances, ([, chance]) => chance).map(
+    ([text, chance]) => ({ text, chance }),
+  );
+  return { text: ranked[0]?.text ?? '', clarity, spellings: ranked };
+}
+
+/** Several looks at the same print as one, in which the clearer looks count for more. */
+export function poolPrints(looks: Print[]): Print {
+  return printOf(
+    looks.flatMap(({ spellings, clarity }) =>
+      spellings.map(({ text, chance }) => ({
+        text,
+        chance: chance * (clarity + 0.01) ** 8,
+      })),
+    ),
+    Math.max(...looks.map(({ clarity }) => clarity)),
+  );
+}

@@ -1,0 +1,153 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { billDoc } from '@/lib/bills/refs';
+import { LIMITS } from '@/lib/limits';
+import { queryRef } from '@/lib/refs';
+import { HOUR } from '@/lib/time';
+import { printRows } from '../../receipts/print';
+import { createActors } from '../../support/actors';
+import { editReceipt, finalize, setUpBill } from '../../support/bills';
+import { setUpGroup } from '../../support/groups';
+import { drawReceipt } from '../../support/receipts';
+import { createTestServer } from '../../support/testServer';
+
+const ITEMS = [
+  { label: 'Sisig', qty: 1, total: 380_00 },
+  { label: 'Sinigang', qty: 1, total: 520_00 },
+  { label: 'Rice', qty: 3, total: 180_00 },
+];
+const TYPED = [{ id: 'typed', label: 'Laing', qty: 1, total: 220_00 }];
+
+const asUpload = async (photo) => (await photo).toString('base64');
+const receipt = asUpload(drawReceipt({ items: ITEMS, serviceCharge: 108_00 }));
+const greetingCard = asUpload(
+  printRows(['Happy birthday, Lola!']).jpeg().toBuffer(),
+);
+
+async function setUp(t, details = {}) {
+  const server = createTestServer(t);
+  const [ana, ben, stranger] = await createActors(server, 'Ana', 'Ben', 'Zed');
+  const { groupId } = await setUpGroup(server, [ana, ben]);
+  const { billId } = await setUpBill(server, ana, groupId, {
+    mode: 'itemized',
+    dinerIds: [ana.uid, ben.uid],
+    ...details,
+  });
+  const stored = async () => ({
+    ...(await server.store.get(billDoc(billId))),
+    photoDocs: (
+      await server.store.list(queryRef(`bills/${billId}/photos`))
+    ).map(({ id }) => id),
+  });
+  const scan = async (photo, { by = ana, requestId, ...input } = {}) =>
+    by.send(
+      'scanReceipt',
+      { billId, photos: [await photo], ...input },
+      requestId,
+    );
+  async function assertRefused(attempt, sentence) {
+    const before = await stored();
+    await assert.rejects(attempt, sentence);
+    assert.deepEqual(await stored(), before);
+  }
+  return { server, ana, ben, stranger, billId, stored, scan, assertRefused };
+}
+
+const linesOf = ({ lines }) =>
+  lines.map(({ label, qty, total }) => ({ label, qty, total }));
+
+test('a scan fills the bill, logs nothing, and a rescan replaces its photo', async (t) => {
+  const { scan, stored } = await setUp(t);
+  const logs = ['log', 'info', 'warn', 'error', 'debug'].map((level) =>
+    t.mock.method(console, level),
+  );
+  assert.deepEqual(await scan(receipt), { problem: null });
+  assert.deepEqual(
+    logs.flatMap((log) => log.mock.calls),
+    [],
+  );
+  const first = await stored();
+  assert.deepEqual(linesOf(first), ITEMS);
+  assert.deepEqual(
+    [first.subtotal, first.serviceCharge, first.amountDue],
+    [1080_00, 108_00, 1188_00],
+  );
+
+  const voided = { label: 'Void Rice', qty: 3, total: -180_00 };
+  await scan(asUpload(drawReceipt({ items: [...ITEMS, voided] })));
+  const second = await stored();
+  assert.deepEqual(linesOf(second), ITEMS.slice(0, 2));
+  assert.notDeepEqual(second.photoIds, first.photoIds);
+  assert.deepEqual(second.photoDocs, [
+    `${second.photoIds[0]}-full`,
+    `${second.photoIds[0]}-thumb`,
+  ]);
+});
+
+test('a photo with no receipt is attached to an empty bill, and leaves typed lines alone', async (t) => {
+  const { server, ana, billId, scan, stored } = await setUp(t);
+  assert.match((await scan(greetingCard)).problem, /no receipt in that photo/);
+  assert.equal((await stored()).photoIds.length, 1);
+
+  await editReceipt(server, ana, billId, { lines: TYPED });
+  const before = await stored();
+  assert.match((await scan(greetingCard)).problem, /no receipt in that photo/);
+  assert.deepEqual(await stored(), before);
+});
+
+test('a late copy of a scan, or a cancelled one, replaces nothing', async (t) => {
+  const { server, ana, billId, scan, stored, assertRefused } = await setUp(t);
+  const request = { revision: (await stored()).revision, requestId: 'first' };
+  await scan(receipt, request);
+  await editReceipt(server, ana, billId, { lines: TYPED });
+  const typed = await stored();
+  assert.deepEqual(await scan(receipt, request), { problem: null });
+  await ana.send('cancelScan', { billId, revision: request.revision });
+  assert.deepEqual(await stored(), typed);
+
+  await ana.send('cancelScan', { billId, revision: typed.revision });
+  await assertRefused(
+    () => scan(receipt, { revision: typed.revision }),
+    /bill changed/,
+  );
+});
+
+test('only those who run a draft may scan or cancel', async (t) => {
+  const { server, ana, ben, stranger, billId, scan, stored, assertRefused } =
+    await setUp(t, { mode: 'equal', total: 500_00 });
+  const { revision } = await stored();
+  for (const by of [ben, stranger]) {
+    await assertRefused(() => scan(receipt, { by }), {
+      code: 'permission-denied',
+    });
+    await assertRefused(() => by.send('cancelScan', { billId, revision }), {
+      code: 'permission-denied',
+    });
+  }
+  await finalize(server, ana, billId);
+  await assertRefused(() => scan(receipt), /final/);
+});
+
+test('a cut-off file, an oversized one and a third photo are refused by name', async (t) => {
+  const { scan, assertRefused } = await setUp(t);
+  const whole = await receipt;
+  await assertRefused(() => scan(whole.slice(0, whole.length / 2)), /damaged/);
+  await assertRefused(() => scan('not base64 at all'), /damaged/);
+  await assertRefused(
+    () => scan(asUpload(Buffer.alloc(LIMITS.photoBytes + 3))),
+    /at most 8 MB/,
+  );
+  await assertRefused(
+    () => scan(whole, { photos: [whole, whole, whole] }),
+    /at most 2 photos/,
+  );
+});
+
+test('the 61st scan in an hour is refused, and failed ones count', async (t) => {
+  const { server, scan, assertRefused } = await setUp(t);
+  for (let count = 0; count < LIMITS.receiptScansPerHour; count++)
+    await assert.rejects(scan(''), /damaged/);
+  await assertRefused(() => scan(receipt), /60 receipts an hour/);
+  server.advance(HOUR);
+  assert.deepEqual(await scan(receipt), { problem: null });
+});

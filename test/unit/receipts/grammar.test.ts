@@ -1,0 +1,238 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import fc from 'fast-check';
+import { parseReceipt } from '@/lib/receipts/grammar/parseReceipt';
+import { parseHalves } from '@/lib/receipts/halves';
+import { problemWith } from '@/lib/receipts/reading';
+import { tableBill } from '../../receipts/tableBill';
+import { seededRandom } from '../../support/random';
+import { rowsOf } from './rowsOf';
+
+const read = (text) => parseReceipt(rowsOf(text)).reading;
+const amountsOf = ({ items }) => items.map(({ total }) => total);
+const doubted = ({ items }) =>
+  items.filter((item) => item.doubtful).map(({ label }) => label);
+
+describe('arithmetic', () => {
+  test('chooses the less likely digit when the totals need it', () => {
+    const reading = read(`
+      1 Sisig          3{6|8}0.00
+      1 Sinigang       520.00
+      Subtotal         900.00
+      Total            900.00`);
+    assert.deepEqual(amountsOf(reading), [380_00, 520_00]);
+    assert.ok(reading.confident);
+  });
+
+  test('outvotes a line and a total that are misread alike', () => {
+    const reading = read(`
+      Burger           17{6|5}.00
+      Churros          120.00
+      Total            29{6|5}.00
+      Cash             500.00
+      Change           205.00
+      VATable Sales    263.39
+      VAT               31.61`);
+    assert.deepEqual(
+      [...amountsOf(reading), reading.total],
+      [175_00, 120_00, 295_00],
+    );
+  });
+
+  test('takes count times unit price over a misread line total', () => {
+    const reading = read(`
+      3 Rice   60.00   130.00
+      Total            180.00`);
+    assert.deepEqual(amountsOf(reading), [180_00]);
+  });
+
+  test('shows a missed line as a gap, and invents nothing', () => {
+    const reading = read(`
+      1 Sisig          380.00
+      1 Sinigang       520.00
+      Subtotal       1,080.00
+      Total          1,080.00`);
+    assert.deepEqual(amountsOf(reading), [380_00, 520_00]);
+    assert.deepEqual(
+      [reading.subtotal, reading.total, reading.confident],
+      [1080_00, 1080_00, false],
+    );
+  });
+
+  test('keeps the last total when the charge above it cannot be read', () => {
+    const reading = read(`
+      1 Sisig          380.00
+      Total            380.00
+      Service Charge
+      Amount Due       413.93`);
+    assert.deepEqual(
+      [reading.serviceCharge, reading.total, reading.confident],
+      [null, 413_93, false],
+    );
+  });
+});
+
+describe('doubt', () => {
+  test('falls on both lines when either could close the gap', () => {
+    const reading = read(`
+      1 Sisig          3{6|8}0.00
+      1 Laing          2{6|8}0.00
+      1 Rice            50.00
+      Total            690.00`);
+    assert.deepEqual(doubted(reading), ['Sisig', 'Laing']);
+    assert.equal(reading.confident, false);
+  });
+
+  test('falls on a blurred or missing label though the sums hold', () => {
+    const reading = read(
+      [
+        '~1 Slslq      380.00',
+        '1 Rice        50.00',
+        '              90.00',
+        'Total        520.00',
+      ].join('\n'),
+    );
+    assert.deepEqual(doubted(reading), ['Slslq', 'Unreadable item']);
+    assert.equal(reading.confident, false);
+  });
+
+  test('stays with lines that have no total, as on a menu', () => {
+    const reading = read(`
+      Coke              60.00
+      Coke              60.00`);
+    assert.deepEqual(
+      [amountsOf(reading), reading.total, reading.confident],
+      [[60_00, 60_00], null, false],
+    );
+  });
+
+  test('a card slip gives its total and no lines', () => {
+    const reading = read(`
+      VISA ************4242
+      Subtotal         900.00
+      Total            900.00`);
+    assert.deepEqual([reading.items, reading.total], [[], 900_00]);
+    assert.match(problemWith(reading), /a total .* but no items/);
+    assert.match(problemWith(read('Happy birthday, Lola!')), /no receipt/);
+  });
+});
+
+describe('generated bills, as text', () => {
+  const billOf = (seed, lines) => {
+    const { rows, truth } = tableBill(seededRandom(seed), lines);
+    return { rows: rowsOf(rows.join('\n')), truth };
+  };
+  const figuresOf = ({ items, serviceCharge, tax, total }) => ({
+    lines: items.map((item) => [item.qty, item.total]),
+    serviceCharge,
+    tax,
+    total,
+  });
+
+  test('every quantity and amount is exact, up to 300 lines', () => {
+    for (let seed = 0; seed < 40; seed++) {
+      const { rows, truth } = billOf(seed, seed === 0 ? 300 : 15);
+      assert.deepEqual(
+        figuresOf(parseReceipt(rows).reading),
+        figuresOf(truth),
+        `seed ${seed}`,
+      );
+    }
+  });
+
+  test('two halves give each line once, whatever their overlap and order', () => {
+    for (let seed = 0; seed < 12; seed++) {
+      const { rows, truth } = billOf(seed, 24);
+      const halves = [
+        rows.slice(0, 20),
+        rows.slice(20 - [0, 1, 4, 9][seed % 4]),
+      ];
+      const { reading } = parseHalves(
+        ...(seed % 3 ? halves : halves.reverse()),
+      );
+      assert.deepEqual(figuresOf(reading), figuresOf(truth), `seed ${seed}`);
+    }
+  });
+
+  test('the same photo twice is one receipt', () => {
+    const { rows, truth } = billOf(1, 6);
+    assert.deepEqual(
+      figuresOf(parseHalves(rows, rows).reading),
+      figuresOf(truth),
+    );
+  });
+
+  test('a second round of the same order is not taken for an overlap', () => {
+    const round = '6 Pale Pilsen      540.00\n1 Sisig            380.00';
+    const { reading } = parseHalves(
+      rowsOf(round),
+      rowsOf(`${round}\nTotal            1,840.00`),
+    );
+    assert.deepEqual(amountsOf(reading), [540_00, 380_00, 540_00, 380_00]);
+  });
+});
+
+test('any text gives a reading in whole centavos', () => {
+  const word = fc.oneof(
+    fc.constantFrom(
+      'TOTAL',
+      'Subtotal',
+      'VAT',
+      'SC',
+      'Void',
+      'Cash',
+      'Change',
+      'Less',
+      'Rice',
+      '@',
+      'x',
+      '-',
+      '(',
+      '10%',
+      '0.00',
+      '  ',
+    ),
+    fc.nat(99_999).map((amount) => (amount / 100).toFixed(2)),
+    fc.nat().map(String),
+    fc.string({ unit: 'binary', maxLength: 6 }),
+  );
+  const text = fc
+    .array(fc.array(word, { maxLength: 5 }), { maxLength: 25, size: 'max' })
+    .map((rows) => rows.map((row) => row.join(' ')).join('\n'));
+  fc.assert(
+    fc.property(text, (printed) => {
+      const { items, discounts, subtotal, serviceCharge, tax, total } =
+        read(printed);
+      const sizes = [
+        subtotal,
+        serviceCharge,
+        tax,
+        total,
+        ...discounts.map(({ amount }) => amount),
+      ];
+      assert.ok(
+        sizes.every(
+          (size) => size === null || (Number.isSafeInteger(size) && size >= 0),
+        ),
+      );
+      assert.ok(
+        items.every(
+          (item) =>
+            item.label &&
+            Number.isSafeInteger(item.total) &&
+            Number.isInteger(item.qty) &&
+            item.qty >= 1,
+        ),
+      );
+    }),
+    {
+      seed: 5,
+      numRuns: 200,
+      examples: [
+        ['1,1'.repeat(5000)],
+        [' '.repeat(5000) + '1'],
+        ['Total 1.00\n'.repeat(400)],
+      ],
+    },
+  );
+});
