@@ -10,6 +10,7 @@ export function createSignal<T>(value: T): Signal<T> {
   return {
     get: () => value,
     set(next) {
+      if (next === value) return;
       value = next;
       listeners.forEach((listener) => listener());
     },

@@ -4,7 +4,5 @@ import { backend } from './backend';
 export const online = createSignal(true);
 
 export function watchConnection(): void {
-  backend().network.watch((connected) => {
-    if (connected !== online.get()) online.set(connected);
-  });
+  backend().network.watch(online.set);
 }

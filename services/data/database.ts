@@ -23,6 +23,7 @@ export function createDatabase(
   online: Signal<boolean>,
 ): Database {
   // Told of each change, Firestore reconnects at once instead of after a back-off.
+  // Only changes: enabling it twice opens a second stream, which breaks the SDK for good.
   const stopFollowing = online.subscribe(
     () =>
       void (online.get() ? enableNetwork(listener) : disableNetwork(listener)),
