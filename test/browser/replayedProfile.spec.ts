@@ -16,7 +16,8 @@ test('a setting replayed at start-up leaves the profile whole', async ({
 
   for (const checked of [false, true, false, true]) {
     await goOffline(page);
-    await nudges.click();
+    await expect(nudges).toBeChecked({ checked: !checked });
+    await nudges.setChecked(checked);
     await page.goto('about:blank');
     await goOnline(page);
     await page.goto('/profile/notifications');
