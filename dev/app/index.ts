@@ -30,7 +30,7 @@ startApp({
   ...firebase,
   ...withStandIns({
     clock: createLocalClock(),
-    push: createLocalPush(firebase.auth),
+    push: createLocalPush(),
     network: deviceNetwork,
     locator: deviceLocator,
     biometrics: deviceBiometrics,

@@ -1,7 +1,7 @@
-import type { Auth } from 'firebase/auth';
 import type { Clock, PushMessage } from '@/lib/gateways';
 import type { AppGateways } from '@/services/backend';
 import { online } from '@/services/connection';
+import { session } from '@/services/session';
 import { tryOutUrl } from './addresses';
 
 const POLL_MS = 2000;
@@ -25,13 +25,13 @@ export function createLocalClock(): Clock {
   return { now: () => Date.now() + offset };
 }
 
-export function createLocalPush(auth: Auth): AppGateways['push'] {
+export function createLocalPush(): AppGateways['push'] {
   return {
-    register: async () => `local:${auth.currentUser?.uid}`,
+    register: async () => `local:${session.get()?.uid}`,
     onReceive(handler) {
       let seen: number | undefined;
       return poll<PushMessage[]>(
-        `/pushes?userId=${auth.currentUser?.uid}`,
+        `/pushes?userId=${session.get()?.uid}`,
         (pushes) => {
           pushes.slice(seen ?? pushes.length).forEach((push) => handler(push));
           seen = pushes.length;

@@ -36,6 +36,8 @@ export function createOutbox({
   const listeners = new Set<(event: OutboxEvent) => void>();
   const busyPaths = new Set<string>();
   let queue: QueuedChange[] = [];
+  // A new change must wait for the last launch's, or the rules would refuse those as late.
+  let recovered = false;
   let closed = false;
 
   const announce = (event: OutboxEvent) =>
@@ -56,7 +58,7 @@ export function createOutbox({
 
   /** One change at a time for each document, so that they arrive in order. */
   function sendNext() {
-    if (closed || !online.get()) return;
+    if (!recovered || closed || !online.get()) return;
     for (const change of queue) {
       if (busyPaths.has(change.path)) continue;
       busyPaths.add(change.path);
@@ -84,13 +86,20 @@ export function createOutbox({
   }
 
   // A launch that is still running sends its own changes: two tabs never both do.
-  void storage.getAllKeys().then((keys) => {
-    for (const key of keys.filter(
-      (each) => each.startsWith(prefix) && each !== ownKey,
-    )) {
-      void launch.afterEndOf(key.slice(prefix.length), () => takeOver(key));
-    }
-  });
+  async function recover() {
+    const keys = (await storage.getAllKeys()).filter(
+      (key) => key.startsWith(prefix) && key !== ownKey,
+    );
+    await Promise.allSettled(
+      keys.map((key) =>
+        launch.afterEndOf(key.slice(prefix.length), () => takeOver(key)),
+      ),
+    );
+    recovered = true;
+    sendNext();
+  }
+
+  void recover();
   const stopFollowing = online.subscribe(sendNext);
 
   return {

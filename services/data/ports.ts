@@ -25,7 +25,7 @@ export type Database = {
 /** One run of the app: a launch on a phone, or a tab in a browser. */
 export type Launch = {
   id: string;
-  /** Runs `takeOver` once the other launch has ended, in one launch at a time. */
+  /** Runs `takeOver` once the other launch has ended. It waits for that only if it has ended already. */
   afterEndOf(otherId: string, takeOver: () => Promise<void>): Promise<void>;
   end(): void;
 };

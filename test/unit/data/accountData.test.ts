@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setImmediate as settle } from 'node:timers/promises';
+import {
+  setImmediate as settle,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import { docRef, queryRef } from '@/lib/refs';
 import { createSignal } from '@/lib/signal';
 import { eraseAccountData, openAccountData } from '@/services/data/accountData';
@@ -95,11 +98,28 @@ test('a document seen only in a list opens with no connection', async (t) => {
 
 test('nothing is sent offline, and everything as soon as the connection is back', async (t) => {
   const phone = open(t, createMemoryStorage());
+  await settle();
   phone.online.set(false);
   await phone.queue(MINE, { votes: { a: true } }, CLOSED);
   assert.equal(phone.writes.length, 0);
   phone.online.set(true);
   assert.equal(phone.writes.length, 1);
+});
+
+test("a change made right after a restart goes after the last launch's", async (t) => {
+  const storage = createMemoryStorage();
+  const before = open(t, storage);
+  await before.queue(MINE, { votes: { a: true } }, CLOSED);
+  before.close();
+  await sleep(2);
+
+  const after = open(t, storage);
+  await after.queue(MINE, { votes: { b: true } }, CLOSED);
+  await settle();
+  assert.deepEqual(
+    after.writes.map(({ fields }) => fields.votes),
+    [{ a: true }],
+  );
 });
 
 test('another account on the device sees and sends none of it', async (t) => {
@@ -169,6 +189,7 @@ test("a second tab sends the first one's changes only once that has gone", async
 
 test('a change is stamped after one from a device whose clock runs ahead', async (t) => {
   const phone = open(t, createMemoryStorage());
+  await settle();
   const ahead = Date.now() + 3_600_000;
   phone.listeners[0].send([{ id: 'ana', votes: {}, at: ahead }]);
   await phone.queue(MINE, { votes: { a: true } }, CLOSED);
