@@ -20,14 +20,16 @@ export function ProfileGate({ children }: { children: ReactNode }) {
   // Joining a group reads the name on the server, so a queued profile is not enough.
   if (exists && !pending?.createdAt && !stored) setStored(true);
 
-  // Only deleting the account, here or on another device, removes a profile.
-  const deleted = stored && profile.status === 'ready' && !exists;
+  // Only deleting the account removes a profile. Leaving erases the outbox, so it takes the server's word.
+  const deleted = stored && profile.fresh && profile.data === null;
   useEffect(() => {
     if (deleted) void leaveDeletedAccount(account);
   }, [deleted, account]);
 
   if (stored && exists) return children;
-  if (deleted || profile.status === 'loading') return <Splash />;
+  // A profile that has just gone, perhaps under a queued change, is not a new account.
+  if (profile.status === 'loading' || (stored && profile.status === 'ready'))
+    return <Splash />;
   return (
     <CenteredScreen>
       {profile.status === 'ready' ? (
