@@ -25,11 +25,9 @@ const withTold = (bill: WithId<Bill>, uids: string[]) => ({
 /** Tells each diner, once, that there are lines to claim. Returns the bill to store. */
 export function callToClaim(tx: Tx, { uid, now }: Call, bill: WithId<Bill>) {
   if (!isReadyToClaim(bill)) return bill;
-  const untold = bill.diners
-    .filter(
-      ({ id, guest }) => !guest && id !== uid && !bill.toldIds.includes(id),
-    )
-    .map(({ id }) => id);
+  const untold = stillClaiming(bill, []).filter(
+    (id) => id !== uid && !bill.toldIds.includes(id),
+  );
   if (untold.length > 0)
     notify(tx, now, untold, {
       kind: 'billActivity',
@@ -39,6 +37,10 @@ export function callToClaim(tx: Tx, { uid, now }: Call, bill: WithId<Bill>) {
     });
   return withTold(bill, [uid, ...untold]);
 }
+
+export const readClock: Handler<'readClock'> = async (_input, { now }) => ({
+  now,
+});
 
 export const seatClaimers: Handler<'seatClaimers'> = (
   { billId },

@@ -42,9 +42,9 @@ export const createBill: Handler<'createBill'> = (
 
 export const changeBill: Handler<'changeBill'> = ({ billId, changes }, call) =>
   call.once(async (tx) => {
-    const { uid } = call;
+    const { uid, now } = call;
     const { bill, group } = await draftSeenBy(tx, billId, uid);
-    const changed = applyChanges(bill, changes, { uid, group });
+    const changed = applyChanges(bill, changes, { uid, group, now });
     storeBill(tx, callToClaim(tx, call, changed));
     return { revision: changed.revision };
   });

@@ -1,4 +1,4 @@
-import { remindClaims, seatClaimers } from './claiming';
+import { readClock, remindClaims, seatClaimers } from './claiming';
 import { changeBill, createBill, deleteBill, saveReceipt } from './drafting';
 import { finalizeBill } from './finalizing';
 
@@ -7,6 +7,7 @@ export const billHandlers = {
   changeBill,
   saveReceipt,
   seatClaimers,
+  readClock,
   remindClaims,
   finalizeBill,
   deleteBill,

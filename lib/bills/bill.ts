@@ -60,6 +60,8 @@ export type Ruling = {
   claim: Claim;
   /** The first revision of the bill that held it. */
   revision: number;
+  /** Absent in a phone's preview, until the server has it. */
+  at?: Instant;
 };
 
 export type Bill = Omit<Charges, 'discounts'> & {
@@ -98,8 +100,13 @@ export type Bill = Omit<Charges, 'discounts'> & {
   createdAt: Instant;
 };
 
-/** `seen` is the revision of the bill that the diner was looking at. */
-export type OwnClaim = { claim: Claim; seen: number };
+export type OwnClaim = {
+  claim: Claim;
+  /** The revision of the bill that the diner was looking at. */
+  seen: number;
+  /** When it was made, by the server's clock, if the phone could tell. */
+  madeAt?: Instant | null;
+};
 
 export type Claims = {
   lines?: Record<string, OwnClaim>;

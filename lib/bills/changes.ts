@@ -1,5 +1,6 @@
 import { memberName, type Group } from '../groups/group';
 import { Refusal, refuse } from '../refusal';
+import type { Instant } from '../time';
 import { findDiner, mayActFor, RUNNERS_ONLY, type Bill } from './bill';
 import { withRuling } from './claims';
 import {
@@ -13,7 +14,7 @@ import {
 import type { Change } from './fields';
 
 /** Who is changing the bill. `group` is null once it is deleted or out of reach. */
-export type Changer = { uid: string; group: Group | null };
+export type Changer = { uid: string; group: Group | null; now?: Instant };
 
 function groupWith(uid: string, group: Group | null): Group {
   if (!group?.memberIds.includes(uid))
@@ -34,7 +35,7 @@ export const toggled = (ids: string[], chosen: string[], on: boolean) => [
 function changedFields(
   bill: Bill,
   change: Change,
-  group: Group | null,
+  { group, now: at }: Changer,
 ): Partial<Bill> {
   switch (change.kind) {
     case 'title':
@@ -98,14 +99,14 @@ function changedFields(
     case 'claim':
       checkLine(bill, change.lineId);
       dinerOn(bill, change.dinerId);
-      return { rulings: withRuling(bill, change, change.claim) };
+      return { rulings: withRuling(bill, { ...change, at }, change.claim) };
     case 'everyone': {
       const { lineId, on } = change;
       checkLine(bill, lineId);
       return {
         rulings: withRuling(
           bill,
-          { lineId, dinerId: null },
+          { lineId, dinerId: null, at },
           on ? 'share' : null,
         ),
       };
@@ -121,18 +122,18 @@ function changedFields(
 function applyChange<B extends Bill>(
   bill: B,
   change: Change,
-  { uid, group }: Changer,
+  changer: Changer,
 ): B {
   const openToHost = change.kind === 'claim' || change.kind === 'nameGuest';
   if (
     !mayActFor(
       bill,
-      uid,
+      changer.uid,
       openToHost ? findDiner(bill, change.dinerId) : undefined,
     )
   )
     refuse('permission-denied', RUNNERS_ONLY);
-  return { ...bill, ...changedFields(bill, change, group) };
+  return { ...bill, ...changedFields(bill, change, changer) };
 }
 
 export const nextRevision = <B extends Bill>(bill: B): B => ({

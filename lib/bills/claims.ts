@@ -1,4 +1,6 @@
+import { FORMER_MEMBER } from '../groups/group';
 import type { WithId } from '../refs';
+import { DAY } from '../time';
 import type { Bill, Claim, Claims, OwnClaim, Ruling } from './bill';
 import { checkLimit, MOST_UNITS } from './limits';
 
@@ -18,12 +20,22 @@ export function ownClaims(document?: Claims): [string, OwnClaim][] {
   );
 }
 
-/**
- * Whether a diner made this claim knowing that revision of the bill. No clock
- * is asked, and a revision that the bill has not reached proves nothing.
- */
-export const cameAfter = ({ seen }: OwnClaim, revision: number, bill: Bill) =>
+/** Whether the diner had seen that revision. One that the bill has not reached proves nothing. */
+const cameAfter = ({ seen }: OwnClaim, revision: number, bill: Bill) =>
   Number.isInteger(seen) && seen >= revision && seen <= bill.revision;
+
+/** No phone stays out of touch with an open bill for longer, so such a time is false. */
+const LONGEST_SILENCE = DAY;
+
+/** Whether a diner's claim is the later word. The phone's own clock has no say. */
+export function outranks(own: OwnClaim, ruling: Ruling, bill: Bill): boolean {
+  const lead =
+    typeof own.madeAt === 'number' && ruling.at ? own.madeAt - ruling.at : 0;
+  return (
+    cameAfter(own, ruling.revision, bill) ||
+    (lead > 0 && lead < LONGEST_SILENCE)
+  );
+}
 
 /** Members who have claimed a line but are not among the diners yet. */
 export function unseatedClaimers(
@@ -45,18 +57,21 @@ export function unseatedClaimers(
     .map(({ id }) => id);
 }
 
-/** Member diners who have not said that they are done. */
+/** Diners with an account who have not said that they are done. */
 export function stillClaiming(bill: Bill, claims: WithId<Claims>[]): string[] {
   const done = new Set(claims.filter((each) => each.done).map(({ id }) => id));
   return bill.diners
-    .filter(({ id, guest }) => !guest && !done.has(id))
+    .filter(
+      ({ id, name, guest }) =>
+        !guest && name !== FORMER_MEMBER && !done.has(id),
+    )
     .map(({ id }) => id);
 }
 
 /** Replaces the ruling for one line and diner. A null claim withdraws it. */
 export function withRuling(
   bill: Bill,
-  { lineId, dinerId }: Pick<Ruling, 'lineId' | 'dinerId'>,
+  { lineId, dinerId, at }: Pick<Ruling, 'lineId' | 'dinerId' | 'at'>,
   claim: Claim | null,
 ): Ruling[] {
   const others = bill.rulings.filter(
@@ -64,5 +79,5 @@ export function withRuling(
   );
   if (claim === null) return others;
   checkLimit('claims made for other people', others.length + 1);
-  return [...others, { lineId, dinerId, claim, revision: bill.revision }];
+  return [...others, { lineId, dinerId, claim, at, revision: bill.revision }];
 }

@@ -33,6 +33,8 @@ export const billCommands = {
   ),
   /** Makes diners of the members who have claimed a line. */
   seatClaimers: command()(billKey),
+  /** Lets a phone date its claims without trusting its own clock. */
+  readClock: command<{ now: number }>()(z.object({})),
   remindClaims: command<{ reminded: number }>()(billKey),
   /** `shares` are those of the preview. */
   finalizeBill: command()(

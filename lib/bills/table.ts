@@ -11,7 +11,7 @@ import {
   type Diner,
   type Ruling,
 } from './bill';
-import { cameAfter, ownClaims } from './claims';
+import { outranks, ownClaims } from './claims';
 
 export type ClaimedLine = BillLine & {
   /** By diner, in the diners' order. Nobody here has a count of zero. */
@@ -52,7 +52,7 @@ export function layTable(bill: Bill, claims: WithId<Claims>[]): Table {
 
     for (const [lineId, own] of ownClaims(documents.get(id))) {
       const ruling = rulings.get(lineId);
-      if (ruling && !cameAfter(own, ruling.revision, bill)) continue;
+      if (ruling && !outranks(own, ruling, bill)) continue;
       rulings.delete(lineId);
       if (own.claim) claimsOn.get(lineId)?.set(id, own.claim);
     }

@@ -12,15 +12,10 @@ import {
   type Table,
 } from './table';
 
-const MOST_NAMES = 8;
-
-export function listNames(names: string[]): string {
+export function listNames(names: string[], most = 8): string {
   const shown =
-    names.length > MOST_NAMES
-      ? [
-          ...names.slice(0, MOST_NAMES - 1),
-          `${names.length - MOST_NAMES + 1} more`,
-        ]
+    names.length > most
+      ? [...names.slice(0, most - 1), `${names.length - most + 1} more`]
       : names;
   return [shown.slice(0, -1).join(', '), shown.at(-1)]
     .filter(Boolean)
@@ -43,28 +38,46 @@ export const describeUnits = ({
     ? `${qty} × ${formatPesos(total / qty)}`
     : `${qty} for ${formatPesos(total)}`;
 
+/** A long name goes by its first word, where no other diner's starts the same. */
+function shortName({ name }: Diner, diners: Diner[]): string {
+  if (name.length <= 10) return name;
+  const [first = name] = name.split(' ');
+  return diners.filter((other) => other.name.startsWith(first)).length > 1
+    ? name
+    : first;
+}
+
 /** Who has a line, with the reader first: "You ×2, Ben and Cai". */
 export function describeHolders(
   line: ClaimedLine,
   diners: Diner[],
   uid: string,
 ): string {
+  const list = (some: Diner[]) =>
+    listNames(
+      some
+        .sort((a, b) => Number(b.id === uid) - Number(a.id === uid))
+        .map((diner) => {
+          const name = diner.id === uid ? 'You' : shortName(diner, diners);
+          const claim = line.claims.get(diner.id);
+          return typeof claim === 'number' ? `${name}\u00A0×${claim}` : name;
+        }),
+      5,
+    );
   const { sharers } = countClaims(line);
-  if (sharers > 2 && sharers === diners.length) return 'Everyone';
-  const names = diners
-    .filter(({ id }) => line.claims.has(id))
-    .sort((a, b) => Number(b.id === uid) - Number(a.id === uid))
-    .map(({ id, name }) => {
-      const claim = line.claims.get(id);
-      return (
-        (id === uid ? 'You' : name) + (claim === 'share' ? '' : ` ×${claim}`)
-      );
-    });
+  if (
+    sharers === line.claims.size &&
+    sharers > 2 * Math.max(diners.length - sharers, 1)
+  ) {
+    const others = list(diners.filter(({ id }) => !line.claims.has(id)));
+    return others
+      ? `Everyone but ${others.replace(/^You\b/, 'you')}`
+      : 'Everyone';
+  }
+  const holders = list(diners.filter(({ id }) => line.claims.has(id)));
   if (line.restShared && looseUnits(line) > 0)
-    return names.length > 0
-      ? `${listNames(names)}; the rest is split among all`
-      : 'Split among all';
-  return listNames(names) || (line.total > 0 ? 'Nobody yet' : 'Free');
+    return holders ? `${holders}; the rest split among all` : 'Split among all';
+  return holders || (line.total > 0 ? 'Nobody yet' : 'Free');
 }
 
 export const describeGap = (gap: Centavos, target: string) =>

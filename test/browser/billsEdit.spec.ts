@@ -1,9 +1,11 @@
+import { editReceipt } from '../support/bills';
 import {
   choose,
   confirmShares,
   line,
   seesShares,
   setUpTable,
+  tick,
   typeCharge,
   typeLines,
 } from './bills';
@@ -163,11 +165,12 @@ test('a gap blocks Finalize, which jumps to where it is put right', async ({
   server,
   openPhone,
 }) => {
-  const { people, path } = await setUpTable(
+  const { people, billId, path } = await setUpTable(
     server,
     ['Ana', 'Ben'],
-    (...ids) => ({ ...twoDishes(...ids), total: 1180_00 }),
+    twoDishes,
   );
+  await editReceipt(server, people[0], billId, { printedSubtotal: 1180_00 });
   const ana = await openPhone(people[0], path);
   await expect(button(ana, 'Finalize')).toBeDisabled();
   await tap(ana, 'Lines are ₱60.00 short of the subtotal');
@@ -176,4 +179,38 @@ test('a gap blocks Finalize, which jumps to where it is put right', async ({
   await tap(ana, 'Use the sum of the lines, ₱1,120.00');
   await tap(ana, 'Save');
   await expect(button(ana, 'Finalize')).toBeEnabled();
+});
+
+test('a draft is renamed, its diners and payer changed, and a change that cannot be sent is taken back', async ({
+  server,
+  openPhone,
+}) => {
+  const { people, path } = await setUpTable(
+    server,
+    ['Ana', 'Ben', 'Cai'],
+    twoDishes,
+  );
+  const ana = await openPhone(people[0], path);
+  await tap(ana, 'Bill options');
+  await tap(ana, 'Rename');
+  await field(ana, 'Name of the bill').fill('Merienda');
+  await tap(ana, 'Done');
+  await tap(ana, 'Bill options');
+  await tap(ana, 'Diners and payer');
+  await tick(ana, /diners/, 'Ben');
+  await sees(ana, '1 item unclaimed');
+  await inspect(ana, 'bills-diners');
+  await tick(ana, /diners/, 'Ben');
+  await tap(ana, /^Paid by you/);
+  await tap(ana, 'Cai');
+  await tap(ana, 'Done');
+
+  const cai = await openPhone(people[2], path);
+  await sees(cai, 'Merienda');
+  await expect(button(cai, 'Finalize')).toBeEnabled();
+  await goOffline(cai);
+  const everyone = cai.getByRole('switch', { name: 'Everyone had Sinigang' });
+  await everyone.click();
+  await sees(cai, 'Needs connection');
+  await expect(everyone).not.toBeChecked();
 });

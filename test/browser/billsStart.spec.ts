@@ -80,7 +80,7 @@ test('acceptance 6: with a shared item and 10% service, A owes ₱385 and B ₱2
   await inspect(ana, 'bills-new-itemized');
   await tap(ana, 'Type the lines');
   await tap(ben, /Team dinner.*Draft/);
-  await sees(ben, 'as soon as the receipt is in');
+  await sees(ben, 'The receipt is not in yet');
   await inspect(ben, 'bills-no-lines');
 
   await typeLines(

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { findDiner, mayActFor, maySeePhoto } from '@/lib/bills/bill';
+import { mayActFor, maySeePhoto } from '@/lib/bills/bill';
 import { stillClaiming } from '@/lib/bills/claims';
 import { isUnclaimed } from '@/lib/bills/table';
 import { colors, radius, space } from '@/theme';
@@ -15,7 +15,8 @@ export function ClaimingHeader() {
     useOpenDraft();
   const members = bill.diners.filter(({ guest }) => !guest).length;
   const done = members - stillClaiming(bill, claims).length;
-  const taken = 1 - table.items.filter(isUnclaimed).length / table.items.length;
+  const lines = table.items.length;
+  const claimed = lines - table.items.filter(isUnclaimed).length;
   const claimsForOthers =
     runs || bill.diners.some((diner) => mayActFor(bill, uid, diner));
 
@@ -35,20 +36,17 @@ export function ClaimingHeader() {
             onPress={() => showSheet('progress')}
           />
         </Row>
-        <View
-          role="progressbar"
-          aria-label="Lines claimed"
-          aria-valuenow={Math.floor(taken * 100)}
-          style={styles.track}
-        >
-          <View style={[styles.taken, { width: `${taken * 100}%` }]} />
-        </View>
+        <Row>
+          <View style={styles.track}>
+            <View
+              style={[styles.taken, { width: `${(claimed / lines) * 100}%` }]}
+            />
+          </View>
+          <Text variant="caption" color="muted" figures>
+            {claimed} of {lines} claimed
+          </Text>
+        </Row>
       </Column>
-      {!other && !findDiner(bill, uid) && (
-        <Text variant="secondary" color="muted">
-          You are not among the diners. Claim a line to join them.
-        </Text>
-      )}
       <Row wrap style={styles.tools}>
         {claimsForOthers && (
           <Chip label="Claim for…" onPress={() => showSheet('progress')} />
@@ -75,6 +73,7 @@ const styles = StyleSheet.create({
   done: { paddingRight: 0 },
   tools: { marginTop: space.xs },
   track: {
+    flex: 1,
     height: 6,
     overflow: 'hidden',
     borderRadius: radius.round,

@@ -25,7 +25,11 @@ function RunningTotal() {
     if (pendingLines)
       return `${claims.length > 0 ? countOf(claims.length, 'claim') : 'Change'} pending`;
     if (other) return `Total for ${other.name}`;
-    if (diner?.treated) return 'You are treated';
+    if (!diner)
+      return bill.mode === 'equal'
+        ? 'You are not on this bill'
+        : 'Claim a line to join';
+    if (diner.treated) return 'You are treated';
     return coverer ? `Covered by ${coverer.name}` : 'Your total, with charges';
   }
 

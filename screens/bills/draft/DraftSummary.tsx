@@ -22,7 +22,7 @@ function NoLines() {
       message={
         runs
           ? 'Scan the receipt or type it in, and everyone can claim what they had.'
-          : 'They show up here as soon as the receipt is in.'
+          : 'The receipt is not in yet. Its lines will show up here for you to claim.'
       }
     >
       {runs && (

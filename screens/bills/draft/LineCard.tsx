@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import type { LineView } from '@/lib/bills/lineView';
 import { describeUnits } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
-import { colors, radius, size, space, tones } from '@/theme';
+import { colors, radius, size, space, textStyles, tones } from '@/theme';
 import type { Draft } from './useDraft';
 
 type Props = {
@@ -47,31 +47,28 @@ function EveryoneToggle({
   );
 }
 
+// Its height is fixed, or other people's claims would move the lines under my thumb.
 function Holders({ line, pending }: Pick<Props, 'line' | 'pending'>) {
   const { faces, holders, cost, total } = line;
+  const myPart = cost !== null && cost !== total && formatPesos(cost);
+  const lead = pending ? 'Pending' : myPart;
   return (
     <Row style={styles.holders}>
-      {faces.length > 0 && <AvatarStack people={faces} size={20} />}
+      {faces.length > 0 && <AvatarStack people={faces} size={22} />}
       <Text
-        variant="secondary"
+        variant="pill"
         color="muted"
         grow
+        numberOfLines={2}
         testID={`holders-${line.id}`}
       >
-        {holders}
-      </Text>
-      {pending ? (
-        <Text variant="pill" color="amber" figures>
-          Pending
-        </Text>
-      ) : (
-        cost !== null &&
-        cost !== total && (
-          <Text variant="pill" figures style={styles.cost}>
-            {formatPesos(cost)}
+        {lead && (
+          <Text variant="pill" style={pending ? styles.pending : styles.cost}>
+            {lead}
           </Text>
-        )
-      )}
+        )}
+        {lead ? ` · ${holders}` : holders}
+      </Text>
     </Row>
   );
 }
@@ -96,11 +93,13 @@ function Line({ line, pending, pointedOut, onClaim, onChange }: Props) {
           style={styles.claim}
           onPress={() => onClaim(id, mine ? 0 : 'share')}
         >
-          <Icon
-            name={mine ? 'check-circle' : 'radio-button-unchecked'}
-            size={26}
-            color={mine ? colors.orange : colors.inputEdge}
-          />
+          <View style={styles.mark}>
+            <Icon
+              name={mine ? 'check-circle' : 'radio-button-unchecked'}
+              size={26}
+              color={mine ? colors.orange : colors.inputEdge}
+            />
+          </View>
           <Column gap="none" grow>
             <Row style={styles.words}>
               <Text variant="strong" grow>
@@ -162,9 +161,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
+    paddingBottom: space.xs,
   },
+  mark: { marginBottom: space.sm },
   words: { alignItems: 'flex-start' },
-  holders: { minHeight: space.xxl, marginTop: 2 },
+  holders: { minHeight: 2 * textStyles.pill.lineHeight },
+  pending: { color: colors.amber },
   cost: { color: tones.orange.label },
   everyone: {
     minWidth: size.button,

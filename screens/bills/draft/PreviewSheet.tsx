@@ -10,11 +10,13 @@ import { previewBill } from '@/lib/bills/preview';
 import { billTotal } from '@/lib/bills/table';
 import { formatPesos } from '@/lib/money';
 import { haptics } from '@/utils/haptics';
+import { useReceiptEdits } from '../edit/useReceiptEdits';
 import type { DraftSheetProps } from './openDraft';
 import { ShareList } from './ShareList';
 
 export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
   const finalize = useCommand('finalizeBill', { inline: true });
+  const { unsaved } = useReceiptEdits(draft.bill);
   const live = previewBill(draft.bill, draft.table);
   // The figures hold still, so that what is confirmed is what was read. They
   // move on only while my own changes are landing, and after a refusal.
@@ -74,6 +76,12 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
             <Banner
               icon="schedule"
               message="Waiting for your last changes to be sent."
+            />
+          )}
+          {unsaved && (
+            <Banner
+              tone="amber"
+              message="These shares leave out your unsaved edits."
             />
           )}
           {warnings.map((warning) => (

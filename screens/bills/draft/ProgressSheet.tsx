@@ -7,8 +7,7 @@ import { Text } from '@/components/Text';
 import { mayActFor, type Diner } from '@/lib/bills/bill';
 import { stillClaiming } from '@/lib/bills/claims';
 import { linesClaimedBy } from '@/lib/bills/table';
-import { describeGuest } from '@/lib/bills/wording';
-import { countOf } from '@/lib/text';
+import { describeGuest, listNames } from '@/lib/bills/wording';
 import { RemindButton } from '../../notices/RemindButton';
 import type { DraftSheetProps } from './openDraft';
 
@@ -19,8 +18,8 @@ export function ProgressSheet({ draft, onClose }: DraftSheetProps) {
   const mayChoose = (diner: Diner) => mayActFor(bill, uid, diner);
 
   function describe(diner: Diner) {
-    const { length } = linesClaimedBy(table, diner.id);
-    const claimed = length > 0 ? countOf(length, 'item') : 'No claims';
+    const labels = linesClaimedBy(table, diner.id).map(({ label }) => label);
+    const claimed = listNames(labels) || 'No claims';
     return diner.guest ? `${describeGuest(bill, diner)} · ${claimed}` : claimed;
   }
 

@@ -25,6 +25,7 @@ import type { WithId } from '@/lib/refs';
 import { haptics } from '@/utils/haptics';
 import { useBillChanges } from './useBillChanges';
 import { useSeatedClaimers } from './useSeatedClaimers';
+import { useServerTime } from './useServerTime';
 
 // A claim that arrives sooner than this is not worth a flicker of "Pending".
 const SLOW_MS = 700;
@@ -59,6 +60,7 @@ export function useDraft(saved: WithId<Bill>, claims: WithId<Claims>[]) {
     claimsDoc(saved.id, uid),
     'The bill was finalized before your claim arrived.',
   );
+  const serverTime = useServerTime();
   const seated = useSeatedClaimers(saved, claims, { uid, group }, !pending);
   const { bill, change, changing } = useBillChanges(seated, { uid, group });
   const table = useMemo(() => layTable(bill, claims), [bill, claims]);
@@ -80,7 +82,12 @@ export function useDraft(saved: WithId<Bill>, claims: WithId<Claims>[]) {
       );
     if (other || behindRuling)
       void change({ kind: 'claim', lineId, dinerId, claim });
-    else write({ lines: { [lineId]: { claim, seen: saved.revision } } });
+    else
+      write({
+        lines: {
+          [lineId]: { claim, seen: saved.revision, madeAt: serverTime() },
+        },
+      });
   }
 
   return {

@@ -35,6 +35,8 @@ export function DinerChips({
           <Chip
             key={id}
             label={name}
+            // As wide as the tick, so that no chip moves when one is tapped.
+            icon="radio-button-unchecked"
             selected={isChosen(id)}
             onPress={() => onChange(id, !isChosen(id))}
           />

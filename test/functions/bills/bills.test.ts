@@ -248,15 +248,13 @@ test('a bill at every limit finalizes, and one step past any is refused', async 
   );
   const full = await read();
   const extra = { id: 'extra', label: 'Water', qty: 1, total: 0 };
-  const discounts = full.lines
-    .slice(0, 21)
-    .map(({ id }) => ({
-      id,
-      label: 'Less',
-      figure: { amount: 1 },
-      personal: false,
-      for: [],
-    }));
+  const discounts = full.lines.slice(0, 21).map(({ id }) => ({
+    id,
+    label: 'Less',
+    figure: { amount: 1 },
+    personal: false,
+    for: [],
+  }));
   const edit = (fields) => editReceipt(server, ana, billId, fields);
   await assert.rejects(
     edit({ lines: [...full.lines, extra] }),

@@ -19,7 +19,9 @@ import {
   seatingOf,
 } from '@/lib/bills/start';
 import { billTotal, layTable } from '@/lib/bills/table';
+import { describeHolders } from '@/lib/bills/wording';
 
+const NOW = Date.UTC(2027, 1);
 const NAMES = { A: 'Ana', B: 'Ben', C: 'Cai', D: 'Dee' };
 const group = {
   id: 'office',
@@ -40,7 +42,7 @@ const blank = blankBill(
   null,
 );
 const change = (bill, ...changes) =>
-  applyChanges(bill, changes, { uid: 'A', group });
+  applyChanges(bill, changes, { uid: 'A', group, now: NOW });
 const edited = (bill, fields) =>
   withReceipt(bill, { ...receiptOf(bill), ...fields });
 
@@ -87,6 +89,43 @@ describe('claims', () => {
       );
   });
 
+  test("a claim made out of touch is placed by the server's time", () => {
+    const unaware = (madeAt) =>
+      onSisig(cleared, {
+        id: 'B',
+        lines: { sisig: { claim: 1, seen: 1, madeAt } },
+      });
+    assert.deepEqual(unaware(NOW + 1), { B: 1 });
+    for (const madeAt of [NOW - 1, null, Date.UTC(2099, 0), String(NOW + 1)])
+      assert.deepEqual(unaware(madeAt), {});
+  });
+
+  test('a line names who has it briefly', () => {
+    const names = [
+      'Ana',
+      'Benjamin Cruz',
+      'Maria Santos',
+      'Maria Reyes',
+      'Eli',
+      'Fe',
+      'Gio',
+      'Hana',
+      'Ian',
+      'Jo',
+    ];
+    const diners = names.map((name, index) => ({ id: String(index), name }));
+    const holders = (ids) =>
+      describeHolders(
+        { ...sisig, claims: new Map([...ids].map((id) => [id, 'share'])) },
+        diners,
+        '4',
+      );
+    assert.equal(holders('124'), 'You, Benjamin and Maria Santos');
+    assert.equal(holders('056789'), 'Ana, Fe, Gio, Hana and 2 more');
+    assert.equal(holders('01235678'), 'Everyone but you and Jo');
+    assert.equal(holders('0123456789'), 'Everyone');
+  });
+
   test('a line given to everyone takes in latecomers, lets one drop out, and can be taken back', () => {
     const given = change(
       dinner,
@@ -126,7 +165,11 @@ describe('claims', () => {
       );
     const entries = fc.oneof(
       fc.anything(),
-      fc.record({ claim: fc.anything(), seen: fc.anything() }),
+      fc.record({
+        claim: fc.oneof(fc.constant('share'), fc.anything()),
+        seen: fc.anything(),
+        madeAt: fc.anything(),
+      }),
     );
     const documents = fc.record({
       id: fc.constantFrom('B', 'C'),
@@ -197,7 +240,10 @@ describe('claims', () => {
       claimed('D', { beer: 2 }),
     ]);
     const { mostUnits, holders } = viewLine(items[1], diners, 'B', 'B');
-    assert.deepEqual([mostUnits, holders], [3, 'You ×1, Ana and Dee ×2']);
+    assert.deepEqual(
+      [mostUnits, holders],
+      [3, 'You\u00A0×1, Ana and Dee\u00A0×2'],
+    );
   });
 
   test('a member who claims is seated by join order, and stays off once removed', () => {

@@ -242,16 +242,14 @@ function tablesOf({ diners, lines, mostUnits, mostPerLine }) {
     .filter((table) => exactAmounts(table) !== null);
 }
 
-const tables = fc
-  .integer({ min: 1, max: 9 })
-  .chain((diners) =>
-    tablesOf({
-      diners,
-      lines: { minLength: 1, maxLength: 10 },
-      mostUnits: 7,
-      mostPerLine: 5000_00,
-    }),
-  );
+const tables = fc.integer({ min: 1, max: 9 }).chain((diners) =>
+  tablesOf({
+    diners,
+    lines: { minLength: 1, maxLength: 10 },
+    mostUnits: 7,
+    mostPerLine: 5000_00,
+  }),
+);
 
 const holds = (name, check) =>
   test(name, () =>
