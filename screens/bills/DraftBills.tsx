@@ -1,20 +1,16 @@
-import { List } from '@/components/List';
 import { Section } from '@/components/Section';
-import { useLive } from '@/hooks/useLive';
+import { usePaged } from '@/hooks/usePaged';
 import { useSession } from '@/hooks/useSession';
 import { draftsOf } from '@/lib/bills/refs';
-import { BillRow } from './BillRow';
+import { BillList } from './BillList';
 
 export function DraftBills() {
-  const { data = [] } = useLive(draftsOf(useSession().uid, 5));
-  if (data.length === 0) return null;
+  const { uid } = useSession();
+  const drafts = usePaged((limit) => draftsOf(uid, limit), 3);
+  if (drafts.rows.length === 0) return null;
   return (
     <Section title="Open bills">
-      <List>
-        {data.map((bill) => (
-          <BillRow key={bill.id} bill={bill} />
-        ))}
-      </List>
+      <BillList {...drafts} />
     </Section>
   );
 }
