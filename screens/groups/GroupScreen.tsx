@@ -22,10 +22,16 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
   const loaded = useGroup(groupId);
   const { leave, leaving } = useLeaveGroup();
   const [renaming, setRenaming] = useState(false);
+  if (leaving)
+    return (
+      <Screen title="Leaving…">
+        <Skeleton />
+      </Screen>
+    );
   if (loaded.status !== 'ready')
     return (
       <Screen title="Group">
-        {leaving ? <Skeleton /> : <Unloaded state={loaded} what="this group" />}
+        <Unloaded state={loaded} what="this group" />
       </Screen>
     );
 

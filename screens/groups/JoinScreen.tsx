@@ -25,7 +25,10 @@ const dropOpenedLink = () => openedLink.set(null);
 
 function Join({ link }: { link?: string }) {
   const { profile } = useProfile();
-  const [typed, setTyped] = useState<string>();
+  const [typed, setTyped] = useState(() => {
+    const opened = readInvite(link ?? '');
+    return 'code' in opened ? opened.code : undefined;
+  });
   const reading = readInvite(typed ?? link ?? '');
   const invite = isInvite(reading) ? reading : null;
   const { isOutside, preview, refusal, join, busy, problem } =
@@ -36,8 +39,8 @@ function Join({ link }: { link?: string }) {
   const canJoin = !!preview.data && !isFull(preview.data.memberCount);
 
   useEffect(() => {
-    if (linkIsDead) dropOpenedLink();
-  }, [linkIsDead]);
+    if (linkIsDead || refusal) dropOpenedLink();
+  }, [linkIsDead, refusal]);
   useEffect(() => {
     if (preview.data) Keyboard.dismiss();
   }, [preview.data]);

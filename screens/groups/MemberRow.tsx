@@ -13,7 +13,7 @@ type Props = { group: WithId<Group>; member: Person };
 
 export function MemberRow({ group, member }: Props) {
   const { uid } = useSession();
-  const openMenu = useMemberMenu(group, member.id);
+  const menu = useMemberMenu(group, member.id);
   const joinedAt = group.members[member.id]?.joinedAt ?? group.createdAt;
   const joined = `Joined ${formatManila(joinedAt, 'd MMM yyyy')}`;
   return (
@@ -27,10 +27,11 @@ export function MemberRow({ group, member }: Props) {
         ) : (
           organizesGroup(group, uid) && (
             <IconButton
-              icon="more-horiz"
+              icon={menu.busy ? 'hourglass-top' : 'more-horiz'}
               color={colors.muted}
               label={`Manage ${member.name}`}
-              onPress={openMenu}
+              disabled={menu.busy}
+              onPress={menu.open}
             />
           )
         )

@@ -34,7 +34,7 @@ export function useMemberMenu(group: WithId<Group>, memberId: string) {
       toastDone(`Removed ${name}. The group has a new invite.`);
   }
 
-  return () =>
+  const open = () =>
     showMenu(name, [
       { label: 'Make organizer', icon: 'swap-horiz', onPress: handOver },
       {
@@ -44,4 +44,6 @@ export function useMemberMenu(group: WithId<Group>, memberId: string) {
         onPress: remove,
       },
     ]);
+
+  return { open, busy: handOverGroup.busy || removeMember.busy };
 }

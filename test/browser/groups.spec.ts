@@ -89,6 +89,9 @@ test('the organizer renames the group and hands it over; the last one out delete
   await sees(ben, 'Barkada 🍜');
   await expect(button(ben, /^Manage/)).toHaveCount(0);
 
+  await tap(ana, 'All members');
+  await sees(ana, 'Organizer');
+  await inspect(ana, 'groups-members-few');
   await tap(ana, 'Manage Ben');
   await inspect(ana, 'groups-member-menu');
   await choose(ana, 'Make organizer', 'Hand over');
@@ -101,6 +104,7 @@ test('the organizer renames the group and hands it over; the last one out delete
   await tap(ben, 'Leave');
   await expect(button(ben, 'Join with code')).toBeVisible();
 
+  await tap(ana, 'Back');
   await sees(ana, 'Office · 1 member');
   await choose(ana, 'Group menu', 'Leave group');
   await tap(ana, 'Delete group');

@@ -184,6 +184,11 @@ test('an invite waits behind the lock, even for someone who signs out there', as
 }) => {
   const { ben, link } = await office(server);
   const page = await openPhone(ben);
+  // With the push token still unsent, Sign out would ask first.
+  await page.waitForFunction(() => {
+    const saved = JSON.stringify(localStorage);
+    return saved.includes('pushToken') && !saved.includes(':outbox:');
+  });
   await page.evaluate(
     (uid) => localStorage.setItem(`${uid}:lock`, 'on'),
     ben.uid,
@@ -312,13 +317,20 @@ test('a preview that gets no answer can be tried again', async ({
   server,
   openPhone,
 }) => {
-  const { ben, link } = await office(server);
+  const name = 'Ortigas 14th floor Friday lunch club 🍜';
+  const { ben, link } = await office(server, name);
   const page = await openPhone(ben, 'about:blank', { serviceWorkers: 'block' });
-  await page.route('**/api', (route) => route.abort());
+  let cut;
+  const lineIsCut = new Promise((resolve) => (cut = resolve));
+  await page.route('**/api', (route) => lineIsCut.then(() => route.abort()));
   await page.goto(link);
+  await sees(page, 'Join a group');
+  await inspect(page, 'invites-loading');
+  cut();
   await sees(page, 'That did not load');
   await inspect(page, 'invites-failed');
   await page.unroute('**/api');
   await tap(page, 'Try again');
-  await expect(preview(page)).toContainText('Office');
+  await expect(preview(page)).toContainText(name);
+  await inspect(page, 'invites-long-name');
 });

@@ -93,6 +93,23 @@ test('50 people joining at once all get in exactly once, in a stable order', asy
   assert.deepEqual(await read(), group);
 });
 
+test('joins that race on different function instances lose nobody', async (t) => {
+  const { server, others, token, read } = await office(t, 'Ben', 'Cai');
+  function joinOnNewInstance({ uid }) {
+    for (const file of ['inTurn', 'joining'])
+      delete require.cache[require.resolve(`@/functions/groups/${file}`)];
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- a fresh copy, with a queue of its own
+    const { joinGroup } = require('@/functions/groups/joining');
+    const once = server.store.transact;
+    return joinGroup({ invite: token }, { ...server, uid, now: 1, once });
+  }
+  await Promise.all([...others, others[0]].map(joinOnNewInstance));
+  assert.deepEqual(
+    (await read()).memberIds.slice(1).sort(),
+    others.map(({ uid }) => uid).sort(),
+  );
+});
+
 test('a join racing a regenerate is wholly in or told "Code not valid"', async (t) => {
   const { ana, others, groupId, code, token, read } = await office(
     t,
