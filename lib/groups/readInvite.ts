@@ -19,8 +19,12 @@ const INVISIBLE = /\p{Cf}/gu;
 const DASHES = /[\p{Pd}−ー]/gu;
 const LINK = /(?:^|\/)j\/([\w-]*[a-z0-9])(?:\/?(\?\S*))?/gi;
 const ALONE = /^[^\p{L}\d]*((?:[a-z\d][\s._-]*){5}[a-z\d])[^\p{L}\d]*$/iu;
-const LABELLED =
-  /\bcode(?: is| ay)?[^\p{L}\d]{1,6}([a-z\d]{3}[ -]{0,3}[a-z\d]{3})(?![\p{L}\d])/giu;
+// In threes, pairs or single characters: K70 M1P, K7-0M-1P, K 7 0 M 1 P.
+const GROUPED = /\w{3}[ -]{0,3}\w{3}|(?:\w\w-){2}\w\w|(?:\w[ -]){5}\w/;
+const LABELLED = new RegExp(
+  `\\bcode(?: is| ay)?[\\W_]{1,6}(${GROUPED.source})(?![a-z\\d])`,
+  'gi',
+);
 const WORD = /[\p{L}\d]+(?:-[\p{L}\d]+)*/gu;
 const OTHER_ADDRESS = /[@/]|\w\.\w/;
 // Six characters that a chat is likelier to hold for another reason: Team42, 1230pm, PHP500.

@@ -44,6 +44,8 @@ test('a code is read however it is typed', () =>
 test('a code is found in a chat message', () =>
   readsAs({ code }, [
     'Code: K70M1P',
+    'Code: K 7 0 M 1 P',
+    'code 👉 K7-0M-1P',
     'the code is k70-m1p, thanks',
     'Dinner Friday! Invite code K7OMIP please',
     'Sali kayo, ang code ay K70 M1P.',
