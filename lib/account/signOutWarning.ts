@@ -1,9 +1,20 @@
+import type { Fields } from '../patch';
 import { countOf } from '../text';
 
-type Device = { unsent: number; online: boolean; getsPush: boolean };
+type Device = {
+  queued: readonly { fields: Fields }[];
+  online: boolean;
+  getsPush: boolean;
+};
+
+// The app writes these by itself, and nobody would miss them.
+const HOUSEKEEPING = ['at', 'v', 'pushToken', 'inboxSeenAt'];
 
 /** What signing out now would cost, or null when it costs nothing. */
-export function signOutWarning({ unsent, online, getsPush }: Device) {
+export function signOutWarning({ queued, online, getsPush }: Device) {
+  const unsent = queued.filter(({ fields }) =>
+    Object.keys(fields).some((name) => !HOUSEKEEPING.includes(name)),
+  ).length;
   const costs = [
     unsent > 0 &&
       `You have ${countOf(unsent, 'change')} still waiting to be sent, which signing out discards.`,

@@ -11,7 +11,7 @@ import { toastError } from '@/utils/toasts';
 export function useSignOut() {
   const account = useSession();
   const { subscribe, changes } = account.outbox;
-  const unsent = useSyncExternalStore(subscribe, changes).length;
+  const queued = useSyncExternalStore(subscribe, changes);
   const online = useOnline();
   const getsPush = !!useProfile().profile.data?.pushToken && !!backend().push;
   const [busy, setBusy] = useState(false);
@@ -22,6 +22,6 @@ export function useSignOut() {
     setBusy(false);
   }
 
-  const warning = busy ? null : signOutWarning({ unsent, online, getsPush });
+  const warning = busy ? null : signOutWarning({ queued, online, getsPush });
   return { warning, run, busy };
 }

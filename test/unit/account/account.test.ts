@@ -146,9 +146,14 @@ test('the lock falls at 5 minutes away, or if the clock was turned back', () => 
 });
 
 test('signing out asks first only when something would be lost', () => {
-  const calm = { unsent: 0, online: true, getsPush: true };
+  const token = { fields: { pushToken: 'abc', at: 1, v: 1 } };
+  const rsvp = { fields: { status: 'yes', at: 2, v: 1 } };
+  const calm = { queued: [token], online: true, getsPush: true };
   assert.equal(signOutWarning(calm), null);
-  assert.match(signOutWarning({ ...calm, unsent: 2 }), /2 changes/);
+  assert.match(
+    signOutWarning({ ...calm, queued: [token, rsvp, rsvp] }),
+    /2 changes/,
+  );
   assert.match(signOutWarning({ ...calm, online: false }), /notifications/);
   assert.equal(
     signOutWarning({ ...calm, online: false, getsPush: false }),
