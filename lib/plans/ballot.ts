@@ -1,6 +1,7 @@
 import type { WithId } from '../refs';
+import type { Instant } from '../time';
 import type { Ballot } from './plan';
-import { lineOf, pairingsOf, type Proposals } from './voting';
+import { isAhead, lineOf, pairingsOf, type Proposals } from './voting';
 
 type OwnBallot = Ballot | null | undefined;
 type BallotChange = Omit<Ballot, 'at'>;
@@ -71,13 +72,20 @@ export function toggleNone(plan: Proposals, ballot: OwnBallot): BallotChange {
     : { none: true, votes: setVotes(options, false), ...markSeen(plan) };
 }
 
-/** What was added after the voter answered, and they have not touched since. */
-export function newProposalIds(plan: Proposals, ballot: OwnBallot): string[] {
+/** What was added after the voter answered, is untouched, and can still be voted for. */
+export function newProposalIds(
+  plan: Proposals,
+  ballot: OwnBallot,
+  now: Instant,
+): string[] {
   const options = pairingsOf(plan);
   if (!ballot || answerOf(options, ballot) === 'waiting') return [];
   const { votes = {}, seenAt = ballot.at } = ballot;
+  const ahead = options.filter((option) => isAhead(option, now));
+  const isUntouched = (line: Identified[]) =>
+    line.length > 0 && line.every(({ id }) => !(id in votes));
   return proposalsIn(plan)
     .filter(({ addedAt }) => addedAt > seenAt)
     .map(({ id }) => id)
-    .filter((id) => !lineOf(options, id).some((option) => option.id in votes));
+    .filter((id) => isUntouched(lineOf(ahead, id)));
 }

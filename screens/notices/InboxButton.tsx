@@ -7,9 +7,8 @@ import { useInbox } from './useInbox';
 
 export function InboxButton() {
   const { navigate } = useNavigation();
-  const { notices, seenAt } = useInbox();
-  const unread =
-    notices.data?.filter(({ createdAt }) => createdAt > seenAt).length ?? 0;
+  const { rows, seenAt } = useInbox();
+  const unread = rows.filter(({ createdAt }) => createdAt > seenAt).length;
   const count = unread > 9 ? '9+' : String(unread);
   return (
     <View>

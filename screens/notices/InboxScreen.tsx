@@ -10,38 +10,22 @@ import { useNow } from '@/hooks/useNow';
 import { deviceIsOnManilaTime } from '@/lib/time';
 import { space } from '@/theme';
 import { NoticeCard } from './NoticeCard';
-import { INBOX_PAGE, useInbox } from './useInbox';
+import { useInbox } from './useInbox';
 
 // A new notice should come into view at the top, not hide above it.
 const LET_LIST_MOVE = { disabled: true };
 
 export function InboxScreen() {
   const now = useNow();
-  const [limit, setLimit] = useState(INBOX_PAGE);
-  const { notices, seenAt, markSeen } = useInbox(limit);
+  const { state, rows, showMore, seenAt, markSeen } = useInbox();
   const [seenBefore] = useState(seenAt);
 
-  // The list stays up while a longer one loads.
-  const [shown, setShown] = useState(notices.data);
-  if (notices.data && notices.data !== shown) setShown(notices.data);
-
-  const newest = shown?.[0]?.createdAt ?? 0;
+  const newest = rows[0]?.createdAt ?? 0;
   const focused = useIsFocused();
   const see = useEffectEvent((at: number) => at > seenAt && markSeen(at));
   useEffect(() => {
     if (focused) see(newest);
   }, [focused, newest]);
-
-  const unloaded = notices.status !== 'ready' && (
-    <Unloaded state={notices} what={shown ? 'older notices' : 'your inbox'} />
-  );
-  const more = shown?.length === limit && (
-    <Button
-      kind="quiet"
-      label="Show more"
-      onPress={() => setLimit(limit + 2 * INBOX_PAGE)}
-    />
-  );
 
   return (
     <Screen
@@ -50,7 +34,7 @@ export function InboxScreen() {
       subtitle={deviceIsOnManilaTime() ? undefined : 'Times are Manila time'}
     >
       <FlashList
-        data={shown}
+        data={rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <NoticeCard
@@ -62,7 +46,7 @@ export function InboxScreen() {
         maintainVisibleContentPosition={LET_LIST_MOVE}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          shown && (
+          state.status !== 'ready' ? null : (
             <StatePanel
               icon="notifications-none"
               title="Nothing yet"
@@ -70,7 +54,15 @@ export function InboxScreen() {
             />
           )
         }
-        ListFooterComponent={unloaded || more || null}
+        ListFooterComponent={
+          state.status === 'ready' ? (
+            showMore && (
+              <Button kind="quiet" label="Show more" onPress={showMore} />
+            )
+          ) : (
+            <Unloaded state={state} what="your notices" />
+          )
+        }
       />
     </Screen>
   );

@@ -1,16 +1,16 @@
-import { useLive } from '@/hooks/useLive';
+import { usePaged } from '@/hooks/usePaged';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { inboxOf } from '@/lib/notices/refs';
 
-export const INBOX_PAGE = 15;
+const PAGE = 15;
 
 /** The newest notices. Those after `seenAt` are unread. */
-export function useInbox(limit = INBOX_PAGE) {
-  const notices = useLive(inboxOf(useSession().uid, limit));
+export function useInbox() {
+  const { uid } = useSession();
   const { profile, write } = useProfile();
   return {
-    notices,
+    ...usePaged((limit) => inboxOf(uid, limit), PAGE),
     seenAt: profile.data?.inboxSeenAt ?? 0,
     markSeen: (inboxSeenAt: number) => write({ inboxSeenAt }),
   };

@@ -39,12 +39,17 @@ export function AddDateSheet({
     setSending((all) => all.filter((each) => each !== startsAt));
   }
 
-  // The sheet grows upwards, so what changes sits at its top and the chips stay still.
+  // The sheet grows upwards, so the added dates sit at its top and the chips stay still.
   return (
     <Sheet
       title={deviceIsOnManilaTime() ? 'Add dates' : 'Add dates, in Manila time'}
       onClose={onClose}
-      footer={<Button kind="quiet" label="Done" onPress={onClose} />}
+      footer={
+        <>
+          {!!propose.problem && <Banner tone="red" message={propose.problem} />}
+          <Button kind="quiet" label="Done" onPress={onClose} />
+        </>
+      }
     >
       {plan.dates.length > 0 && (
         <>
@@ -58,7 +63,6 @@ export function AddDateSheet({
           </Row>
         </>
       )}
-      {!!propose.problem && <Banner tone="red" message={propose.problem} />}
       <Text variant="overline" color="muted">
         One tap
       </Text>

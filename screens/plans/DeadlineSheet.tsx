@@ -20,7 +20,7 @@ const WORDS = {
   reopenVoting: {
     title: 'Reopen voting',
     note: 'The result is withdrawn and every vote is kept. If another option wins, everyone is asked to RSVP again.',
-    label: 'Vote for',
+    label: 'Keep voting open for',
     action: 'Reopen voting',
   },
 };

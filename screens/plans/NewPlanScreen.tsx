@@ -8,10 +8,11 @@ import { Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useCommand } from '@/hooks/useCommand';
+import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
+import { useSavedState } from '@/hooks/useSavedState';
 import { COMMANDS } from '@/lib/commands';
 import { groupDoc } from '@/lib/groups/refs';
 import { restaurantDoc } from '@/lib/places/refs';
@@ -22,6 +23,10 @@ import type { Routes, ScreenProps } from '../routes';
 import { DeadlineChoice } from './DeadlineChoice';
 
 const TITLES = ['Lunch', 'Dinner', 'Birthday'];
+
+const TITLE_FORM = COMMANDS.createPlan.input.pick({ title: true });
+
+type Draft = { title: string } | null;
 
 function StartingPlaces({
   groupId,
@@ -48,26 +53,32 @@ function StartingPlaces({
   );
 }
 
-export function NewPlanScreen({
+function PlanForm({
   navigation,
   route: { params },
-}: ScreenProps<'NewPlan'>) {
+  draft,
+  onDraft,
+}: ScreenProps<'NewPlan'> & { draft: Draft; onDraft(draft: Draft): void }) {
   const { groupId } = params;
   const now = useNow();
   const group = useLive(groupDoc(groupId));
   const create = useCommand('createPlan', { inline: true });
-  const { control, handleSubmit, setValue } = useCheckedForm(
-    COMMANDS.createPlan.input,
-    { ...params, title: '' },
+  const { control, handleSubmit, setValue } = useDraftForm(
+    TITLE_FORM,
+    { title: '' },
+    draft,
+    onDraft,
   );
   const [voteDeadline, setVoteDeadline] = useState<Instant | null>(
     defaultDeadline(now),
   );
 
-  const submit = handleSubmit(async (plan) => {
+  const submit = handleSubmit(async ({ title }) => {
     if (voteDeadline === null) return;
-    const outcome = await create.run({ ...plan, voteDeadline });
-    if (outcome.ok) navigation.replace('Plan', { groupId, ...outcome.reply });
+    const outcome = await create.run({ ...params, title, voteDeadline });
+    if (!outcome.ok) return;
+    onDraft(null);
+    navigation.replace('Plan', { groupId, ...outcome.reply });
   });
 
   return (
@@ -109,12 +120,23 @@ export function NewPlanScreen({
       <StartingPlaces {...params} />
       <Card>
         <DeadlineChoice
-          label="Vote for"
+          label="Keep voting open for"
           from={now}
           value={voteDeadline}
           onChange={setVoteDeadline}
         />
       </Card>
     </Screen>
+  );
+}
+
+export function NewPlanScreen(screen: ScreenProps<'NewPlan'>) {
+  const [draft, setDraft] = useSavedState<Draft>(
+    `new-plan:${screen.route.params.groupId}`,
+  );
+  return (
+    draft !== undefined && (
+      <PlanForm {...screen} draft={draft} onDraft={setDraft} />
+    )
   );
 }

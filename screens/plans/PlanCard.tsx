@@ -45,7 +45,7 @@ function MyPart({ plan, now }: Pick<Props, 'plan'> & { now: Instant }) {
     );
   if (answerOf(options, ballot.data) === 'waiting')
     return <Pill tone="orange" icon="how-to-vote" label="Vote now" />;
-  if (newProposalIds(plan, ballot.data).length > 0)
+  if (newProposalIds(plan, ballot.data, now).length > 0)
     return <Pill tone="sky" icon="auto-awesome" label="New options" />;
   return <Pill icon="check" iconTone="mint" label="You answered" />;
 }

@@ -43,9 +43,7 @@ export function VotingGrid({ view, above, below, onInspect }: Props) {
   const votable = takesBallots(plan, now)
     ? options.filter((option) => isAhead(option, now))
     : [];
-  const newIds = newProposalIds(plan, ballot).filter(
-    (id) => lineOf(votable, id).length > 0,
-  );
+  const newIds = votable.length > 0 ? newProposalIds(plan, ballot, now) : [];
   const most = mostVotes(options);
   const line = (id: string) => ({
     ticked: tickOf(lineOf(votable, id), ballot),

@@ -373,6 +373,9 @@ test('a cancelled plan is planned again from its restaurants', async ({
   await sees(ana, 'Enter a title.');
   await inspect(ana, 'plans-new');
   await field(ana, 'Title').fill('Second try');
+  await tap(ana, 'Back');
+  await tap(ana, 'Plan again');
+  await expect(field(ana, 'Title')).toHaveValue('Second try');
   await tap(ana, 'Create plan');
   await expect(shown(ana, 'Added by you')).toHaveCount(2);
   await inspect(ana, 'plans-set-up');

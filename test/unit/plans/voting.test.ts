@@ -174,11 +174,12 @@ test('a later proposal is new to a voter until they touch it or dismiss it', () 
   const ballot = toggleOptions(plan, null, [options[0]]);
   const after = (id) =>
     applyPatch(ballot, toggleOptions(grown, ballot, [{ id }]));
-  assert.deepEqual(newProposalIds(grown, null), []);
-  assert.deepEqual(newProposalIds(grown, after('y_sat')), ['sun', 'mon']);
-  assert.deepEqual(newProposalIds(grown, after('y_sun')), ['mon']);
+  assert.deepEqual(newProposalIds(grown, null, 0), []);
+  assert.deepEqual(newProposalIds(grown, after('y_sat'), 0), ['sun', 'mon']);
+  assert.deepEqual(newProposalIds(grown, ballot, 300), ['mon']);
+  assert.deepEqual(newProposalIds(grown, after('y_sun'), 0), ['mon']);
   assert.deepEqual(
-    newProposalIds(grown, { ...ballot, ...markSeen(grown) }),
+    newProposalIds(grown, { ...ballot, ...markSeen(grown) }, 0),
     [],
   );
 });
