@@ -44,9 +44,10 @@ export function tallyOptions(
   memberIds: string[],
 ): Option[] {
   const votesOf = new Map(ballots.map(({ id, votes }) => [id, votes]));
+  const counted = memberIds.map((uid) => votesOf.get(uid));
   return pairingsOf(plan).map((pairing) => {
     const voterIds = memberIds.filter(
-      (uid) => votesOf.get(uid)?.[pairing.id] === true,
+      (_, index) => counted[index]?.[pairing.id] === true,
     );
     return { ...pairing, voterIds, votes: voterIds.length };
   });

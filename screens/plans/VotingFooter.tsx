@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useSession } from '@/hooks/useSession';
 import { membersByAnswer } from '@/lib/plans/ballot';
-import { formatDayAndClock } from '@/lib/time';
+import { formatDayAndClock, type Instant } from '@/lib/time';
 import { colors } from '@/theme';
 import { CloseSheet, PickSheet } from './SettlingSheets';
 import { useVotes, type PlanView } from './useVotes';
@@ -36,6 +36,46 @@ const SettlingButtons = memo(function SettlingButtons({
   );
 });
 
+type StandingProps = {
+  name?: string;
+  startsAt?: Instant;
+  waiting: number;
+  members: number;
+};
+
+const Standing = memo(function Standing({
+  name,
+  startsAt,
+  waiting,
+  members,
+}: StandingProps) {
+  return (
+    <Row accessible testID="leader">
+      <Icon
+        name={name ? 'star' : 'star-border'}
+        size={24}
+        color={name ? colors.star : colors.muted}
+      />
+      <Column gap="none" grow>
+        <Text variant="label" numberOfLines={1}>
+          {name ? `Leading: ${name}` : 'Nothing leads yet'}
+        </Text>
+        <Text variant="caption" color="muted">
+          {startsAt ? formatDayAndClock(startsAt) : 'The most votes wins'}
+        </Text>
+      </Column>
+      <Column gap="none" centered>
+        <Text variant="label" color={waiting > 0 ? 'text' : 'mint'} figures>
+          {members - waiting} of {members}
+        </Text>
+        <Text variant="caption" color="muted">
+          answered
+        </Text>
+      </Column>
+    </Row>
+  );
+});
+
 /** The leader and the turnout, always in view, over the organizer's ways to settle. */
 export function VotingFooter(view: PlanView) {
   const { group, plan } = view;
@@ -47,33 +87,12 @@ export function VotingFooter(view: PlanView) {
     .length;
   return (
     <>
-      <Row accessible testID="leader">
-        <Icon
-          name={leader ? 'star' : 'star-border'}
-          size={24}
-          color={leader ? colors.star : colors.muted}
-        />
-        <Column gap="none" grow>
-          <Text variant="label" numberOfLines={1}>
-            {leader
-              ? `Leading: ${leader.restaurant.name}`
-              : 'Nothing leads yet'}
-          </Text>
-          <Text variant="caption" color="muted">
-            {leader
-              ? formatDayAndClock(leader.date.startsAt)
-              : 'The most votes wins'}
-          </Text>
-        </Column>
-        <Column gap="none" centered>
-          <Text variant="label" color={waiting > 0 ? 'text' : 'mint'} figures>
-            {members - waiting} of {members}
-          </Text>
-          <Text variant="caption" color="muted">
-            answered
-          </Text>
-        </Column>
-      </Row>
+      <Standing
+        name={leader?.restaurant.name}
+        startsAt={leader?.date.startsAt}
+        waiting={waiting}
+        members={members}
+      />
       {plan.organizerId === uid && (
         <SettlingButtons {...view} waiting={waiting} />
       )}
