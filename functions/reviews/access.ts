@@ -1,7 +1,16 @@
-import type { Plan } from '@/lib/plans/plan';
+import type { Plan, PlanKey } from '@/lib/plans/plan';
 import { refuse } from '@/lib/refusal';
 import { reviewDoc } from '@/lib/reviews/refs';
-import type { Reader } from '../core/store';
+import type { Call } from '../core/handler';
+import type { Reader, Tx } from '../core/store';
+import { inTurn } from '../groups/inTurn';
+
+/** A whole table checks in, and later reviews, in the same minute. */
+export const onceInTurn = <R>(
+  once: Call['once'],
+  { planId }: PlanKey,
+  work: (tx: Tx) => Promise<R>,
+) => inTurn(`meal:${planId}`, () => once(work));
 
 /** The listed place and the time of a plan that is going ahead, or did. */
 export function outingOf({ state, decision }: Plan) {

@@ -15,7 +15,7 @@ import type { Handler } from '../core/handler';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
 import { planOfMember, planOfOrganizer } from '../plans/access';
-import { outingOf } from './access';
+import { onceInTurn, outingOf } from './access';
 
 function setAttendance(
   tx: Tx,
@@ -44,7 +44,7 @@ export const checkIn: Handler<'checkIn'> = (
   { lat, lng, ...key },
   { once, uid, now },
 ) =>
-  once(async (tx) => {
+  onceInTurn(once, key, async (tx) => {
     const { plan } = await planOfMember(tx, key, uid);
     const problem = checkInProblem(outingOf(plan), { lat, lng }, now);
     if (problem) refuse('failed-precondition', problem);
@@ -52,7 +52,7 @@ export const checkIn: Handler<'checkIn'> = (
   });
 
 export const askToVerify: Handler<'askToVerify'> = (key, { once, uid, now }) =>
-  once(async (tx) => {
+  onceInTurn(once, key, async (tx) => {
     const { plan } = await planOfMember(tx, key, uid);
     refuseBeforeTheMeal(plan, now);
     if (plan.attendance[uid]) return;
@@ -69,7 +69,7 @@ export const markAttendance: Handler<'markAttendance'> = (
   { memberId, attended, ...key },
   { once, uid, now },
 ) =>
-  once(async (tx) => {
+  onceInTurn(once, key, async (tx) => {
     const { group, plan } = await planOfOrganizer(tx, key, uid);
     refuseBeforeTheMeal(plan, now);
     if (!group.memberIds.includes(memberId))

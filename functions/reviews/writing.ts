@@ -11,7 +11,7 @@ import type { Handler } from '../core/handler';
 import { encodePhoto } from '../photos/encodePhoto';
 import { savePhoto } from '../photos/photoStore';
 import { planOfMember } from '../plans/access';
-import { outingOf, reviewOfAuthor } from './access';
+import { onceInTurn, outingOf, reviewOfAuthor } from './access';
 import { replaceReview } from './replaceReview';
 
 const DRAFT_PHOTOS_KEPT_FOR = 30 * DAY;
@@ -50,7 +50,7 @@ export const postReview: Handler<'postReview'> = (
   { opinion, ...key },
   { once, store, uid, now },
 ) =>
-  once(async (tx) => {
+  onceInTurn(once, key, async (tx) => {
     const { group, plan } = await planOfMember(tx, key, uid);
     const { restaurantId } = outingOf(plan).place;
     if (!isVerified(plan, uid))

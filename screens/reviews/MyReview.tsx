@@ -26,10 +26,12 @@ export function MyReview({ planKey, decision, open }: Props) {
   if (reviewId || reviewed.status === 'loading') {
     if (review.status !== 'ready')
       return <Unloaded state={review} what="your review" cards={1} />;
-    return review.data ? (
-      <ReviewCard review={review.data} />
-    ) : (
-      <Banner message="Your review was removed for breaking our terms." />
+    if (review.data) return <ReviewCard review={review.data} />;
+    // A saved copy of the tie can outlast a review that its author deleted.
+    return (
+      reviewed.fresh && (
+        <Banner message="Your review was removed for breaking our terms." />
+      )
     );
   }
 

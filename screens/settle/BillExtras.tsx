@@ -45,7 +45,7 @@ export function BillExtras({ bill, shares }: Props) {
           <ListRow
             icon="edit-note"
             title={reopening.busy ? 'Reopening…' : 'Reopen bill'}
-            hint="Correct a mistake. Payments are kept"
+            hint="Fix a mistake, keeping payments"
             onPress={reopen}
           />
         )}

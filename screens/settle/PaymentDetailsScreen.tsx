@@ -68,8 +68,8 @@ function PaymentForm({ saved, draft, onDraft }: FormProps) {
         />
       )}
       <Text variant="secondary" color="muted">
-        When you pay a bill, the people on it see these, so that they can pay
-        you back. Fill in only what you use.
+        When a bill names you as its payer, the people on it see these, so that
+        they can pay you back. Fill in only what you use.
       </Text>
       <FormField
         control={control}

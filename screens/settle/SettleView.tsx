@@ -109,7 +109,11 @@ export function SettleView({ bill }: Props) {
             </Column>
           }
           renderItem={({ item }) => (
-            <ShareRow share={item} onOpen={() => setOpenedId(item.dinerId)} />
+            <ShareRow
+              bill={bill}
+              share={item}
+              onOpen={() => setOpenedId(item.dinerId)}
+            />
           )}
           ListFooterComponent={<BillExtras bill={bill} shares={shares} />}
         />

@@ -7,7 +7,8 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSession } from '@/hooks/useSession';
-import { listNames } from '@/lib/bills/wording';
+import { findDiner, type Bill } from '@/lib/bills/bill';
+import { describeGuest, listNames } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
 import { describeStatus, statusOf, type Status } from '@/lib/settle/statement';
 import { nextStep } from '@/lib/settle/steps';
@@ -25,14 +26,21 @@ export const STATUS_LOOKS: Record<Status, { tone: Tone; icon: IconName }> = {
   settled: { tone: 'mint', icon: 'check-circle' },
 };
 
-type Props = { share: SeatedShare; onOpen(): void };
+type Props = { bill: Bill; share: SeatedShare; onOpen(): void };
 
-export function ShareRow({ share, onOpen }: Props) {
+export function ShareRow({ bill, share, onOpen }: Props) {
   const { uid } = useSession();
   const { dinerId, name, covers } = share;
   const { tone, icon } = STATUS_LOOKS[statusOf(share)];
   const next = uid === share.payerId ? nextStep(share, uid) : null;
   const status = describeStatus(share);
+  const hint = [
+    share.guest &&
+      describeGuest(bill, findDiner(bill, dinerId) ?? { id: dinerId, name }),
+    covers.length > 0 && `With ${listNames(covers)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card flush testID={`share-${dinerId}`} style={styles.card}>
       <Touchable onPress={onOpen} style={styles.summary}>
@@ -41,11 +49,10 @@ export function ShareRow({ share, onOpen }: Props) {
           <Text variant="strong">
             {name}
             {dinerId === uid && ' (you)'}
-            {share.guest && ' (guest)'}
           </Text>
-          {covers.length > 0 && (
+          {!!hint && (
             <Text variant="secondary" color="muted">
-              With {listNames(covers)}
+              {hint}
             </Text>
           )}
           <Row gap="xs">

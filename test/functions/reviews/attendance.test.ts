@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sweep } from '@/functions/sweep';
 import { DAY, HOUR, MINUTE } from '@/lib/time';
+import { createActors } from '../../support/actors';
 import { noticesTo, setUpVote } from '../../support/plans';
 import { verify } from '../../support/reviews';
 import { setUpMeal } from './meal';
@@ -93,4 +94,21 @@ test('a cancelled plan, an undecided one and an unlisted place take no check-in'
   server.advance(DAY);
   await assert.rejects(checkInThere(), /not in our catalogue/);
   await assert.rejects(ben.send('checkIn', atTheDoor), /cancelled/);
+});
+
+test('a table of twelve checks in at once, and reviews at once', async (t) => {
+  const { server, diners, invite, atTheDoor, post, summary } =
+    await setUpMeal(t);
+  const friends = await createActors(server, ...'EFGHIJKL');
+  for (const friend of friends)
+    await friend.send('joinGroup', { invite: invite.token });
+  const table = [...diners, ...friends];
+  server.advance(DAY);
+  await Promise.all(table.map((diner) => diner.send('checkIn', atTheDoor)));
+  await Promise.all(table.map((diner) => post(diner)));
+  const { count, stars } = await summary();
+  assert.deepEqual(
+    [count, stars],
+    [12, { food: 60, ambience: 48, service: 36 }],
+  );
 });

@@ -23,7 +23,7 @@ export async function setUpMeal(t) {
     'Dee',
   );
   const [ana, ben, cai, dee] = diners;
-  const { groupId } = await setUpGroup(server, diners);
+  const { groupId, invite } = await setUpGroup(server, diners);
   const { key } = await setUpOuting(server, ana, groupId, {
     startsAt: server.clock.now() + DAY,
   });
@@ -37,6 +37,7 @@ export async function setUpMeal(t) {
     diners,
     stranger,
     key,
+    invite,
     atTheDoor: { ...key, lat, lng },
     attendance: async () => (await store.get(planDoc(key))).attendance,
     summary: async () => (await store.get(restaurantDoc('helm'))).reviews,

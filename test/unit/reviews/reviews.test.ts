@@ -8,6 +8,7 @@ import { findFoulWord, publicName } from '@/lib/reviews/language';
 import { opinionFields } from '@/lib/reviews/review';
 import { NO_REVIEWS, tally } from '@/lib/reviews/summary';
 import { fromManila, HOUR, MINUTE } from '@/lib/time';
+import { opinionOf } from '../../support/reviews';
 
 const outing = {
   place: { lat: 14.5579, lng: 121.0252 },
@@ -68,16 +69,7 @@ test('counting reviews in and out leaves exactly the sums of the rest', () => {
   );
 });
 
-const opinion = (fields) =>
-  opinionFields.safeParse({
-    food: 5,
-    ambience: 4,
-    service: 3,
-    text: '',
-    diets: [],
-    photoIds: [],
-    ...fields,
-  });
+const opinion = (fields) => opinionFields.safeParse(opinionOf(fields));
 
 test('text keeps its paragraphs, and is measured in characters', () => {
   assert.equal(
