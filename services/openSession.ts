@@ -8,12 +8,15 @@ import { beginLaunch } from './launch';
 import type { Identity, Session } from './session';
 import { storage } from './storage';
 
+// It holds nothing of an account, and can be made only once.
+let writer: lite.Firestore | undefined;
+
 export function openSession({ uid, email }: Identity): Session {
   const { auth, config } = backend();
   const settings = { ignoreUndefinedProperties: true, ...config.firestore };
   const database = createDatabase(
     initializeFirestore(auth.app, settings),
-    lite.initializeFirestore(auth.app, settings),
+    (writer ??= lite.initializeFirestore(auth.app, settings)),
     online,
   );
   return {

@@ -43,7 +43,6 @@ export function createDatabase(
       stopFollowing();
       // Otherwise the SDK would keep this account's reads in memory.
       void terminate(listener);
-      void lite.terminate(writer);
     },
   };
 }
