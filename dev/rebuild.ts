@@ -1,6 +1,10 @@
-import { buildLocalApp, buildLocalFunctions } from './stack/build';
+import { exitOnFailure } from '@/scripts/exitOnFailure';
+import { buildLocalApp } from './stack/build';
 
-// The running emulators notice the new files by themselves.
-void Promise.all([buildLocalFunctions(), buildLocalApp()]).then(() =>
-  console.log('Rebuilt. Reload the page.'),
+buildLocalApp().then(
+  () =>
+    console.log(
+      'Rebuilt the app: reload the page. For a change to the functions or rules, restart npm start.',
+    ),
+  exitOnFailure,
 );
