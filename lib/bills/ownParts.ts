@@ -1,7 +1,7 @@
 import { countClaims, type ClaimedLine, type Table } from './table';
 
 /** What each diner ate, as whole numbers in the right proportion to each other. */
-export type OwnParts = { parts: Map<string, bigint>; unclaimed: bigint };
+type OwnParts = { parts: Map<string, bigint>; unclaimed: bigint };
 
 const gcd = (a: bigint, b: bigint): bigint => (b === 0n ? a : gcd(b, a % b));
 const lcm = (a: bigint, b: bigint) => (a / gcd(a, b)) * b;

@@ -24,7 +24,7 @@ export type Split = { shares: Shares } | { problems: Problem[] };
 
 const LARGEST_SPREAD_GAP = 1_00;
 
-export const isTooWide = (gap: Centavos) => Math.abs(gap) > LARGEST_SPREAD_GAP;
+const isTooWide = (gap: Centavos) => Math.abs(gap) > LARGEST_SPREAD_GAP;
 
 /** How far the lines are above the subtotal. An equal split ignores its lines. */
 export const subtotalGap = ({ mode, items, subtotal }: Table): Centavos =>

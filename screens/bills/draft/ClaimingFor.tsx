@@ -11,7 +11,7 @@ import { useOpenDraft } from './openDraft';
 
 /** Stays above the lines for as long as taps on them are for someone else. */
 export function ClaimingFor() {
-  const draft = useOpenDraft();
+  const draft = useOpenDraft({ urgent: true });
   const [naming, setNaming] = useState(false);
   const { other, uid, actFor } = draft;
   if (!other) return null;

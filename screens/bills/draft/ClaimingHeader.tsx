@@ -39,7 +39,10 @@ export function ClaimingHeader() {
         <Row>
           <View style={styles.track}>
             <View
-              style={[styles.taken, { width: `${(claimed / lines) * 100}%` }]}
+              style={[
+                styles.taken,
+                { width: `${(claimed / (lines || 1)) * 100}%` },
+              ]}
             />
           </View>
           <Text variant="caption" color="muted" figures>

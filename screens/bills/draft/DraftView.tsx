@@ -13,7 +13,7 @@ import { DraftMenu } from './DraftMenu';
 import { DRAFT_SHEETS } from './draftSheets';
 import { DraftSummary } from './DraftSummary';
 import { LineList } from './LineList';
-import { OpenDraftContext, type OpenDraft, type SheetName } from './openDraft';
+import { OpenDraftProvider, type OpenDraft, type SheetName } from './openDraft';
 import { useDraft } from './useDraft';
 
 type FrameProps = { bill: WithId<Bill>; listRef: Ref<FlashListRef<BillLine>> };
@@ -71,9 +71,9 @@ export function DraftView({ saved, claims }: Props) {
   };
   const OpenSheet = sheet && DRAFT_SHEETS[sheet];
   return (
-    <OpenDraftContext value={open}>
+    <OpenDraftProvider draft={open}>
       <Frame bill={draft.bill} listRef={listRef} />
       {OpenSheet && <OpenSheet draft={open} onClose={() => showSheet(null)} />}
-    </OpenDraftContext>
+    </OpenDraftProvider>
   );
 }

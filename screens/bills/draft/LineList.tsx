@@ -26,7 +26,7 @@ function LiveLine({ index }: { index: number }) {
     pointingOut,
     setClaim,
     change,
-  } = useOpenDraft();
+  } = useOpenDraft({ urgent: true });
   const line = table.items[index];
   if (!line) return null;
   const view = viewLine(line, table.diners, dinerId, uid);
