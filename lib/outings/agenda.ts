@@ -5,7 +5,7 @@ import type { Instant } from '../time';
 import { isCurrent, isUpcoming, type Rsvp } from './outing';
 
 /** One person's RSVP to a decided plan, or their ballot in any other. */
-export type OwnAnswer = (Ballot & Partial<Rsvp>) | null;
+type OwnAnswer = (Ballot & Partial<Rsvp>) | null;
 
 /** Whether an open plan is waiting for this person to vote, pick, RSVP or find a table. */
 export function needsMe(

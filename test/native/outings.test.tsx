@@ -1,4 +1,5 @@
 import {
+  act,
   configure,
   fireEvent,
   screen,
@@ -20,7 +21,7 @@ jest.mock('expo-calendar', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 // The first render loads React Native, which takes seconds.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 const TITLE = 'Niño’s birthday, part 2';
 const PLACE = 'Señora Luz, 2/F; Tower 1\nDoña Soledad Avenue, Parañaque';
@@ -99,7 +100,10 @@ function setUpPhone({ granted }) {
   return { holidays, work, own };
 }
 
-const press = async (label) => fireEvent.press(await screen.findByText(label));
+async function press(label) {
+  const control = await screen.findByText(label);
+  await act(async () => fireEvent.press(control));
+}
 
 async function addToCalendar() {
   renderApp({ path: '/groups/g/plans/p', documents });
