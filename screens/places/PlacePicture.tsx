@@ -1,21 +1,24 @@
 import { StyleSheet, View } from 'react-native';
-import type { PhotoKey, PhotoSize } from '@/lib/photos';
+import type { PhotoSize } from '@/lib/photos';
 import type { Cuisine } from '@/lib/places/cuisines';
+import type { ReviewSummary } from '@/lib/reviews/summary';
 import { radius } from '@/theme';
 import { StoredPhoto } from '../photos/StoredPhoto';
+import { useBlocks } from '../reviews/useBlocks';
 import { CuisineArtwork } from './artwork/CuisineArtwork';
 
 const ARTWORK_SIZES = { thumb: 84, full: 144 };
 
 type Props = {
   placeId: string;
-  cover: PhotoKey | null;
+  cover: ReviewSummary['cover'];
   cuisines: Cuisine[];
   size: PhotoSize;
 };
 
 /** A diner's photo, or else our drawing of the cuisine. */
 export function PlacePicture({ placeId, cover, cuisines, size }: Props) {
+  const { blockedIds } = useBlocks();
   const artwork = (
     <CuisineArtwork
       placeId={placeId}
@@ -23,7 +26,7 @@ export function PlacePicture({ placeId, cover, cuisines, size }: Props) {
       size={ARTWORK_SIZES[size]}
     />
   );
-  return cover ? (
+  return cover && !blockedIds.includes(cover.authorId) ? (
     <StoredPhoto
       photo={cover}
       size={size}

@@ -17,6 +17,9 @@ export type AreaMap = {
 /** No part of the metro is this far from an anchor. */
 const FURTHEST_METRES = 4000;
 
+/** At the border, taking in a neighbour does less harm than leaving out one of ours. */
+const BENEFIT_OF_DOUBT_METRES = 400;
+
 /** On a flat map, which at Manila's latitude and the metro's size errs by under 1%. */
 export const metresBetween = (a: Position, b: Position) =>
   Math.sqrt(
@@ -39,9 +42,9 @@ export function createLocator({ districts, cities, outside }: AreaMap) {
   );
 
   return (at: Position): Pick<PlaceFacts, 'area' | 'areas'> | null => {
-    const nearest = anchors.reduce((a, b) =>
-      metresBetween(at, b) < metresBetween(at, a) ? b : a,
-    );
+    const reachOf = (anchor: (typeof anchors)[number]) =>
+      metresBetween(at, anchor) + (anchor.city ? 0 : BENEFIT_OF_DOUBT_METRES);
+    const nearest = anchors.reduce((a, b) => (reachOf(b) < reachOf(a) ? b : a));
     if (!nearest.city || metresBetween(at, nearest) > FURTHEST_METRES)
       return null;
     const within = smallestFirst

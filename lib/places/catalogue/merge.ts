@@ -3,6 +3,7 @@ import { pushUnder } from '../pushUnder';
 import { nameWords } from '../query/words';
 import type { PlaceFacts } from '../restaurant';
 import { metresBetween } from './locate';
+import { IMPORTED_ID_PREFIX } from './overpass';
 
 type Place = WithId<PlaceFacts>;
 
@@ -47,13 +48,16 @@ const fillIn = (main: Place, other: Place): Place => ({
   osmIds: union(main.osmIds, other.osmIds).sort(),
 });
 
-/** The guide outranks the map, and the newer map the older. A tag that has gone is forgotten. */
+/** A bundled record is taken as it is. An imported one yields to the guide, and replaces older tags. */
 function revise(held: Place, fresh: Place): Place {
-  if (fresh.guide) return { ...fillIn(fresh, held), id: held.id };
+  if (!fresh.id.startsWith(IMPORTED_ID_PREFIX))
+    return { ...fillIn(fresh, held), id: held.id };
   const { diets, hours, seats, website } = fresh;
   if (held.guide)
     return fillIn({ ...held, diets, hours, seats, website }, fresh);
-  const { cuisines, osmIds } = fillIn(fresh, held);
+  const { osmIds } = fillIn(fresh, held);
+  const hasNewFood = fresh.serves.length > 0 || fresh.name !== held.name;
+  const { cuisines } = hasNewFood ? fresh : fillIn(held, fresh);
   // The bundled places have exact areas and considered budgets, which beat an import's guesses.
   const { area, areas } =
     metresBetween(held, fresh) <= SAME_PIN_METRES ? held : fresh;

@@ -6,6 +6,8 @@ import type { PlaceFacts } from '../restaurant';
 import type { Locator } from './locate';
 import { readTags, VENUES, type Tags } from './osmTags';
 
+export const IMPORTED_ID_PREFIX = 'osm-';
+
 /** OpenStreetMap's own limit. */
 const LONGEST_TAG = 255;
 const LONGEST_NAME = 100;
@@ -50,7 +52,7 @@ function readElement(
   const where = locate({ lat, lng });
   if (!where) return 'it is outside Metro Manila';
   return {
-    id: `osm-${type}-${id}`,
+    id: `${IMPORTED_ID_PREFIX}${type}-${id}`,
     ...readTags(tags, name, venue),
     ...where,
     lat,

@@ -1,4 +1,4 @@
-import type { PhotoKey } from '../../photos';
+import type { ReviewSummary } from '../../reviews/summary';
 import type { Criterion } from '../criteria';
 import type { DietFit } from '../dietFits';
 import type { GuideTier } from '../guide';
@@ -12,7 +12,7 @@ export type PlaceSummary = Pick<
   tier: GuideTier | null;
   rating: number | null;
   reviewCount: number;
-  cover: PhotoKey | null;
+  cover: ReviewSummary['cover'];
   /** Only the diets that were asked for. */
   fits: DietFit[];
 };

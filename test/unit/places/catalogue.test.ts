@@ -230,6 +230,21 @@ test('a renamed place keeps its id, and loses a diet that the map withdrew', () 
   );
 });
 
+test('an import keeps a bundled place’s budget and cuisine, and a corrected bundle changes them', () => {
+  const [record] = placesOf(
+    osmNode(1, { name: 'Seoul Chicken', amenity: 'fast_food' }),
+  );
+  const bundled = {
+    ...record,
+    id: 'seoul-chicken',
+    cuisines: ['korean'],
+    budget: { tier: 2, estimated: true },
+  };
+  assert.deepEqual(mergePlaces([bundled], [record]), [bundled]);
+  const corrected = { ...bundled, budget: { tier: 3, estimated: true } };
+  assert.deepEqual(mergePlaces([bundled], [corrected]), [corrected]);
+});
+
 test('hours read as a sign on the door would', () => {
   const cases = {
     '24/7': ['Open 24 hours'],
