@@ -55,7 +55,6 @@ export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
         cover={reviews.cover}
         cuisines={place.cuisines}
       />
-      <DinerPhotos restaurantId={restaurantId} />
       <Row wrap>
         {place.guide && <GuideBadge tier={place.guide.tier} />}
         <BudgetPill budget={place.budget} />
@@ -78,6 +77,7 @@ export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
           )
         }
       />
+      <DinerPhotos restaurantId={restaurantId} />
       <FactList place={place} />
       <DietSection place={place} />
       <Section title="Reviews">

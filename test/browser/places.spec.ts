@@ -1,8 +1,13 @@
+import { userDoc } from '@/lib/account/refs';
 import { planDoc } from '@/lib/plans/refs';
+import { HOUR } from '@/lib/time';
 import { createActors } from '../support/actors';
 import { setUpGroup } from '../support/groups';
-import { setUpVote } from '../support/plans';
+import { drawPlate } from '../support/pictures';
+import { setUpOuting, setUpVote } from '../support/plans';
+import { opinionOf, verify } from '../support/reviews';
 import {
+  advanceClock,
   button,
   expect,
   field,
@@ -231,4 +236,49 @@ test('a plan takes a listed place, or any other by its name', async ({
   await page.goto('/restaurants/kay-aling-puring');
   await sees(page, 'We do not list this place');
   await inspect(page, 'places-restaurant-missing');
+});
+
+test('a review gives a card its rating, diet and photo, unless its author is blocked', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, ben] = await createActors(server, 'Ana', 'Ben');
+  const { groupId } = await setUpGroup(server, [ana]);
+  const { key } = await setUpOuting(server, ana, groupId, {
+    restaurantId: 'cantabria-by-chele-gonzalez',
+    startsAt: server.clock.now() + 2 * HOUR,
+  });
+  await advanceClock(2 * HOUR);
+  await verify(ana, key, ana);
+  const { photoId } = await ana.send('addReviewPhoto', {
+    photo: (await drawPlate()).toString('base64'),
+  });
+  await ana.send('postReview', {
+    ...key,
+    opinion: opinionOf({ diets: ['gluten-free'], photoIds: [photoId] }),
+  });
+
+  const page = await openPhone(ben, '/search');
+  await searchFor(page, 'gluten free paella sa ortigas');
+  await expect(cards(page)).toHaveText([
+    /Cantabria.*4\.0 \(\d+\).*Gluten-free · diners say/,
+  ]);
+  const photo = cards(page).getByAltText('A diner’s photo');
+  await expect(photo).toBeVisible();
+  await inspect(page, 'places-search-reviewed');
+
+  await cards(page).click();
+  await inspect(page, 'places-restaurant-photo');
+  await expect(page.getByTestId(/^average-/)).toHaveText([
+    /5\.0Food/,
+    /4\.0Ambience/,
+    /3\.0Service/,
+  ]);
+  await page.getByTestId('average-food').scrollIntoViewIfNeeded();
+  await inspect(page, 'places-restaurant-reviews');
+
+  await tap(page, 'Back');
+  await expect(photo).toBeVisible();
+  await ben.write(userDoc(ben.uid), { blocked: { [ana.uid]: true } });
+  await expect(photo).toBeHidden();
 });
