@@ -10,11 +10,12 @@ import { formatDay } from '@/lib/time';
 
 export function BillRow({ bill }: { bill: WithId<Bill> }) {
   const { navigate } = useNavigation();
+  const unbrokenDay = formatDay(bill.createdAt).replace(/ /g, '\u00A0');
   return (
     <ListRow
       icon="receipt-long"
       title={bill.title}
-      hint={`${formatPesos(billTotal(bill))} · ${formatDay(bill.createdAt)}`}
+      hint={`${formatPesos(billTotal(bill))} · ${unbrokenDay}`}
       trailing={
         bill.state === 'draft' ? (
           <Pill
