@@ -30,7 +30,10 @@ export async function shrinkPhoto(
   const { width, height } = await context
     .renderAsync()
     .catch(() =>
-      refuse('invalid-argument', 'That file is damaged, or is not a photo.'),
+      refuse(
+        'invalid-argument',
+        'That file is damaged, or is not a photo that this device can open. Try a JPEG or a screenshot.',
+      ),
     );
   if (Math.max(width, height) > longestSide)
     context.resize(

@@ -43,7 +43,10 @@ async function fitWithin(image: Sharp, side: number): Promise<Photo> {
   if (data.length > STORED_BYTES)
     return fitWithin(
       image,
-      Math.round(Math.max(info.width, info.height) * 0.75),
+      Math.round(
+        Math.max(info.width, info.height) *
+          Math.min(0.9, Math.sqrt(STORED_BYTES / data.length)),
+      ),
     );
   return {
     jpeg: data.toString('base64'),
@@ -55,9 +58,9 @@ async function fitWithin(image: Sharp, side: number): Promise<Photo> {
 /** Re-encodes an upload, which also drops its metadata, such as where it was taken. */
 export async function encodePhoto(
   bytes: Buffer,
-  longestSide = 1600,
+  { longestSide = 1600, quarterTurns = 0 } = {},
 ): Promise<EncodedPhoto> {
-  const image = await openPhoto(bytes);
+  const image = (await openPhoto(bytes)).rotate(90 * quarterTurns);
   const [full, thumb] = await Promise.all([
     fitWithin(image, longestSide),
     fitWithin(image, 480),

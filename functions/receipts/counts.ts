@@ -1,6 +1,6 @@
 import { endsInPrice } from '@/lib/receipts/grammar/amounts';
 import { kindOf } from '@/lib/receipts/grammar/kinds';
-import { leftOf, usualHeight } from '@/lib/receipts/layout/boxes';
+import { isSpeck, leftOf, usualHeight } from '@/lib/receipts/layout/boxes';
 import { flatten } from '@/lib/receipts/layout/flatten';
 import type { Reader } from './reader';
 import type { Region } from './regions';
@@ -12,7 +12,7 @@ export async function findCounts(
 ): Promise<Region[]> {
   const boxes = flatten(
     regions.map((region) => ({ ...reader.boxOf(region), region })),
-  ).filter(({ clarity }) => clarity > 0.6);
+  );
   const height = usualHeight(boxes);
 
   const margins = boxes.flatMap((dish): Region[] => {
@@ -24,7 +24,7 @@ export async function findCounts(
     );
     const lacksCount =
       room > 0.6 * height &&
-      within(0.5).every((box) => box.x >= dish.x) &&
+      within(0.5).every((box) => box.x >= dish.x || isSpeck(box, height)) &&
       within(0.7).some((box) => endsInPrice(box.text)) &&
       /^\d?[a-z]{2}/i.test(dish.text) &&
       kindOf(dish.text) === 'item';

@@ -8,15 +8,20 @@ type Slice = Spelling[];
 const LEAST_CHANCE = 0.001;
 const MOST_SPELLINGS = 40;
 const SPACE_CHANCE = 0.05;
+/** A Chinese character is left out, unless a Latin one is at least this likely beside it. */
+const FOREIGN_WEIGHT = 0.05;
 
 function slicesOf(scores: Float32Array, alphabet: (string | null)[]): Slice[] {
   const slices = [];
   for (let start = 0; start < scores.length; start += alphabet.length) {
-    const slice = [{ text: '', chance: scores[start]! + 1e-6 }];
+    const nothing = { text: '', chance: scores[start]! + LEAST_CHANCE / 10 };
+    const slice = [nothing];
     for (let index = 1; index < alphabet.length; index++) {
       const chance = scores[start + index]!;
-      if (chance >= LEAST_CHANCE && alphabet[index])
-        slice.push({ text: alphabet[index]!, chance });
+      if (chance < LEAST_CHANCE) continue;
+      const text = alphabet[index];
+      if (text) slice.push({ text, chance });
+      else nothing.chance += FOREIGN_WEIGHT * chance;
     }
     slices.push(rankBy(slice, ({ chance }) => chance));
   }
@@ -53,11 +58,11 @@ function markSpaces(slices: Slice[]): Slice[] {
     const hint = sum(
       between.map(({ text, chance }) => (text === ' ' ? chance : 0)),
     );
-    const letters = /[a-z]{2}/i.test(last.text + next.text);
+    const wordGap =
+      /[A-Za-z][A-Z]/.test(last.text + next.text) || stride > 1.35 * pitch;
     if (
       between.length > 0 &&
-      (stride > 1.9 * pitch ||
-        (hint > SPACE_CHANCE && (letters || stride > 1.4 * pitch)))
+      (stride > 1.9 * pitch || (hint > SPACE_CHANCE && wordGap))
     )
       marked[Math.floor((last.to + next.from) / 2)] = [
         { text: ' ', chance: 1 },

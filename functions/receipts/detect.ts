@@ -35,8 +35,8 @@ async function heatOf({ pixels, width, height }: Page): Promise<Heat> {
     );
     for (let at = 0; at < tones.length; at++)
       tones[at] = (tones[at]! - 115) / 58;
-    const band = await runModel(detector, tones, width);
-    chances.set(band.subarray(top * width - from), top * width);
+    const [band] = await runModel(detector, [tones], width);
+    chances.set(band!.subarray(top * width - from), top * width);
   }
   return { chances, width };
 }

@@ -29,12 +29,17 @@ const scanReceipt: Handler<'scanReceipt'> = async (
   });
 
   const files = photos.map((photo) => Buffer.from(photo, 'base64'));
-  const encoded = await Promise.all(
-    files.map((file) => encodePhoto(file, STORED_SIDE)),
-  );
   // Loaded here so that no other function's cold start pays for the native modules.
   const { readReceipt } = await import('./readReceipt');
-  const { reading } = await readReceipt(files);
+  const { reading, quarterTurns } = await readReceipt(files);
+  const encoded = await Promise.all(
+    files.map((file, index) =>
+      encodePhoto(file, {
+        longestSide: STORED_SIDE,
+        quarterTurns: quarterTurns[index],
+      }),
+    ),
+  );
   const problem = problemWith(reading);
 
   return once(async (tx) => {

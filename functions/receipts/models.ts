@@ -31,16 +31,22 @@ let loading: ReturnType<typeof load> | undefined;
 
 export const loadModels = () => (loading ??= load());
 
-/** Runs a model on a grey picture, given to it as three equal colours. */
+/** Runs a model on grey pictures of one size, each given as three equal colours. */
 export async function runModel(
   model: InferenceSession,
-  tones: Float32Array,
+  pictures: Float32Array[],
   width: number,
-): Promise<Float32Array> {
-  const planes = new Float32Array(3 * tones.length);
-  for (const colour of [0, 1, 2]) planes.set(tones, colour * tones.length);
+): Promise<Float32Array[]> {
+  const area = pictures[0]!.length;
+  const planes = new Float32Array(pictures.length * 3 * area);
+  for (let plane = 0; plane < pictures.length * 3; plane++)
+    planes.set(pictures[Math.floor(plane / 3)]!, plane * area);
   const outputs = await model.run({
-    x: new Tensor(planes, [1, 3, tones.length / width, width]),
+    x: new Tensor(planes, [pictures.length, 3, area / width, width]),
   });
-  return Object.values(outputs)[0]!.data as Float32Array;
+  const scores = Object.values(outputs)[0]!.data as Float32Array;
+  const each = scores.length / pictures.length;
+  return pictures.map((_, index) =>
+    scores.subarray(index * each, (index + 1) * each),
+  );
 }

@@ -3,31 +3,41 @@ import {
   type ParsedReceipt,
 } from '@/lib/receipts/grammar/parseReceipt';
 import { parseHalves } from '@/lib/receipts/halves';
+import { slantOf, type TextBox } from '@/lib/receipts/layout/boxes';
 import { groupRows } from '@/lib/receipts/layout/rows';
-import type { Print } from '@/lib/receipts/print';
 import { looksAt } from './looks';
 import { openPage } from './page';
 
-const parse = ([one = [], other]: Print[][]) =>
-  other ? parseHalves(one, other) : parseReceipt(one);
+/** A later look has the better labels, so it wins unless its figures agree this much less. */
+const SCORE_TOLERANCE = 1;
 
-/** Reads one receipt from one or two photos, looking closer for as long as something is in doubt. */
-export async function readReceipt(files: Buffer[]): Promise<ParsedReceipt> {
+function parse(photos: TextBox[][]): ParsedReceipt {
+  const [one = [], other] = photos.map(groupRows);
+  return other ? parseHalves(one, other) : parseReceipt(one);
+}
+
+const turnsToUpright = (boxes: TextBox[]) =>
+  (8 - Math.round(slantOf(boxes) / (Math.PI / 2))) % 4;
+
+/**
+ * Reads one receipt from one or two photos, looking closer for as long as
+ * something is in doubt. `quarterTurns` would set each photo upright.
+ */
+export async function readReceipt(files: Buffer[]) {
   const photos = (await Promise.all(files.map(openPage))).map(looksAt);
-  const rows: Print[][] = [];
+  const seen: TextBox[][] = [];
   let best: ParsedReceipt | undefined;
   while (!best?.reading.confident) {
-    let sawMore = false;
-    for (const [index, looks] of photos.entries()) {
-      const { value: boxes } = await looks.next();
-      if (!boxes) continue;
-      rows[index] = groupRows(boxes);
-      sawMore = true;
-    }
-    if (!sawMore) break;
-    const parsed = parse(rows);
-    if (!best || parsed.reading.confident || parsed.score > best.score - 1)
+    const looks = await Promise.all(photos.map((photo) => photo.next()));
+    if (looks.every(({ done }) => done)) break;
+    looks.forEach(({ value: boxes }, index) => boxes && (seen[index] = boxes));
+    const parsed = parse(seen);
+    if (
+      !best ||
+      parsed.reading.confident ||
+      parsed.score > best.score - SCORE_TOLERANCE
+    )
       best = parsed;
   }
-  return best!;
+  return { ...best!, quarterTurns: seen.map(turnsToUpright) };
 }

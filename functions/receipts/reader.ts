@@ -7,8 +7,14 @@ import type { Region } from './regions';
 export type Reader = ReturnType<typeof createReader>;
 
 const UNREAD = printOf([], 0);
+const SURE = 0.95;
 
-/** Reads a page's regions on demand, and remembers what each look found. */
+const coincide = (a: Region, b: Region) =>
+  Math.hypot(a.x - b.x, a.y - b.y) < 0.4 * a.height &&
+  Math.abs(a.width - b.width) < 0.7 * a.height &&
+  Math.cos(a.angle - b.angle) > 0;
+
+/** Reads a page's regions on demand, and pools what each look at them found. */
 export function createReader(page: Page) {
   const looks = new Map<Region, Print[]>();
 
@@ -17,19 +23,33 @@ export function createReader(page: Page) {
     return { ...region, ...(seen ? poolPrints(seen) : UNREAD) };
   }
 
-  /** `sameAs` is an earlier region of the same print, whose looks count too. */
-  async function lookAgain(region: Region, framing?: Framing, sameAs = region) {
-    looks.set(region, [
-      ...(looks.get(sameAs) ?? []),
-      await recognize(page, region, framing),
-    ]);
+  async function look(regions: Region[], framing?: Framing) {
+    const prints = await recognize(page, regions, framing);
+    regions.forEach((region, index) =>
+      looks.set(region, [...(looks.get(region) ?? []), prints[index]!]),
+    );
   }
 
   async function read(regions: Region[]): Promise<TextBox[]> {
-    for (const region of regions)
-      if (!looks.has(region)) await lookAgain(region);
+    await look(regions.filter((region) => !looks.has(region)));
     return regions.map(boxOf);
   }
 
-  return { boxOf, read, lookAgain };
+  /** Takes newly found regions, and reads those that no earlier look at the same spot settled. */
+  async function reread(regions: Region[], framing: Framing) {
+    const earlier = [...looks];
+    for (const region of regions) {
+      const [, seen] =
+        earlier.findLast(([other]) => coincide(region, other)) ?? [];
+      if (seen) looks.set(region, seen);
+    }
+    const isSettled = ({ clarity, spellings }: Print) =>
+      clarity > SURE && spellings[0]!.chance > SURE;
+    await look(
+      regions.filter((region) => !isSettled(boxOf(region))),
+      framing,
+    );
+  }
+
+  return { boxOf, read, reread };
 }

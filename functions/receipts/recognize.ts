@@ -12,6 +12,8 @@ export type Framing = { tall: number; wide: number };
 const USUAL_FRAMING: Framing = { tall: 1.22, wide: 0.88 };
 
 const STRIP = { height: 48, slice: 8, mostSlices: 200 };
+const WIDTH_STEP = 1.15;
+const BATCH_WIDTH = 1000;
 const CONTRAST = 0.5;
 
 /** The same tones for ink and for paper, however dim or faded the print. */
@@ -25,21 +27,44 @@ function evenTones({ pixels }: Page): Float32Array {
   );
 }
 
+/** Widths come in steps, so that strips can share a batch with no padding. */
+function stripWidth({ width, height }: Region, wide: number) {
+  const slices = (wide * STRIP.height * width) / height / STRIP.slice;
+  const step = Math.round(
+    Math.log(Math.min(Math.max(slices, 5), STRIP.mostSlices)) /
+      Math.log(WIDTH_STEP),
+  );
+  return Math.round(WIDTH_STEP ** step) * STRIP.slice;
+}
+
 export async function recognize(
   page: Page,
-  region: Region,
+  regions: Region[],
   { tall, wide } = USUAL_FRAMING,
-): Promise<Print> {
+): Promise<Print[]> {
   const { recognizer, alphabet } = await loadModels();
-  const framed = {
-    ...region,
-    width: Math.max(region.width + 0.15 * region.height, 1.2 * region.height),
-    height: region.height * tall,
-  };
-  const slices = Math.round(
-    (wide * STRIP.height * framed.width) / framed.height / STRIP.slice,
-  );
-  const width = Math.min(Math.max(slices, 4), STRIP.mostSlices) * STRIP.slice;
-  const tones = evenTones(straighten(page, framed, width, STRIP.height));
-  return decodeStrip(await runModel(recognizer, tones, width), alphabet);
+  const strips = regions.map((region, index) => {
+    const frame = {
+      ...region,
+      width: Math.max(region.width, region.height) + 0.15 * region.height,
+      height: region.height * tall,
+    };
+    return { index, frame, width: stripWidth(frame, wide) };
+  });
+
+  const prints: Print[] = [];
+  for (const width of new Set(strips.map((strip) => strip.width))) {
+    const waiting = strips.filter((strip) => strip.width === width);
+    while (waiting.length > 0) {
+      const batch = waiting.splice(0, Math.ceil(BATCH_WIDTH / width));
+      const pictures = batch.map(({ frame }) =>
+        evenTones(straighten(page, frame, width, STRIP.height)),
+      );
+      const scores = await runModel(recognizer, pictures, width);
+      batch.forEach(
+        ({ index }, at) => (prints[index] = decodeStrip(scores[at]!, alphabet)),
+      );
+    }
+  }
+  return prints;
 }

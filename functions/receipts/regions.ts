@@ -5,7 +5,7 @@ import {
   usualHeight,
   type Box,
 } from '@/lib/receipts/layout/boxes';
-import { bestBy, clusterBy } from '@/lib/receipts/ranking';
+import { bestBy, clusterBy, rankBy } from '@/lib/receipts/ranking';
 import { findBlobs, splitRows, type Heat, type Point } from './blobs';
 
 /** `sag` is how far the middle of the print hangs below its ends. */
@@ -13,6 +13,9 @@ export type Region = Box & { sag: number };
 
 /** The detector marks only the core of the print. This is how much it shrinks it. */
 const SHRINKAGE = 1.5;
+
+/** Four columns of the longest bill, and a bound on the time that any photo can take. */
+const MOST_BLOBS = 1300;
 
 const meanOf = (points: Point[], value: (point: Point) => number) =>
   points.reduce((total, point) => total + value(point), 0) / points.length;
@@ -78,7 +81,10 @@ export function findRegions(
   heat: Heat,
   place: (pixel: Point) => Point,
 ): Region[] {
-  const blobs = findBlobs(heat);
+  const blobs = rankBy(findBlobs(heat), (blob) => blob.length).slice(
+    0,
+    MOST_BLOBS,
+  );
   const rough = blobs.map((blob) => fitRegion(blob));
   const slant = slantOf(rough);
   // Steep print is only measured, so that the page can be turned and looked at again.

@@ -1,4 +1,5 @@
 import { sum } from '@/lib/money';
+import { endsInPrice } from '@/lib/receipts/grammar/amounts';
 import {
   boxAround,
   isLong,
@@ -7,16 +8,19 @@ import {
   type Box,
 } from '@/lib/receipts/layout/boxes';
 import { rankBy } from '@/lib/receipts/ranking';
-import { detectPrint } from './detect';
+import { detectPrint, type View } from './detect';
 import type { Page } from './page';
+import { likelyPrices } from './pricedPart';
 import type { Reader } from './reader';
 import type { Region } from './regions';
 
-const SURVEY_PIXELS = 450_000;
+const GLANCE_PIXELS = 450_000;
 /** Heights of print, in the detector's pixels. */
 const PRINT_HEIGHT = { least: 14, ample: 22 };
 const STEEPEST = 0.3;
-const FEWEST_LINES = 4;
+const LEGIBLE = 0.7;
+const SAMPLES = 5;
+const FEWEST_PHRASES = 10;
 
 /** A box around some print, with a margin of so many heights of it. */
 export function frameAround(regions: Box[], margin: number): Box {
@@ -25,30 +29,20 @@ export function frameAround(regions: Box[], margin: number): Box {
   return { ...frame, width: frame.width + extra, height: frame.height + extra };
 }
 
-async function locatePrint(page: Page): Promise<Region[]> {
-  const { width, height } = page;
-  const frame = { x: width / 2, y: height / 2, width, height, angle: 0 };
-  const zoom = Math.min(2, Math.sqrt(SURVEY_PIXELS / (width * height)));
-  let regions = await detectPrint(page, { frame, zoom });
-  if (regions.filter(isLong).length < FEWEST_LINES)
-    regions = await detectPrint(page, {
-      frame,
-      zoom: Math.min(2 * zoom, 1.2),
-      evenLight: true,
-    });
-
+/** Print that proves small or steep is found again, in a view that suits it. */
+async function locatePrint(page: Page, view: View): Promise<Region[]> {
+  const regions = await detectPrint(page, view);
   const slant = slantOf(regions);
   const lines = regions.filter(
     (region) => isLong(region) && Math.cos(2 * (region.angle - slant)) > 0.7,
   );
   const size = usualHeight(lines);
-  if (
-    lines.length === 0 ||
-    (Math.abs(slant) < STEEPEST && size * zoom >= PRINT_HEIGHT.least)
-  )
-    return regions;
+  const suits =
+    Math.abs(slant) < STEEPEST && size * view.zoom >= PRINT_HEIGHT.least;
+  if (suits || lines.length === 0) return regions;
   return detectPrint(page, {
-    frame: frameAround(regions, 3),
+    ...view,
+    frame: frameAround(regions, 5),
     zoom: PRINT_HEIGHT.ample / size,
   });
 }
@@ -59,21 +53,47 @@ const upsideDown = (region: Region): Region => ({
   sag: -region.sag,
 });
 
-/** Finds the print on a page, however small it is and whichever way it is turned. */
+/** Shapes cannot tell up from down. Prices on the right can, or else a few words read both ways. */
+async function turnUpright(regions: Region[], reader: Reader) {
+  const prices = (await reader.read(likelyPrices(regions))).filter(
+    ({ text }) => endsInPrice(text) && !text.startsWith('0'),
+  );
+  if (prices.length >= 3) return { regions, clarity: 1 };
+
+  const samples = rankBy(
+    regions,
+    ({ width, height }) => -Math.abs(width / height - 6),
+  ).slice(0, SAMPLES);
+  const clarityOf = async (some: Region[]) =>
+    sum((await reader.read(some)).map(({ clarity }) => clarity)) / SAMPLES;
+  const [asFound, turned] = [
+    await clarityOf(samples),
+    await clarityOf(samples.map(upsideDown)),
+  ];
+  return turned > asFound
+    ? { regions: regions.map(upsideDown), clarity: turned }
+    : { regions, clarity: asFound };
+}
+
+/** Finds the print on a page, however small or faint it is and whichever way it is turned. */
 export async function surveyPage(
   page: Page,
   reader: Reader,
 ): Promise<Region[]> {
-  const regions = await locatePrint(page);
-  // Shapes cannot tell up from down, so a few words are read both ways.
-  const samples = rankBy(
-    regions,
-    ({ width, height }) => -Math.abs(width / height - 5),
-  ).slice(0, 4);
-  const clarityOf = async (some: Region[]) =>
-    sum((await reader.read(some)).map(({ clarity }) => clarity)) / some.length;
-  const upright = await clarityOf(samples);
-  return upright < 0.92 && (await clarityOf(samples.map(upsideDown))) > upright
-    ? regions.map(upsideDown)
-    : regions;
+  const { width, height } = page;
+  const frame = { x: width / 2, y: height / 2, width, height, angle: 0 };
+  const zoom = Math.min(2, Math.sqrt(GLANCE_PIXELS / (width * height)));
+  const survey = async (view: View) =>
+    turnUpright(await locatePrint(page, view), reader);
+
+  const glance = await survey({ frame, zoom });
+  if (glance.clarity >= LEGIBLE && glance.regions.length >= FEWEST_PHRASES)
+    return glance.regions;
+  const search = await survey({
+    frame,
+    zoom: Math.max(zoom, 1),
+    evenLight: true,
+  });
+  return (search.clarity >= Math.min(glance.clarity, LEGIBLE) ? search : glance)
+    .regions;
 }

@@ -22,13 +22,19 @@ export function printOf(spellings: Spelling[], clarity: number): Print {
   return { text: ranked[0]?.text ?? '', clarity, spellings: ranked };
 }
 
-/** Several looks at the same print as one, in which the clearer looks count for more. */
+/**
+ * Several looks at the same print as one. Clearer looks count for more, and so
+ * do fuller ones, since faint letters are lost more often than invented.
+ */
 export function poolPrints(looks: Print[]): Print {
   return printOf(
-    looks.flatMap(({ spellings, clarity }) =>
+    looks.flatMap(({ spellings, clarity, text: likeliest }) =>
       spellings.map(({ text, chance }) => ({
         text,
-        chance: chance * (clarity + 0.01) ** 8,
+        chance:
+          chance *
+          (clarity + 0.01) ** 8 *
+          1.2 ** likeliest.replace(/\W/g, '').length,
       })),
     ),
     Math.max(...looks.map(({ clarity }) => clarity)),

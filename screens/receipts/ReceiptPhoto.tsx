@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
@@ -16,6 +17,11 @@ import { Zoomable } from './Zoomable';
 
 const ZOOM_STEP = 1.6;
 
+const ABSENCES: Record<string, string> = {
+  offline: 'The receipt shows once you are back online.',
+  denied: 'Only the people on this bill can see its receipt.',
+};
+
 type Props = { billId: string; photoIds: string[]; height?: number };
 
 function useReceiptPhoto(billId: string, photoId: string | undefined) {
@@ -27,7 +33,7 @@ function Viewer({ photos, action }: { photos: Photo[]; action: ReactNode }) {
   const [zoom, setZoom] = useState(1);
   return (
     <Column gap="none" grow>
-      <Zoomable zoom={zoom} onZoom={setZoom}>
+      <Zoomable zoom={zoom} focus={0.5 / photos.length} onZoom={setZoom}>
         {photos.map((photo, index) => (
           <Image
             key={index}
@@ -66,11 +72,13 @@ export function ReceiptPhoto({ billId, photoIds, height = 240 }: Props) {
   const bottom = useReceiptPhoto(billId, photoIds[1]);
   if (photoIds.length === 0) return null;
 
-  if (!top.data) {
-    const offline = top.status === 'offline';
+  const reads = [top, bottom].slice(0, photoIds.length);
+  const waiting = reads.find(({ data }) => !data);
+  if (waiting) {
+    const offline = waiting.status === 'offline';
     return (
       <Column centered style={[styles.frame, styles.absent, { height }]}>
-        {top.status === 'loading' ? (
+        {waiting.status === 'loading' ? (
           <ActivityIndicator
             aria-label="Loading the receipt"
             color={colors.muted}
@@ -79,17 +87,18 @@ export function ReceiptPhoto({ billId, photoIds, height = 240 }: Props) {
           <>
             <Icon name={offline ? 'cloud-off' : 'hide-image'} size={32} />
             <Text variant="secondary" color="muted" centered>
-              {offline
-                ? 'The receipt shows once you are back online.'
-                : 'Only the people on this bill can see its receipt.'}
+              {ABSENCES[waiting.status] ?? 'The receipt did not load.'}
             </Text>
+            {waiting.status === 'failed' && (
+              <Button kind="link" label="Try again" onPress={waiting.retry} />
+            )}
           </>
         )}
       </Column>
     );
   }
 
-  const photos = bottom.data ? [top.data, bottom.data] : [top.data];
+  const photos = reads.flatMap(({ data }) => data ?? []);
   const close = () => setFullScreen(false);
   return (
     <View style={[styles.frame, { height }]}>

@@ -1,49 +1,38 @@
 import { useEffect, useState } from 'react';
-import { Animated, StyleSheet } from 'react-native';
-import { Column, Row } from '@/components/Layout';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Column } from '@/components/Layout';
 import { useMotion } from '@/components/motion';
 import { Text } from '@/components/Text';
-import { colors, radius } from '@/theme';
+import { colors, radius, space } from '@/theme';
 import type { ScanStep } from './useScan';
 
-const STEPS: Record<ScanStep, string> = {
-  shrinking: 'Getting the photo ready',
-  reading: 'Reading the receipt',
-};
+const STEPS = {
+  shrinking: { label: 'Getting the photo ready', width: '20%' },
+  reading: { label: 'Reading the receipt', width: '65%' },
+} as const;
 const SLOW_AFTER_MS = 12_000;
 
 export function ScanProgress({ step }: { step: ScanStep }) {
-  const pulse = useMotion('pulse');
+  const { label, width } = STEPS[step];
+  const opacity = useMotion('pulse');
   const [slow, setSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
-  const steps = Object.keys(STEPS);
-  const reached = steps.indexOf(step);
 
   return (
-    <Column gap="sm">
-      <Row
+    <Column gap="xs" centered>
+      <View
         accessible
         role="progressbar"
-        aria-label={STEPS[step]}
-        gap="xs"
+        aria-label={label}
         style={styles.track}
       >
-        {steps.map((name, index) => (
-          <Animated.View
-            key={name}
-            style={[
-              styles.segment,
-              index <= reached && styles.reached,
-              { opacity: index === reached ? pulse : 1 },
-            ]}
-          />
-        ))}
-      </Row>
+        <Animated.View style={[styles.fill, { width, opacity }]} />
+      </View>
       <Text variant="strong" centered aria-live="polite">
-        {STEPS[step]}…
+        {label}…
       </Text>
       <Text variant="secondary" color="muted" centered>
         {slow
@@ -55,12 +44,15 @@ export function ScanProgress({ step }: { step: ScanStep }) {
 }
 
 const styles = StyleSheet.create({
-  track: { alignSelf: 'center', width: 200, height: 20 },
-  segment: {
-    flex: 1,
-    height: 6,
+  track: {
+    width: 200,
+    marginVertical: space.sm,
     borderRadius: radius.round,
     backgroundColor: colors.input,
   },
-  reached: { backgroundColor: colors.orange },
+  fill: {
+    height: 6,
+    borderRadius: radius.round,
+    backgroundColor: colors.orange,
+  },
 });

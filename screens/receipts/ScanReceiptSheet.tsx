@@ -120,7 +120,7 @@ export function ScanReceiptSheet({ billId, onClose, onDone }: Props) {
         <Banner
           tone="amber"
           icon="no-photography"
-          message="Salusalo may not use the camera. Choose a photo from your library, or allow the camera in Settings."
+          message="Camera access is off. Choose a photo from your library, or allow the camera in Settings."
         />
       )}
       {halfway && <PickedPhotos photos={photos} />}

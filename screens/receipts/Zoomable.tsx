@@ -18,7 +18,7 @@ import { withinZoom, type ZoomableProps } from './zoom';
 
 const UNMEASURED = { width: 0, height: 0 };
 
-export function Zoomable({ zoom, onZoom, children }: ZoomableProps) {
+export function Zoomable({ zoom, focus, onZoom, children }: ZoomableProps) {
   const frame = useSharedValue(UNMEASURED);
   const content = useSharedValue(UNMEASURED);
   const scale = useSharedValue(zoom);
@@ -72,7 +72,10 @@ export function Zoomable({ zoom, onZoom, children }: ZoomableProps) {
           style={styles.frame}
         >
           <Animated.View
-            onLayout={({ nativeEvent }) => content.set(nativeEvent.layout)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              content.set(layout);
+              y.set((0.5 - focus) * layout.height);
+            }}
             style={placed}
           >
             {children}

@@ -10,10 +10,10 @@ const spanOf = ({ touches }: TouchEvent) =>
     : null;
 
 // The browser's own scrolling pans, which keeps the gesture libraries out of the web build.
-export function Zoomable({ zoom, onZoom, children }: ZoomableProps) {
+export function Zoomable({ zoom, focus, onZoom, children }: ZoomableProps) {
   const frame = useRef<HTMLDivElement>(null);
   /** The spot in the middle of the view, as fractions of the content. */
-  const centre = useRef({ x: 0.5, y: 0.5 });
+  const centre = useRef({ x: 0.5, y: focus });
   const zoomPerSpan = useRef(0);
 
   useLayoutEffect(() => {

@@ -5,6 +5,8 @@ export const MOST_ZOOM = 6;
 /** At a zoom of 1 the children are as wide as the view. */
 export type ZoomableProps = {
   zoom: number;
+  /** How far down the children, from 0 to 1, the view is centred at first. */
+  focus: number;
   onZoom(zoom: number): void;
   children: ReactNode;
 };

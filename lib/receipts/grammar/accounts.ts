@@ -66,10 +66,7 @@ function mend(tally: Tally, target: Centavos): Tally | undefined {
 
 function accountsWith(lineChoices: Choice[][], summary: Entry[]): Account[] {
   const lineSums = talliesOf(lineChoices, MOST.lineSums);
-  const chargeSums = talliesOf(
-    summary.map((entry) => choicesBelowLines(entry, summary)),
-    MOST.chargeSums,
-  );
+  const chargeSums = talliesOf(summary.map(choicesBelowLines), MOST.chargeSums);
   const asPrinted = lineSums[0]!;
   const linesBySum = new Map(lineSums.map((lines) => [lines.sum, lines]));
 

@@ -42,7 +42,7 @@ const FORMS = (
     // A third decimal is a tax flag that was read as a digit.
     [
       'decimal',
-      String.raw`(?<digits>${WHOLE} ?[.,]{1,2} ?\d ?\d|(?<![\w.])\.\d\d)(?:\d| [01])?`,
+      String.raw`(?<digits>${WHOLE} ?[.,]{1,2} {0,2}\d ?\d|(?<![\w.])\.\d\d)(?:\d| [01])?`,
     ],
     [
       'smudged',
@@ -74,12 +74,15 @@ export function tailOf(row: string): Tail | null {
     const match = pattern.exec(text);
     if (!match) continue;
     const { sign = '', digits = '', close = '' } = match.groups!;
-    const afterLeader = /[-.]/.test(text[match.index - 1] ?? '');
+    // A dash may end a row of leaders, or only part a dish from its price: "Tea - 2.50".
+    const isDash =
+      /[-.]$/.test(text.slice(0, match.index)) ||
+      /^[a-z)] - /i.test(text.slice(Math.max(0, match.index - 2)));
     return {
       digits: digits.replace(/\.\d$/, '$&0').replace(/\D/g, ''),
       form,
       negative:
-        (/[-~]/.test(sign) && !afterLeader) ||
+        (/[-~]/.test(sign) && !isDash) ||
         close.includes('-') ||
         sign.includes('('),
       start: match.index,
@@ -108,6 +111,10 @@ export function amountsOf({ spellings }: Print, wholeUnits: boolean): Amounts {
     const tail = tailOf(text);
     if (!tail) continue;
     const figure = Number(tail.digits);
+    // Double-width print, or a lost comma, puts a space inside the amount.
+    const [, lead] =
+      /(?:^|[^\d.,])(\d{1,2}) $/.exec(text.slice(0, tail.start)) ?? [];
+    if (lead) add(Number(lead + tail.digits), chance * 0.2);
     if (tail.form !== 'bare') add(figure, chance);
     else {
       const whole = wholeUnits ? 0.9 : tail.digits.length < 3 ? 0.5 : 0.1;

@@ -28,8 +28,6 @@ const AMONG_LINES: Partial<Record<Kind, Costs>> = {
   vatRelief: { discount: 0, none: 2 },
   service: { service: 0.5, none: 3, line: 4 },
 };
-/** A sum that is printed early, or a dish whose name has one of the till's words in it. */
-const OTHER_AMONG_LINES: Costs = { none: 1.5, line: 4 };
 
 const BELOW_LINES: Partial<Record<Kind, Costs>> = {
   fee: { service: 0.5, none: 2.5, discount: 3 },
@@ -39,8 +37,11 @@ const BELOW_LINES: Partial<Record<Kind, Costs>> = {
   service: { service: 0, none: 2.5, discount: 5 },
   tip: { service: 0.5, none: 1 },
   tax: { tax: 0.2, none: 0.3 },
+  aside: { none: 0, discount: 4 },
   rounding: { service: 0.5, discount: 0.5, none: 1 },
 };
+
+const LATE_CHARGE_COST = 3;
 
 const MOST_AMOUNTS = 6;
 /** The recognizer is surer than it should be, so its odds are softened. */
@@ -48,11 +49,12 @@ const TRUST = 0.8;
 
 export const costOfChance = (chance: number) => -TRUST * Math.log(chance);
 
-/** A printed unit price vouches for its multiple. */
+/** A printed unit price vouches for its multiple. A few tills print nothing but the unit price. */
 function oddsAsLine({ amounts, qty, unit }: Entry): [Centavos, number][] {
   const product = (unit ?? 0) * (qty ?? 1);
   const offered = new Map(amounts);
-  if (product > 0) offered.set(product, (amounts.get(product) ?? 0) + 0.005);
+  const multiple = product || likeliest(amounts) * (qty ?? 1);
+  offered.set(multiple, (amounts.get(multiple) ?? 0) + 0.005);
   return [...offered].map(([amount, chance]) => {
     return [
       amount,
@@ -86,44 +88,64 @@ function choicesFrom(
   ];
 }
 
-export function choicesAmongLines(entry: Entry): Choice[] {
-  const costs = { ...(AMONG_LINES[entry.kind] ?? OTHER_AMONG_LINES) };
-  if (entry.kind === 'item' && entry.slight) costs.none = 2.5;
-  if (costs.line && entry.qty) costs.line = 2;
-  const isSum = !AMONG_LINES[entry.kind] && tillWordsIn(entry.label).exactly;
-  if (costs.line && (entry.negative || isSum)) delete costs.line;
-  if (!entry.regular && entry.kind !== 'discount') costs.none = 0;
-  if (!entry.regular && costs.line === 0) costs.line = 1;
-  return choicesFrom(entry, oddsAsLine(entry), costs);
+function costsAmongLines(entry: Entry): Costs {
+  const { kind, qty, negative, regular, slight, label } = entry;
+  const costs = AMONG_LINES[kind];
+  if (!costs) {
+    // A sum that is printed early, or a dish whose name has one of the till's words in it.
+    const none = regular ? 1.5 : 0;
+    return negative || tillWordsIn(label).exactly
+      ? { none }
+      : { none, line: qty ? 2 : 4 };
+  }
+  if (negative) return { ...costs, line: 6, ...(!regular && { none: 1 }) };
+  if (!regular && kind !== 'discount') return { ...costs, line: 1, none: 0 };
+  return kind === 'item' && slight ? { ...costs, none: 2.5 } : costs;
+}
+
+export const choicesAmongLines = (entry: Entry) =>
+  choicesFrom(entry, oddsAsLine(entry), costsAmongLines(entry));
+
+const has = (entries: Entry[], ...kinds: Kind[]) =>
+  entries.some(({ kind }) => kinds.includes(kind));
+
+/** Under the subtotal, a name that no list holds is some charge. Above it, it is more likely a dish. */
+function costsOfUnknown(
+  { kind, regular, clarity }: Entry,
+  above: Entry[],
+  below: Entry[],
+): Costs {
+  const isDish =
+    kind === 'item' &&
+    (above.every((each) => each.kind === 'item') ||
+      (!has(above, 'subtotal') && has(below, 'subtotal')));
+  const charge = has([...above, ...below], 'tax') ? 'service' : 'tax';
+  const none =
+    !regular || kind === 'section' ? 0 : isDish && clarity > 0.9 ? 4 : 1.5;
+  return isDish
+    ? { none, [charge]: 6, discount: 7 }
+    : { none, [charge]: 2.5, discount: 3.5 };
 }
 
 /** `summary` is every entry below the lines. */
-export function choicesBelowLines(entry: Entry, summary: Entry[]): Choice[] {
-  const at = summary.indexOf(entry);
+export function choicesBelowLines(
+  entry: Entry,
+  at: number,
+  summary: Entry[],
+): Choice[] {
   const [above, below] = [summary.slice(0, at), summary.slice(at + 1)];
-  const has = (entries: Entry[], ...kinds: Kind[]) =>
-    entries.some(({ kind }) => kinds.includes(kind));
-  const costs = { ...BELOW_LINES[entry.kind] };
-
-  if (entry.kind === 'item' || entry.kind === 'section') {
-    // Under the subtotal an unknown name is some charge. Above it, it is more likely a dish.
-    const isDish =
-      entry.kind === 'item' &&
-      (above.every(({ kind }) => kind === 'item') ||
-        (!has(above, 'subtotal') && has(below, 'subtotal')));
-    costs[has(summary, 'tax') ? 'service' : 'tax'] = isDish ? 6 : 2.5;
-    costs.discount = isDish ? 7 : 3.5;
-    if (entry.regular && entry.kind === 'item')
-      costs.none = isDish && entry.clarity > 0.9 ? 4 : 1.5;
-  }
+  const underTotal = has(above, 'total', 'payment');
   // A tip under the total was the payer's own choice, and is no part of the amount due.
-  if (entry.kind === 'tip' && has(above, 'total', 'payment'))
-    return choicesFrom(entry, [], {});
-  if (has(above, 'total', 'payment') && !has(below, 'total')) {
-    return choicesFrom(entry, entry.amounts, costs).map((choice) => ({
-      ...choice,
-      cost: choice.role === 'none' ? 0 : choice.cost + 3,
-    }));
-  }
-  return choicesFrom(entry, entry.amounts, costs);
+  if (underTotal && entry.kind === 'tip') return choicesFrom(entry, [], {});
+
+  const costs = has([entry], 'item', 'section')
+    ? costsOfUnknown(entry, above, below)
+    : (BELOW_LINES[entry.kind] ?? {});
+  const choices = choicesFrom(entry, entry.amounts, costs);
+  return underTotal && !has(below, 'total')
+    ? choices.map((choice) => ({
+        ...choice,
+        cost: choice.role === 'none' ? 0 : choice.cost + LATE_CHARGE_COST,
+      }))
+    : choices;
 }

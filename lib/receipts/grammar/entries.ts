@@ -27,7 +27,10 @@ function kindInContext(row: Priced, earlier: Priced[], next?: Priced): Kind {
     (row.tail.negative || /20 ?%/.test(row.label))
   )
     return 'discount';
-  if (row.kind !== 'item' || !row.tail.negative) return row.kind;
+  if (row.kind === 'tax' && row.tail.negative && isPersonal(row.label))
+    return 'vatRelief';
+  if (!row.tail.negative || !['item', 'section', 'aside'].includes(row.kind))
+    return row.kind;
   const undoes = earlier.some(
     ({ label }) => similarity(label, row.label) >= 0.65,
   );

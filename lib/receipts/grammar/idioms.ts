@@ -51,13 +51,14 @@ function agreeOnVoids(entries: Entry[]): Entry[] {
           entry.amounts.has(likeliest(each.amounts)),
       );
     if (!line) return;
-    const chance = (amount: Centavos) =>
-      Math.sqrt(chanceOf(line, amount) * chanceOf(entry, amount));
-    const amount = bestBy(
-      line.amounts.keys(),
-      (each) => chance(each) * popularityOf(each),
-    )!;
-    const amounts = new Map([[amount, chance(amount)]]);
+
+    const odds = (amount: Centavos) =>
+      Math.sqrt(chanceOf(line, amount) * chanceOf(entry, amount)) *
+      popularityOf(amount);
+    const amount = bestBy(line.amounts.keys(), odds)!;
+    const amounts = new Map([
+      [amount, odds(amount) / sum([...line.amounts.keys()].map(odds))],
+    ]);
     const label =
       kindOf(entry.label) === 'void' ? `Void ${line.label}` : line.label;
     agreed

@@ -71,9 +71,14 @@ export function joinRows(rows: Fields[]): Fields[] {
         : undefined;
     }
     if (!row.tail || !isLoose(above)) return undefined;
-    if (!hasWords(row.label)) return named(row, above);
     const open = openLineIn(joined, row);
-    if (open === above || wraps(above, row)) return named(row, above, row);
+    if (!hasWords(row.label))
+      return above.kind === 'section' && next && isLoose(next)
+        ? undefined
+        : named(row, open ?? above);
+    // Above the first line, a long row is more likely the end of the header.
+    if (open === above || (wraps(above, row) && joined.some(isPriced)))
+      return named(row, above, row);
     return open && named(row, open);
   }
 

@@ -22,8 +22,6 @@ export type ParsedReceipt = {
   /** The subtotal as the till prints it, which may be net of VAT or of a discount. */
   printedSubtotal: Centavos | null;
   currency: 'PHP' | 'USD';
-  /** The amounts are proven, even if a label is in doubt. */
-  proven: boolean;
   /** How well the figures bear each other out. It compares readings of one receipt. */
   score: number;
 };
@@ -136,13 +134,12 @@ export function parseReceipt(rows: Print[]): ParsedReceipt {
           : Math.max(0, totalOf(lines) + account.base - account.lines.sum),
       ...charges,
       taxIncluded: !taxAdded && (currency === 'PHP' || !!charges.tax),
-      total: amountDueOf(account),
+      total: amountDueOf(account) || null,
       confident:
         proven && items.length > 0 && !items.some((item) => item.doubtful),
     },
     printedSubtotal,
     currency,
-    proven,
     score: account.score,
   };
 }

@@ -15,6 +15,7 @@ const standsUnder = (row: Fields, next: Fields) =>
   isDish(row) &&
   isDish(next) &&
   next.qty === null &&
+  !`${row.label}${next.label}`.includes(':') &&
   !NOTE.test(next.print.text) &&
   Math.abs(next.labelStart - row.labelStart) <=
     (row.labelStart > row.indent ? 2 : 0);

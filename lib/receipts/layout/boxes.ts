@@ -31,6 +31,11 @@ export const usualHeight = (boxes: Box[]) =>
     ),
   );
 
+/** Unreadable, or the counts of several rows run together into one tall mark. */
+export const isSpeck = (box: TextBox, usual: number) =>
+  box.clarity < 0.35 ||
+  (box.height > 1.6 * usual && box.width < 0.8 * box.height);
+
 /** The box as it lies once the page is turned about its origin. */
 export function turnBox<B extends Box>(box: B, angle: number): B {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];

@@ -4,7 +4,7 @@ import { isLong, slantOf, turnBox, usualHeight, type Box } from './boxes';
 const STEEPEST = 0.45;
 const STEPS = 4;
 /** How far, in heights of print, a line's slope says something about the paper. */
-const REACH = { across: 9, down: 3 };
+const REACH = { across: 4.5, down: 4 };
 
 /**
  * Moves boxes to where they would be on flat, upright paper. Long lines show
@@ -27,7 +27,7 @@ export function flatten<B extends Box>(boxes: B[]): B[] {
         ((guide.x - x) / (REACH.across * height)) ** 2 +
         ((guide.y - y) / (REACH.down * height)) ** 2;
       const weight =
-        Math.min(guide.width / guide.height, 10) ** 2 / (1 + distance) ** 2;
+        Math.min(guide.width / guide.height, 10) / (1 + distance) ** 2;
       slopes += weight * Math.tan(guide.angle);
       weights += weight;
     }

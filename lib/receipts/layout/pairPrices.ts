@@ -1,17 +1,30 @@
+import { endsInPrice } from '../grammar/amounts';
 import { kindOf } from '../grammar/kinds';
 import { bestBy, median } from '../ranking';
-import { gapBetween, usualHeight, type Box, type TextBox } from './boxes';
+import {
+  gapBetween,
+  leftOf,
+  usualHeight,
+  type Box,
+  type TextBox,
+} from './boxes';
 
 /** Boxes that are known to share a row, and the box around them. */
 export type Run = Box & { boxes: TextBox[] };
 
 // Drift is how far a price sits below its label, in rows. Costs are negative log odds.
 const MOST_DRIFT = 1.4;
-const USUAL_DRIFT = 0.33;
+const USUAL_DRIFT = 0.42;
 const JITTER = 0.11;
 /** The share of one row's drift that the next row keeps. */
-const PERSISTENCE = 0.93;
-const COST = { crease: 5, unpaired: 3.5, ofDetail: 1.5, ofSum: -1 };
+const PERSISTENCE = 0.95;
+const COST = {
+  crease: 5,
+  unpaired: 3.5,
+  ofDetail: 1.5,
+  ofNote: 0.7,
+  ofSum: -1,
+};
 
 type Pairing = {
   cost: number;
@@ -19,12 +32,16 @@ type Pairing = {
   last?: { index: number; drift: number; y: number };
 };
 
-function costOfHolding({ boxes }: Run) {
-  const text = boxes.map((box) => box.text).join(' ');
+/** The till's own words expect a price. A date does not, and nor does a note indented under a dish. */
+function costOfHolding(label: Run, neighbours: Run[], height: number) {
+  const text = label.boxes.map((box) => box.text).join(' ');
   const kind = kindOf(text);
   if (kind === 'detail' || kind === 'heading' || !/[a-z]{2}|\d/i.test(text))
     return COST.ofDetail;
-  return kind === 'item' ? 0 : COST.ofSum;
+  if (endsInPrice(text) || (kind !== 'item' && kind !== 'section'))
+    return COST.ofSum;
+  const indent = leftOf(label) - Math.min(...neighbours.map(leftOf));
+  return indent > 0.5 * height ? COST.ofNote : 0;
 }
 
 /**
@@ -46,6 +63,13 @@ export function pairPrices(labels: Run[], prices: Run[]): Map<Run, Run> {
     return Math.min(surprise, COST.crease + Math.abs(drift));
   }
 
+  const holdingCosts = labels.map((label, index) =>
+    costOfHolding(
+      label,
+      labels.slice(Math.max(0, index - 2), index + 2),
+      height,
+    ),
+  );
   let pairings: Pairing[] = [{ cost: 0, pairs: [] }];
   for (const price of prices) {
     const paired = labels.flatMap((label, index): Pairing[] => {
@@ -63,7 +87,7 @@ export function pairPrices(labels: Run[], prices: Run[]): Map<Run, Run> {
       if (!earlier) return [];
       return [
         {
-          cost: costAfter(earlier) + costOfHolding(label),
+          cost: costAfter(earlier) + holdingCosts[index]!,
           pairs: [...earlier.pairs, [label, price]],
           last: { index, drift, y: price.y },
         },

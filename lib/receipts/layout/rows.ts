@@ -5,6 +5,7 @@ import { median } from '../ranking';
 import {
   boxAround,
   gapBetween,
+  isSpeck,
   leftOf,
   rightOf,
   usualHeight,
@@ -14,7 +15,6 @@ import { withoutClutter } from './clutter';
 import { flatten } from './flatten';
 import { pairPrices, type Run } from './pairPrices';
 
-const LEAST_CLARITY = 0.35;
 /** The blank at each end of a box, in heights of it. */
 const PADDING = 0.25;
 
@@ -49,6 +49,7 @@ function joinLevel(boxes: TextBox[], height: number, reach: number): Run[] {
     .sort((one, other) => one.distance - other.distance);
   const groups = new Map(boxes.map((box) => [box, [box]]));
   const stacked = (a: TextBox, b: TextBox) =>
+    !!a.text === !!b.text &&
     -gapBetween(a, b) > Math.min(height, 0.6 * a.width, 0.6 * b.width);
   for (const link of links) {
     const [ours, theirs] = [groups.get(link.a)!, groups.get(link.b)!];
@@ -87,9 +88,10 @@ function typeset({ boxes }: Run, margin: number, pitch: number): Print {
 
 /** Turns the print found on a photo into the receipt's rows, top to bottom. */
 export function groupRows(found: TextBox[]): Print[] {
+  const usual = usualHeight(found);
   const boxes = withoutClutter(
     flatten(found).map((box) =>
-      box.clarity < LEAST_CLARITY ? { ...box, text: '' } : box,
+      isSpeck(box, usual) ? { ...box, text: '' } : box,
     ),
   );
   const height = usualHeight(boxes);
@@ -109,7 +111,7 @@ export function groupRows(found: TextBox[]): Print[] {
       !priced.some(
         (other) =>
           leftOf(other) > rightOf(run) &&
-          Math.abs(other.y - run.y) < 0.7 * height,
+          Math.abs(other.y - run.y) < 1.5 * height,
       ),
   );
   const inPrices = new Set(prices.flatMap((price) => price.boxes));

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import sharp from 'sharp';
+import { readReceipt } from '@/functions/receipts/readReceipt';
 import { billDoc } from '@/lib/bills/refs';
 import { LIMITS } from '@/lib/limits';
+import { photoDoc } from '@/lib/photos';
 import { queryRef } from '@/lib/refs';
 import { HOUR } from '@/lib/time';
 import { printRows } from '../../receipts/print';
@@ -56,8 +59,8 @@ async function setUp(t, details = {}) {
 const linesOf = ({ lines }) =>
   lines.map(({ label, qty, total }) => ({ label, qty, total }));
 
-test('a scan fills the bill, logs nothing, and a rescan replaces its photo', async (t) => {
-  const { scan, stored } = await setUp(t);
+test('a scan fills the bill, logs nothing, and a rescan replaces its photo with an upright one', async (t) => {
+  const { server, billId, scan, stored } = await setUp(t);
   const logs = ['log', 'info', 'warn', 'error', 'debug'].map((level) =>
     t.mock.method(console, level),
   );
@@ -74,7 +77,10 @@ test('a scan fills the bill, logs nothing, and a rescan replaces its photo', asy
   );
 
   const voided = { label: 'Void Rice', qty: 3, total: -180_00 };
-  await scan(asUpload(drawReceipt({ items: [...ITEMS, voided] })));
+  const sideways = sharp(
+    await drawReceipt({ items: [...ITEMS, voided] }),
+  ).rotate(90);
+  await scan(asUpload(sideways.toBuffer()));
   const second = await stored();
   assert.deepEqual(linesOf(second), ITEMS.slice(0, 2));
   assert.notDeepEqual(second.photoIds, first.photoIds);
@@ -82,6 +88,16 @@ test('a scan fills the bill, logs nothing, and a rescan replaces its photo', asy
     `${second.photoIds[0]}-full`,
     `${second.photoIds[0]}-thumb`,
   ]);
+  const { jpeg } = await server.store.get(
+    photoDoc(
+      { parentPath: `bills/${billId}`, photoId: second.photoIds[0] },
+      'full',
+    ),
+  );
+  assert.deepEqual(
+    (await readReceipt([Buffer.from(jpeg, 'base64')])).quarterTurns,
+    [0],
+  );
 });
 
 test('a photo with no receipt is attached to an empty bill, and leaves typed lines alone', async (t) => {

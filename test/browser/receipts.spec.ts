@@ -1,0 +1,127 @@
+import sharp from 'sharp';
+import { billDoc } from '@/lib/bills/refs';
+import { photograph } from '../receipts/photograph';
+import { printRows } from '../receipts/print';
+import { tableBill } from '../receipts/tableBill';
+import { createActors } from '../support/actors';
+import { setUpBill } from '../support/bills';
+import { setUpGroup } from '../support/groups';
+import { seededRandom } from '../support/random';
+import { drawReceipt } from '../support/receipts';
+import {
+  button,
+  expect,
+  goOffline,
+  goOnline,
+  inspect,
+  sees,
+  shown,
+  tap,
+  test,
+} from './phones';
+import { choosePhoto, scanPhoto } from './scan';
+
+const SISIG = { items: [{ label: 'Sisig', qty: 1, total: 380_00 }] };
+
+async function openScanSheet(server, openPhone) {
+  const [ana] = await createActors(server, 'Ana');
+  const { groupId } = await setUpGroup(server, [ana]);
+  const { billId } = await setUpBill(server, ana, groupId, {
+    mode: 'itemized',
+    dinerIds: [ana.uid],
+  });
+  const page = await openPhone(ana, `/bills/${billId}/edit?start=scan`);
+  await expect(button(page, 'Take a photo')).toBeEnabled();
+  return { page, stored: () => server.store.get(billDoc(billId)) };
+}
+
+test('a long bill is scanned in halves, and its photo zooms', async ({
+  server,
+  openPhone,
+}) => {
+  const random = seededRandom(3);
+  const { rows, truth } = tableBill(random, 14);
+  const half = (some) => photograph(printRows(some), random, { tilt: 0.03 });
+  const { page, stored } = await openScanSheet(server, openPhone);
+  await inspect(page, 'receipts-source');
+
+  await page.getByRole('switch', { name: 'Long receipt' }).click();
+  await choosePhoto(page, await half(rows.slice(0, 18)));
+  await sees(page, 'Now the bottom half');
+  await inspect(page, 'receipts-second-half');
+  await scanPhoto(page, await half(rows.slice(14)));
+  await sees(page, truth.items[0].label);
+  const bill = await stored();
+  expect(bill.lines.map(({ total }) => total)).toEqual(
+    truth.items.map(({ total }) => total),
+  );
+  expect(bill.amountDue).toBe(truth.total);
+
+  const photo = page
+    .getByRole('img', { name: 'Photo 2 of the receipt' })
+    .last();
+  const { width } = await photo.boundingBox();
+  await inspect(page, 'receipts-photo');
+  await tap(page, 'Open the receipt full screen');
+  await tap(page, 'Zoom in');
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeGreaterThan(1.5 * width);
+  await inspect(page, 'receipts-full-screen');
+  await tap(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a photo is shrunk before it is sent, and a cancelled scan stays off the bill', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, stored } = await openScanSheet(server, openPhone);
+  let holdUpload;
+  const upload = new Promise((resolve) => (holdUpload = resolve));
+  await page.context().route('**/scan', holdUpload);
+  const twelveMegapixels = await sharp(await drawReceipt(SISIG))
+    .resize(3000, 4000, { fit: 'contain', background: 'tan' })
+    .jpeg()
+    .toBuffer();
+  await choosePhoto(page, twelveMegapixels);
+  const held = await upload;
+  const [sent] = held.request().postDataJSON().data.input.photos;
+  expect(await sharp(Buffer.from(sent, 'base64')).metadata()).toMatchObject({
+    format: 'jpeg',
+    height: 2309,
+  });
+  await expect(
+    page.getByRole('progressbar', { name: 'Reading the receipt' }),
+  ).toBeVisible();
+  await inspect(page, 'receipts-reading');
+
+  const { revision } = await stored();
+  await tap(page, 'Cancel');
+  await expect(button(page, 'Take a photo')).toBeVisible();
+  await expect.poll(async () => (await stored()).revision).toBe(revision + 1);
+  await held.continue();
+  expect((await held.request().response()).ok()).toBe(false);
+  expect((await stored()).lines).toEqual([]);
+  await expect(shown(page, 'The bill changed')).toHaveCount(0);
+
+  await page.context().unroute('**/scan');
+  await scanPhoto(page, twelveMegapixels);
+  await sees(page, 'Sisig');
+});
+
+test('offline it needs connection, and a cut-off file opens the empty editor', async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await openScanSheet(server, openPhone);
+  await goOffline(page);
+  await sees(page, 'Needs connection');
+  await inspect(page, 'receipts-offline');
+  await goOnline(page);
+
+  await scanPhoto(page, (await drawReceipt(SISIG)).subarray(0, 100));
+  await sees(page, 'That file is damaged');
+  await expect(button(page, 'Add a line')).toBeVisible();
+  await inspect(page, 'receipts-cut-off');
+});

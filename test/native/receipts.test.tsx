@@ -1,0 +1,105 @@
+import { PortalProvider } from '@gorhom/portal';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { ReceiptPhoto } from '@/screens/receipts/ReceiptPhoto';
+import { ScanReceiptSheet } from '@/screens/receipts/ScanReceiptSheet';
+import { sendCommand } from '@/services/commands';
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('@/services/commands', () => ({
+  sendCommand: jest.fn(async () => ({ problem: null })),
+}));
+jest.mock('@/hooks/useLive', () => ({
+  useLive: (ref) => ({
+    status: 'ready',
+    data: ref && { revision: 4, jpeg: 'AAAA', width: 300, height: 400 },
+  }),
+}));
+
+const HEIC = { uri: 'file:///IMG_0001.HEIC', width: 3024, height: 4032 };
+
+/** A decoder whose output says what it was asked to save. */
+function decoderOf(size) {
+  const context = {
+    resize: (wanted) => (size = wanted),
+    renderAsync: async () => ({
+      ...size,
+      saveAsync: async ({ format }) => ({ base64: `${format} ${size.height}` }),
+    }),
+  };
+  return context;
+}
+
+function openSheet() {
+  jest.clearAllMocks();
+  const onDone = jest.fn();
+  render(
+    <ScanReceiptSheet billId="dinner" onClose={() => {}} onDone={onDone} />,
+    { wrapper: PortalProvider },
+  );
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [HEIC] });
+  return onDone;
+}
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+test('with the camera denied, a HEIC photo from the library is sent as a smaller JPEG', async () => {
+  const onDone = openSheet();
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({
+    granted: false,
+  });
+  ImageManipulator.manipulate.mockReturnValue(decoderOf(HEIC));
+  await press('Take a photo');
+  await screen.findByText(/Camera access is off/);
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+
+  await press('Choose from library');
+  await waitFor(() => expect(onDone).toHaveBeenCalledWith(null));
+  expect(sendCommand).toHaveBeenCalledWith('scanReceipt', {
+    billId: 'dinner',
+    revision: 4,
+    photos: ['jpeg 2309'],
+  });
+});
+
+test('a file that cannot be converted is never sent', async () => {
+  const onDone = openSheet();
+  ImageManipulator.manipulate.mockReturnValue({
+    renderAsync: () => Promise.reject(new Error('Cannot decode')),
+  });
+  await press('Choose from library');
+  await waitFor(() =>
+    expect(onDone).toHaveBeenCalledWith(expect.stringMatching(/damaged/)),
+  );
+  expect(sendCommand).not.toHaveBeenCalled();
+});
+
+test('the receipt zooms, and opens full screen', async () => {
+  render(<ReceiptPhoto billId="dinner" photoIds={['top', 'bottom']} />, {
+    wrapper: PortalProvider,
+  });
+  expect(screen.getAllByLabelText(/of the receipt/)).toHaveLength(2);
+  expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
+  await press('Zoom in');
+  expect(screen.getByRole('button', { name: 'Zoom out' })).toBeEnabled();
+  await press('Open the receipt full screen');
+  await screen.findByRole('heading', { name: 'Receipt' });
+});
