@@ -4,11 +4,18 @@ import { fromManila } from '@/lib/time';
 import type { Trial } from '..';
 import { readCases } from '../readCases';
 
-const time = z.string().datetime({
-  offset: true,
-  local: true,
-  message: 'Write a time like 2027-03-05T19:00:00+08:00.',
-});
+const time = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(
+    z
+      .string()
+      .datetime({
+        offset: true,
+        local: true,
+        message: 'Write a time like 2027-03-05T19:00:00+08:00.',
+      }),
+  );
 
 const voteCase = z.object({
   now: time,
