@@ -59,7 +59,6 @@ export function HowDecided({ plan, decision, brief, peek = 0 }: Props) {
   );
   return (
     <Column>
-      {' '}
       {tallies.length <= peek ? (
         <Row>{sentence}</Row>
       ) : (
