@@ -15,14 +15,16 @@ export const instantField = z
 
 export const revisionField = z.number().int().safe().min(0);
 
-/** A required single line, such as a name, measured in characters. */
-export function lineField(what: string, longest: number) {
-  return z
+/** Typed text, which may be blank, measured in characters once it is tidy. */
+export const textField = (longest: number, tidy = tidyLine) =>
+  z
     .string()
-    .transform(tidyLine)
-    .refine((text) => text.length > 0, `Enter ${what}.`)
+    .transform((typed) => tidy(typed))
     .refine(
       (text) => [...text].length <= longest,
       `Use at most ${longest} characters.`,
     );
-}
+
+/** A required single line, such as a name. */
+export const lineField = (what: string, longest: number) =>
+  textField(longest).refine((text) => text.length > 0, `Enter ${what}.`);

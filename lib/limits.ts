@@ -1,18 +1,45 @@
+/** Past any of these, the answer is a refusal that names it. */
 export const LIMITS = {
-  membersPerGroup: 200,
-  groupsPerPerson: 100,
-  openPlansPerGroup: 50,
-  restaurantsPerPlan: 5,
-  datesPerPlan: 5,
-  guestsPerRsvp: 3,
-  linesPerBill: 300,
-  dinersPerBill: 200,
-  billCentavos: 10_000_000_00,
-  photoBytes: 8 * 1024 * 1024,
-  photoPixels: 50_000_000,
   signInCodeMinutes: 10,
   signInCodeTries: 5,
   signInCodesPerHour: 5,
+  // A whole office, or a mobile carrier's customers, may share one address.
+  signInCodesPerNetworkPerHour: 600,
+
+  membersPerGroup: 200,
+  groupsPerPerson: 100,
   wrongInviteCodesPerHour: 10,
+
+  openPlansPerGroup: 50,
+  restaurantsPerPlan: 5,
+  datesPerPlan: 5,
+
+  guestsPerRsvp: 3,
+  namedGuestsPerPlan: 50,
+  partySize: 200,
+  bookingRequestsPerHour: 10,
+
+  linesPerBill: 300,
+  unitsPerLine: 9999,
+  dinersPerBill: 200,
+  discountsPerBill: 20,
+  // These are stored on the bill, which must fit one Firestore document.
+  rulingsPerBill: 4000,
+  billCentavos: 10_000_000_00,
   receiptScansPerHour: 60,
+
+  photoBytes: 8 * 1024 * 1024,
+  photoPixels: 50_000_000,
+
+  searchCharacters: 200,
+  filtersPerSearch: 100,
+  // What one search instance holds with ease. The metro has far fewer.
+  placesInCatalogue: 50_000,
+
+  reviewCharacters: 1000,
+  photosPerReview: 6,
+  reviewEditDays: 30,
+  reviewsPerHour: 20,
+  reviewPhotosPerHour: 60,
+  reportsPerHour: 30,
 } as const;

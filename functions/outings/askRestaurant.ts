@@ -2,6 +2,7 @@ import { randomBytes, randomInt } from 'node:crypto';
 import { formatPhone } from '@/lib/account/phone';
 import { userDoc } from '@/lib/account/refs';
 import { memberName } from '@/lib/groups/group';
+import { LIMITS } from '@/lib/limits';
 import { requestMail } from '@/lib/outings/bookingMail';
 import type { Booking } from '@/lib/outings/outing';
 import { DAY } from '@/lib/time';
@@ -12,7 +13,6 @@ import { queueMail } from '../notices/notify';
 import { refuseOnceStarted, type Outing } from './access';
 import { bookingRequestDoc } from './refs';
 
-const REQUESTS_PER_HOUR = 10;
 const LINK_OUTLIVES_OUTING = 7 * DAY;
 
 /** Mails a request or a change with a new reply link, and returns the booking that waits on it. */
@@ -27,8 +27,8 @@ export async function askRestaurant(
   const phone = (await tx.get(userDoc(uid)))?.phone;
   const spend = await checkAllowance(tx, now, {
     key: `bookings:${uid}`,
-    perHour: REQUESTS_PER_HOUR,
-    refusal: `You can send at most ${REQUESTS_PER_HOUR} booking requests an hour.`,
+    perHour: LIMITS.bookingRequestsPerHour,
+    refusal: `You can send at most ${LIMITS.bookingRequestsPerHour} booking requests an hour.`,
   });
   spend();
 

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { LIMITS } from '@/lib/limits';
 import { mergePlaces } from '@/lib/places/catalogue/merge';
 import { restaurantDoc } from '@/lib/places/refs';
 import type { PlaceFacts, Restaurant } from '@/lib/places/restaurant';
@@ -15,8 +16,6 @@ type Place = WithId<PlaceFacts>;
 
 export type Importer = Pick<Server, 'store' | 'clock'>;
 
-/** What one search instance holds with ease. The metro has far fewer. */
-const MOST_PLACES = 50_000;
 const BATCH_SIZE = 400;
 
 const UNVISITED = {
@@ -57,10 +56,10 @@ export async function importPlaces(
   );
   const merged = mergePlaces([...held.values()], incoming);
   const added = merged.filter(({ id }) => !held.has(id)).length;
-  if (held.size + added > MOST_PLACES)
+  if (held.size + added > LIMITS.placesInCatalogue)
     refuse(
       'resource-exhausted',
-      'The catalogue can hold at most 50,000 places.',
+      `The catalogue can hold at most ${LIMITS.placesInCatalogue.toLocaleString('en')} places.`,
     );
 
   const changed = merged.filter(

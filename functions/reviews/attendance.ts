@@ -1,5 +1,5 @@
 import { planPath } from '@/lib/paths';
-import type { Plan } from '@/lib/plans/plan';
+import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import { planDoc } from '@/lib/plans/refs';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
@@ -26,9 +26,7 @@ function setAttendance(
   const attendance = { ...plan.attendance };
   if (entry) attendance[uid] = entry;
   else delete attendance[uid];
-  tx.update(planDoc({ groupId: plan.groupId, planId: plan.id }), {
-    attendance,
-  });
+  tx.update(planDoc(keyOfPlan(plan)), { attendance });
 }
 
 function refuseBeforeTheMeal(plan: Plan, now: Instant) {

@@ -1,6 +1,6 @@
+import { LIMITS } from '@/lib/limits';
 import { refuse } from '@/lib/refusal';
 import { reviewDoc } from '@/lib/reviews/refs';
-import { REVIEW_LIMITS } from '@/lib/reviews/review';
 import { checkAllowance } from '../core/allowance';
 import type { Handler } from '../core/handler';
 import type { Server } from '../core/server';
@@ -20,8 +20,8 @@ export const reportReview: Handler<'reportReview'> = (
     const earlier = await tx.get(reportsDoc(reviewId));
     const spend = await checkAllowance(tx, now, {
       key: `reports:${uid}`,
-      perHour: REVIEW_LIMITS.reportsPerHour,
-      refusal: `You can send ${REVIEW_LIMITS.reportsPerHour} reports an hour. Try again later.`,
+      perHour: LIMITS.reportsPerHour,
+      refusal: `You can send ${LIMITS.reportsPerHour} reports an hour. Try again later.`,
     });
     tx.set(reportsDoc(reviewId), {
       reasonsByReader: { ...earlier?.reasonsByReader, [uid]: reason },

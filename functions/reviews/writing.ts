@@ -1,10 +1,11 @@
 import { FORMER_MEMBER } from '@/lib/groups/group';
+import { LIMITS } from '@/lib/limits';
 import { refuse } from '@/lib/refusal';
 import { isVerified, mayReview } from '@/lib/reviews/attendance';
 import { findFoulWord, publicName } from '@/lib/reviews/language';
 import { draftPhoto } from '@/lib/reviews/photos';
 import { reviewedDoc } from '@/lib/reviews/refs';
-import { isEditable, REVIEW_LIMITS, type Opinion } from '@/lib/reviews/review';
+import { isEditable, type Opinion } from '@/lib/reviews/review';
 import { DAY } from '@/lib/time';
 import { checkAllowance } from '../core/allowance';
 import type { Handler } from '../core/handler';
@@ -36,8 +37,8 @@ export const addReviewPhoto: Handler<'addReviewPhoto'> = async (
   return once(async (tx) => {
     const spend = await checkAllowance(tx, now, {
       key: `reviewPhotos:${uid}`,
-      perHour: REVIEW_LIMITS.photosPerHour,
-      refusal: `You can add ${REVIEW_LIMITS.photosPerHour} photos an hour. Try again later.`,
+      perHour: LIMITS.reviewPhotosPerHour,
+      refusal: `You can add ${LIMITS.reviewPhotosPerHour} photos an hour. Try again later.`,
     });
     const photoId = store.newId();
     savePhoto(tx, draftPhoto(uid, photoId), expiring);
@@ -61,8 +62,8 @@ export const postReview: Handler<'postReview'> = (
       refuse('already-exists', 'You have already reviewed this meal.');
     const spend = await checkAllowance(tx, now, {
       key: `reviews:${uid}`,
-      perHour: REVIEW_LIMITS.postsPerHour,
-      refusal: `You can post ${REVIEW_LIMITS.postsPerHour} reviews an hour. Try again later.`,
+      perHour: LIMITS.reviewsPerHour,
+      refusal: `You can post ${LIMITS.reviewsPerHour} reviews an hour. Try again later.`,
     });
 
     const reviewId = store.newId();
@@ -76,7 +77,7 @@ export const postReview: Handler<'postReview'> = (
         authorName: publicName(group.members[uid]?.name ?? FORMER_MEMBER),
         createdAt: now,
         editedAt: null,
-        editableUntil: now + REVIEW_LIMITS.editDays * DAY,
+        editableUntil: now + LIMITS.reviewEditDays * DAY,
         revision: 0,
       },
     });
@@ -94,7 +95,7 @@ export const editReview: Handler<'editReview'> = (
     if (!isEditable(before, now))
       refuse(
         'failed-precondition',
-        `A review can be edited for ${REVIEW_LIMITS.editDays} days. You can still delete it.`,
+        `A review can be edited for ${LIMITS.reviewEditDays} days. You can still delete it.`,
       );
     if (before.revision !== revision)
       refuse('aborted', 'This review has changed. Have another look.');

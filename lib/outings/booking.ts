@@ -1,7 +1,8 @@
+import { LIMITS } from '../limits';
 import type { Plan } from '../plans/plan';
 import type { Booking, Party, Turnout } from './outing';
 
-export const MOST_IN_PARTY = 200;
+export const MOST_IN_PARTY = LIMITS.partySize;
 
 export const holdsTable = ({ status }: Booking) =>
   status === 'confirmed' || status === 'manual';
@@ -13,7 +14,7 @@ export const liveBookingOf = ({ booking }: Pick<Plan, 'booking'>) =>
     : null;
 
 export const suggestedPartySize = ({ going, maybe }: Turnout) =>
-  Math.min(Math.max(going + maybe, 1), MOST_IN_PARTY);
+  Math.min(Math.max(going + maybe, 1), LIMITS.partySize);
 
 export const awaitsAnswer = (booking: Booking) =>
   (booking.change ?? booking).status === 'requested';

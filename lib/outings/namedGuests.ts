@@ -1,13 +1,12 @@
+import { LIMITS } from '../limits';
 import { refuse } from '../refusal';
 import type { NamedGuest } from './outing';
 
-const MOST_NAMED_GUESTS = 50;
-
 export function withGuest(guests: NamedGuest[], guest: NamedGuest) {
-  if (guests.length >= MOST_NAMED_GUESTS)
+  if (guests.length >= LIMITS.namedGuestsPerPlan)
     refuse(
       'resource-exhausted',
-      `You can add at most ${MOST_NAMED_GUESTS} people by name.`,
+      `You can add at most ${LIMITS.namedGuestsPerPlan} people by name.`,
     );
   if (
     guests.some(({ name }) => name.toLowerCase() === guest.name.toLowerCase())

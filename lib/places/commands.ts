@@ -1,13 +1,13 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
+import { LIMITS } from '../limits';
 import { CUISINES } from './cuisines';
 import { DIETS } from './diets';
 import type { SearchReply } from './search/reply';
 
-export const LONGEST_SEARCH = 200;
+export const LONGEST_SEARCH = LIMITS.searchCharacters;
 
-const MOST_CHIPS = 100;
-const TOO_MANY_CHIPS = `A search can have at most ${MOST_CHIPS} filters.`;
+const TOO_MANY_CHIPS = `A search can have at most ${LIMITS.filtersPerSearch} filters.`;
 
 const filterField = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('cuisine'), value: z.enum(CUISINES) }),
@@ -22,12 +22,18 @@ const searchFields = z.object({
   text: z
     .string()
     .max(
-      LONGEST_SEARCH,
-      `A search can be at most ${LONGEST_SEARCH} characters.`,
+      LIMITS.searchCharacters,
+      `A search can be at most ${LIMITS.searchCharacters} characters.`,
     ),
-  filters: z.array(filterField).max(MOST_CHIPS, TOO_MANY_CHIPS).default([]),
+  filters: z
+    .array(filterField)
+    .max(LIMITS.filtersPerSearch, TOO_MANY_CHIPS)
+    .default([]),
   /** The keys of chips that were read from the text and then removed. */
-  dropped: z.array(z.string()).max(MOST_CHIPS, TOO_MANY_CHIPS).default([]),
+  dropped: z
+    .array(z.string())
+    .max(LIMITS.filtersPerSearch, TOO_MANY_CHIPS)
+    .default([]),
   /** Only the guide's picks, tier by tier. */
   byTier: z.boolean().default(false),
   offset: z.number().int().min(0).default(0),

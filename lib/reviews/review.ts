@@ -1,16 +1,14 @@
 import { z } from 'zod/v3';
-import { idField } from '../fields';
+import { idField, textField } from '../fields';
+import { LIMITS } from '../limits';
 import { DIETS } from '../places/diets';
 import { tidyLine } from '../text';
 import type { Instant } from '../time';
 
 export const REVIEW_LIMITS = {
-  characters: 1000,
-  photos: 6,
-  editDays: 30,
-  postsPerHour: 20,
-  photosPerHour: 60,
-  reportsPerHour: 30,
+  characters: LIMITS.reviewCharacters,
+  photos: LIMITS.photosPerReview,
+  editDays: LIMITS.reviewEditDays,
 } as const;
 
 const starsField = (aspect: string) => {
@@ -33,17 +31,14 @@ export const opinionFields = z.object({
   food: starsField('food'),
   ambience: starsField('ambience'),
   service: starsField('service'),
-  text: z
-    .string()
-    .transform(tidyParagraphs)
-    .refine(
-      (text) => [...text].length <= REVIEW_LIMITS.characters,
-      `Use at most ${REVIEW_LIMITS.characters} characters.`,
-    ),
+  text: textField(LIMITS.reviewCharacters, tidyParagraphs),
   diets: z.array(z.enum(DIETS)).transform(distinct),
   photoIds: z
     .array(idField)
-    .max(REVIEW_LIMITS.photos, `Add at most ${REVIEW_LIMITS.photos} photos.`)
+    .max(
+      LIMITS.photosPerReview,
+      `Add at most ${LIMITS.photosPerReview} photos.`,
+    )
     .transform(distinct),
 });
 

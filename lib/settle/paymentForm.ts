@@ -1,16 +1,10 @@
 import { z } from 'zod/v3';
 import { optionalPhoneField } from '../account/phone';
+import { textField } from '../fields';
 import { tidyLine } from '../text';
 
 const optionalLine = (longest: number) =>
-  z
-    .string()
-    .transform(tidyLine)
-    .refine(
-      (text) => [...text].length <= longest,
-      `Use at most ${longest} characters.`,
-    )
-    .transform((text) => text || null);
+  textField(longest).transform((text) => text || null);
 
 /** Kept as `09171234567`, which is how the wallets ask for it. */
 const walletNumber = z.string().transform((typed, context) => {

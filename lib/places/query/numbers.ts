@@ -1,8 +1,8 @@
+import { LIMITS } from '../../limits';
 import { plays, type Term } from './term';
 
 /** Nobody books for this many, and no meal costs less. */
 const PESOS_FROM = 100;
-const LARGEST_PARTY = 200;
 
 const isYear = (value: number) => value > 2020 && value < 2040;
 
@@ -55,7 +55,7 @@ function countedAt(terms: Term[], at: number, value: number): Counted {
   if (plays(before, 'peso') && value >= PESOS_FROM / 2) return 'pesos';
 
   const mayBeHeads =
-    Number.isInteger(value) && value >= 1 && value <= LARGEST_PARTY;
+    Number.isInteger(value) && value >= 1 && value <= LIMITS.partySize;
   const besidesMe = plays(before, 'and') && plays(terms[at - 2], 'me');
   if (mayBeHeads && (plays(after, 'companions') || besidesMe))
     return 'companions';

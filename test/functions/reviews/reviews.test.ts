@@ -9,10 +9,10 @@ import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { renameAuthor } from '@/functions/reviews/author';
 import { dismissReports, listReported } from '@/functions/reviews/moderation';
+import { LIMITS } from '@/lib/limits';
 import { photoDoc } from '@/lib/photos';
 import { draftPhoto, postedPhoto } from '@/lib/reviews/photos';
 import { reviewDoc, reviewsOf } from '@/lib/reviews/refs';
-import { REVIEW_LIMITS } from '@/lib/reviews/review';
 import { NO_REVIEWS } from '@/lib/reviews/summary';
 import { DAY, MINUTE } from '@/lib/time';
 import { opinionOf } from '../../support/reviews';
@@ -167,13 +167,13 @@ test('each hourly limit is named once it is reached', async (t) => {
     await assert.rejects(act(), new RegExp(`${limit} \\w+ an hour`));
   }
   await Promise.all([
-    exhaust(REVIEW_LIMITS.postsPerHour, async () =>
+    exhaust(LIMITS.reviewsPerHour, async () =>
       ben.send('deleteReview', { reviewId: await post(ben) }),
     ),
-    exhaust(REVIEW_LIMITS.reportsPerHour, () =>
+    exhaust(LIMITS.reportsPerHour, () =>
       cai.send('reportReview', { reviewId, reason: 'spam' }),
     ),
-    exhaust(REVIEW_LIMITS.photosPerHour, () =>
+    exhaust(LIMITS.reviewPhotosPerHour, () =>
       dee.send('addReviewPhoto', { photo: speck.toString('base64') }),
     ),
   ]);
