@@ -1,9 +1,24 @@
 import { useEffect } from 'react';
 import { useLive } from '@/hooks/useLive';
+import { useLiveAll } from '@/hooks/useLiveAll';
 import { useSavedState } from '@/hooks/useSavedState';
 import { useSession } from '@/hooks/useSession';
 import { readsLostWith } from '@/lib/groups/lostReads';
-import { groupsOf } from '@/lib/groups/refs';
+import { groupsOf, groupsOfAfresh } from '@/lib/groups/refs';
+import { openPlansOf } from '@/lib/plans/refs';
+
+/** One's groups as the server has them. Undefined until it has said. */
+function useConfirmedGroups(uid: string) {
+  const groups = useLive(groupsOf(uid));
+  // After refusing a listener, Firestore can hold back the others' news until its next
+  // answer (the emulator does), so ask it something. Home reads these plans anyway.
+  const plans = useLiveAll(
+    (groups.data ?? []).map(({ id }) => openPlansOf(id)),
+  );
+  const refused = plans.some(({ status }) => status === 'denied');
+  useLive(refused ? groupsOfAfresh(uid, plans.length) : null);
+  return groups.fresh ? groups.data : undefined;
+}
 
 /**
  * When a group drops off one's list, even while the app was closed, shuts its
@@ -11,8 +26,7 @@ import { groupsOf } from '@/lib/groups/refs';
  */
 export function useForgetLostGroups(): void {
   const { uid, reads } = useSession();
-  const groups = useLive(groupsOf(uid));
-  const current = groups.fresh ? groups.data : undefined;
+  const current = useConfirmedGroups(uid);
   const [knownIds, setKnownIds] = useSavedState<string[]>('groupIds');
 
   useEffect(() => {

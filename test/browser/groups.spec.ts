@@ -149,6 +149,9 @@ test("a removed member's open screens and saved copies go, on an open phone and 
   await tap(anas, 'Remove');
   await sees(open, 'Not available');
   await inspect(open, 'groups-removed');
+  await tap(open, 'Back');
+  await expect(button(open, 'Join with code')).toBeVisible();
+  await expect(shown(open, '2 members')).toHaveCount(0);
   await closed.goto(invitePath(invite.token));
   await sees(closed, 'Code not valid');
   for (const page of phones)
