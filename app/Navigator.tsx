@@ -11,6 +11,7 @@ import { STACK_SCREENS, type Routes } from '@/screens/routes';
 import { openedLink } from '@/services/openedLink';
 import { colors } from '@/theme';
 import { createLinking, followLink } from './linking';
+import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -44,7 +45,10 @@ export function Navigator() {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(STACK_SCREENS).map(([name, { component }]) => (
           <Stack.Screen

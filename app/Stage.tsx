@@ -1,8 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Dialogs } from '@/components/Dialogs';
+import { OverlayHost } from '@/components/Overlay';
 import { Text } from '@/components/Text';
 import { Toaster } from '@/components/Toaster';
 import { useOnline } from '@/hooks/useOnline';
@@ -22,10 +22,10 @@ export function Stage({ children }: { children: ReactNode }) {
       )}
       {/* Measures the insets again, since the strip may have taken the top one. */}
       <SafeAreaProvider>
-        <PortalProvider>
+        <OverlayHost>
           {children}
           <Dialogs />
-        </PortalProvider>
+        </OverlayHost>
         <Toaster />
       </SafeAreaProvider>
     </View>

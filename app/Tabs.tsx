@@ -9,6 +9,7 @@ import { SearchScreen } from '@/screens/places/SearchScreen';
 import type { TabRoutes } from '@/screens/routes';
 import { colors, size } from '@/theme';
 import { haptics } from '@/utils/haptics';
+import { screenLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -23,6 +24,7 @@ export function Tabs() {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
       screenListeners={{ tabPress: haptics.tap }}
       screenOptions={({ route }) => ({
         headerShown: false,

@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Appear } from './Appear';
 
 /** One narrow column with no header, as for sign-in. It needs no navigator. */
 export function CenteredScreen({ children }: { children: ReactNode }) {
   return (
     <SafeAreaView style={styles.page}>
-      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <AboveKeyboard>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scroll}
         >
           <Appear style={styles.column}>{children}</Appear>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </SafeAreaView>
   );
 }

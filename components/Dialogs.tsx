@@ -23,54 +23,63 @@ export type MenuItem = {
   onPress(): unknown;
 };
 
-const waiting = createSignal<ReactNode[]>([]);
+type Dialog = { sheet: ReactNode; cancel(): void };
 
+const waiting = createSignal<Dialog[]>([]);
+
+/** Resolves undefined when closed with no answer. */
 function present<Answer>(
-  draw: (answer: (value: Answer) => void) => ReactNode,
-): Promise<Answer> {
+  title: string,
+  draw: (answer: (value: Answer) => void) => {
+    children: ReactNode;
+    footer?: ReactNode;
+  },
+): Promise<Answer | undefined> {
   return new Promise((resolve) => {
-    const dialog = draw((value) => {
-      waiting.set(waiting.get().filter((each) => each !== dialog));
+    function answer(value?: Answer) {
+      waiting.set(waiting.get().filter((each) => each.sheet !== sheet));
       resolve(value);
-    });
-    waiting.set([...waiting.get(), dialog]);
+    }
+    const cancel = () => answer();
+    const sheet = (
+      <Sheet key={title} title={title} onClose={cancel} {...draw(answer)} />
+    );
+    waiting.set([...waiting.get(), { sheet, cancel }]);
   });
 }
 
+export const cancelDialogs = () =>
+  waiting.get().forEach(({ cancel }) => cancel());
+
 /** Resolves true only when the person chooses `yes`. */
-export function askFirst({
+export async function askFirst({
   title,
   message,
   yes,
   no = 'Cancel',
   destructive,
 }: Question) {
-  return present<boolean>((answer) => (
-    <Sheet
-      key={title}
-      title={title}
-      onClose={() => answer(false)}
-      footer={
-        <Row>
-          <Button grow kind="quiet" label={no} onPress={() => answer(false)} />
-          <Button
-            grow
-            tone={destructive ? 'red' : 'orange'}
-            label={yes}
-            onPress={() => answer(true)}
-          />
-        </Row>
-      }
-    >
-      <Text color="muted">{message}</Text>
-    </Sheet>
-  ));
+  const agreed = await present<boolean>(title, (answer) => ({
+    children: <Text color="muted">{message}</Text>,
+    footer: (
+      <Row>
+        <Button grow kind="quiet" label={no} onPress={() => answer(false)} />
+        <Button
+          grow
+          tone={destructive ? 'red' : 'orange'}
+          label={yes}
+          onPress={() => answer(true)}
+        />
+      </Row>
+    ),
+  }));
+  return agreed === true;
 }
 
 /** A sheet of rarer actions. False entries are left out. */
 export async function showMenu(title: string, items: (MenuItem | false)[]) {
-  const chosen = await present<MenuItem | null>((answer) => (
-    <Sheet key={title} title={title} onClose={() => answer(null)}>
+  const chosen = await present<MenuItem>(title, (answer) => ({
+    children: (
       <List>
         {items
           .filter((item) => item !== false)
@@ -86,13 +95,13 @@ export async function showMenu(title: string, items: (MenuItem | false)[]) {
             />
           ))}
       </List>
-    </Sheet>
-  ));
+    ),
+  }));
   await chosen?.onPress();
 }
 
 /** Shows the waiting dialogs one at a time. They end with it, as at sign-out. */
 export function Dialogs() {
-  useEffect(() => () => waiting.set([]), []);
-  return useSyncExternalStore(waiting.subscribe, waiting.get)[0];
+  useEffect(() => cancelDialogs, []);
+  return useSyncExternalStore(waiting.subscribe, waiting.get)[0]?.sheet;
 }

@@ -1,13 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Appear } from './Appear';
 import { Header, type HeaderProps } from './Header';
 
@@ -41,7 +37,7 @@ export function Screen({
       edges={tab ? ['top', 'left', 'right'] : undefined}
       style={styles.page}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard>
         <View style={[styles.column, styles.top]}>
           <Header {...header} onBack={tab ? undefined : (onBack ?? goBack)} />
         </View>
@@ -61,7 +57,7 @@ export function Screen({
             <View style={[styles.column, styles.footerContent]}>{footer}</View>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </SafeAreaView>
   );
 }

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, size, space } from '@/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -28,8 +24,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
+      <AboveKeyboard
         style={[styles.stage, { paddingTop: insets.top + space.page }]}
       >
         <View
@@ -66,13 +61,13 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             </Column>
           )}
         </Appear>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  stage: { justifyContent: 'flex-end', alignItems: 'center' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   sheet: {
     width: '100%',

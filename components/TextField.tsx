@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { startTransition, useOptimistic, useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radius, size, space, textStyles } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -23,11 +23,16 @@ export function TextField({
   icon,
   grow,
   style,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...rest
 }: TextFieldProps) {
   const [focused, setFocused] = useState(false);
+  // In a phone's sheet `value` arrives a render late, and being handed the old
+  // text meanwhile would move the caret.
+  const [shown, showAtOnce] = useOptimistic(value);
   return (
     <View style={[styles.field, grow && styles.grow]}>
       {!hideLabel && (
@@ -53,6 +58,11 @@ export function TextField({
           selectionColor={colors.orange}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
+          value={shown}
+          onChangeText={(text) => {
+            onChangeText?.(text);
+            startTransition(() => showAtOnce(text));
+          }}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -1,34 +1,31 @@
-import Toast from 'react-native-toast-message';
+import { AccessibilityInfo } from 'react-native';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { describeError } from './describeError';
 import { haptics } from './haptics';
 
+function show(message: string, look: ToastShowParams) {
+  Toast.show({ text2: message, ...look });
+  // Unlike a browser, a phone does not read out an alert when it appears.
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function toastDone(message: string): void {
   haptics.success();
-  Toast.show({ type: 'done', text2: message, visibilityTime: 3000 });
+  show(message, { type: 'done', visibilityTime: 3000 });
 }
 
 export function toastProblem(message: string): void {
   haptics.failure();
-  Toast.show({ type: 'problem', text2: message, visibilityTime: 6000 });
+  show(message, { type: 'problem', visibilityTime: 6000 });
 }
 
 export const toastError = (error: unknown) =>
   toastProblem(describeError(error));
 
 export function toastNotice(title: string, message: string): void {
-  Toast.show({
-    type: 'notice',
-    text1: title,
-    text2: message,
-    visibilityTime: 4000,
-  });
+  show(message, { type: 'notice', text1: title, visibilityTime: 4000 });
 }
 
 export function toastUndo(message: string, onUndo: () => void): void {
-  Toast.show({
-    type: 'notice',
-    text2: message,
-    visibilityTime: 7000,
-    props: { onUndo },
-  });
+  show(message, { type: 'notice', visibilityTime: 7000, props: { onUndo } });
 }
