@@ -47,6 +47,11 @@ const billCase = z.object({
     .default([]),
 });
 
+const pricedCase = billCase.refine(
+  ({ subtotal, items }) => subtotal !== null || items.length > 0,
+  'A bill needs a subtotal or some items.',
+);
+
 function toTable(bill: z.output<typeof billCase>): Table {
   const { lines, vouchers, subtotal } = sortOutLines(bill.items, bill.subtotal);
   const items = lines.map((line, index) => ({
@@ -85,6 +90,6 @@ function splitWithinLimits(table: Table) {
 
 export const trial: Trial = (files) =>
   files
-    .flatMap((file) => readCases(file, billCase))
+    .flatMap((file) => readCases(file, pricedCase))
     .map(toTable)
     .map(splitWithinLimits);
