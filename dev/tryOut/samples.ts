@@ -118,7 +118,7 @@ export async function loadSamples(server: Server): Promise<string[]> {
   );
 
   await ana.write(userDoc(ana.uid), {
-    payment: { gcash: '+639170000000', accountName: ana.name },
+    payment: { gcash: '09170000000', accountName: ana.name },
   });
   const changes = addMembers(everyone.map(({ uid }) => uid));
   await ana.send('createBill', {

@@ -54,7 +54,7 @@ export async function setUpBusyGroup(server, { members, lines, pastDinners }) {
       ),
     );
   await ben.write(userDoc(ben.uid), {
-    payment: { gcash: '+639170000000', accountName: 'Benjamin Santos' },
+    payment: { gcash: '09170000000', accountName: 'Benjamin Santos' },
   });
 
   const past = [];
