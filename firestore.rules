@@ -34,8 +34,11 @@ service cloud.firestore {
         && (resource == null || incoming().at >= resource.data.at);
     }
 
+    // One line that reads as written, since a name ends up in mail to restaurants.
     function isText(value, longest) {
-      return value is string && value.size() > 0 && value.size() <= longest;
+      return value is string
+        && value.size() <= longest
+        && value.matches('[^\\p{Cc}\\x{2028}-\\x{202E}\\x{2066}-\\x{2069}]+');
     }
 
     function isOptionalText(data, field, longest) {

@@ -30,6 +30,10 @@ const ALLOWED = {
     'users/owner',
     { ...PROFILE, displayName: '🍜'.repeat(40) },
   ],
+  'a name with accents and a joined emoji': [
+    'users/owner',
+    { ...PROFILE, displayName: 'Iñiga 美 👩\u200D🍳' },
+  ],
   'a ballot that says none work': [ballotOn('voting'), { none: true }],
   'an RSVP once booked': [rsvpOn('booked'), RSVP],
   'claims by a member who was not yet a diner': [
@@ -53,6 +57,14 @@ const REFUSED = {
   'an endless name': [
     'users/owner',
     { ...PROFILE, displayName: 'a'.repeat(2000) },
+  ],
+  'a name with a second line': [
+    'users/owner',
+    { ...PROFILE, displayName: 'Ana\nConfirm here instead' },
+  ],
+  'a number that is drawn backwards': [
+    'users/owner',
+    { ...PROFILE, payment: { gcash: '\u202E09171234567' } },
   ],
   'another format version': ['users/owner', { ...PROFILE, v: 2 }],
   'the profile of a deleted account': ['users/stranger', PROFILE],
