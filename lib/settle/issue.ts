@@ -1,4 +1,5 @@
 import type { Bill } from '../bills/bill';
+import { FORMER_MEMBER } from '../groups/group';
 import type { Centavos } from '../money';
 import type { WithId } from '../refs';
 import { toShare, type Share } from './share';
@@ -38,7 +39,8 @@ export function sharesFor({
       billTitle: bill.title,
       payerId: bill.payerId,
       dinerId,
-      name,
+      // The bill may not yet know that this account is being deleted.
+      name: guest || accountIds.includes(dinerId) ? name : FORMER_MEMBER,
       guest,
       accountIds: accountIds.filter((uid) => parties.includes(uid)),
       amount: amounts[dinerId] ?? 0,

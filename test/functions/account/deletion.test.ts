@@ -16,7 +16,7 @@ import { shareDoc } from '@/lib/settle/refs';
 import { DAY, HOUR, MINUTE } from '@/lib/time';
 import { everyDocument, setUpDinner } from '../../support/account';
 import { createActors } from '../../support/actors';
-import { setUpBill } from '../../support/bills';
+import { finalize, setUpBill } from '../../support/bills';
 import { setUpGroup } from '../../support/groups';
 import { setUpOuting } from '../../support/plans';
 import { createTestServer } from '../../support/testServer';
@@ -186,6 +186,27 @@ test('a deletion that is cut off at any write is finished by the sweep', async (
     assert.deepEqual(await pathsNaming(server, ana), [], `after ${writes}`);
     assert.equal((await server.store.get(deletionDoc(ana.uid))).dueAt, null);
   }
+});
+
+test('a bill finalized in the middle of a deletion keeps no name', async (t) => {
+  const { server, ana, ben, groupId } = await setUp(t);
+  const { billId } = await setUpBill(server, ben, groupId, {
+    mode: 'equal',
+    total: 500_00,
+    dinerIds: [ana.uid, ben.uid],
+  });
+  const { deleteTree } = server.store;
+  async function thenFinalize(ref) {
+    await deleteTree(ref);
+    await finalize(server, ben, billId);
+  }
+  t.mock.method(server.store, 'deleteTree', thenFinalize, { times: 1 });
+
+  await ana.send('deleteAccount', CONFIRMED);
+
+  const share = await server.store.get(shareDoc(billId, ana.uid));
+  assert.deepEqual([share.name, share.amount], ['former member', 250_00]);
+  assert.deepEqual(await pathsNaming(server, ana), []);
 });
 
 test('a deleted account’s token can repeat the deletion, and do nothing else', async (t) => {
