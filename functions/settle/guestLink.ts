@@ -20,7 +20,10 @@ export const getGuestLink: Handler<'getGuestLink'> = (
       tx.get(shareDoc(billId, dinerId)),
       tx.get(guestLinkDoc(billId, dinerId)),
     ]);
-    if (!bill || !mayActFor(bill, uid, findDiner(bill, dinerId)))
+    if (
+      !bill?.peopleIds.includes(uid) ||
+      !mayActFor(bill, uid, findDiner(bill, dinerId))
+    )
       refuse(
         'permission-denied',
         "Only the organizer, the payer or the guest's host can send this link.",

@@ -151,4 +151,7 @@ test('a wrong link shows nothing, and only those who answer for a guest get the 
     '/share/a%2Fb/__x__',
   ])
     assert.equal((await visit(wrong)).status, 404, wrong);
+
+  await correct({ changes: [{ kind: 'removeDiner', dinerId: ben.uid }] });
+  await assert.rejects(linkFor(ben), { code: 'permission-denied' });
 });
