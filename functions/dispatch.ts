@@ -9,7 +9,6 @@ import type { Call, Handlers, OpenCall } from './core/handler';
 import { oncePerRequest } from './core/once';
 import type { Server } from './core/server';
 import { groupHandlers } from './groups';
-import { noticeHandlers } from './notices';
 import { outingHandlers } from './outings';
 import { placeHandlers } from './places';
 import { planHandlers } from './plans';
@@ -21,7 +20,6 @@ const HANDLERS: Handlers = {
   ...accountHandlers,
   ...billHandlers,
   ...groupHandlers,
-  ...noticeHandlers,
   ...outingHandlers,
   ...placeHandlers,
   ...planHandlers,
@@ -40,7 +38,7 @@ const envelopeSchema = z.object({
 });
 
 /** `uid` is null unless the caller's email is verified. */
-export type Caller = { uid: string | null; address: string };
+type Caller = { uid: string | null; address: string };
 
 function check<Schema extends z.ZodTypeAny>(
   schema: Schema,

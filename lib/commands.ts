@@ -2,7 +2,6 @@ import type { z } from 'zod/v3';
 import { accountCommands } from './account/commands';
 import { billCommands } from './bills/commands';
 import { groupCommands } from './groups/commands';
-import { noticeCommands } from './notices/commands';
 import { outingCommands } from './outings/commands';
 import { placeCommands } from './places/commands';
 import { planCommands } from './plans/commands';
@@ -14,7 +13,6 @@ export const COMMANDS = {
   ...accountCommands,
   ...billCommands,
   ...groupCommands,
-  ...noticeCommands,
   ...outingCommands,
   ...placeCommands,
   ...planCommands,

@@ -1,7 +1,7 @@
 import { isUnexpired, tryCode } from '@/lib/account/signInCode';
 import { refuse } from '@/lib/refusal';
-import { sha256 } from '../core/allowance';
 import type { Handler, OpenCall } from '../core/handler';
+import { sha256 } from '../core/sha256';
 import type { Tx } from '../core/store';
 import { deletionDoc, signInCodesDoc, type CodeAnswer } from './refs';
 

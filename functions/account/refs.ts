@@ -1,7 +1,7 @@
 import type { SentCode } from '@/lib/account/signInCode';
 import { docRef, queryRef } from '@/lib/refs';
 import { DAY, type Instant } from '@/lib/time';
-import { sha256 } from '../core/allowance';
+import { sha256 } from '../core/sha256';
 
 export type CodeAnswer = { link: string } | { problem: string };
 

@@ -10,12 +10,10 @@ import type { Mail } from '@/lib/gateways';
 import { LIMITS } from '@/lib/limits';
 import { refuse } from '@/lib/refusal';
 import { HOUR } from '@/lib/time';
-import { checkAllowance, sha256 } from '../core/allowance';
+import { checkAllowance } from '../core/allowance';
 import type { Handler } from '../core/handler';
+import { sha256 } from '../core/sha256';
 import { signInCodesDoc } from './refs';
-
-// A whole office, or a mobile carrier's customers, may share one address.
-const CODES_PER_NETWORK_PER_HOUR = 600;
 
 const codeMail = (to: string, code: string): Mail => ({
   to,
@@ -41,8 +39,8 @@ export const sendSignInCode: Handler<'sendSignInCode'> = async (
     const more = addCode(codes, { requestId, sentAt: now, salt, hash });
     const spend = await checkAllowance(tx, now, {
       key: `sign-in-from:${address}`,
-      perHour: CODES_PER_NETWORK_PER_HOUR,
-      refusal: `We send at most ${CODES_PER_NETWORK_PER_HOUR} codes an hour to one network. Switch between Wi-Fi and mobile data, or try again later.`,
+      perHour: LIMITS.signInCodesPerNetworkPerHour,
+      refusal: `We send at most ${LIMITS.signInCodesPerNetworkPerHour} codes an hour to one network. Switch between Wi-Fi and mobile data, or try again later.`,
     });
     spend();
     tx.set(ref, { codes: more, expiresAt: new Date(now + HOUR) });

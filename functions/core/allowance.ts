@@ -1,13 +1,10 @@
-import { createHash } from 'node:crypto';
 import { refuse } from '@/lib/refusal';
 import { HOUR, type Instant } from '@/lib/time';
 import { counterDoc } from './refs';
+import { sha256 } from './sha256';
 import type { Tx } from './store';
 
 type Allowance = { key: string; perHour: number; refusal: string };
-
-export const sha256 = (text: string) =>
-  createHash('sha256').update(text).digest('hex');
 
 /**
  * Refuses when the last hour's allowance is used up. Otherwise returns the

@@ -23,3 +23,16 @@ export async function attemptEach<Item>(
   await Promise.all(Array.from({ length: AT_ONCE }, takeTurns));
   return failed;
 }
+
+/** As `attemptEach`, but ends by throwing with the ids of those that failed. */
+export async function finishEach<Item extends { id: string }>(
+  what: string,
+  items: Item[],
+  work: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  const failed = await attemptEach(what, items, work);
+  if (failed.length > 0)
+    throw new Error(
+      `Could not ${what}: ${failed.map(({ id }) => id).join(', ')}`,
+    );
+}

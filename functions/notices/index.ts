@@ -2,7 +2,6 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import type { Server } from '../core/server';
 import { deliver, deliverDue } from './deliver';
 
-export const noticeHandlers = {};
 export const noticeChores = [deliverDue];
 
 export const noticeTriggers = (server: () => Server) => ({

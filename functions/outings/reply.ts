@@ -2,7 +2,7 @@ import { groupDoc } from '@/lib/groups/refs';
 import { answered, awaitsAnswer } from '@/lib/outings/booking';
 import { planDoc } from '@/lib/plans/refs';
 import type { Instant } from '@/lib/time';
-import { sha256 } from '../core/allowance';
+import { sha256 } from '../core/sha256';
 import type { Reader } from '../core/store';
 import { createPages } from '../web/page';
 import { bookingRequestDoc } from './refs';

@@ -1,4 +1,4 @@
-import { sha256 } from '../core/allowance';
+import { sha256 } from '../core/sha256';
 import { BUNDLED_PLACES } from './bundled';
 import { importPlaces, type Importer } from './importPlaces';
 import { bundleStampDoc } from './refs';

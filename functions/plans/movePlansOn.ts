@@ -2,9 +2,8 @@ import { groupDoc } from '@/lib/groups/refs';
 import { stepDue } from '@/lib/plans/lifecycle';
 import { keyOfPlan, type PlanKey } from '@/lib/plans/plan';
 import { planDoc } from '@/lib/plans/refs';
-import { countOf } from '@/lib/text';
 import type { Instant } from '@/lib/time';
-import { attemptEach } from '../core/attemptEach';
+import { finishEach } from '../core/attemptEach';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
 import { plansDue } from './refs';
@@ -26,11 +25,7 @@ async function moveOn(tx: Tx, key: PlanKey, now: Instant) {
 /** Closes voting, asks for picks, cancels abandoned plans and finishes outings. */
 export async function movePlansOn({ store }: Server, now: Instant) {
   const due = await store.list(plansDue(now));
-  const failed = await attemptEach('move a plan on', due, (plan) =>
+  await finishEach('move a plan on', due, (plan) =>
     store.transact((tx) => moveOn(tx, keyOfPlan(plan), now)),
   );
-  if (failed.length > 0)
-    throw new Error(
-      `${countOf(failed.length, 'plan')} stayed due: ${failed.map(({ id }) => id).join(', ')}`,
-    );
 }

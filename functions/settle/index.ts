@@ -3,15 +3,15 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 import type { Server } from '../core/server';
 import { getGuestLink } from './guestLink';
 import { refreshPaymentCopies, setPaymentQr } from './paymentCopies';
-import { remindDebts, takeStep } from './payments';
+import { handlerFor, remindDebts } from './payments';
 import { reopenBill } from './reopenBill';
 
 export const settleHandlers = {
-  markPaid: takeStep('markPaid'),
-  undoPaid: takeStep('undoPaid'),
-  markReceived: takeStep('markReceived'),
-  undoReceived: takeStep('undoReceived'),
-  markNotReceived: takeStep('markNotReceived'),
+  markPaid: handlerFor('markPaid'),
+  undoPaid: handlerFor('undoPaid'),
+  markReceived: handlerFor('markReceived'),
+  undoReceived: handlerFor('undoReceived'),
+  markNotReceived: handlerFor('markNotReceived'),
   reopenBill,
   remindDebts,
   getGuestLink,

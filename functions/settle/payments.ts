@@ -19,7 +19,7 @@ const NOT_YOURS: Record<StepName, string> = {
   markNotReceived: 'No payment on this share is waiting for you.',
 };
 
-export const takeStep =
+export const handlerFor =
   (name: StepName) =>
   (
     { billId, dinerId, revision }: CheckedInput<StepName>,

@@ -2,8 +2,6 @@ import { LIMITS } from '../limits';
 import type { Plan } from '../plans/plan';
 import type { Booking, Party, Turnout } from './outing';
 
-export const MOST_IN_PARTY = LIMITS.partySize;
-
 export const holdsTable = ({ status }: Booking) =>
   status === 'confirmed' || status === 'manual';
 

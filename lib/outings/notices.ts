@@ -1,14 +1,11 @@
 import type { Notice } from '../notices/notice';
 import { planPath } from '../paths';
+import { whereAndWhen } from '../plans/news';
 import type { Decision, Plan, PlanKey } from '../plans/plan';
-import { formatDayAndClock } from '../time';
 import { describeBooking } from './booking';
 import type { Booking } from './outing';
 
 type Outing = { key: PlanKey; plan: Plan; decision: Decision };
-
-const whereAndWhen = ({ restaurant, startsAt }: Decision) =>
-  `${restaurant.name}, ${formatDayAndClock(startsAt)}`;
 
 export const rsvpNotice = (
   kind: 'rsvpNudge' | 'reminder',

@@ -5,8 +5,6 @@ import { CUISINES } from './cuisines';
 import { DIETS } from './diets';
 import type { SearchReply } from './search/reply';
 
-export const LONGEST_SEARCH = LIMITS.searchCharacters;
-
 const TOO_MANY_CHIPS = `A search can have at most ${LIMITS.filtersPerSearch} filters.`;
 
 const filterField = z.discriminatedUnion('kind', [

@@ -16,7 +16,7 @@ const MOVES = {
   cancel: { voting: 'cancelled', decided: 'cancelled', booked: 'cancelled' },
 } satisfies Record<string, Row>;
 
-export type Move = keyof typeof MOVES;
+type Move = keyof typeof MOVES;
 
 type Standing = Pick<Plan, 'state' | 'booking'>;
 

@@ -11,7 +11,7 @@ type Topic = News | 'voteReminder';
 const closes = (plan: Plan) =>
   `Voting closes ${formatDayAndClock(plan.voteDeadline)}.`;
 
-const outing = ({ restaurant, startsAt }: Decision) =>
+export const whereAndWhen = ({ restaurant, startsAt }: Decision) =>
   `${restaurant.name}, ${formatDayAndClock(startsAt)}`;
 
 const PICK_OR_EXTEND =
@@ -49,7 +49,7 @@ const WORDS: Record<Topic, (plan: Plan) => Omit<Notice, 'path'>> = {
   decided: (plan) => ({
     kind: 'planDecided',
     title: `Decided: ${plan.title}`,
-    body: `${outing(plan.decision!)}. ${explainDecision(plan, plan.decision!)}`,
+    body: `${whereAndWhen(plan.decision!)}. ${explainDecision(plan, plan.decision!)}`,
   }),
   reopened: (plan) => ({
     kind: 'planDecided',
@@ -66,7 +66,7 @@ const WORDS: Record<Topic, (plan: Plan) => Omit<Notice, 'path'>> = {
   cancelled: ({ title, decision }) => ({
     kind: decision ? 'planDecided' : 'planActivity',
     title: `Cancelled: ${title}`,
-    body: `The organizer called off ${decision ? outing(decision) : 'this plan'}.`,
+    body: `The organizer called off ${decision ? whereAndWhen(decision) : 'this plan'}.`,
   }),
   abandoned: (plan) => ({
     kind: 'planActivity',

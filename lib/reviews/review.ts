@@ -5,12 +5,6 @@ import { DIETS } from '../places/diets';
 import { tidyLine } from '../text';
 import type { Instant } from '../time';
 
-export const REVIEW_LIMITS = {
-  characters: LIMITS.reviewCharacters,
-  photos: LIMITS.photosPerReview,
-  editDays: LIMITS.reviewEditDays,
-} as const;
-
 const starsField = (aspect: string) => {
   const message = `Give the ${aspect} 1 to 5 stars.`;
   return z.number().int(message).min(1, message).max(5, message);

@@ -2,7 +2,7 @@ import { Column, Row } from '@/components/Layout';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { MOST_IN_PARTY } from '@/lib/outings/booking';
+import { LIMITS } from '@/lib/limits';
 import { partyFields } from '@/lib/outings/commands';
 import type { Party, Turnout } from '@/lib/outings/outing';
 
@@ -29,7 +29,7 @@ export function PartyFields({ party, turnout, onPartySize, onNote }: Props) {
           label="people"
           value={party.partySize}
           min={1}
-          max={MOST_IN_PARTY}
+          max={LIMITS.partySize}
           onChange={onPartySize}
         />
       </Row>

@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { TextField } from '@/components/TextField';
-import { LONGEST_SEARCH } from '@/lib/places/commands';
+import { LIMITS } from '@/lib/limits';
 import type { PlaceSearch } from './usePlaceSearch';
 
 export function SearchBox({ search }: { search: PlaceSearch }) {
@@ -16,7 +16,7 @@ export function SearchBox({ search }: { search: PlaceSearch }) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxLength={LONGEST_SEARCH}
+        maxLength={LIMITS.searchCharacters}
         value={search.text}
         onChangeText={search.setText}
         onSubmitEditing={() => search.submit(search.text)}

@@ -7,10 +7,11 @@ import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import { useSavedState } from '@/hooks/useSavedState';
 import { useSession } from '@/hooks/useSession';
+import { LIMITS } from '@/lib/limits';
 import { allOf } from '@/lib/loadable';
 import { restaurantDoc } from '@/lib/places/refs';
 import { reviewDoc } from '@/lib/reviews/refs';
-import { isEditable, REVIEW_LIMITS, type Opinion } from '@/lib/reviews/review';
+import { isEditable, type Opinion } from '@/lib/reviews/review';
 import { toastDone } from '@/utils/toasts';
 import type { ScreenProps } from '../routes';
 import { ReviewForm } from './ReviewForm';
@@ -46,7 +47,7 @@ export function EditReviewScreen({
         <StatePanel
           icon="edit-off"
           title="This review cannot be edited"
-          message={`Only its author can edit a review, for ${REVIEW_LIMITS.editDays} days after posting it.`}
+          message={`Only its author can edit a review, for ${LIMITS.reviewEditDays} days after posting it.`}
         />
       </Screen>
     );

@@ -4,8 +4,8 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { LIMITS } from '@/lib/limits';
 import type { PhotoKey } from '@/lib/photos';
-import { REVIEW_LIMITS } from '@/lib/reviews/review';
 import { colors, radius, space } from '@/theme';
 import { StoredPhoto } from '../photos/StoredPhoto';
 import type { usePhotoUploads } from './usePhotoUploads';
@@ -17,11 +17,11 @@ type Props = {
 };
 
 export function PhotosField({ photos, uploads, onRemove }: Props) {
-  const room = REVIEW_LIMITS.photos - photos.length - uploads.waiting;
+  const room = LIMITS.photosPerReview - photos.length - uploads.waiting;
   return (
     <>
       <Text variant="label" color="muted">
-        Photos ({photos.length} of {REVIEW_LIMITS.photos})
+        Photos ({photos.length} of {LIMITS.photosPerReview})
       </Text>
       <Row wrap>
         {photos.map((photo, index) => (

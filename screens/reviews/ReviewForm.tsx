@@ -12,15 +12,11 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useSession } from '@/hooks/useSession';
+import { LIMITS } from '@/lib/limits';
 import { DIET_LABELS, DIETS } from '@/lib/places/diets';
 import type { WithId } from '@/lib/refs';
 import { draftPhoto, postedPhoto } from '@/lib/reviews/photos';
-import {
-  opinionFields,
-  REVIEW_LIMITS,
-  type Opinion,
-  type Review,
-} from '@/lib/reviews/review';
+import { opinionFields, type Opinion, type Review } from '@/lib/reviews/review';
 import { ASPECT_LABELS, ASPECTS } from '@/lib/reviews/summary';
 import { PhotosField } from './PhotosField';
 import { StarField } from './StarField';
@@ -112,7 +108,7 @@ export function ReviewForm({
         name="text"
         label="Your review (optional)"
         placeholder="What should others order? Is it good for a group?"
-        hint={`${[...text].length} of ${REVIEW_LIMITS.characters} characters`}
+        hint={`${[...text].length} of ${LIMITS.reviewCharacters} characters`}
         multiline
       />
       <PhotosField
@@ -151,7 +147,7 @@ export function ReviewForm({
       </Row>
       <Text variant="secondary" color="muted">
         Everyone on Salusalo can read this under your name. Your group and plan
-        stay private. You can edit it for {REVIEW_LIMITS.editDays} days after
+        stay private. You can edit it for {LIMITS.reviewEditDays} days after
         posting.
       </Text>
     </Screen>

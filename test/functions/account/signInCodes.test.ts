@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pRetry from 'p-retry';
-import { sha256 } from '@/functions/core/allowance';
+import { sha256 } from '@/functions/core/sha256';
 import { docRef } from '@/lib/refs';
 import { Refusal } from '@/lib/refusal';
 import { HOUR, MINUTE } from '@/lib/time';

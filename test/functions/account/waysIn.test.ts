@@ -12,7 +12,7 @@ import {
 import { PROJECT_ID } from '@/dev/ports';
 import { localServer } from '@/dev/stack/localServer';
 import { LOOPBACK, ports } from '@/dev/stack/place';
-import { sha256 } from '@/functions/core/allowance';
+import { sha256 } from '@/functions/core/sha256';
 import { describeError } from '@/utils/describeError';
 import { codeIn } from '../../support/account';
 import { senderFor } from '../../support/actors';
