@@ -2,7 +2,8 @@ import { userDoc } from '@/lib/account/refs';
 import { FORMER_MEMBER } from '@/lib/groups/group';
 import { groupsOf } from '@/lib/groups/refs';
 import { DAY, MINUTE, type Instant } from '@/lib/time';
-import { passOnDrafts, renameDiner } from '../bills/renameDiner';
+import { passOnBills } from '../bills/passOnBills';
+import { renameDiner } from '../bills/renameDiner';
 import { attemptEach } from '../core/attemptEach';
 import type { Handler } from '../core/handler';
 import type { Server } from '../core/server';
@@ -28,7 +29,7 @@ async function erase(server: Server, uid: string) {
     await departFromGroup(server, group.id, uid);
   // Before the bills, so that one finalized meanwhile finds no payment details to copy.
   await store.deleteTree(userDoc(uid));
-  await passOnDrafts(server, uid);
+  await passOnBills(server, uid);
   await renameDiner(server, uid, FORMER_MEMBER);
   await forgetPayments(server, uid);
   await deleteReviewsOf(server, uid);

@@ -20,10 +20,14 @@ export async function draftRunBy(reader: Reader, billId: string, uid: string) {
   return asDraft(await billRunBy(reader, billId, uid));
 }
 
+export async function billAndGroup(reader: Reader, billId: string) {
+  const bill = await reader.get(billDoc(billId));
+  return { bill, group: bill && (await reader.get(groupDoc(bill.groupId))) };
+}
+
 /** A draft and its group, for anyone on the bill or in that group. */
 export async function draftSeenBy(reader: Reader, billId: string, uid: string) {
-  const bill = await reader.get(billDoc(billId));
-  const group = bill && (await reader.get(groupDoc(bill.groupId)));
+  const { bill, group } = await billAndGroup(reader, billId);
   if (
     !bill ||
     !(bill.peopleIds.includes(uid) || group?.memberIds.includes(uid))

@@ -5,8 +5,12 @@ import { billDoc } from '@/lib/bills/refs';
 import { blankBill } from '@/lib/bills/start';
 import { planDoc } from '@/lib/plans/refs';
 import { refuse } from '@/lib/refusal';
+import { deletedNotice } from '@/lib/settle/notices';
+import { sharesOf } from '@/lib/settle/refs';
+import { partiesAmong } from '@/lib/settle/share';
 import type { Handler } from '../core/handler';
 import { groupOfMember } from '../groups/access';
+import { notify } from '../notices/notify';
 import { draftRunBy, draftSeenBy } from './access';
 import { callToClaim } from './claiming';
 import { makeFinal, sharesOrRefusal } from './finalizing';
@@ -35,7 +39,8 @@ export const createBill: Handler<'createBill'> = (
       ...applyChanges(blank, changes, { uid, group }),
       id: store.newId(),
     };
-    if (final) await makeFinal(tx, now, bill, sharesOrRefusal(bill, []));
+    if (final)
+      await makeFinal(tx, { uid, now }, bill, sharesOrRefusal(bill, []));
     else storeBill(tx, bill);
     return { billId: bill.id };
   });
@@ -44,7 +49,12 @@ export const changeBill: Handler<'changeBill'> = ({ billId, changes }, call) =>
   call.once(async (tx) => {
     const { uid, now } = call;
     const { bill, group } = await draftSeenBy(tx, billId, uid);
-    const changed = applyChanges(bill, changes, { uid, group, now });
+    const changed = applyChanges(bill, changes, {
+      uid,
+      now,
+      // Someone who has left still runs their draft, but cannot draw more members into it.
+      group: group?.memberIds.includes(uid) ? group : null,
+    });
     storeBill(tx, callToClaim(tx, call, changed));
     return { revision: changed.revision };
   });
@@ -69,7 +79,7 @@ export const saveReceipt: Handler<'saveReceipt'> = (
 
 export const deleteBill: Handler<'deleteBill'> = async (
   { billId },
-  { once, store, uid },
+  { once, store, uid, now },
 ) => {
   // A repeat skips the checks, so it goes on with the id that passed them.
   const deletedId = await once(async (tx) => {
@@ -79,6 +89,9 @@ export const deleteBill: Handler<'deleteBill'> = async (
         'failed-precondition',
         'Payments have been made, so this bill cannot be deleted.',
       );
+    // Only a reopened bill has shares, and their people were told to wait for it.
+    const waiting = partiesAmong(await tx.list(sharesOf(billId)), uid);
+    notify(tx, now, waiting, deletedNotice({ billId, billTitle: bill.title }));
     tx.delete(billDoc(billId));
     return billId;
   });

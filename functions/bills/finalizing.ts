@@ -1,6 +1,6 @@
 import type { Bill, Claims } from '@/lib/bills/bill';
 import { unseatedClaimers } from '@/lib/bills/claims';
-import { peopleOn, withClaimers } from '@/lib/bills/diners';
+import { withClaimers } from '@/lib/bills/diners';
 import { isSame } from '@/lib/bills/merge';
 import { previewBill } from '@/lib/bills/preview';
 import { claimsOf } from '@/lib/bills/refs';
@@ -9,8 +9,7 @@ import { layTable } from '@/lib/bills/table';
 import { groupDoc } from '@/lib/groups/refs';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
-import type { Instant } from '@/lib/time';
-import type { Handler } from '../core/handler';
+import type { Call, Handler } from '../core/handler';
 import type { Tx } from '../core/store';
 import { issueShares } from '../settle/issueShares';
 import { billRunBy } from './access';
@@ -23,11 +22,13 @@ export function sharesOrRefusal(bill: Bill, claims: WithId<Claims>[]): Shares {
 
 export async function makeFinal(
   tx: Tx,
-  now: Instant,
-  bill: WithId<Bill>,
+  { uid, now }: Pick<Call, 'uid' | 'now'>,
+  draft: WithId<Bill>,
   shares: Shares,
 ) {
-  await issueShares(tx, now, { ...bill, peopleIds: peopleOn(bill) }, shares);
+  const bill =
+    uid === draft.payerId ? { ...draft, confirmedPayerId: uid } : draft;
+  await issueShares(tx, now, bill, shares);
   // The revision stays, so that the claims are read ever after as they were just now.
   storeBill(tx, { ...bill, state: 'final' });
 }
@@ -57,5 +58,5 @@ export const finalizeBill: Handler<'finalizeBill'> = (
         'aborted',
         'Claims changed after that preview. Check the new shares.',
       );
-    await makeFinal(tx, now, bill, current);
+    await makeFinal(tx, { uid, now }, bill, current);
   });

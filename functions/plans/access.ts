@@ -22,6 +22,6 @@ export async function planOfOrganizer(
 ) {
   const found = await planOfMember(reader, key, uid);
   if (found.plan.organizerId !== uid)
-    refuse('permission-denied', "Only the plan's organizer can do that.");
+    refuse('permission-denied', 'Only the plan’s organizer can do that.');
   return found;
 }

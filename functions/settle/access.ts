@@ -3,7 +3,7 @@ import { refuse } from '@/lib/refusal';
 import { billRunBy } from '../bills/access';
 import type { Reader } from '../core/store';
 
-export function refuseUnlessFinal(bill: Bill | null) {
+export function refuseUnlessFinal(bill: Bill | null): asserts bill {
   if (bill?.state !== 'final')
     refuse(
       'failed-precondition',

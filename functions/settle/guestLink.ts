@@ -26,11 +26,11 @@ export const getGuestLink: Handler<'getGuestLink'> = (
     )
       refuse(
         'permission-denied',
-        "Only the organizer, the payer or the guest's host can send this link.",
+        'Only the organizer, the payer or the guest’s host can send this link.',
       );
     refuseUnlessFinal(bill);
     if (!share || !hasGuestPage(share))
-      refuse('failed-precondition', "Only a guest's open share has a link.");
+      refuse('failed-precondition', 'Only a guest’s open share has a link.');
 
     const token = link?.token ?? randomBytes(16).toString('hex');
     tx.set(guestLinkDoc(billId, dinerId), { token });

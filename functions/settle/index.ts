@@ -2,7 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import type { Server } from '../core/server';
 import { getGuestLink } from './guestLink';
-import { refreshPaymentCopies, setPaymentQr } from './paymentCopies';
+import {
+  confirmPayer,
+  refreshPaymentCopies,
+  setPaymentQr,
+} from './paymentCopies';
 import { handlerFor, remindDebts } from './payments';
 import { reopenBill } from './reopenBill';
 
@@ -15,6 +19,7 @@ export const settleHandlers = {
   reopenBill,
   remindDebts,
   getGuestLink,
+  confirmPayer,
   setPaymentQr,
 };
 

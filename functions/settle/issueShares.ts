@@ -3,7 +3,8 @@ import type { Bill } from '@/lib/bills/bill';
 import type { Centavos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
 import { sharesFor } from '@/lib/settle/issue';
-import { finalNotice } from '@/lib/settle/notices';
+import { finalNotice, namedPayerNotice } from '@/lib/settle/notices';
+import { isPayerConfirmed } from '@/lib/settle/payment';
 import { shareDoc, sharesOf } from '@/lib/settle/refs';
 import { isParty } from '@/lib/settle/share';
 import type { Instant } from '@/lib/time';
@@ -20,7 +21,7 @@ export async function issueShares(
 ) {
   const [earlier, writePaymentCopy] = await Promise.all([
     tx.list(sharesOf(bill.id)),
-    preparePaymentCopy(tx, bill.id, bill.payerId),
+    preparePaymentCopy(tx, bill),
   ]);
   const members = [...bill.diners, ...earlier].filter(({ guest }) => !guest);
   const uids = new Set([bill.payerId, ...members.map(({ id }) => id)]);
@@ -40,4 +41,7 @@ export async function issueShares(
     if (notice && dinerId !== bill.payerId && isParty(share, dinerId))
       notify(tx, now, [dinerId], notice);
   }
+  const owed = shares.find(({ openFor }) => openFor.includes(bill.payerId));
+  if (owed && !isPayerConfirmed(bill))
+    notify(tx, now, [bill.payerId], namedPayerNotice(owed));
 }

@@ -1,20 +1,23 @@
 import { userDoc } from '@/lib/account/refs';
+import type { Bill } from '@/lib/bills/bill';
 import { billDoc } from '@/lib/bills/refs';
-import { qrUnder } from '@/lib/settle/payment';
+import type { WithId } from '@/lib/refs';
+import { refuse } from '@/lib/refusal';
+import { isPayerConfirmed, qrUnder } from '@/lib/settle/payment';
 import { paymentCopyDoc, sharesOf } from '@/lib/settle/refs';
 import type { Handler } from '../core/handler';
 import type { Store, Tx } from '../core/store';
 import { encodePhoto } from '../photos/encodePhoto';
 import { deletePhoto, savePhoto } from '../photos/photoStore';
 import { readPhoto } from '../photos/readPhoto';
+import { refuseUnlessFinal } from './access';
 import { paymentCopiesOf } from './refs';
 
 /** Reads the payer's details, and returns the write that puts them on the bill. */
-export async function preparePaymentCopy(
-  tx: Tx,
-  billId: string,
-  ownerId: string,
-) {
+export async function preparePaymentCopy(tx: Tx, bill: WithId<Bill>) {
+  // Anyone can name a member as payer, and must not learn their numbers by doing so.
+  if (!isPayerConfirmed(bill)) return () => {};
+  const { id: billId, payerId: ownerId } = bill;
   const [owner, qr] = await Promise.all([
     tx.get(userDoc(ownerId)),
     readPhoto(tx, qrUnder(userDoc(ownerId))),
@@ -41,15 +44,34 @@ export function deletePaymentCopy(tx: Tx, billId: string, ownerId: string) {
 export async function refreshPaymentCopies(store: Store, uid: string) {
   for (const { billId } of await store.list(paymentCopiesOf(uid))) {
     await store.transact(async (tx) => {
-      if (!(await tx.get(paymentCopyDoc(billId, uid)))) return;
-      const shares = await tx.list(sharesOf(billId));
-      if (shares.every(({ state }) => state === 'received'))
+      const [bill, copy, shares] = await Promise.all([
+        tx.get(billDoc(billId)),
+        tx.get(paymentCopyDoc(billId, uid)),
+        tx.list(sharesOf(billId)),
+      ]);
+      if (!copy) return;
+      if (!bill || shares.every(({ state }) => state === 'received'))
         return deletePaymentCopy(tx, billId, uid);
-      const writeCopy = await preparePaymentCopy(tx, billId, uid);
+      const writeCopy = await preparePaymentCopy(tx, bill);
       writeCopy();
     });
   }
 }
+
+export const confirmPayer: Handler<'confirmPayer'> = (
+  { billId },
+  { once, uid },
+) =>
+  once(async (tx) => {
+    const bill = await tx.get(billDoc(billId));
+    if (bill?.payerId !== uid)
+      refuse('permission-denied', 'You are not the payer of this bill.');
+    refuseUnlessFinal(bill);
+    const confirmed = { confirmedPayerId: uid };
+    const writeCopy = await preparePaymentCopy(tx, { ...bill, ...confirmed });
+    writeCopy();
+    tx.update(billDoc(billId), confirmed);
+  });
 
 export const setPaymentQr: Handler<'setPaymentQr'> = async (
   { photo },

@@ -44,7 +44,7 @@ export const handlerFor =
 
       // A bill that was fully settled may have lost its copy.
       if (share.state === 'received') {
-        const writeCopy = await preparePaymentCopy(tx, billId, share.payerId);
+        const writeCopy = await preparePaymentCopy(tx, bill);
         writeCopy();
       }
       tx.set(

@@ -2,6 +2,7 @@ import { billDoc } from '@/lib/bills/refs';
 import { refuse } from '@/lib/refusal';
 import { reopenedNotice } from '@/lib/settle/notices';
 import { shareDoc, sharesOf } from '@/lib/settle/refs';
+import { partiesAmong } from '@/lib/settle/share';
 import type { Handler } from '../core/handler';
 import { notify } from '../notices/notify';
 import { finalRunBy } from './access';
@@ -27,8 +28,6 @@ export const reopenBill: Handler<'reopenBill'> = (
       tx.update(shareDoc(billId, dinerId), { openFor: [] });
     deletePaymentCopy(tx, billId, bill.payerId);
 
-    const told = new Set(shares.flatMap((share) => share.accountIds));
-    told.delete(uid);
     const notice = reopenedNotice({ billId, billTitle: bill.title });
-    notify(tx, now, [...told], notice);
+    notify(tx, now, partiesAmong(shares, uid), notice);
   });

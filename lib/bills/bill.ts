@@ -71,6 +71,8 @@ export type Bill = Omit<Charges, 'discounts'> & {
   organizerId: string;
   payerId: string;
   payerName: string;
+  /** Who last agreed, as its payer, to have their payment details on this bill. */
+  confirmedPayerId?: string;
   mode: 'equal' | 'itemized';
   state: 'draft' | 'final';
   /** Members in join order, then guests in the order added. */
@@ -117,7 +119,7 @@ export type Claims = {
 export const runsBill = (bill: Bill, uid: string) =>
   uid === bill.organizerId || uid === bill.payerId;
 
-export const RUNNERS_ONLY = "Only the bill's organizer or payer can do that.";
+export const RUNNERS_ONLY = 'Only the bill’s organizer or payer can do that.';
 
 export const mayActFor = (bill: Bill, uid: string, diner?: Diner) =>
   runsBill(bill, uid) || diner?.hostId === uid;

@@ -17,7 +17,8 @@ import type { Change } from './fields';
 export type Changer = { uid: string; group: Group | null; now?: Instant };
 
 function groupWith(uid: string, group: Group | null): Group {
-  if (!group?.memberIds.includes(uid))
+  if (!group) refuse('permission-denied', 'You are no longer in this group.');
+  if (!group.memberIds.includes(uid))
     refuse('failed-precondition', 'That person is not in this group.');
   return group;
 }

@@ -20,7 +20,7 @@ export const centavosField = z
 export const modeField = z.enum(['equal', 'itemized']);
 export const billTitleField = lineField('a name for the bill', LONGEST_LABEL);
 export const labelField = lineField('a name', LONGEST_LABEL);
-export const guestNameField = lineField("the guest's name", 40);
+export const guestNameField = lineField('the guest’s name', 40);
 
 const dinerIds = z
   .array(idField)

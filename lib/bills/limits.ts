@@ -3,15 +3,14 @@ import { formatPesos } from '../money';
 import { refuse } from '../refusal';
 
 export const LONGEST_LABEL = 80;
-export const MOST_UNITS = 9999;
+export const MOST_UNITS = LIMITS.unitsPerLine;
 
 export const BILL_LIMITS = {
   lines: LIMITS.linesPerBill,
   diners: LIMITS.dinersPerBill,
   total: LIMITS.billCentavos,
-  discounts: 20,
-  // These are stored on the bill, which must fit one Firestore document.
-  'claims made for other people': 4000,
+  discounts: LIMITS.discountsPerBill,
+  'claims made for other people': LIMITS.rulingsPerBill,
 };
 
 type Measure = keyof typeof BILL_LIMITS;

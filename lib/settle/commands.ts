@@ -16,6 +16,8 @@ export const settleCommands = {
   reopenBill: command()(billKey.extend({ revision: revisionField })),
   remindDebts: command<{ reminded: number }>()(billKey),
   getGuestLink: command<{ url: string }>()(shareKey),
+  /** Shows the payer's details on a bill that someone else finalized. */
+  confirmPayer: command()(billKey),
   /** Null removes the image. */
   setPaymentQr: command()(z.object({ photo: photoField.nullable() })),
 };

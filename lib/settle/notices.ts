@@ -35,6 +35,14 @@ export function finalNotice(share: Ledger, corrected: boolean): Notice | null {
   return about(share, 'billActivity', title, body);
 }
 
+export const namedPayerNotice = (bill: About) =>
+  about(
+    bill,
+    'reminder',
+    'You are named as the payer',
+    'if you paid it, open the bill to show the others your payment details.',
+  );
+
 const STEP_WORDS: Record<StepName, [Notice['kind'], string, string]> = {
   markPaid: [
     'billActivity',
@@ -72,6 +80,16 @@ export const reopenedNotice = (bill: About) =>
     'A bill is being corrected',
     'wait for your new share before you pay. What you have paid still counts.',
   );
+
+export const deletedNotice = (bill: About): Notice => ({
+  ...about(
+    bill,
+    'billActivity',
+    'A bill was deleted',
+    'its shares no longer count.',
+  ),
+  path: '/my-bills',
+});
 
 export const debtReminder = (bill: About) =>
   about(

@@ -1,3 +1,4 @@
+import type { Bill } from '../bills/bill';
 import { formatAmount, type Centavos } from '../money';
 import type { PhotoKey } from '../photos';
 
@@ -16,6 +17,9 @@ export type PaymentCopy = {
   details: PaymentDetails;
   hasQr: boolean;
 };
+
+export const isPayerConfirmed = (bill: Bill) =>
+  bill.confirmedPayerId === bill.payerId;
 
 /** A user has one QR image, and a bill one copy of its payer's. */
 export const qrUnder = (parent: { path: string }): PhotoKey => ({

@@ -74,6 +74,10 @@ export const debtorsAmong = (ledgers: Ledger[], uid: string) =>
     .map(({ dinerId }) => dinerId)
     .filter((dinerId) => dinerId !== uid);
 
+/** The accounts, other than this person's, that owe or are owed on these shares, or did. */
+export const partiesAmong = (ledgers: Ledger[], uid: string) =>
+  ledgers.flatMap(({ accountIds }) => accountIds).filter((id) => id !== uid);
+
 function stateOf(ledger: Ledger): ShareState {
   if (balanceOf(ledger) !== 0) return 'owed';
   return ledger.payments.every(({ received }) => received)

@@ -9,7 +9,12 @@ import { useLive } from '@/hooks/useLive';
 import type { Bill } from '@/lib/bills/bill';
 import { billDoc } from '@/lib/bills/refs';
 import type { WithId } from '@/lib/refs';
-import { hasWayToPay, qrUnder, waysToPay } from '@/lib/settle/payment';
+import {
+  hasWayToPay,
+  isPayerConfirmed,
+  qrUnder,
+  waysToPay,
+} from '@/lib/settle/payment';
 import { paymentCopyDoc } from '@/lib/settle/refs';
 import { radius } from '@/theme';
 import { StoredPhoto } from '../photos/StoredPhoto';
@@ -24,7 +29,10 @@ export function PayTo({ bill }: { bill: WithId<Bill> }) {
   if (!copy.data || !hasWayToPay(copy.data))
     return (
       <Text variant="secondary" color="muted">
-        They have no payment details here. Pay in cash, or ask where to send it.
+        {isPayerConfirmed(bill)
+          ? 'They have no payment details here.'
+          : 'They have not shown their payment details yet.'}{' '}
+        Pay in cash, or ask where to send it.
       </Text>
     );
 

@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useCommand } from '@/hooks/useCommand';
 import { useLive } from '@/hooks/useLive';
 import type { Bill } from '@/lib/bills/bill';
 import { billTotal } from '@/lib/bills/table';
@@ -10,10 +11,30 @@ import { listNames } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
 import { openMoney } from '@/lib/settle/openMoney';
-import { waysToPay } from '@/lib/settle/payment';
+import { isPayerConfirmed, waysToPay } from '@/lib/settle/payment';
 import { paymentCopyDoc } from '@/lib/settle/refs';
 import type { Share } from '@/lib/settle/share';
 import { Headline } from './Headline';
+
+function ConfirmPayer({ billId }: { billId: string }) {
+  const confirm = useCommand('confirmPayer');
+  return (
+    <>
+      <Divider />
+      <Text variant="secondary" color="muted">
+        You were named as the payer. If that is right, let the others see where
+        to send it.
+      </Text>
+      <Button
+        small
+        icon="account-balance-wallet"
+        label="Show my payment details"
+        busy={confirm.busy}
+        onPress={() => confirm.run({ billId })}
+      />
+    </>
+  );
+}
 
 /** What the others see of my payment details. */
 function DetailsShown({ bill }: { bill: WithId<Bill> }) {
@@ -72,7 +93,11 @@ export function PayerCard({ bill, shares }: Props) {
           amount={owedToYou}
           note={notes.filter(Boolean).join(' ')}
         />
-        <DetailsShown bill={bill} />
+        {isPayerConfirmed(bill) ? (
+          <DetailsShown bill={bill} />
+        ) : (
+          <ConfirmPayer billId={bill.id} />
+        )}
       </Card>
     );
   }

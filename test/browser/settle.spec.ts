@@ -317,3 +317,26 @@ test('a table of 200 scrolls to its end, and settles after its payer is gone', a
   );
   await inspect(diner, 'settle-payer-gone');
 });
+
+test('a payer named by someone else chooses to show their details', async ({
+  server,
+  openPhone,
+}) => {
+  const { trio, groupId } = await setUpTrio(server);
+  const [, ben, cai] = trio;
+  await ben.write(userDoc(ben.uid), { payment: { gcash: '09171234567' } });
+  const billId = await setUpFinalBill(server, trio, groupId, 1500_00, {
+    payerId: ben.uid,
+  });
+  const diner = await openPhone(cai, billPath(billId));
+  await sees(diner, 'not shown their payment details yet');
+  await inspect(diner, 'settle-payer-awaited');
+
+  const payer = await openPhone(ben, '/inbox');
+  await tap(payer, /You are named as the payer/);
+  await expect(button(payer, 'Show my payment details')).toBeVisible();
+  await inspect(payer, 'settle-payer-named');
+  await tap(payer, 'Show my payment details');
+  await sees(payer, 'They see your GCash');
+  await sees(diner, '0917 123 4567');
+});

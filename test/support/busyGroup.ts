@@ -95,6 +95,7 @@ export async function setUpBusyGroup(server, { members, lines, pastDinners }) {
       planId: key.planId,
     }));
     await finalize(server, ana, finalBillId);
+    await ben.send('confirmPayer', { billId: finalBillId });
   }
   const { revision } = await server.store.get(
     shareDoc(finalBillId, dinerIds[2]),

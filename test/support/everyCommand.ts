@@ -180,6 +180,7 @@ async function settle(
     revision: (await server.store.get(shareDoc(billId, ben.uid))).revision,
   });
   await step(ana, 'setPaymentQr', { photo }, FOR_ANYONE);
+  await step(ana, 'confirmPayer', { billId }, { not: ben });
   await step(ana, 'getGuestLink', { billId, dinerId: GUEST }, { not: ben });
   await step(ana, 'remindDebts', { billId });
   await step(ben, 'markPaid', await bensShare(), { not: cai });

@@ -169,6 +169,23 @@ test('R09: after the payer deletes their account, the bill adds up and can still
   assert.deepEqual(await pathsNaming(server, ana), []);
 });
 
+test('a bill goes with the last account that could open it', async (t) => {
+  const { server, ana, ben, cai, groupId, billId } = await setUp(t);
+  await cai.send('leaveGroup', { groupId });
+  for (const { send } of [ana, ben]) await send('deleteAccount', CONFIRMED);
+  assert.equal(
+    (await server.store.get(shareDoc(billId, cai.uid))).amount,
+    600_00,
+  );
+
+  await cai.send('deleteAccount', CONFIRMED);
+  const paths = Object.keys(await everyDocument(server));
+  assert.deepEqual(
+    paths.filter((path) => path.startsWith('bills/')),
+    [],
+  );
+});
+
 test('a deletion that is cut off at any write is finished by the sweep', async (t) => {
   for (let writes = 1; ; writes++) {
     const { server, ana } = await setUp(t);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { passOnDrafts, renameDiner } from '@/functions/bills/renameDiner';
+import { passOnBills } from '@/functions/bills/passOnBills';
+import { renameDiner } from '@/functions/bills/renameDiner';
 import { userDoc } from '@/lib/account/refs';
 import { receiptOf } from '@/lib/bills/receipt';
 import { billDoc, billsOfGroup, claimsDoc, claimsOf } from '@/lib/bills/refs';
@@ -188,6 +189,21 @@ test('a host claims for and names their own guest, and nothing more', async (t) 
   assert.deepEqual(await shares(), { Ana: 150_00, Ben: 200_00, Jun: 150_00 });
 });
 
+test('someone removed from the group can finish their draft, but put no more members on it', async (t) => {
+  const { server, ana, ben, cai, groupId, billId, read, change } =
+    await setUp(t);
+  await ana.send('handOverGroup', { groupId, memberId: cai.uid });
+  await cai.send('removeMember', { groupId, memberId: ana.uid });
+  for (const kind of ['addMember', 'payer'])
+    await assert.rejects(
+      change(ana, { kind, uid: cai.uid }),
+      /no longer in this group/,
+    );
+  await change(ana, { kind: 'title', title: 'Last lunch' });
+  await finalize(server, ana, billId);
+  assert.deepEqual((await read()).peopleIds, [ana.uid, ben.uid]);
+});
+
 test('a late copy of a change does not undo what came after it', async (t) => {
   const { server, ana, ben, billId, claim, shares } = await setUp(t);
   const give = {
@@ -288,6 +304,55 @@ test('a bill at every limit finalizes, and one step past any is refused', async 
   );
   await ana.send('finalizeBill', await previewOf(server, billId));
   assert.deepEqual(Object.values(await shares()), Array(200).fill(50_000_00));
+});
+
+test('the fullest bill that the app can make fits one document', async (t) => {
+  const { server, ana, billId, read, change, shares } = await setUp(t, () => ({
+    guests: [],
+    lines: [],
+  }));
+  const many = (length, make) =>
+    Array.from({ length }, () => make(crypto.randomUUID()));
+  const label = '🍜'.repeat(80);
+  const guestIds = many(198, (id) => `guest-${id}`);
+  const lines = many(300, (id) => ({ id, label, qty: 1, total: 100_00 }));
+  await change(
+    ana,
+    ...guestIds.map((dinerId) => ({
+      kind: 'addGuest',
+      dinerId,
+      name: '🍜'.repeat(40),
+      hostId: ana.uid,
+    })),
+  );
+  await editReceipt(server, ana, billId, {
+    lines,
+    discounts: many(20, (id) => ({
+      id,
+      label,
+      figure: { amount: 1_00 },
+      personal: true,
+      for: guestIds,
+    })),
+  });
+  const claims = guestIds
+    .slice(0, 14)
+    .flatMap((dinerId) =>
+      lines.map(({ id: lineId }) => ({
+        kind: 'claim',
+        lineId,
+        dinerId,
+        claim: 'share',
+      })),
+    );
+  await change(ana, ...claims.slice(0, 2000));
+  await change(ana, ...claims.slice(2000, 4000));
+  await assert.rejects(change(ana, claims[4000]), /at most 4000 claims/);
+
+  await finalize(server, ana, billId);
+  assert.equal((await shares()).Ana, 29_980_00);
+  // JSON is a little larger than what Firestore counts.
+  assert.ok(Buffer.byteLength(JSON.stringify(await read())) < 2 ** 20);
 });
 
 test('finalizing is refused while blocked, or once the preview is out of date', async (t) => {
@@ -413,7 +478,7 @@ test('once money has moved, a reopened bill keeps its payer and its people', asy
 test('a deleted account leaves no name on a bill, and no draft without someone to run it', async (t) => {
   const { server, ana, ben, cai, read } = await setUp(t);
   async function close({ uid }) {
-    await passOnDrafts(server, uid);
+    await passOnBills(server, uid);
     await renameDiner(server, uid, FORMER_MEMBER);
     await server.store.deleteTree(userDoc(uid));
   }

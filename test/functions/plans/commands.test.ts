@@ -171,7 +171,7 @@ test('strangers can do nothing, and members cannot organize', async (t) => {
   for (const name of [...organizing, ...takingPart])
     await refused(stranger, name, input, /not in this group/);
   for (const name of organizing)
-    await refused(ben, name, input, /Only the plan's organizer/);
+    await refused(ben, name, input, /Only the plan’s organizer/);
 });
 
 test('past dates and duplicates are refused with the reason', async (t) => {
@@ -424,7 +424,7 @@ test('a plan is handed to a member, who alone can then cancel it', async (t) => 
   );
   await send(ana, 'handOverPlan', { memberId: ben.uid });
   assert.deepEqual(await told('You now organize'), [0, 1, 0]);
-  await refused(ana, 'cancelPlan', {}, /Only the plan's organizer/);
+  await refused(ana, 'cancelPlan', {}, /Only the plan’s organizer/);
   await send(ben, 'cancelPlan');
   await refused(ben, 'cancelPlan', {}, /was cancelled/);
   assert.deepEqual(await told('Cancelled'), [1, 0, 1]);

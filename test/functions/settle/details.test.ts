@@ -11,6 +11,7 @@ import { qrUnder } from '@/lib/settle/payment';
 import { paymentCopyDoc } from '@/lib/settle/refs';
 import { finalize } from '../../support/bills';
 import { drawPlate } from '../../support/pictures';
+import { noticesTo } from '../../support/plans';
 import { reopen } from '../../support/settle';
 import { setUpTable } from './table';
 
@@ -87,6 +88,37 @@ test('details leave a bill with its payer, or with their account', async (t) => 
   assert.equal((await share(ana)).name, 'former member');
 });
 
+test('naming someone as payer shows their details only once they agree', async (t) => {
+  const { server, ana, ben, cai, billId, correct, step, linkFor, visit } =
+    await setUp(t, 2000_00, { guests: [{ name: 'Tito' }] });
+  await ben.write(userDoc(ben.uid), { payment: { gcash: '09175550000' } });
+  await ben.send('setPaymentQr', {
+    photo: (await drawPlate()).toString('base64'),
+  });
+  const shown = async () => [
+    Boolean(await server.store.get(paymentCopyDoc(billId, ben.uid))),
+    Boolean(await server.store.get(photoDoc(qrUnder(billDoc(billId)), 'full'))),
+    (await visit((await linkFor(ana)).url)).text.includes('09175550000'),
+  ];
+  const confirm = (actor) => actor.send('confirmPayer', { billId });
+
+  await correct({ changes: [{ kind: 'payer', uid: ben.uid }] });
+  await assert.rejects(confirm(ana), /not the payer/);
+  await step(ben, 'markReceived', cai);
+  await step(ben, 'undoReceived', cai);
+  assert.deepEqual(await shown(), [false, false, false]);
+
+  await confirm(ben);
+  assert.deepEqual(await shown(), [true, true, true]);
+  await reopen(server, ana, billId);
+  await assert.rejects(confirm(ben), /until it is final/);
+  await finalize(server, ana, billId);
+  assert.deepEqual(await shown(), [true, true, true]);
+  assert.deepEqual(await noticesTo(server, ben, 'You are'), [
+    'You are named as the payer',
+  ]);
+});
+
 test("a guest's link shows their share alone, as text, until it is received", async (t) => {
   const { server, ana, billId, step, saveDetails, addQr, linkFor, visit } =
     await setUp(t, 2000_00, {
@@ -143,7 +175,7 @@ test('a wrong link shows nothing, and only those who answer for a guest get the 
   const { url } = await linkFor(ben);
   for (const outsider of [cai, stranger])
     await assert.rejects(linkFor(outsider), { code: 'permission-denied' });
-  await assert.rejects(linkFor(ana, ben), /Only a guest's/);
+  await assert.rejects(linkFor(ana, ben), /Only a guest’s/);
   for (const wrong of [
     url.slice(0, -1),
     url.replace(billId, 'other'),

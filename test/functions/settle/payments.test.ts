@@ -287,3 +287,14 @@ test('a diner who is removed before paying loses their share, and is told', asyn
   assert.equal(await share(ben), null);
   assert.deepEqual(await noticesTo(server, ben, 'Nothing'), ['Nothing to pay']);
 });
+
+test('whoever was told to wait for a correction hears if the bill is deleted instead', async (t) => {
+  const { server, ana, ben, billId, totals } = await setUpTable(t);
+  await reopen(server, ana, billId);
+  await ana.send('deleteBill', { billId });
+  assert.deepEqual(await noticesTo(server, ben, 'A bill was'), [
+    'A bill was deleted',
+  ]);
+  assert.deepEqual(await noticesTo(server, ana, 'A bill was'), []);
+  assert.deepEqual(await totals(ben), [0, 0]);
+});
