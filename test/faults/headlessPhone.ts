@@ -1,0 +1,85 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
+import { getFunctions } from 'firebase/functions';
+import { LOOPBACK, ports } from '@/dev/stack/place';
+import { createSignal } from '@/lib/signal';
+import { openAccountData } from '@/services/data/accountData';
+import { createCommandSender } from '@/services/data/commandSender';
+import { createDatabase } from '@/services/data/database';
+import { refKey } from '@/services/data/savedReads';
+import { beginLaunch } from '@/services/launch';
+import { createMemoryStorage } from '../support/memoryStorage';
+
+for (const sdk of [full, lite]) sdk.setLogLevel('silent');
+
+/** The app's data layer on the real SDK, with no screens. Only its storage survives a restart. */
+export function createHeadlessPhone(uid, { server, api, turnstile }) {
+  const storage = createMemoryStorage();
+  const watched = new Map();
+  // By stamp: the last thing that the outbox said of each change.
+  const verdicts = new Map();
+  const replies = [];
+  let app, data;
+  const online = createSignal(true);
+
+  function launch() {
+    app = initializeApp({ projectId: server.projectId }, crypto.randomUUID());
+    const [listener, writer] = [full, lite].map((sdk) => {
+      const db = sdk.getFirestore(app);
+      sdk.connectFirestoreEmulator(db, LOOPBACK, ports.firestore, {
+        mockUserToken: { sub: uid, email_verified: true },
+      });
+      return db;
+    });
+    const database = createDatabase(listener, writer, online);
+    async function merge(path, fields) {
+      await turnstile.pass(() => database.merge(path, fields));
+      if (api.losesReply()) throw new Error('The reply was lost.');
+    }
+    data = openAccountData({
+      uid,
+      database: { ...database, merge },
+      online,
+      storage,
+      launch: beginLaunch(),
+    });
+    data.outbox.subscribe((event) =>
+      verdicts.set(event.change.fields.at, event),
+    );
+    for (const ref of watched.values()) data.reads.watch(ref, () => {});
+  }
+
+  async function quit() {
+    data.close();
+    await deleteApp(app);
+  }
+
+  launch();
+  return {
+    uid,
+    watched,
+    verdicts,
+    replies,
+    quit,
+    restart: () => quit().then(launch),
+    online,
+    /** What a screen would show now. The first look starts the read. */
+    look(ref) {
+      if (!watched.has(refKey(ref))) data.reads.watch(ref, () => {});
+      watched.set(refKey(ref), ref);
+      return data.reads.state(ref).data;
+    },
+    queue: (ref, patch) => data.queue(ref, patch, 'Too late.'),
+    pending: () => data.outbox.changes().length,
+    async send(name, input) {
+      if (!online.get()) return;
+      const send = createCommandSender(getFunctions(app, `${api.url}/${uid}`));
+      // A command that is refused or never answered promises nothing.
+      await send(name, input, crypto.randomUUID()).then(
+        (reply) => replies.push({ name, input, reply }),
+        () => {},
+      );
+    },
+  };
+}
