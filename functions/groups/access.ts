@@ -21,6 +21,6 @@ export async function groupOfOrganizer(
 ) {
   const group = await groupOfMember(reader, groupId, uid);
   if (!organizesGroup(group, uid))
-    refuse('permission-denied', "Only the group's organizer can do that.");
+    refuse('permission-denied', 'Only the group’s organizer can do that.');
   return group;
 }

@@ -8,6 +8,7 @@ import { keyOfPlan, type PlanKey } from '@/lib/plans/plan';
 import { ballotDoc, openPlansOf, planDoc } from '@/lib/plans/refs';
 import type { WithId } from '@/lib/refs';
 import { MINUTE, type Instant } from '@/lib/time';
+import { finishEach } from '../core/attemptEach';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
@@ -81,7 +82,14 @@ export async function tidyAfter(
   if (!group) await store.deleteTree(groupDoc(groupId));
   const plans = await store.list(closedPlansOf(groupId));
   await store.transact(async (tx) => {
-    for (const plan of plans) deleteAnswers(tx, keyOfPlan(plan), uid);
+    const roster = await tx.get(groupDoc(groupId));
+    const organizerId = roster && successorOf(roster, uid);
+    for (const plan of plans) {
+      deleteAnswers(tx, keyOfPlan(plan), uid);
+      // A past outing still needs someone to say who was there.
+      if (organizerId && plan.organizerId === uid)
+        tx.update(planDoc(keyOfPlan(plan)), { organizerId });
+    }
     tx.delete(departureDoc(groupId, uid));
   });
 }
@@ -102,5 +110,7 @@ export async function departFromGroup(
 /** Picks up after a function that stopped between `takeOut` and `tidyAfter`. */
 export async function finishDepartures(server: Server, now: Instant) {
   const stalled = await server.store.list(departuresBefore(now - MINUTE));
-  for (const { groupId, uid } of stalled) await tidyAfter(server, groupId, uid);
+  await finishEach('tidy after a departure', stalled, ({ groupId, uid }) =>
+    tidyAfter(server, groupId, uid),
+  );
 }

@@ -5,8 +5,8 @@ import { NOBODY, withMember } from '@/lib/groups/roster';
 import { LIMITS } from '@/lib/limits';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
+import { inTurn } from '../core/inTurn';
 import type { Tx } from '../core/store';
-import { inTurn } from './inTurn';
 import { invitingGroup, issueInvite, tryInvite, unusedInvite } from './invites';
 import { inviteDoc } from './refs';
 

@@ -1,4 +1,5 @@
 import { groupDoc, groupsOf } from '@/lib/groups/refs';
+import { finishEach } from '../core/attemptEach';
 import type { Server } from '../core/server';
 
 /** A transaction to a group, so that one busy group does not hold up the rest. */
@@ -16,5 +17,5 @@ export async function renameMember(
       });
     });
   const groups = await store.list(groupsOf(uid));
-  await Promise.all(groups.map(({ id }) => rename(id)));
+  await finishEach('rename a member', groups, ({ id }) => rename(id));
 }

@@ -2,8 +2,8 @@ import type { Plan, PlanKey } from '@/lib/plans/plan';
 import { refuse } from '@/lib/refusal';
 import { reviewDoc } from '@/lib/reviews/refs';
 import type { Call } from '../core/handler';
+import { inTurn } from '../core/inTurn';
 import type { Reader, Tx } from '../core/store';
-import { inTurn } from '../groups/inTurn';
 
 /** A whole table checks in, and later reviews, in the same minute. */
 export const onceInTurn = <R>(

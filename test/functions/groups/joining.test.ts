@@ -96,8 +96,8 @@ test('50 people joining at once all get in exactly once, in a stable order', asy
 test('joins that race on different function instances lose nobody', async (t) => {
   const { server, others, token, read } = await office(t, 'Ben', 'Cai');
   function joinOnNewInstance({ uid }) {
-    for (const file of ['inTurn', 'joining'])
-      delete require.cache[require.resolve(`@/functions/groups/${file}`)];
+    for (const file of ['core/inTurn', 'groups/joining'])
+      delete require.cache[require.resolve(`@/functions/${file}`)];
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- a fresh copy, with a queue of its own
     const { joinGroup } = require('@/functions/groups/joining');
     const once = server.store.transact;

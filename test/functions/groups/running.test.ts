@@ -2,6 +2,7 @@ import '@/dev/stack/noMetadata';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { departFromGroup } from '@/functions/groups/depart';
+import { departureDoc } from '@/functions/groups/refs';
 import { renameMember } from '@/functions/groups/renameMember';
 import { sweep } from '@/functions/sweep';
 import { billDoc } from '@/lib/bills/refs';
@@ -66,7 +67,7 @@ test('only the organizer runs the group, and only a member leaves it', async (t)
   const input = { groupId, memberId: cai.uid, name: 'Mine', type: 'family' };
   const AIMED = ['removeMember', 'handOverGroup'];
   for (const name of ['editGroup', 'regenerateInvite', ...AIMED]) {
-    await assert.rejects(ben.send(name, input), /Only the group's organizer/);
+    await assert.rejects(ben.send(name, input), /Only the group’s organizer/);
     await assert.rejects(stranger.send(name, input), /not in this group/);
   }
   await assert.rejects(stranger.send('leaveGroup', input), /not in this group/);
@@ -157,7 +158,7 @@ test("the longest-standing member succeeds a leaving organizer, and the leaver's
   const plans = await server.store.getAll([past, open, others].map(planDoc));
   assert.deepEqual(
     plans.map(({ organizerId }) => organizerId),
-    [ana.uid, ben.uid, cai.uid],
+    [ben.uid, ben.uid, cai.uid],
   );
   assert.deepEqual(await idsIn(server, 'ballots', 'rsvps', 'departures'), [
     cai.uid,
@@ -204,6 +205,16 @@ test('the sweep finishes a deletion that was cut short', async (t) => {
   server.advance(2 * MINUTE);
   await sweep(server);
   assert.deepEqual(await idsIn(server, ...GROUP_DATA), []);
+});
+
+test('a departure that cannot be finished holds up no other', async (t) => {
+  const { server, groupId } = await office(t);
+  await server.store.transact(async (tx) => {
+    tx.set(departureDoc('bad', 'a'), { groupId: 'no/such', uid: 'a', at: 1 });
+    tx.set(departureDoc(groupId, 'b'), { groupId, uid: 'b', at: 2 });
+  });
+  await assert.rejects(sweep(server), /incomplete/);
+  assert.deepEqual(await idsIn(server, 'departures'), ['bad_a']);
 });
 
 test("a new name reaches each of a person's groups", async (t) => {

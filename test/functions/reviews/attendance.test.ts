@@ -61,6 +61,23 @@ test('asking tells the organizer once, and only their word verifies', async (t) 
   assert.ok(await post(ben));
 });
 
+test('when the organizer of a past meal has left, their successor is asked, and verifies', async (t) => {
+  const { server, ana, ben, cai, key, attendance } = await setUpMeal(t);
+  server.advance(2 * DAY);
+  await sweep(server);
+  await ana.send('leaveGroup', { groupId: key.groupId });
+
+  await cai.send('askToVerify', key);
+  assert.deepEqual(await noticesTo(server, ana, 'Who was'), []);
+  assert.deepEqual(await noticesTo(server, ben, 'Who was'), ['Who was there?']);
+  await ben.send('markAttendance', {
+    ...key,
+    memberId: cai.uid,
+    attended: true,
+  });
+  assert.equal((await attendance())[cai.uid].verifiedBy, 'organizer');
+});
+
 test('the organizer can take back their own mark, but not a check-in or a review', async (t) => {
   const { server, ana, ben, cai, dee, key, atTheDoor, post } =
     await setUpMeal(t);
