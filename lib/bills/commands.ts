@@ -9,7 +9,7 @@ import {
   receiptField,
 } from './fields';
 
-const billKey = z.object({ billId: idField });
+export const billKeyFields = z.object({ billId: idField });
 
 export const billCommands = {
   /** `changes` seat the diners. `final` settles an equal split in the same step. */
@@ -25,23 +25,23 @@ export const billCommands = {
     }),
   ),
   changeBill: command<{ revision: number }>()(
-    billKey.extend({ changes: changesField.min(1) }),
+    billKeyFields.extend({ changes: changesField.min(1) }),
   ),
   /** Saves the differences between `base` and `mine`. */
   saveReceipt: command()(
-    billKey.extend({ base: receiptField, mine: receiptField }),
+    billKeyFields.extend({ base: receiptField, mine: receiptField }),
   ),
   /** Makes diners of the members who have claimed a line. */
-  seatClaimers: command()(billKey),
+  seatClaimers: command()(billKeyFields),
   /** Lets a phone date its claims without trusting its own clock. */
   readClock: command<{ now: number }>()(z.object({})),
-  remindClaims: command<{ reminded: number }>()(billKey),
+  remindClaims: command<{ reminded: number }>()(billKeyFields),
   /** `shares` are those of the preview. */
   finalizeBill: command()(
-    billKey.extend({
+    billKeyFields.extend({
       revision: revisionField,
       shares: z.record(idField, centavosField),
     }),
   ),
-  deleteBill: command()(billKey),
+  deleteBill: command()(billKeyFields),
 };

@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
+import { billKeyFields } from '../bills/commands';
 import { command } from '../command';
 import { idField, revisionField } from '../fields';
 import { photoField } from '../photos';
 
-const billKey = z.object({ billId: idField });
-const shareKey = billKey.extend({ dinerId: idField });
+const shareKey = billKeyFields.extend({ dinerId: idField });
 const step = command()(shareKey.extend({ revision: revisionField }));
 
 export const settleCommands = {
@@ -13,11 +13,11 @@ export const settleCommands = {
   markReceived: step,
   undoReceived: step,
   markNotReceived: step,
-  reopenBill: command()(billKey.extend({ revision: revisionField })),
-  remindDebts: command<{ reminded: number }>()(billKey),
+  reopenBill: command()(billKeyFields.extend({ revision: revisionField })),
+  remindDebts: command<{ reminded: number }>()(billKeyFields),
   getGuestLink: command<{ url: string }>()(shareKey),
   /** Shows the payer's details on a bill that someone else finalized. */
-  confirmPayer: command()(billKey),
+  confirmPayer: command()(billKeyFields),
   /** Null removes the image. */
   setPaymentQr: command()(z.object({ photo: photoField.nullable() })),
 };
