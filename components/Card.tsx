@@ -6,8 +6,6 @@ import { Touchable } from './Touchable';
 type Props = {
   children: ReactNode;
   onPress?(): void;
-  /** Names a pressable card, when its text would be too long a name. */
-  label?: string;
   /** Colours the rim: amber while waiting, mint when settled. */
   tone?: Tone;
   /** No padding, for rows or a photo that run edge to edge. */
@@ -16,7 +14,7 @@ type Props = {
   testID?: string;
 };
 
-export function Card({ onPress, label, tone, flush, style, ...rest }: Props) {
+export function Card({ onPress, tone, flush, style, ...rest }: Props) {
   const look = [
     styles.card,
     flush ? styles.flush : styles.padded,
@@ -24,7 +22,7 @@ export function Card({ onPress, label, tone, flush, style, ...rest }: Props) {
     style,
   ];
   return onPress ? (
-    <Touchable aria-label={label} onPress={onPress} style={look} {...rest} />
+    <Touchable onPress={onPress} style={look} {...rest} />
   ) : (
     <View style={look} {...rest} />
   );

@@ -7,7 +7,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { Appear } from './Appear';
 import { Header, type HeaderProps } from './Header';
 
-type Props = HeaderProps & {
+type Props = Omit<HeaderProps, 'onBack'> & {
   children: ReactNode;
   /** A tab has no Back, and the tab bar clears the home bar for it. */
   tab?: boolean;
@@ -24,7 +24,6 @@ export function Screen({
   footer,
   list,
   scrollRef,
-  onBack,
   ...header
 }: Props) {
   const navigation = useNavigation();
@@ -39,7 +38,7 @@ export function Screen({
     >
       <AboveKeyboard>
         <View style={[styles.column, styles.top]}>
-          <Header {...header} onBack={tab ? undefined : (onBack ?? goBack)} />
+          <Header {...header} onBack={tab ? undefined : goBack} />
         </View>
         {list ? (
           <View style={[styles.column, styles.fill]}>{children}</View>

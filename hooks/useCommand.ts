@@ -4,8 +4,7 @@ import { newRequestId, sendCommand } from '@/services/commands';
 import { describeError } from '@/utils/describeError';
 import { toastProblem } from '@/utils/toasts';
 
-export type Outcome<T> =
-  { ok: true; reply: T } | { ok: false; error?: unknown };
+type Outcome<T> = { ok: true; reply: T } | { ok: false; error?: unknown };
 
 /**
  * Runs a server command and never throws. A failure is shown as a toast or,

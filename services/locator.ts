@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { refuse } from '@/lib/refusal';
 import type { Locator } from './devices';
 
@@ -16,17 +17,24 @@ const findFix = () =>
       .finally(() => clearTimeout(timer));
   });
 
-// A browser that cannot be asked, as inside a chat app, counts as a no.
-const isNo = (answer: Promise<Location.LocationPermissionResponse>) =>
-  answer.then(
-    ({ status }) => status === 'denied',
-    () => true,
-  );
+let refusedThisLaunch = false;
 
+// Android also says "denied" once an "Only this time" has run out, and will then ask again.
+const isNo = ({ status, canAskAgain }: Location.LocationPermissionResponse) =>
+  status === 'denied' &&
+  (refusedThisLaunch || !canAskAgain || Platform.OS !== 'android');
+
+// A browser that cannot be asked, as inside a chat app, counts as a no.
 export const deviceLocator: Locator = {
-  isDenied: () => isNo(Location.getForegroundPermissionsAsync()),
+  isDenied: () =>
+    Location.getForegroundPermissionsAsync().then(isNo, () => true),
+
   async locate() {
-    if (await isNo(Location.requestForegroundPermissionsAsync())) return null;
+    const answer = await Location.requestForegroundPermissionsAsync().catch(
+      () => null,
+    );
+    refusedThisLaunch = !answer || answer.status === 'denied';
+    if (refusedThisLaunch) return null;
     const { coords } = await findFix().catch(() =>
       refuse(
         'unavailable',

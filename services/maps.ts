@@ -1,5 +1,11 @@
 import { Linking, Platform } from 'react-native';
+import { refuse } from '@/lib/refusal';
 import type { Position } from './devices';
+
+const openMaps = (url: string) =>
+  Linking.openURL(url).catch(() =>
+    refuse('unavailable', 'No maps app could be opened.'),
+  );
 
 /** The maps app knows where the phone is, so we never ask for a position. */
 export async function openDirections({
@@ -10,7 +16,7 @@ export async function openDirections({
   const pin = `${lat},${lng}`;
   // Android reads a label up to the first closing bracket.
   const label = encodeURIComponent(name.replace(/[()]/g, ''));
-  await Linking.openURL(
+  await openMaps(
     Platform.select({
       ios: `https://maps.apple.com/?daddr=${pin}&q=${label}`,
       android: `geo:${pin}?q=${pin}(${label})`,
@@ -22,7 +28,7 @@ export async function openDirections({
 /** For a place that we know only by name. */
 export async function lookUpPlace(name: string): Promise<void> {
   const words = encodeURIComponent(`${name}, Metro Manila`);
-  await Linking.openURL(
+  await openMaps(
     Platform.select({
       ios: `https://maps.apple.com/?q=${words}`,
       android: `geo:0,0?q=${words}`,

@@ -109,7 +109,6 @@ export const size = {
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 
 export const shadows = {
-  card: '0 12px 16px rgba(0,0,0,0.35)',
   sheet: '0 12px 28px rgba(0,0,0,0.45)',
   toast: '0 4px 10px rgba(0,0,0,0.3)',
 } as const;

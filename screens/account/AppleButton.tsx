@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { useAttempt } from '@/hooks/useAttempt';
 import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,
@@ -8,7 +9,6 @@ import {
   signInWithApple,
 } from '@/services/signInApple';
 import { radius, size } from '@/theme';
-import { useAttempt } from './useAttempt';
 
 /** Apple's own button, as the App Store asks. It has no busy state, so ours stands in. */
 export function AppleButton() {

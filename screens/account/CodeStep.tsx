@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useCommand } from '@/hooks/useCommand';
 import { useNow } from '@/hooks/useNow';
 import { findCode } from '@/lib/account/fields';
@@ -12,7 +13,6 @@ import { newRequestId } from '@/services/commands';
 import { awaitCodeFor, signInWithCode, type SentTo } from '@/services/signIn';
 import { space, textStyles } from '@/theme';
 import { toastDone } from '@/utils/toasts';
-import { useAttempt } from './useAttempt';
 
 // An address gets few codes an hour, so impatient taps must not spend them all.
 const RESEND_AFTER_SECONDS = 20;

@@ -1,6 +1,4 @@
-import { Button } from '@/components/Button';
-import { askFirst } from '@/components/Dialogs';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useProfile } from '@/hooks/useProfile';
 import { formatPhone } from '@/lib/account/phone';
@@ -16,32 +14,21 @@ export function EditProfileSheet({ user, onClose }: Props) {
     displayName: user.displayName,
     phone: user.phone ? formatPhone(user.phone) : '',
   });
-  const { isDirty } = form.formState;
+
   const save = form.handleSubmit((details) => {
     write(details);
     onClose();
   });
 
-  async function close() {
-    const mayClose =
-      !isDirty ||
-      (await askFirst({
-        title: 'Discard your changes?',
-        message: 'Your name and phone number stay as they were.',
-        yes: 'Discard',
-        no: 'Keep editing',
-        destructive: true,
-      }));
-    if (mayClose) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title="Name and phone"
-      onClose={close}
-      footer={<Button label="Save" onPress={save} />}
+      dirty={form.formState.isDirty}
+      doneLabel="Save"
+      onDone={save}
+      onClose={onClose}
     >
       <ProfileFields form={form} onSubmit={save} />
-    </Sheet>
+    </FormSheet>
   );
 }

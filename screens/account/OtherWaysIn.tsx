@@ -3,9 +3,9 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Column, Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useAttempt } from '@/hooks/useAttempt';
 import { offersGoogle, signInWithGoogle } from '@/services/signInGoogle';
 import { AppleButton } from './AppleButton';
-import { useAttempt } from './useAttempt';
 
 const OFFERS_APPLE = Platform.OS === 'ios';
 

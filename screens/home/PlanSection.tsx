@@ -24,7 +24,7 @@ export function PlanSection({ title, plans, groups }: Props) {
       ))}
       {plans.length > most && (
         <Button
-          kind="link"
+          kind="quiet"
           label={`Show more (${plans.length - most})`}
           onPress={() => setMost(most + PAGE)}
         />

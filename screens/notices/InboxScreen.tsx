@@ -2,10 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
+import { PageEnd } from '@/components/PageEnd';
 import { Screen } from '@/components/Screen';
 import { StatePanel } from '@/components/StatePanel';
-import { Unloaded } from '@/components/Unloaded';
 import { useNow } from '@/hooks/useNow';
 import { deviceIsOnManilaTime } from '@/lib/time';
 import { space } from '@/theme';
@@ -55,13 +54,7 @@ export function InboxScreen() {
           )
         }
         ListFooterComponent={
-          state.status === 'ready' ? (
-            showMore && (
-              <Button kind="quiet" label="Show more" onPress={showMore} />
-            )
-          ) : (
-            <Unloaded state={state} what="your notices" />
-          )
+          <PageEnd paged={{ state, showMore }} what="your notices" />
         }
       />
     </Screen>

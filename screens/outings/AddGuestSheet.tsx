@@ -1,6 +1,5 @@
-import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useCommand } from '@/hooks/useCommand';
 import { COMMANDS } from '@/lib/commands';
@@ -10,7 +9,7 @@ type Props = { planKey: PlanKey; onClose(): void };
 
 export function AddGuestSheet({ planKey, onClose }: Props) {
   const add = useCommand('addNamedGuest', { inline: true });
-  const { control, handleSubmit } = useCheckedForm(
+  const { control, handleSubmit, formState } = useCheckedForm(
     COMMANDS.addNamedGuest.input,
     { ...planKey, name: '' },
   );
@@ -18,10 +17,13 @@ export function AddGuestSheet({ planKey, onClose }: Props) {
     if ((await add.run(guest)).ok) onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title="Add someone with no account"
+      dirty={formState.isDirty}
+      busy={add.busy}
+      doneLabel="Add guest"
+      onDone={submit}
       onClose={onClose}
-      footer={<Button label="Add guest" busy={add.busy} onPress={submit} />}
     >
       <FormField
         control={control}
@@ -34,6 +36,6 @@ export function AddGuestSheet({ planKey, onClose }: Props) {
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

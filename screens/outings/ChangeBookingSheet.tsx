@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { partyOf } from '@/lib/outings/booking';
-import type { Booking, Turnout } from '@/lib/outings/outing';
+import type { Booking, Party, Turnout } from '@/lib/outings/outing';
 import type { PlanKey } from '@/lib/plans/plan';
 import { PartyFields } from './PartyFields';
 
@@ -25,21 +23,20 @@ type Props = {
 export function ChangeBookingSheet(props: Props) {
   const { planKey, booking, turnout, onClose } = props;
   const change = useCommand('changeBooking', { inline: true });
-  const [party, setParty] = useState(partyOf(booking));
+  const [changed, setParty] = useState<Party>();
+  const party = changed ?? partyOf(booking);
   async function submit() {
     if ((await change.run({ ...planKey, ...party })).ok) onClose();
   }
   return (
-    <Sheet
+    <FormSheet
       title="Change the booking"
+      dirty={!!changed}
+      busy={change.busy}
+      problem={change.problem}
+      doneLabel={booking.request ? 'Send change' : 'Save change'}
+      onDone={submit}
       onClose={onClose}
-      footer={
-        <Button
-          label={booking.request ? 'Send change' : 'Save change'}
-          busy={change.busy}
-          onPress={submit}
-        />
-      }
     >
       <PartyFields
         party={party}
@@ -50,7 +47,6 @@ export function ChangeBookingSheet(props: Props) {
       <Text variant="secondary" color="muted">
         {WHAT_HAPPENS[booking.status]}
       </Text>
-      {!!change.problem && <Banner tone="red" message={change.problem} />}
-    </Sheet>
+    </FormSheet>
   );
 }

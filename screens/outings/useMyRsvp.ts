@@ -1,3 +1,4 @@
+import { useIsSlow } from '@/hooks/useIsSlow';
 import { useLive } from '@/hooks/useLive';
 import { useQueuedWrite } from '@/hooks/useQueuedWrite';
 import { useSession } from '@/hooks/useSession';
@@ -21,7 +22,7 @@ export function useMyRsvp(plan: WithId<Plan>) {
   return {
     status: rsvp?.status,
     guests,
-    unsent: pending !== null,
+    unsent: useIsSlow(pending !== null),
     answer(status: RsvpStatus, guestCount = guests) {
       if (plan.decision) write(rsvpTo(plan.decision, status, guestCount));
     },

@@ -9,7 +9,7 @@ import { describeHours } from '@/lib/places/hours';
 import type { PlaceFacts } from '@/lib/places/restaurant';
 import { openWebPage } from '@/services/browser';
 import { callNumber } from '@/services/dialer';
-import { toastError, toastProblem } from '@/utils/toasts';
+import { toastError } from '@/utils/toasts';
 
 const NOT_LISTED = 'Not listed';
 
@@ -20,10 +20,7 @@ const linkTo = (url: string) => ({
 
 const dial = (phone: string) => ({
   hint: formatPhone(phone),
-  onPress: () =>
-    callNumber(phone).catch(() =>
-      toastProblem('This device cannot make calls.'),
-    ),
+  onPress: () => callNumber(phone).catch(toastError),
 });
 
 export function FactList({ place }: { place: PlaceFacts }) {

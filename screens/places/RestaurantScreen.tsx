@@ -12,7 +12,7 @@ import { describePlace } from '@/lib/places/restaurant';
 import { averageRating } from '@/lib/reviews/summary';
 import { backend } from '@/services/backend';
 import { openDirections } from '@/services/maps';
-import { toastProblem } from '@/utils/toasts';
+import { toastError } from '@/utils/toasts';
 import { DinerPhotos } from '../reviews/DinerPhotos';
 import { ReviewList } from '../reviews/ReviewList';
 import type { ScreenProps } from '../routes';
@@ -71,11 +71,7 @@ export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
         tone="sky"
         icon="directions"
         label="Directions"
-        onPress={() =>
-          openDirections(place).catch(() =>
-            toastProblem('No maps app could be opened.'),
-          )
-        }
+        onPress={() => openDirections(place).catch(toastError)}
       />
       <DinerPhotos restaurantId={restaurantId} />
       <FactList place={place} />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Layout';
 import {
@@ -18,11 +17,6 @@ export function SearchChips({ search }: { search: PlaceSearch }) {
     ...search.asked.filters,
   ]);
 
-  function open(menu: FilterMenu) {
-    Keyboard.dismiss();
-    setOpened(menu);
-  }
-
   return (
     <Column gap="sm">
       <Row wrap>
@@ -31,7 +25,7 @@ export function SearchChips({ search }: { search: PlaceSearch }) {
             key={menu.title}
             icon="expand-more"
             label={menu.title}
-            onPress={() => open(menu)}
+            onPress={() => setOpened(menu)}
           />
         ))}
       </Row>

@@ -30,7 +30,7 @@ function ClashNote({
   return (
     <>
       <Banner
-        tone="amber"
+        tone={organizing ? 'amber' : 'sky'}
         message={`${formatDayAndClock(date.startsAt)} comes before the deadline, so it can win only if voting closes sooner.`}
       />
       {organizing && closeAt !== null && (

@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { Meter } from '@/components/Meter';
 import { Text } from '@/components/Text';
 import { formatVotes } from '@/lib/plans/result';
 import type { Tally } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
-import { colors, radius, tones } from '@/theme';
+import { colors, tones } from '@/theme';
 
 type Props = {
   tally: Tally;
@@ -39,25 +39,11 @@ export function TallyBar({
           {passed && ' (passed)'}
         </Text>
       </Column>
-      <View style={styles.track}>
-        <View
-          style={[
-            styles.bar,
-            starred && styles.starred,
-            { width: `${votes && (100 * votes) / most}%` },
-          ]}
-        />
-      </View>
+      <Meter
+        value={votes}
+        of={most}
+        color={tones.mint[starred ? 'solid' : 'edge']}
+      />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { borderRadius: radius.round, backgroundColor: colors.wash },
-  bar: {
-    height: 6,
-    borderRadius: radius.round,
-    backgroundColor: tones.mint.edge,
-  },
-  starred: { backgroundColor: colors.mint },
-});

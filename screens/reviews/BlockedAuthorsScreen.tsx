@@ -35,7 +35,7 @@ export function BlockedAuthorsScreen() {
         <StatePanel
           icon="block"
           title="Nobody is blocked"
-          message="To stop seeing someone's reviews, open the menu on one of them and choose Block."
+          message="To stop seeing someone’s reviews, open the menu on one of them and choose Block."
         />
       ) : (
         <List>

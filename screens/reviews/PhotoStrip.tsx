@@ -31,7 +31,7 @@ export function PhotoStrip({ photos, side }: Props) {
             <StoredPhoto
               photo={photo}
               size="thumb"
-              alt="A diner's photo"
+              alt="A diner’s photo"
               style={[styles.rounded, { width: side, height: side }]}
             />
           </Touchable>
@@ -42,7 +42,7 @@ export function PhotoStrip({ photos, side }: Props) {
           <StoredPhoto
             photo={opened}
             size="full"
-            alt="A diner's photo"
+            alt="A diner’s photo"
             contentFit="contain"
             style={[styles.rounded, styles.large]}
           />

@@ -1,7 +1,6 @@
-import { Button } from '@/components/Button';
+import { PageEnd } from '@/components/PageEnd';
 import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
-import { Unloaded } from '@/components/Unloaded';
 import { usePaged } from '@/hooks/usePaged';
 import { reviewsOf } from '@/lib/reviews/refs';
 import { countOf } from '@/lib/text';
@@ -12,10 +11,8 @@ const PAGE = 10;
 
 export function ReviewList({ restaurantId }: { restaurantId: string }) {
   const { isShown } = useBlocks();
-  const { state, rows, showMore } = usePaged(
-    (limit) => reviewsOf(restaurantId, limit),
-    PAGE,
-  );
+  const paged = usePaged((limit) => reviewsOf(restaurantId, limit), PAGE);
+  const { state, rows } = paged;
   if (state.data?.length === 0)
     return (
       <StatePanel
@@ -36,17 +33,7 @@ export function ReviewList({ restaurantId }: { restaurantId: string }) {
           {countOf(hidden, 'review')} hidden, from people you blocked
         </Text>
       )}
-      {state.status !== 'ready' && (
-        <Unloaded state={state} what="the reviews" cards={1} />
-      )}
-      {showMore && (
-        <Button
-          kind="quiet"
-          label="Show more"
-
-          onPress={showMore}
-        />
-      )}
+      <PageEnd paged={paged} what="the reviews" />
     </>
   );
 }

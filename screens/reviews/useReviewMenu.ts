@@ -17,7 +17,7 @@ import { useBlocks } from './useBlocks';
 const REASONS: Record<ReportReason, Pick<MenuItem, 'label' | 'icon'>> = {
   offensive: { label: 'Offensive or abusive', icon: 'report' },
   spam: { label: 'Spam, or not a real visit', icon: 'campaign' },
-  private: { label: "Shows someone's private details", icon: 'privacy-tip' },
+  private: { label: 'Shows someone’s private details', icon: 'privacy-tip' },
 };
 
 /** Edit and delete for a review's author; report and block for everyone else. */

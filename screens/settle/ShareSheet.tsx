@@ -56,7 +56,7 @@ export function ShareSheet({ bill, share, onClose }: Props) {
       {claims.status === 'ready' ? (
         <StatementRows rows={statementOf(share, parts)} />
       ) : (
-        <Unloaded state={claims} what="this share's lines" cards={1} />
+        <Unloaded state={claims} what="this share’s lines" cards={1} />
       )}
       {hasGuestPage(share) && mayActFor(bill, uid, diner) && (
         <GuestLink share={share} />

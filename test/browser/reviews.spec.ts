@@ -245,7 +245,7 @@ test('a reader pages through reviews, reports one and blocks its author', async 
   await tap(card, /Options/);
   await tap(reader, /^Block/);
   await sees(reader, '1 review hidden');
-  await expect(reader.getByRole('img', { name: /diner's photo/ })).toHaveCount(
+  await expect(reader.getByRole('img', { name: /diner’s photo/ })).toHaveCount(
     0,
   );
 

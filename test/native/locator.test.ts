@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { deviceLocator } from '@/services/locator';
 
 jest.mock('expo-location', () => ({
@@ -20,6 +21,22 @@ test('looking at the permission never prompts', async () => {
   });
   expect(await deviceLocator.isDenied()).toBe(false);
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('on Android, an "Only this time" that has run out is not a no', async () => {
+  const isDenied = (canAskAgain) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+      status: 'denied',
+      canAskAgain,
+    });
+    return deviceLocator.isDenied();
+  };
+  expect(await isDenied(true)).toBe(Platform.OS !== 'android');
+  expect(await isDenied(false)).toBe(true);
+
+  answer('denied');
+  await deviceLocator.locate();
+  expect(await isDenied(true)).toBe(true);
 });
 
 test('a position is read only once it is allowed', async () => {

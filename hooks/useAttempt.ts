@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { describeError } from '@/utils/describeError';
 
-/** One sign-in attempt at a time, with its failure as a sentence to show inline. */
+/** One attempt at a time at more than a command, with its failure as a sentence to show inline. */
 export function useAttempt() {
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (attempt: () => Promise<void>) => attempt(),
