@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, tones, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 const ICONS: Partial<Record<Tone, IconName>> = {
@@ -12,13 +12,14 @@ const ICONS: Partial<Record<Tone, IconName>> = {
 };
 
 type Props = {
+  title?: string;
   message: string;
   tone?: Tone;
   icon?: IconName;
   action?: ReactNode;
 };
 
-export function Banner({ message, tone = 'sky', icon, action }: Props) {
+export function Banner({ title, message, tone = 'sky', icon, action }: Props) {
   const { fill, edge, solid, label } = tones[tone];
   return (
     <Row
@@ -26,9 +27,12 @@ export function Banner({ message, tone = 'sky', icon, action }: Props) {
       style={[styles.banner, { backgroundColor: fill, borderColor: edge }]}
     >
       <Icon name={icon ?? ICONS[tone] ?? 'info-outline'} color={solid} />
-      <Text variant="secondary" grow style={{ color: label }}>
-        {message}
-      </Text>
+      <Column gap="none" grow>
+        {!!title && <Text variant="label">{title}</Text>}
+        <Text variant="secondary" style={{ color: label }}>
+          {message}
+        </Text>
+      </Column>
       {action}
     </Row>
   );

@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   },
   full: { minHeight: size.button, paddingHorizontal: space.lg },
   compact: { paddingHorizontal: space.md },
-  grow: { flex: 1 },
+  grow: { flex: 1, alignSelf: 'stretch' },
   disabled: { opacity: opacity.disabled },
 });

@@ -11,6 +11,8 @@ type Props = {
   selected?: boolean;
   /** A tap takes it away. */
   removable?: boolean;
+  /** Looks chosen, whatever a tap does. */
+  lit?: boolean;
   icon?: IconName;
   disabled?: boolean;
 };
@@ -20,10 +22,10 @@ export function Chip({
   onPress,
   selected,
   removable,
+  lit = selected || removable,
   icon,
   disabled,
 }: Props) {
-  const lit = selected || removable;
   const ink = lit ? tones.orange.label : colors.text;
   const leading = selected ? 'check' : icon;
   return (

@@ -5,6 +5,9 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+// It never scrolls away, so large text would leave little room under it.
+const MOST_SCALE = 1.3;
+
 export type HeaderProps = {
   title: string;
   subtitle?: string;
@@ -22,11 +25,17 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
           aria-level={1}
           variant={onBack ? 'heading' : 'title'}
           numberOfLines={2}
+          maxFontSizeMultiplier={MOST_SCALE}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="pill" color="muted" numberOfLines={2}>
+          <Text
+            variant="pill"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MOST_SCALE}
+          >
             {subtitle}
           </Text>
         )}

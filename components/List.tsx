@@ -1,9 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, opacity, radius, space, type ColorName } from '@/theme';
+import { Beside } from './Beside';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Column, Divider } from './Layout';
+import { Divider } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,7 +30,14 @@ export function List({ children }: { children: ReactNode }) {
   );
 }
 
-function RowWords({ title, hint, icon, leading, color }: Words) {
+function RowWords({
+  title,
+  hint,
+  icon,
+  leading,
+  color,
+  trailing,
+}: Words & { trailing?: ReactNode }) {
   return (
     <>
       {icon ? (
@@ -37,7 +45,7 @@ function RowWords({ title, hint, icon, leading, color }: Words) {
       ) : (
         leading
       )}
-      <Column gap="none" grow>
+      <Beside grow trailing={trailing}>
         <Text variant="strong" color={color}>
           {title}
         </Text>
@@ -46,7 +54,7 @@ function RowWords({ title, hint, icon, leading, color }: Words) {
             {hint}
           </Text>
         )}
-      </Column>
+      </Beside>
     </>
   );
 }
@@ -60,15 +68,18 @@ export function ListRow({
   if (!onPress) {
     return (
       <View style={styles.row}>
-        <RowWords {...words} />
-        {trailing}
+        <RowWords {...words} trailing={trailing} />
       </View>
     );
   }
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <RowWords {...words} />
-      {trailing === undefined ? <Icon name="chevron-right" /> : trailing}
+      <RowWords
+        {...words}
+        trailing={
+          trailing === undefined ? <Icon name="chevron-right" /> : trailing
+        }
+      />
     </Touchable>
   );
 }

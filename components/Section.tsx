@@ -4,7 +4,7 @@ import { space } from '@/theme';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-type Props = { title: string; action?: ReactNode; children: ReactNode };
+type Props = { title: string; action?: ReactNode; children?: ReactNode };
 
 export function Section({ title, action, children }: Props) {
   return (

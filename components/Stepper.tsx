@@ -7,21 +7,23 @@ import { Text } from './Text';
 type Props = {
   /** What is counted, as in "More guests". */
   label: string;
-  value: number;
+  /** Null shows a dash, and steps as zero does. */
+  value: number | null;
   min?: number;
   max: number;
   onChange(value: number): void;
 };
 
 export function Stepper({ label, value, min = 0, max, onChange }: Props) {
+  const count = value ?? 0;
   return (
     <Row gap="xs">
       <IconButton
         icon="remove"
         filled
         label={`Fewer ${label}`}
-        disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        disabled={count <= min}
+        onPress={() => onChange(count - 1)}
       />
       <Text
         variant="heading"
@@ -30,14 +32,14 @@ export function Stepper({ label, value, min = 0, max, onChange }: Props) {
         aria-live="polite"
         style={styles.count}
       >
-        {value}
+        {value ?? '–'}
       </Text>
       <IconButton
         icon="add"
         filled
         label={`More ${label}`}
-        disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        disabled={count >= max}
+        onPress={() => onChange(count + 1)}
       />
     </Row>
   );

@@ -1,6 +1,5 @@
-import { Button } from '@/components/Button';
 import { List } from '@/components/List';
-import { Unloaded } from '@/components/Unloaded';
+import { PageEnd } from '@/components/PageEnd';
 import type { Bill } from '@/lib/bills/bill';
 import type { Loadable } from '@/lib/loadable';
 import type { WithId } from '@/lib/refs';
@@ -12,7 +11,7 @@ type Props = {
   showMore?: (() => void) | null;
 };
 
-export function BillList({ state, rows, showMore }: Props) {
+export function BillList({ rows, ...paged }: Props) {
   return (
     <>
       {rows.length > 0 && (
@@ -22,12 +21,7 @@ export function BillList({ state, rows, showMore }: Props) {
           ))}
         </List>
       )}
-      {state.status !== 'ready' && (
-        <Unloaded state={state} what="the bills" cards={1} />
-      )}
-      {showMore && (
-        <Button kind="link" label="Show more bills" onPress={showMore} />
-      )}
+      <PageEnd paged={paged} what="the bills" />
     </>
   );
 }

@@ -73,14 +73,6 @@ export function RsvpList({ group, plan, turnout, started }: Props) {
             </View>
           );
         })}
-        {shown.length < rows.length && (
-          <ListRow
-            icon="expand-more"
-            title="Show everyone"
-            trailing={null}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
         {plan.namedGuests.map((guest) => (
           <NamedGuestRow
             key={guest.id}
@@ -89,6 +81,14 @@ export function RsvpList({ group, plan, turnout, started }: Props) {
             removable={mayEdit}
           />
         ))}
+        {shown.length < rows.length && (
+          <ListRow
+            icon="expand-more"
+            title="Show everyone"
+            trailing={null}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
       </List>
       {mayEdit && (
         <Row wrap>

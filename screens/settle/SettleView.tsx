@@ -10,14 +10,13 @@ import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { findDiner, runsBill, type Bill } from '@/lib/bills/bill';
-import { billTotal } from '@/lib/bills/table';
-import { formatPesos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
 import { sharesOf } from '@/lib/settle/refs';
 import { debtorsAmong, type Share } from '@/lib/settle/share';
 import { nextStep } from '@/lib/settle/steps';
 import { seatShares } from '@/lib/settle/summary';
 import { space } from '@/theme';
+import { billSubtitle } from '../bills/billSubtitle';
 import { ShareLinkButton } from '../groups/ShareLinkButton';
 import { RemindButton } from '../notices/RemindButton';
 import { BillExtras } from './BillExtras';
@@ -66,7 +65,7 @@ export function SettleView({ bill }: Props) {
     <Screen
       list
       title={bill.title}
-      subtitle={`${formatPesos(billTotal(bill))} · paid by ${uid === bill.payerId ? 'you' : bill.payerName}`}
+      subtitle={billSubtitle(bill, uid)}
       actions={
         <ShareLinkButton
           groupId={bill.groupId}
@@ -103,9 +102,7 @@ export function SettleView({ bill }: Props) {
                     />
                   )
                 }
-              >
-                {null}
-              </Section>
+              />
             </Column>
           }
           renderItem={({ item }) => (

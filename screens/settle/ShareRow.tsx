@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
+import { Beside } from '@/components/Beside';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSession } from '@/hooks/useSession';
@@ -34,9 +35,10 @@ export function ShareRow({ bill, share, onOpen }: Props) {
   const { tone, icon } = STATUS_LOOKS[statusOf(share)];
   const next = uid === share.payerId ? nextStep(share, uid) : null;
   const status = describeStatus(share);
+  const diner = findDiner(bill, dinerId) ?? { id: dinerId, name };
   const hint = [
-    share.guest &&
-      describeGuest(bill, findDiner(bill, dinerId) ?? { id: dinerId, name }),
+    share.guest && describeGuest(bill, diner),
+    diner.treated && 'Treated',
     covers.length > 0 && `With ${listNames(covers)}`,
   ]
     .filter(Boolean)
@@ -45,7 +47,17 @@ export function ShareRow({ bill, share, onOpen }: Props) {
     <Card flush testID={`share-${dinerId}`} style={styles.card}>
       <Touchable onPress={onOpen} style={styles.summary}>
         <Avatar person={{ id: dinerId, name }} size={36} />
-        <Column gap="none" grow>
+        <Beside
+          grow
+          trailing={
+            <Row gap="none">
+              <Text variant="strong" figures>
+                {formatPesos(share.amount)}
+              </Text>
+              <Icon name="chevron-right" />
+            </Row>
+          }
+        >
           <Text variant="strong">
             {name}
             {dinerId === uid && ' (you)'}
@@ -61,13 +73,7 @@ export function ShareRow({ bill, share, onOpen }: Props) {
               {status.charAt(0).toUpperCase() + status.slice(1)}
             </Text>
           </Row>
-        </Column>
-        <Row gap="none">
-          <Text variant="strong" figures>
-            {formatPesos(share.amount)}
-          </Text>
-          <Icon name="chevron-right" />
-        </Row>
+        </Beside>
       </Touchable>
       {next && (
         <Row style={styles.next}>

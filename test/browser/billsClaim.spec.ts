@@ -171,12 +171,12 @@ test('six beers, a cousin with no account, and a claim after the preview', async
   await tap(ben, 'More Pale Pilsen');
   await expect(button(ben, 'More Pale Pilsen')).toBeDisabled();
   await tap(ben, 'Name this guest');
-  await field(ben, "Guest's name").fill('Jun');
+  await field(ben, 'Guest’s name').fill('Jun');
   await tap(ben, 'Done');
   await heldBy(ana, 'Pale Pilsen', 'You ×3, Ben ×2 and Jun ×1');
   await inspect(ben, 'bills-claim-for-guest');
   await tap(ben, 'Back to me');
-  await tap(ben, "I'm done");
+  await tap(ben, 'I’m done');
 
   await claim(ana, 'Crispy pata.*');
   await claimFor(ana, 'Maria', 'Crispy pata.*');

@@ -158,7 +158,7 @@ test('the organizer and the payer edit at once, and a clash is put to the second
   await inspect(ben, 'bills-clash');
   await tap(ben, 'Use theirs');
   await tap(ben, 'Save');
-  await sees(ana, '₱1,200.00 · Ben paid');
+  await sees(ana, '₱1,200.00 · paid by Ben');
 });
 
 test('a gap blocks Finalize, which jumps to where it is put right', async ({

@@ -144,12 +144,12 @@ test('guests are named, covered by their host, or pay for themselves', async ({
   await tap(ana, 'Split equally');
   await field(ana, 'Total').fill('1000');
   await tap(ana, 'Guest 2');
-  await field(ana, "Guest's name").fill('Pinsan Jun');
+  await field(ana, 'Guest’s name').fill('Pinsan Jun');
   await tick(ana, 'Who pays for them', 'Themselves');
   await inspect(ana, 'bills-guest');
   await tap(ana, 'Done');
   await tap(ana, 'Add guest');
-  await field(ana, "Guest's name").fill('Lola');
+  await field(ana, 'Guest’s name').fill('Lola');
   await tick(ana, 'Who pays for them', 'Ana');
   await tap(ana, 'Done');
   await sees(ana, 'Ana covers Lola. Ben covers Guest 1.');

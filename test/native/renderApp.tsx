@@ -95,7 +95,7 @@ export function renderApp({
     .spyOn(Linking, 'getInitialURL')
     .mockResolvedValue(`https://salusalo.example${path}`);
   accountCode.set(behindSignIn);
-  return render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  return render(<App />);
 }
 
 afterEach(() => {

@@ -1,12 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/Layout';
+import { Meter } from '@/components/Meter';
 import { Text } from '@/components/Text';
 import { mayActFor, maySeePhoto } from '@/lib/bills/bill';
 import { stillClaiming } from '@/lib/bills/claims';
 import { isUnclaimed } from '@/lib/bills/table';
-import { colors, radius, space } from '@/theme';
+import { space } from '@/theme';
 import { DraftNotes } from './DraftNotes';
 import { useOpenDraft } from './openDraft';
 
@@ -37,14 +38,9 @@ export function ClaimingHeader() {
           />
         </Row>
         <Row>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.taken,
-                { width: `${(claimed / (lines || 1)) * 100}%` },
-              ]}
-            />
-          </View>
+          <Column grow>
+            <Meter value={claimed} of={lines} />
+          </Column>
           <Text variant="caption" color="muted" figures>
             {claimed} of {lines} claimed
           </Text>
@@ -75,16 +71,4 @@ const styles = StyleSheet.create({
   header: { paddingBottom: space.xs },
   done: { paddingRight: 0 },
   tools: { marginTop: space.xs },
-  track: {
-    flex: 1,
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radius.round,
-    backgroundColor: colors.input,
-  },
-  taken: {
-    height: '100%',
-    borderRadius: radius.round,
-    backgroundColor: colors.mint,
-  },
 });

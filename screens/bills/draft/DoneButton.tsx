@@ -15,6 +15,6 @@ export function DoneButton({ kind }: { kind: 'solid' | 'quiet' }) {
       onPress={() => setDone(false)}
     />
   ) : (
-    <Button kind={kind} label="I'm done" onPress={() => setDone(true)} />
+    <Button kind={kind} label="I’m done" onPress={() => setDone(true)} />
   );
 }

@@ -14,7 +14,7 @@ export function DraftMenu() {
   async function deleteBill() {
     const sure = await askFirst({
       title: 'Delete this bill?',
-      message: "Its lines, its photo and everyone's claims go with it.",
+      message: 'Its lines, its photo and everyone’s claims go with it.',
       yes: 'Delete',
       destructive: true,
     });

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useRef, useState, type Ref } from 'react';
 import { Screen } from '@/components/Screen';
+import { useSession } from '@/hooks/useSession';
 import type { Bill, BillLine, Claims } from '@/lib/bills/bill';
 import { isReadyToClaim } from '@/lib/bills/claims';
-import { billTotal } from '@/lib/bills/table';
-import { formatPesos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
 import { ShareLinkButton } from '../../groups/ShareLinkButton';
+import { billSubtitle } from '../billSubtitle';
 import { DraftFooter } from './DraftFooter';
 import { DraftMenu } from './DraftMenu';
 import { DRAFT_SHEETS } from './draftSheets';
@@ -19,12 +19,13 @@ import { useDraft } from './useDraft';
 type FrameProps = { bill: WithId<Bill>; listRef: Ref<FlashListRef<BillLine>> };
 
 const Frame = memo(function Frame({ bill, listRef }: FrameProps) {
+  const { uid } = useSession();
   const claiming = isReadyToClaim(bill);
   return (
     <Screen
       list={claiming}
       title={bill.title}
-      subtitle={`${formatPesos(billTotal(bill))} · ${bill.payerName} paid`}
+      subtitle={billSubtitle(bill, uid)}
       actions={
         <>
           <ShareLinkButton

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AvatarStack } from '@/components/Avatar';
+import { Beside } from '@/components/Beside';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Stepper } from '@/components/Stepper';
@@ -101,14 +102,15 @@ function Line({ line, pending, pointedOut, onClaim, onChange }: Props) {
             />
           </View>
           <Column gap="none" grow>
-            <Row style={styles.words}>
-              <Text variant="strong" grow>
-                {label}
-              </Text>
-              <Text variant="strong" figures>
-                {formatPesos(total)}
-              </Text>
-            </Row>
+            <Beside
+              trailing={
+                <Text variant="strong" figures>
+                  {formatPesos(total)}
+                </Text>
+              }
+            >
+              <Text variant="strong">{label}</Text>
+            </Beside>
             <Holders line={line} pending={pending} />
             {line.overclaimed && (
               <Text variant="pill" color="red">
@@ -127,7 +129,7 @@ function Line({ line, pending, pointedOut, onClaim, onChange }: Props) {
           </Text>
           <Stepper
             label={label}
-            value={claim === 'share' ? 0 : claim}
+            value={claim === 'share' ? null : claim}
             max={line.mostUnits}
             onChange={(count) => onClaim(id, count)}
           />
@@ -164,7 +166,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
   },
   mark: { marginBottom: space.sm },
-  words: { alignItems: 'flex-start' },
+
   holders: { minHeight: 2 * textStyles.pill.lineHeight },
   pending: { color: colors.amber },
   cost: { color: tones.orange.label },

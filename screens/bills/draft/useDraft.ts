@@ -1,15 +1,9 @@
-import {
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useMemo, useState } from 'react';
+import { useIsSlow } from '@/hooks/useIsSlow';
 import { useLive } from '@/hooks/useLive';
-import { useOnline } from '@/hooks/useOnline';
 import { useQueuedWrite } from '@/hooks/useQueuedWrite';
 import { useSession } from '@/hooks/useSession';
+import { useSteady } from '@/hooks/useSteady';
 import {
   findDiner,
   mayActFor,
@@ -26,30 +20,6 @@ import { haptics } from '@/utils/haptics';
 import { useBillChanges } from './useBillChanges';
 import { useSeatedClaimers } from './useSeatedClaimers';
 import { useServerTime } from './useServerTime';
-
-// A claim that arrives sooner than this is not worth a flicker of "Pending".
-const SLOW_MS = 700;
-
-function useIsSlow(waiting: boolean): boolean {
-  const online = useOnline();
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(waiting), waiting ? SLOW_MS : 0);
-    return () => clearTimeout(timer);
-  }, [waiting]);
-  return waiting && (slow || !online);
-}
-
-/** Always calls the newest `handler`, but never changes, so that memoised rows can hold it. */
-function useSteady<Args extends unknown[], Result>(
-  handler: (...args: Args) => Result,
-) {
-  const newest = useRef(handler);
-  useLayoutEffect(() => {
-    newest.current = handler;
-  });
-  return useCallback((...args: Args) => newest.current(...args), []);
-}
 
 /** A draft as this phone shows it, and what its user can do to it. */
 export function useDraft(saved: WithId<Bill>, claims: WithId<Claims>[]) {

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { FormSheet } from '@/components/FormSheet';
 import { List, SwitchRow } from '@/components/List';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { CHARGE_LABELS, type ChargeName } from '@/lib/bills/bill';
@@ -6,7 +7,6 @@ import type { Receipt } from '@/lib/bills/fields';
 import { chargeForm, typeFigure } from '@/lib/bills/forms';
 import { priceFigure } from '@/lib/bills/receipt';
 import type { Centavos } from '@/lib/money';
-import { FormSheet } from '../FormSheet';
 import { FigureField } from './FigureField';
 
 type Props = {

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
+import { FormSheet } from '@/components/FormSheet';
 import { List, SwitchRow } from '@/components/List';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { Bill } from '@/lib/bills/bill';
@@ -8,10 +9,12 @@ import { toggled } from '@/lib/bills/changes';
 import type { ReceiptDiscount } from '@/lib/bills/edits';
 import { discountForm, typeFigure } from '@/lib/bills/forms';
 import { priceFigure } from '@/lib/bills/receipt';
-import { FormSheet } from '../FormSheet';
 import { newId } from '../newId';
 import { DinerChips } from '../people/DinerChips';
 import { FigureField } from './FigureField';
+
+const usualName = (personal: boolean) =>
+  personal ? 'Senior or PWD discount' : 'Discount';
 
 type Props = {
   bill: Bill;
@@ -30,20 +33,24 @@ export function DiscountSheet({
   onDelete,
   onClose,
 }: Props) {
-  const { control, handleSubmit, formState } = useCheckedForm(discountForm, {
-    label:
-      discount?.label ??
-      (startsPersonal ? 'Senior or PWD discount' : 'Discount'),
-    figure: typeFigure(discount?.figure ?? { amount: 0 }),
-    personal: discount?.personal ?? startsPersonal,
-    for: discount?.for ?? [],
-  });
+  const { control, handleSubmit, formState, getValues, setValue } =
+    useCheckedForm(discountForm, {
+      label: discount?.label ?? usualName(startsPersonal),
+      figure: typeFigure(discount?.figure ?? { amount: 0 }),
+      personal: discount?.personal ?? startsPersonal,
+      for: discount?.for ?? [],
+    });
   const { field: figure, fieldState } = useController({
     control,
     name: 'figure',
   });
   const { field: personal } = useController({ control, name: 'personal' });
   const { field: holders } = useController({ control, name: 'for' });
+  function setPersonal(on: boolean) {
+    if (getValues('label') === usualName(!on)) setValue('label', usualName(on));
+    personal.onChange(on);
+  }
+
   const save = handleSubmit((entered) =>
     onSave({ ...entered, id: discount?.id ?? newId() }),
   );
@@ -78,7 +85,7 @@ export function DiscountSheet({
           title="Senior or PWD"
           hint="Comes off their own share. Use the printed amount, VAT exemption included."
           value={personal.value}
-          onChange={personal.onChange}
+          onChange={setPersonal}
         />
       </List>
       {personal.value && (

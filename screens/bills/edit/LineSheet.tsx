@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
+import { FormSheet } from '@/components/FormSheet';
 import { Row } from '@/components/Layout';
 import { Segmented } from '@/components/Segmented';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { BillLine } from '@/lib/bills/bill';
 import { lineForm } from '@/lib/bills/forms';
 import { formatAmount, formatPesos } from '@/lib/money';
-import { FormSheet } from '../FormSheet';
 import { newId } from '../newId';
 
 const PRICES = [

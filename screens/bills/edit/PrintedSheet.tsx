@@ -1,12 +1,12 @@
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
+import { FormSheet } from '@/components/FormSheet';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { Bill } from '@/lib/bills/bill';
 import type { Receipt } from '@/lib/bills/fields';
 import { printedForm } from '@/lib/bills/forms';
 import { sumOfLines } from '@/lib/bills/table';
 import { formatAmount, formatPesos } from '@/lib/money';
-import { FormSheet } from '../FormSheet';
 
 const WORDS = {
   printedSubtotal: {

@@ -18,7 +18,7 @@ export function CoverPicker({
         icon="volunteer-activism"
         message={
           describeCovering(bill.diners) ??
-          "A covered diner's part is added to someone else's share."
+          'A covered diner’s part is added to someone else’s share.'
         }
       />
       <DinerChips

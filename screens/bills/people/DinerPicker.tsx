@@ -52,6 +52,7 @@ export function DinerPicker({ party }: { party: Party }) {
           .map((guest) => (
             <Chip
               key={guest.id}
+              lit
               icon="edit"
               label={guest.name}
               onPress={() => setEditing({ guest })}

@@ -22,7 +22,7 @@ export function DiscountPicker({ party: { bill, change }, onAdd }: Props) {
     <>
       <Banner
         icon="elderly"
-        message="A senior citizen's or PWD's discount comes off their own share."
+        message="A senior citizen’s or PWD’s discount comes off their own share."
       />
       {(together ? [personal] : personal.map((discount) => [discount])).map(
         (discounts) => (

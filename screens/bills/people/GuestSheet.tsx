@@ -3,11 +3,11 @@ import { Controller } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
+import { FormSheet } from '@/components/FormSheet';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { runsBill, type Diner } from '@/lib/bills/bill';
 import { GUEST_PREFIX, guestNameField, type Change } from '@/lib/bills/fields';
 import { describeGuest } from '@/lib/bills/wording';
-import { FormSheet } from '../FormSheet';
 import { newId } from '../newId';
 import { DinerChips } from './DinerChips';
 import type { Party } from './party';
@@ -64,7 +64,7 @@ export function GuestSheet({
       <FormField
         control={control}
         name="name"
-        label="Guest's name"
+        label="Guest’s name"
         autoFocus
         selectTextOnFocus
         autoCapitalize="words"

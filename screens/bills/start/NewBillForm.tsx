@@ -26,6 +26,7 @@ export function NewBillForm({ navigation, ...newBill }: Props) {
   const [askingWhoPays, setAskingWhoPays] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const { diners, subtotal, mode } = party.bill;
+  const untreated = diners.filter(({ treated }) => !treated);
 
   async function splitNow() {
     const billId = await create({ final: true });
@@ -51,7 +52,7 @@ export function NewBillForm({ navigation, ...newBill }: Props) {
           {problems.server && <Banner tone="red" message={problems.server} />}
           {mode === 'equal' ? (
             <Button
-              label={`Split ${subtotal ? `${formatPesos(subtotal)} ` : ''}among ${diners.length}`}
+              label={`Split ${subtotal ? `${formatPesos(subtotal)} ` : ''}among ${untreated.length}`}
               busy={busy}
               onPress={splitNow}
             />
