@@ -24,6 +24,8 @@ export type Diner = {
   /** The member who brought this guest, and may claim for them. */
   hostId?: string | null;
   treated?: boolean;
+  /** Pays nothing toward the treated, so long as someone else does. */
+  ownOnly?: boolean;
   coveredBy?: string | null;
 };
 

@@ -77,7 +77,14 @@ function changedFields(
       return withoutDiner(bill, change.dinerId);
     case 'treat':
       return {
-        diners: withDinerFields(bill, change.dinerIds, { treated: change.on }),
+        diners: withDinerFields(bill, change.dinerIds, {
+          treated: change.on,
+          ownOnly: false,
+        }),
+      };
+    case 'ownOnly':
+      return {
+        diners: withDinerFields(bill, change.dinerIds, { ownOnly: change.on }),
       };
     case 'cover':
       return { diners: withCover(bill, change.dinerId, change.by) };

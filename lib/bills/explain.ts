@@ -29,9 +29,11 @@ export function explainLine(
     cut.perDiner + (claim === 'share' ? cut.perSharer : claim * cut.perUnit);
   const { sharers } = countClaims(line);
   const units = claim === 'share' ? cut.perSharer : claim;
+  const shared = claim === 'share' && sharers > 1;
+  const sharedWhole = shared && units === line.qty;
   const detail = [
-    units > 0 && line.qty > 1 && `${units} of ${line.qty}`,
-    claim === 'share' && sharers > 1 && `Shared by ${sharers}`,
+    units > 0 && line.qty > 1 && !sharedWhole && `${units} of ${line.qty}`,
+    shared && `Shared by ${sharers}`,
     cut.perDiner > 0 && `Unclaimed part split among ${dinerCount}`,
   ].filter(Boolean);
   return {
@@ -98,7 +100,7 @@ function treatRow(
   return {
     label: 'Treat',
     detail: `For ${namesOf(treated)}`,
-    amount: seat.weight > 0n ? treatEach : 0,
+    amount: seat.chipsIn ? treatEach : 0,
   };
 }
 

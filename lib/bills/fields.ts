@@ -93,6 +93,7 @@ const changeField = z.discriminatedUnion('kind', [
   change('nameGuest', { dinerId: idField, name: guestNameField }),
   change('removeDiner', { dinerId: idField }),
   change('treat', { dinerIds, on }),
+  change('ownOnly', { dinerIds, on }),
   change('cover', { dinerId: idField, by: idField.nullable() }),
   change('discountFor', { discountId: idField, dinerId: idField, on }),
   change('claim', {

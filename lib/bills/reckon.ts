@@ -42,13 +42,13 @@ function chargeAndDiscount(table: Table, total: Centavos) {
     relief: perPart(each.amount, each.whole),
   }));
 
-  const seats = table.diners.map(({ id, treated = false }) => {
+  const seats = table.diners.map(({ id, treated = false, ownOnly }) => {
     const net = reliefs.reduce(
       (left, { named, relief }) => (named.has(id) ? left - relief : left),
       charge,
     );
     const own = partOf(id);
-    return { id, treated, own, owing: net > 0n ? own * net : 0n };
+    return { id, treated, ownOnly, own, owing: net > 0n ? own * net : 0n };
   });
   const allOwing = add(seats.map(({ owing }) => owing)) + unclaimed * charge;
   return { seats, whole, personal, scale, allOwing };
@@ -64,16 +64,22 @@ export function reckon(table: Table) {
   const treats = add(
     charged.seats.filter(({ treated }) => treated).map(({ owing }) => owing),
   );
-  const chipsIn = (seat: { treated: boolean; own: bigint }) =>
-    !seat.treated && seat.own > 0n;
-  const payers = BigInt(charged.seats.filter(chipsIn).length);
+  const paying = charged.seats.filter(
+    ({ treated, own }) => !treated && own > 0n,
+  );
+  const willing = paying.filter(({ ownOnly }) => !ownOnly);
+  const treating = new Set(willing.length > 0 ? willing : paying);
+  const treaters = BigInt(treating.size);
 
   // Dividing the total by these weights also takes any excess discount off everyone.
-  const allWeight = charged.allOwing * payers;
+  const allWeight = charged.allOwing * treaters;
   const floored = charged.seats.map((seat) => {
-    const weight = chipsIn(seat) ? seat.owing * payers + treats : 0n;
+    const chipsIn = treating.has(seat);
+    const weight = seat.treated
+      ? 0n
+      : seat.owing * treaters + (chipsIn ? treats : 0n);
     const amount = weight && (BigInt(total) * weight) / allWeight;
-    return { ...seat, weight, amount: Number(amount) };
+    return { ...seat, chipsIn, weight, amount: Number(amount) };
   });
 
   const allClaimed = add(floored.map(({ weight }) => weight)) === allWeight;
@@ -87,7 +93,7 @@ export function reckon(table: Table) {
     ...charged,
     total,
     seats: new Map(seats.map((seat) => [seat.id, seat])),
-    somebodyPays: payers > 0n,
+    somebodyPays: paying.length > 0,
     treatEach: portion(total, treats, allWeight),
   };
 }

@@ -110,6 +110,11 @@ export function seatingOf(bill: Bill): Change[] {
       dinerIds: ids(bill.diners.filter(({ treated }) => treated)),
       on: true,
     },
+    {
+      kind: 'ownOnly',
+      dinerIds: ids(bill.diners.filter(({ ownOnly }) => ownOnly)),
+      on: true,
+    },
     { kind: 'payer', uid: bill.payerId },
   ];
 }

@@ -108,9 +108,17 @@ export function describeTreats(diners: Diner[]): string | null {
   const paying = diners.filter((diner) => !diner.treated);
   if (treated.length === 0) return null;
   if (paying.length === 0) return 'Everyone is treated.';
-  if (paying.length <= treated.length)
-    return `${namesOf(paying)} ${paying.length > 1 ? 'pay' : 'pays'} for everyone.`;
-  return `${namesOf(treated)} ${treated.length > 1 ? 'are' : 'is'} treated.`;
+  const apart = paying.filter(({ ownOnly }) => ownOnly);
+  const treating = paying.filter(({ ownOnly }) => !ownOnly);
+  const pay = (some: Diner[]) =>
+    `${namesOf(some)} ${some.length > 1 ? 'pay' : 'pays'}`;
+  const treat = (by: Diner[], whom: string) =>
+    by.length <= treated.length
+      ? `${pay(by)} for ${whom}.`
+      : `${namesOf(treated)} ${treated.length > 1 ? 'are' : 'is'} treated.`;
+  return apart.length > 0 && treating.length > 0
+    ? `${pay(apart)} only their own part. ${treat(treating, 'everyone else')}`
+    : treat(paying, 'everyone');
 }
 
 export function describeCovering(diners: Diner[]): string | null {

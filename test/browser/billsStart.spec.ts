@@ -162,6 +162,43 @@ test('guests are named, covered by their host, or pay for themselves', async ({
   );
 });
 
+test('a guest who pays for themselves is left out of the siblings’ treat', async ({
+  server,
+  openPhone,
+}) => {
+  const { people, groupId } = await setUpTable(server, [
+    'Ana',
+    'Ben',
+    'Nanay',
+    'Tatay',
+  ]);
+  const ana = await openPhone(people[0], groupPath(groupId));
+  await tap(ana, 'Split a bill');
+  await field(ana, 'Total').fill('5000');
+  await tap(ana, 'Add guest');
+  await field(ana, 'Guest’s name').fill('Mike');
+  await tap(ana, 'Done');
+  await tap(ana, /^Who pays/);
+  await tick(ana, 'Who is treated', 'Nanay');
+  await tick(ana, 'Who is treated', 'Tatay');
+  await tap(ana, 'Someone pays only their own part');
+  await tick(ana, 'Who pays only their own part', 'Mike');
+  await sees(
+    ana,
+    'Mike pays only their own part. Ana and Ben pay for everyone else.',
+  );
+  await inspect(ana, 'bills-who-pays-own-only');
+  await tap(ana, 'Done');
+  await tap(ana, 'Split ₱5,000.00 among 3');
+  await expect(ana.getByTestId(/^share-/)).toContainText([
+    /Ana.*₱2,000.00/,
+    /Ben.*₱2,000.00/,
+    /Nanay.*Treated.*₱0.00/,
+    /Tatay.*Treated.*₱0.00/,
+    /Mike.*₱1,000.00/,
+  ]);
+});
+
 test('an equal total is scanned, and switching mode loses nothing', async ({
   server,
   openPhone,

@@ -16,6 +16,7 @@ const billCase = z.object({
     z.object({
       id: z.string().min(1),
       treated: z.boolean().optional(),
+      ownOnly: z.boolean().optional(),
       coveredBy: z.string().nullish(),
     }),
   ),

@@ -3,9 +3,11 @@ import { Button } from '@/components/Button';
 import { findDiner } from '@/lib/bills/bill';
 import { describeTreats } from '@/lib/bills/wording';
 import { DinerChips } from './DinerChips';
+import { OwnOnlyPicker } from './OwnOnlyPicker';
 import type { Party } from './party';
 
-export function TreatPicker({ party: { bill, change } }: { party: Party }) {
+export function TreatPicker({ party }: { party: Party }) {
+  const { bill, change } = party;
   const { diners } = bill;
   const treat = (dinerIds: string[], on: boolean) =>
     change({ kind: 'treat', dinerIds, on });
@@ -44,6 +46,7 @@ export function TreatPicker({ party: { bill, change } }: { party: Party }) {
           />
         }
       />
+      <OwnOnlyPicker party={party} />
     </>
   );
 }

@@ -93,7 +93,10 @@ export function exactAmounts(table) {
   const treats = takeBack(
     table.diners.filter(({ treated }) => treated).map(({ id }) => id),
   );
-  spread(treats, payers, () => whole(1));
+  const willing = table.diners
+    .filter(({ id, ownOnly }) => payers.includes(id) && !ownOnly)
+    .map(({ id }) => id);
+  spread(treats, willing.length > 0 ? willing : payers, () => whole(1));
   return owed;
 }
 

@@ -321,7 +321,7 @@ describe('diners', () => {
           by: fc.option(dinerId),
         }),
         fc.record({
-          kind: fc.constant('treat'),
+          kind: fc.constantFrom('treat', 'ownOnly'),
           dinerIds: fc.tuple(dinerId),
           on: fc.boolean(),
         }),
@@ -334,7 +334,7 @@ describe('diners', () => {
     );
     const facts = ({ diners, payerId }) => [
       payerId,
-      diners.map((d) => [d.id, !!d.treated, d.coveredBy ?? null]),
+      diners.map((d) => [d.id, !!d.treated, !!d.ownOnly, d.coveredBy ?? null]),
     ];
     fc.assert(
       fc.property(changes, (some) => {

@@ -91,6 +91,24 @@ const EDGES = {
     },
     { A: 50_00, B: 150_00, C: 0 },
   ],
+  'a diner who pays only their own part is left out of a treat': [
+    {
+      diners: [A, { id: 'B', ownOnly: true }, { id: 'C', treated: true }],
+      items: each({ A: 100_00, B: 200_00, C: 300_00 }),
+    },
+    { A: 400_00, B: 200_00, C: 0 },
+  ],
+  'with nobody else to pay for a treat, those who would pay only their own part do':
+    [
+      {
+        diners: [
+          { id: 'B', ownOnly: true },
+          { id: 'C', treated: true },
+        ],
+        items: each({ B: 200_00, C: 300_00 }),
+      },
+      { B: 500_00, C: 0 },
+    ],
   'a covered diner who is treated costs their host nothing extra': [
     {
       mode: 'equal',
@@ -230,6 +248,7 @@ function tablesOf({ diners, lines, mostUnits, mostPerLine }) {
         id: ids[index],
         name: ids[index],
         treated: treat === 3,
+        ownOnly: treat === 2,
         coveredBy: cover < index ? ids[cover] : null,
       })),
       items: lines.map(({ wishes, ...line }, index) => ({
