@@ -58,6 +58,8 @@ export function TextField({
           selectionColor={colors.orange}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
+          // iOS keeps a long note above the keyboard only if it grows instead of scrolling.
+          scrollEnabled={false}
           value={shown}
           onChangeText={(text) => {
             onChangeText?.(text);

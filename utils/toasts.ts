@@ -22,8 +22,14 @@ export function toastProblem(message: string): void {
 export const toastError = (error: unknown) =>
   toastProblem(describeError(error));
 
+/** Not read out, since it may arrive while the app is locked. */
 export function toastNotice(title: string, message: string): void {
-  show(message, { type: 'notice', text1: title, visibilityTime: 4000 });
+  Toast.show({
+    type: 'notice',
+    text1: title,
+    text2: message,
+    visibilityTime: 4000,
+  });
 }
 
 export function toastUndo(message: string, onUndo: () => void): void {

@@ -12,6 +12,14 @@ jest.mock('@/services/data/commandSender', () => ({
 
 const SCREENS = everyScreen(ids);
 
+/** A browser draws a string anywhere, but a phone only inside a Text. */
+const strayStrings = (node) =>
+  typeof node === 'string'
+    ? [node]
+    : node.type === 'Text'
+      ? []
+      : (node.children ?? []).flatMap(strayStrings);
+
 test('no route is left out', () => {
   expect(Object.keys(SCREENS)).toEqual(
     expect.arrayContaining(Object.keys(STACK_SCREENS)),
@@ -31,6 +39,7 @@ test.each(Object.entries(SCREENS))(
       (await screen.findAllByText(words, {}, { timeout: 30_000 }))[0],
     ).toBeOnTheScreen();
     expect(screen.queryByText('Something went wrong')).toBeNull();
+    expect([screen.toJSON()].flat().flatMap(strayStrings)).toEqual([]);
   },
 );
 
