@@ -1,21 +1,19 @@
-import { Button } from '@/components/Button';
+import { PageEnd } from '@/components/PageEnd';
 import { Section } from '@/components/Section';
 import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { usePaged } from '@/hooks/usePaged';
-import type { Plan } from '@/lib/plans/plan';
+import { nextMomentOf } from '@/lib/outings/agenda';
 import { openPlansOf, pastPlansOf } from '@/lib/plans/refs';
 import { PlanCard } from '../plans/PlanCard';
 
 const PAGE = 5;
 
-const nextMoment = (plan: Plan) => plan.decision?.startsAt ?? plan.voteDeadline;
-
 export function ActivePlans({ groupId }: { groupId: string }) {
   const plans = useLive(openPlansOf(groupId));
   const soonestFirst = [...(plans.data ?? [])].sort(
-    (a, b) => nextMoment(a) - nextMoment(b),
+    (a, b) => nextMomentOf(a) - nextMomentOf(b),
   );
   return (
     <Section title="Active plans">
@@ -37,7 +35,7 @@ export function ActivePlans({ groupId }: { groupId: string }) {
 }
 
 export function PastOutings({ groupId }: { groupId: string }) {
-  const { state, rows, showMore } = usePaged(
+  const { rows, ...paged } = usePaged(
     (limit) => pastPlansOf(groupId, limit),
     PAGE,
   );
@@ -47,10 +45,7 @@ export function PastOutings({ groupId }: { groupId: string }) {
       {rows.map((plan) => (
         <PlanCard key={plan.id} plan={plan} />
       ))}
-      {state.status !== 'ready' && (
-        <Unloaded state={state} what="earlier outings" cards={1} />
-      )}
-      {showMore && <Button kind="quiet" label="Show more" onPress={showMore} />}
+      <PageEnd paged={paged} what="earlier outings" />
     </Section>
   );
 }

@@ -2,19 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { Column, Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { describeGroup, type GroupType } from '@/lib/groups/group';
+import { describeGroup } from '@/lib/groups/group';
 import type { Preview } from '@/lib/groups/invite';
 import { GROUP_FULL, isFull } from '@/lib/groups/roster';
 import { colors, radius, tones } from '@/theme';
-
-const ICONS: Record<GroupType, IconName> = {
-  friends: 'celebration',
-  family: 'family-restroom',
-  office: 'work',
-};
+import { GROUP_ICONS } from './groupIcons';
 
 export function InviteCard({ preview }: { preview: Preview }) {
   const { name, type, memberCount, organizerName } = preview;
@@ -22,7 +17,7 @@ export function InviteCard({ preview }: { preview: Preview }) {
     <Card tone="orange" testID="invite-preview">
       <Row gap="md">
         <View style={styles.badge}>
-          <Icon name={ICONS[type]} size={28} color={colors.orange} />
+          <Icon name={GROUP_ICONS[type]} size={28} color={colors.orange} />
         </View>
         <Column gap="none" grow>
           <Text variant="overline" color="orange">

@@ -15,32 +15,15 @@ import { inviteMessage } from '@/lib/groups/messages';
 import { GROUP_FULL, isFull } from '@/lib/groups/roster';
 import { invitePath } from '@/lib/paths';
 import { backend } from '@/services/backend';
-import { copyText } from '@/services/sharing';
 import { colors, radius, space } from '@/theme';
 import { toastDone } from '@/utils/toasts';
 import type { ScreenProps } from '../routes';
+import { CopyButton } from '../sharing/CopyButton';
+import { shareMessage } from '../sharing/shareMessage';
 import { InviteCode } from './InviteCode';
-import { shareMessage } from './shareMessage';
 import { useGroup } from './useGroup';
 
 const QR_SIZE = 176;
-
-function CopyButton({ what, text }: { what: string; text: string }) {
-  function copy() {
-    copyText(text);
-    toastDone(`Copied the ${what}.`);
-  }
-  return (
-    <Button
-      grow
-      small
-      kind="quiet"
-      icon="content-copy"
-      label={`Copy ${what}`}
-      onPress={copy}
-    />
-  );
-}
 
 function RegenerateButton({ groupId }: { groupId: string }) {
   const command = useCommand('regenerateInvite');
@@ -96,8 +79,8 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
       <Card>
         <InviteCode code={group.invite.code} />
         <Row>
-          <CopyButton what="code" text={group.invite.code} />
-          <CopyButton what="link" text={link} />
+          <CopyButton apart what="code" text={group.invite.code} />
+          <CopyButton apart what="link" text={link} />
         </Row>
       </Card>
       <Card>

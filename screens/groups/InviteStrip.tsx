@@ -9,8 +9,8 @@ import { organizerFirst, type Group } from '@/lib/groups/group';
 import { inviteMessage } from '@/lib/groups/messages';
 import type { WithId } from '@/lib/refs';
 import { backend } from '@/services/backend';
+import { shareMessage } from '../sharing/shareMessage';
 import { InviteCode } from './InviteCode';
-import { shareMessage } from './shareMessage';
 
 /** Who is here, and the way to bring more. Someone still alone gets the invite itself. */
 export function InviteStrip({ group }: { group: WithId<Group> }) {

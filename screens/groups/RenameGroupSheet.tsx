@@ -1,6 +1,4 @@
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useCommand } from '@/hooks/useCommand';
 import { groupDetails } from '@/lib/groups/commands';
@@ -12,7 +10,7 @@ type Props = { group: WithId<Group>; onClose(): void };
 
 export function RenameGroupSheet({ group, onClose }: Props) {
   const edit = useCommand('editGroup', { inline: true });
-  const { control, handleSubmit } = useCheckedForm(groupDetails, {
+  const { control, handleSubmit, formState } = useCheckedForm(groupDetails, {
     name: group.name,
     type: group.type,
   });
@@ -20,13 +18,16 @@ export function RenameGroupSheet({ group, onClose }: Props) {
     if ((await edit.run({ groupId: group.id, ...details })).ok) onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title="Rename group"
+      dirty={formState.isDirty}
+      busy={edit.busy}
+      problem={edit.problem}
+      doneLabel="Save"
+      onDone={submit}
       onClose={onClose}
-      footer={<Button label="Save" busy={edit.busy} onPress={submit} />}
     >
       <GroupFields control={control} onSubmit={submit} />
-      {edit.problem && <Banner tone="red" message={edit.problem} />}
-    </Sheet>
+    </FormSheet>
   );
 }

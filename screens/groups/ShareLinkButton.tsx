@@ -4,7 +4,7 @@ import { useSession } from '@/hooks/useSession';
 import { landingMessage } from '@/lib/groups/messages';
 import { groupsOf } from '@/lib/groups/refs';
 import { backend } from '@/services/backend';
-import { shareMessage } from './shareMessage';
+import { shareMessage } from '../sharing/shareMessage';
 
 type Props = {
   groupId: string;

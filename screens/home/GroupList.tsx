@@ -1,23 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
-import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { List, ListRow } from '@/components/List';
 import { Section } from '@/components/Section';
-import {
-  GROUP_TYPE_LABELS,
-  type Group,
-  type GroupType,
-} from '@/lib/groups/group';
+import { describeGroup, type Group } from '@/lib/groups/group';
 import type { WithId } from '@/lib/refs';
-import { countOf } from '@/lib/text';
+import { GROUP_ICONS } from '../groups/groupIcons';
 import { Emblem } from './Emblem';
-
-export const GROUP_ICONS: Record<GroupType, IconName> = {
-  friends: 'celebration',
-  family: 'family-restroom',
-  office: 'work',
-};
 
 export function GroupList({ groups }: { groups: WithId<Group>[] }) {
   const { navigate } = useNavigation();
@@ -29,7 +18,7 @@ export function GroupList({ groups }: { groups: WithId<Group>[] }) {
             key={id}
             leading={<Emblem icon={GROUP_ICONS[type]} />}
             title={name}
-            hint={`${GROUP_TYPE_LABELS[type]} · ${countOf(memberIds.length, 'member')}`}
+            hint={describeGroup(type, memberIds.length)}
             onPress={() => navigate('Group', { groupId: id })}
           />
         ))}

@@ -5,7 +5,7 @@ import type { WithId } from '@/lib/refs';
 import { amountToPaste } from '@/lib/settle/payment';
 import type { Share } from '@/lib/settle/share';
 import { standingOf, statusOf } from '@/lib/settle/statement';
-import { CopyButton } from './CopyButton';
+import { CopyButton } from '../sharing/CopyButton';
 import { Headline } from './Headline';
 import { PayTo } from './PayTo';
 import { STATUS_LOOKS } from './ShareRow';

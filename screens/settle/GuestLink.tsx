@@ -5,20 +5,21 @@ import { Text } from '@/components/Text';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { Share } from '@/lib/settle/share';
 import { guestMessage } from '@/lib/settle/summary';
-import { shareText } from '@/services/sharing';
 import { describeError } from '@/utils/describeError';
-import { toastDone, toastError } from '@/utils/toasts';
+import { shareMessage } from '../sharing/shareMessage';
 
 export function GuestLink({ share }: { share: Share }) {
   const { billId, dinerId } = share;
   // Fetched ahead, since a browser opens its share sheet only straight after a tap.
   const link = useAnswer('getGuestLink', { billId, dinerId });
 
-  async function send() {
-    if (!link.data) return link.retry();
-    const how = await shareText(guestMessage(share, link.data.url));
-    if (how === 'copied') toastDone(`Copied. Send it to ${share.name} alone.`);
-  }
+  const send = () =>
+    link.data
+      ? shareMessage(
+          guestMessage(share, link.data.url),
+          `Send it to ${share.name} alone.`,
+        )
+      : link.retry();
 
   return (
     <Card>
@@ -39,7 +40,7 @@ export function GuestLink({ share }: { share: Share }) {
         }
         busy={link.status === 'loading'}
         disabled={link.status === 'offline'}
-        onPress={() => send().catch(toastError)}
+        onPress={send}
       />
     </Card>
   );

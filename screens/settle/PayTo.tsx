@@ -18,7 +18,7 @@ import {
 import { paymentCopyDoc } from '@/lib/settle/refs';
 import { radius } from '@/theme';
 import { StoredPhoto } from '../photos/StoredPhoto';
-import { CopyButton } from './CopyButton';
+import { CopyButton } from '../sharing/CopyButton';
 
 /** The payer's numbers and QR code, for someone who owes. */
 export function PayTo({ bill }: { bill: WithId<Bill> }) {

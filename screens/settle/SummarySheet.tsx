@@ -11,7 +11,7 @@ import type { WithId } from '@/lib/refs';
 import { waysToPay } from '@/lib/settle/payment';
 import { summaryText, type SeatedShare } from '@/lib/settle/summary';
 import { backend } from '@/services/backend';
-import { shareMessage } from '../groups/shareMessage';
+import { shareMessage } from '../sharing/shareMessage';
 
 type Props = { bill: WithId<Bill>; shares: SeatedShare[]; onClose(): void };
 

@@ -42,7 +42,7 @@ test('Home welcomes a newcomer, then offers a first plan', async ({
   );
   await inspect(page, 'home-nothing-planned');
   await tap(page, 'Plan a meal');
-  await tap(page, 'Lunch crew');
+  await tap(page, /^Lunch crew/);
   await expect(page).toHaveURL(new RegExp(`${groupId}/new-plan`));
 });
 
