@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '@/components/List';
 import { Pill } from '@/components/Pill';
+import { useLive } from '@/hooks/useLive';
 import type { Bill } from '@/lib/bills/bill';
 import { isReadyToClaim } from '@/lib/bills/claims';
+import { claimsOf } from '@/lib/bills/refs';
 import { billTotal } from '@/lib/bills/table';
 import { formatPesos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
@@ -10,6 +12,8 @@ import { formatDay } from '@/lib/time';
 
 export function BillRow({ bill }: { bill: WithId<Bill> }) {
   const { navigate } = useNavigation();
+  // Saves a copy, so that a draft seen only as a row can be claimed offline.
+  useLive(bill.state === 'draft' ? claimsOf(bill.id) : null);
   const unbrokenDay = formatDay(bill.createdAt).replace(/ /g, '\u00A0');
   return (
     <ListRow

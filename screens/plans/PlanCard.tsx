@@ -12,7 +12,7 @@ import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { answerOf, newProposalIds } from '@/lib/plans/ballot';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
-import { ballotDoc } from '@/lib/plans/refs';
+import { ballotsOf } from '@/lib/plans/refs';
 import { pairingsOf, takesBallots } from '@/lib/plans/voting';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
@@ -25,14 +25,16 @@ import { usePlanAgain } from './usePlanAgain';
 
 type Props = { plan: WithId<Plan>; groupName?: string };
 
-/** What a vote wants of me. It reads my ballot alone. */
+/** What a vote wants of me.  */
 function MyPart({ plan, now }: Pick<Props, 'plan'> & { now: Instant }) {
   const { uid } = useSession();
-  const ballot = useLive(ballotDoc(keyOfPlan(plan), uid));
+  // Everyone's, so that the grid opens offline for a plan seen only as a card.
+  const ballots = useLive(ballotsOf(keyOfPlan(plan)));
+  const ballot = ballots.data?.find(({ id }) => id === uid);
   const options = pairingsOf(plan);
   if (plan.awaitingPick && plan.organizerId === uid)
     return <Pill tone="orange" icon="touch-app" label="Your pick is needed" />;
-  if (!takesBallots(plan, now) || ballot.status !== 'ready') return null;
+  if (!takesBallots(plan, now) || ballots.status !== 'ready') return null;
   if (options.length === 0)
     return (
       <Pill
@@ -43,9 +45,9 @@ function MyPart({ plan, now }: Pick<Props, 'plan'> & { now: Instant }) {
         }
       />
     );
-  if (answerOf(options, ballot.data) === 'waiting')
+  if (answerOf(options, ballot) === 'waiting')
     return <Pill tone="orange" icon="how-to-vote" label="Vote now" />;
-  if (newProposalIds(plan, ballot.data, now).length > 0)
+  if (newProposalIds(plan, ballot, now).length > 0)
     return <Pill tone="sky" icon="auto-awesome" label="New options" />;
   return <Pill icon="check" iconTone="mint" label="You answered" />;
 }

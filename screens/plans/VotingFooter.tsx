@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useSession } from '@/hooks/useSession';
 import { membersByAnswer } from '@/lib/plans/ballot';
-import { formatDayAndClock, type Instant } from '@/lib/time';
+import { formatDayAndClock, formatWhen, type Instant } from '@/lib/time';
 import { colors } from '@/theme';
 import { CloseSheet, PickSheet } from './SettlingSheets';
 import { useVotes, type PlanView } from './useVotes';
@@ -81,7 +81,12 @@ export function VotingFooter(view: PlanView) {
   const { group, plan } = view;
   const { uid } = useSession();
   const { ballots, leader } = useVotes(view);
-  if (ballots.status !== 'ready') return null;
+  if (ballots.status !== 'ready')
+    return (
+      <Text variant="secondary" color="muted" centered>
+        The deadline is {formatWhen(plan.voteDeadline)}.
+      </Text>
+    );
   const members = group.memberIds.length;
   const waiting = membersByAnswer(plan, ballots.data, group.memberIds).waiting
     .length;

@@ -1,10 +1,4 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -19,9 +13,6 @@ jest.mock('expo-calendar', () => ({
   getDefaultCalendarSync: jest.fn(),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-// The first render loads React Native, which takes seconds.
-configure({ asyncUtilTimeout: 60_000 });
 
 const TITLE = 'Niño’s birthday, part 2';
 const PLACE = 'Señora Luz, 2/F; Tower 1\nDoña Soledad Avenue, Parañaque';

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { accountCode } from '@/app/accountCode';
 import { App } from '@/app/App';
@@ -11,6 +11,9 @@ import { beginLaunch } from '@/services/launch';
 import { openedLink } from '@/services/openedLink';
 import { session } from '@/services/session';
 import { storage } from '@/services/storage';
+
+// The first render loads React Native, which takes seconds.
+configure({ asyncUtilTimeout: 60_000 });
 
 const MATCHERS = {
   '==': (held, wanted) => held === wanted,
