@@ -7,6 +7,8 @@ type Slice = Spelling[];
 
 const LEAST_CHANCE = 0.001;
 const MOST_SPELLINGS = 40;
+/** On blurred print the vote splits between letters, and "nothing here" would win it. */
+const BLANK_WEIGHT = 0.2;
 const SPACE_CHANCE = 0.05;
 /** A Chinese character is left out, unless a Latin one is at least this likely beside it. */
 const FOREIGN_WEIGHT = 0.05;
@@ -14,14 +16,17 @@ const FOREIGN_WEIGHT = 0.05;
 function slicesOf(scores: Float32Array, alphabet: (string | null)[]): Slice[] {
   const slices = [];
   for (let start = 0; start < scores.length; start += alphabet.length) {
-    const nothing = { text: '', chance: scores[start]! + LEAST_CHANCE / 10 };
+    const nothing = {
+      text: '',
+      chance: BLANK_WEIGHT * scores[start]! + LEAST_CHANCE / 10,
+    };
     const slice = [nothing];
     for (let index = 1; index < alphabet.length; index++) {
       const chance = scores[start + index]!;
       if (chance < LEAST_CHANCE) continue;
       const text = alphabet[index];
       if (text) slice.push({ text, chance });
-      else nothing.chance += FOREIGN_WEIGHT * chance;
+      else nothing.chance += BLANK_WEIGHT * FOREIGN_WEIGHT * chance;
     }
     slices.push(rankBy(slice, ({ chance }) => chance));
   }

@@ -1,6 +1,6 @@
 import { turnBox, type Box } from '@/lib/receipts/layout/boxes';
 import type { Heat } from './blobs';
-import { loadModels, runModel } from './models';
+import { runModel, THREADS } from './models';
 import { evenLighting, shrinkPage, type Page } from './page';
 import { findRegions, type Region } from './regions';
 import { straighten } from './straighten';
@@ -17,27 +17,42 @@ export type View = {
 const GRID = 32;
 const MOST_PIXELS = 2_500_000;
 const LONGEST_SIDE = { across: 2048, down: 8192 };
-/** The detector's memory grows with its input, so a large view goes through in bands. */
-const BAND_PIXELS = 700_000;
+/** The detector's memory grows with its input, so a view goes through in overlapping bands. */
+const BAND_PIXELS = 500_000;
+/** Those of the pictures that the detector learned on. */
+const TONES = { mean: 115, spread: 58 };
 
 const toGrid = (length: number) =>
   Math.max(1, Math.round(length / GRID)) * GRID;
 
 async function heatOf({ pixels, width, height }: Page): Promise<Heat> {
-  const { detector } = await loadModels();
+  const bands = THREADS * Math.ceil(pixels.length / BAND_PIXELS / THREADS);
+  const rows = Math.ceil(height / bands / GRID) * GRID;
   const chances = new Float32Array(pixels.length);
-  const rows =
-    Math.ceil(height / Math.ceil(pixels.length / BAND_PIXELS) / GRID) * GRID;
-  for (let top = 0; top < height; top += rows) {
+
+  async function fillBand(top: number) {
     const from = Math.max(0, top - GRID) * width;
     const tones = new Float32Array(
       pixels.subarray(from, (top + rows + GRID) * width),
     );
     for (let at = 0; at < tones.length; at++)
-      tones[at] = (tones[at]! - 115) / 58;
-    const [band] = await runModel(detector, [tones], width);
-    chances.set(band!.subarray(top * width - from), top * width);
+      tones[at] = (tones[at]! - TONES.mean) / TONES.spread;
+    const [band] = await runModel({
+      model: 'detector',
+      pictures: [tones],
+      width,
+    });
+    chances.set(
+      band!.subarray(top * width - from, (top + rows) * width - from),
+      top * width,
+    );
   }
+
+  await Promise.all(
+    Array.from({ length: Math.ceil(height / rows) }, (_, band) =>
+      fillBand(band * rows),
+    ),
+  );
   return { chances, width };
 }
 

@@ -1,4 +1,4 @@
-import { endsInPrice } from '@/lib/receipts/grammar/amounts';
+import { endsInPrice, isFigures } from '@/lib/receipts/grammar/amounts';
 import {
   isLong,
   leftOf,
@@ -45,13 +45,19 @@ export async function readPricedPart(
       return endsInPrice(text) && /[1-9]/.test(text) ? [y] : [];
     });
 
-  await reader.read(likelyPrices(regions));
+  // Whole pesos look like any other number, so such a receipt is read from end to end.
+  const figures = (await reader.read(likelyPrices(regions))).filter(
+    ({ text }) => isFigures(text),
+  );
+  const fewestPrices = Math.max(2, figures.length / 5);
   for (;;) {
     const levels = priceLevels();
     const top = Math.min(...levels) - above * height;
     const bottom = Math.max(...levels) + below * height;
     const part = boxes
-      .filter(({ y }) => levels.length < 2 || (y > top && y < bottom))
+      .filter(
+        ({ y }) => levels.length < fewestPrices || (y > top && y < bottom),
+      )
       .map(({ region }) => region);
     await reader.read(part);
     if (priceLevels().length === levels.length) return part;

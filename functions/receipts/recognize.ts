@@ -1,4 +1,5 @@
 import type { Print } from '@/lib/receipts/print';
+import { rankBy } from '@/lib/receipts/ranking';
 import { decodeStrip } from './decode';
 import { loadModels, runModel } from './models';
 import type { Page } from './page';
@@ -13,7 +14,7 @@ const USUAL_FRAMING: Framing = { tall: 1.22, wide: 0.88 };
 
 const STRIP = { height: 48, slice: 8, mostSlices: 200 };
 const WIDTH_STEP = 1.15;
-const BATCH_WIDTH = 1000;
+const BATCH_WIDTH = 300;
 const CONTRAST = 0.5;
 
 /** The same tones for ink and for paper, however dim or faded the print. */
@@ -42,7 +43,7 @@ export async function recognize(
   regions: Region[],
   { tall, wide } = USUAL_FRAMING,
 ): Promise<Print[]> {
-  const { recognizer, alphabet } = await loadModels();
+  const { alphabet } = await loadModels();
   const strips = regions.map((region, index) => {
     const frame = {
       ...region,
@@ -53,18 +54,28 @@ export async function recognize(
   });
 
   const prints: Print[] = [];
-  for (const width of new Set(strips.map((strip) => strip.width))) {
-    const waiting = strips.filter((strip) => strip.width === width);
-    while (waiting.length > 0) {
-      const batch = waiting.splice(0, Math.ceil(BATCH_WIDTH / width));
-      const pictures = batch.map(({ frame }) =>
-        evenTones(straighten(page, frame, width, STRIP.height)),
-      );
-      const scores = await runModel(recognizer, pictures, width);
-      batch.forEach(
-        ({ index }, at) => (prints[index] = decodeStrip(scores[at]!, alphabet)),
-      );
-    }
+  async function readBatch(batch: typeof strips, width: number) {
+    const pictures = batch.map(({ frame }) =>
+      evenTones(straighten(page, frame, width, STRIP.height)),
+    );
+    const scores = await runModel({ model: 'recognizer', pictures, width });
+    batch.forEach(
+      ({ index }, at) => (prints[index] = decodeStrip(scores[at]!, alphabet)),
+    );
   }
+
+  // The widest go first, so that the threads finish together.
+  const reading = [];
+  for (const width of rankBy(
+    new Set(strips.map((strip) => strip.width)),
+    Number,
+  )) {
+    const alike = strips.filter((strip) => strip.width === width);
+    while (alike.length > 0)
+      reading.push(
+        readBatch(alike.splice(0, Math.ceil(BATCH_WIDTH / width)), width),
+      );
+  }
+  await Promise.all(reading);
   return prints;
 }

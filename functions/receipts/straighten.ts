@@ -1,26 +1,19 @@
 import type { Page } from './page';
 import type { Region } from './regions';
 
-/** Catmull-Rom interpolation between `b` and `c`. It keeps small print sharper than a straight line would. */
-const cubic = (a: number, b: number, c: number, d: number, t: number) =>
-  b +
-  (t * (c - a + t * (2 * a - 5 * b + 4 * c - d + t * (3 * (b - c) + d - a)))) /
-    2;
+const blend = (from: number, to: number, share: number) =>
+  from + (to - from) * share;
 
-const alongRow = (pixels: Page['pixels'], at: number, t: number) =>
-  cubic(pixels[at - 1]!, pixels[at]!, pixels[at + 1]!, pixels[at + 2]!, t);
-
+/** A plain blend of four pixels. Sharper ways make small print harder for the recognizer. */
 function toneAt({ pixels, width, height }: Page, x: number, y: number) {
-  const across = Math.max(1, Math.min(x - 0.5, width - 3));
-  const down = Math.max(1, Math.min(y - 0.5, height - 3));
+  const across = Math.max(0, Math.min(x - 0.5, width - 2));
+  const down = Math.max(0, Math.min(y - 0.5, height - 2));
   const left = Math.floor(across);
   const top = Math.floor(down);
   const at = top * width + left;
-  return cubic(
-    alongRow(pixels, at - width, across - left),
-    alongRow(pixels, at, across - left),
-    alongRow(pixels, at + width, across - left),
-    alongRow(pixels, at + 2 * width, across - left),
+  return blend(
+    blend(pixels[at]!, pixels[at + 1]!, across - left),
+    blend(pixels[at + width]!, pixels[at + width + 1]!, across - left),
     down - top,
   );
 }

@@ -10,8 +10,11 @@ const packageOf = (specifier: string) =>
 /** Writes a folder that Firebase can run: one bundle, and the packages that it needs. */
 export async function bundleFunctions(entry: string, folder: string) {
   const { metafile, outputFiles } = await build({
-    entryPoints: [entry],
-    outfile: join(folder, 'index.js'),
+    entryPoints: {
+      index: entry,
+      modelWorker: 'functions/receipts/modelWorker.js',
+    },
+    outdir: folder,
     bundle: true,
     platform: 'node',
     target: 'node20',

@@ -34,7 +34,7 @@ const LOOKALIKES: Record<string, string> = {
 
 const SIGN = String.raw`(?<sign>(?:[-(~] ?)?(?:(?:[$₱]|\b(?:PHP|Php|USD|P|S)) {0,8})?-?)`;
 /** A tax code such as V, VA or T1. */
-const FLAG = String.raw`(?<close> ?[-)])?(?: {0,3}(?![AaPp][Mm])[A-Za-z*#]{1,2}\d?)?[ .,:'*|]*$`;
+const FLAG = String.raw`(?<close> ?[-)])?(?: {0,3}(?![AaPp][Mm])[A-Za-z*#]{1,2}\d?| \d[A-Z]\d?)?[ .,:'*|]*$`;
 const WHOLE = String.raw`(?:\d{1,3}(?:(?:, ?|\.)\d{3}){1,2}|\d{1,8})`;
 
 const FORMS = (
@@ -42,7 +42,7 @@ const FORMS = (
     // A third decimal is a tax flag that was read as a digit.
     [
       'decimal',
-      String.raw`(?<digits>${WHOLE} ?[.,]{1,2} {0,2}\d ?\d|(?<![\w.])\.\d\d)(?:\d| [01])?`,
+      String.raw`(?<digits>${WHOLE} ?[.,]{1,2} {0,2}\d ?\d|(?<![\w.])\.\d\d)(?:(?<!,\d\d)\d| [01])?`,
     ],
     [
       'smudged',
@@ -108,7 +108,12 @@ export function amountsOf({ spellings }: Print, wholeUnits: boolean): Amounts {
   const add = (amount: Centavos, chance: number) =>
     amounts.set(amount, (amounts.get(amount) ?? 0) + chance);
   for (const { text, chance } of spellings) {
-    const tail = tailOf(text);
+    // Such a till prints no decimals, so what follows its figure is a misread tax flag.
+    const tail = tailOf(
+      wholeUnits
+        ? text.replace(/(?<=  \d+) \S{1,3}$/, '').replace(/\.(?=\d{3}$)/, ',')
+        : text,
+    );
     if (!tail) continue;
     const figure = Number(tail.digits);
     // Double-width print, or a lost comma, puts a space inside the amount.

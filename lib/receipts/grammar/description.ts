@@ -8,16 +8,30 @@ export type Description = {
   unit: Centavos | null;
 };
 
-const COUNT = String.raw`(?<qty>\d{1,3})(?:\.0{1,3})?`;
-const LEADING_COUNT = new RegExp(
-  String.raw`^(?:[x(]?${COUNT}(?: ?[xX×)](?= |[A-Z][a-z]))?(?:[.:]? +|[.:]?(?=[A-Z][A-Za-z]{2}))|(?:[Il|!]|\S\.00) +)(?=\S)`,
-);
+const anyOf = (patterns: RegExp[], flags = '') =>
+  new RegExp(patterns.map(({ source }) => source).join('|'), flags);
+
+const LEADING_COUNT = anyOf([
+  // "2 Rice", "2x Rice", "2.00 Rice", "2Rice"
+  /^[x(]?(?<qty>\d{1,3})(?:\.0{1,3})?(?: ?[xX×)](?= |[A-Z][a-z]))?[.:]?(?: +(?=\S)|(?=[A-Z][A-Za-z]{2}))/,
+  // A misread "1" or "1.00"
+  /^(?:[Il|!]|\S\.00) +(?=\S)/,
+]);
 /** A number that is part of the name: "12 oz Ribeye", "2 pc Chicken". */
 const MEASURE = /^(?:pcs?|pieces?|oz|inch|lbs?|ml|dzn?|dozen|ct)\b|^["'%/]/i;
 
-/** Where counts and unit prices may begin: after a gap, at a price, at "2 @" or at "x2". */
-const FIGURES_START =
-  /^|(?<=  )\S|(?<= )(?:(?:P|PHP|Php) ?)?\d[\d,]*[.,] ?\d\d(?![a-z%])|\(?[$₱@]|\(\d+(?:\.\d\d\)| \S?\d+\.)|(?:\(|(?<= ))\d+ ?(?:@|[x×] )|(?<= )\(?(?:[xX×]|Qty:?) ?\d+\b/g;
+/** Where counts and unit prices may begin. */
+const FIGURES_START = anyOf(
+  [
+    /^|(?<=  )\S/, // a column of their own
+    /(?<= )(?:(?:P|PHP|Php) ?)?\d[\d,]*[.,] ?\d\d(?![a-z%])/, // 60.00
+    /\(?[$₱@]/, // @60
+    /\(\d+(?:\.\d\d\)| \S?\d+\.)/, // (1.00), or (2 @3.70) with its @ misread
+    /(?:\(|(?<= ))\d+ ?(?:@|[x×] )/, // 2 @
+    /(?<= )\(?(?:[xX×]|Qty:?) ?\d+\b/, // x2
+  ],
+  'g',
+);
 const FIGURE_WORDS = /\b(?:ea|each|at|qty)\b|php|pcs?\b|kg\b|lbs?\b/gi;
 
 function figuresStartIn(text: string): number {
@@ -26,7 +40,7 @@ function figuresStartIn(text: string): number {
     // With no label before them, "C1" and "#3" are the label.
     const isName = /[a-z#]/i.test(text.slice(0, index))
       ? /[a-z]{2}|%/i
-      : /^[^a-z]*[a-wyz]\d*$|[a-z]{2}|[#%]/i;
+      : /[a-wyz#]\d{1,3}(?![\d.,])|[a-z]{2}|%/i;
     return !isName.test(figures);
   });
   return start?.index ?? text.length;

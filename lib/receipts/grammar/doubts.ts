@@ -42,6 +42,10 @@ export function unexplainedTotal({
   return amount > (last?.amount ?? 0) && amount !== total ? amount : null;
 }
 
+/** A gratuity that was taken for a tip written in by hand. */
+const mayBeCharged = ({ entry }: Choice) =>
+  entry.kind === 'tip' && /grat/i.test(entry.label);
+
 /** The sums hold, a printed total says so, and no other account comes close. */
 export function isProven(account: Account, others: Account[]): boolean {
   const { balanced, lines, charges, score } = account;
@@ -49,6 +53,7 @@ export function isProven(account: Account, others: Account[]): boolean {
   return (
     balanced &&
     !unexplainedTotal(account) &&
+    !charges.choices.some(mayBeCharged) &&
     weightForTotal(account) >= PROOF &&
     lines.runnerUp - lines.cost >= SAFE_LEAD &&
     [...lines.choices, ...charges.choices].every(

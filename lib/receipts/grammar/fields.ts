@@ -1,4 +1,4 @@
-import { printOf, type Print } from '../print';
+import { printOf, type Print, type Spelling } from '../print';
 import { tailOf, type Tail } from './amounts';
 import { describe, type Description } from './description';
 import { kindOf, type Kind } from './kinds';
@@ -17,12 +17,14 @@ export type Fields = Description & {
 
 const WIDEST_ROW = 240;
 /** Words well to the right of a price: handwriting, or something beside the paper. */
-const STRAY = /(?<=\d\.\d\d[A-Z]?) {2,}(?!.*\d[.,: ]\d|.*\d{3})\S.*$/;
+const STRAY = /(?<=[A-Za-z].*\d\.\d\d[A-Z]?) {2,}(?!.*\d[.,: ]\d|.*\d{3})\S.*$/;
 /** "2 @ 5.00" alone gives a unit price, and leaves the amount to another row. */
 const UNIT_PRICE_ONLY = /(?:@|^ *\(?[\d.]+ ?[xX×]) ?$/;
 
 export const hasWords = (label: string) =>
   /[a-z].*[a-z]|[a-z#] ?\d|\d[a-z%]/i.test(label);
+
+export const hasDecimals = ({ tail }: Fields) => tail?.form === 'decimal';
 
 /** Makes two rows of "Subtotal 19.00  Tax 1.57". */
 export function splitSums(row: Print): Print[] {
@@ -38,21 +40,31 @@ export function splitSums(row: Print): Print[] {
   ];
 }
 
+/** A figure that runs on from a dish's name, as in "Combo 12", is no amount. */
+function amountIn(text: string): Tail | null {
+  const ending = tailOf(text);
+  const before = text.slice(0, ending?.start);
+  if (!ending || UNIT_PRICE_ONLY.test(before)) return null;
+  const inLabel =
+    ending.form !== 'decimal' &&
+    /[^\s:] ?$/.test(before) &&
+    !/[$₱]/.test(text) &&
+    kindOf(before) === 'item';
+  return inLabel ? null : ending;
+}
+
 export function fieldsOf(row: Print): Fields {
   const clip = (text: string) => text.slice(0, WIDEST_ROW).replace(STRAY, '');
-  const text = clip(row.text);
   const spellings = row.spellings.map((spelling) => ({
     ...spelling,
     text: clip(spelling.text),
   }));
-  const ending = tailOf(text);
-  const before = text.slice(0, ending?.start);
-  const inLabel =
-    ending?.form !== 'decimal' &&
-    /[^\s:] ?$/.test(before) &&
-    !/[$₱]/.test(text) &&
-    kindOf(before) === 'item';
-  const tail = inLabel || UNIT_PRICE_ONLY.test(before) ? null : ending;
+  // A worn amount is often likelier as letters, so a spelling with a figure in its column comes first.
+  const isPriced = ({ text, chance }: Spelling, rank: number) =>
+    (rank === 0 || (chance > 0.03 && /\S {2,}\S+( \S+)?$/.test(text))) &&
+    amountIn(text);
+  const text = spellings.find(isPriced)?.text ?? clip(row.text);
+  const tail = amountIn(text);
 
   const head = text.slice(0, tail?.start);
   const description = describe(

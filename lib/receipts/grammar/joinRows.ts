@@ -1,12 +1,10 @@
-import { hasWords, type Fields } from './fields';
+import { hasDecimals, hasWords, type Fields } from './fields';
 import { kindOf } from './kinds';
 import { wrapTestFor } from './wrapping';
 
 /** Words with no amount beside them. */
 const isLoose = (row: Fields) =>
   !row.tail && hasWords(row.label) && !['heading', 'detail'].includes(row.kind);
-
-const isPriced = (row: Fields) => row.tail?.form === 'decimal';
 
 /** `priced` under the name that `rows` spell between them. */
 function named(priced: Fields, ...rows: [Fields, ...Fields[]]): Fields {
@@ -38,7 +36,8 @@ const counts = ({ qty, unit, label, tail }: Fields, priced: Fields) =>
 /** The nearest row that is counted at the margin like a line, and still waits for its price. */
 function openLineIn(earlier: Fields[], row: Fields): Fields | undefined {
   const margin =
-    earlier.findLast((each) => isPriced(each) && each.qty)?.indent ?? Infinity;
+    earlier.findLast((each) => hasDecimals(each) && each.qty)?.indent ??
+    Infinity;
   const open = earlier
     .slice(earlier.findLastIndex((each) => !isLoose(each)) + 1)
     .findLast((each) => each.qty);
@@ -64,7 +63,8 @@ export function joinRows(rows: Fields[]): Fields[] {
     if (counts(row, above)) return { ...above, qty: row.qty, unit: row.unit };
     if (counts(above, row)) return { ...row, qty: above.qty, unit: above.unit };
     if (isLoose(row)) {
-      if (isPriced(above) && !hasWords(above.label)) return named(above, row);
+      if (hasDecimals(above) && !hasWords(above.label))
+        return named(above, row);
       const namesNext = above.tail && next?.tail && !hasWords(next.label);
       return !namesNext && wraps(above, row)
         ? named(above, above, row)
@@ -76,8 +76,9 @@ export function joinRows(rows: Fields[]): Fields[] {
       return above.kind === 'section' && next && isLoose(next)
         ? undefined
         : named(row, open ?? above);
-    // Above the first line, a long row is more likely the end of the header.
-    if (open === above || (wraps(above, row) && joined.some(isPriced)))
+    // A long row is more likely a note if indented, and the header if above the first line.
+    const margin = joined.findLast(hasDecimals)?.indent ?? -1;
+    if (open === above || (wraps(above, row) && above.indent <= margin))
       return named(row, above, row);
     return open && named(row, open);
   }

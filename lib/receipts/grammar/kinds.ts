@@ -74,7 +74,7 @@ const RULES: Rule[] = [
 ];
 
 const DATE_OR_TIME = /\d\d?[/-]\d\d?[/-]\d\d|\d:\d\d:\d\d|\d:?\d\d ?[ap]m\b/i;
-const PHONE_OR_SERIAL = /\d{3}[-.) ]+\d{3}[-.]\d{3}/;
+const PHONE_OR_SERIAL = /\d{3}[-.) ]+\d{3}[-.]\d{3}|\d{15}/;
 
 export function kindOf(label: string): Kind {
   const { words, mostly } = tillWordsIn(label);

@@ -1,6 +1,6 @@
 /** The words of a till, as opposed to those of a menu, each with the ways it is printed. */
 export const VOCABULARY = {
-  subtotal: 'subtotal subttl sbtl subtl subtot stotal sbttl subt',
+  subtotal: 'subtotal subttl sbtl subtl subtot sbttl subt',
   sub: 'sub',
   total: 'total totals ttl totl tot tl',
   due: 'due payable owed',

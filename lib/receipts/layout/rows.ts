@@ -1,5 +1,5 @@
 import { sum } from '../../money';
-import { endsInPrice, isFigures } from '../grammar/amounts';
+import { isFigures, tailOf } from '../grammar/amounts';
 import { printOf, type Print } from '../print';
 import { median } from '../ranking';
 import {
@@ -86,6 +86,33 @@ function typeset({ boxes }: Run, margin: number, pitch: number): Print {
   );
 }
 
+/** The prices that stand alone at the right, without the unit prices before them. */
+function priceColumnOf(boxes: TextBox[], height: number): Run[] {
+  const isPrice = ({ boxes: run }: Run) => {
+    const text = run.map((box) => box.text).join(' ');
+    const wordsFollow = boxes.some(
+      (box) =>
+        Math.abs(box.y - run[0]!.y) < height / 2 &&
+        box.x > run[0]!.x &&
+        /[a-z]{4}/i.test(box.text),
+    );
+    return (
+      isFigures(text) &&
+      (tailOf(text)?.form ?? 'bare') !== 'bare' &&
+      !wordsFollow
+    );
+  };
+  const priced = joinLevel(boxes, height, 3 * height).filter(isPrice);
+  return priced.filter(
+    (run) =>
+      !priced.some(
+        (other) =>
+          leftOf(other) > rightOf(run) &&
+          Math.abs(other.y - run.y) < 1.5 * height,
+      ),
+  );
+}
+
 /** Turns the print found on a photo into the receipt's rows, top to bottom. */
 export function groupRows(found: TextBox[]): Print[] {
   const usual = usualHeight(found);
@@ -95,25 +122,7 @@ export function groupRows(found: TextBox[]): Print[] {
     ),
   );
   const height = usualHeight(boxes);
-  const isPrice = ({ boxes: run }: Run) => {
-    const text = run.map((box) => box.text).join(' ');
-    const wordsFollow = boxes.some(
-      (box) =>
-        Math.abs(box.y - run[0]!.y) < height / 2 &&
-        box.x > run[0]!.x &&
-        /[a-z]{4}/i.test(box.text),
-    );
-    return isFigures(text) && endsInPrice(text) && !wordsFollow;
-  };
-  const priced = joinLevel(boxes, height, 3 * height).filter(isPrice);
-  const prices = priced.filter(
-    (run) =>
-      !priced.some(
-        (other) =>
-          leftOf(other) > rightOf(run) &&
-          Math.abs(other.y - run.y) < 1.5 * height,
-      ),
-  );
+  const prices = priceColumnOf(boxes, height);
   const inPrices = new Set(prices.flatMap((price) => price.boxes));
   const labels = joinLevel(
     boxes.filter((box) => !inPrices.has(box)),

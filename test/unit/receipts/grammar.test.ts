@@ -106,6 +106,18 @@ describe('doubt', () => {
     );
   });
 
+  test('a gratuity written in under the total is left out, but not for sure', () => {
+    const reading = read(`
+      Green Salad        8.00
+      Total              8.00
+      Gratuity           2.00
+      Total             10.00`);
+    assert.deepEqual(
+      [reading.serviceCharge, reading.total, reading.confident],
+      [null, 8_00, false],
+    );
+  });
+
   test('a card slip gives its total and no lines', () => {
     const reading = read(`
       VISA ************4242

@@ -88,6 +88,16 @@ test('print beside the receipt, or across it, is left out', () => {
   ]);
 });
 
+test('a table of tips on either side is not taken for the prices', () => {
+  for (const left of [-22, 40]) {
+    const tips = [0, 1, 2, 3, 4, 5, 6, 7].flatMap((row) => [
+      boxOf((row * 1.5 + 3).toFixed(2), left, row * 1.2),
+      boxOf((row * 2 + 4).toFixed(2), left + 9, row * 1.2),
+    ]);
+    assertRows([...BOXES, ...tips]);
+  }
+});
+
 test('any boxes can be grouped', () => {
   const box = fc
     .tuple(
