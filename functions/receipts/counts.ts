@@ -45,6 +45,6 @@ export async function findCounts(
   const read = await reader.read(margins);
   return margins.filter(
     (_, index) =>
-      /^[1-9]\d?$/.test(read[index]!.text) && read[index]!.clarity > 0.6,
+      /^[1-9]\d?$/.test(read[index]!.text) && read[index]!.clarity > 0.85,
   );
 }

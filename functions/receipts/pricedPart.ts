@@ -11,7 +11,7 @@ import type { Reader } from './reader';
 import type { Region } from './regions';
 
 /** How far to read past the prices, in heights of print. */
-export type Margin = { above: number; below: number };
+type Margin = { above: number; below: number };
 
 const onFlatPaper = (regions: Region[]) =>
   flatten(regions.map((region) => ({ ...region, region })));

@@ -6,7 +6,7 @@ import type { Kind } from './kinds';
 import { tillWordsIn } from './tillWords';
 
 /** The part that an entry plays in the sum. With `none` it adds nothing. */
-export type Role = 'line' | 'discount' | 'service' | 'tax' | 'none';
+type Role = 'line' | 'discount' | 'service' | 'tax' | 'none';
 
 /** One way to count an entry. Costs are negative log odds: 2.3 is ten times less likely. */
 export type Choice = {

@@ -40,7 +40,7 @@ function figuresStartIn(text: string): number {
     // With no label before them, "C1" and "#3" are the label.
     const isName = /[a-z#]/i.test(text.slice(0, index))
       ? /[a-z]{2}|%/i
-      : /[a-wyz#]\d{1,3}(?![\d.,])|[a-z]{2}|%/i;
+      : /[a-wyz#]\d{1,3}(?![\d.,])|[a-z]{2}|[a-wyz][ .]{1,2}[a-z]|%/i;
     return !isName.test(figures);
   });
   return start?.index ?? text.length;
@@ -83,6 +83,7 @@ function countAndUnit(figures: string, amount: Centavos) {
 function tidyLabel(label: string): string {
   return label
     .replace(/\s+/g, ' ')
+    .replace(/(?<=[A-Z]{2})\.(?=[A-Z]{2})|(?<=[a-z])\.(?=[a-z])/g, '')
     .replace(/^\d{5,} | ?\([VUNTEZ]\)$/g, '')
     .replace(/^[ .,:;*>_=~-]+|[ .,:;*_=~$₱@-]+$/g, '')
     .replace(/(?<=[A-Za-z][a-z])1{1,2}(?=[a-z])(?!pc|oz|lb)/g, (ones) =>

@@ -72,10 +72,13 @@ export function joinRows(rows: Fields[]): Fields[] {
     }
     if (!row.tail || !isLoose(above)) return undefined;
     const open = openLineIn(joined, row);
-    if (!hasWords(row.label))
-      return above.kind === 'section' && next && isLoose(next)
-        ? undefined
-        : named(row, open ?? above);
+    if (!hasWords(row.label)) {
+      const isHeader =
+        above.kind === 'item'
+          ? above.label.includes(':')
+          : above.kind === 'section' && next && isLoose(next);
+      return isHeader ? undefined : named(row, open ?? above);
+    }
     // A long row is more likely a note if indented, and the header if above the first line.
     const margin = joined.findLast(hasDecimals)?.indent ?? -1;
     if (open === above || (wraps(above, row) && above.indent <= margin))

@@ -72,7 +72,13 @@ function completes(
       wordsIn(stack).length < stack.length / 2 ||
       pricesIn(stack).length > 2 * pricesIn(paper).length
     );
-  if (stack.every(({ text }) => COUNT.test(text))) return gap < 6 * height;
+  if (stack.every(({ text }) => COUNT.test(text))) {
+    const strays = stack.filter(
+      ({ text, y }) =>
+        text && !paper.some((box) => Math.abs(box.y - y) < 0.3 * height),
+    );
+    return gap < 6 * height && strays.length <= stack.length / 4;
+  }
 
   const names = (boxes: TextBox[], price: TextBox) =>
     wordsIn(boxes).some(

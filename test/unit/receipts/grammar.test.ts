@@ -108,7 +108,7 @@ describe('doubt', () => {
 
   test('a gratuity written in under the total is left out, but not for sure', () => {
     const reading = read(`
-      Green Salad        8.00
+      Cobb Salad         8.00
       Total              8.00
       Gratuity           2.00
       Total             10.00`);
