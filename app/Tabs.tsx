@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -22,6 +23,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function Tabs() {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <Tab.Navigator
       screenLayout={screenLayout}
@@ -39,7 +41,10 @@ export function Tabs() {
             {route.name}
           </Text>
         ),
-        tabBarStyle: { height: size.tabBar + insets.bottom },
+        tabBarStyle: {
+          height: size.tabBar + insets.bottom,
+          paddingHorizontal: Math.max(0, (width - size.column) / 2),
+        },
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -3,7 +3,13 @@ import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { describeError } from './describeError';
 import { haptics } from './haptics';
 
-function show(message: string, look: ToastShowParams) {
+let takenUntil = 0;
+
+function show(
+  message: string,
+  look: ToastShowParams & { visibilityTime: number },
+) {
+  takenUntil = Date.now() + look.visibilityTime;
   Toast.show({ text2: message, ...look });
   // Unlike a browser, a phone does not read out an alert when it appears.
   AccessibilityInfo.announceForAccessibility(message);
@@ -24,6 +30,8 @@ export const toastError = (error: unknown) =>
 
 /** Not read out, since it may arrive while the app is locked. */
 export function toastNotice(title: string, message: string): void {
+  // It must not replace an error or an Undo, and the inbox has it.
+  if (Date.now() < takenUntil) return;
   Toast.show({
     type: 'notice',
     text1: title,

@@ -4,19 +4,18 @@ import { useLiveAll } from '@/hooks/useLiveAll';
 import { useSavedState } from '@/hooks/useSavedState';
 import { useSession } from '@/hooks/useSession';
 import { readsLostWith } from '@/lib/groups/lostReads';
-import { groupsOf, groupsOfAfresh } from '@/lib/groups/refs';
+import { groupsOf } from '@/lib/groups/refs';
 import { openPlansOf } from '@/lib/plans/refs';
+import { useRecheckGroups } from './useRecheckGroups';
 
 /** One's groups as the server has them. Undefined until it has said. */
 function useConfirmedGroups(uid: string) {
   const groups = useLive(groupsOf(uid));
-  // After refusing a listener, Firestore can hold back the others' news until its next
-  // answer (the emulator does), so ask it something. Home reads these plans anyway.
+  // Home reads these plans anyway.
   const plans = useLiveAll(
     (groups.data ?? []).map(({ id }) => openPlansOf(id)),
   );
-  const refused = plans.some(({ status }) => status === 'denied');
-  useLive(refused ? groupsOfAfresh(uid, plans.length) : null);
+  useRecheckGroups(plans.some(({ status }) => status === 'denied'));
   return groups.fresh ? groups.data : undefined;
 }
 
