@@ -1,13 +1,8 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getConfig } = require('expo/config');
+const metroConfig = require('./scripts/build/metroConfig');
 
-const config = getDefaultConfig(__dirname);
-
-// The web build inlines the settings, so a cached one must not outlive them.
-config.cacheVersion = JSON.stringify(
-  require('expo/config').getConfig(__dirname).exp.extra,
-);
-config.resolver.blockList = [
-  /[\\/]\.local[\\/](web|data|emulator-\d+)[\\/]/,
-].concat(config.resolver.blockList);
-
-module.exports = config;
+module.exports = {
+  ...metroConfig(__dirname),
+  // The web build inlines the settings, so a cached one must not outlive them.
+  cacheVersion: JSON.stringify(getConfig(__dirname).exp.extra),
+};

@@ -1,11 +1,8 @@
 const { resolve } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const metroConfig = require('../../scripts/build/metroConfig');
 
-// This folder is only another entry point: the app's source is two levels up.
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [resolve(__dirname, '../..')];
-config.resolver.blockList = [
-  /[\\/]\.local[\\/](web|data|emulator-\d+)[\\/]/,
-].concat(config.resolver.blockList);
-
-module.exports = config;
+module.exports = {
+  ...metroConfig(__dirname),
+  // This folder is only another entry point: the app's source is two levels up.
+  watchFolders: [resolve(__dirname, '../..')],
+};

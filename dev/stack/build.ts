@@ -15,6 +15,7 @@ const APP_SOURCES = [
   'lib',
   'public',
   'screens',
+  'scripts/build',
   'services',
   'theme',
   'utils',
