@@ -6,12 +6,13 @@ export function readCases<Schema extends z.ZodTypeAny>(
   file: string,
   schema: Schema,
 ): z.output<Schema>[] {
-  const checked = z
-    .array(schema)
-    .safeParse(JSON.parse(new TextDecoder().decode(readFileSync(file))));
-  if (checked.success) return checked.data;
-  const [issue] = checked.error.issues;
-  throw new Error(
-    `${file}, at ${issue?.path.join('.') || 'the top'}: ${issue?.message}`,
-  );
+  try {
+    return z
+      .array(schema)
+      .parse(JSON.parse(new TextDecoder().decode(readFileSync(file))));
+  } catch (error) {
+    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
+    const where = issue ? `, at ${issue.path.join('.') || 'the top'}` : '';
+    throw new Error(`${file}${where}: ${(issue ?? (error as Error)).message}`);
+  }
 }
