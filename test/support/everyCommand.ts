@@ -149,6 +149,7 @@ async function split({ server, step, people, lines, photo }, key) {
     },
     { not: ben },
   );
+  await step(ben, 'readClock', {}, FOR_ANYONE);
   await step(ben, 'seatClaimers', { billId });
   await step(ana, 'remindClaims', { billId });
   await step(
