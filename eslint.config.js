@@ -64,6 +64,8 @@ module.exports = defineConfig([
   forbid(['{app,screens,components,hooks,utils}/**'], FIREBASE, DEVICE, HEAVY),
   forbid(['{lib,theme}/**'], FIREBASE, DEVICE, REACT, HEAVY),
   forbid(['services/**'], REACT, HEAVY),
+  // That rule is for code that Metro bundles.
+  { files: ['functions/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   {
     files: ['{app,screens,components}/**'],
     rules: {

@@ -68,7 +68,8 @@ export function PlaceResults({ search, renderPlace, footnote }: Props) {
     <FlashList
       ref={list}
       data={places}
-      keyExtractor={({ id }) => id}
+      // By place in the list, so that a keyboard meets a new search's rows in order.
+      keyExtractor={(_place, index) => String(index)}
       renderItem={({ item, index }) => (
         <Column style={styles.row}>
           {renderPlace(item, places[index - 1])}

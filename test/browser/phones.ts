@@ -3,8 +3,9 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { setClockOffset } from '@/dev/stack/clock';
 import { localServer } from '@/dev/stack/localServer';
-import { appUrl, tryOutUrl } from '@/dev/stack/place';
-import { PHONE, signedInState } from '../support/phone';
+import { tryOutUrl } from '@/dev/stack/place';
+import { newPhone } from '../support/phone';
+import { untilQuiet } from '../support/untilQuiet';
 
 export { expect };
 
@@ -18,17 +19,11 @@ export const test = base.extend({
 
   /** Opens a path on a new phone, signed in as `actor` unless that is null. */
   openPhone: async ({ browser }, provide) => {
-    const contexts = [];
+    const closers = [];
     const crashes = [];
     await provide(async (actor, path = '/', options = {}) => {
-      const storageState = actor ? await signedInState(actor) : undefined;
-      const context = await browser.newContext({
-        ...PHONE,
-        baseURL: appUrl,
-        storageState,
-        ...options,
-      });
-      contexts.push(context);
+      const { context, close } = await newPhone(browser, actor, options);
+      closers.push(close);
       context.on('weberror', (failure) =>
         crashes.push(failure.error().message),
       );
@@ -36,7 +31,8 @@ export const test = base.extend({
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await untilQuiet(localServer());
+    await Promise.all(closers.map((close) => close()));
     expect(crashes).toEqual([]);
   },
 });

@@ -8,7 +8,7 @@ import { PROJECT_ID } from '@/dev/ports';
 import { localServer } from '@/dev/stack/localServer';
 import { appUrl, LOOPBACK, ports } from '@/dev/stack/place';
 
-export const PHONE = {
+const PHONE = {
   viewport: { width: Number(process.env.PHONE_WIDTH ?? 360), height: 760 },
   timezoneId: 'Asia/Manila',
   reducedMotion: 'reduce',
@@ -41,4 +41,31 @@ export async function signedInState({ email }) {
       },
     ],
   };
+}
+
+/** A new phone's browser, signed in as `actor` unless that is null. */
+export async function newPhone(browser, actor, options) {
+  const storageState = actor ? await signedInState(actor) : undefined;
+  const context = await browser.newContext({
+    ...PHONE,
+    baseURL: appUrl,
+    storageState,
+    ...options,
+  });
+
+  // The emulator goes on serving a closed page's listeners, which slows every later write.
+  const goodbyes = new Set();
+  context.on('request', (request) => {
+    const { origin, pathname, searchParams } = new URL(request.url());
+    if (searchParams.has('SID'))
+      goodbyes.add(
+        `${origin}${pathname}?${new URLSearchParams({ VER: '8', RID: '1', SID: searchParams.get('SID'), TYPE: 'terminate' })}`,
+      );
+  });
+  async function close() {
+    await context.close();
+    for (const url of goodbyes)
+      await fetch(url, { signal: AbortSignal.timeout(1000) }).catch(() => {});
+  }
+  return { context, close };
 }

@@ -8,13 +8,11 @@ const time = z
   .string()
   .transform((text) => text.replace(' ', 'T'))
   .pipe(
-    z
-      .string()
-      .datetime({
-        offset: true,
-        local: true,
-        message: 'Write a time like 2027-03-05T19:00:00+08:00.',
-      }),
+    z.string().datetime({
+      offset: true,
+      local: true,
+      message: 'Write a time like 2027-03-05T19:00:00+08:00.',
+    }),
   );
 
 const voteCase = z.object({

@@ -335,16 +335,14 @@ test('the fullest bill that the app can make fits one document', async (t) => {
       for: guestIds,
     })),
   });
-  const claims = guestIds
-    .slice(0, 14)
-    .flatMap((dinerId) =>
-      lines.map(({ id: lineId }) => ({
-        kind: 'claim',
-        lineId,
-        dinerId,
-        claim: 'share',
-      })),
-    );
+  const claims = guestIds.slice(0, 14).flatMap((dinerId) =>
+    lines.map(({ id: lineId }) => ({
+      kind: 'claim',
+      lineId,
+      dinerId,
+      claim: 'share',
+    })),
+  );
   await change(ana, ...claims.slice(0, 2000));
   await change(ana, ...claims.slice(2000, 4000));
   await assert.rejects(change(ana, claims[4000]), /at most 4000 claims/);
