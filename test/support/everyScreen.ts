@@ -25,7 +25,7 @@ export function everyScreen(ids) {
     Review: [`${past}/review`, /^Post$/],
     EditReview: [`/reviews/${ids.reviewId}/edit`, /^Save$/],
     BlockedAuthors: ['/blocked', /Nobody is blocked/],
-    NewBill: [`${group}/new-bill`, /Add guest/],
+    NewBill: [`${group}/new-bill`, /Scan total/],
     Bill: [`/bills/${ids.draftBillId}`, /Tap what you had/],
     EditBill: [`/bills/${ids.draftBillId}/edit`, /Crispy pata/],
     BillFinal: [`/bills/${ids.finalBillId}`, /Benjamin Santos/],
