@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
 import { createServer, type Server } from './core/server';
@@ -11,7 +12,7 @@ function setting(name: string): string {
 }
 
 // Deploying reads this file to learn the secrets, before it has loaded `.env` itself.
-process.loadEnvFile();
+if (existsSync('.env')) process.loadEnvFile();
 const hasApple = Boolean(process.env.SALUSALO_APPLE_KEY_ID);
 
 function connect(): Server {

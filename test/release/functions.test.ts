@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import { LOOPBACK, ports } from '@/dev/stack/place';
 import { billDoc } from '@/lib/bills/refs';
 import { createActor } from '../support/actors';
 import { setUpBill } from '../support/bills';
@@ -52,6 +53,9 @@ test('the built functions package', async (t) => {
   await run('npm ci --prefer-offline --no-audit', folder);
   const output = await run(`node run.cjs ${ana.uid} ${billId}`, folder, {
     GCLOUD_PROJECT: server.projectId,
+    // Deployed, these come from Secret Manager. Nothing here uses them.
+    SMTP_URL: `smtp://${LOOPBACK}:${ports.smtp}`,
+    APPLE_PRIVATE_KEY: 'unused',
   });
   const report = JSON.parse(output.split('\n').at(-1));
 
