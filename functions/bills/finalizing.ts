@@ -39,8 +39,6 @@ export const finalizeBill: Handler<'finalizeBill'> = (
 ) =>
   once(async (tx) => {
     const stored = await billRunBy(tx, billId, uid);
-    // A second tap, or a late copy of the first.
-    if (stored.state === 'final') return;
     if (stored.revision !== revision)
       refuse(
         'aborted',
@@ -51,12 +49,16 @@ export const finalizeBill: Handler<'finalizeBill'> = (
       tx.list(claimsOf(billId)),
       tx.get(groupDoc(stored.groupId)),
     ]);
-    const bill = withClaimers(stored, unseatedClaimers(stored, claims), group);
+    const isDraft = stored.state === 'draft';
+    const bill = isDraft
+      ? withClaimers(stored, unseatedClaimers(stored, claims), group)
+      : stored;
     const current = sharesOrRefusal(bill, claims);
     if (!isSame(current, shares))
       refuse(
         'aborted',
         'Claims changed after that preview. Check the new shares.',
       );
-    await makeFinal(tx, { uid, now }, bill, current);
+    // A second tap on the same preview changes nothing.
+    if (isDraft) await makeFinal(tx, { uid, now }, bill, current);
   });

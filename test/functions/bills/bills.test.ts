@@ -390,6 +390,10 @@ test('R07: a double tap and a late copy make one set of shares', async (t) => {
   });
   for (const tap of ['first', 'third'])
     await ana.send('finalizeBill', preview, tap);
+  await assert.rejects(
+    ana.send('finalizeBill', { ...preview, shares: { [ana.uid]: 1500_00 } }),
+    /Claims changed after that preview/,
+  );
   assert.deepEqual(await shares('state'), {
     Ana: 'received',
     Ben: 'marked_paid',
