@@ -1,14 +1,21 @@
 import { renameSync, writeFileSync } from 'node:fs';
+import pRetry from 'p-retry';
 import { HOUR } from '@/lib/time';
 import { clockOffset } from './localServer';
 import { clockFile, functionUrl } from './place';
 
 const MOST_SWEEPS = 48;
 
-export async function runSweep(): Promise<void> {
-  const response = await fetch(functionUrl('sweep'), { method: 'POST' });
-  if (!response.ok) throw new Error('The sweep failed: see the emulator log.');
-}
+// The emulator's one worker now and then hands a request to the wrong function.
+export const runSweep = () =>
+  pRetry(
+    async () => {
+      const response = await fetch(functionUrl('sweep'), { method: 'POST' });
+      if (!response.ok)
+        throw new Error('The sweep failed: see the emulator log.');
+    },
+    { retries: 2, minTimeout: 50 },
+  );
 
 export function setClockOffset(offset: number): void {
   // By rename, since the functions may be reading it.

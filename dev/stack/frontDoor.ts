@@ -7,17 +7,25 @@ import { functionUrl, listenHost, LOOPBACK, ports } from './place';
 export function openFrontDoor(port: number, { framed = false } = {}): void {
   createServer((request, response) => {
     const { method, headers, url } = request;
-    const onward = forward(
-      functionUrl('web') + url,
-      { method, headers, agent: false },
-      (answer) => {
-        if (framed) delete answer.headers['x-frame-options'];
-        answer.pipe(
-          response.writeHead(answer.statusCode ?? 502, answer.headers),
-        );
-      },
-    );
-    request.pipe(onward).on('error', () => response.destroy());
+    function send(triesLeft: number) {
+      const onward = forward(
+        functionUrl('web') + url,
+        { method, headers, agent: false },
+        (answer) => {
+          const { statusCode = 502 } = answer;
+          // The emulator's one worker now and then hands a request to the wrong function.
+          if (triesLeft > 0 && (statusCode === 400 || statusCode >= 500)) {
+            answer.resume();
+            send(triesLeft - 1).end();
+            return;
+          }
+          if (framed) delete answer.headers['x-frame-options'];
+          answer.pipe(response.writeHead(statusCode, answer.headers));
+        },
+      );
+      return onward.on('error', () => response.destroy());
+    }
+    request.pipe(send(method === 'GET' ? 2 : 0));
   }).listen(port, listenHost);
 }
 
