@@ -18,6 +18,9 @@ async function main([kind = '', ...args]: string[]) {
   for await (const result of trial(args)) console.log(JSON.stringify(result));
 }
 
+// A reader such as `head` may stop early.
+process.stdout.on('error', () => process.exit());
+
 main(process.argv.slice(2)).catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
