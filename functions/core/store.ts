@@ -86,13 +86,25 @@ function createTx(db: Firestore, transaction: Transaction): Tx {
   };
 }
 
+const MOST_ATTEMPTS = 8;
+const ABORTED = 10;
+
+// The SDK resends a query whose transaction lost a race, and does not know the emulator's answer to that as an abort.
+function retryIfAborted(error: Error): never {
+  const lostRace = error.message.includes('Transaction is invalid or closed');
+  throw lostRace ? Object.assign(error, { code: ABORTED }) : error;
+}
+
 /** Firestore, typed by the refs in `lib/`. */
 export function createStore(db: Firestore): Store {
   db.settings({ ignoreUndefinedProperties: true });
   return {
     ...createReader(db),
     transact: (work) =>
-      db.runTransaction((transaction) => work(createTx(db, transaction))),
+      db.runTransaction(
+        (transaction) => work(createTx(db, transaction)).catch(retryIfAborted),
+        { maxAttempts: MOST_ATTEMPTS },
+      ),
     count: async (ref) => (await toQuery(db, ref).count().get()).data().count,
     deleteTree: (ref) => db.recursiveDelete(db.doc(ref.path)),
     newId: () => db.collection('ids').doc().id,
