@@ -3,7 +3,8 @@
  * same declarations, and a test checks each query against the indexes.
  */
 
-export const FORMAT_VERSION = 1;
+/** Stored in each document as `v`. See docs/stored-data.md. */
+export const FORMAT_VERSION = 2;
 
 export type WithId<T> = T & { id: string };
 
@@ -55,3 +56,9 @@ export function docRef<T>(path: string, options?: RefOptions): DocRef<T> {
 export function queryRef<T>(path: string, options?: QueryOptions): QueryRef<T> {
   return { kind: 'query', path, ...options };
 }
+
+export const idOf = (documentPath: string) =>
+  documentPath.split('/').at(-1) ?? '';
+
+export const collectionOf = (documentPath: string) =>
+  documentPath.split('/').at(-2) ?? '';

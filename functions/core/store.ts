@@ -5,14 +5,19 @@ import type {
   Transaction,
   UpdateData,
 } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
+import { parseDocument } from '@/lib/collections';
 import {
   FORMAT_VERSION,
   type DocRef,
   type QueryRef,
   type WithId,
 } from '@/lib/refs';
+import { refuse } from '@/lib/refusal';
+import { ALL_COLLECTIONS, SKIPPED_IF_DAMAGED } from '../collections';
 
 export type Reader = {
+  /** Refuses a damaged document, which a caller would overwrite if it seemed absent. */
   get<T>(ref: DocRef<T>): Promise<WithId<T> | null>;
   getAll<T>(refs: DocRef<T>[]): Promise<(WithId<T> | null)[]>;
   list<T>(ref: QueryRef<T>): Promise<WithId<T>[]>;
@@ -33,8 +38,23 @@ export type Store = Reader & {
   newId(): string;
 };
 
-const contents = <T>(snapshot: DocumentSnapshot) =>
-  ({ ...snapshot.data(), id: snapshot.id }) as WithId<T>;
+function parse<T>(snapshot: DocumentSnapshot): WithId<T> | undefined {
+  const { path } = snapshot.ref;
+  const { document, problem } = parseDocument<T>(
+    path,
+    snapshot.data(),
+    ALL_COLLECTIONS,
+  );
+  if (!document)
+    logger.error('A stored document is damaged', { path, problem });
+  return document;
+}
+
+const refuseDamaged = () =>
+  refuse(
+    'failed-precondition',
+    'Something that this needs could not be read, so nothing was changed. Please contact support.',
+  );
 
 function toQuery(db: Firestore, ref: QueryRef<unknown>): Query {
   let query: Query = ref.anyParent
@@ -54,7 +74,7 @@ function createReader(db: Firestore, transaction?: Transaction): Reader {
       ? transaction.getAll(...docs)
       : db.getAll(...docs));
     return snapshots.map((snapshot) =>
-      snapshot.exists ? contents<T>(snapshot) : null,
+      snapshot.exists ? (parse<T>(snapshot) ?? refuseDamaged()) : null,
     );
   }
   return {
@@ -65,12 +85,18 @@ function createReader(db: Firestore, transaction?: Transaction): Reader {
       const { docs } = await (transaction
         ? transaction.get(query)
         : query.get());
-      return docs.map(contents<T>);
+      return docs.flatMap((snapshot) => {
+        const document = parse<T>(snapshot);
+        if (document) return [document];
+        const skipped =
+          !transaction || SKIPPED_IF_DAMAGED.has(snapshot.ref.parent.id);
+        return skipped ? [] : refuseDamaged();
+      });
     },
   };
 }
 
-function createTx(db: Firestore, transaction: Transaction): Tx {
+export function createTx(db: Firestore, transaction: Transaction): Tx {
   return {
     ...createReader(db, transaction),
     // `id` comes from the path, so a document that was read is stored without it.

@@ -1,0 +1,53 @@
+import { COLLECTIONS, type Schemas } from '@/lib/collections';
+import { deliverySchema } from '@/lib/notices/delivery';
+import { nudgeCountsSchema } from '@/lib/outings/nudges';
+import {
+  appleTokenSchema,
+  deletionSchema,
+  signInCodesSchema,
+  usageSchema,
+} from './account/refs';
+import { counterSchema, requestSchema } from './core/refs';
+import { departureSchema, storedInviteSchema } from './groups/refs';
+import { bookingContactSchema, bookingRequestSchema } from './outings/refs';
+import {
+  bundleStampSchema,
+  catalogueStateSchema,
+  packPartSchema,
+} from './places/refs';
+import { reportsSchema } from './reviews/refs';
+import { guestLinkSchema } from './settle/refs';
+
+/** What phones read, and what only the server does, by collection name. */
+export const ALL_COLLECTIONS: Schemas = {
+  ...COLLECTIONS,
+  appleTokens: appleTokenSchema,
+  bookingContacts: bookingContactSchema,
+  bookingRequests: bookingRequestSchema,
+  catalogue: catalogueStateSchema.or(bundleStampSchema),
+  counters: counterSchema,
+  deletions: deletionSchema,
+  deliveries: deliverySchema,
+  departures: departureSchema,
+  guestLinks: guestLinkSchema,
+  invites: storedInviteSchema,
+  nudges: nudgeCountsSchema,
+  requests: requestSchema,
+  reviewReports: reportsSchema,
+  searchPack: packPartSchema,
+  signInCodes: signInCodesSchema,
+  usage: usageSchema,
+};
+
+/**
+ * A transaction goes on without a damaged document in a list of these. In any
+ * other list it fails, since money added up from the rest would be wrong.
+ */
+export const SKIPPED_IF_DAMAGED = new Set([
+  'ballots',
+  'groups',
+  'plans',
+  'reviewed',
+  'reviews',
+  'rsvps',
+]);

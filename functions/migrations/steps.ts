@@ -1,0 +1,4 @@
+import type { MigrationStep } from './step';
+
+/** In order. Once released, a step is never changed or removed. */
+export const STEPS: MigrationStep[] = [];

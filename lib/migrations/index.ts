@@ -1,0 +1,21 @@
+import { z } from 'zod/v3';
+import type { Fields } from '../patch';
+import { FORMAT_VERSION } from '../refs';
+import { applyUpgrades, type Upgrade } from './upgrade';
+
+/** In order. Once released, an upgrade is never changed or removed. */
+export const UPGRADES: Upgrade[] = [];
+
+// Whatever has been parsed has lost its `v`, and is in today's format.
+const versioned = z.object({ v: z.number().default(FORMAT_VERSION) });
+
+/** A document, or an unsent change to one, brought from the format of its `v` to today's. */
+export function upgradeDocument(path: string, stored: unknown): Fields {
+  const from = versioned.parse(stored).v;
+  const { v, id, ...fields } = stored as Fields;
+  return applyUpgrades(
+    UPGRADES.filter(({ to }) => to > from),
+    path,
+    fields,
+  );
+}
