@@ -29,7 +29,7 @@ service cloud.firestore {
     function isOwnChange(uid, fields) {
       return isOwner(uid)
         && incoming().keys().hasOnly(fields.concat(['v', 'at']))
-        && incoming().v == 1
+        && incoming().v == 2
         && incoming().at is int
         && (resource == null || incoming().at >= resource.data.at);
     }

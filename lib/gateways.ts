@@ -1,13 +1,15 @@
+import { z } from 'zod/v3';
 import type { Instant } from './time';
 
 export type Clock = { now(): Instant };
 
-export type Mail = {
-  to: string;
-  subject: string;
-  text: string;
-  replyTo?: string;
-};
+export const mailSchema = z.object({
+  to: z.string(),
+  subject: z.string(),
+  text: z.string(),
+  replyTo: z.string().optional(),
+});
+export type Mail = z.infer<typeof mailSchema>;
 
 export type MailGateway = { send(mail: Mail): Promise<void> };
 

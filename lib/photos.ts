@@ -1,9 +1,17 @@
 import { z } from 'zod/v3';
 import { LIMITS } from './limits';
 import { docRef } from './refs';
+import { expiry } from './stored';
 
 /** A JPEG in base64, small enough for one Firestore document. */
-export type Photo = { jpeg: string; width: number; height: number };
+export const photoSchema = z.object({
+  jpeg: z.string(),
+  width: z.number(),
+  height: z.number(),
+  /** Set while it waits for its review to be posted. */
+  expiresAt: expiry.optional(),
+});
+export type Photo = z.infer<typeof photoSchema>;
 
 export type PhotoSize = 'full' | 'thumb';
 

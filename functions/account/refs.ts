@@ -1,28 +1,44 @@
-import type { SentCode } from '@/lib/account/signInCode';
+import { z } from 'zod/v3';
+import { sentCodeSchema } from '@/lib/account/signInCode';
 import { docRef, queryRef } from '@/lib/refs';
+import { expiry, instant } from '@/lib/stored';
 import { DAY, type Instant } from '@/lib/time';
 import { sha256 } from '../core/sha256';
 
-export type CodeAnswer = { link: string } | { problem: string };
+const codeAnswerSchema = z.union([
+  z.object({ link: z.string() }),
+  z.object({ problem: z.string() }),
+]);
+export type CodeAnswer = z.infer<typeof codeAnswerSchema>;
 
-type SignInCodes = {
-  codes: SentCode[];
+export const signInCodesSchema = z.object({
+  codes: z.array(sentCodeSchema),
   /** Given again to a copy of the same request, whose first reply was lost. */
-  lastTry?: { hash: string; at: Instant; answer: CodeAnswer };
-  expiresAt: Date;
-};
+  lastTry: z
+    .object({ hash: z.string(), at: instant, answer: codeAnswerSchema })
+    .optional(),
+  expiresAt: expiry,
+});
+type SignInCodes = z.infer<typeof signInCodesSchema>;
 
 export const signInCodesDoc = (email: string) =>
   docRef<SignInCodes>(`signInCodes/${sha256(email)}`);
 
+export const appleTokenSchema = z.object({ refreshToken: z.string() });
+type AppleToken = z.infer<typeof appleTokenSchema>;
+
 export const appleTokenDoc = (uid: string) =>
-  docRef<{ refreshToken: string }>(`appleTokens/${uid}`);
+  docRef<AppleToken>(`appleTokens/${uid}`);
 
 /**
  * A job while `dueAt` is set. It then stays until the account's last ID token
  * has expired, since the rules and commands refuse whoever has one of these.
  */
-type Deletion = { dueAt: Instant } | { dueAt: null; expiresAt: Date };
+export const deletionSchema = z.union([
+  z.object({ dueAt: instant }),
+  z.object({ dueAt: z.null(), expiresAt: expiry }),
+]);
+type Deletion = z.infer<typeof deletionSchema>;
 
 export const deletionDoc = (uid: string) =>
   docRef<Deletion>(`deletions/${uid}`);
@@ -45,5 +61,7 @@ export const plansCreatedOn = (day: Instant) => createdOn(day, 'plans', true);
 export const billsCreatedOn = (day: Instant) => createdOn(day, 'bills');
 export const reviewsCreatedOn = (day: Instant) => createdOn(day, 'reviews');
 
-export const usageDoc = (date: string) =>
-  docRef<Record<string, number>>(`usage/${date}`);
+export const usageSchema = z.record(z.number());
+type Usage = z.infer<typeof usageSchema>;
+
+export const usageDoc = (date: string) => docRef<Usage>(`usage/${date}`);

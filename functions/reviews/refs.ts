@@ -1,12 +1,14 @@
+import { z } from 'zod/v3';
 import { docRef, queryRef } from '@/lib/refs';
-import type { ReportReason } from '@/lib/reviews/review';
-import type { Instant } from '@/lib/time';
+import { REPORT_REASONS, type Reviewed } from '@/lib/reviews/review';
+import { instant } from '@/lib/stored';
 
 /** Every report on one review, under that review's id. */
-type Reports = {
-  reasonsByReader: Record<string, ReportReason>;
-  firstAt: Instant;
-};
+export const reportsSchema = z.object({
+  reasonsByReader: z.record(z.enum(REPORT_REASONS)),
+  firstAt: instant,
+});
+type Reports = z.infer<typeof reportsSchema>;
 
 export const reportsDoc = (reviewId: string) =>
   docRef<Reports>(`reviewReports/${reviewId}`);
@@ -15,6 +17,6 @@ export const allReports = () =>
   queryRef<Reports>('reviewReports', { orderBy: ['firstAt', 'asc'] });
 
 export const plansReviewedIn = (uid: string, reviewId: string) =>
-  queryRef<{ reviewId: string }>(`users/${uid}/reviewed`, {
+  queryRef<Reviewed>(`users/${uid}/reviewed`, {
     where: [['reviewId', '==', reviewId]],
   });

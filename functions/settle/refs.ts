@@ -1,3 +1,4 @@
+import { z } from 'zod/v3';
 import { docRef, queryRef } from '@/lib/refs';
 import type { PaymentCopy } from '@/lib/settle/payment';
 import type { Share } from '@/lib/settle/share';
@@ -14,11 +15,14 @@ export const paymentCopiesOf = (uid: string) =>
     where: [['ownerId', '==', uid]],
   });
 
+export const guestLinkSchema = z.object({ token: z.string() });
+type GuestLink = z.infer<typeof guestLinkSchema>;
+
 /** Under the guest's id, and apart from their share, which the whole group can read. */
 export const guestLinkDoc = (billId: string, dinerId: string) =>
-  docRef<{ token: string }>(`bills/${billId}/guestLinks/${dinerId}`);
+  docRef<GuestLink>(`bills/${billId}/guestLinks/${dinerId}`);
 
 export const guestLinksWith = (billId: string, token: string) =>
-  queryRef<{ token: string }>(`bills/${billId}/guestLinks`, {
+  queryRef<GuestLink>(`bills/${billId}/guestLinks`, {
     where: [['token', '==', token]],
   });

@@ -1,16 +1,19 @@
+import { z } from 'zod/v3';
 import { LIMITS } from '../limits';
 import { refuse } from '../refusal';
+import { instant } from '../stored';
 import { countOf } from '../text';
 import { HOUR, MINUTE, type Instant } from '../time';
 
-export type SentCode = {
-  requestId: string;
-  sentAt: Instant;
-  salt: string;
-  hash: string;
-  used: boolean;
-  triesLeft: number;
-};
+export const sentCodeSchema = z.object({
+  requestId: z.string(),
+  sentAt: instant,
+  salt: z.string(),
+  hash: z.string(),
+  used: z.boolean(),
+  triesLeft: z.number(),
+});
+export type SentCode = z.infer<typeof sentCodeSchema>;
 
 export const isUnexpired = (sentAt: Instant, now: Instant) =>
   now < sentAt + LIMITS.signInCodeMinutes * MINUTE;

@@ -1,8 +1,8 @@
+import { z } from 'zod/v3';
 import { lineField } from '../fields';
 import { FORMER_MEMBER } from '../groups/group';
-import type { NoticeKind } from '../notices/notice';
-import type { PaymentDetails } from '../settle/payment';
-import type { Instant } from '../time';
+import { paymentDetailsSchema } from '../settle/payment';
+import { instant } from '../stored';
 
 // A few letters, such as the Hangul filler, draw nothing.
 const VISIBLE_LETTER = /(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{N}]/u;
@@ -18,17 +18,18 @@ export const displayNameField = lineField('your name', 40)
   );
 
 /** Private to its owner. Its id is the Firebase Auth uid, and Auth holds the email. */
-export type User = {
-  displayName: string;
-  phone?: string | null;
-  /** Notices are on unless set to false here. */
-  notices?: Partial<Record<NoticeKind, boolean>>;
-  mailNotices?: boolean;
-  inboxSeenAt?: Instant;
-  payment?: PaymentDetails;
-  pushToken?: string | null;
+export const userSchema = z.object({
+  displayName: z.string(),
+  phone: z.string().nullish(),
+  /** By kind. Notices are on unless set to false here. */
+  notices: z.record(z.boolean()).optional(),
+  mailNotices: z.boolean().optional(),
+  inboxSeenAt: instant.optional(),
+  payment: paymentDetailsSchema.optional(),
+  pushToken: z.string().nullish(),
   /** Authors whose reviews this person does not want to see. */
-  blocked?: Record<string, boolean>;
-  createdAt: Instant;
-  at: Instant;
-};
+  blocked: z.record(z.boolean()).optional(),
+  createdAt: instant,
+  at: instant,
+});
+export type User = z.infer<typeof userSchema>;

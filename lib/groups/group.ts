@@ -1,5 +1,6 @@
+import { z } from 'zod/v3';
+import { instant } from '../stored';
 import { countOf } from '../text';
-import type { Instant } from '../time';
 import { tellApart } from './names';
 
 export const GROUP_TYPES = ['friends', 'family', 'office'] as const;
@@ -16,22 +17,24 @@ export const describeGroup = (type: GroupType, memberCount: number) =>
 
 export const FORMER_MEMBER = 'former member';
 
-export type Member = {
-  name: string;
-  role: 'organizer' | 'member';
-  joinedAt: Instant;
-};
+const memberSchema = z.object({
+  name: z.string(),
+  role: z.enum(['organizer', 'member']),
+  joinedAt: instant,
+});
+export type Member = z.infer<typeof memberSchema>;
 
-export type Group = {
-  name: string;
-  type: GroupType;
+export const groupSchema = z.object({
+  name: z.string(),
+  type: z.enum(GROUP_TYPES),
   /** In join order. The rules and queries read this list. */
-  memberIds: string[];
-  members: Record<string, Member>;
-  invite: { code: string; token: string };
-  createdBy: string;
-  createdAt: Instant;
-};
+  memberIds: z.array(z.string()),
+  members: z.record(memberSchema),
+  invite: z.object({ code: z.string(), token: z.string() }),
+  createdBy: z.string(),
+  createdAt: instant,
+});
+export type Group = z.infer<typeof groupSchema>;
 
 export type Roster = Pick<Group, 'memberIds' | 'members'>;
 

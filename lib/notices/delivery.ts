@@ -1,22 +1,33 @@
+import { z } from 'zod/v3';
 import type { User } from '../account/user';
-import type { Mail } from '../gateways';
+import { mailSchema, type Mail } from '../gateways';
+import { expiry, instant } from '../stored';
 import { HOUR, MINUTE, type Instant } from '../time';
-import { NOTICE_KINDS, type Notice } from './notice';
+import { NOTICE_KINDS, noticeSchema, type Notice } from './notice';
 import { afterQuietHours } from './quietHours';
 
 /** One person, by one route. */
-export type Target = { uid: string; by: 'push' | 'mail' };
+const targetSchema = z.object({
+  uid: z.string(),
+  by: z.enum(['push', 'mail']),
+});
+export type Target = z.infer<typeof targetSchema>;
 
 /** A notice with the targets that it has yet to reach, or one mail to an outsider. */
-export type Parcel = { notice: Notice; targets: Target[] } | { mail: Mail };
+const parcelSchema = z.union([
+  z.object({ notice: noticeSchema, targets: z.array(targetSchema) }),
+  z.object({ mail: mailSchema }),
+]);
+export type Parcel = z.infer<typeof parcelSchema>;
 
-export type Delivery = {
-  parcel: Parcel;
+export const deliverySchema = z.object({
+  parcel: parcelSchema,
   /** Nobody sends before this. Whoever starts sending moves it on, as a lease. */
-  dueAt: Instant;
-  tries: number;
-  expiresAt: Date;
-};
+  dueAt: instant,
+  tries: z.number(),
+  expiresAt: expiry,
+});
+export type Delivery = z.infer<typeof deliverySchema>;
 
 const RETRY_AFTER = [MINUTE, 5 * MINUTE, 30 * MINUTE, 2 * HOUR, 6 * HOUR];
 

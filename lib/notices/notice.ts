@@ -1,4 +1,5 @@
-import type { Instant } from '../time';
+import { z } from 'zod/v3';
+import { expiry, instant, keyOf } from '../stored';
 
 /** `mailed` kinds need action, so they also go by mail. */
 export const NOTICE_KINDS = {
@@ -15,14 +16,19 @@ export const NOTICE_KINDS = {
 export type NoticeKind = keyof typeof NOTICE_KINDS;
 
 /** Never names a person: a notice outlives the account of whoever caused it. */
-export type Notice = {
-  kind: NoticeKind;
-  title: string;
-  body: string;
+export const noticeSchema = z.object({
+  kind: keyOf(NOTICE_KINDS),
+  title: z.string(),
+  body: z.string(),
   /** The screen that it opens, as a link path. */
-  path: string;
+  path: z.string(),
   /** A push or mail that has not gone out by then is dropped. */
-  staleAt?: Instant;
-};
+  staleAt: instant.optional(),
+});
+export type Notice = z.infer<typeof noticeSchema>;
 
-export type InboxNotice = Notice & { createdAt: Instant; expiresAt: Date };
+export const inboxNoticeSchema = noticeSchema.extend({
+  createdAt: instant,
+  expiresAt: expiry,
+});
+export type InboxNotice = z.infer<typeof inboxNoticeSchema>;

@@ -1,3 +1,4 @@
+import { z } from 'zod/v3';
 import { afterQuietHours } from '../notices/quietHours';
 import type { Decision } from '../plans/plan';
 import { DAY, type Instant } from '../time';
@@ -5,7 +6,11 @@ import { DAY, type Instant } from '../time';
 const MOST_NUDGES = 3;
 
 /** How often each member has been nudged about one option. */
-export type NudgeCounts = { optionId: string; sent: Record<string, number> };
+export const nudgeCountsSchema = z.object({
+  optionId: z.string(),
+  sent: z.record(z.number()),
+});
+export type NudgeCounts = z.infer<typeof nudgeCountsSchema>;
 
 type Standing = {
   decision: Pick<Decision, 'optionId' | 'startsAt'>;

@@ -1,30 +1,38 @@
+import { z } from 'zod/v3';
 import { sum } from '../money';
 import type { Decision, Plan } from '../plans/plan';
 import type { WithId } from '../refs';
-import type { Instant } from '../time';
+import { instant } from '../stored';
 
-export type RsvpStatus = 'yes' | 'maybe' | 'no';
+const rsvpStatusSchema = z.enum(['yes', 'maybe', 'no']);
+export type RsvpStatus = z.infer<typeof rsvpStatusSchema>;
 
-export type Rsvp = {
-  status: RsvpStatus;
-  guests: number;
-  optionId: string;
-  at: Instant;
-};
+export const rsvpSchema = z.object({
+  status: rsvpStatusSchema,
+  guests: z.number(),
+  optionId: z.string(),
+  at: instant,
+});
+export type Rsvp = z.infer<typeof rsvpSchema>;
 
 /** Someone with no account, added by the organizer. */
-export type NamedGuest = { id: string; name: string };
+export const namedGuestSchema = z.object({ id: z.string(), name: z.string() });
+export type NamedGuest = z.infer<typeof namedGuestSchema>;
 
-export type Party = { partySize: number; note: string };
+const partySchema = z.object({ partySize: z.number(), note: z.string() });
+export type Party = z.infer<typeof partySchema>;
 
-export type Booking = Party & {
-  status: 'requested' | 'confirmed' | 'declined' | 'manual' | 'withdrawn';
-  updatedAt: Instant;
+export const bookingSchema = partySchema.extend({
+  status: z.enum(['requested', 'confirmed', 'declined', 'manual', 'withdrawn']),
+  updatedAt: instant,
   /** Set when the restaurant was asked. `id` is a hash of its newest reply link. */
-  request?: { id: string; reference: string };
+  request: z.object({ id: z.string(), reference: z.string() }).optional(),
   /** Asked of a confirmed table, which stands unless the restaurant agrees. */
-  change?: Party & { status: 'requested' | 'declined' };
-};
+  change: partySchema
+    .extend({ status: z.enum(['requested', 'declined']) })
+    .optional(),
+});
+export type Booking = z.infer<typeof bookingSchema>;
 
 /** Decided, and neither over nor cancelled: it takes RSVPs and a booking. */
 export const isUpcoming = (plan: Plan): plan is Plan & { decision: Decision } =>

@@ -1,8 +1,14 @@
+import { z } from 'zod/v3';
+
 export const BUDGET_TIERS = [1, 2, 3, 4] as const;
 
 export type BudgetTier = (typeof BUDGET_TIERS)[number];
 
-export type Budget = { tier: BudgetTier; estimated: boolean };
+export const budgetSchema = z.object({
+  tier: z.union([z.literal(1), z.literal(2), z.literal(3), z.literal(4)]),
+  estimated: z.boolean(),
+});
+export type Budget = z.infer<typeof budgetSchema>;
 
 /** For one diner. */
 export const BUDGET_RANGES: Record<BudgetTier, string> = {

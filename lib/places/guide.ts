@@ -1,3 +1,5 @@
+import { z } from 'zod/v3';
+
 export const GUIDE_NAME = 'Michelin Guide';
 
 export const GUIDE_YEAR = 2026;
@@ -22,6 +24,11 @@ export const GUIDE_TIER_LABELS: Record<GuideTier, string> = {
   selected: 'Guide pick',
 };
 
-export type GuidePick = { tier: GuideTier; year: number; url: string };
+export const guidePickSchema = z.object({
+  tier: z.enum(GUIDE_TIERS),
+  year: z.number(),
+  url: z.string(),
+});
+export type GuidePick = z.infer<typeof guidePickSchema>;
 
 export const isStarred = (tier: GuideTier) => tier.startsWith('star');

@@ -1,10 +1,11 @@
-import type { ReviewSummary } from '../reviews/summary';
-import type { Instant } from '../time';
-import type { Area } from './areas';
-import type { Budget } from './budget';
-import { CUISINE_LABELS, type Cuisine } from './cuisines';
-import type { Diet } from './diets';
-import type { GuidePick } from './guide';
+import { z } from 'zod/v3';
+import { reviewSummarySchema } from '../reviews/summary';
+import { instant, keyOf } from '../stored';
+import { AREA_LABELS } from './areas';
+import { budgetSchema } from './budget';
+import { CUISINE_LABELS } from './cuisines';
+import { DIETS } from './diets';
+import { guidePickSchema } from './guide';
 
 export const VENUE_LABELS = {
   restaurant: 'Restaurant',
@@ -16,41 +17,43 @@ export const VENUE_LABELS = {
 export type Venue = keyof typeof VENUE_LABELS;
 
 /** What the sources say of a place. Null is "not listed". */
-export type PlaceFacts = {
-  name: string;
+const placeFactsSchema = z.object({
+  name: z.string(),
   /** The district, or else the city, as people read it. */
-  area: string;
+  area: z.string(),
   /** Every district that holds it, smallest first, then its city. */
-  areas: Area[];
-  address: string | null;
-  lat: number;
-  lng: number;
-  venue: Venue;
-  cuisines: Cuisine[];
+  areas: z.array(keyOf(AREA_LABELS)),
+  address: z.string().nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  venue: keyOf(VENUE_LABELS),
+  cuisines: z.array(keyOf(CUISINE_LABELS)),
   /** A source's own words for the food, such as "ramen". */
-  serves: string[];
-  budget: Budget | null;
+  serves: z.array(z.string()),
+  budget: budgetSchema.nullable(),
   /** False where a source says no. */
-  diets: Partial<Record<Diet, boolean>>;
+  diets: z.record(z.enum(DIETS), z.boolean()),
   /** In OpenStreetMap's notation. */
-  hours: string | null;
-  seats: number | null;
-  phone: string | null;
-  website: string | null;
-  guide: GuidePick | null;
+  hours: z.string().nullable(),
+  seats: z.number().nullable(),
+  phone: z.string().nullable(),
+  website: z.string().nullable(),
+  guide: guidePickSchema.nullable(),
   /** Its OpenStreetMap records, such as `node/123`. */
-  osmIds: string[];
-};
+  osmIds: z.array(z.string()),
+});
+export type PlaceFacts = z.infer<typeof placeFactsSchema>;
 
-export type Restaurant = PlaceFacts & {
-  bookingMode: 'request' | 'phone';
-  reviews: ReviewSummary;
+export const restaurantSchema = placeFactsSchema.extend({
+  bookingMode: z.enum(['request', 'phone']),
+  reviews: reviewSummarySchema,
   /**
    * Set by every write but an import, so that search can fetch only what
    * changed. An import reaches search as a new edition of the packed index.
    */
-  updatedAt: Instant;
-};
+  updatedAt: instant,
+});
+export type Restaurant = z.infer<typeof restaurantSchema>;
 
 /** "Japanese · BGC" */
 export function describePlace({

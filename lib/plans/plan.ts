@@ -1,77 +1,98 @@
-import type { Booking, NamedGuest } from '../outings/outing';
+import { z } from 'zod/v3';
+import { bookingSchema, namedGuestSchema } from '../outings/outing';
 import type { WithId } from '../refs';
-import type { Attendance } from '../reviews/attendance';
-import { HOUR, type Instant } from '../time';
+import { attendanceSchema } from '../reviews/attendance';
+import { instant } from '../stored';
+import { HOUR } from '../time';
 
 export const OUTING_LASTS = 3 * HOUR;
 
 export type PlanKey = { groupId: string; planId: string };
 
-export type PlanState = 'voting' | 'decided' | 'booked' | 'done' | 'cancelled';
+const planStateSchema = z.enum([
+  'voting',
+  'decided',
+  'booked',
+  'done',
+  'cancelled',
+]);
+export type PlanState = z.infer<typeof planStateSchema>;
 
 /** An id is never used again, so a vote cannot pass to a later proposal. */
-export type Proposal = { id: string; addedBy: string; addedAt: Instant };
+const proposalSchema = z.object({
+  id: z.string(),
+  addedBy: z.string(),
+  addedAt: instant,
+});
+export type Proposal = z.infer<typeof proposalSchema>;
 
 /** Carries the facts that an outing needs, so that they are there offline. */
-export type PlanRestaurant = Proposal & {
-  name: string;
+const planRestaurantSchema = proposalSchema.extend({
+  name: z.string(),
   /** Null for a place proposed by name. */
-  listing: {
-    restaurantId: string;
-    area: string;
-    address: string | null;
-    lat: number;
-    lng: number;
-  } | null;
-};
+  listing: z
+    .object({
+      restaurantId: z.string(),
+      area: z.string(),
+      address: z.string().nullable(),
+      lat: z.number(),
+      lng: z.number(),
+    })
+    .nullable(),
+});
+export type PlanRestaurant = z.infer<typeof planRestaurantSchema>;
 
-export type PlanDate = Proposal & { startsAt: Instant };
+const planDateSchema = proposalSchema.extend({ startsAt: instant });
+export type PlanDate = z.infer<typeof planDateSchema>;
 
-export type Decision = {
-  optionId: string;
-  restaurant: PlanRestaurant;
-  startsAt: Instant;
-  how: 'closed' | 'deadline' | 'picked';
-  tallies: Record<string, number>;
-  decidedAt: Instant;
-};
+const decisionSchema = z.object({
+  optionId: z.string(),
+  restaurant: planRestaurantSchema,
+  startsAt: instant,
+  how: z.enum(['closed', 'deadline', 'picked']),
+  tallies: z.record(z.number()),
+  decidedAt: instant,
+});
+export type Decision = z.infer<typeof decisionSchema>;
 
-export type Plan = {
-  groupId: string;
-  title: string;
-  organizerId: string;
-  state: PlanState;
+export const planSchema = z.object({
+  groupId: z.string(),
+  title: z.string(),
+  organizerId: z.string(),
+  state: planStateSchema,
   /** Neither done nor cancelled. */
-  open: boolean;
-  voteDeadline: Instant;
+  open: z.boolean(),
+  voteDeadline: instant,
   /** The deadline gave no winner, and the organizer has been asked to pick or extend. */
-  awaitingPick?: boolean;
+  awaitingPick: z.boolean().optional(),
   /** The organizer has been told that everyone has answered. */
-  allAnswered?: boolean;
+  allAnswered: z.boolean().optional(),
   /** In the order added. */
-  restaurants: PlanRestaurant[];
-  dates: PlanDate[];
-  decision: Decision | null;
-  booking: Booking | null;
-  namedGuests: NamedGuest[];
-  attendance: Record<string, Attendance>;
+  restaurants: z.array(planRestaurantSchema),
+  dates: z.array(planDateSchema),
+  decision: decisionSchema.nullable(),
+  booking: bookingSchema.nullable(),
+  namedGuests: z.array(namedGuestSchema),
+  attendance: z.record(attendanceSchema),
   /** When the sweep must next move this plan on. */
-  dueAt: Instant | null;
+  dueAt: instant.nullable(),
   /** When the sweep must next look for pending RSVPs. */
-  nudgeAt: Instant | null;
+  nudgeAt: instant.nullable(),
   /** Grows with each change of state. */
-  revision: number;
-  createdAt: Instant;
-};
+  revision: z.number(),
+  createdAt: instant,
+});
+export type Plan = z.infer<typeof planSchema>;
 
-export type Ballot = {
-  votes?: Record<string, boolean>;
+export const ballotSchema = z.object({
+  votes: z.record(z.boolean()).optional(),
   /** "None of these work". */
-  none?: boolean;
+  none: z.boolean().optional(),
   /** Proposals added after this are new to the voter. */
-  seenAt?: Instant;
-  at: Instant;
-};
+  seenAt: instant.optional(),
+  at: instant,
+});
+export type Ballot = z.infer<typeof ballotSchema>;
 
 export const keyOfPlan = ({ groupId, id }: WithId<Plan>): PlanKey => ({
   groupId,

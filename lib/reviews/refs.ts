@@ -1,5 +1,5 @@
 import { docRef, queryRef } from '../refs';
-import type { Review } from './review';
+import type { Review, Reviewed } from './review';
 
 export const reviewDoc = (reviewId: string) =>
   docRef<Review>(`reviews/${reviewId}`);
@@ -26,4 +26,4 @@ export const reviewsBy = (uid: string, limit?: number) =>
 
 /** The only tie between a plan and a review, which its author alone can read. */
 export const reviewedDoc = (uid: string, planId: string) =>
-  docRef<{ reviewId: string }>(`users/${uid}/reviewed/${planId}`);
+  docRef<Reviewed>(`users/${uid}/reviewed/${planId}`);

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import { idField, textField } from '../fields';
 import { LIMITS } from '../limits';
 import { DIETS } from '../places/diets';
+import { instant } from '../stored';
 import { tidyLine } from '../text';
 import type { Instant } from '../time';
 
@@ -39,16 +40,26 @@ export const opinionFields = z.object({
 export type Opinion = z.output<typeof opinionFields>;
 
 /** Any signed-in person can read this, so it says nothing of the plan or the group. */
-export type Review = Opinion & {
-  restaurantId: string;
-  authorId: string;
-  authorName: string;
-  hasPhotos: boolean;
-  createdAt: Instant;
-  editedAt: Instant | null;
-  editableUntil: Instant;
-  revision: number;
-};
+export const reviewSchema = z.object({
+  food: z.number(),
+  ambience: z.number(),
+  service: z.number(),
+  text: z.string(),
+  diets: z.array(z.enum(DIETS)),
+  photoIds: z.array(z.string()),
+  restaurantId: z.string(),
+  authorId: z.string(),
+  authorName: z.string(),
+  hasPhotos: z.boolean(),
+  createdAt: instant,
+  editedAt: instant.nullable(),
+  editableUntil: instant,
+  revision: z.number(),
+});
+export type Review = z.infer<typeof reviewSchema>;
+
+export const reviewedSchema = z.object({ reviewId: z.string() });
+export type Reviewed = z.infer<typeof reviewedSchema>;
 
 export const isEditable = (review: Review, now: Instant) =>
   now <= review.editableUntil;

@@ -1,5 +1,5 @@
-import type { PhotoKey } from '../photos';
-import type { Diet } from '../places/diets';
+import { z } from 'zod/v3';
+import { DIETS } from '../places/diets';
 import type { Opinion } from './review';
 
 export const ASPECTS = ['food', 'ambience', 'service'] as const;
@@ -13,13 +13,24 @@ export const ASPECT_LABELS: Record<Aspect, string> = {
 };
 
 /** Kept on a restaurant. Whole stars are summed, so that averages never drift. */
-export type ReviewSummary = {
-  count: number;
-  stars: Record<Aspect, number>;
+export const reviewSummarySchema = z.object({
+  count: z.number(),
+  stars: z.object({
+    food: z.number(),
+    ambience: z.number(),
+    service: z.number(),
+  }),
   /** How many verified diners ticked each diet. */
-  diets: Partial<Record<Diet, number>>;
-  cover: (PhotoKey & { authorId: string }) | null;
-};
+  diets: z.record(z.enum(DIETS), z.number()),
+  cover: z
+    .object({
+      parentPath: z.string(),
+      photoId: z.string(),
+      authorId: z.string(),
+    })
+    .nullable(),
+});
+export type ReviewSummary = z.infer<typeof reviewSummarySchema>;
 
 export const NO_REVIEWS: ReviewSummary = {
   count: 0,

@@ -1,22 +1,25 @@
+import { z } from 'zod/v3';
 import type { Bill } from '../bills/bill';
 import { formatAmount, type Centavos } from '../money';
 import type { PhotoKey } from '../photos';
 
-export type PaymentDetails = {
-  gcash?: string | null;
-  maya?: string | null;
-  bankName?: string | null;
-  bankAccount?: string | null;
-  accountName?: string | null;
-};
+export const paymentDetailsSchema = z.object({
+  gcash: z.string().nullish(),
+  maya: z.string().nullish(),
+  bankName: z.string().nullish(),
+  bankAccount: z.string().nullish(),
+  accountName: z.string().nullish(),
+});
+export type PaymentDetails = z.infer<typeof paymentDetailsSchema>;
 
 /** The payer's details as the people on a bill see them. */
-export type PaymentCopy = {
-  billId: string;
-  ownerId: string;
-  details: PaymentDetails;
-  hasQr: boolean;
-};
+export const paymentCopySchema = z.object({
+  billId: z.string(),
+  ownerId: z.string(),
+  details: paymentDetailsSchema,
+  hasQr: z.boolean(),
+});
+export type PaymentCopy = z.infer<typeof paymentCopySchema>;
 
 export const isPayerConfirmed = (bill: Bill) =>
   bill.confirmedPayerId === bill.payerId;

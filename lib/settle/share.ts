@@ -1,38 +1,44 @@
+import { z } from 'zod/v3';
 import { FORMER_MEMBER } from '../groups/group';
 import { sum, type Centavos } from '../money';
+import { centavos } from '../stored';
 
 /** Money that changed hands: from the diner to the payer or, when negative, back. */
-export type Payment = {
-  amount: Centavos;
+const paymentSchema = z.object({
+  amount: centavos,
   /** Its sender said "I paid". Cash that the receiver marked has no such word. */
-  marked: boolean;
-  received: boolean;
-};
+  marked: z.boolean(),
+  received: z.boolean(),
+});
+export type Payment = z.infer<typeof paymentSchema>;
 
 /** One diner's account with the payer of a bill. It outlasts a reopening. */
-export type Ledger = {
-  billId: string;
-  billTitle: string;
-  payerId: string;
-  dinerId: string;
+const ledgerSchema = z.object({
+  billId: z.string(),
+  billTitle: z.string(),
+  payerId: z.string(),
+  dinerId: z.string(),
   /** For a diner who paid and was then taken off the bill. */
-  name: string;
-  guest: boolean;
+  name: z.string(),
+  guest: z.boolean(),
   /** Those of the diner and the payer who have an account, and so can act and be told. */
-  accountIds: string[];
-  amount: Centavos;
-  payments: Payment[];
-  revision: number;
-};
+  accountIds: z.array(z.string()),
+  amount: centavos,
+  payments: z.array(paymentSchema),
+  revision: z.number(),
+});
+export type Ledger = z.infer<typeof ledgerSchema>;
 
-type ShareState = 'owed' | 'marked_paid' | 'received';
+const shareStateSchema = z.enum(['owed', 'marked_paid', 'received']);
+type ShareState = z.infer<typeof shareStateSchema>;
 
 /** A ledger as it is stored, under the diner's id. */
-export type Share = Ledger & {
-  state: ShareState;
+export const shareSchema = ledgerSchema.extend({
+  state: shareStateSchema,
   /** The accounts for which this is still open money. */
-  openFor: string[];
-};
+  openFor: z.array(z.string()),
+});
+export type Share = z.infer<typeof shareSchema>;
 
 export const totalOf = (payments: Payment[]) =>
   sum(payments.map(({ amount }) => amount));

@@ -12,7 +12,7 @@ const SIGNED_IN = ['stranger', ...MEMBERS_AND_DINERS];
 
 const readBy = (actors) => ({ get: actors, list: actors });
 const ownDocument = (fields) => ({
-  data: { v: 1, at: 1, ...fields },
+  data: { v: 2, at: 1, ...fields },
   create: OWNER,
   update: OWNER,
 });
@@ -73,7 +73,7 @@ test('every collection × actor × operation', async (t) => {
   const { as, store } = await openWorld(t);
   for (const [
     path,
-    { data = WORLD[path] ?? { v: 1 }, ...expected },
+    { data = WORLD[path] ?? { v: 2 }, ...expected },
   ] of Object.entries(TABLE)) {
     await t.test(path, async () => {
       const operations = {

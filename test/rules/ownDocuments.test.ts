@@ -66,7 +66,7 @@ const REFUSED = {
     'users/owner',
     { ...PROFILE, payment: { gcash: '\u202E09171234567' } },
   ],
-  'another format version': ['users/owner', { ...PROFILE, v: 2 }],
+  'another format version': ['users/owner', { ...PROFILE, v: 1 }],
   'the profile of a deleted account': ['users/stranger', PROFILE],
   'a weighted vote': [ballotOn('voting'), { votes: { a: 5 } }],
   'a ballot with another field': [ballotOn('voting'), { ...BALLOT, weight: 2 }],
@@ -105,7 +105,7 @@ test("what one may write in one's own documents", async (t) => {
     'groups/g/plans/cancelled': planIn('cancelled'),
     'bills/final': { ...WORLD['bills/draft'], state: 'final' },
     'deletions/stranger': { dueAt: null },
-    [ballotOn('voting', 'member')]: { v: 1, at: 11 },
+    [ballotOn('voting', 'member')]: { v: 2, at: 11 },
   });
   for (const [verdict, cases] of [
     ['allows', ALLOWED],
@@ -115,7 +115,7 @@ test("what one may write in one's own documents", async (t) => {
       await t.test(`${verdict} ${name}`, async () => {
         const write = as[path.split('/').at(-1)]
           .doc(path)
-          .set({ v: 1, at: 10, ...fields });
+          .set({ v: 2, at: 10, ...fields });
         assert.equal(await isAllowed(write), verdict === 'allows');
       });
     }

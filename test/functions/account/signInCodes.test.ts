@@ -121,7 +121,9 @@ test('a network gets 600 codes an hour', async (t) => {
   const { server, ask } = setUp(t);
   const counter = docRef(`counters/${sha256('sign-in-from:127.0.0.1')}`);
   const uses = Array(599).fill(server.clock.now());
-  await server.store.transact(async (tx) => tx.set(counter, { uses }));
+  await server.store.transact(async (tx) =>
+    tx.set(counter, { uses, expiresAt: new Date() }),
+  );
   await ask();
   await assert.rejects(ask('ben@example.com'), /600 codes an hour/);
   server.advance(HOUR);

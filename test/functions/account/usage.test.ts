@@ -25,7 +25,6 @@ test('usage is one document of totals for each Manila day, with nothing else in 
   await sweep(server);
   assert.deepEqual(await monday(), {
     id: '2027-02-01',
-    v: 1,
     accounts: 2,
     groups: 1,
     plans: 1,

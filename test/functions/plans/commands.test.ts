@@ -469,7 +469,7 @@ test('close, pick, two sweeps and a last vote give one result and one notice eac
     setDoc(doc(phone, ballotDoc(key, carla.uid).path), {
       votes,
       at: Date.now(),
-      v: 1,
+      v: 2,
     });
   const [x, y] = ['X', 'Y'].map((name) => optionId(name, date));
   await vote(ben, ['Y', date]);

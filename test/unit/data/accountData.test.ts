@@ -137,7 +137,7 @@ for (const [when, held, expected] of [
   ['says why', null, [CLOSED]],
   [
     'is silent when the server already holds it',
-    { votes: { a: true }, at: 5, v: 1 },
+    { votes: { a: true }, at: 5, v: 2 },
     [],
   ],
   [
