@@ -16,10 +16,10 @@ function WithProfile() {
 }
 
 export function SignedIn() {
-  const { outbox } = useSession();
+  const { queue } = useSession();
   useEffect(
-    () => outbox.subscribe(({ problem }) => problem && toastProblem(problem)),
-    [outbox],
+    () => queue.subscribe(({ problem }) => problem && toastProblem(problem)),
+    [queue],
   );
   useEffect(() => keepAppOffline(), []);
   return (

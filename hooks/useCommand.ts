@@ -1,10 +1,19 @@
-import { useRef, useState } from 'react';
+import {
+  useIsMutating,
+  useMutation,
+  useQueryClient,
+  type MutationState,
+} from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
+import { useId } from 'react';
 import type { CommandInput, CommandName, CommandOutput } from '@/lib/commands';
 import { newRequestId, sendCommand } from '@/services/commands';
 import { describeError } from '@/utils/describeError';
-import { toastProblem } from '@/utils/toasts';
+import { toastError } from '@/utils/toasts';
 
 type Outcome<T> = { ok: true; reply: T } | { ok: false; error?: unknown };
+
+type Request<Input = unknown> = { input: Input; requestId: string };
 
 /**
  * Runs a server command and never throws. A failure is shown as a toast or,
@@ -14,36 +23,42 @@ export function useCommand<N extends CommandName>(
   name: N,
   { inline = false } = {},
 ) {
-  const [running, setRunning] = useState(0);
-  const [problem, setProblem] = useState<string | null>(null);
-  const inFlight = useRef(new Set<string>());
-  const unanswered = useRef<{ asked: string; requestId: string } | null>(null);
+  const mutations = useQueryClient().getMutationCache();
+  const mutationKey = [name, useId()];
+  const { mutateAsync, error } = useMutation({
+    mutationKey,
+    mutationFn: ({ input, requestId }: Request<CommandInput<N>>) =>
+      sendCommand(name, input, requestId),
+    onError: inline ? undefined : toastError,
+    // Offline it should fail and say so, not wait.
+    networkMode: 'always',
+  });
 
   async function run(
     input: CommandInput<N>,
   ): Promise<Outcome<CommandOutput<N>>> {
-    const asked = JSON.stringify(input);
-    if (inFlight.current.has(asked)) return { ok: false };
-    // Asking again after a failure is the same request: its first copy may have got through.
-    const requestId =
-      unanswered.current?.asked === asked
-        ? unanswered.current.requestId
-        : newRequestId();
-    unanswered.current = null;
-    inFlight.current.add(asked);
-    setRunning((count) => count + 1);
-    setProblem(null);
+    const earlier = mutations
+      .findAll({ mutationKey: [name] })
+      .map(({ state }) => state as MutationState<unknown, Error, Request>);
+    const same = earlier.filter(({ variables }) =>
+      isEqual(variables?.input, input),
+    );
+    if (same.some(({ status }) => status === 'pending')) return { ok: false };
+    // Asking again after a failure, from any screen, is the same request: its first copy may have got through.
+    const failed = same.find(
+      (each) => each === earlier.at(-1) && each.status === 'error',
+    );
+    const requestId = failed?.variables?.requestId ?? newRequestId();
     try {
-      return { ok: true, reply: await sendCommand(name, input, requestId) };
+      return { ok: true, reply: await mutateAsync({ input, requestId }) };
     } catch (error) {
-      unanswered.current = { asked, requestId };
-      (inline ? setProblem : toastProblem)(describeError(error));
       return { ok: false, error };
-    } finally {
-      inFlight.current.delete(asked);
-      setRunning((count) => count - 1);
     }
   }
 
-  return { run, busy: running > 0, problem };
+  return {
+    run,
+    busy: useIsMutating({ mutationKey }) > 0,
+    problem: inline && error ? describeError(error) : null,
+  };
 }

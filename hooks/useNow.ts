@@ -1,13 +1,18 @@
 import { useEffect, useState } from 'react';
 import type { Instant } from '@/lib/time';
-import { backend } from '@/services/backend';
+import { serverNow, skew } from '@/services/serverClock';
 
-/** The time, refreshed this often. */
+/** The time by the server's clock, refreshed this often. */
 export function useNow(everyMs = 15_000): Instant {
-  const [now, setNow] = useState(() => backend().clock.now());
+  const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(backend().clock.now()), everyMs);
-    return () => clearInterval(timer);
+    const refresh = () => setNow(serverNow());
+    const timer = setInterval(refresh, everyMs);
+    const stopFollowing = skew.subscribe(refresh);
+    return () => {
+      clearInterval(timer);
+      stopFollowing();
+    };
   }, [everyMs]);
   return now;
 }

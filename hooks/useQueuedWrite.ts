@@ -1,32 +1,43 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { applyPatch, type Patch } from '@/lib/patch';
+import type { Failure } from '@/lib/queuedChange';
 import type { DocRef } from '@/lib/refs';
-import { toastProblem } from '@/utils/toasts';
+import { useFailedChanges } from './useFailedChanges';
+import { useQueue, warnOfUnsavedQueue } from './useQueue';
 import { useSession } from './useSession';
 
 /**
- * Changes one's own document through the outbox. `pending` holds the fields
- * that the server has yet to confirm, or is null.
+ * Changes one's own document through the queue. `pending` holds the fields that
+ * the server has yet to confirm, or is null.
  */
 export function useQueuedWrite<T extends { at: number }>(
   ref: DocRef<T>,
   ifRefused: string,
 ) {
-  const { outbox, queue } = useSession();
-  const changes = useSyncExternalStore(outbox.subscribe, outbox.changes);
-  const pending = useMemo(() => {
-    const own = changes.filter(({ path }) => path === ref.path);
-    return own.length > 0
-      ? (own.map(({ fields }) => fields).reduce(applyPatch, {}) as Patch<T>)
-      : null;
-  }, [changes, ref.path]);
+  const session = useSession();
+  const failed = useFailedChanges(ref);
+  const waiting = useQueue((state) =>
+    state.waiting
+      .filter((change) => change.kind === 'write')
+      .filter(({ path }) => path === ref.path),
+  );
 
-  const write = (patch: Patch<Omit<T, 'at'>>) =>
-    void queue(ref, patch, ifRefused).catch(() =>
-      toastProblem(
-        'This device is out of space. Keep the app open until your change is sent.',
-      ),
-    );
+  const pending = useMemo(
+    () =>
+      waiting.length > 0
+        ? (waiting
+            .map(({ fields, at }) => ({ ...fields, at }))
+            .reduce(applyPatch, {}) as Patch<T>)
+        : null,
+    [waiting],
+  );
 
-  return { write, pending };
+  function write(patch: Patch<Omit<T, 'at'>>) {
+    if (Object.keys(patch).length > 0)
+      session.write(ref, patch, ifRefused).catch(warnOfUnsavedQueue);
+  }
+
+  // Nothing lies under an own document but its writes.
+  const failures = failed as Failure[] as (Failure & { fields: Patch<T> })[];
+  return { write, pending, failures };
 }

@@ -1,10 +1,12 @@
 import { initializeFirestore } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { backend } from './backend';
+import { sendCommand } from './commands';
 import { online } from './connection';
-import { openAccountData } from './data/accountData';
+import { openAccountData, type QueueableCommand } from './data/accountData';
 import { createDatabase } from './data/database';
 import { beginLaunch } from './launch';
+import { serverNow } from './serverClock';
 import type { Identity, Session } from './session';
 import { storage } from './storage';
 
@@ -26,6 +28,10 @@ export function openSession({ uid, email }: Identity): Session {
       storage,
       launch: beginLaunch(),
       online,
+      now: serverNow,
+      // The server checks the name and the input again.
+      sendCommand: ({ name, input, id }) =>
+        sendCommand(name as QueueableCommand, input as never, id),
     }),
     email,
   };

@@ -1,5 +1,6 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
+import { z } from 'zod/v3';
 import { APP_SCHEME, appLinkPath } from '@/lib/paths';
 import { savedValue } from './savedValue';
 
@@ -7,7 +8,7 @@ import { savedValue } from './savedValue';
  * The path of the last app link that was opened and not yet dealt with. It belongs
  * to no account, so it outlasts sign-in, the lock and a restart.
  */
-export const openedLink = savedValue<string>('openedLink');
+export const openedLink = savedValue('openedLink', z.string());
 
 function keep(url: string | null) {
   const path = url && appLinkPath(url);

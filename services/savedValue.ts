@@ -1,22 +1,32 @@
+import { z } from 'zod/v3';
+import { logError } from '@/lib/log';
 import { createSignal, type Signal } from '@/lib/signal';
+import { readStored, type Schema } from './data/storedJson';
 import { storage } from './storage';
 
+/** Undefined while it loads, and null when there is none. */
+export type SavedValue<T> = Signal<T | null | undefined>;
+
 /**
- * A JSON value that survives a restart: undefined while it loads, null when there
- * is none. A key that starts with `uid:` is erased when that account signs out.
+ * A JSON value that survives a restart. One that fails its schema reads as none.
+ * A key that starts with `uid:` is erased with that account.
  */
-export function savedValue<T>(key: string): Signal<T | null | undefined> {
+export function savedValue<T>(
+  key: string,
+  schema: Schema<T> = z.any(),
+): SavedValue<T> {
   const signal = createSignal<T | null | undefined>(undefined);
-  void storage.getItem(key).then((text) => {
-    if (signal.get() === undefined) signal.set(JSON.parse(text ?? 'null'));
+  void readStored(storage, key, schema).then((value) => {
+    if (signal.get() === undefined) signal.set(value);
   });
   return {
     ...signal,
     set(value = null) {
       signal.set(value);
-      void (value === null
-        ? storage.removeItem(key)
-        : storage.setItem(key, JSON.stringify(value)));
+      (value === null
+        ? storage.multiRemove([key])
+        : storage.setItem(key, JSON.stringify(value))
+      ).catch((error) => logError('Could not save a value', error));
     },
   };
 }

@@ -12,16 +12,16 @@ const PATIENCE_MS = 5000;
 /** Lets the sign-in screen say so. */
 export const accountWasDeleted = createSignal(false);
 
-function clearPushToken({ uid, outbox, queue }: Session): Promise<void> {
+function clearPushToken({ uid, queue, write }: Session): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, PATIENCE_MS);
-    outbox.subscribe(() => {
-      if (outbox.changes().length > 0) return;
+    queue.subscribe(() => {
+      if (queue.state.get().waiting.length > 0) return;
       clearTimeout(timer);
       resolve();
     });
     // This fails only if the device cannot save the change, which is sent all the same.
-    queue(
+    write(
       userDoc(uid),
       { pushToken: null },
       'Notifications may still reach this device.',

@@ -5,19 +5,25 @@ import { sendCommand } from '@/services/commands';
 
 /**
  * Tells the server when a first answer to a plan has arrived, so that the organizer
- * hears once everyone's has. It follows the outbox, as a vote may be sent from any screen.
+ * hears once everyone's has. It follows the queue, as a vote may be sent from any screen.
  */
 export function useAnswerReports(): void {
-  const { outbox } = useSession();
+  const { queue } = useSession();
   useEffect(
     () =>
-      outbox.subscribe(({ change, outcome }) => {
+      queue.subscribe(({ change, outcome }) => {
         const key = planKeyIn(change.path);
         const arrived = outcome === 'written' || outcome === 'held';
-        if (!arrived || !key || !('seenAt' in change.fields)) return;
+        if (
+          !arrived ||
+          !key ||
+          change.kind !== 'write' ||
+          !('seenAt' in change.fields)
+        )
+          return;
         // The vote itself is safe, and the deadline settles the plan regardless.
         sendCommand('reportAnswer', key).catch(() => {});
       }),
-    [outbox],
+    [queue],
   );
 }

@@ -15,7 +15,7 @@ const PATIENCE = { milliseconds: 15_000 };
 
 /**
  * The full SDK listens, and the lite one writes. That has no queue and no cache,
- * so the outbox is the only queue, and a listener only ever sees the server's word.
+ * so ours is the only queue, and a listener only ever sees the server's word.
  */
 export function createDatabase(
   listener: Firestore,

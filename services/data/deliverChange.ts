@@ -1,31 +1,39 @@
+import { logError } from '@/lib/log';
 import { holdsPatch } from '@/lib/patch';
-import type { Change } from './overlay';
-import { isDenial, type Database } from './ports';
+import type { QueuedChange, QueuedWrite } from '@/lib/queuedChange';
+import { FORMAT_VERSION } from '@/lib/refs';
+import { Refusal } from '@/lib/refusal';
+import { isDenial, type Database, type SendCommand } from './ports';
 
-/** `ifRefused` is the sentence to show should the server say no. */
-export type QueuedChange = Change & { ifRefused: string };
+/** `held` is a refused copy of a write that the server already has, as when its first answer was lost. */
+export type Delivery =
+  | { outcome: 'written' | 'held'; revision?: number; problem?: undefined }
+  | { outcome: 'refused'; revision?: undefined; problem: string };
 
-/** `held` is a refused copy of a change that the server already has, as when its first answer was lost. */
-export type Verdict =
-  | { outcome: 'written' | 'held'; problem?: undefined }
-  | { outcome: 'refused'; problem: string };
+export type Destinations = { database: Database; sendCommand: SendCommand };
 
 const OUTDATED =
   'You changed this later on another device, so that change was kept.';
 const OUT_OF_REACH =
   'Your change was not saved: that was deleted, or you are no longer in its group.';
+const NOT_ACCEPTED =
+  'Your change was not saved: the server could not accept it. Make it again, or update the app.';
 
-async function explainRefusal(
+// Sending the same thing again would get the same answer. Any other error may pass.
+const PERMANENT =
+  /^(functions\/)?(invalid-argument|not-found|already-exists|permission-denied|failed-precondition|out-of-range|unimplemented)$/;
+const PASSING_REFUSALS = ['unavailable', 'unauthenticated'];
+
+async function explainDenial(
   database: Database,
-  change: QueuedChange,
-): Promise<Verdict> {
-  const { at, ...fields } = change.fields;
+  { path, fields, at, ifRefused }: QueuedWrite,
+): Promise<Delivery> {
   try {
-    const held = await database.read(change.path);
+    const held = await database.read(path);
     if (holdsPatch(held, fields)) return { outcome: 'held' };
     return {
       outcome: 'refused',
-      problem: Number(held?.at) > at ? OUTDATED : change.ifRefused,
+      problem: Number(held?.at) > at ? OUTDATED : ifRefused,
     };
   } catch (error) {
     if (!isDenial(error)) throw error;
@@ -33,16 +41,36 @@ async function explainRefusal(
   }
 }
 
-/** Throws when the server gave no answer, so that the change is sent again. */
-export async function deliverChange(
-  database: Database,
+async function send(
+  { database, sendCommand }: Destinations,
   change: QueuedChange,
-): Promise<Verdict> {
+): Promise<Delivery> {
+  if (change.kind === 'command') {
+    const { revision } = await sendCommand(change);
+    return { outcome: 'written', revision };
+  }
   try {
-    await database.merge(change.path, change.fields);
+    const { path, fields, at } = change;
+    await database.merge(path, { ...fields, at, v: FORMAT_VERSION });
     return { outcome: 'written' };
   } catch (error) {
     if (!isDenial(error)) throw error;
-    return explainRefusal(database, change);
+    return explainDenial(database, change);
+  }
+}
+
+/** Throws when another try could succeed, so that the change stays in the queue. */
+export async function deliverChange(
+  destinations: Destinations,
+  change: QueuedChange,
+): Promise<Delivery> {
+  try {
+    return await send(destinations, change);
+  } catch (error) {
+    if (error instanceof Refusal && !PASSING_REFUSALS.includes(error.code))
+      return { outcome: 'refused', problem: error.message };
+    if (!PERMANENT.test((error as { code?: string }).code ?? '')) throw error;
+    logError('A queued change was not accepted', error);
+    return { outcome: 'refused', problem: NOT_ACCEPTED };
   }
 }

@@ -1,8 +1,8 @@
 import type { Fields } from '@/lib/patch';
 import type { Ref } from '@/lib/refs';
-import type { Outbox } from './outbox';
 import { covers, overlay, splitPath } from './overlay';
 import { isDenial, type Database } from './ports';
+import type { Queue } from './queue';
 import { refKey, type SavedReads } from './savedReads';
 
 // Going back to a screen within this time costs no new reads.
@@ -24,7 +24,7 @@ export type LiveState<T> =
 type Entry = {
   ref: Ref;
   known: LiveState<unknown>;
-  /** `known`, with the outbox's changes laid over it. */
+  /** `known`, with the queue's writes laid over it. */
   shown: LiveState<unknown>;
   watchers: Set<() => void>;
   stopListening?: () => void;
@@ -37,13 +37,14 @@ export const LOADING = { status: 'loading' } as const;
 export function createLiveReads(
   database: Database,
   saved: SavedReads,
-  outbox: Outbox,
+  queue: Queue,
 ) {
   const entries = new Map<string, Entry>();
 
   function show(entry: Entry, known: LiveState<unknown>) {
-    const queued = outbox
-      .changes()
+    const queued = queue.state
+      .get()
+      .waiting.filter((change) => change.kind === 'write')
       .filter(({ path }) => covers(entry.ref, path));
     entry.known = known;
     entry.shown =
@@ -90,14 +91,15 @@ export function createLiveReads(
   const entriesOver = (path: string) =>
     [...entries.values()].filter(({ ref }) => covers(ref, path));
 
-  outbox.subscribe(({ change, outcome }) => {
+  queue.subscribe(({ change, outcome }) => {
+    if (change.kind !== 'write') return;
     for (const entry of entriesOver(change.path)) {
       const { known } = entry;
       // After a reconnect the answer to a write can outrun the listener.
       if (
         outcome === 'written' &&
         known.status === 'ready' &&
-        stampIn(known.data, change.path) < change.fields.at
+        stampIn(known.data, change.path) < change.at
       ) {
         keep(entry, overlay(known.data, change), known.fresh);
       } else show(entry, known);

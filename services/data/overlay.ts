@@ -1,7 +1,6 @@
 import { applyPatch, type Fields } from '@/lib/patch';
+import type { QueuedWrite } from '@/lib/queuedChange';
 import type { Ref } from '@/lib/refs';
-
-export type Change = { path: string; fields: Fields & { at: number } };
 
 export function splitPath(path: string) {
   const cut = path.lastIndexOf('/');
@@ -13,8 +12,9 @@ export function covers(ref: Ref, path: string): boolean {
 }
 
 /** A read's data as it will be once the server has this change. */
-export function overlay(data: unknown, { path, fields }: Change): unknown {
-  const { id } = splitPath(path);
+export function overlay(data: unknown, write: QueuedWrite): unknown {
+  const { id } = splitPath(write.path);
+  const fields = { ...write.fields, at: write.at };
   if (!Array.isArray(data)) return applyPatch(data ?? { id }, fields);
   const documents: Fields[] = data.some((each) => each.id === id)
     ? data

@@ -1,4 +1,5 @@
 import type { Fields } from '@/lib/patch';
+import type { QueuedCommand } from '@/lib/queuedChange';
 import type { Ref } from '@/lib/refs';
 
 /** The part of AsyncStorage that the data layer uses. */
@@ -22,6 +23,11 @@ export type Database = {
   close(): void;
 };
 
+/** `revision` is the first of its document's to hold the change. */
+export type SendCommand = (
+  command: QueuedCommand,
+) => Promise<{ revision: number }>;
+
 /** One run of the app: a launch on a phone, or a tab in a browser. */
 export type Launch = {
   id: string;
@@ -32,3 +38,7 @@ export type Launch = {
 
 export const isDenial = (error: unknown) =>
   (error as { code?: string }).code === 'permission-denied';
+
+/** From about a second to half a minute, and random, so that a table of phones does not retry as one. */
+export const backoffMs = (failures: number) =>
+  Math.min(1000 * 2 ** failures, 30_000) * (0.5 + Math.random() / 2);

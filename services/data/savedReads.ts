@@ -2,7 +2,7 @@ import type { Ref, WithId } from '@/lib/refs';
 import { covers, splitPath } from './overlay';
 import type { DeviceStorage } from './ports';
 
-// Android gives AsyncStorage 6 MB in all, and the outbox must always fit.
+// Android gives AsyncStorage 6 MB in all, and the queue must always fit.
 const BUDGET_CHARACTERS = 2_000_000;
 const SAVE_DELAY_MS = 100;
 

@@ -17,7 +17,7 @@ for (const sdk of [full, lite]) sdk.setLogLevel('silent');
 export function createHeadlessPhone(uid, { server, api, turnstile }) {
   const storage = createMemoryStorage();
   const watched = new Map();
-  // By stamp: the last thing that the outbox said of each change.
+  // By stamp: the last thing that the queue said of each change.
   const verdicts = new Map();
   const replies = [];
   let app, data;
@@ -43,10 +43,9 @@ export function createHeadlessPhone(uid, { server, api, turnstile }) {
       online,
       storage,
       launch: beginLaunch(),
+      now: Date.now,
     });
-    data.outbox.subscribe((event) =>
-      verdicts.set(event.change.fields.at, event),
-    );
+    data.queue.subscribe((event) => verdicts.set(event.change.at, event));
     for (const ref of watched.values()) data.reads.watch(ref, () => {});
   }
 
@@ -70,8 +69,8 @@ export function createHeadlessPhone(uid, { server, api, turnstile }) {
       watched.set(refKey(ref), ref);
       return data.reads.state(ref).data;
     },
-    queue: (ref, patch) => data.queue(ref, patch, 'Too late.'),
-    pending: () => data.outbox.changes().length,
+    queue: (ref, patch) => data.write(ref, patch, 'Too late.'),
+    pending: () => data.queue.state.get().waiting.length,
     async send(name, input) {
       if (!online.get()) return;
       const send = createCommandSender(getFunctions(app, `${api.url}/${uid}`));

@@ -4,6 +4,7 @@ import { accountCode } from '@/app/accountCode';
 import { App } from '@/app/App';
 import * as behindSignIn from '@/app/behindSignIn';
 import { installBackend } from '@/services/backend';
+import { sendCommand } from '@/services/commands';
 import { online } from '@/services/connection';
 import { openAccountData } from '@/services/data/accountData';
 import { splitPath } from '@/services/data/overlay';
@@ -90,6 +91,8 @@ export function renderApp({
         storage,
         launch: beginLaunch(),
         online,
+        now: Date.now,
+        sendCommand: ({ name, input, id }) => sendCommand(name, input, id),
       }),
       email: `${uid}@example.com`,
     },

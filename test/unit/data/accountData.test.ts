@@ -35,9 +35,16 @@ function open(
     read: async () => held,
     close() {},
   };
-  const data = openAccountData({ uid, database, storage, launch, online });
+  const data = openAccountData({
+    uid,
+    database,
+    storage,
+    launch,
+    online,
+    now: Date.now,
+  });
   t.after(data.close);
-  data.outbox.subscribe(({ problem }) => problem && problems.push(problem));
+  data.queue.subscribe(({ problem }) => problem && problems.push(problem));
   data.reads.watch(BALLOTS, () => {});
   const myVotes = () =>
     data.reads.state(BALLOTS).data?.find(({ id }) => id === 'ana')?.votes;
@@ -56,8 +63,8 @@ async function openWithSavedBallots(t, storage, options) {
 test('reads and queued changes survive a restart with no connection', async (t) => {
   const storage = createMemoryStorage();
   const before = await openWithSavedBallots(t, storage);
-  await before.queue(MINE, { votes: { a: true, b: true } }, CLOSED);
-  await before.queue(MINE, { votes: { b: false } }, CLOSED);
+  await before.write(MINE, { votes: { a: true, b: true } }, CLOSED);
+  await before.write(MINE, { votes: { b: false } }, CLOSED);
   before.close();
 
   const after = open(t, storage);
@@ -75,14 +82,14 @@ test('reads and queued changes survive a restart with no connection', async (t) 
     after.writes.pop().accept();
     await settle();
   }
-  assert.deepEqual(after.outbox.changes(), []);
+  assert.deepEqual(after.queue.state.get().waiting, []);
   assert.deepEqual(
     after.myVotes(),
     { a: true, b: false },
     'no flicker before the listener catches up',
   );
   assert.deepEqual(
-    [...storage.items.keys()].filter((key) => key.includes('outbox')),
+    [...storage.items.keys()].filter((key) => key.includes('queue')),
     [],
   );
 });
@@ -100,7 +107,7 @@ test('nothing is sent offline, and everything as soon as the connection is back'
   const phone = open(t, createMemoryStorage());
   await settle();
   phone.online.set(false);
-  await phone.queue(MINE, { votes: { a: true } }, CLOSED);
+  await phone.write(MINE, { votes: { a: true } }, CLOSED);
   assert.equal(phone.writes.length, 0);
   phone.online.set(true);
   assert.equal(phone.writes.length, 1);
@@ -109,12 +116,12 @@ test('nothing is sent offline, and everything as soon as the connection is back'
 test("a change made right after a restart goes after the last launch's", async (t) => {
   const storage = createMemoryStorage();
   const before = open(t, storage);
-  await before.queue(MINE, { votes: { a: true } }, CLOSED);
+  await before.write(MINE, { votes: { a: true } }, CLOSED);
   before.close();
   await sleep(2);
 
   const after = open(t, storage);
-  await after.queue(MINE, { votes: { b: true } }, CLOSED);
+  await after.write(MINE, { votes: { b: true } }, CLOSED);
   await settle();
   assert.deepEqual(
     after.writes.map(({ fields }) => fields.votes),
@@ -126,7 +133,7 @@ test('another account on the device sees and sends none of it', async (t) => {
   const storage = createMemoryStorage();
   await (
     await openWithSavedBallots(t, storage)
-  ).queue(MINE, { votes: { a: true } }, CLOSED);
+  ).write(MINE, { votes: { a: true } }, CLOSED);
   const other = open(t, storage, { uid: 'cai' });
   await settle();
   assert.equal(other.reads.state(BALLOTS).status, 'loading');
@@ -150,7 +157,7 @@ for (const [when, held, expected] of [
     const phone = await openWithSavedBallots(t, createMemoryStorage(), {
       held,
     });
-    await phone.queue(MINE, { votes: { a: true } }, CLOSED);
+    await phone.write(MINE, { votes: { a: true } }, CLOSED);
     phone.writes[0].reject(DENIED);
     await settle();
     assert.deepEqual(phone.problems, expected);
@@ -164,7 +171,7 @@ for (const [when, held, expected] of [
 
 test('a write that fails for any other reason is kept and sent again', async (t) => {
   const phone = await openWithSavedBallots(t, createMemoryStorage());
-  await phone.queue(MINE, { votes: { a: true } }, CLOSED);
+  await phone.write(MINE, { votes: { a: true } }, CLOSED);
   phone.writes[0].reject({ code: 'unavailable' });
   await settle();
   t.mock.timers.tick(5000);
@@ -176,7 +183,7 @@ test('a write that fails for any other reason is kept and sent again', async (t)
 test("a second tab sends the first one's changes only once that has gone", async (t) => {
   const storage = createMemoryStorage();
   const first = await openWithSavedBallots(t, storage);
-  await first.queue(MINE, { votes: { a: true } }, CLOSED);
+  await first.write(MINE, { votes: { a: true } }, CLOSED);
   let takeOver;
   const second = open(t, storage, {
     launch: { ...beginLaunch(), afterEndOf: (_id, work) => (takeOver = work) },
@@ -192,7 +199,7 @@ test('a change is stamped after one from a device whose clock runs ahead', async
   await settle();
   const ahead = Date.now() + 3_600_000;
   phone.listeners[0].send([{ id: 'ana', votes: {}, at: ahead }]);
-  await phone.queue(MINE, { votes: { a: true } }, CLOSED);
+  await phone.write(MINE, { votes: { a: true } }, CLOSED);
   assert.equal(phone.writes[0].fields.at, ahead + 1);
 });
 
@@ -212,7 +219,7 @@ test('a denied read loses its saved copy, and photos never have one', async (t) 
 test('erasing an account leaves nothing, not even a save that was waiting', async (t) => {
   const storage = createMemoryStorage();
   const phone = await openWithSavedBallots(t, storage);
-  await phone.queue(MINE, { votes: { a: true } }, CLOSED);
+  await phone.write(MINE, { votes: { a: true } }, CLOSED);
   phone.listeners[0].send([]);
   phone.close();
   await eraseAccountData(storage, 'ana');
