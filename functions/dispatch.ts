@@ -26,6 +26,7 @@ const HANDLERS: Handlers = {
   ...receiptHandlers,
   ...reviewHandlers,
   ...settleHandlers,
+  readClock: async (_input, { now }) => ({ now }),
 };
 
 const NOT_UNDERSTOOD =

@@ -1,6 +1,7 @@
 import type { z } from 'zod/v3';
 import { accountCommands } from './account/commands';
 import { billCommands } from './bills/commands';
+import { clockCommands } from './clock';
 import { groupCommands } from './groups/commands';
 import { outingCommands } from './outings/commands';
 import { placeCommands } from './places/commands';
@@ -12,6 +13,7 @@ import { settleCommands } from './settle/commands';
 export const COMMANDS = {
   ...accountCommands,
   ...billCommands,
+  ...clockCommands,
   ...groupCommands,
   ...outingCommands,
   ...placeCommands,

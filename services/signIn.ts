@@ -1,13 +1,16 @@
 import { signInWithEmailLink } from 'firebase/auth';
-import type { Instant } from '@/lib/time';
+import { z } from 'zod/v3';
 import { backend } from './backend';
 import { sendCommand } from './commands';
 import { savedValue } from './savedValue';
+import { serverNow } from './serverClock';
 
-export type SentTo = { email: string; sentAt: Instant };
+const sentToSchema = z.object({ email: z.string(), sentAt: z.number() });
+
+export type SentTo = z.infer<typeof sentToSchema>;
 
 /** Saved, since a chat app's browser often reloads while its user is reading the email. */
-export const awaitedCode = savedValue<SentTo>('awaited-code');
+export const awaitedCode = savedValue('awaited-code', sentToSchema);
 
 /** Under the same `requestId`, a try whose reply was lost can be made again. */
 export async function signInWithCode(
@@ -20,4 +23,4 @@ export async function signInWithCode(
 }
 
 export const awaitCodeFor = (email: string) =>
-  awaitedCode.set({ email, sentAt: backend().clock.now() });
+  awaitedCode.set({ email, sentAt: serverNow() });

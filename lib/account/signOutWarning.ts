@@ -1,19 +1,21 @@
-import type { Fields } from '../patch';
+import type { QueuedChange } from '../queuedChange';
 import { countOf } from '../text';
 
 type Device = {
-  queued: readonly { fields: Fields }[];
+  queued: readonly QueuedChange[];
   online: boolean;
   getsPush: boolean;
 };
 
 // The app writes these by itself, and nobody would miss them.
-const HOUSEKEEPING = ['at', 'v', 'pushToken', 'inboxSeenAt'];
+const HOUSEKEEPING = ['pushToken', 'inboxSeenAt'];
 
 /** What signing out now would cost, or null when it costs nothing. */
 export function signOutWarning({ queued, online, getsPush }: Device) {
-  const unsent = queued.filter(({ fields }) =>
-    Object.keys(fields).some((name) => !HOUSEKEEPING.includes(name)),
+  const unsent = queued.filter(
+    (change) =>
+      change.kind === 'command' ||
+      Object.keys(change.fields).some((name) => !HOUSEKEEPING.includes(name)),
   ).length;
   const costs = [
     unsent > 0 &&

@@ -15,8 +15,8 @@ export function EditProfileSheet({ user, onClose }: Props) {
     phone: user.phone ? formatPhone(user.phone) : '',
   });
 
-  const save = form.handleSubmit((details) => {
-    write(details);
+  const save = form.handleChanges((changes) => {
+    write(changes);
     onClose();
   });
 

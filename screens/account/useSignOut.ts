@@ -1,7 +1,8 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { useOnline } from '@/hooks/useOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
+import { useSignal } from '@/hooks/useSignal';
 import { signOutWarning } from '@/lib/account/signOutWarning';
 import { backend } from '@/services/backend';
 import { signOut } from '@/services/signOut';
@@ -10,8 +11,7 @@ import { toastError } from '@/utils/toasts';
 /** Where there is a `warning`, ask before calling `run`. */
 export function useSignOut() {
   const account = useSession();
-  const { subscribe, changes } = account.outbox;
-  const queued = useSyncExternalStore(subscribe, changes);
+  const queued = useSignal(account.queue.state).waiting;
   const online = useOnline();
   const getsPush = !!useProfile().profile.data?.pushToken && !!backend().push;
   const [busy, setBusy] = useState(false);

@@ -9,11 +9,11 @@ import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
-import { useDraftForm } from '@/hooks/useDraftForm';
+import { useDraftForm, useFormDraft } from '@/hooks/useDraftForm';
 import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
-import { useSavedState } from '@/hooks/useSavedState';
 import { COMMANDS } from '@/lib/commands';
+import type { FormDraft } from '@/lib/formDraft';
 import { groupDoc } from '@/lib/groups/refs';
 import { restaurantDoc } from '@/lib/places/refs';
 import { planDoc } from '@/lib/plans/refs';
@@ -26,7 +26,7 @@ const TITLES = ['Lunch', 'Dinner', 'Birthday'];
 
 const TITLE_FORM = COMMANDS.createPlan.input.pick({ title: true });
 
-type Draft = { title: string } | null;
+type Draft = FormDraft | null;
 
 function StartingPlaces({
   groupId,
@@ -131,7 +131,7 @@ function PlanForm({
 }
 
 export function NewPlanScreen(screen: ScreenProps<'NewPlan'>) {
-  const [draft, setDraft] = useSavedState<Draft>(
+  const [draft, setDraft] = useFormDraft(
     `new-plan:${screen.route.params.groupId}`,
   );
   return (

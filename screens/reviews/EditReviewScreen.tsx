@@ -3,9 +3,9 @@ import { Skeleton } from '@/components/Skeleton';
 import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
 import { useCommand } from '@/hooks/useCommand';
+import { useFormDraft } from '@/hooks/useDraftForm';
 import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
-import { useSavedState } from '@/hooks/useSavedState';
 import { useSession } from '@/hooks/useSession';
 import { LIMITS } from '@/lib/limits';
 import { allOf } from '@/lib/loadable';
@@ -26,7 +26,7 @@ export function EditReviewScreen({
   const loaded = allOf({ review: useLive(reviewDoc(reviewId)) });
   const restaurantId = loaded.data?.review.restaurantId;
   const place = useLive(restaurantId ? restaurantDoc(restaurantId) : null);
-  const [draft, setDraft] = useSavedState<Opinion>(`review:${reviewId}`);
+  const [draft, setDraft] = useFormDraft(`review:${reviewId}`);
   const edit = useCommand('editReview', { inline: true });
 
   if (loaded.status !== 'ready' || draft === undefined)

@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useSession } from '@/hooks/useSession';
+import type { FormDraft } from '@/lib/formDraft';
 import { LIMITS } from '@/lib/limits';
 import { DIET_LABELS, DIETS } from '@/lib/places/diets';
 import type { WithId } from '@/lib/refs';
@@ -35,8 +36,8 @@ type Props = {
   placeName?: string;
   /** The review that is being edited, if any. */
   posted?: WithId<Review>;
-  draft: Opinion | null;
-  onDraft(draft: Opinion | null): void;
+  draft: FormDraft | null;
+  onDraft(draft: FormDraft | null): void;
   onSubmit(opinion: Opinion): unknown;
   sending: { busy: boolean; problem: string | null };
 };

@@ -4,9 +4,9 @@ import { Skeleton } from '@/components/Skeleton';
 import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
 import { useCommand } from '@/hooks/useCommand';
+import { useFormDraft } from '@/hooks/useDraftForm';
 import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
-import { useSavedState } from '@/hooks/useSavedState';
 import { useSession } from '@/hooks/useSession';
 import { allOf } from '@/lib/loadable';
 import { planDoc } from '@/lib/plans/refs';
@@ -21,7 +21,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const { uid } = useSession();
   const now = useNow();
   const loaded = allOf({ plan: useLive(planDoc(key)) });
-  const [draft, setDraft] = useSavedState<Opinion>(`review:${key.planId}`);
+  const [draft, setDraft] = useFormDraft(`review:${key.planId}`);
   const post = useCommand('postReview', { inline: true });
   const openPlan = () => navigation.popTo('Plan', key);
 

@@ -6,10 +6,10 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { useDraftForm } from '@/hooks/useDraftForm';
+import { useDraftForm, useFormDraft } from '@/hooks/useDraftForm';
 import { useOnline } from '@/hooks/useOnline';
 import { useProfile } from '@/hooks/useProfile';
-import { useSavedState } from '@/hooks/useSavedState';
+import type { FormDraft } from '@/lib/formDraft';
 import type { PaymentDetails } from '@/lib/settle/payment';
 import { paymentForm, type TypedPayment } from '@/lib/settle/paymentForm';
 import { toastDone } from '@/utils/toasts';
@@ -33,22 +33,22 @@ const asTyped = (details: PaymentDetails = {}): TypedPayment => ({
 
 type FormProps = {
   saved: TypedPayment;
-  draft: TypedPayment | null;
-  onDraft(draft: TypedPayment | null): void;
+  draft: FormDraft | null;
+  onDraft(draft: FormDraft | null): void;
 };
 
 function PaymentForm({ saved, draft, onDraft }: FormProps) {
   const navigation = useNavigation();
   const online = useOnline();
   const { write } = useProfile();
-  const { control, handleSubmit, restored, discard } = useDraftForm(
+  const { control, handleChanges, restored, discard } = useDraftForm(
     paymentForm,
     saved,
     draft,
     onDraft,
   );
 
-  const save = handleSubmit((payment) => {
+  const save = handleChanges((payment) => {
     write({ payment });
     onDraft(null);
     toastDone(
@@ -112,7 +112,7 @@ function PaymentForm({ saved, draft, onDraft }: FormProps) {
 
 export function PaymentDetailsScreen() {
   const me = useProfile().profile.data;
-  const [draft, setDraft] = useSavedState<TypedPayment>('payment-details');
+  const [draft, setDraft] = useFormDraft('payment-details');
   if (!me || draft === undefined)
     return (
       <Screen title={TITLE}>

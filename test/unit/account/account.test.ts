@@ -146,8 +146,8 @@ test('the lock falls at 5 minutes away, or if the clock was turned back', () => 
 });
 
 test('signing out asks first only when something would be lost', () => {
-  const token = { fields: { pushToken: 'abc', at: 1, v: 1 } };
-  const rsvp = { fields: { status: 'yes', at: 2, v: 1 } };
+  const token = { fields: { pushToken: 'abc' } };
+  const rsvp = { fields: { status: 'yes' } };
   const calm = { queued: [token], online: true, getsPush: true };
   assert.equal(signOutWarning(calm), null);
   assert.match(
