@@ -7,6 +7,7 @@ export const noticeChores = [deliverDue];
 export const noticeTriggers = (server: () => Server) => ({
   deliver: onDocumentCreated(
     { document: 'deliveries/{deliveryId}', timeoutSeconds: 540 },
-    ({ params }) => deliver(server(), params.deliveryId),
+    ({ params, data }) =>
+      deliver(server(), params.deliveryId, data?.get('causedBy')),
   ),
 });

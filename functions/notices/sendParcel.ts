@@ -5,7 +5,7 @@ import {
   type Parcel,
   type Target,
 } from '@/lib/notices/delivery';
-import type { Notice } from '@/lib/notices/notice';
+import { unmarked, type Notice } from '@/lib/notices/notice';
 import { attemptEach } from '../core/attemptEach';
 import type { Server } from '../core/server';
 
@@ -43,7 +43,7 @@ export async function sendParcel(
   }
   const { notice } = parcel;
   const targets = await attemptEach('send a notice', parcel.targets, (target) =>
-    inTime(reach(server, notice, target)),
+    inTime(reach(server, unmarked(target.notice ?? notice), target)),
   );
   return targets.length > 0 ? { notice, targets } : null;
 }

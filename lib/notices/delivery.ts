@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import type { User } from '../account/user';
 import { mailSchema, type Mail } from '../gateways';
+import { LIMITS } from '../limits';
 import { expiry, instant } from '../stored';
 import { HOUR, MINUTE, type Instant } from '../time';
 import { NOTICE_KINDS, noticeSchema, type Notice } from './notice';
@@ -10,6 +11,8 @@ import { afterQuietHours } from './quietHours';
 const targetSchema = z.object({
   uid: z.string(),
   by: z.enum(['push', 'mail']),
+  /** This person's own version of the parcel's notice. */
+  notice: noticeSchema.optional(),
 });
 export type Target = z.infer<typeof targetSchema>;
 
@@ -25,6 +28,9 @@ export const deliverySchema = z.object({
   /** Nobody sends before this. Whoever starts sending moves it on, as a lease. */
   dueAt: instant,
   tries: z.number(),
+  /** Whose command it came from, if it holds mail for an account. */
+  causedBy: z.string().optional(),
+  namedIds: z.array(z.string()).optional(),
   expiresAt: expiry,
 });
 export type Delivery = z.infer<typeof deliverySchema>;
@@ -38,6 +44,21 @@ export function targetsOf({ kind }: Notice, userIds: string[]): Target[] {
   return routes.flatMap((by) => userIds.map((uid) => ({ uid, by })));
 }
 
+/** Drops the mails that one person may no longer cause today. `sent` counts them by reader. */
+export function withinMailLimit(
+  targets: Target[],
+  sent: Record<string, number>,
+) {
+  const kept = targets.filter(
+    ({ uid, by }) =>
+      by === 'push' || (sent[uid] ?? 0) < LIMITS.mailsToOnePersonPerDay,
+  );
+  const counted = kept
+    .filter(({ by }) => by === 'mail')
+    .map(({ uid }) => [uid, (sent[uid] ?? 0) + 1] as const);
+  return { targets: kept, sent: { ...sent, ...Object.fromEntries(counted) } };
+}
+
 export const isWanted = (user: User, { kind }: Notice, { by }: Target) =>
   user.notices?.[kind] !== false &&
   (by === 'push' || user.mailNotices !== false);
@@ -46,7 +67,7 @@ export const isWanted = (user: User, { kind }: Notice, { by }: Target) =>
 export function sendableAt(parcel: Parcel, earliest: Instant): Instant | null {
   if ('mail' in parcel) return earliest;
   const { kind, staleAt = Infinity } = parcel.notice;
-  const at = kind === 'rsvpNudge' ? afterQuietHours(earliest) : earliest;
+  const at = NOTICE_KINDS[kind].waits ? afterQuietHours(earliest) : earliest;
   return at < staleAt ? at : null;
 }
 

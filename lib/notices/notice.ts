@@ -1,25 +1,41 @@
 import { z } from 'zod/v3';
+import { FORMER_MEMBER } from '../groups/group';
 import { expiry, instant, keyOf } from '../stored';
 
-/** `mailed` kinds need action, so they also go by mail. */
-export const NOTICE_KINDS = {
-  planActivity: { label: 'New plans and changes', mailed: false },
-  planDecided: { label: 'A plan is decided or called off', mailed: true },
+type Kind = {
+  label: string;
+  /** It needs action, so it also goes by mail. */
+  mailed: boolean;
+  /** Its push and mail wait out the quiet hours. */
+  waits?: true;
+};
+
+const KINDS = {
+  planInvite: { label: 'A new plan to vote on', mailed: true },
+  planActivity: { label: 'Changes to plans and groups', mailed: false },
+  planDecided: {
+    label: 'A plan is decided, changed or called off',
+    mailed: true,
+  },
   pickNeeded: { label: 'A plan needs my pick', mailed: true },
-  rsvpNudge: { label: 'RSVP nudges', mailed: true },
-  reminder: { label: 'Reminders from my group', mailed: true },
-  booking: { label: 'Bookings and attendance', mailed: false },
+  rsvpNudge: { label: 'RSVP nudges', mailed: true, waits: true },
+  reminder: { label: 'Reminders from my group', mailed: true, waits: true },
+  booking: { label: 'Bookings and attendance', mailed: true },
+  billNeedsYou: { label: 'A bill needs my answer', mailed: true },
   youOwe: { label: 'I owe on a bill', mailed: true },
-  billActivity: { label: 'New bills and payments', mailed: false },
-} as const;
+  billActivity: { label: 'Payments and corrections', mailed: false },
+  reviewPrompt: { label: 'Reviews after a meal', mailed: true, waits: true },
+} satisfies Record<string, Kind>;
 
-export type NoticeKind = keyof typeof NOTICE_KINDS;
+export type NoticeKind = keyof typeof KINDS;
+export const NOTICE_KINDS: Record<NoticeKind, Kind> = KINDS;
 
-/** Never names a person: a notice outlives the account of whoever caused it. */
-export const noticeSchema = z.object({
+const wordingSchema = z.object({ title: z.string(), body: z.string() });
+type Wording = z.infer<typeof wordingSchema>;
+
+/** A notice outlives accounts, so its words name a person only through `mention`. */
+export const noticeSchema = wordingSchema.extend({
   kind: keyOf(NOTICE_KINDS),
-  title: z.string(),
-  body: z.string(),
   /** The screen that it opens, as a link path. */
   path: z.string(),
   /** A push or mail that has not gone out by then is dropped. */
@@ -28,7 +44,42 @@ export const noticeSchema = z.object({
 export type Notice = z.infer<typeof noticeSchema>;
 
 export const inboxNoticeSchema = noticeSchema.extend({
+  /** The accounts that it names, and its words with those mentions still marked. */
+  namedIds: z.array(z.string()).optional(),
+  marked: wordingSchema.extend({ readerId: z.string() }).optional(),
   createdAt: instant,
   expiresAt: expiry,
 });
 export type InboxNotice = z.infer<typeof inboxNoticeSchema>;
+
+// Control characters, which no typed name or title can hold.
+const [OPEN, SPLIT, CLOSE] = ['\u0002', '\u001f', '\u0003'];
+const MENTION = new RegExp(`${OPEN}(.*?)${SPLIT}(.*?)${CLOSE}`, 'g');
+
+/** A person's name for a notice's title or body, which goes when their account does. */
+export const mention = (uid: string | null, name: string) =>
+  uid ? OPEN + uid + SPLIT + name + CLOSE : name;
+
+export const mentionedIn = ({ title, body }: Wording) => [
+  ...new Set([...(title + body).matchAll(MENTION)].map(([, uid = '']) => uid)),
+];
+
+function replaceMentions<W extends Wording>(
+  wording: W,
+  replace: (marked: string, uid: string, name: string) => string,
+): W {
+  return {
+    ...wording,
+    title: wording.title.replace(MENTION, replace),
+    body: wording.body.replace(MENTION, replace),
+  };
+}
+
+/** The words as people read them. */
+export const unmarked = <W extends Wording>(wording: W) =>
+  replaceMentions(wording, (_marked, _uid, name) => name);
+
+export const withoutMentionOf = <W extends Wording>(wording: W, gone: string) =>
+  replaceMentions(wording, (marked, uid) =>
+    uid === gone ? FORMER_MEMBER : marked,
+  );

@@ -18,14 +18,17 @@ const LOOKS: Record<
   NoticeKind,
   { icon: IconName; tone: Tone; asksRsvp?: true }
 > = {
-  planActivity: { icon: 'how-to-vote', tone: 'sky' },
+  planInvite: { icon: 'how-to-vote', tone: 'orange' },
+  planActivity: { icon: 'groups', tone: 'sky' },
   planDecided: { icon: 'event', tone: 'mint', asksRsvp: true },
   pickNeeded: { icon: 'touch-app', tone: 'orange' },
   rsvpNudge: { icon: 'help-outline', tone: 'amber', asksRsvp: true },
   reminder: { icon: 'notifications-active', tone: 'amber', asksRsvp: true },
   booking: { icon: 'restaurant', tone: 'mint' },
+  billNeedsYou: { icon: 'receipt-long', tone: 'orange' },
   youOwe: { icon: 'payments', tone: 'amber' },
   billActivity: { icon: 'receipt-long', tone: 'sky' },
+  reviewPrompt: { icon: 'star-outline', tone: 'amber' },
 };
 
 /** The tallies and the RSVP, for as long as the result that the notice speaks of stands. */

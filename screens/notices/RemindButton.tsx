@@ -1,7 +1,10 @@
 import { Button } from '@/components/Button';
 import { useCommand } from '@/hooks/useCommand';
+import { useNow } from '@/hooks/useNow';
 import type { CommandInput, CommandName, CommandOutput } from '@/lib/commands';
+import { afterQuietHours } from '@/lib/notices/quietHours';
 import { countOf } from '@/lib/text';
+import type { Instant } from '@/lib/time';
 import { toastDone } from '@/utils/toasts';
 
 type Reply = { reminded: number };
@@ -16,6 +19,14 @@ type Props<N extends Reminder> = {
   label?: string;
 };
 
+function describe({ reminded }: Reply, now: Instant) {
+  if (reminded === 0) return 'There is nobody else to remind.';
+  const people = countOf(reminded, 'person', 'people');
+  return afterQuietHours(now) > now
+    ? `The reminder goes out to ${people} at 8:00 am.`
+    : `Reminded ${people}.`;
+}
+
 /** The one control for chasing votes, RSVPs, claims and debts. */
 export function RemindButton<N extends Reminder>({
   command,
@@ -23,16 +34,12 @@ export function RemindButton<N extends Reminder>({
   label = 'Remind',
 }: Props<N>) {
   const { run, busy } = useCommand(command);
+  const now = useNow();
 
   async function remind() {
     const outcome = await run(input);
     if (!outcome.ok) return;
-    const { reminded } = outcome.reply as Reply;
-    toastDone(
-      reminded > 0
-        ? `Reminded ${countOf(reminded, 'person', 'people')}.`
-        : 'There is nobody else to remind.',
-    );
+    toastDone(describe(outcome.reply as Reply, now));
   }
 
   return (

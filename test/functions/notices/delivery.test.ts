@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deliver, deliverDue } from '@/functions/notices/deliver';
-import { notify, queueMail } from '@/functions/notices/notify';
+import { forgetMentions } from '@/functions/notices/forgetMentions';
+import { notify, notifyEach, queueMail } from '@/functions/notices/notify';
 import { deliveriesDue } from '@/functions/notices/refs';
 import { userDoc } from '@/lib/account/refs';
+import { mention } from '@/lib/notices/notice';
 import { inboxOf } from '@/lib/notices/refs';
 import { DAY, fromManila, HOUR, MINUTE } from '@/lib/time';
 import { createActors } from '../../support/actors';
@@ -182,3 +184,74 @@ for (const [what, staleAt, expected] of [
     assert.deepEqual([pushed(), await queued()], [expected, []]);
   });
 }
+
+const OWED = { kind: 'youOwe', title: 'You owe', body: '₱1', path: '/bills/b' };
+
+test('one person causes at most 10 mails a day to another, and the inbox gets the rest', async (t) => {
+  const { server, people, write, sweepAfter } = await setUp(t);
+  const [ana, ben, carla] = people;
+  const cause = ({ uid: callerId }, reader) =>
+    write((tx, now) => notify({ ...tx, callerId }, now, [reader.uid], OWED));
+  const mailsTo = ({ email }) =>
+    server.mails.filter(({ to }) => to === email).length;
+
+  for (let count = 0; count < 12; count++) await cause(ana, ben);
+  await cause(ana, carla);
+  await sweepAfter(0);
+  assert.deepEqual([mailsTo(ben), mailsTo(carla)], [10, 1]);
+  assert.equal((await server.store.list(inboxOf(ben.uid, 50))).length, 12);
+
+  await cause(carla, ben);
+  await cause(ana, ben);
+  await sweepAfter(HOUR);
+  assert.equal(mailsTo(ben), 11);
+  await cause(ana, ben);
+  await sweepAfter(DAY);
+  assert.equal(mailsTo(ben), 12);
+});
+
+test('readers with words of their own share one delivery', async (t) => {
+  const { server, people, write, sweepAfter, queued } = await setUp(t);
+  await write((tx, now) =>
+    notifyEach(
+      tx,
+      now,
+      people.map(({ uid, name }) => [uid, { ...OWED, title: name }]),
+    ),
+  );
+  assert.equal((await queued()).length, 1);
+  await sweepAfter(0);
+  for (const { email, name } of people)
+    assert.equal(server.mails.find(({ to }) => to === email).subject, name);
+});
+
+test('stored and waiting notices stop naming a deleted account, and only that one', async (t) => {
+  const { server, people, tell, sweepAfter } = await setUp(t);
+  const [ana, ben, carla] = people;
+  await tell({
+    title: `${mention(ana.uid, 'Ana')} paid ${mention(ben.uid, 'Ben')}`,
+    body: 'Ana’s Kitchen',
+  });
+  const stored = async () =>
+    (await server.store.list(inboxOf(carla.uid, 1)))[0];
+  assert.equal((await stored()).title, 'Ana paid Ben');
+
+  await forgetMentions(server, ana.uid);
+  await sweepAfter(0);
+  const { title, body, marked, namedIds } = await stored();
+  assert.deepEqual(
+    [title, body, namedIds, marked.title.includes('Ana')],
+    ['former member paid Ben', 'Ana’s Kitchen', [ben.uid], false],
+  );
+  assert.equal(server.mails[0].subject, title);
+});
+
+test('a reminder asked for at 06:17 goes out at 08:00', async (t) => {
+  const { server, tell, sweepAfter, pushed } = await setUp(t);
+  server.advance(fromManila('2027-02-02T06:17') - server.clock.now());
+  await tell({ kind: 'reminder' });
+  await sweepAfter(0);
+  assert.equal(pushed(), '');
+  await sweepAfter(103 * MINUTE);
+  assert.equal(pushed(), 'Ana,Ben,Carla');
+});
