@@ -9,6 +9,7 @@ import {
 } from './account/refs';
 import { counterSchema, requestSchema } from './core/refs';
 import { departureSchema, storedInviteSchema } from './groups/refs';
+import { mailCountsSchema } from './notices/refs';
 import { bookingContactSchema, bookingRequestSchema } from './outings/refs';
 import {
   bundleStampSchema,
@@ -31,6 +32,7 @@ export const ALL_COLLECTIONS: Schemas = {
   departures: departureSchema,
   guestLinks: guestLinkSchema,
   invites: storedInviteSchema,
+  mailCounts: mailCountsSchema,
   nudges: nudgeCountsSchema,
   requests: requestSchema,
   reviewReports: reportsSchema,

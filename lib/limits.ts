@@ -28,6 +28,8 @@ export const LIMITS = {
   billCentavos: 10_000_000_00,
   receiptScansPerHour: 60,
 
+  mailsToOnePersonPerDay: 10,
+
   photoBytes: 8 * 1024 * 1024,
   photoPixels: 50_000_000,
 

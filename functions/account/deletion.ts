@@ -8,6 +8,7 @@ import { attemptEach } from '../core/attemptEach';
 import type { Handler } from '../core/handler';
 import type { Server } from '../core/server';
 import { departFromGroup } from '../groups/depart';
+import { forgetMentions } from '../notices/forgetMentions';
 import { deleteReviewsOf } from '../reviews/author';
 import { forgetPayments } from '../settle/forgetPayments';
 import { revokeAppleToken } from './apple';
@@ -32,6 +33,7 @@ async function erase(server: Server, uid: string) {
   await passOnBills(server, uid);
   await renameDiner(server, uid, FORMER_MEMBER);
   await forgetPayments(server, uid);
+  await forgetMentions(server, uid);
   await deleteReviewsOf(server, uid);
   // Last, so that an outage at Apple keeps none of the data above.
   await revokeAppleToken(server, uid);

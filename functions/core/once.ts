@@ -23,7 +23,7 @@ export function oncePerRequest(
       // A deleted account's token stays valid for up to an hour.
       if (deletion) refuse('unauthenticated', 'This account has been deleted.');
       if (earlier) return earlier.result;
-      const result = await work(tx);
+      const result = await work({ ...tx, callerId: uid });
       tx.set(record, {
         result,
         expiresAt: new Date(server.clock.now() + REMEMBERED_FOR),

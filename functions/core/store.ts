@@ -25,6 +25,8 @@ export type Reader = {
 
 /** As in any Firestore transaction, every read comes before the first write. */
 export type Tx = Reader & {
+  /** Whose command this is. The sweep's and the triggers' work is nobody's. */
+  callerId?: string;
   set<T extends object>(ref: DocRef<T>, data: NoInfer<T>): void;
   update<T>(ref: DocRef<T>, fields: NoInfer<Partial<T> | UpdateData<T>>): void;
   delete(ref: DocRef<unknown>): void;
