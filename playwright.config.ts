@@ -1,3 +1,4 @@
+import './test/support/ownPorts';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/support/chromium';
 
@@ -6,10 +7,9 @@ export default defineConfig({
   outputDir: '.local/browser-results',
   timeout: 240_000,
   expect: { timeout: 20_000 },
-  // The tests share one stack, and its clock.
+  // Each needs a stack of its own: `npm test` starts those, and asks for as many workers.
   workers: 1,
-  // The Firestore emulator can jam a document when a page closes in the middle of a commit.
-  retries: 1,
+  fullyParallel: true,
   reporter: 'list',
   use: { launchOptions: launchOptions(), actionTimeout: 20_000 },
 });

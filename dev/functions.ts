@@ -3,9 +3,12 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 import type { Server } from '@/functions/core/server';
 import { createFunctions } from '@/functions/createFunctions';
-import { sweep } from '@/functions/sweep';
 import { localServer } from './stack/localServer';
 import { meterStore } from './stack/meter';
+import { sweepAndLookAhead } from './stack/nextDue';
+import { keepRequestsBehindTheirNames } from './stack/quirks';
+
+keepRequestsBehindTheirNames();
 
 const usage = { reads: 0, writes: 0 };
 let metered: Server | undefined;
@@ -20,8 +23,7 @@ module.exports = {
   ),
   // The emulator never fires a schedule, so the local runner calls this instead.
   sweep: onRequest(async (_request, response) => {
-    await sweep(localServer());
-    response.end();
+    response.end(String(await sweepAndLookAhead(localServer())));
   }),
   // For the benchmarks: the baseline of a call, and the price of a dinner.
   bareWrite: onRequest(async (_request, response) => {

@@ -1,21 +1,13 @@
 import { renameSync, writeFileSync } from 'node:fs';
-import pRetry from 'p-retry';
-import { HOUR } from '@/lib/time';
 import { clockOffset } from './localServer';
 import { clockFile, functionUrl } from './place';
 
-const MOST_SWEEPS = 48;
-
-// The emulator's one worker now and then hands a request to the wrong function.
-export const runSweep = () =>
-  pRetry(
-    async () => {
-      const response = await fetch(functionUrl('sweep'), { method: 'POST' });
-      if (!response.ok)
-        throw new Error('The sweep failed: see the emulator log.');
-    },
-    { retries: 2, minTimeout: 50 },
-  );
+/** Returns the milliseconds until something more is due. */
+export async function runSweep(): Promise<number> {
+  const response = await fetch(functionUrl('sweep'), { method: 'POST' });
+  if (!response.ok) throw new Error('The sweep failed: see the emulator log.');
+  return Number(await response.text());
+}
 
 export function setClockOffset(offset: number): void {
   // By rename, since the functions may be reading it.
@@ -23,12 +15,12 @@ export function setClockOffset(offset: number): void {
   renameSync(`${clockFile}.next`, clockFile);
 }
 
-/** Sweeps along the way, so that four days bring what four real days would. */
+/** Stops to sweep wherever something falls due, so that four days bring what four real days would. */
 export async function advanceClock(ms: number): Promise<void> {
-  const start = clockOffset();
-  const steps = Math.min(Math.ceil(ms / HOUR), MOST_SWEEPS) || 1;
-  for (let step = 1; step <= steps; step++) {
-    setClockOffset(start + Math.round((ms * step) / steps));
-    await runSweep();
+  const target = clockOffset() + ms;
+  let wait = await runSweep();
+  while (clockOffset() < target) {
+    setClockOffset(Math.min(clockOffset() + wait, target));
+    wait = await runSweep();
   }
 }

@@ -22,6 +22,20 @@ const javaPidFile = join(emulatorRoot, 'firestore.pid');
 export const emulatorLog = join(emulatorRoot, 'emulators.log');
 export const hubUrl = `http://${LOOPBACK}:${ports.hub}`;
 
+/** Calls one of the emulators' own administrative endpoints. */
+export async function askEmulator(method: string, url: string, body?: object) {
+  const response = await fetch(url, {
+    method,
+    headers: {
+      Authorization: 'Bearer owner',
+      ...(body && { 'Content-Type': 'application/json' }),
+    },
+    body: JSON.stringify(body),
+  });
+  const answer = await response.text();
+  if (!response.ok) throw new Error(`${method} ${url} failed: ${answer}`);
+}
+
 /** Ends the Firestore emulator of an earlier run that was killed outright. */
 export async function endLeftovers(): Promise<void> {
   if (!existsSync(javaPidFile)) return;

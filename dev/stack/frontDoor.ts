@@ -1,32 +1,52 @@
-import { createServer, request as forward } from 'node:http';
+import { once } from 'node:events';
+import {
+  createServer,
+  request as forward,
+  type IncomingMessage,
+} from 'node:http';
 import { connect, createServer as createRelay } from 'node:net';
 import { pipeline } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { functionUrl, listenHost, LOOPBACK, ports } from './place';
+
+async function askWebFunction(request: IncomingMessage) {
+  const { method, headers, url } = request;
+  const onward = forward(functionUrl('web') + url, {
+    method,
+    headers,
+    agent: false,
+  });
+  const [answer] = (await once(request.pipe(onward), 'response')) as [
+    IncomingMessage,
+  ];
+  const { statusCode = 502 } = answer;
+  return { statusCode, headers: answer.headers, body: await buffer(answer) };
+}
+
+// Kept as a CDN would, so that a new phone's files do not queue behind commands in the one worker.
+const immutable = new Map<string, Awaited<ReturnType<typeof askWebFunction>>>();
+
+async function answerTo(request: IncomingMessage) {
+  const { method, url, headers } = request;
+  const key = [method, url, headers['accept-encoding'], headers.range].join();
+  const answer = immutable.get(key) ?? (await askWebFunction(request));
+  if (answer.headers['cache-control']?.includes('immutable'))
+    immutable.set(key, answer);
+  return answer;
+}
 
 /** Puts the web function at the root of an address, as its own domain does once deployed. */
 export function openFrontDoor(port: number, { framed = false } = {}): void {
-  createServer((request, response) => {
-    const { method, headers, url } = request;
-    function send(triesLeft: number) {
-      const onward = forward(
-        functionUrl('web') + url,
-        { method, headers, agent: false },
-        (answer) => {
-          const { statusCode = 502 } = answer;
-          // The emulator's one worker now and then hands a request to the wrong function.
-          if (triesLeft > 0 && (statusCode === 400 || statusCode >= 500)) {
-            answer.resume();
-            send(triesLeft - 1).end();
-            return;
-          }
-          if (framed) delete answer.headers['x-frame-options'];
-          answer.pipe(response.writeHead(statusCode, answer.headers));
-        },
-      );
-      return onward.on('error', () => response.destroy());
-    }
-    request.pipe(send(method === 'GET' ? 2 : 0));
-  }).listen(port, listenHost);
+  createServer((request, response) =>
+    answerTo(request).then(
+      ({ statusCode, headers, body }) => {
+        const sent = { ...headers };
+        if (framed) delete sent['x-frame-options'];
+        response.writeHead(statusCode, sent).end(body);
+      },
+      () => response.destroy(),
+    ),
+  ).listen(port, listenHost);
 }
 
 export function relayFirestore(port: number): void {

@@ -1,6 +1,6 @@
 import './noMetadata';
 import { readFileSync } from 'node:fs';
-import { initializeApp } from 'firebase-admin/app';
+import { initializeApp, type App } from 'firebase-admin/app';
 import {
   createServer,
   type Server,
@@ -16,6 +16,7 @@ import {
   tryOutUrl,
   webRoot,
 } from './place';
+import { translateLostRaces } from './quirks';
 
 process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${ports.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${ports.auth}`;
@@ -25,7 +26,7 @@ export const clockOffset = (): number =>
 
 export const localGateways: ServerGateways = {
   mail: createSmtpMail(
-    `smtp://${LOOPBACK}:${ports.smtp}`,
+    `smtp://${LOOPBACK}:${ports.smtp}?requireTLS=false`,
     'Salusalo <hello@salusalo.example>',
   ),
   push: {
@@ -47,11 +48,16 @@ export const localGateways: ServerGateways = {
   },
 };
 
+export function createEmulatedServer(app: App, gateways: ServerGateways) {
+  const server = createServer(app, gateways);
+  return { ...server, store: translateLostRaces(server.store) };
+}
+
 let server: Server | undefined;
 
 /** The product's server code, on this stack's emulators. */
 export const localServer = () =>
-  (server ??= createServer(
+  (server ??= createEmulatedServer(
     initializeApp({ projectId: PROJECT_ID }, 'local'),
     localGateways,
   ));

@@ -12,6 +12,8 @@ export const listenHost = publicHost === LOOPBACK ? LOOPBACK : '0.0.0.0';
 
 export const appUrl = `http://${publicHost}:${ports.app}`;
 export const tryOutUrl = `http://${LOOPBACK}:${ports.tryOut}`;
+export const authUrl = `http://${LOOPBACK}:${ports.auth}`;
+export const firestoreUrl = `http://${LOOPBACK}:${ports.firestore}`;
 export const functionUrl = (name: string) =>
   `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${REGION}/${name}`;
 
@@ -20,3 +22,5 @@ export const localRoot = process.env.SALUSALO_LOCAL ?? resolve('.local');
 export const webRoot = resolve(localRoot, 'web');
 export const emulatorRoot = resolve(localRoot, `emulator-${ports.app}`);
 export const clockFile = resolve(emulatorRoot, 'clock-offset.json');
+export const quirkLog = resolve(emulatorRoot, 'quirks.log');
+export const keepsDataFile = resolve(emulatorRoot, 'keeps-data');

@@ -3,11 +3,13 @@ import {
   existsSync,
   mkdirSync,
   readdirSync,
+  readFileSync,
   rmSync,
 } from 'node:fs';
 import { basename, join } from 'node:path';
-import { hubUrl } from './emulators';
-import { clockFile, localRoot } from './place';
+import { PROJECT_ID } from '../ports';
+import { askEmulator, hubUrl } from './emulators';
+import { authUrl, clockFile, localRoot } from './place';
 
 const SAVES = join(localRoot, 'data');
 
@@ -28,13 +30,23 @@ export const newestSave = () =>
 export async function saveData(): Promise<void> {
   const older = listSaves();
   const path = join(SAVES, String(Date.now()));
-  const response = await fetch(`${hubUrl}/_admin/export`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ path, initiatedBy: 'timer' }),
+  await askEmulator('POST', `${hubUrl}/_admin/export`, {
+    path,
+    initiatedBy: 'timer',
   });
-  if (!response.ok)
-    throw new Error(`The local data was not saved: ${await response.text()}`);
   copyFileSync(clockFile, clockIn(path));
   for (const save of older) rmSync(save, { recursive: true, force: true });
+}
+
+/** The Auth emulator revokes the tokens of every account that it imports, which would sign everyone out. */
+export async function restoreSessions(save: string): Promise<void> {
+  const { users = [] } = JSON.parse(
+    readFileSync(join(save, 'auth_export/accounts.json'), 'utf8'),
+  );
+  for (const { localId, validSince = '0' } of users)
+    await askEmulator(
+      'POST',
+      `${authUrl}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts:update`,
+      { localId, validSince },
+    );
 }

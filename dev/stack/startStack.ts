@@ -1,5 +1,5 @@
 import './noMetadata';
-import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { loadCatalogue } from '@/functions/places/loadCatalogue';
 import { startTryOut } from '../tryOut/server';
 import { buildLocalApp, buildLocalFunctions } from './build';
@@ -7,25 +7,41 @@ import { endLeftovers, startEmulators } from './emulators';
 import { openFrontDoor, relayFirestore } from './frontDoor';
 import { localServer } from './localServer';
 import { startMailCatcher } from './mailCatcher';
-import { clockFile, emulatorRoot, ports } from './place';
+import {
+  clockFile,
+  emulatorRoot,
+  keepsDataFile,
+  ports,
+  quirkLog,
+} from './place';
 import { requireFreePorts, requireJava } from './preflight';
-import { clockIn } from './savedData';
+import { clockIn, restoreSessions } from './savedData';
 
 type Options = {
   /** A folder of saved data to start from. */
   save?: string;
+  /** Its data is someone's to keep, so tests may not reset it. */
+  keepsData?: boolean;
   /** Shows each mail and push. */
   print?(text: string): void;
   compression?: number;
 };
 
 /** The whole product on this computer. Its servers end with the process; stop the emulators first. */
-export async function startStack({ save, print, compression }: Options = {}) {
+export async function startStack({
+  save,
+  keepsData,
+  print,
+  compression,
+}: Options = {}) {
   requireJava();
   mkdirSync(emulatorRoot, { recursive: true });
   await endLeftovers();
   await requireFreePorts();
 
+  writeFileSync(quirkLog, '');
+  if (keepsData) writeFileSync(keepsDataFile, '');
+  else rmSync(keepsDataFile, { force: true });
   if (save) copyFileSync(clockIn(save), clockFile);
   else writeFileSync(clockFile, '0');
 
@@ -33,6 +49,7 @@ export async function startStack({ save, print, compression }: Options = {}) {
     buildLocalFunctions().then(() => startEmulators(save)),
     buildLocalApp(compression),
   ]);
+  if (save) await restoreSessions(save);
   await loadCatalogue(localServer());
 
   startMailCatcher(startTryOut(print).onMail);

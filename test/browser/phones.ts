@@ -1,24 +1,25 @@
 import '@/dev/stack/noMetadata';
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
-import { setClockOffset } from '@/dev/stack/clock';
 import { localServer } from '@/dev/stack/localServer';
 import { tryOutUrl } from '@/dev/stack/place';
+import { resetStack } from '@/dev/stack/reset';
 import { newPhone } from '../support/phone';
 import { untilQuiet } from '../support/untilQuiet';
 
+export { advanceClock } from '@/dev/stack/clock';
 export { expect };
 
 export const test = base.extend({
-  /** The stack's own server, to set up what a test is not about. */
+  /** This worker's stack, emptied and at the real time, to set up what a test is not about. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   server: async ({}, provide) => {
+    await resetStack();
     await provide(localServer());
-    setClockOffset(0);
   },
 
   /** Opens a path on a new phone, signed in as `actor` unless that is null. */
-  openPhone: async ({ browser }, provide) => {
+  openPhone: async ({ browser, server }, provide) => {
     const closers = [];
     const crashes = [];
     await provide(async (actor, path = '/', options = {}) => {
@@ -31,7 +32,7 @@ export const test = base.extend({
       await page.goto(path);
       return page;
     });
-    await untilQuiet(localServer());
+    await untilQuiet(server);
     await Promise.all(closers.map((close) => close()));
     expect(crashes).toEqual([]);
   },
@@ -58,10 +59,6 @@ export const mailsTo = (email) => ask(`/mails?to=${encodeURIComponent(email)}`);
 
 export const pushesTo = (uid) => ask(`/pushes?userId=${uid}`);
 
-/** Moves the stack's clock and sweeps. Use the `server` fixture, which moves it back. */
-export const advanceClock = (ms) =>
-  fetch(`${tryOutUrl}/clock/${ms}`, { method: 'POST' });
-
 /** Airplane mode. The page can still be reloaded, as the app can be restarted. */
 export async function goOffline(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -71,26 +68,25 @@ export async function goOffline(page) {
 
 export const goOnline = (page) => page.context().setOffline(false);
 
+const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const CONTROLS =
   'button, a, input:not([type=file]), textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
 
 /** Saves a picture to `.local/screens/`, and checks access, target sizes and overflow. */
 export async function inspect(page, name) {
-  await page.evaluate(() => document.fonts.ready);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
+  const serious = await page.evaluate(async () => {
+    await document.fonts.ready;
+    const { violations } = await window.axe.run({
+      resultTypes: ['violations'],
+      selectors: false,
+    });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  });
   await page.screenshot({ path: `.local/screens/${name}.png` });
-  const serious = violations.filter(
-    ({ impact }) => impact === 'serious' || impact === 'critical',
-  );
-  expect
-    .soft(
-      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-      `axe on ${name}`,
-    )
-    .toEqual([]);
+  expect.soft(serious, `axe on ${name}`).toEqual([]);
   const misfits = await page.locator(CONTROLS).evaluateAll((controls) =>
     controls
       .filter((control) => {

@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import { claimsOf } from '@/dev/logins';
 import { LOOPBACK, ports } from '@/dev/stack/place';
 import { billDoc } from '@/lib/bills/refs';
 import { createActor } from '../support/actors';
@@ -52,6 +53,7 @@ test('the built functions package', async (t) => {
   await cp('test/release/runPackage.cjs', join(folder, 'run.cjs'));
   await run('npm ci --prefer-offline --no-audit', folder);
   const output = await run(`node run.cjs ${ana.uid} ${billId}`, folder, {
+    CLAIMS: JSON.stringify(claimsOf(ana.uid)),
     GCLOUD_PROJECT: server.projectId,
     // Deployed, these come from Secret Manager. Nothing here uses them.
     SMTP_URL: `smtp://${LOOPBACK}:${ports.smtp}`,

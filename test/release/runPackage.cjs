@@ -21,7 +21,7 @@ async function main([uid, billId]) {
   const script = await get(scriptPath);
 
   const scan = await functions.scan.run({
-    auth: { uid, token: { email_verified: true } },
+    auth: { uid, token: JSON.parse(process.env.CLAIMS) },
     rawRequest: { get: () => undefined },
     data: {
       name: 'scanReceipt',

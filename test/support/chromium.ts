@@ -38,6 +38,26 @@ export function installBrowser() {
   }
 }
 
+// Chromium reads only the last such list, so this one repeats what matters of Playwright's.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+  // These start processes that nobody uses for each phone.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const launchOptions = () => ({
   executablePath: findBrowser(),
   // Firestore's web transport, and Chromium itself, would otherwise call Google.
@@ -45,5 +65,6 @@ export const launchOptions = () => ({
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     '--disable-quic',
     '--disable-gpu',
+    `--disable-features=${DISABLED_FEATURES}`,
   ],
 });

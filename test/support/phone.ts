@@ -1,12 +1,5 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import {
-  connectAuthEmulator,
-  getAuth,
-  signInWithEmailLink,
-} from 'firebase/auth';
-import { PROJECT_ID } from '@/dev/ports';
-import { localServer } from '@/dev/stack/localServer';
-import { appUrl, LOOPBACK, ports } from '@/dev/stack/place';
+import { signedInState } from '@/dev/logins';
+import { appUrl } from '@/dev/stack/place';
 
 const PHONE = {
   viewport: { width: Number(process.env.PHONE_WIDTH ?? 360), height: 760 },
@@ -15,33 +8,7 @@ const PHONE = {
   permissions: ['clipboard-read', 'clipboard-write'],
 };
 
-/** A browser's storage after this person has signed in, for tests that are not about signing in. */
-export async function signedInState({ email }) {
-  const app = initializeApp(
-    { projectId: PROJECT_ID, apiKey: 'local' },
-    crypto.randomUUID(),
-  );
-  const auth = getAuth(app);
-  connectAuthEmulator(auth, `http://${LOOPBACK}:${ports.auth}`, {
-    disableWarnings: true,
-  });
-  const link = await localServer().auth.generateSignInWithEmailLink(email, {
-    url: appUrl,
-    handleCodeInApp: true,
-  });
-  const { user } = await signInWithEmailLink(auth, email, link);
-  const value = JSON.stringify({ ...user.toJSON(), appName: '[DEFAULT]' });
-  await deleteApp(app);
-  return {
-    cookies: [],
-    origins: [
-      {
-        origin: appUrl,
-        localStorage: [{ name: 'firebase:authUser:local:[DEFAULT]', value }],
-      },
-    ],
-  };
-}
+export { signedInState };
 
 /** A new phone's browser, signed in as `actor` unless that is null. */
 export async function newPhone(browser, actor, options) {

@@ -1,8 +1,7 @@
 import '@/dev/stack/noMetadata';
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { localGateways } from '@/dev/stack/localServer';
-import { createServer } from '@/functions/core/server';
+import { createEmulatedServer, localGateways } from '@/dev/stack/localServer';
 import { fromManila } from '@/lib/time';
 
 /**
@@ -17,7 +16,7 @@ export function createTestServer(t, gateways = {}) {
   let now = fromManila('2027-02-01T09:00');
   const mails = [];
   const pushes = [];
-  const server = createServer(app, {
+  const server = createEmulatedServer(app, {
     settings: localGateways.settings,
     clock: { now: () => now },
     mail: { send: async (mail) => void mails.push(mail) },

@@ -1,18 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { functionUrl } from '@/dev/stack/place';
 import { deliveriesDue } from '@/functions/notices/refs';
-import { HOUR } from '@/lib/time';
 
 const PATIENCE_MS = 20_000;
 
-/** Waits for notices that are going out now, since the emulator runs one function at a time. */
+// The emulator runs one function at a time, so this answers only after all that it has queued.
+const usage = async () => (await fetch(functionUrl('usage'))).text();
+
+/** Waits for triggers to finish, and for the notices that are going out now. */
 export async function untilQuiet({ store, clock }) {
-  const isUnderWay = ({ tries, dueAt }) => tries > 0 || dueAt <= clock.now();
   for (
     const end = Date.now() + PATIENCE_MS;
     Date.now() < end;
     await sleep(50)
   ) {
-    if (!(await store.list(deliveriesDue(clock.now() + HOUR))).some(isUnderWay))
-      return;
+    const before = await usage();
+    const unsent = await store.count(deliveriesDue(clock.now()));
+    if (unsent === 0 && (await usage()) === before) return;
   }
 }
