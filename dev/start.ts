@@ -18,6 +18,7 @@ async function main() {
   );
   const emulators = await startStack({
     save: newestSave(),
+    keepsData: true,
     print: console.log,
   });
   const timers = [
