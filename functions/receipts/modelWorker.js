@@ -3,18 +3,18 @@
 process.env.ORT_DISABLE_TELEMETRY = '1';
 
 const { InferenceSession, Tensor } = require('onnxruntime-node');
-const { workerData: paths } = require('piscina');
+const { workerData } = require('piscina');
 
 // Every input has a size of its own, so a remembered memory layout would only take room.
-const open = (path) =>
-  InferenceSession.create(path, {
+const open = (model) =>
+  InferenceSession.create(model, {
     intraOpNumThreads: 1,
     enableMemPattern: false,
   });
 
 const models = {
-  detector: open(paths.detectionPath),
-  recognizer: open(paths.recognitionPath),
+  detector: open(workerData.detector),
+  recognizer: open(workerData.recognizer),
 };
 
 module.exports = async ({ model, pictures, width }) => {
