@@ -1,17 +1,29 @@
 import type { Bill } from '@/lib/bills/bill';
-import { nextRevision } from '@/lib/bills/changes';
+import { billDoc } from '@/lib/bills/refs';
 import { withReading } from '@/lib/bills/scanned';
-import type { ReceiptReading } from '@/lib/receipts/reading';
+import { photoDoc } from '@/lib/photos';
 import type { WithId } from '@/lib/refs';
-import type { Tx } from '../core/store';
-import { storeBill } from './storeBill';
+import { refuse } from '@/lib/refusal';
+import type { Reader, Tx } from '../core/store';
+import { deletePhoto } from '../photos/photoStore';
+import { scanDoc, type Scan } from '../receipts/refs';
 
-/** Attaches the photos, and replaces a draft's lines and charges if the scan found any. */
+export const readScan = async (reader: Reader, uid: string, scanId: string) =>
+  (await reader.get(scanDoc(uid, scanId))) ??
+  refuse('not-found', 'That scan has expired. Scan the receipt again.');
+
+/** Swaps the bill's photos for the scan's. Returns the bill to store, with the scan's lines and charges. */
 export function applyReading(
   tx: Tx,
   bill: WithId<Bill>,
-  reading: ReceiptReading,
-  photoIds: string[],
-): void {
-  storeBill(tx, { ...withReading(nextRevision(bill), reading), photoIds });
+  { id, reading, photos }: WithId<Scan>,
+): WithId<Bill> {
+  const parentPath = billDoc(bill.id).path;
+  for (const photoId of bill.photoIds) deletePhoto(tx, { parentPath, photoId });
+  const photoIds = photos.map((photo, index) => {
+    const photoId = `${id}-${index}`;
+    tx.set(photoDoc({ parentPath, photoId }, 'full'), photo);
+    return photoId;
+  });
+  return { ...withReading(bill, reading), photoIds };
 }

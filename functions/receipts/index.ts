@@ -1,36 +1,52 @@
-import { billDoc } from '@/lib/bills/refs';
+import { nextRevision } from '@/lib/bills/changes';
 import { LIMITS } from '@/lib/limits';
-import { problemWith } from '@/lib/receipts/reading';
+import { problemWith, summarize } from '@/lib/receipts/reading';
 import { refuse } from '@/lib/refusal';
+import { DAY } from '@/lib/time';
 import { draftRunBy } from '../bills/access';
-import { applyReading } from '../bills/applyReading';
+import { applyReading, readScan } from '../bills/applyReading';
+import { storeBill } from '../bills/storeBill';
 import { checkAllowance } from '../core/allowance';
 import type { Handler } from '../core/handler';
+import type { Tx } from '../core/store';
 import { encodePhoto } from '../photos/encodePhoto';
-import { deletePhoto, savePhoto } from '../photos/photoStore';
+import { scanDoc } from './refs';
 
 /** Long enough that a stored photo is limited by its bytes alone. */
 const STORED_SIDE = 6000;
+const SCAN_KEPT_FOR = DAY;
+
+// Loaded on demand, so that no other function's cold start pays for the native modules.
+const loadReader = () => import('./readReceipt');
+
+const wakeScanner: Handler<'wakeScanner'> = async () =>
+  (await loadReader()).warmUp();
 
 const scanReceipt: Handler<'scanReceipt'> = async (
-  { billId, revision, photos },
+  input,
   { now, once, store, uid },
 ) => {
-  // The scan is counted before the reading, which costs as much when it fails.
-  const asFound = await store.transact(async (tx) => {
-    const bill = await draftRunBy(tx, billId, uid);
+  async function count(tx: Tx, what: 'scans' | 'resentScans') {
     const spend = await checkAllowance(tx, now, {
-      key: `scans:${uid}`,
+      key: `${what}:${uid}`,
       perHour: LIMITS.receiptScansPerHour,
       refusal: `You can scan ${LIMITS.receiptScansPerHour} receipts an hour. Type this one in, or try again later.`,
     });
     spend();
-    return bill;
-  });
+  }
 
-  const files = photos.map((photo) => Buffer.from(photo, 'base64'));
-  // Loaded here so that no other function's cold start pays for the native modules.
-  const { readReceipt } = await import('./readReceipt');
+  // A scan is counted before it is read, since reading costs as much when it fails.
+  const newId = store.newId();
+  const scanId = await once((tx) => count(tx, 'scans').then(() => newId));
+  if (scanId !== newId) {
+    const earlier = await store.get(scanDoc(uid, scanId));
+    if (earlier) return summarize(scanId, earlier.reading);
+    // Its first copy never finished. Counted apart, or one request id would buy any number of readings.
+    await store.transact((tx) => count(tx, 'resentScans'));
+  }
+
+  const files = input.photos.map((photo) => Buffer.from(photo, 'base64'));
+  const { readReceipt } = await loadReader();
   const { reading, quarterTurns } = await readReceipt(files);
   const encoded = await Promise.all(
     files.map((file, index) =>
@@ -40,40 +56,28 @@ const scanReceipt: Handler<'scanReceipt'> = async (
       }),
     ),
   );
-  const problem = problemWith(reading);
-
-  return once(async (tx) => {
-    const bill = await draftRunBy(tx, billId, uid);
-    if (bill.revision !== (revision ?? asFound.revision))
-      refuse(
-        'aborted',
-        'The bill changed while we read the photo, so we left it as it is. Scan again to replace its lines.',
-      );
-    // A bad photo must not cost the lines that are already there.
-    if (problem && bill.lines.length > 0) return { problem };
-
-    const parentPath = billDoc(billId).path;
-    for (const photoId of bill.photoIds)
-      deletePhoto(tx, { parentPath, photoId });
-    const photoIds = encoded.map((photo) => {
-      const photoId = store.newId();
-      savePhoto(tx, { parentPath, photoId }, photo);
-      return photoId;
-    });
-    applyReading(tx, bill, reading, photoIds);
-    return { problem };
-  });
+  await store.transact(async (tx) =>
+    tx.set(scanDoc(uid, scanId), {
+      reading,
+      photos: encoded.map(({ full }) => full),
+      expiresAt: new Date(now + SCAN_KEPT_FOR),
+    }),
+  );
+  return summarize(scanId, reading);
 };
 
-/** An upload cannot be called back, so the bill moves past the revision that it names. */
-const cancelScan: Handler<'cancelScan'> = (
-  { billId, revision },
-  { once, uid },
-) =>
-  once(async (tx) => {
-    const bill = await draftRunBy(tx, billId, uid);
-    if (bill.revision === revision)
-      tx.update(billDoc(billId), { revision: revision + 1 });
+const applyScan: Handler<'applyScan'> = ({ billId, scanId, revision }, call) =>
+  call.once(async (tx) => {
+    const bill = await draftRunBy(tx, billId, call.uid);
+    if (bill.revision !== (revision ?? bill.revision))
+      refuse(
+        'aborted',
+        'The bill changed just now, so we left it as it is. Scan again to replace its lines.',
+      );
+    const scan = await readScan(tx, call.uid, scanId);
+    // A bad photo must not cost the lines that are already there.
+    if (problemWith(scan.reading) && bill.lines.length > 0) return;
+    storeBill(tx, applyReading(tx, nextRevision(bill), scan));
   });
 
-export const receiptHandlers = { scanReceipt, cancelScan };
+export const receiptHandlers = { wakeScanner, scanReceipt, applyScan };

@@ -52,3 +52,15 @@ export async function runModel(job: Job): Promise<Float32Array[]> {
     scores.subarray(index * each, (index + 1) * each),
   );
 }
+
+let warming: Promise<unknown> | undefined;
+
+/** Gives each thread a blank strip, so that the first photo finds the models ready. */
+export async function warmUp(): Promise<void> {
+  const pictures = [new Float32Array(48 * 48)];
+  await (warming ??= Promise.all(
+    Array.from({ length: THREADS }, () =>
+      runModel({ model: 'recognizer', pictures, width: 48 }),
+    ),
+  ));
+}

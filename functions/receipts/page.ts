@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
-import { readingSide } from '@/lib/receipts/photoSize';
+import { readingSide } from '@/lib/receipts/reading';
+import { refuse } from '@/lib/refusal';
 import { openPhoto, refuseDamagedPhoto } from '../photos/encodePhoto';
 
 /** A grey picture, one byte a pixel. */
@@ -21,6 +22,11 @@ async function render(image: Sharp): Promise<Page> {
 }
 
 export async function openPage(file: Buffer): Promise<Page> {
+  if (file.toString('latin1', 0, 5) === '%PDF-')
+    refuse(
+      'invalid-argument',
+      'That file is a PDF. Take a screenshot of it, and choose that.',
+    );
   const image = await openPhoto(file);
   const side = readingSide(await image.metadata());
   return render(

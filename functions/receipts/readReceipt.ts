@@ -8,6 +8,8 @@ import { groupRows } from '@/lib/receipts/layout/rows';
 import { looksAt } from './looks';
 import { openPage } from './page';
 
+export { warmUp } from './models';
+
 /** A later look has the better labels, so it wins unless its figures agree this much less. */
 const SCORE_TOLERANCE = 1;
 

@@ -2,16 +2,14 @@ import { z } from 'zod/v3';
 import { command } from '../command';
 import { idField, revisionField } from '../fields';
 import { photoField } from '../photos';
+import type { ScanSummary } from './reading';
 
 export const receiptCommands = {
-  /**
-   * Puts the lines on the bill, unless it has moved on from `revision`.
-   * `problem` says why there are no lines.
-   */
-  scanReceipt: command<{ problem: string | null }>()(
+  /** Starts the reader while a photo is still being taken. */
+  wakeScanner: command()(z.object({}), { callable: 'scan' }),
+  /** Reads a receipt, and keeps it for `createBill` or `applyScan`. */
+  scanReceipt: command<ScanSummary>()(
     z.object({
-      billId: idField,
-      revision: revisionField.optional(),
       photos: z
         .array(photoField)
         .min(1, 'Add a photo of the receipt.')
@@ -19,6 +17,12 @@ export const receiptCommands = {
     }),
     { callable: 'scan' },
   ),
-  /** Keeps a scan that is still on its way off the bill. */
-  cancelScan: command()(z.object({ billId: idField, revision: revisionField })),
+  /** Puts a scan on a draft, unless the draft has moved on from `revision`. */
+  applyScan: command()(
+    z.object({
+      billId: idField,
+      scanId: idField,
+      revision: revisionField.optional(),
+    }),
+  ),
 };

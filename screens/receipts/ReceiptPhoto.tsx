@@ -24,7 +24,7 @@ const ABSENCES: Record<string, string> = {
 
 type Props = { billId: string; photoIds: string[]; height?: number };
 
-function useReceiptPhoto(billId: string, photoId: string | undefined) {
+export function useReceiptPhoto(billId: string, photoId: string | undefined) {
   const parentPath = billDoc(billId).path;
   return useLive(photoId ? photoDoc({ parentPath, photoId }, 'full') : null);
 }

@@ -4,16 +4,16 @@ import { Column } from '@/components/Layout';
 import { useMotion } from '@/components/motion';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/theme';
-import type { ScanStep } from './useScan';
+import type { Scan } from './scan';
 
-const STEPS = {
-  shrinking: { label: 'Getting the photo ready', width: '20%' },
-  reading: { label: 'Reading the receipt', width: '65%' },
-} as const;
+const SHRINKING = { label: 'Getting the photo ready', width: '20%' } as const;
+const READING = { label: 'Reading the receipt', width: '65%' } as const;
 const SLOW_AFTER_MS = 12_000;
 
-export function ScanProgress({ step }: { step: ScanStep }) {
-  const { label, width } = STEPS[step];
+type Props = Pick<Scan, 'step'> & { centered?: boolean };
+
+export function ScanProgress({ step, centered = true }: Props) {
+  const { label, width } = step === 'shrinking' ? SHRINKING : READING;
   const opacity = useMotion('pulse');
   const [slow, setSlow] = useState(false);
   useEffect(() => {
@@ -22,7 +22,7 @@ export function ScanProgress({ step }: { step: ScanStep }) {
   }, []);
 
   return (
-    <Column gap="xs" centered>
+    <Column gap="xs" centered={centered}>
       <View
         accessible
         role="progressbar"
@@ -31,10 +31,10 @@ export function ScanProgress({ step }: { step: ScanStep }) {
       >
         <Animated.View style={[styles.fill, { width, opacity }]} />
       </View>
-      <Text variant="strong" centered aria-live="polite">
-        {label}…
+      <Text variant="strong" centered={centered} aria-live="polite">
+        {`${label}…`}
       </Text>
-      <Text variant="secondary" color="muted" centered>
+      <Text variant="secondary" color="muted" centered={centered}>
         {slow
           ? 'Still working. A weak signal slows the upload.'
           : 'This usually takes a few seconds.'}
@@ -46,6 +46,7 @@ export function ScanProgress({ step }: { step: ScanStep }) {
 const styles = StyleSheet.create({
   track: {
     width: 200,
+    maxWidth: '100%',
     marginVertical: space.sm,
     borderRadius: radius.round,
     backgroundColor: colors.input,

@@ -127,6 +127,11 @@ export function parseReceipt(rows: Print[]): ParsedReceipt {
   const currency = currencyOf(rows, taxAdded);
   return {
     reading: {
+      shop: null,
+      date: null,
+      fees: [],
+      rounding: null,
+      deposit: null,
       items,
       subtotal:
         printedSubtotal === null

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { turnBox } from '@/lib/receipts/layout/boxes';
 import { groupRows } from '@/lib/receipts/layout/rows';
-import { readingSide } from '@/lib/receipts/photoSize';
+import { readingSide } from '@/lib/receipts/reading';
 import { printOf } from '@/lib/receipts/print';
 
 const RECEIPT = [

@@ -1,0 +1,135 @@
+import { useEffect, useState } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { List, SwitchRow } from '@/components/List';
+import { Sheet } from '@/components/Sheet';
+import { StatePanel } from '@/components/StatePanel';
+import { Text } from '@/components/Text';
+import { useOnline } from '@/hooks/useOnline';
+import {
+  mayUseCamera,
+  pickPhotos,
+  type PhotoSource,
+  type PickedPhoto,
+} from '@/services/photoPicker';
+import { describeError } from '@/utils/describeError';
+import { PickedPhotos } from './PickedPhotos';
+import { wakeScanner } from './scan';
+import { useRecoveredPhotos } from './useRecoveredPhotos';
+
+export const SCAN_TITLE = 'Scan the receipt';
+
+const ADVICE = {
+  whole: 'Lay it flat, and fill the picture from the shop’s name to the total.',
+  top: 'First the top half, from the shop’s name down.',
+  bottom:
+    'Now the bottom half, down to the total. Start a few lines above where the first photo ends.',
+};
+
+type Props = {
+  /** As `pickPhotos` takes it. */
+  purpose: string;
+  cameraDenied?: boolean;
+  onPicked(photos: PickedPhoto[]): void;
+  onClose(): void;
+};
+
+/** Gets one photo of a receipt, or two of a long one. */
+export function PhotoSourceSheet({
+  purpose,
+  onPicked,
+  onClose,
+  ...props
+}: Props) {
+  const online = useOnline();
+  const [inHalves, setInHalves] = useState(false);
+  const [photos, setPhotos] = useState<PickedPhoto[]>([]);
+  const [cameraDenied, setCameraDenied] = useState(props.cameraDenied);
+  const [problem, setProblem] = useState<string | null>(null);
+  const wanted = inHalves ? 2 : 1;
+  const halfway = photos.length > 0;
+  useEffect(wakeScanner, [online]);
+  useRecoveredPhotos(purpose, onPicked);
+
+  async function addPhoto(source: PhotoSource) {
+    setProblem(null);
+    try {
+      if (source === 'camera' && !(await mayUseCamera()))
+        return setCameraDenied(true);
+      const all = [
+        ...photos,
+        ...(await pickPhotos(source, wanted - photos.length, purpose)),
+      ];
+      (all.length === wanted ? onPicked : setPhotos)(all);
+    } catch (error) {
+      setProblem(describeError(error));
+    }
+  }
+
+  if (!online) {
+    return (
+      <Sheet title={SCAN_TITLE} onClose={onClose}>
+        <StatePanel
+          icon="cloud-off"
+          title="Needs connection"
+          message="Take a photo with your camera app now, and choose it here once you are back online."
+        />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      title={SCAN_TITLE}
+      onClose={onClose}
+      footer={
+        <>
+          {!cameraDenied && (
+            <Button
+              icon="photo-camera"
+              label="Take a photo"
+              onPress={() => addPhoto('camera')}
+            />
+          )}
+          <Button
+            kind={cameraDenied ? 'solid' : 'quiet'}
+            icon="photo-library"
+            label="Choose from library"
+            onPress={() => addPhoto('library')}
+          />
+          {halfway && (
+            <Button
+              kind="link"
+              label="Start over"
+              onPress={() => setPhotos([])}
+            />
+          )}
+        </>
+      }
+    >
+      {problem && <Banner tone="red" message={problem} />}
+      {cameraDenied && (
+        <Banner
+          tone="amber"
+          icon="no-photography"
+          message="Camera access is off. Choose a photo from your library, or allow the camera in Settings."
+        />
+      )}
+      {halfway && <PickedPhotos photos={photos} />}
+      <Text color="muted" aria-live="polite">
+        {ADVICE[halfway ? 'bottom' : inHalves ? 'top' : 'whole']}
+      </Text>
+      {!halfway && (
+        <List>
+          <SwitchRow
+            icon="receipt-long"
+            title="Long receipt"
+            hint="Take it as two photos"
+            value={inHalves}
+            onChange={setInHalves}
+          />
+        </List>
+      )}
+    </Sheet>
+  );
+}
