@@ -22,7 +22,8 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('@/services/commands', () => ({
-  sendCommand: jest.fn(async () => ({ problem: null })),
+  newRequestId: () => 'request',
+  sendCommand: jest.fn(async () => ({ scanId: 'scan', problem: null })),
 }));
 jest.mock('@/hooks/useLive', () => ({
   useLive: (ref) => ({
@@ -73,11 +74,11 @@ test('with the camera denied, a HEIC photo from the library is sent as a smaller
 
   await press('Choose from library');
   await waitFor(() => expect(onDone).toHaveBeenCalledWith(null));
-  expect(sendCommand).toHaveBeenCalledWith('scanReceipt', {
-    billId: 'dinner',
-    revision: 4,
-    photos: ['jpeg 2309'],
-  });
+  expect(sendCommand).toHaveBeenCalledWith('wakeScanner', {});
+  expect(sendCommand.mock.calls.slice(-2)).toEqual([
+    ['scanReceipt', { photos: ['jpeg 2309'] }, 'request'],
+    ['applyScan', { billId: 'dinner', scanId: 'scan', revision: 4 }],
+  ]);
 });
 
 test('a file that cannot be converted is never sent', async () => {
