@@ -1,6 +1,7 @@
 import { sum } from '@/lib/money';
 import { printOf, type Print, type Spelling } from '@/lib/receipts/print';
 import { median, rankBy } from '@/lib/receipts/ranking';
+import type { Slice as RawSlice } from './models';
 
 /** What may stand in one narrow slice of a strip, likeliest first. Empty text is "nothing". */
 type Slice = Spelling[];
@@ -13,24 +14,17 @@ const SPACE_CHANCE = 0.05;
 /** A Chinese character is left out, unless a Latin one is at least this likely beside it. */
 const FOREIGN_WEIGHT = 0.05;
 
-function slicesOf(scores: Float32Array, alphabet: (string | null)[]): Slice[] {
-  const slices = [];
-  for (let start = 0; start < scores.length; start += alphabet.length) {
-    const nothing = {
-      text: '',
-      chance: BLANK_WEIGHT * scores[start]! + LEAST_CHANCE / 10,
-    };
-    const slice = [nothing];
-    for (let index = 1; index < alphabet.length; index++) {
-      const chance = scores[start + index]!;
-      if (chance < LEAST_CHANCE) continue;
-      const text = alphabet[index];
-      if (text) slice.push({ text, chance });
-      else nothing.chance += BLANK_WEIGHT * FOREIGN_WEIGHT * chance;
-    }
-    slices.push(rankBy(slice, ({ chance }) => chance));
-  }
-  return slices;
+function inLatin([blank, ...classes]: RawSlice): Slice {
+  const foreign = classes.filter(({ text }) => !text);
+  const nothing =
+    blank!.chance + FOREIGN_WEIGHT * sum(foreign.map(({ chance }) => chance));
+  return rankBy(
+    [
+      { text: '', chance: BLANK_WEIGHT * nothing + LEAST_CHANCE / 10 },
+      ...classes.filter((each): each is Spelling => !!each.text),
+    ],
+    ({ chance }) => chance,
+  );
 }
 
 /** The likeliest characters, each with the slices that it spans. */
@@ -108,11 +102,8 @@ function spell(slices: Slice[]): Spelling[] {
 }
 
 /** Turns the recognizer's scores for each slice of a strip into text. */
-export function decodeStrip(
-  scores: Float32Array,
-  alphabet: (string | null)[],
-): Print {
-  const slices = slicesOf(scores, alphabet);
+export function decodeStrip(scores: RawSlice[]): Print {
+  const slices = scores.map(inLatin);
   const certainties = charactersOf(slices).map(({ chance }) => chance);
   return printOf(
     spell(markSpaces(slices)),

@@ -1,6 +1,6 @@
 import { turnBox, type Box } from '@/lib/receipts/layout/boxes';
 import type { Heat } from './blobs';
-import { runModel, THREADS } from './models';
+import { runDetector, THREADS } from './models';
 import { evenLighting, shrinkPage, type Page } from './page';
 import { findRegions, type Region } from './regions';
 import { straighten } from './straighten';
@@ -37,13 +37,9 @@ async function heatOf({ pixels, width, height }: Page): Promise<Heat> {
     );
     for (let at = 0; at < tones.length; at++)
       tones[at] = (tones[at]! - TONES.mean) / TONES.spread;
-    const [band] = await runModel({
-      model: 'detector',
-      pictures: [tones],
-      width,
-    });
+    const band = await runDetector(tones, width);
     chances.set(
-      band!.subarray(top * width - from, (top + rows) * width - from),
+      band.subarray(top * width - from, (top + rows) * width - from),
       top * width,
     );
   }

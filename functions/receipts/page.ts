@@ -43,6 +43,14 @@ export const shrinkPage = (page: Page, scale: number) =>
     ),
   );
 
+/** The tone that a share of the pixels are darker than. */
+export function toneBelow(pixels: Page['pixels'], share: number): number {
+  const counts = new Uint32Array(256);
+  for (let at = 0; at < pixels.length; at++) counts[pixels[at]!]!++;
+  let darker = 0;
+  return counts.findIndex((count) => (darker += count) > share * pixels.length);
+}
+
 const PAPER = 225;
 const INK = 40;
 
@@ -52,7 +60,7 @@ export async function evenLighting(page: Page, reach: number): Promise<Page> {
   const relative = new Uint8ClampedArray(page.pixels.length);
   for (let at = 0; at < relative.length; at++)
     relative[at] = (PAPER * (page.pixels[at]! + 8)) / (around.pixels[at]! + 8);
-  const darkest = relative.slice().sort()[Math.floor(relative.length * 0.01)]!;
+  const darkest = toneBelow(relative, 0.01);
   const gain = Math.min((PAPER - INK) / Math.max(PAPER - darkest, 1), 4);
   return {
     ...page,

@@ -1,8 +1,8 @@
 import type { Print } from '@/lib/receipts/print';
 import { rankBy } from '@/lib/receipts/ranking';
 import { decodeStrip } from './decode';
-import { loadModels, runModel } from './models';
-import type { Page } from './page';
+import { runRecognizer } from './models';
+import { toneBelow, type Page } from './page';
 import type { Region } from './regions';
 import { straighten } from './straighten';
 
@@ -19,13 +19,14 @@ const CONTRAST = 0.5;
 
 /** The same tones for ink and for paper, however dim or faded the print. */
 function evenTones({ pixels }: Page): Float32Array {
-  const sorted = pixels.slice().sort();
-  const ink = sorted[Math.floor(sorted.length * 0.01)]!;
-  const paper = sorted[Math.floor(sorted.length * 0.95)]!;
+  const [ink, paper] = [toneBelow(pixels, 0.01), toneBelow(pixels, 0.95)];
   const range = Math.max(paper - ink, 16);
-  return new Float32Array(pixels).map((tone) =>
-    Math.max(-1, Math.min(1, CONTRAST * (1 - (2 * (paper - tone)) / range))),
-  );
+  const tones = new Float32Array(pixels.length);
+  for (let at = 0; at < tones.length; at++) {
+    const tone = CONTRAST * (1 - (2 * (paper - pixels[at]!)) / range);
+    tones[at] = Math.max(-1, Math.min(1, tone));
+  }
+  return tones;
 }
 
 /** Widths come in steps, so that strips can share a batch with no padding. */
@@ -43,7 +44,6 @@ export async function recognize(
   regions: Region[],
   { tall, wide } = USUAL_FRAMING,
 ): Promise<Print[]> {
-  const { alphabet } = await loadModels();
   const strips = regions.map((region, index) => {
     const frame = {
       ...region,
@@ -58,9 +58,9 @@ export async function recognize(
     const pictures = batch.map(({ frame }) =>
       evenTones(straighten(page, frame, width, STRIP.height)),
     );
-    const scores = await runModel({ model: 'recognizer', pictures, width });
+    const scores = await runRecognizer(pictures, width);
     batch.forEach(
-      ({ index }, at) => (prints[index] = decodeStrip(scores[at]!, alphabet)),
+      ({ index }, at) => (prints[index] = decodeStrip(scores[at]!)),
     );
   }
 
