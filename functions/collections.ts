@@ -16,6 +16,7 @@ import {
   catalogueStateSchema,
   packPartSchema,
 } from './places/refs';
+import { scanSchema } from './receipts/refs';
 import { reportsSchema } from './reviews/refs';
 import { guestLinkSchema } from './settle/refs';
 
@@ -36,6 +37,7 @@ export const ALL_COLLECTIONS: Schemas = {
   nudges: nudgeCountsSchema,
   requests: requestSchema,
   reviewReports: reportsSchema,
+  scans: scanSchema,
   searchPack: packPartSchema,
   signInCodes: signInCodesSchema,
   usage: usageSchema,

@@ -52,7 +52,7 @@ test('the built functions package', async (t) => {
   await writeFile(join(folder, 'receipt.jpg'), await drawReceipt({ items }));
   await cp('test/release/runPackage.cjs', join(folder, 'run.cjs'));
   await run('npm ci --prefer-offline --no-audit', folder);
-  const output = await run(`node run.cjs ${ana.uid} ${billId}`, folder, {
+  const output = await run(`node run.cjs ${ana.uid}`, folder, {
     CLAIMS: JSON.stringify(claimsOf(ana.uid)),
     GCLOUD_PROJECT: server.projectId,
     // Deployed, these come from Secret Manager. Nothing here uses them.
@@ -76,7 +76,7 @@ test('the built functions package', async (t) => {
   );
 
   await t.test('reads a receipt', async () => {
-    assert.deepEqual(report.scan, { problem: null });
+    await ana.send('applyScan', { billId, scanId: report.scan.scanId });
     const { lines } = await server.store.get(billDoc(billId));
     assert.deepEqual(
       lines.map(({ label, qty, total }) => ({ label, qty, total })),

@@ -3,7 +3,7 @@ const { once } = require('node:events');
 const { readFileSync } = require('node:fs');
 const { createServer } = require('node:http');
 
-async function main([uid, billId]) {
+async function main([uid]) {
   const functions = require(process.cwd());
   const loadedAtStart = Object.keys(require.cache).filter((file) =>
     /sharp|onnxruntime/.test(file),
@@ -26,7 +26,7 @@ async function main([uid, billId]) {
     data: {
       name: 'scanReceipt',
       requestId: 'a',
-      input: { billId, photos: [readFileSync('receipt.jpg', 'base64')] },
+      input: { photos: [readFileSync('receipt.jpg', 'base64')] },
     },
   });
 

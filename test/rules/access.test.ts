@@ -27,6 +27,7 @@ const TABLE = {
   'users/owner/photos/x': { get: OWNER },
   'users/owner/reviewed/x': { get: OWNER },
   'users/owner/requests/x': {},
+  'users/owner/scans/x': {},
   'users/owner/mailCounts/x': {},
   'groups/g': { get: MEMBERS },
   'groups/g/plans/voting': readBy(MEMBERS),

@@ -131,13 +131,10 @@ async function split({ server, step, people, lines, photo }, key) {
   });
   const { billId } = await step(ana, 'createBill', draft);
   const read = () => server.store.get(billDoc(billId));
-  await step(
-    ana,
-    'cancelScan',
-    { billId, revision: (await read()).revision },
-    { not: ben },
-  );
-  await step(ana, 'scanReceipt', { billId, photos: [photo] }, { not: ben });
+  await step(ana, 'wakeScanner', {}, FOR_ANYONE);
+  const photos = [photo];
+  const { scanId } = await step(ana, 'scanReceipt', { photos }, FOR_ANYONE);
+  await step(ana, 'applyScan', { billId, scanId }, { not: ben });
   const base = receiptOf(await read());
   await step(
     ana,
