@@ -10,6 +10,7 @@ import {
 import { counterSchema, requestSchema } from './core/refs';
 import { departureSchema, storedInviteSchema } from './groups/refs';
 import { mailCountsSchema } from './notices/refs';
+import { formatSchema } from './migrations/refs';
 import { bookingContactSchema, bookingRequestSchema } from './outings/refs';
 import {
   bundleStampSchema,
@@ -31,6 +32,7 @@ export const ALL_COLLECTIONS: Schemas = {
   deletions: deletionSchema,
   deliveries: deliverySchema,
   departures: departureSchema,
+  format: formatSchema,
   guestLinks: guestLinkSchema,
   invites: storedInviteSchema,
   mailCounts: mailCountsSchema,

@@ -15,6 +15,7 @@ import {
 } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
 import { ALL_COLLECTIONS, SKIPPED_IF_DAMAGED } from '../collections';
+import { createFormatGate, refuseNewerFormat } from '../migrations/format';
 
 export type Reader = {
   /** Refuses a damaged document, which a caller would overwrite if it seemed absent. */
@@ -41,6 +42,8 @@ export type Store = Reader & {
 };
 
 function parse<T>(snapshot: DocumentSnapshot): WithId<T> | undefined {
+  // Written back, it would lose the fields that this release does not know.
+  if (snapshot.get('v') > FORMAT_VERSION) refuseNewerFormat();
   const { path } = snapshot.ref;
   const { document, problem } = parseDocument<T>(
     path,
@@ -123,18 +126,28 @@ function retryIfAborted(error: Error): never {
   throw lostRace ? Object.assign(error, { code: ABORTED }) : error;
 }
 
-/** Firestore, typed by the refs in `lib/`. */
+/** Firestore, typed by the refs in `lib/`. It refuses everything until the data is in today's format. */
 export function createStore(db: Firestore): Store {
   db.settings({ ignoreUndefinedProperties: true });
+  const reader = createReader(db);
+  const ifCurrent = createFormatGate(db);
   return {
-    ...createReader(db),
+    get: (ref) => ifCurrent(() => reader.get(ref)),
+    getAll: (refs) => ifCurrent(() => reader.getAll(refs)),
+    list: (ref) => ifCurrent(() => reader.list(ref)),
     transact: (work) =>
-      db.runTransaction(
-        (transaction) => work(createTx(db, transaction)).catch(retryIfAborted),
-        { maxAttempts: MOST_ATTEMPTS },
+      ifCurrent(() =>
+        db.runTransaction(
+          (transaction) =>
+            work(createTx(db, transaction)).catch(retryIfAborted),
+          { maxAttempts: MOST_ATTEMPTS },
+        ),
       ),
-    count: async (ref) => (await toQuery(db, ref).count().get()).data().count,
-    deleteTree: (ref) => db.recursiveDelete(db.doc(ref.path)),
+    count: (ref) =>
+      ifCurrent(
+        async () => (await toQuery(db, ref).count().get()).data().count,
+      ),
+    deleteTree: (ref) => ifCurrent(() => db.recursiveDelete(db.doc(ref.path))),
     newId: () => db.collection('ids').doc().id,
   };
 }
