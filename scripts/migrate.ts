@@ -4,10 +4,10 @@ import { operate } from './operate';
 
 const REPORT_EVERY = 500;
 
-void operate(async ({ db }, args) => {
+void operate(async ({ app }, args) => {
   // Someone who types `--dry-run` must not get the real thing.
   if (args.length > 0) refuse('invalid-argument', 'Usage: npm run migrate');
-  const outcome = await migrate(db, {
+  const outcome = await migrate(app, {
     onProgress(job, count) {
       if (count > 0 && count % REPORT_EVERY === 0)
         console.log(`${job}: ${count} documents`);

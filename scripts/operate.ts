@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 import type { Server } from '@/functions/core/server';
 import { createStore } from '@/functions/core/store';
 import { refuse } from '@/lib/refusal';
 import { exitOnFailure } from './exitOnFailure';
 
-export type Operator = Pick<Server, 'store' | 'clock'> & { db: Firestore };
+export type Operator = Pick<Server, 'store' | 'clock'> & { app: App };
 
 /** Runs an operator's command on the project named in `.env`. A refusal prints as one sentence. */
 export async function operate(
@@ -23,9 +23,8 @@ export async function operate(
     const app = initializeApp({ projectId });
     // npm moves to the project's root, but paths were typed elsewhere.
     process.chdir(process.env.INIT_CWD ?? '.');
-    const db = getFirestore(app);
     await work(
-      { db, store: createStore(db), clock: Date },
+      { app, store: createStore(getFirestore(app)), clock: Date },
       process.argv.slice(2),
     );
     await deleteApp(app);

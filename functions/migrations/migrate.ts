@@ -1,5 +1,8 @@
+import type { App } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
 import {
   FieldPath,
+  getFirestore,
   type DocumentSnapshot,
   type Firestore,
   type Transaction,
@@ -45,21 +48,24 @@ const rawReader = (db: Firestore, transaction: Transaction): RawReader => ({
     (await transaction.get(db.collection(path))).docs.map(rawOf),
 });
 
-/** A step moves money, so a document that it cannot move stops the migration. */
-const stepJob = (db: Firestore, step: MigrationStep): Job => ({
-  ...step,
+/** A step may move money, so a document that it cannot move stops the migration. */
+const stepJob = (db: Firestore, auth: Auth, step: MigrationStep): Job => ({
+  name: step.name,
+  collection: step.collection,
   pageSize: 1,
   async run(page, transaction) {
+    const tx = createTx(db, transaction);
+    const raw = rawReader(db, transaction);
     for (const document of page)
       await step
-        .migrate(
-          document,
-          createTx(db, transaction),
-          rawReader(db, transaction),
-        )
-        .catch((error: Error) => {
-          error.message = `Could not migrate ${document.path}: ${error.message}`;
-          throw error;
+        .migrate(document, tx, raw, { auth })
+        .catch((cause: Error & { code?: unknown }) => {
+          const named = new Error(
+            `Could not migrate ${document.path}: ${cause.message}`,
+            { cause },
+          );
+          // The code tells Firestore whether to run the transaction again.
+          throw Object.assign(named, { code: cause.code });
         });
     return [];
   },
@@ -139,9 +145,10 @@ type Options = {
 
 /** Brings a project's data to today's format. Safe to stop at any point, and to run again. */
 export async function migrate(
-  db: Firestore,
+  app: App,
   { steps = STEPS, upgrades = UPGRADES, onProgress }: Options = {},
 ) {
+  const db = getFirestore(app);
   const from = await storedVersion(db);
   if (from > FORMAT_VERSION)
     refuse(
@@ -156,7 +163,7 @@ export async function migrate(
     const jobs = [
       ...steps
         .filter((step) => step.to === to)
-        .map((step) => stepJob(db, step)),
+        .map((step) => stepJob(db, getAuth(app), step)),
       ...[...collections].map((name) => upgradeJob(db, name, to, due)),
     ];
     for (const job of jobs) {

@@ -1,3 +1,4 @@
+import type { Auth } from 'firebase-admin/auth';
 import type { Fields } from '@/lib/patch';
 import type { Tx } from '../core/store';
 
@@ -18,7 +19,13 @@ export type MigrationStep = {
   collection: string;
   /**
    * Takes effect exactly once for each document of the collection, in order of
-   * path, and before that format's upgrades of single documents.
+   * path, and before that format's upgrades of single documents. What it does
+   * outside `tx` may happen twice.
    */
-  migrate(document: RawDocument, tx: Tx, raw: RawReader): Promise<void>;
+  migrate(
+    document: RawDocument,
+    tx: Tx,
+    raw: RawReader,
+    services: { auth: Auth },
+  ): Promise<void>;
 };

@@ -15,8 +15,8 @@ export const sourceFiles = (...folders) =>
     .filter((file) => /\.tsx?$/.test(file));
 
 /** One of every document and query that the product declares. */
-export async function allRefs() {
-  const files = sourceFiles('lib', 'functions').filter(
+export async function allRefs(folders = ['lib', 'functions']) {
+  const files = sourceFiles(...folders).filter(
     (file) => basename(file) === 'refs.ts' && dirname(file) !== 'lib',
   );
   const modules = await Promise.all(

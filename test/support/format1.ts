@@ -44,6 +44,6 @@ export async function loadFormat1(t, gateways) {
 /** The same, migrated. */
 export async function openFormat1(t, gateways) {
   const loaded = await loadFormat1(t, gateways);
-  await migrate(loaded.db);
+  await migrate(loaded.server.app);
   return loaded;
 }

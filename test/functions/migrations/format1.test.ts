@@ -27,12 +27,13 @@ import { everyDocument } from '../../support/account';
 import { senderFor } from '../../support/actors';
 import { loadFormat1, openFormat1, seen } from '../../support/format1';
 
+const asJson = (value) => JSON.parse(JSON.stringify(value));
 const idsOf = (documents) => documents.map(({ id }) => id);
 
 test('format 1 opens whole', async (t) => {
   const { server, db } = await loadFormat1(t);
   const { store } = server;
-  assert.deepEqual(await migrate(db), { from: 1, damaged: [] });
+  assert.deepEqual(await migrate(server.app), { from: 1, damaged: [] });
 
   await t.test(
     'every document passes its schema, which drops none of its fields',
@@ -49,7 +50,8 @@ test('format 1 opens whole', async (t) => {
         );
         const { v, ...stored } = snapshot.data();
         assert.equal(problem, undefined, `${path}: ${problem}`);
-        assert.deepEqual(document, applyPatch(document, stored));
+        const read = asJson(document);
+        assert.deepEqual(read, applyPatch(read, asJson(stored)));
       }
     },
   );

@@ -50,7 +50,7 @@ function kill() {
 test('however a migration is interrupted or repeated, the result is the same', async (t) => {
   const straight = await loadFormat1(t);
   let commits = 0;
-  await migrate(straight.db, { ...ALL, onProgress: () => commits++ });
+  await migrate(straight.server.app, { ...ALL, onProgress: () => commits++ });
   const expected = await everyDocument(straight.server);
 
   await t.test('every document is migrated once', async () => {
@@ -73,28 +73,34 @@ test('however a migration is interrupted or repeated, the result is the same', a
   });
 
   await t.test('run twice', async () => {
-    const again = await migrate(straight.db, { ...ALL, onProgress: kill });
+    const again = await migrate(straight.server.app, {
+      ...ALL,
+      onProgress: kill,
+    });
     assert.equal(again.from, FORMAT_VERSION);
     assert.deepEqual(await everyDocument(straight.server), expected);
   });
 
   await t.test('killed after every commit', async (t) => {
-    const { server, db, people } = await loadFormat1(t);
+    const { server, people } = await loadFormat1(t);
     for (let run = 0; run < commits; run++) {
-      await assert.rejects(migrate(db, { ...ALL, onProgress: kill }), /Killed/);
+      await assert.rejects(
+        migrate(server.app, { ...ALL, onProgress: kill }),
+        /Killed/,
+      );
       await assert.rejects(
         people.ana.send('createGroup', NEW_GROUP),
         /being updated/,
       );
     }
-    await migrate(db, { ...ALL, onProgress: kill });
+    await migrate(server.app, { ...ALL, onProgress: kill });
     assert.deepEqual(await everyDocument(server), expected);
   });
 
   await t.test(
     'killed inside a step, then run by two operators at once',
     async (t) => {
-      const { server, db } = await loadFormat1(t);
+      const { server } = await loadFormat1(t);
       const dying = {
         ...countGroups,
         async migrate(document, ...rest) {
@@ -103,11 +109,14 @@ test('however a migration is interrupted or repeated, the result is the same', a
         },
       };
       await assert.rejects(
-        migrate(db, { ...ALL, steps: [...STEPS, dying] }),
+        migrate(server.app, { ...ALL, steps: [...STEPS, dying] }),
         /Could not migrate groups\/family: Killed/,
       );
       // The one that keeps losing may give up.
-      await Promise.allSettled([migrate(db, ALL), migrate(db, ALL)]);
+      await Promise.allSettled([
+        migrate(server.app, ALL),
+        migrate(server.app, ALL),
+      ]);
       assert.deepEqual(await everyDocument(server), expected);
     },
   );
@@ -148,7 +157,7 @@ test('a new project needs no migration, and its format is read once', async (t) 
   const db = getFirestore(server.app);
   const ana = await createActor(server, 'Ana');
   assert.equal(
-    (await migrate(db, { ...ALL, onProgress: kill })).from,
+    (await migrate(server.app, { ...ALL, onProgress: kill })).from,
     FORMAT_VERSION,
   );
 
@@ -160,7 +169,7 @@ test('data from a newer release is refused', async (t) => {
   const server = createTestServer(t);
   const db = getFirestore(server.app);
   await db.doc(formatDoc().path).set({ version: FORMAT_VERSION + 1 });
-  await assert.rejects(migrate(db), /Use a newer release/);
+  await assert.rejects(migrate(server.app), /Use a newer release/);
   await assert.rejects(
     server.store.get(groupDoc('any')),
     /older than its data/,
@@ -168,7 +177,8 @@ test('data from a newer release is refused', async (t) => {
 });
 
 test('a damaged document is named and left as it is, and the rest are upgraded', async (t) => {
-  const db = getFirestore(createTestServer(t).app);
+  const server = createTestServer(t);
+  const db = getFirestore(server.app);
   const profile = { createdAt: 1, at: 1 };
   await db.doc('users/damaged').set({ ...profile, name: 7, v: 1 });
   await db.doc('users/old').set({ ...profile, name: 'Ana', v: 1 });
@@ -181,7 +191,10 @@ test('a damaged document is named and left as it is, and the rest are upgraded',
     upgrade: ({ name, ...fields }) => ({ displayName: name, ...fields }),
   };
 
-  const { damaged } = await migrate(db, { steps: [], upgrades: [rename] });
+  const { damaged } = await migrate(server.app, {
+    steps: [],
+    upgrades: [rename],
+  });
   assert.deepEqual(damaged, ['users/damaged']);
   assert.deepEqual(
     (await db.collection('users').get()).docs.map((each) => each.data()),
