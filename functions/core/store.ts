@@ -118,13 +118,6 @@ export function createTx(db: Firestore, transaction: Transaction): Tx {
 }
 
 const MOST_ATTEMPTS = 8;
-const ABORTED = 10;
-
-// The SDK resends a query whose transaction lost a race, and does not know the emulator's answer to that as an abort.
-function retryIfAborted(error: Error): never {
-  const lostRace = error.message.includes('Transaction is invalid or closed');
-  throw lostRace ? Object.assign(error, { code: ABORTED }) : error;
-}
 
 /** Firestore, typed by the refs in `lib/`. It refuses everything until the data is in today's format. */
 export function createStore(db: Firestore): Store {
@@ -137,11 +130,9 @@ export function createStore(db: Firestore): Store {
     list: (ref) => ifCurrent(() => reader.list(ref)),
     transact: (work) =>
       ifCurrent(() =>
-        db.runTransaction(
-          (transaction) =>
-            work(createTx(db, transaction)).catch(retryIfAborted),
-          { maxAttempts: MOST_ATTEMPTS },
-        ),
+        db.runTransaction((transaction) => work(createTx(db, transaction)), {
+          maxAttempts: MOST_ATTEMPTS,
+        }),
       ),
     count: (ref) =>
       ifCurrent(
