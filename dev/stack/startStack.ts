@@ -1,6 +1,8 @@
 import './noMetadata';
 import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { describeMigration, migrate } from '@/functions/migrations/migrate';
 import { loadCatalogue } from '@/functions/places/loadCatalogue';
+import { FORMAT_VERSION } from '@/lib/refs';
 import { startTryOut } from '../tryOut/server';
 import { buildLocalApp, buildLocalFunctions } from './build';
 import { endLeftovers, startEmulators } from './emulators';
@@ -50,6 +52,8 @@ export async function startStack({
     buildLocalApp(compression),
   ]);
   if (save) await restoreSessions(save);
+  const migration = await migrate(localServer().auth.app);
+  if (migration.from < FORMAT_VERSION) print?.(describeMigration(migration));
   await loadCatalogue(localServer());
 
   startMailCatcher(startTryOut(print).onMail);

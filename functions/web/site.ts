@@ -1,10 +1,13 @@
 import { serveStatic } from '@hono/node-server/serve-static';
+import { html } from 'hono/html';
+import { logError } from '@/lib/log';
+import { Refusal } from '@/lib/refusal';
 import { accountPages } from '../account';
 import { groupPages } from '../groups';
 import { outingPages } from '../outings';
 import { settlePages } from '../settle';
 import { appShell } from './appShell';
-import { createPages } from './page';
+import { createPages, page } from './page';
 
 // The build names these files by their contents.
 const FINGERPRINTED = /^\/(_expo|assets)\//;
@@ -43,4 +46,13 @@ export const site = createPages()
       return (await serve(c, async () => {})) ?? c.notFound();
     },
   )
-  .get('*', (c) => c.html(appShell(c.env)));
+  .get('*', (c) => c.html(appShell(c.env)))
+  .onError((error, c) => {
+    const refused = error instanceof Refusal;
+    if (!refused) logError('A page failed', error);
+    const why = refused ? error.message : 'Try again in a few minutes.';
+    return c.html(
+      page('This page is not available', html`<p class="muted">${why}</p>`),
+      refused ? 503 : 500,
+    );
+  });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { STACK_SCREENS } from '@/screens/routes';
-import { documents, ids, now } from '../fixtures/format-1.json';
+import { documents, ids, now } from '../fixtures/screens.json';
 import { everyScreen } from '../support/everyScreen';
 import { renderApp } from './renderApp';
 

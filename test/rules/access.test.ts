@@ -60,6 +60,7 @@ const TABLE = {
   'deletions/stranger': {},
   'deliveries/owner': {},
   'departures/owner': {},
+  'format/owner': {},
   'invites/owner': {},
   'reviewReports/owner': {},
   'searchPack/owner': {},
