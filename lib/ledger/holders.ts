@@ -1,0 +1,72 @@
+import { FORMER_MEMBER } from '../groups/group';
+import { refuse } from '../refusal';
+import { actorsOf, otherSide, restate, type Debt, type DebtSeat } from './debt';
+import { paymentsIn } from './payments';
+
+// Who is behind a debt's seats can change. None of this touches an amount.
+
+export const withSeats = (debt: Debt, change: (seat: DebtSeat) => DebtSeat) =>
+  restate({
+    ...debt,
+    debtor: change(debt.debtor),
+    creditor: change(debt.creditor),
+  });
+
+const withSeatsHeldBy = (debt: Debt, uid: string, fields: Partial<DebtSeat>) =>
+  withSeats(debt, (seat) => (seat.uid === uid ? { ...seat, ...fields } : seat));
+
+export const withName = (debt: Debt, uid: string, name: string) =>
+  withSeatsHeldBy(debt, uid, { name });
+
+export const withAgreement = (debt: Debt, uid: string) =>
+  withSeatsHeldBy(debt, uid, { agreed: true });
+
+/** A debt once this account is deleted. What was sent to it now stands on its sender's word. */
+export function withoutAccount(debt: Debt, uid: string): Debt {
+  const left = withSeats(debt, (seat) =>
+    seat.uid === uid
+      ? {
+          ...seat,
+          ...(seat.id !== uid && { mergedInto: uid }),
+          uid: null,
+          name: FORMER_MEMBER,
+          guest: false,
+          agentIds: [],
+          agreed: false,
+        }
+      : { ...seat, agentIds: seat.agentIds.filter((id) => id !== uid) },
+  );
+  const entries = left.entries.map((entry) =>
+    entry.kind === 'payment' &&
+    entry.state === 'marked' &&
+    actorsOf(left[otherSide(entry.sender)]).length === 0
+      ? { ...entry, state: 'received' as const }
+      : entry,
+  );
+  return restate({ ...left, entries });
+}
+
+/** A seat's new holder, if it has one, and the seat that it is merged into, if any. */
+export type SeatMove = Pick<DebtSeat, 'name' | 'uid' | 'mergedInto'>;
+
+/** All of a guest seat's debts after it has moved. Seats that were merged into it go along. */
+export function moveSeat(debts: Debt[], seatId: string, move: SeatMove) {
+  const follows = (seat: DebtSeat) => (seat.mergedInto ?? seat.id) === seatId;
+  // Its parts would end up between different people, and nobody could confirm it whole.
+  if (
+    paymentsIn(debts).some(({ state, whole }) => state === 'marked' && !whole)
+  )
+    refuse(
+      'failed-precondition',
+      'A payment on this seat is waiting. Confirm it or undo it first.',
+    );
+  return debts.map((debt) =>
+    withSeats(debt, (seat) => {
+      if (!follows(seat)) return seat;
+      if (!seat.guest)
+        refuse('failed-precondition', 'An account’s seat never moves.');
+      const { name, uid, mergedInto = seat.mergedInto } = move;
+      return { ...seat, name, uid, mergedInto, agreed: false };
+    }),
+  );
+}
