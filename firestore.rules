@@ -169,6 +169,23 @@ service cloud.firestore {
       allow list: if isAmong(resource.data.openFor);
     }
 
+    match /debts/{debtId} {
+      allow read: if isAmong(resource.data.openFor);
+      allow read: if isAmong(resource.data.actorIds);
+      allow read: if isMember(resource.data.groupId);
+      allow read: if maySeeBill(resource.data.billId);
+
+      function maySeeBill(billId) {
+        let bill = get(/databases/$(database)/documents/bills/$(billId)).data;
+        return isAmong(bill.peopleIds) || isMember(bill.groupId);
+      }
+    }
+
+    match /settleUps/{settleUpId} {
+      allow read: if isAmong(resource.data.affectedIds);
+      allow read: if isMember(resource.data.groupId);
+    }
+
     match /restaurants/{restaurantId} {
       allow get: if signedIn();
     }

@@ -2,6 +2,8 @@ import { ZodError, type z } from 'zod/v3';
 import { userSchema } from './account/user';
 import { billSchema, claimsSchema } from './bills/bill';
 import { groupSchema } from './groups/group';
+import { debtSchema } from './ledger/debt';
+import { settleUpSchema } from './ledger/settleUp';
 import { upgradeDocument } from './migrations';
 import { inboxNoticeSchema } from './notices/notice';
 import { rsvpSchema } from './outings/outing';
@@ -20,6 +22,7 @@ export const COLLECTIONS: Schemas = {
   ballots: ballotSchema,
   bills: billSchema,
   claims: claimsSchema,
+  debts: debtSchema,
   groups: groupSchema,
   inbox: inboxNoticeSchema,
   payment: paymentCopySchema,
@@ -29,6 +32,7 @@ export const COLLECTIONS: Schemas = {
   reviewed: reviewedSchema,
   reviews: reviewSchema,
   rsvps: rsvpSchema,
+  settleUps: settleUpSchema,
   shares: shareSchema,
   users: userSchema,
 };

@@ -28,6 +28,12 @@ export const LIMITS = {
   billCentavos: 10_000_000_00,
   receiptScansPerHour: 60,
 
+  correctionsPerBill: 30,
+  paymentCentavos: 1_000_000_000_00,
+  paymentsPerDebt: 200,
+  // One transaction rewrites them all.
+  debtsPerStep: 1000,
+
   mailsToOnePersonPerDay: 10,
 
   photoBytes: 8 * 1024 * 1024,

@@ -12,6 +12,9 @@ export const planPath = ({
 
 export const billPath = (billId: string) => `/bills/${billId}`;
 
+/** What two people owe each other. */
+export const balancePath = (pair: string) => `/balances/${pair}`;
+
 /** Where an invite leads once its holder is in: a group's plan, or a bill. */
 export type Landing = { group?: string; plan?: string; bill?: string };
 

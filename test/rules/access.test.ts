@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import {
+  debtsOfBill,
+  debtsOfPair,
+  everyDebtOfGroup,
+  latestSettleUpOf,
+  openDebtsOf,
+  openDebtsOfGroup,
+} from '@/lib/ledger/refs';
 import { allRefs } from '../support/allRefs';
 import { ACTORS, isAllowed, openWorld, WORLD } from './world';
 
@@ -49,6 +57,23 @@ const TABLE = {
   'bills/draft/photos/x': { get: ON_THE_BILL },
   'bills/draft/payment/owner': { get: ON_THE_BILL },
   'bills/draft/guestLinks/owner': {},
+  'debts/on-a-bill': {
+    get: MEMBERS_AND_DINERS,
+    data: { billId: 'draft', groupId: 'g', actorIds: ['owner'], openFor: [] },
+  },
+  'debts/outlived-its-bill-and-group': {
+    get: ['owner', 'removed'],
+    data: {
+      billId: 'gone',
+      groupId: 'gone',
+      actorIds: ['owner', 'removed'],
+      openFor: [],
+    },
+  },
+  'settleUps/x': {
+    get: MEMBERS_AND_DINERS,
+    data: { groupId: 'g', affectedIds: ['removed'] },
+  },
   'restaurants/x': { get: SIGNED_IN },
   'reviews/owner': readBy(SIGNED_IN),
   'reviews/owner/photos/x': { get: SIGNED_IN },
@@ -127,6 +152,9 @@ test('the table has every collection that the code or the rules name', async () 
   );
 });
 
+const ask = (db, { path, where }) =>
+  where.reduce((query, filter) => query.where(...filter), db.collection(path));
+
 test("a query across collections finds only what is one's own", async (t) => {
   const { as } = await openWorld(t);
   const queries = {
@@ -152,6 +180,21 @@ test("a query across collections finds only what is one's own", async (t) => {
       OWNER,
     ],
     'all debts': [(db) => db.collectionGroup('shares'), []],
+    'my open debts': [(db) => ask(db, openDebtsOf('owner')), OWNER],
+    'my debts with one person': [
+      (db) => ask(db, debtsOfPair('removed', 'owner~removed', 20)),
+      ['removed'],
+    ],
+    "a bill's debts": [
+      (db) => ask(db, debtsOfBill('draft')),
+      MEMBERS_AND_DINERS,
+    ],
+    "a group's open debts": [(db) => ask(db, openDebtsOfGroup('g')), MEMBERS],
+    "a group's whole ledger": [(db) => ask(db, everyDebtOfGroup('g')), MEMBERS],
+    "a group's settle-up": [(db) => ask(db, latestSettleUpOf('g')), MEMBERS],
+    'debts outside any group': [(db) => ask(db, everyDebtOfGroup(null)), []],
+    'debts on no bill': [(db) => ask(db, debtsOfBill(null)), []],
+    'the whole ledger': [(db) => db.collection('debts'), []],
     'all plans': [(db) => db.collectionGroup('plans'), []],
     'all photos': [(db) => db.collectionGroup('photos'), []],
   };
