@@ -6,13 +6,13 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { Splash } from '@/components/Splash';
 import { SessionContext } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
 import { watchLinks } from '@/services/openedLink';
 import { session, type Session } from '@/services/session';
 import { accountCode } from './accountCode';
 import { SignedOut } from './SignedOut';
+import { Starting } from './Starting';
 
 function Visit({ account }: { account: Session | null }) {
   const code = useSignal(accountCode);
@@ -35,7 +35,7 @@ export function App() {
       <ErrorBoundary>
         {/* Keyed, so that nothing in memory passes from one account to the next. */}
         {account === undefined ? (
-          <Splash />
+          <Starting />
         ) : (
           <Visit key={account?.uid} account={account} />
         )}

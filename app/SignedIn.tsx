@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
+import { useIsSlow } from '@/hooks/useIsSlow';
 import { useSession } from '@/hooks/useSession';
+import { useSignal } from '@/hooks/useSignal';
 import { LockGate } from '@/screens/account/LockGate';
 import { ProfileGate } from '@/screens/account/ProfileGate';
 import { usePushNotices } from '@/screens/notices/usePushNotices';
-import { useAnswerReports } from '@/screens/plans/useAnswerReports';
 import { keepAppOffline } from '@/services/offlineShell';
 import { toastProblem } from '@/utils/toasts';
 import { Navigator } from './Navigator';
@@ -11,20 +12,33 @@ import { Stage } from './Stage';
 
 function WithProfile() {
   usePushNotices();
-  useAnswerReports();
   return <Navigator />;
 }
 
-export function SignedIn() {
+/** What the queue has to say, whichever screen is open. */
+function QueueToasts() {
   const { queue } = useSession();
   useEffect(
     () => queue.subscribe(({ problem }) => problem && toastProblem(problem)),
     [queue],
   );
+  const { inMemoryOnly, waiting } = useSignal(queue.state);
+  const atRisk = useIsSlow(inMemoryOnly && waiting.length > 0);
+  useEffect(() => {
+    if (atRisk)
+      toastProblem(
+        'This device cannot save your change. Keep Salusalo open until it is sent.',
+      );
+  }, [atRisk]);
+  return null;
+}
+
+export function SignedIn() {
   useEffect(() => keepAppOffline(), []);
   return (
     <LockGate>
       <Stage>
+        <QueueToasts />
         <ProfileGate>
           <WithProfile />
         </ProfileGate>

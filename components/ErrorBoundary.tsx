@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from 'react';
+import { logError } from '@/lib/log';
 import { Button } from './Button';
 import { CenteredScreen } from './CenteredScreen';
 import { StatePanel } from './StatePanel';
@@ -7,6 +8,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }> {
   state = { crashed: false };
 
   static getDerivedStateFromError = () => ({ crashed: true });
+
+  componentDidCatch(error: unknown) {
+    logError('A screen crashed', error);
+  }
 
   render() {
     if (!this.state.crashed) return this.props.children;

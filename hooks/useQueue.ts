@@ -1,6 +1,5 @@
 import { useRef, useSyncExternalStore } from 'react';
 import type { QueueState } from '@/services/data/queue';
-import { toastProblem } from '@/utils/toasts';
 import { useSession } from './useSession';
 
 /** Some of the queue's changes. It draws again only when those differ. */
@@ -15,8 +14,3 @@ export function useQueue<T>(select: (state: QueueState) => T[]): T[] {
     return same ? last.current : (last.current = next);
   });
 }
-
-export const warnOfUnsavedQueue = () =>
-  toastProblem(
-    'This device is out of space. Keep the app open until your change is sent.',
-  );

@@ -4,7 +4,7 @@ import type { Failure, QueuedChange } from '@/lib/queuedChange';
 import type { DocRef } from '@/lib/refs';
 import type { QueueableCommand } from '@/services/data/accountData';
 import { useFailedChanges } from './useFailedChanges';
-import { useQueue, warnOfUnsavedQueue } from './useQueue';
+import { useQueue } from './useQueue';
 import { useSession } from './useSession';
 
 const commandsTo = <N extends QueueableCommand, C extends QueuedChange>(
@@ -41,8 +41,7 @@ export function useQueuedCommand<N extends QueueableCommand>(
     [failed, name, ref.path],
   );
 
-  const send = (input: CommandInput<N>) =>
-    void session.send(ref, name, input).catch(warnOfUnsavedQueue);
+  const send = (input: CommandInput<N>) => void session.send(ref, name, input);
 
   return { send, pending, failures };
 }

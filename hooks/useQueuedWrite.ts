@@ -3,7 +3,7 @@ import { applyPatch, type Patch } from '@/lib/patch';
 import type { Failure } from '@/lib/queuedChange';
 import type { DocRef } from '@/lib/refs';
 import { useFailedChanges } from './useFailedChanges';
-import { useQueue, warnOfUnsavedQueue } from './useQueue';
+import { useQueue } from './useQueue';
 import { useSession } from './useSession';
 
 /**
@@ -34,7 +34,7 @@ export function useQueuedWrite<T extends { at: number }>(
 
   function write(patch: Patch<Omit<T, 'at'>>) {
     if (Object.keys(patch).length > 0)
-      session.write(ref, patch, ifRefused).catch(warnOfUnsavedQueue);
+      void session.write(ref, patch, ifRefused);
   }
 
   // Nothing lies under an own document but its writes.

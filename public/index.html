@@ -33,6 +33,21 @@
         font-weight: 800;
         letter-spacing: -1px;
       }
+      /* Shown only if the app's script never arrives. */
+      #root:empty::after {
+        content: 'Still loading. Check your connection, then reload this page.';
+        position: absolute;
+        inset: 58% 32px auto;
+        color: #9ca3af;
+        text-align: center;
+        visibility: hidden;
+        animation: reveal 0s 10s forwards;
+      }
+      @keyframes reveal {
+        to {
+          visibility: visible;
+        }
+      }
     </style>
   </head>
   <body>

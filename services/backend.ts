@@ -3,6 +3,7 @@ import { initializeAuth } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
 import { REGION } from '@/lib/command';
 import type { Clock, PushGateway } from '@/lib/gateways';
+import { watchAuthAnswers } from './authAnswers';
 import { authPersistence } from './authPersistence';
 import type { AppConfig } from './config';
 import type { Biometrics, Locator, Network } from './devices';
@@ -16,6 +17,7 @@ export type AppGateways = {
 };
 
 export function connectFirebase(config: AppConfig) {
+  watchAuthAnswers();
   const app = initializeApp(config.firebase);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),

@@ -13,7 +13,8 @@ export function beginLaunch(): Launch {
 
   const { locks } = navigator;
   const ended = new Promise<void>((resolve) => (end = resolve));
-  void locks.request(lockOf(id), () => ended);
+  // Refused where cookies are blocked. Nothing is saved there for another tab to take over.
+  locks.request(lockOf(id), () => ended).catch(() => {});
   return {
     id,
     end,

@@ -13,7 +13,7 @@ import { storage } from './storage';
 // It holds nothing of an account, and can be made only once.
 let writer: lite.Firestore | undefined;
 
-export function openSession({ uid, email }: Identity): Session {
+export async function openSession({ uid, email }: Identity): Promise<Session> {
   const { auth, config } = backend();
   const settings = { ignoreUndefinedProperties: true, ...config.firestore };
   const database = createDatabase(
@@ -21,18 +21,17 @@ export function openSession({ uid, email }: Identity): Session {
     (writer ??= lite.initializeFirestore(auth.app, settings)),
     online,
   );
-  return {
-    ...openAccountData({
-      uid,
-      database,
-      storage,
-      launch: beginLaunch(),
-      online,
-      now: serverNow,
-      // The server checks the name and the input again.
-      sendCommand: ({ name, input, id }) =>
-        sendCommand(name as QueueableCommand, input as never, id),
-    }),
-    email,
-  };
+  const data = openAccountData({
+    uid,
+    database,
+    storage,
+    launch: beginLaunch(),
+    online,
+    now: serverNow,
+    // The server checks the name and the input again.
+    sendCommand: ({ name, input, id }) =>
+      sendCommand(name as QueueableCommand, input as never, id),
+  });
+  await data.ready;
+  return { ...data, email };
 }

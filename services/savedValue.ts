@@ -1,7 +1,6 @@
 import { z } from 'zod/v3';
-import { logError } from '@/lib/log';
 import { createSignal, type Signal } from '@/lib/signal';
-import { readStored, type Schema } from './data/storedJson';
+import { readStored, writeStored, type Schema } from './data/storedJson';
 import { storage } from './storage';
 
 /** Undefined while it loads, and null when there is none. */
@@ -23,10 +22,7 @@ export function savedValue<T>(
     ...signal,
     set(value = null) {
       signal.set(value);
-      (value === null
-        ? storage.multiRemove([key])
-        : storage.setItem(key, JSON.stringify(value))
-      ).catch((error) => logError('Could not save a value', error));
+      void writeStored(storage, key, value);
     },
   };
 }

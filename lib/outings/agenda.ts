@@ -1,11 +1,29 @@
 import { answerOf } from '../plans/ballot';
-import type { Ballot, Plan } from '../plans/plan';
+import { keyOfPlan, type Ballot, type Plan } from '../plans/plan';
+import { ballotDoc, ballotsBy } from '../plans/refs';
 import { pairingsOf, takesBallots } from '../plans/voting';
-import type { Instant } from '../time';
+import type { Located, QueryRef, WithId } from '../refs';
+import { DAY, type Instant } from '../time';
 import { isCurrent, isUpcoming, type Rsvp } from './outing';
+import { rsvpDoc, rsvpsBy } from './refs';
 
 /** One person's RSVP to a decided plan, or their ballot in any other. */
 type OwnAnswer = (Ballot & Partial<Rsvp>) | null;
+
+export const answerDoc = (plan: WithId<Plan>, uid: string) =>
+  (isUpcoming(plan) ? rsvpDoc : ballotDoc)(keyOfPlan(plan), uid);
+
+/** One query that holds a person's answers to these plans, which are all decided or all not. */
+export function answersTo(
+  plans: Plan[],
+  uid: string,
+): QueryRef<Located<NonNullable<OwnAnswer>>> | null {
+  if (!plans[0]) return null;
+  const oldest = Math.min(...plans.map(({ createdAt }) => createdAt));
+  // A day early for a phone whose clock is slow, and whole, so that the query seldom changes.
+  const since = (Math.floor(oldest / DAY) - 1) * DAY;
+  return (isUpcoming(plans[0]) ? rsvpsBy : ballotsBy)(uid, since);
+}
 
 /** Whether an open plan is waiting for this person to vote, pick, RSVP or find a table. */
 export function needsMe(

@@ -1,68 +1,81 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLiveAll } from '@/hooks/useLiveAll';
+import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
+import { useOpenPlans } from '@/hooks/useOpenPlans';
 import { useSession } from '@/hooks/useSession';
-import type { Group } from '@/lib/groups/group';
-import { needsMe, nextMomentOf } from '@/lib/outings/agenda';
+import {
+  answerDoc,
+  answersTo,
+  needsMe,
+  nextMomentOf,
+} from '@/lib/outings/agenda';
 import { isUpcoming } from '@/lib/outings/outing';
-import { rsvpDoc } from '@/lib/outings/refs';
-import { keyOfPlan, type Plan } from '@/lib/plans/plan';
-import { ballotDoc, openPlansOf } from '@/lib/plans/refs';
+import type { Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 
-function answerDoc(plan: WithId<Plan>, uid: string) {
-  const key = keyOfPlan(plan);
-  return isUpcoming(plan) ? rsvpDoc(key, uid) : ballotDoc(key, uid);
-}
-
 /**
- * The waiting plans, and those answered since Home came into view for as long as
- * any still waits. Else the next card would slide under a thumb that has just tapped.
+ * The waiting plans, and those answered since Home came into view. Else the next
+ * card would slide under a thumb that has just tapped.
  */
 function useHeldInPlace(waitingIds: string[]): string[] {
-  const holding = useIsFocused() && waitingIds.length > 0;
   const [held, setHeld] = useState(waitingIds);
-  const ids = holding ? [...new Set([...held, ...waitingIds])] : waitingIds;
+  const ids = useIsFocused()
+    ? [...new Set([...held, ...waitingIds])]
+    : waitingIds;
   if (ids.join() !== held.join()) setHeld(ids);
   return ids;
 }
 
+/** Plans that take the same kind of answer, each with mine: null for none, undefined if not known. */
+function useAnswers(plans: WithId<Plan>[]) {
+  const { uid } = useSession();
+  const read = useLive(answersTo(plans, uid));
+  // The query changes when the oldest plan closes, and the cards must stay meanwhile.
+  const [answers, setAnswers] = useState(read.data);
+  if (read.data && read.data !== answers) setAnswers(read.data);
+
+  const byPath = new Map(answers?.map((each) => [each.docPath, each]));
+  const loading = !answers && read.status === 'loading' ? read : undefined;
+  return plans.map((plan) => ({
+    plan,
+    loading,
+    answer: answers && (byPath.get(answerDoc(plan, uid).path) ?? null),
+  }));
+}
+
 export type Agenda = ReturnType<typeof useAgenda>;
 
-/** The open plans of all my groups, soonest first, by what they ask of me. */
-export function useAgenda(groups: WithId<Group>[]) {
+/** The open plans of all my groups, soonest first, by what they ask of me. It takes three listeners. */
+export function useAgenda() {
   const { uid } = useSession();
   const now = useNow();
-  const lists = useLiveAll(groups.map(({ id }) => openPlansOf(id)));
-  const plans = lists
-    .flatMap(({ data }) => data ?? [])
-    .sort((a, b) => nextMomentOf(a) - nextMomentOf(b));
-  const answers = useLiveAll(plans.map((plan) => answerDoc(plan, uid)));
+  const open = useOpenPlans();
+  const plans = open.data ?? [];
+  const rows = [
+    ...useAnswers(plans.filter((plan) => isUpcoming(plan))),
+    ...useAnswers(plans.filter((plan) => !isUpcoming(plan))),
+  ].sort((a, b) => nextMomentOf(a.plan) - nextMomentOf(b.plan));
 
-  const waiting = plans.filter((plan, index) => {
-    const answer = answers[index]?.data;
-    return answer !== undefined && needsMe(plan, uid, answer, now);
-  });
-  const firstIds = useHeldInPlace(waiting.map(({ id }) => id));
-  // A card is drawn once its section is known, so that it does not jump.
-  const others = plans.filter(
-    ({ id }, index) =>
-      !firstIds.includes(id) && answers[index]?.status !== 'loading',
+  const waiting = rows.filter(
+    ({ plan, answer }) =>
+      answer !== undefined && needsMe(plan, uid, answer, now),
   );
+  const firstIds = useHeldInPlace(waiting.map(({ plan }) => plan.id));
+  // A card is drawn once its section is known, so that it does not jump.
+  const placed = rows.filter(({ loading }) => !loading).map(({ plan }) => plan);
+  const others = placed.filter(({ id }) => !firstIds.includes(id));
 
   return {
     waitingCount: waiting.length,
-    first: plans.filter(({ id }) => firstIds.includes(id)),
+    first: placed.filter(({ id }) => firstIds.includes(id)),
     upcoming: others.filter((plan) => isUpcoming(plan)),
     voting: others.filter((plan) => !isUpcoming(plan)),
+    outingCount: plans.filter((plan) => isUpcoming(plan)).length,
     isEmpty: plans.length === 0,
-    // A denied read is a group just left, which is about to drop out of the list.
-    unloaded: [
-      ...lists,
-      ...answers.filter(({ status }) => status === 'loading'),
-    ]
-      .filter((read) => read.status !== 'ready')
-      .find(({ status }) => status !== 'denied'),
+    unloaded:
+      open.status === 'ready'
+        ? rows.find(({ loading }) => loading)?.loading
+        : open,
   };
 }

@@ -4,13 +4,8 @@ import type { Patch } from '@/lib/patch';
 import type { DocRef } from '@/lib/refs';
 import type { Instant } from '@/lib/time';
 import { createLiveReads } from './liveReads';
-import type { DeviceStorage } from './ports';
 import { createQueue, type QueueParts } from './queue';
 import { createSavedReads } from './savedReads';
-import { storedKeys } from './storedJson';
-
-// Housekeeping waits until the first screen is up.
-const TRIM_AFTER_MS = 20_000;
 
 /** Its reply says which revision holds it, and so when to stop previewing it. */
 export type QueueableCommand = {
@@ -25,7 +20,6 @@ export function openAccountData(parts: QueueParts & { now(): Instant }) {
   const saved = createSavedReads(storage, uid);
   const queue = createQueue(parts);
   const reads = createLiveReads(database, saved, queue);
-  const trimming = setTimeout(saved.trim, TRIM_AFTER_MS);
   let lastAt = 0;
 
   function stamp({ path }: DocRef<unknown>) {
@@ -43,6 +37,8 @@ export function openAccountData(parts: QueueParts & { now(): Instant }) {
     uid,
     reads,
     queue,
+    /** Settles once the saved reads and unsent changes are at hand. */
+    ready: Promise.all([saved.ready, queue.ready]),
 
     /** Shows a change to one's own document at once, and sends it when it can. */
     write: <T extends { at: number }>(
@@ -59,7 +55,6 @@ export function openAccountData(parts: QueueParts & { now(): Instant }) {
     ) => queue.add({ ...stamp(ref), kind: 'command', name, input }),
 
     close() {
-      clearTimeout(trimming);
       queue.close();
       reads.close();
       saved.close();
@@ -67,9 +62,4 @@ export function openAccountData(parts: QueueParts & { now(): Instant }) {
       launch.end();
     },
   };
-}
-
-/** Removes a closed account from the device: all its keys start with its uid. */
-export async function eraseAccountData(storage: DeviceStorage, uid: string) {
-  await storage.multiRemove(await storedKeys(storage, `${uid}:`));
 }

@@ -12,6 +12,8 @@ import type { Database } from './ports';
 
 // On a weak signal a request can hang for minutes. Sending it again is harmless.
 const PATIENCE = { milliseconds: 15_000 };
+// Listeners tend to fail together, and one new connection serves them all.
+const GATHER_MS = 250;
 
 /**
  * The full SDK listens, and the lite one writes. That has no queue and no cache,
@@ -30,7 +32,17 @@ export function createDatabase(
   );
   if (!online.get()) void disableNetwork(listener);
 
+  let reconnecting: ReturnType<typeof setTimeout> | undefined;
+  function reconnect() {
+    reconnecting = undefined;
+    if (!online.get()) return;
+    // The SDK does these in the order asked.
+    void disableNetwork(listener);
+    void enableNetwork(listener);
+  }
+
   return {
+    reconnect: () => void (reconnecting ??= setTimeout(reconnect, GATHER_MS)),
     listen: (...request) => listen(listener, ...request),
     read: async (path) =>
       (await pTimeout(lite.getDoc(lite.doc(writer, path)), PATIENCE)).data(),
@@ -41,6 +53,7 @@ export function createDatabase(
       ),
     close() {
       stopFollowing();
+      clearTimeout(reconnecting);
       // Otherwise the SDK would keep this account's reads in memory.
       void terminate(listener);
     },

@@ -1,7 +1,7 @@
 import { logError } from '@/lib/log';
 import { holdsPatch } from '@/lib/patch';
 import type { QueuedChange, QueuedWrite } from '@/lib/queuedChange';
-import { FORMAT_VERSION } from '@/lib/refs';
+import { stampsOf } from '@/lib/refs';
 import { Refusal } from '@/lib/refusal';
 import { isDenial, type Database, type SendCommand } from './ports';
 
@@ -51,7 +51,7 @@ async function send(
   }
   try {
     const { path, fields, at } = change;
-    await database.merge(path, { ...fields, at, v: FORMAT_VERSION });
+    await database.merge(path, { ...fields, at, ...stampsOf(path) });
     return { outcome: 'written' };
   } catch (error) {
     if (!isDenial(error)) throw error;

@@ -7,17 +7,15 @@ import {
   orderBy,
   query,
   where,
-  type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore';
 import type { QueryRef } from '@/lib/refs';
+import type { ReadDocument } from './overlay';
 import type { Database } from './ports';
+import { readDocument } from './readDocument';
 
 // Without these, nothing tells us when a cached answer is confirmed unchanged.
 const WITH_METADATA = { includeMetadataChanges: true };
-
-const contents = (snapshot: DocumentSnapshot) =>
-  snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
 
 function toQuery(db: Firestore, ref: QueryRef<unknown>) {
   return query(
@@ -37,26 +35,32 @@ export function listen(
       doc(db, ref.path),
       WITH_METADATA,
       (snapshot) => {
-        if (!snapshot.metadata.fromCache) onData(contents(snapshot));
+        if (snapshot.metadata.fromCache) return;
+        const data = snapshot.exists()
+          ? readDocument(ref, ref.path, snapshot.data())
+          : null;
+        if (data === undefined) onError({ code: 'data-loss' });
+        else onData(data);
       },
       onError,
     );
   }
   // Only changed documents are decoded again, and the rest keep their identity.
-  const decoded = new Map<string, unknown>();
+  const decoded = new Map<string, ReadDocument | undefined>();
   let unreported = true;
   return onSnapshot(
     toQuery(db, ref),
     WITH_METADATA,
     (snapshot) => {
       for (const change of snapshot.docChanges()) {
-        if (change.type === 'removed') decoded.delete(change.doc.ref.path);
-        else decoded.set(change.doc.ref.path, contents(change.doc));
+        const { path } = change.doc.ref;
+        if (change.type === 'removed') decoded.delete(path);
+        else decoded.set(path, readDocument(ref, path, change.doc.data()));
         unreported = true;
       }
       if (snapshot.metadata.fromCache || !unreported) return;
       unreported = false;
-      onData(snapshot.docs.map((each) => decoded.get(each.ref.path)));
+      onData(snapshot.docs.flatMap((each) => decoded.get(each.ref.path) ?? []));
     },
     onError,
   );

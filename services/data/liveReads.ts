@@ -1,12 +1,16 @@
-import type { Fields } from '@/lib/patch';
+import isEqual from 'fast-deep-equal';
+import { logError } from '@/lib/log';
 import type { Ref } from '@/lib/refs';
-import { covers, overlay, splitPath } from './overlay';
-import { isDenial, type Database } from './ports';
-import type { Queue } from './queue';
+import { covers, findIn, overlay, type ReadData } from './overlay';
+import { backoffMs, isDenial, type Database } from './ports';
+import type { Queue, QueueEvent } from './queue';
 import { refKey, type SavedReads } from './savedReads';
+import { createWatchdog } from './watchdog';
 
 // Going back to a screen within this time costs no new reads.
 const LINGER_MS = 5 * 60_000;
+// Even a refused try is billed.
+const LONGEST_RETRY_MS = 5 * 60_000;
 
 export type LiveState<T> =
   | {
@@ -21,126 +25,172 @@ export type LiveState<T> =
       fresh: boolean;
     };
 
-type Entry = {
+type LiveRead = {
   ref: Ref;
-  known: LiveState<unknown>;
+  known: LiveState<ReadData>;
   /** `known`, with the queue's writes laid over it. */
-  shown: LiveState<unknown>;
+  shown: LiveState<ReadData>;
   watchers: Set<() => void>;
+  failures: number;
   stopListening?: () => void;
-  linger?: ReturnType<typeof setTimeout>;
+  /** To end a read that nobody watches, or to retry one that somebody does. */
+  timer?: ReturnType<typeof setTimeout>;
 };
 
 export const LOADING = { status: 'loading' } as const;
 
-/** One listener per ref, shared by all who watch it and backed by the saved copy. */
+/** One listener per ref, shared by all who watch it, backed by the saved copy and restarted when it fails. */
 export function createLiveReads(
   database: Database,
   saved: SavedReads,
   queue: Queue,
 ) {
-  const entries = new Map<string, Entry>();
+  const reads = new Map<string, LiveRead>();
+  const watchdog = createWatchdog<LiveRead>(() => database.reconnect());
+  let closed = false;
 
-  function show(entry: Entry, known: LiveState<unknown>) {
-    const queued = queue.state
-      .get()
-      .waiting.filter((change) => change.kind === 'write')
-      .filter(({ path }) => covers(entry.ref, path));
-    entry.known = known;
-    entry.shown =
-      known.status === 'ready'
-        ? { ...known, data: queued.reduce(overlay, known.data) }
-        : known;
-    entry.watchers.forEach((notify) => notify());
-  }
-
-  function keep(entry: Entry, data: unknown, fresh: boolean) {
-    saved.save(entry.ref, data);
-    show(entry, { status: 'ready', data, fresh });
-  }
-
-  function listen(entry: Entry) {
-    const { ref } = entry;
-    entry.stopListening = database.listen(
-      ref,
-      (data) =>
-        ref.transient
-          ? show(entry, { status: 'ready', data, fresh: true })
-          : keep(entry, data, true),
-      (error) => {
-        entry.stopListening = undefined;
-        if (isDenial(error))
-          void saved.forget((each) => refKey(each) === refKey(ref));
-        show(entry, { status: isDenial(error) ? 'denied' : 'failed' });
-      },
-    );
-    show(entry, LOADING);
-    void saved.load(ref).then((data) => {
-      if (data !== undefined && entry.known.status === 'loading')
-        show(entry, { status: 'ready', data, fresh: false });
-    });
-  }
-
-  function stop(entry: Entry) {
-    clearTimeout(entry.linger);
-    entry.stopListening?.();
-    entry.stopListening = undefined;
-    if (entry.watchers.size === 0) entries.delete(refKey(entry.ref));
-  }
-
-  const entriesOver = (path: string) =>
-    [...entries.values()].filter(({ ref }) => covers(ref, path));
-
-  queue.subscribe(({ change, outcome }) => {
-    if (change.kind !== 'write') return;
-    for (const entry of entriesOver(change.path)) {
-      const { known } = entry;
-      // After a reconnect the answer to a write can outrun the listener.
-      if (
-        outcome === 'written' &&
-        known.status === 'ready' &&
-        stampIn(known.data, change.path) < change.at
-      ) {
-        keep(entry, overlay(known.data, change), known.fresh);
-      } else show(entry, known);
+  function show(read: LiveRead, known: LiveState<ReadData>) {
+    const { ref } = read;
+    read.known = read.shown = known;
+    if (known.status === 'ready') {
+      let { data } = known;
+      for (const change of queue.state.get().waiting)
+        if (change.kind === 'write' && covers(ref, change.path))
+          data = overlay(ref, data, change);
+      if (data !== known.data) read.shown = { ...known, data };
     }
-  });
+    read.watchers.forEach((notify) => notify());
+  }
+
+  function keep(read: LiveRead, data: ReadData, fresh: boolean) {
+    if (!read.ref.transient) saved.save(read.ref, data);
+    show(read, { status: 'ready', data, fresh });
+  }
+
+  function showSaved(read: LiveRead) {
+    if (read.known.status !== 'loading') return;
+    const data = saved.load(read.ref);
+    if (data !== undefined) show(read, { status: 'ready', data, fresh: false });
+  }
+
+  function stop(read: LiveRead) {
+    clearTimeout(read.timer);
+    watchdog.settle(read);
+    read.stopListening?.();
+    read.stopListening = undefined;
+    if (read.watchers.size === 0) reads.delete(refKey(read.ref));
+  }
+
+  function retryLater(read: LiveRead) {
+    stop(read);
+    if (read.watchers.size === 0) return;
+    const wait = backoffMs(read.failures++, LONGEST_RETRY_MS);
+    read.timer = setTimeout(() => listen(read), wait);
+  }
+
+  function onError(read: LiveRead, error: unknown) {
+    const { known, ref } = read;
+    retryLater(read);
+    if (isDenial(error)) {
+      // Access has changed, so the other reads may be out of date too.
+      if (known.status === 'ready') database.reconnect();
+      void saved.forget((each) => isEqual(each, ref));
+      if (known.status !== 'denied') show(read, { status: 'denied' });
+      return;
+    }
+    logError('A listener failed', error);
+    show(
+      read,
+      known.status === 'ready'
+        ? { ...known, fresh: false }
+        : { status: 'failed' },
+    );
+  }
+
+  function listen(read: LiveRead) {
+    if (closed || read.stopListening) return;
+    clearTimeout(read.timer);
+    watchdog.expect(read);
+    read.stopListening = database.listen(
+      read.ref,
+      (data) => {
+        read.failures = 0;
+        watchdog.settle(read);
+        keep(read, data, true);
+      },
+      (error) => onError(read, error),
+    );
+  }
+
+  function retryNow(read: LiveRead) {
+    if (read.stopListening) return;
+    listen(read);
+    if (read.known.status === 'denied' || read.known.status === 'failed')
+      show(read, LOADING);
+  }
+
+  function readOf(ref: Ref): LiveRead {
+    const key = refKey(ref);
+    let read = reads.get(key);
+    if (!read) {
+      const watchers = new Set<() => void>();
+      read = { ref, known: LOADING, shown: LOADING, watchers, failures: 0 };
+      reads.set(key, read);
+      showSaved(read);
+    }
+    return read;
+  }
+
+  const readsOver = (path: string) =>
+    [...reads.values()].filter(({ ref }) => covers(ref, path));
+
+  function followQueue(read: LiveRead, event: QueueEvent) {
+    const { ref, known } = read;
+    if (known.status !== 'ready') return;
+    const { change, outcome, revision = 0 } = event;
+    const held = findIn(ref, known.data, change.path);
+    if (change.kind === 'command') {
+      if (read.stopListening && Number(held?.revision) < revision)
+        watchdog.expect(read);
+    } else if (outcome === 'written' && (held?.at ?? 0) < change.at) {
+      // The answer to a write can outrun the listener, which must then soon follow, unless it filters.
+      if (read.stopListening && !('where' in ref)) watchdog.expect(read);
+      keep(read, overlay(ref, known.data, change), known.fresh);
+    } else show(read, known);
+  }
+
+  queue.subscribe((event) =>
+    readsOver(event.change.path).forEach((read) => followQueue(read, event)),
+  );
+  void saved.ready.then(() => reads.forEach(showSaved));
 
   return {
-    state: (ref: Ref): LiveState<unknown> =>
-      entries.get(refKey(ref))?.shown ?? LOADING,
+    state: (ref: Ref): LiveState<unknown> => readOf(ref).shown,
 
     watch(ref: Ref, notify: () => void): () => void {
-      const entry: Entry = entries.get(refKey(ref)) ?? {
-        ref,
-        known: LOADING,
-        shown: LOADING,
-        watchers: new Set(),
-      };
-      entries.set(refKey(ref), entry);
-      entry.watchers.add(notify);
-      clearTimeout(entry.linger);
-      if (!entry.stopListening) listen(entry);
+      const read = readOf(ref);
+      read.watchers.add(notify);
+      clearTimeout(read.timer);
+      retryNow(read);
       return () => {
-        entry.watchers.delete(notify);
-        if (entry.watchers.size > 0) return;
-        if (entry.stopListening)
-          entry.linger = setTimeout(() => stop(entry), LINGER_MS);
-        else stop(entry);
+        read.watchers.delete(notify);
+        if (read.watchers.size > 0) return;
+        if (read.stopListening)
+          read.timer = setTimeout(() => stop(read), LINGER_MS);
+        else stop(read);
       };
     },
 
-    /** Listens again to a read that failed or was denied. */
-    retry(ref: Ref) {
-      const entry = entries.get(refKey(ref));
-      if (entry && !entry.stopListening) listen(entry);
-    },
+    /** Listens again, without waiting, to a read that failed or was denied. */
+    retry: (ref: Ref) => retryNow(readOf(ref)),
 
     /** The `at` of the newest version of a document that this device has seen. */
     lastStamp: (path: string) =>
       Math.max(
         0,
-        ...entriesOver(path).map(({ shown }) => stampIn(shown.data, path)),
+        ...readsOver(path).map(
+          ({ ref, shown }) => findIn(ref, shown.data, path)?.at ?? 0,
+        ),
       ),
 
     /** Every read that this device holds a copy of. */
@@ -148,23 +198,18 @@ export function createLiveReads(
 
     /** Ends the matching reads and erases their saved copies. */
     forget(matches: (ref: Ref) => boolean): Promise<void> {
-      for (const entry of [...entries.values()].filter(({ ref }) =>
+      for (const read of [...reads.values()].filter(({ ref }) =>
         matches(ref),
       )) {
-        stop(entry);
-        show(entry, { status: 'denied' });
+        retryLater(read);
+        show(read, { status: 'denied' });
       }
       return saved.forget(matches);
     },
 
-    close: () => entries.forEach(stop),
+    close() {
+      closed = true;
+      reads.forEach(stop);
+    },
   };
-}
-
-function stampIn(data: unknown, path: string): number {
-  const { id } = splitPath(path);
-  const document = ([data].flat() as (Fields | null | undefined)[]).find(
-    (each) => each?.id === id,
-  );
-  return Number(document?.at ?? 0);
 }

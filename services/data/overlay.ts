@@ -1,25 +1,47 @@
-import { applyPatch, type Fields } from '@/lib/patch';
+import { applyPatch } from '@/lib/patch';
 import type { QueuedWrite } from '@/lib/queuedChange';
-import type { Ref } from '@/lib/refs';
+import { collectionOf, idOf, type Ref } from '@/lib/refs';
 
-export function splitPath(path: string) {
-  const cut = path.lastIndexOf('/');
-  return { collection: path.slice(0, cut), id: path.slice(cut + 1) };
-}
+/** Under any parent an id is not enough to tell documents apart, so those carry their path. */
+export type ReadDocument = {
+  id: string;
+  docPath?: string;
+  at?: number;
+  revision?: number;
+};
 
+export type ReadData = ReadDocument[] | ReadDocument | null;
+
+export const locate = (ref: Ref, path: string): ReadDocument => ({
+  id: idOf(path),
+  ...(ref.kind === 'query' && ref.anyParent && { docPath: path }),
+});
+
+export const pathOf = (ref: Ref, { id, docPath }: ReadDocument) =>
+  ref.kind === 'doc' ? ref.path : (docPath ?? `${ref.path}/${id}`);
+
+/** Whether a read could hold this document. */
 export function covers(ref: Ref, path: string): boolean {
-  return ref.path === (ref.kind === 'doc' ? path : splitPath(path).collection);
+  if (ref.kind === 'doc') return ref.path === path;
+  return ref.anyParent
+    ? ref.path === collectionOf(path)
+    : `${ref.path}/${idOf(path)}` === path;
 }
 
-/** A read's data as it will be once the server has this change. */
-export function overlay(data: unknown, write: QueuedWrite): unknown {
-  const { id } = splitPath(write.path);
-  const fields = { ...write.fields, at: write.at };
-  if (!Array.isArray(data)) return applyPatch(data ?? { id }, fields);
-  const documents: Fields[] = data.some((each) => each.id === id)
-    ? data
-    : [...data, { id }];
-  return documents.map((each) =>
-    each.id === id ? applyPatch(each, fields) : each,
-  );
+/** Null if the read says that it does not exist, and undefined if it does not say. */
+export const findIn = (ref: Ref, data: ReadData | undefined, path: string) =>
+  Array.isArray(data) ? data.find((each) => pathOf(ref, each) === path) : data;
+
+/** A read's data as it will be once the server has this write. */
+export function overlay(
+  ref: Ref,
+  data: ReadData,
+  { path, fields, at }: QueuedWrite,
+): ReadData {
+  const before = findIn(ref, data, path);
+  const after = { ...applyPatch(before, fields), ...locate(ref, path), at };
+  if (!Array.isArray(data)) return after;
+  return before
+    ? data.map((each) => (each === before ? after : each))
+    : [...data, after];
 }

@@ -1,25 +1,31 @@
 import type { Fields } from '@/lib/patch';
 import type { QueuedCommand } from '@/lib/queuedChange';
 import type { Ref } from '@/lib/refs';
+import type { ReadData } from './overlay';
 
 /** The part of AsyncStorage that the data layer uses. */
 export type DeviceStorage = {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
+  multiGet(
+    keys: readonly string[],
+  ): Promise<readonly (readonly [string, string | null])[]>;
   multiRemove(keys: readonly string[]): Promise<void>;
 };
 
 export type Database = {
-  /** Reports only what the server has confirmed, never the SDK's own cache. */
+  /** Reports only what the server has confirmed, never the SDK's own cache, and only what passes its schema. */
   listen(
     ref: Ref,
-    onData: (data: unknown) => void,
+    onData: (data: ReadData) => void,
     onError: (error: unknown) => void,
   ): () => void;
   read(path: string): Promise<Fields | undefined>;
   /** Settles only once the server has answered. */
   merge(path: string, fields: Fields): Promise<void>;
+  /** Opens a new connection for the listeners, which carry on from where they were. */
+  reconnect(): void;
   close(): void;
 };
 
@@ -39,6 +45,6 @@ export type Launch = {
 export const isDenial = (error: unknown) =>
   (error as { code?: string }).code === 'permission-denied';
 
-/** From about a second to half a minute, and random, so that a table of phones does not retry as one. */
-export const backoffMs = (failures: number) =>
-  Math.min(1000 * 2 ** failures, 30_000) * (0.5 + Math.random() / 2);
+/** Doubles from about a second, and is random, so that a table of phones does not retry as one. */
+export const backoffMs = (failures: number, longest = 30_000) =>
+  Math.min(1000 * 2 ** failures, longest) * (0.5 + Math.random() / 2);

@@ -8,7 +8,7 @@ import {
   type Destinations,
 } from './deliverChange';
 import { backoffMs, type DeviceStorage, type Launch } from './ports';
-import { readStored, storedKeys, validEntries } from './storedJson';
+import { parseStored, storedKeys, validEntries } from './storedJson';
 
 const MOST_REMEMBERED = 200;
 
@@ -18,10 +18,12 @@ export type QueueState = {
   failed: (QueuedChange & { problem: string })[];
   /** Commands that the server took, each with the first revision that holds it. */
   delivered: (QueuedChange & { revision: number })[];
+  /** The device refused the last save, so what is waiting would not survive a restart. */
+  inMemoryOnly: boolean;
 };
 
 export type QueueEvent = { change: QueuedChange } & (
-  Delivery | { outcome: 'queued'; problem?: undefined }
+  Delivery | { outcome: 'queued'; revision?: undefined; problem?: undefined }
 );
 
 export type QueueParts = Destinations & {
@@ -45,6 +47,7 @@ export function createQueue(parts: QueueParts) {
     waiting: [],
     failed: [],
     delivered: [],
+    inMemoryOnly: false,
   });
   const listeners = new Set<(event: QueueEvent) => void>();
   const sendingTo = new Set<string>();
@@ -63,12 +66,17 @@ export function createQueue(parts: QueueParts) {
   async function save() {
     if (closed) return;
     const kept = [...state.get().failed, ...state.get().waiting];
-    if (kept.length > 0) await storage.setItem(ownKey, JSON.stringify(kept));
-    else await storage.multiRemove([ownKey]);
+    let inMemoryOnly = false;
+    try {
+      if (kept.length > 0) await storage.setItem(ownKey, JSON.stringify(kept));
+      else await storage.multiRemove([ownKey]);
+    } catch (error) {
+      logError('Could not save the queue', error);
+      inMemoryOnly = true;
+    }
+    if (inMemoryOnly !== state.get().inMemoryOnly)
+      update(() => ({ inMemoryOnly }));
   }
-
-  const saveQuietly = () =>
-    save().catch((error) => logError('Could not save the queue', error));
 
   function finish(change: QueuedChange, delivery: Delivery) {
     const { problem, revision } = delivery;
@@ -84,7 +92,7 @@ export function createQueue(parts: QueueParts) {
       }),
     }));
     announce({ change, ...delivery });
-    void saveQuietly();
+    void save();
   }
 
   function pause(change: QueuedChange) {
@@ -129,15 +137,16 @@ export function createQueue(parts: QueueParts) {
   }
 
   async function takeOver(key: string) {
-    const left = await readStored(storage, key, z.array(z.unknown()));
-    if (!left || closed) return;
+    const text = await storage.getItem(key);
+    if (text === null || closed) return;
+    const left = parseStored(text, z.array(z.unknown())) ?? [];
     // A takeover that was cut short leaves the same changes under two keys.
     const { waiting, failed } = state.get();
     const held = new Set([...waiting, ...failed].map(({ id }) => id));
     await add(
       validEntries(left, queuedChangeSchema).filter(({ id }) => !held.has(id)),
     );
-    await storage.multiRemove([key]);
+    if (!state.get().inMemoryOnly) await storage.multiRemove([key]);
   }
 
   // A launch that is still running sends its own changes: two tabs never both do.
@@ -154,7 +163,6 @@ export function createQueue(parts: QueueParts) {
     sendNext();
   }
 
-  void recover();
   const stopFollowing = online.subscribe(() => {
     endPauses();
     sendNext();
@@ -162,13 +170,13 @@ export function createQueue(parts: QueueParts) {
 
   return {
     state,
-    /** Rejects if the device could not save the change, which is sent all the same. */
+    ready: recover(),
     add: (change: QueuedChange) => add([change]),
     dismiss(id: string) {
       update(({ failed }) => ({
         failed: failed.filter((each) => each.id !== id),
       }));
-      void saveQuietly();
+      void save();
     },
     subscribe(listener: (event: QueueEvent) => void) {
       listeners.add(listener);

@@ -3,11 +3,12 @@ import { Linking } from 'react-native';
 import { accountCode } from '@/app/accountCode';
 import { App } from '@/app/App';
 import * as behindSignIn from '@/app/behindSignIn';
+import { collectionOf, stampsOf } from '@/lib/refs';
 import { installBackend } from '@/services/backend';
 import { sendCommand } from '@/services/commands';
 import { online } from '@/services/connection';
 import { openAccountData } from '@/services/data/accountData';
-import { splitPath } from '@/services/data/overlay';
+import { covers, locate } from '@/services/data/overlay';
 import { beginLaunch } from '@/services/launch';
 import { openedLink } from '@/services/openedLink';
 import { session } from '@/services/session';
@@ -19,30 +20,29 @@ configure({ asyncUtilTimeout: 60_000 });
 const MATCHERS = {
   '==': (held, wanted) => held === wanted,
   '>': (held, wanted) => held > wanted,
+  '>=': (held, wanted) => held >= wanted,
   in: (held, wanted) => wanted.includes(held),
   'array-contains': (held, wanted) => held.includes(wanted),
 };
 
 function contentsOf(documents, ref) {
-  const all = Object.entries(documents).map(([path, data]) => ({
-    path,
-    data: { ...data, id: splitPath(path).id },
-  }));
-  if (ref.kind === 'doc')
-    return all.find(({ path }) => path === ref.path)?.data ?? null;
-  return all
-    .filter(
-      ({ path }) =>
-        (ref.anyParent
-          ? path.split('/').at(-2)
-          : splitPath(path).collection) === ref.path,
-    )
-    .map(({ data }) => data)
-    .filter((data) =>
-      (ref.where ?? []).every(([field, op, wanted]) =>
-        MATCHERS[op](data[field], wanted),
-      ),
-    );
+  const all = Object.entries(documents)
+    .filter(([path]) => covers(ref, path))
+    .map(([path, data]) => ({
+      // As the server and the queue would have stored it.
+      ...(collectionOf(path) === 'plans' && {
+        memberIds: documents[`groups/${data.groupId}`]?.memberIds ?? [],
+      }),
+      ...stampsOf(path),
+      ...data,
+      ...locate(ref, path),
+    }));
+  if (ref.kind === 'doc') return all[0] ?? null;
+  return all.filter((data) =>
+    (ref.where ?? []).every(([field, op, wanted]) =>
+      MATCHERS[op](data[field], wanted),
+    ),
+  );
 }
 
 /**
@@ -81,6 +81,7 @@ export function renderApp({
       return () => {};
     },
     merge: async () => {},
+    reconnect() {},
     close() {},
   };
   session.set(

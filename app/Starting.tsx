@@ -1,0 +1,23 @@
+import { reloadAppAsync } from 'expo';
+import { Button } from '@/components/Button';
+import { CenteredScreen } from '@/components/CenteredScreen';
+import { Splash } from '@/components/Splash';
+import { StatePanel } from '@/components/StatePanel';
+import { useSignal } from '@/hooks/useSignal';
+import { startFailed } from './accountCode';
+
+/** The splash, or why the app cannot get past it. */
+export function Starting() {
+  if (!useSignal(startFailed)) return <Splash />;
+  return (
+    <CenteredScreen>
+      <StatePanel
+        icon="error-outline"
+        title="Salusalo did not finish loading"
+        message="It may have just been updated, or your connection dropped. Your votes, RSVPs and claims are safe."
+      >
+        <Button label="Reload" onPress={() => reloadAppAsync()} />
+      </StatePanel>
+    </CenteredScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import { createSignal } from '@/lib/signal';
+
+const ACCOUNT_CHECK = /\/v1\/(accounts:lookup|token)\?/;
+
+/** Whether Auth's last word on the signed-in account was that it no longer exists. */
+export const accountIsGone = createSignal(false);
+
+/**
+ * At launch the Auth SDK checks its saved user, and on any failure but a network error
+ * signs them out without saying why. It takes no fetch of ours, so this wraps the global
+ * one: an outage or a rate limit becomes a network error, and a deletion is noted.
+ */
+export function watchAuthAnswers(): void {
+  const send = globalThis.fetch;
+  globalThis.fetch = (...request: Parameters<typeof fetch>) => {
+    const answer = send(...request);
+    return ACCOUNT_CHECK.test(String(request[0])) ? answer.then(check) : answer;
+  };
+}
+
+async function check(response: Response): Promise<Response> {
+  // Whatever Auth has against an account or its token, it says with a 400.
+  if (!response.ok && response.status !== 400)
+    throw new Error(`Auth answered ${response.status}.`);
+  const refusal = response.ok ? '' : await response.clone().text();
+  if (/QUOTA_EXCEEDED|TOO_MANY_ATTEMPTS/.test(refusal))
+    throw new Error('Auth is over its quota.');
+  accountIsGone.set(refusal.includes('USER_NOT_FOUND'));
+  return response;
+}
