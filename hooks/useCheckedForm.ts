@@ -37,7 +37,7 @@ export function useCheckedForm<Checked, Typed extends FieldValues>(
 
   /** As `handleSubmit`, but gives only the fields that differ from `saved`. */
   const handleChanges = (
-    onValid: (changes: Partial<Checked>) => unknown,
+    onValid: (changes: Partial<Checked>, whole: Checked) => unknown,
     onInvalid?: SubmitErrorHandler<Typed>,
   ) =>
     form.handleSubmit((checked) => {
@@ -45,7 +45,7 @@ export function useCheckedForm<Checked, Typed extends FieldValues>(
       const changes = Object.entries(checked as object).filter(([name]) =>
         names.includes(name),
       );
-      return onValid(Object.fromEntries(changes) as Partial<Checked>);
+      return onValid(Object.fromEntries(changes) as Partial<Checked>, checked);
     }, onInvalid);
 
   return { ...form, handleChanges };

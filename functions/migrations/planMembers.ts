@@ -1,4 +1,3 @@
-import { docRef } from '@/lib/refs';
 import type { MigrationStep } from './step';
 
 /** An open plan lists its group's members, so that one query finds all of a person's. */
@@ -9,6 +8,9 @@ export const planMembers: MigrationStep = {
   async migrate({ path, fields }, tx, raw) {
     if (!fields.open) return;
     const group = await raw.get(`groups/${fields.groupId}`);
-    tx.update(docRef(path), { memberIds: group?.fields.memberIds ?? [] });
+    tx.update(
+      { kind: 'doc', path },
+      { memberIds: group?.fields.memberIds ?? [] },
+    );
   },
 };

@@ -7,7 +7,7 @@ import type { Fields } from '@/lib/patch';
 import type { Plan } from '@/lib/plans/plan';
 import { openPlansFor } from '@/lib/plans/refs';
 import type { QueuedWrite } from '@/lib/queuedChange';
-import { docRef, type Ref, type WithId } from '@/lib/refs';
+import type { Ref, WithId } from '@/lib/refs';
 import { pathOf } from '../data/overlay';
 import type { DeviceStorage } from '../data/ports';
 import { readSavedData } from '../data/readDocument';
@@ -80,14 +80,13 @@ async function gatherHome(storage: DeviceStorage, key: string) {
   const lists = saved
     .all()
     .filter(({ ref }) => /\/plans".*\["open","==",true\]/.test(refKey(ref)));
-  if (lists.length === 0) return;
+  if (lists.length === 0 || saved.load(openPlansFor(uid))) return;
   const plans = lists.flatMap(({ ref, data = [] }) =>
     (data as WithId<Plan>[]).map((plan) => ({
       ...plan,
       docPath: pathOf(ref, plan),
     })),
   );
-  await keep(openPlansFor(uid), plans);
 
   for (const decided of [true, false]) {
     const some = plans.filter((plan) => isUpcoming(plan) === decided);
@@ -99,6 +98,7 @@ async function gatherHome(storage: DeviceStorage, key: string) {
     const ref = answersTo(some, uid);
     if (ref) await keep(ref, answers);
   }
+  await keep(openPlansFor(uid), plans);
 }
 
 /** A draft held every field of its form, and now holds those that differ from what is saved. */
@@ -108,7 +108,9 @@ const keepChanges =
     const typed = await readStored(storage, key, fieldsSchema);
     const [path = '', field] = savedIn?.(key) ?? [];
     const reads = await savedReadsOf(storage, uidIn(key));
-    const document = fieldsSchema.safeParse(reads.load(docRef(path))).data;
+    const document = fieldsSchema.safeParse(
+      reads.load({ kind: 'doc', path }),
+    ).data;
     const saved = field ? (document?.[field] as Fields | undefined) : document;
     const inForm = (values?: Fields) =>
       Object.fromEntries(
