@@ -30,6 +30,7 @@ service cloud.firestore {
       return isOwner(uid)
         && incoming().keys().hasOnly(fields.concat(['v', 'at']))
         && incoming().v == 2
+        && incoming().get('ownerId', uid) == uid
         && incoming().at is int
         && (resource == null || incoming().at >= resource.data.at);
     }
@@ -102,7 +103,7 @@ service cloud.firestore {
           }
 
           allow read: if isMember(groupId);
-          allow create, update: if isOwnChange(uid, ['votes', 'none', 'seenAt'])
+          allow create, update: if isOwnChange(uid, ['ownerId', 'votes', 'none', 'seenAt'])
             && isFlags(incoming().get('votes', {}), 500)
             && incoming().get('none', false) is bool
             && incoming().get('seenAt', 0) is int
@@ -116,13 +117,26 @@ service cloud.firestore {
           }
 
           allow read: if isMember(groupId);
-          allow create, update: if isOwnChange(uid, ['status', 'guests', 'optionId'])
+          allow create, update: if isOwnChange(uid, ['ownerId', 'status', 'guests', 'optionId'])
             && incoming().status in ['yes', 'maybe', 'no']
             && incoming().guests in [0, 1, 2, 3]
             && isMember(groupId)
             && takesRsvp(plan());
         }
       }
+    }
+
+    // Home's three lists. Only an open plan's `memberIds` are kept up.
+    match /{group=**}/plans/{planId} {
+      allow list: if isAmong(resource.data.memberIds) && resource.data.open == true;
+    }
+
+    match /{plan=**}/ballots/{uid} {
+      allow list: if isOwner(resource.data.ownerId);
+    }
+
+    match /{plan=**}/rsvps/{uid} {
+      allow list: if isOwner(resource.data.ownerId);
     }
 
     match /bills/{billId} {

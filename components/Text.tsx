@@ -1,3 +1,4 @@
+import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { colors, textStyles, type ColorName, type TextVariant } from '@/theme';
 
@@ -11,6 +12,19 @@ type Props = TextProps & {
   figures?: boolean;
 };
 
+/**
+ * A browser that translates the page swaps its text nodes, and React goes on changing
+ * the old ones, unless the text is all that its element holds.
+ */
+function wholeRuns(children: ReactNode): ReactNode {
+  if (!Array.isArray(children)) return children;
+  const parts = Children.toArray(children);
+  if (!parts.some(isValidElement)) return parts.join('');
+  return parts.map((part, index) =>
+    isValidElement(part) ? part : <NativeText key={index}>{part}</NativeText>,
+  );
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -18,6 +32,7 @@ export function Text({
   grow,
   figures,
   style,
+  children,
   ...rest
 }: Props) {
   return (
@@ -33,7 +48,9 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {wholeRuns(children)}
+    </NativeText>
   );
 }
 

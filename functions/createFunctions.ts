@@ -13,6 +13,7 @@ import { accountTriggers } from './account';
 import type { Server } from './core/server';
 import { dispatch } from './dispatch';
 import { noticeTriggers } from './notices';
+import { planTriggers } from './plans/allAnswered';
 import { settleTriggers } from './settle';
 import { sweep } from './sweep';
 import { site } from './web/site';
@@ -59,6 +60,7 @@ export function createFunctions(server: () => Server, secrets: string[] = []) {
     ),
     ...accountTriggers(server),
     ...noticeTriggers(server),
+    ...planTriggers(server),
     ...settleTriggers(server),
   };
 }

@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions/logger';
+import { logError } from '@/lib/log';
 import type { Instant } from '@/lib/time';
 import { accountChores } from './account';
 import type { Server } from './core/server';
@@ -26,7 +26,7 @@ export async function sweep(server: Server): Promise<void> {
   const failures: unknown[] = [];
   for (const chore of CHORES) {
     await chore(server, now).catch((error: unknown) => {
-      logger.error(`The sweep could not finish ${chore.name}`, error);
+      logError(`The sweep could not finish ${chore.name}`, error);
       failures.push(error);
     });
   }

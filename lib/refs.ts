@@ -8,6 +8,9 @@ export const FORMAT_VERSION = 2;
 
 export type WithId<T> = T & { id: string };
 
+/** As a phone reads a document through a query under any parent. */
+export type Located<T> = T & { docPath: string };
+
 type Scalar = string | number | boolean | null;
 
 export type Filter =
@@ -62,3 +65,14 @@ export const idOf = (documentPath: string) =>
 
 export const collectionOf = (documentPath: string) =>
   documentPath.split('/').at(-2) ?? '';
+
+// A query under any parent cannot ask for an id, so these repeat theirs in a field.
+const FOUND_BY_OWNER = ['ballots', 'rsvps'];
+
+/** What every write adds to a document's own fields. */
+export const stampsOf = (documentPath: string) => ({
+  v: FORMAT_VERSION,
+  ...(FOUND_BY_OWNER.includes(collectionOf(documentPath)) && {
+    ownerId: idOf(documentPath),
+  }),
+});

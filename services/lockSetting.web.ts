@@ -1,9 +1,15 @@
 const keyOf = (uid: string) => `${uid}:lock`;
 
-export const readLockSetting = (uid: string) =>
-  localStorage.getItem(keyOf(uid)) === 'on';
+export function readLockSetting(uid: string): boolean {
+  try {
+    return localStorage.getItem(keyOf(uid)) === 'on';
+  } catch {
+    // Cookies are blocked, so no sign-in outlasts this page either.
+    return false;
+  }
+}
 
 export async function saveLockSetting(uid: string, on: boolean) {
   if (on) localStorage.setItem(keyOf(uid), 'on');
-  else localStorage.removeItem(keyOf(uid));
+  else if (readLockSetting(uid)) localStorage.removeItem(keyOf(uid));
 }

@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions/logger';
+import { logError } from '@/lib/log';
 
 const AT_ONCE = 10;
 
@@ -15,7 +15,7 @@ export async function attemptEach<Item>(
       try {
         await work(item);
       } catch (error) {
-        logger.error(`Could not ${what}`, error);
+        logError(`Could not ${what}`, error);
         failed.push(item);
       }
     }

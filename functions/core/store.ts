@@ -9,6 +9,7 @@ import { logger } from 'firebase-functions/logger';
 import { parseDocument } from '@/lib/collections';
 import {
   FORMAT_VERSION,
+  stampsOf,
   type DocRef,
   type QueryRef,
   type WithId,
@@ -109,7 +110,7 @@ export function createTx(db: Firestore, transaction: Transaction): Tx {
       void transaction.set(db.doc(ref.path), {
         ...data,
         id: undefined,
-        v: FORMAT_VERSION,
+        ...stampsOf(ref.path),
       }),
     update: (ref, fields) =>
       void transaction.update(db.doc(ref.path), fields as object),

@@ -62,6 +62,7 @@ export async function takeOut(
   if (organizesGroup(group, uid)) tellNewOrganizer(tx, now, group, successor);
   for (const plan of plans) {
     deleteAnswers(tx, keyOfPlan(plan), uid);
+    tx.update(planDoc(keyOfPlan(plan)), { memberIds: rest.memberIds });
     if (plan.organizerId !== uid) continue;
     const step = handOver(plan, rest.memberIds, successor);
     takeStep(tx, { now }, { group: rest, plan }, step);

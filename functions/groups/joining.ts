@@ -3,6 +3,8 @@ import { NOT_VALID, previewOf } from '@/lib/groups/invite';
 import { groupDoc, groupsOf } from '@/lib/groups/refs';
 import { NOBODY, withMember } from '@/lib/groups/roster';
 import { LIMITS } from '@/lib/limits';
+import { keyOfPlan } from '@/lib/plans/plan';
+import { openPlansOf, planDoc } from '@/lib/plans/refs';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { inTurn } from '../core/inTurn';
@@ -69,8 +71,14 @@ export const joinGroup: Handler<'joinGroup'> = async ({ invite }, call) => {
     once(async (tx) => {
       const group = await tryInvite(tx, call, invite);
       if (group && !group.memberIds.includes(uid)) {
-        const name = await nameOfNewcomer(tx, uid);
-        tx.update(groupDoc(group.id), withMember(group, uid, name, now));
+        const [name, plans] = await Promise.all([
+          nameOfNewcomer(tx, uid),
+          tx.list(openPlansOf(group.id)),
+        ]);
+        const roster = withMember(group, uid, name, now);
+        tx.update(groupDoc(group.id), roster);
+        for (const plan of plans)
+          tx.update(planDoc(keyOfPlan(plan)), { memberIds: roster.memberIds });
       }
       return group?.id;
     }),

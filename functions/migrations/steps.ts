@@ -1,4 +1,5 @@
+import { planMembers } from './planMembers';
 import type { MigrationStep } from './step';
 
 /** In order. Once released, a step is never changed or removed. */
-export const STEPS: MigrationStep[] = [];
+export const STEPS: MigrationStep[] = [planMembers];

@@ -46,6 +46,7 @@ export const createPlan: Handler<'createPlan'> = (input, call) =>
     const plan = {
       ...newPlan({ groupId, title, organizerId: uid }, now, voteDeadline),
       id: store.newId(),
+      memberIds: group.memberIds,
     };
     for (const place of await startingPlaces(store, input))
       Object.assign(

@@ -103,7 +103,7 @@ export const editReview: Handler<'editReview'> = (
       before,
       after: {
         ...before,
-        ...fitToPublish(opinion),
+        ...fitToPublish({ ...before, ...opinion }),
         editedAt: now,
         revision: revision + 1,
       },

@@ -5,10 +5,3 @@ export const groupDoc = (groupId: string) => docRef<Group>(`groups/${groupId}`);
 
 export const groupsOf = (uid: string) =>
   queryRef<Group>('groups', { where: [['memberIds', 'array-contains', uid]] });
-
-/** The same list under a listener of its own. */
-export const groupsOfAfresh = (uid: string, limit: number) => ({
-  ...groupsOf(uid),
-  limit,
-  transient: true,
-});

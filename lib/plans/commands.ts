@@ -22,8 +22,6 @@ export const planCommands = {
   ),
   proposeDate: command()(planKeyFields.extend({ startsAt: instantField })),
   removeProposal: command()(planKeyFields.extend({ proposalId: idField })),
-  /** Sent after a member's first answer, since no trigger watches the ballots. */
-  reportAnswer: command()(planKeyFields),
   remindVoters: command<{ reminded: number }>()(planKeyFields),
   setDeadline: command()(planKeyFields.extend({ voteDeadline: instantField })),
   /** `optionId` is the winner that the organizer was shown. */

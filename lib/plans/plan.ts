@@ -62,6 +62,8 @@ export const planSchema = z.object({
   state: planStateSchema,
   /** Neither done nor cancelled. */
   open: z.boolean(),
+  /** The group's, kept up while the plan is open, so that one query finds all of a person's. */
+  memberIds: z.array(z.string()).optional(),
   voteDeadline: instant,
   /** The deadline gave no winner, and the organizer has been asked to pick or extend. */
   awaitingPick: z.boolean().optional(),

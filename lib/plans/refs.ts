@@ -1,4 +1,4 @@
-import { docRef, queryRef } from '../refs';
+import { docRef, queryRef, type Located } from '../refs';
 import type { Ballot, Plan, PlanKey } from './plan';
 
 export const planDoc = ({ groupId, planId }: PlanKey) =>
@@ -6,6 +6,15 @@ export const planDoc = ({ groupId, planId }: PlanKey) =>
 
 export const openPlansOf = (groupId: string) =>
   queryRef<Plan>(`groups/${groupId}/plans`, { where: [['open', '==', true]] });
+
+export const openPlansFor = (uid: string) =>
+  queryRef<Plan>('plans', {
+    anyParent: true,
+    where: [
+      ['memberIds', 'array-contains', uid],
+      ['open', '==', true],
+    ],
+  });
 
 export const pastPlansOf = (groupId: string, limit: number) =>
   queryRef<Plan>(`groups/${groupId}/plans`, {
@@ -19,3 +28,12 @@ export const ballotsOf = (key: PlanKey) =>
 
 export const ballotDoc = (key: PlanKey, uid: string) =>
   docRef<Ballot>(`${ballotsOf(key).path}/${uid}`);
+
+export const ballotsBy = (uid: string, since: number) =>
+  queryRef<Located<Ballot>>('ballots', {
+    anyParent: true,
+    where: [
+      ['ownerId', '==', uid],
+      ['at', '>=', since],
+    ],
+  });

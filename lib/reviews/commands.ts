@@ -26,7 +26,10 @@ export const reviewCommands = {
     planKeyFields.extend({ opinion: opinionFields }),
   ),
   editReview: command()(
-    reviewKey.extend({ revision: revisionField, opinion: opinionFields }),
+    reviewKey.extend({
+      revision: revisionField,
+      opinion: opinionFields.partial(),
+    }),
   ),
   deleteReview: command()(reviewKey),
   deleteMyReviews: command()(z.object({})),

@@ -2,16 +2,16 @@ import { PageEnd } from '@/components/PageEnd';
 import { Section } from '@/components/Section';
 import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
-import { useLive } from '@/hooks/useLive';
+import { useOpenPlans } from '@/hooks/useOpenPlans';
 import { usePaged } from '@/hooks/usePaged';
 import { nextMomentOf } from '@/lib/outings/agenda';
-import { openPlansOf, pastPlansOf } from '@/lib/plans/refs';
+import { pastPlansOf } from '@/lib/plans/refs';
 import { PlanCard } from '../plans/PlanCard';
 
 const PAGE = 5;
 
 export function ActivePlans({ groupId }: { groupId: string }) {
-  const plans = useLive(openPlansOf(groupId));
+  const plans = useOpenPlans(groupId);
   const soonestFirst = [...(plans.data ?? [])].sort(
     (a, b) => nextMomentOf(a) - nextMomentOf(b),
   );

@@ -1,7 +1,9 @@
+import { FailedChanges } from '@/components/FailedChanges';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Unloaded } from '@/components/Unloaded';
+import { useFailedChanges } from '@/hooks/useFailedChanges';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { groupsOf } from '@/lib/groups/refs';
@@ -18,11 +20,11 @@ import { useAgenda, type Agenda } from './useAgenda';
 import { usePlanMeal } from './usePlanMeal';
 import { Welcome } from './Welcome';
 
-function summaryOf({ waitingCount, upcoming }: Agenda, youOwe: Centavos) {
+function summaryOf({ waitingCount, outingCount }: Agenda, youOwe: Centavos) {
   const plans =
     waitingCount > 0
       ? countOf(waitingCount, 'plan needs you', 'plans need you')
-      : upcoming.length > 0 && `${countOf(upcoming.length, 'outing')} ahead`;
+      : outingCount > 0 && `${countOf(outingCount, 'outing')} ahead`;
   const debt = youOwe > 0 && `${formatPesos(youOwe)}\u00A0due`;
   return [plans, debt].filter(Boolean).join(' · ');
 }
@@ -32,7 +34,8 @@ export function HomeScreen() {
   const groups = [...(loaded.data ?? [])].sort((a, b) =>
     a.name.localeCompare(b.name),
   );
-  const agenda = useAgenda(groups);
+  const agenda = useAgenda();
+  const failures = useFailedChanges();
   const planMeal = usePlanMeal(groups);
   const { youOwe = 0, owedToYou = 0 } = useOpenMoney().data ?? {};
   const hasGroups = groups.length > 0;
@@ -49,8 +52,13 @@ export function HomeScreen() {
         </>
       }
     >
+      <FailedChanges failures={failures} />
       <DraftBills />
-      <PlanSection title="Needs you" plans={agenda.first} groups={groups} />
+      <PlanSection
+        title={agenda.waitingCount > 0 ? 'Needs you' : 'Answered'}
+        plans={agenda.first}
+        groups={groups}
+      />
       <PlanSection title="Upcoming" plans={agenda.upcoming} groups={groups} />
       <PlanSection
         title="Being voted on"

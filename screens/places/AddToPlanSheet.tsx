@@ -6,15 +6,14 @@ import { Sheet } from '@/components/Sheet';
 import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
 import { useCommand } from '@/hooks/useCommand';
-import { useLiveAll } from '@/hooks/useLiveAll';
 import { useNow } from '@/hooks/useNow';
+import { useOpenPlans } from '@/hooks/useOpenPlans';
 import { useSession } from '@/hooks/useSession';
 import type { Group } from '@/lib/groups/group';
 import { isProposedIn } from '@/lib/places/proposed';
 import { canMove } from '@/lib/plans/moves';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import { mayPropose, whyFull } from '@/lib/plans/proposals';
-import { openPlansOf } from '@/lib/plans/refs';
 import type { WithId } from '@/lib/refs';
 import { AddMark } from './AddMark';
 
@@ -66,10 +65,9 @@ export function AddToPlanSheet({
   const navigation = useNavigation();
   const { uid } = useSession();
   const now = useNow();
-  const lists = useLiveAll(groups.map(({ id }) => openPlansOf(id)));
-  const unloaded = lists.find((list) => list.status !== 'ready');
-  const plans = lists
-    .flatMap(({ data }) => data ?? [])
+  const loaded = useOpenPlans();
+  const unloaded = loaded.status !== 'ready' && loaded;
+  const plans = (loaded.data ?? [])
     .filter((plan) => canMove(plan, 'propose') && mayPropose(plan, uid, now))
     .sort((a, b) => b.createdAt - a.createdAt);
 

@@ -18,7 +18,6 @@ import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
 import { formatWhen, type Instant } from '@/lib/time';
 import { space } from '@/theme';
-import { useRecheckGroups } from '../groups/useRecheckGroups';
 import { RsvpControl } from '../outings/RsvpControl';
 import { HowDecided } from './Result';
 import { stageOf } from './stage';
@@ -31,7 +30,6 @@ function MyPart({ plan, now }: Pick<Props, 'plan'> & { now: Instant }) {
   const { uid } = useSession();
   // Everyone's, so that the grid opens offline for a plan seen only as a card.
   const ballots = useLive(ballotsOf(keyOfPlan(plan)));
-  useRecheckGroups(ballots.status === 'denied');
   const ballot = ballots.data?.find(({ id }) => id === uid);
   const options = pairingsOf(plan);
   if (plan.awaitingPick && plan.organizerId === uid)

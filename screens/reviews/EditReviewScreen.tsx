@@ -52,7 +52,7 @@ export function EditReviewScreen({
       </Screen>
     );
 
-  async function submit(opinion: Opinion) {
+  async function submit(opinion: Partial<Opinion>) {
     const { revision } = review;
     if (!(await edit.run({ reviewId, revision, opinion })).ok) return;
     setDraft(null);
@@ -66,7 +66,7 @@ export function EditReviewScreen({
       posted={review}
       draft={draft}
       onDraft={setDraft}
-      onSubmit={submit}
+      onSubmit={(_whole, changes) => submit(changes)}
       sending={edit}
     />
   );

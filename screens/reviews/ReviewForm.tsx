@@ -38,7 +38,7 @@ type Props = {
   posted?: WithId<Review>;
   draft: FormDraft | null;
   onDraft(draft: FormDraft | null): void;
-  onSubmit(opinion: Opinion): unknown;
+  onSubmit(opinion: Opinion, changes: Partial<Opinion>): unknown;
   sending: { busy: boolean; problem: string | null };
 };
 
@@ -52,7 +52,7 @@ export function ReviewForm({
 }: Props) {
   const { uid } = useSession();
   const scroller = useRef<ScrollView>(null);
-  const { control, handleSubmit, getValues, setValue, restored, discard } =
+  const { control, handleChanges, getValues, setValue, restored, discard } =
     useDraftForm(opinionFields, posted ?? BLANK, draft, onDraft);
   const [text, diets, photoIds] = useWatch({
     control,
@@ -76,7 +76,12 @@ export function ReviewForm({
             label={posted ? 'Save' : 'Post'}
             busy={sending.busy}
             disabled={uploads.waiting > 0}
-            onPress={() => handleSubmit(onSubmit, showStars)()}
+            onPress={() =>
+              handleChanges(
+                (changes, opinion) => onSubmit(opinion, changes),
+                showStars,
+              )()
+            }
           />
         </>
       }

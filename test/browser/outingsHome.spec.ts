@@ -100,6 +100,10 @@ test('Home puts what needs me first, and opens the same with no connection', asy
   await sees(page, /^Pending$/);
   await inspect(page, 'home-offline');
   await yes.nth(1).click();
+  // Nothing slides under the thumb that answered the last card.
+  await expectInOrder(page, 'Answered', ...whole.slice(1));
+  for (const name of ['Profile', 'Home'])
+    await page.getByRole('tab', { name }).click();
   await expectInOrder(
     page,
     '3 outings ahead',

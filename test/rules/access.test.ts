@@ -195,6 +195,31 @@ test("a query across collections finds only what is one's own", async (t) => {
     'debts outside any group': [(db) => ask(db, everyDebtOfGroup(null)), []],
     'debts on no bill': [(db) => ask(db, debtsOfBill(null)), []],
     'the whole ledger': [(db) => db.collection('debts'), []],
+    'open plans': [
+      (db) =>
+        db
+          .collectionGroup('plans')
+          .where('memberIds', 'array-contains', 'owner')
+          .where('open', '==', true),
+      OWNER,
+    ],
+    'past plans': [
+      (db) =>
+        db
+          .collectionGroup('plans')
+          .where('memberIds', 'array-contains', 'owner'),
+      [],
+    ],
+    ballots: [
+      (db) => db.collectionGroup('ballots').where('ownerId', '==', 'owner'),
+      OWNER,
+    ],
+    rsvps: [
+      (db) => db.collectionGroup('rsvps').where('ownerId', '==', 'owner'),
+      OWNER,
+    ],
+    'all ballots': [(db) => db.collectionGroup('ballots'), []],
+    'all rsvps': [(db) => db.collectionGroup('rsvps'), []],
     'all plans': [(db) => db.collectionGroup('plans'), []],
     'all photos': [(db) => db.collectionGroup('photos'), []],
   };

@@ -76,7 +76,6 @@ async function decide({ server, step, people }, groupId) {
       tx.set(ballotDoc(key, uid), { votes: { [optionId]: true }, at: 1 }),
     ),
   );
-  await step(ben, 'reportAnswer', key);
   await step(
     ana,
     'pickOption',
