@@ -1,11 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import { use, useLayoutEffect, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Appear } from './Appear';
 import { Header, type HeaderProps } from './Header';
+import { InView } from './inView';
+import { shieldThumb } from './TapShield';
 
 type Props = Omit<HeaderProps, 'onBack'> & {
   children: ReactNode;
@@ -27,6 +29,8 @@ export function Screen({
   ...header
 }: Props) {
   const navigation = useNavigation();
+  const inView = use(InView);
+  useLayoutEffect(shieldThumb, [inView]);
   const goBack = () =>
     navigation.canGoBack()
       ? navigation.goBack()

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, size, space } from '@/theme';
@@ -7,6 +7,7 @@ import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
+import { noteTap, shieldThumb } from './TapShield';
 import { Text } from './Text';
 
 type Props = {
@@ -22,6 +23,10 @@ type Props = {
  */
 export function Sheet({ title, onClose, children, footer }: Props) {
   const insets = useSafeAreaInsets();
+  useLayoutEffect(() => {
+    shieldThumb();
+    return shieldThumb;
+  }, [title]);
   return (
     <Overlay label={title} onClose={onClose}>
       <AboveKeyboard
@@ -31,7 +36,10 @@ export function Sheet({ title, onClose, children, footer }: Props) {
           aria-hidden
           style={styles.scrim}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => {
+            noteTap(event);
+            onClose();
+          }}
         />
         <Appear
           rise={space.section}

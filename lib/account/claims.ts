@@ -1,0 +1,7 @@
+/**
+ * Whether a token is an account's. Only the function that vets each sign-in adds
+ * `provedEmail`, so a password's token, a pass, and any token issued while that
+ * function is not deployed all fail. `firestore.rules` asks the same.
+ */
+export const holdsAccount = (claims: Record<string, unknown>) =>
+  typeof claims.email === 'string' && claims.provedEmail === claims.email;

@@ -1,0 +1,66 @@
+import { groupDoc } from '@/lib/groups/refs';
+import { groupPath, planPath } from '@/lib/paths';
+import { createActors } from '../support/actors';
+import { setUpGroup } from '../support/groups';
+import { setUpOuting } from '../support/plans';
+import { button, expect, sees, tap, test } from './phones';
+
+/**
+ * Taps one spot several times, 200 ms apart, whatever is there. The page's own
+ * timers keep the gaps, so a busy machine cannot stretch them past the shield's.
+ */
+async function drum(control, times, across = 0.5) {
+  await control.click({ trial: true });
+  await control.evaluate(
+    async (element, { times, across }) => {
+      const { left, top, width, height } = element.getBoundingClientRect();
+      const [clientX, clientY] = [left + width * across, top + height / 2];
+      for (let count = 0; count < times; count++) {
+        const gap = new Promise((resolve) => setTimeout(resolve, 200));
+        document
+          .elementFromPoint(clientX, clientY)
+          .dispatchEvent(
+            new MouseEvent('click', { bubbles: true, clientX, clientY }),
+          );
+        await gap;
+      }
+    },
+    { times, across },
+  );
+}
+
+test('what comes under a thumb does not take its next tap, and what stays there does', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, ben] = await createActors(server, 'Ana', 'Ben');
+  const { groupId } = await setUpGroup(server, [ana, ben]);
+  const { key } = await setUpOuting(server, ana, groupId);
+  const page = await openPhone(ana, planPath(key));
+
+  await tap(page, 'Add guests');
+  await drum(button(page, 'More guests'), 3);
+  await expect(button(page, 'More guests')).toBeDisabled();
+
+  // Back is in the same place on every screen.
+  await page.goto(groupPath(groupId));
+  await tap(page, 'Group menu');
+  await tap(page, 'Members');
+  await sees(page, 'Organizer');
+  await drum(button(page, 'Back').last(), 2);
+
+  // Ben goes while Ana reads a question that says nothing of deleting.
+  await tap(page, 'Group menu');
+  await drum(button(page, 'Leave group'), 2, 0.75);
+  await sees(page, 'Ben will organize');
+  await ben.send('leaveGroup', { groupId });
+  await tap(page, 'Leave');
+  await sees(page, 'You are now the last member');
+
+  await tap(page, 'Group menu');
+  await drum(button(page, 'Leave group'), 2, 0.75);
+  await button(page, 'Delete group').click({ trial: true });
+  expect(await server.store.get(groupDoc(groupId))).not.toBeNull();
+  await tap(page, 'Delete group');
+  await sees(page, 'You left Office.');
+});
