@@ -4,13 +4,17 @@ import {
   onCall,
   onRequest,
   type CallableOptions,
+  type HttpsFunction,
 } from 'firebase-functions/https';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { holdsAccount } from '@/lib/account/claims';
 import { REGION, type Callable } from '@/lib/command';
 import { Refusal } from '@/lib/refusal';
 import { accountTriggers } from './account';
+import { networkOf } from './core/networkOf';
 import type { Server } from './core/server';
+import { sizeProblem } from './core/sizeProblem';
 import { dispatch } from './dispatch';
 import { noticeTriggers } from './notices';
 import { planTriggers } from './plans/allAnswered';
@@ -18,27 +22,39 @@ import { settleTriggers } from './settle';
 import { sweep } from './sweep';
 import { site } from './web/site';
 
+const toHttpsError = ({ code, message }: Refusal) =>
+  new HttpsError(code, message, { code, sentence: message });
+
+/** A callable copies its request, by recursion, before its handler can look at it. */
+function sizeFirst<Handler extends HttpsFunction>(callable: Handler): Handler {
+  const guarded = (...[request, response]: Parameters<HttpsFunction>) => {
+    const problem = sizeProblem(request.body?.data);
+    if (!problem) return callable(request, response);
+    const error = toHttpsError(new Refusal('invalid-argument', problem));
+    response
+      .set('Access-Control-Allow-Origin', '*')
+      .status(400)
+      .json({ error });
+  };
+  return Object.assign(guarded, callable);
+}
+
 /** The composition root. `server` is called lazily, as secrets exist only at run time. */
 export function createFunctions(server: () => Server, secrets: string[] = []) {
   setGlobalOptions({ region: REGION, memory: '512MiB', secrets });
 
   const callable = (name: Callable, options: CallableOptions) =>
-    onCall(options, async ({ auth, data, rawRequest }) => {
-      // Anyone can make a password account for any address, so only a verified one counts.
-      const uid = auth?.token.email_verified ? auth.uid : null;
-      // Google's front end adds the last entry. A caller can write the others.
-      const address =
-        rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'local';
-      try {
-        return await dispatch(server(), name, { uid, address }, data);
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        throw new HttpsError(error.code, error.message, {
-          code: error.code,
-          sentence: error.message,
-        });
-      }
-    });
+    sizeFirst(
+      onCall(options, async ({ auth, data, rawRequest }) => {
+        const uid = auth && holdsAccount(auth.token) ? auth.uid : null;
+        const address = networkOf(rawRequest.get('x-forwarded-for'));
+        try {
+          return await dispatch(server(), name, { uid, address }, data);
+        } catch (error) {
+          throw error instanceof Refusal ? toHttpsError(error) : error;
+        }
+      }),
+    );
 
   return {
     api: callable('api', { memory: '1GiB' }),

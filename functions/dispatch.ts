@@ -6,8 +6,9 @@ import { refuse } from '@/lib/refusal';
 import { accountHandlers } from './account';
 import { billHandlers } from './bills';
 import type { Call, Handlers, OpenCall } from './core/handler';
-import { oncePerRequest } from './core/once';
+import { oncePerRequest, refuseIfDeleted } from './core/once';
 import type { Server } from './core/server';
+import { sizeProblem } from './core/sizeProblem';
 import { groupHandlers } from './groups';
 import { outingHandlers } from './outings';
 import { placeHandlers } from './places';
@@ -29,6 +30,13 @@ const HANDLERS: Handlers = {
   readClock: async (_input, { now }) => ({ now }),
 };
 
+// A deletion can be repeated, and a search tells nothing that a new account would not be told.
+const OPEN_TO_DELETED: CommandName[] = [
+  'deleteAccount',
+  'discardSignIn',
+  'searchPlaces',
+];
+
 const NOT_UNDERSTOOD =
   'The server did not understand that. Update the app and try again.';
 
@@ -38,7 +46,7 @@ const envelopeSchema = z.object({
   input: z.unknown(),
 });
 
-/** `uid` is null unless the caller's email is verified. */
+/** `uid` is null unless the caller holds an account. */
 type Caller = { uid: string | null; address: string };
 
 function check<Schema extends z.ZodTypeAny>(
@@ -58,13 +66,15 @@ function check<Schema extends z.ZodTypeAny>(
   );
 }
 
-/** The one way in for every command: who asks, is the input sound, then the handler. */
+/** The one way in for every command: is it small enough, who asks, is the input sound, then the handler. */
 export async function dispatch(
   server: Server,
   callable: Callable,
   caller: Caller,
   envelope: unknown,
 ) {
+  const tooLarge = sizeProblem(envelope);
+  if (tooLarge) refuse('invalid-argument', tooLarge);
   const { name, requestId, input } = check(envelopeSchema, envelope);
   const spec: CommandSpec = COMMANDS[name];
   if ((spec.callable ?? 'api') !== callable)
@@ -83,9 +93,17 @@ export async function dispatch(
   if (spec.open) return handler(check(spec.input, input), call);
 
   const uid = caller.uid ?? refuse('unauthenticated', 'Sign in to do that.');
-  return handler(check(spec.input, input), {
+  const once = oncePerRequest(server, uid, `${name}-${requestId}`);
+  // `once` refuses a deleted account. A command that does without it is asked here.
+  let isCleared = OPEN_TO_DELETED.includes(name);
+  const reply = await handler(check(spec.input, input), {
     ...call,
     uid,
-    once: oncePerRequest(server, uid, `${name}-${requestId}`),
+    once(work) {
+      isCleared = true;
+      return once(work);
+    },
   });
+  if (!isCleared) await refuseIfDeleted(server.store, uid);
+  return reply;
 }

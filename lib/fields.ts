@@ -15,16 +15,22 @@ export const instantField = z
 
 export const revisionField = z.number().int().safe().min(0);
 
+/** Text as it was typed, refused by its length before any work is done on it. */
+export const typedField = (longest: number, tooLong: string) =>
+  z.string().max(longest, tooLong).pipe(z.string());
+
 /** Typed text, which may be blank, measured in characters once it is tidy. */
 export const textField = (longest: number, tidy = tidyLine) =>
-  z
-    .string()
+  // Room for emoji, decomposed accents and stray spaces.
+  typedField(4 * longest + 200, `Use at most ${longest} characters.`)
     .transform((typed) => tidy(typed))
     .refine(
       (text) => [...text].length <= longest,
       `Use at most ${longest} characters.`,
     );
 
+const VISIBLE = /[^\s\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 /** A required single line, such as a name. */
 export const lineField = (what: string, longest: number) =>
-  textField(longest).refine((text) => text.length > 0, `Enter ${what}.`);
+  textField(longest).refine((text) => VISIBLE.test(text), `Enter ${what}.`);

@@ -8,6 +8,7 @@ export const mailSchema = z.object({
   subject: z.string(),
   text: z.string(),
   replyTo: z.string().optional(),
+  unsubscribeUrl: z.string().optional(),
 });
 export type Mail = z.infer<typeof mailSchema>;
 

@@ -53,10 +53,11 @@ export function createLock(uid: string) {
     },
 
     /** Checks both ways: that the owner can get back in, and that it is the owner who turns it off. */
-    async turn(on: boolean): Promise<void> {
-      if (!(await isOwnerPresent())) return;
+    async turn(on: boolean): Promise<boolean> {
+      if (!(await isOwnerPresent())) return false;
       await saveLockSetting(uid, on);
       state.set(on ? 'open' : 'off');
+      return true;
     },
   };
 }

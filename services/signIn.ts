@@ -5,7 +5,12 @@ import { sendCommand } from './commands';
 import { savedValue } from './savedValue';
 import { serverNow } from './serverClock';
 
-const sentToSchema = z.object({ email: z.string(), sentAt: z.number() });
+const sentToSchema = z.object({
+  email: z.string(),
+  sentAt: z.number(),
+  /** The short code is spent, so the screen asks for the backup code. */
+  backup: z.boolean().optional(),
+});
 
 export type SentTo = z.infer<typeof sentToSchema>;
 
@@ -22,5 +27,5 @@ export async function signInWithCode(
   awaitedCode.set(null);
 }
 
-export const awaitCodeFor = (email: string) =>
-  awaitedCode.set({ email, sentAt: serverNow() });
+export const awaitCodeFor = (email: string, backup = false) =>
+  awaitedCode.set({ email, backup, sentAt: serverNow() });

@@ -7,6 +7,7 @@ import {
 } from 'firebase/auth';
 import { backend } from './backend';
 import { sendCommand } from './commands';
+import { explainFailure } from './signInProblem';
 import { namesFromApple } from './suggestedName';
 
 export {
@@ -25,7 +26,7 @@ async function askApple(rawNonce: string) {
     nonce,
     requestedScopes: [FULL_NAME, EMAIL],
   }).catch((error: { code?: string }) => {
-    if (error.code !== 'ERR_REQUEST_CANCELED') throw error;
+    if (error.code !== 'ERR_REQUEST_CANCELED') explainFailure('Apple')(error);
   });
 }
 
@@ -41,7 +42,7 @@ export async function signInWithApple(): Promise<void> {
   const { user } = await signInWithCredential(
     backend().auth,
     new OAuthProvider('apple.com').credential({ idToken, rawNonce }),
-  );
+  ).catch(explainFailure('Apple'));
   const displayName = namesFromApple.get(answer.user);
   // The person is in by now, whatever becomes of these.
   await Promise.allSettled([

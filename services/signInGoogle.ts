@@ -5,6 +5,7 @@ import {
 import { GoogleAuthProvider, signInWithCredential } from 'firebase/auth';
 import { refuse } from '@/lib/refusal';
 import { backend } from './backend';
+import { explainFailure } from './signInProblem';
 
 export const offersGoogle = () => !!backend().config.google;
 
@@ -18,12 +19,12 @@ export async function signInWithGoogle(): Promise<void> {
       'Google sign-in needs Google Play services. Use an emailed code.',
     ),
   );
-  const response = await GoogleSignin.signIn();
+  const response = await GoogleSignin.signIn().catch(explainFailure('Google'));
   if (!isSuccessResponse(response)) return;
   // Firebase keeps the sign-in. Google's own would let the next person in without a choice of account.
   await GoogleSignin.signOut();
   await signInWithCredential(
     auth,
     GoogleAuthProvider.credential(response.data.idToken),
-  );
+  ).catch(explainFailure('Google'));
 }

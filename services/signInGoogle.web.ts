@@ -5,6 +5,7 @@ import {
 } from 'firebase/auth';
 import { isInAppBrowser } from '@/lib/account/inAppBrowser';
 import { backend } from './backend';
+import { explainFailure } from './signInProblem';
 
 const BACKED_OUT = [
   'auth/popup-closed-by-user',
@@ -23,6 +24,6 @@ export async function signInWithGoogle(): Promise<void> {
     google,
     browserPopupRedirectResolver,
   ).catch((error: { code: string }) => {
-    if (!BACKED_OUT.includes(error.code)) throw error;
+    if (!BACKED_OUT.includes(error.code)) explainFailure('Google')(error);
   });
 }

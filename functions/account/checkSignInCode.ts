@@ -1,4 +1,4 @@
-import { isUnexpired, tryCode } from '@/lib/account/signInCode';
+import { isUnexpired, OUT_OF_TRIES, tryCode } from '@/lib/account/signInCode';
 import { refuse } from '@/lib/refusal';
 import type { Handler, OpenCall } from '../core/handler';
 import { sha256 } from '../core/sha256';
@@ -6,7 +6,7 @@ import type { Tx } from '../core/store';
 import { deletionDoc, signInCodesDoc, type CodeAnswer } from './refs';
 
 /**
- * Anyone can make a password account for an address that is not theirs, and
+ * Auth lets anyone give their own account an address that is not theirs, and
  * signing its true owner in would verify that account. So the address gets a
  * verified account of its own before the link goes out.
  */
@@ -44,17 +44,18 @@ export const checkSignInCode: Handler<'checkSignInCode'> = async (
     if (held?.lastTry?.hash === hash && isUnexpired(held.lastTry.at, now))
       return held.lastTry.answer;
 
-    const { codes, problem } = tryCode(
-      held?.codes ?? [],
-      now,
-      (sent) => sent.hash === sha256(sent.salt + code),
-    );
+    const { codes, problem } = tryCode(held?.codes ?? [], now, code, sha256);
     const answer = problem ? { problem } : await admit(tx, call, email);
     if (held && codes !== held.codes)
       tx.update(ref, { codes, lastTry: { hash, at: now, answer } });
     return answer;
   });
-  return 'link' in answer
-    ? answer
-    : refuse('permission-denied', answer.problem);
+  if ('link' in answer) return answer;
+  // The app answers the first of these by asking for the backup code.
+  refuse(
+    answer.problem === OUT_OF_TRIES
+      ? 'resource-exhausted'
+      : 'permission-denied',
+    answer.problem,
+  );
 };

@@ -1,6 +1,7 @@
 import { userDoc } from '@/lib/account/refs';
 import { FORMER_MEMBER } from '@/lib/groups/group';
 import { groupsOf } from '@/lib/groups/refs';
+import { refuse } from '@/lib/refusal';
 import { DAY, MINUTE, type Instant } from '@/lib/time';
 import { passOnBills } from '../bills/passOnBills';
 import { renameDiner } from '../bills/renameDiner';
@@ -54,6 +55,12 @@ export const deleteAccount: Handler<'deleteAccount'> = async (_input, call) => {
   });
   if (isNew)
     await attemptEach('delete an account', [uid], () => erase(call, uid));
+};
+
+export const discardSignIn: Handler<'discardSignIn'> = async (input, call) => {
+  if (await call.store.get(userDoc(call.uid)))
+    refuse('failed-precondition', 'This address does have an account.');
+  await deleteAccount(input, call);
 };
 
 export async function finishDeletions(server: Server, now: Instant) {

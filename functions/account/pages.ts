@@ -3,6 +3,7 @@ import { DELETE_ACCOUNT_PATH, DELETION } from '@/lib/account/legal/deletion';
 import { LEGAL_DOCUMENTS } from '@/lib/account/legal/documents';
 import type { Passage } from '@/lib/account/legal/passage';
 import { createPages, page } from '../web/page';
+import { unsubscribePages } from './unsubscribe';
 
 const markup = (passages: Passage[]) =>
   html`${passages.map(
@@ -28,6 +29,8 @@ export const accountPages = createPages().get('/delete-account', (c) => {
     ),
   );
 });
+
+accountPages.route('/', unsubscribePages);
 
 for (const { path, title, passages } of LEGAL_DOCUMENTS) {
   accountPages.get(path, (c) =>

@@ -65,3 +65,8 @@ export const usageSchema = z.record(z.number());
 type Usage = z.infer<typeof usageSchema>;
 
 export const usageDoc = (date: string) => docRef<Usage>(`usage/${date}`);
+
+export const secretSchema = z.object({ key: z.string() });
+
+export const unsubscribeKeyDoc = () =>
+  docRef<z.infer<typeof secretSchema>>('secrets/unsubscribe');

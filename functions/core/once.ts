@@ -4,9 +4,15 @@ import { deletionDoc } from '../account/refs';
 import type { Call } from './handler';
 import { requestDoc } from './refs';
 import type { Server } from './server';
-import type { Tx } from './store';
+import type { Reader, Tx } from './store';
 
 const REMEMBERED_FOR = 7 * DAY;
+
+/** A deleted account's token stays valid for up to an hour. */
+export async function refuseIfDeleted(reader: Reader, uid: string) {
+  if (await reader.get(deletionDoc(uid)))
+    refuse('unauthenticated', 'This account has been deleted.');
+}
 
 export function oncePerRequest(
   server: Server,
@@ -16,12 +22,10 @@ export function oncePerRequest(
   return <R>(work: (tx: Tx) => Promise<R>) =>
     server.store.transact(async (tx) => {
       const record = requestDoc<R>(uid, requestKey);
-      const [earlier, deletion] = await Promise.all([
+      const [earlier] = await Promise.all([
         tx.get(record),
-        tx.get(deletionDoc(uid)),
+        refuseIfDeleted(tx, uid),
       ]);
-      // A deleted account's token stays valid for up to an hour.
-      if (deletion) refuse('unauthenticated', 'This account has been deleted.');
       if (earlier) return earlier.result;
       const result = await work({ ...tx, callerId: uid });
       tx.set(record, {

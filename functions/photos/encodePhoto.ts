@@ -2,6 +2,7 @@ import type { Sharp } from 'sharp';
 import { LIMITS } from '@/lib/limits';
 import type { Photo } from '@/lib/photos';
 import { refuse } from '@/lib/refusal';
+import { inTurn } from '../core/inTurn';
 import type { EncodedPhoto } from './photoStore';
 
 const STORED_BYTES = 300_000;
@@ -25,14 +26,27 @@ export async function openPhoto(bytes: Buffer): Promise<Sharp> {
     limitInputPixels: false,
     failOn: 'truncated',
   });
-  const { format, width, height } = await image
+  const { format, width, height, isProgressive } = await image
     .metadata()
     .catch(refuseDamagedPhoto);
   if (!FORMATS.includes(format)) refuseDamagedPhoto();
   if (width * height > LIMITS.photoPixels)
     refuse('resource-exhausted', 'A photo can be at most 50 megapixels.');
-  return image.flatten({ background: 'white' });
+  if (
+    (format !== 'jpeg' || isProgressive) &&
+    width * height > LIMITS.wholePhotoPixels
+  )
+    refuse(
+      'resource-exhausted',
+      'A PNG, WebP or progressive JPEG can be at most 16 megapixels.',
+    );
+  // A small file can still ask for thousands of passes.
+  return image.timeout({ seconds: 30 }).flatten({ background: 'white' });
 }
+
+/** An instance serves 80 calls at once, and has the memory to decode one photo. */
+export const decodeInTurn = <Result>(decode: () => Promise<Result>) =>
+  inTurn('decode a photo', decode).catch(refuseDamagedPhoto);
 
 async function fitWithin(image: Sharp, side: number): Promise<Photo> {
   const { data, info } = await image
@@ -61,9 +75,8 @@ export async function encodePhoto(
   { longestSide = 1600, quarterTurns = 0 } = {},
 ): Promise<EncodedPhoto> {
   const image = (await openPhoto(bytes)).rotate(90 * quarterTurns);
-  const [full, thumb] = await Promise.all([
-    fitWithin(image, longestSide),
-    fitWithin(image, 480),
-  ]).catch(refuseDamagedPhoto);
-  return { full, thumb };
+  return decodeInTurn(async () => ({
+    full: await fitWithin(image, longestSide),
+    thumb: await fitWithin(image, 480),
+  }));
 }

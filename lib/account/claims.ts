@@ -5,3 +5,6 @@
  */
 export const holdsAccount = (claims: Record<string, unknown>) =>
   typeof claims.email === 'string' && claims.provedEmail === claims.email;
+
+export const UNPROVED_ADDRESS =
+  'That sign-in does not show that the address is yours. Use an emailed code.';

@@ -5,79 +5,120 @@ import { instant } from '../stored';
 import { countOf } from '../text';
 import { HOUR, MINUTE, type Instant } from '../time';
 
+export const CODE_DIGITS = 6;
+
+// Anyone can spend a short code's tries. This one is too long to guess, so it needs no such limit.
+export const BACKUP_DIGITS = 16;
+
+/** One email's short code and backup code. */
 export const sentCodeSchema = z.object({
   requestId: z.string(),
   sentAt: instant,
   salt: z.string(),
-  hash: z.string(),
+  /** Null when the email held only the backup code. */
+  hash: z.string().nullable(),
+  backupHash: z.string().optional(),
   used: z.boolean(),
   triesLeft: z.number(),
 });
+
 export type SentCode = z.infer<typeof sentCodeSchema>;
 
-export const isUnexpired = (sentAt: Instant, now: Instant) =>
-  now < sentAt + LIMITS.signInCodeMinutes * MINUTE;
+const LIFE = LIMITS.signInCodeMinutes * MINUTE;
 
-/** An address's codes of the last hour, with one more if its allowance has room. */
+export const isUnexpired = (sentAt: Instant, now: Instant) =>
+  now < sentAt + LIFE;
+
+const liveAt = (codes: SentCode[], now: Instant) =>
+  codes.filter(({ used, sentAt }) => !used && isUnexpired(sentAt, now));
+
+export const needsBackupCode = (codes: SentCode[], now: Instant) =>
+  liveAt(codes, now).every(({ triesLeft }) => triesLeft === 0);
+
+/**
+ * An address's codes of the last hour, and the one to mail, if any. Past the
+ * hourly limit its owner still always has a backup code with half its life left.
+ */
 export function addCode(
   codes: SentCode[],
   code: Omit<SentCode, 'used' | 'triesLeft'>,
-): SentCode[] {
-  const recent = codes.filter(({ sentAt }) => sentAt > code.sentAt - HOUR);
-  if (recent.length >= LIMITS.signInCodesPerHour) {
-    const roomAt = Math.min(...recent.map(({ sentAt }) => sentAt)) + HOUR;
-    const wait = countOf(Math.ceil((roomAt - code.sentAt) / MINUTE), 'minute');
+): { codes: SentCode[]; added: SentCode | null } {
+  const now = code.sentAt;
+  const recent = codes.filter(({ sentAt }) => sentAt > now - HOUR);
+  const hasRoom = recent.length < LIMITS.signInCodesPerHour;
+  const isRepeat = recent.some(
+    ({ requestId, sentAt }) =>
+      requestId === code.requestId && isUnexpired(sentAt, now),
+  );
+  if (isRepeat || (!hasRoom && liveAt(recent, now + LIFE / 2).length > 0))
+    return { codes, added: null };
+  // Reached only by using codes up, which takes the mailbox.
+  if (recent.length >= LIMITS.signInMailsPerAddressPerHour)
     refuse(
       'resource-exhausted',
-      `We send at most ${LIMITS.signInCodesPerHour} codes an hour to one address. Try again in ${wait}.`,
+      `We send at most ${LIMITS.signInMailsPerAddressPerHour} emails an hour to one address. Try again later.`,
     );
-  }
-  return [
-    ...recent,
-    { ...code, used: false, triesLeft: LIMITS.signInCodeTries },
-  ];
+  const added = hasRoom
+    ? { ...code, used: false, triesLeft: LIMITS.signInCodeTries }
+    : { ...code, used: false, triesLeft: 0, hash: null };
+  return { codes: [...recent, added], added };
 }
 
 /** Gives back the allowance for a code that was never mailed, unless it has been guessed at. */
-export const withdrawCode = (codes: SentCode[], hash: string) =>
-  codes.filter(
-    (code) => code.hash !== hash || code.triesLeft < LIMITS.signInCodeTries,
-  );
+export const withdrawCode = (codes: SentCode[], unsent: SentCode) =>
+  codes.flatMap((code) => {
+    if (code.salt !== unsent.salt) return code;
+    return code.triesLeft < unsent.triesLeft
+      ? { ...code, used: true, requestId: '' }
+      : [];
+  });
 
 const EXPIRED = `That code has expired: each lasts ${LIMITS.signInCodeMinutes} minutes. Send a new one.`;
 const USED = 'That code has been used. Send a new one.';
-const OUT_OF_TRIES = `That was ${LIMITS.signInCodeTries} wrong tries. Send a new code.`;
-
-function whyUnusable(code: SentCode | undefined, now: Instant): string | null {
-  if (!code || !isUnexpired(code.sentAt, now)) return EXPIRED;
-  if (code.used) return USED;
-  return code.triesLeft === 0 ? OUT_OF_TRIES : null;
-}
+const OLDER = 'That code is from an older email. Use the one in the newest.';
+export const OUT_OF_TRIES = `There have been ${LIMITS.signInCodeTries} wrong tries for this address. Enter the backup code from the newest email.`;
 
 /**
- * One try. Mail can arrive late and out of order, so any usable code is
+ * One try. Mail can arrive late and out of order, so any live code is
  * accepted. A wrong try counts against them all, and a right one ends them all.
  */
 export function tryCode(
   codes: SentCode[],
   now: Instant,
-  matches: (code: SentCode) => boolean,
+  typed: string,
+  hash: (text: string) => string,
 ): { codes: SentCode[]; problem: string | null } {
-  const usable = codes.filter((code) => !whyUnusable(code, now));
-  if (usable.length === 0)
-    return { codes, problem: whyUnusable(codes.at(-1), now) };
+  const isBackup = typed.length === BACKUP_DIGITS;
+  const matches = (code: SentCode) =>
+    hash(code.salt + typed) === (isBackup ? code.backupHash : code.hash);
+  const change = (some: SentCode[], to: (code: SentCode) => SentCode) =>
+    codes.map((code) => (some.includes(code) ? to(code) : code));
 
-  const change = (to: (code: SentCode) => SentCode) =>
-    codes.map((code) => (usable.includes(code) ? to(code) : code));
+  const live = liveAt(codes, now);
+  if (live.length === 0) {
+    const wasUsed = codes.some(({ sentAt }) => isUnexpired(sentAt, now));
+    return { codes, problem: wasUsed ? USED : EXPIRED };
+  }
+  const usable = live.filter(({ triesLeft }) => isBackup || triesLeft > 0);
+  if (usable.length === 0) return { codes, problem: OUT_OF_TRIES };
   if (usable.some(matches))
     return {
-      codes: change((code) => ({ ...code, used: true })),
+      codes: change(live, (code) => ({ ...code, used: true })),
       problem: null,
+    };
+  if (codes.some(matches)) return { codes, problem: OLDER };
+  if (isBackup)
+    return {
+      codes,
+      problem: `That backup code is not right. Check all ${BACKUP_DIGITS} digits.`,
     };
 
   const left = Math.max(...usable.map(({ triesLeft }) => triesLeft)) - 1;
   return {
-    codes: change((code) => ({ ...code, triesLeft: code.triesLeft - 1 })),
+    codes: change(usable, (code) => ({
+      ...code,
+      triesLeft: code.triesLeft - 1,
+    })),
     problem:
       left === 0
         ? OUT_OF_TRIES

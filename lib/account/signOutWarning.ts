@@ -8,7 +8,7 @@ type Device = {
 };
 
 // The app writes these by itself, and nobody would miss them.
-const HOUSEKEEPING = ['pushToken', 'inboxSeenAt'];
+const HOUSEKEEPING = ['pushTokens', 'inboxSeenAt'];
 
 /** What signing out now would cost, or null when it costs nothing. */
 export function signOutWarning({ queued, online, getsPush }: Device) {

@@ -4,16 +4,19 @@ import { FORMER_MEMBER } from '../groups/group';
 import { paymentDetailsSchema } from '../settle/payment';
 import { instant } from '../stored';
 
-// A few letters, such as the Hangul filler, draw nothing.
-const VISIBLE_LETTER = /(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{N}]/u;
+// A few letters, such as the Hangul filler, draw nothing. `firestore.rules` reads a name the same way.
+const lettersOf = (name: string) =>
+  name
+    .replace(/[^\p{L}\p{N}]|\p{Default_Ignorable_Code_Point}/gu, '')
+    .toLowerCase();
 
 export const displayNameField = lineField('your name', 40)
   .refine(
-    (name) => VISIBLE_LETTER.test(name),
+    (name) => lettersOf(name) !== '',
     'Use at least one letter, so that friends know who you are.',
   )
   .refine(
-    (name) => name.toLowerCase() !== FORMER_MEMBER,
+    (name) => lettersOf(name) !== lettersOf(FORMER_MEMBER),
     'That is what we call deleted accounts. Choose another name.',
   );
 
@@ -26,7 +29,7 @@ export const userSchema = z.object({
   mailNotices: z.boolean().optional(),
   inboxSeenAt: instant.optional(),
   payment: paymentDetailsSchema.optional(),
-  pushToken: z.string().nullish(),
+  pushTokens: z.record(z.string()).optional(),
   /** Authors whose reviews this person does not want to see. */
   blocked: z.record(z.boolean()).optional(),
   createdAt: instant,

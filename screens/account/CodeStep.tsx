@@ -8,6 +8,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useCommand } from '@/hooks/useCommand';
 import { useNow } from '@/hooks/useNow';
 import { findCode } from '@/lib/account/fields';
+import { BACKUP_DIGITS, CODE_DIGITS } from '@/lib/account/signInCode';
 import { Refusal } from '@/lib/refusal';
 import { newRequestId } from '@/services/commands';
 import { awaitCodeFor, signInWithCode, type SentTo } from '@/services/signIn';
@@ -17,12 +18,9 @@ import { toastDone } from '@/utils/toasts';
 // An address gets few codes an hour, so impatient taps must not spend them all.
 const RESEND_AFTER_SECONDS = 20;
 
-const isWrongCode = (error: unknown) =>
-  error instanceof Refusal && error.code === 'permission-denied';
-
 type Props = SentTo & { onChangeEmail(): void };
 
-export function CodeStep({ email, sentAt, onChangeEmail }: Props) {
+export function CodeStep({ email, sentAt, backup, onChangeEmail }: Props) {
   const [typed, setTyped] = useState('');
   const [requestId, setRequestId] = useState(newRequestId);
   const check = useAttempt();
@@ -38,24 +36,34 @@ export function CodeStep({ email, sentAt, onChangeEmail }: Props) {
   const submit = (code: string) =>
     check.run(() =>
       signInWithCode({ email, code }, requestId).catch((error: unknown) => {
-        if (isWrongCode(error)) startOver();
+        const refusal = error instanceof Refusal && error.code;
+        const outOfTries = refusal === 'resource-exhausted';
+        if (outOfTries) awaitCodeFor(email, true);
+        // A backup code stays, for its one wrong digit to be mended.
+        if (outOfTries || (refusal === 'permission-denied' && !backup))
+          startOver();
         throw error;
       }),
     );
 
   function type(text: string) {
     if (check.busy) return;
-    const code = findCode(text);
+    const code = findCode(text, backup ? [BACKUP_DIGITS] : undefined);
     setTyped(code ?? text);
     if (code) void submit(code);
   }
 
   async function sendAgain() {
     check.clear();
-    if (!(await resend.run({ email })).ok) return;
+    const sent = await resend.run({ email });
+    if (!sent.ok) return;
     startOver();
-    awaitCodeFor(email);
-    toastDone('A new code is on its way.');
+    awaitCodeFor(email, sent.reply.backup);
+    toastDone(
+      sent.reply.mailed
+        ? 'A new code is on its way.'
+        : 'We emailed you in the last few minutes. Use the newest email.',
+    );
   }
 
   return (
@@ -70,7 +78,11 @@ export function CodeStep({ email, sentAt, onChangeEmail }: Props) {
       </Column>
       {/* No maxLength, which would cut a pasted line short of its code. */}
       <TextField
-        label="6-digit code"
+        label={
+          backup
+            ? `${BACKUP_DIGITS}-digit backup code`
+            : `${CODE_DIGITS}-digit code`
+        }
         hint="Not there? Look in your spam folder."
         autoFocus
         inputMode="numeric"
@@ -79,7 +91,7 @@ export function CodeStep({ email, sentAt, onChangeEmail }: Props) {
         problem={check.problem ?? resend.problem}
         onChangeText={type}
         onSubmitEditing={() => submit(typed)}
-        style={styles.digits}
+        style={[styles.digits, backup && styles.manyDigits]}
       />
       <Button label="Sign in" busy={check.busy} onPress={() => submit(typed)} />
       <Row wrap spread gap="none">
@@ -103,4 +115,5 @@ const styles = StyleSheet.create({
     letterSpacing: space.sm,
     textAlign: 'center',
   },
+  manyDigits: { fontSize: textStyles.heading.fontSize, letterSpacing: 1 },
 });

@@ -12,7 +12,8 @@ export function EmailStep({ lastEmail }: { lastEmail: string }) {
     { email: lastEmail },
   );
   const submit = handleSubmit(async ({ email }) => {
-    if ((await send.run({ email })).ok) awaitCodeFor(email);
+    const sent = await send.run({ email });
+    if (sent.ok) awaitCodeFor(email, sent.reply.backup);
   });
 
   return (

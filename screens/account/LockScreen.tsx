@@ -39,7 +39,9 @@ export function LockScreen() {
           Salusalo is locked
         </Text>
         <Text color="muted" centered aria-live="polite">
-          {unlocked === false ? LOCK_WORDS.failed : LOCK_WORDS.prompt}
+          {unlocked === false
+            ? `Not unlocked. ${LOCK_WORDS.retry}`
+            : LOCK_WORDS.prompt}
         </Text>
       </Column>
       <Button

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { SwitchRow } from '@/components/List';
 import { useSignal } from '@/hooks/useSignal';
 import { backend } from '@/services/backend';
-import { toastError } from '@/utils/toasts';
+import { toastError, toastProblem } from '@/utils/toasts';
 import { LOCK_WORDS } from './lockWords';
 import { useLock } from './useLock';
 
@@ -16,6 +16,14 @@ export function LockSettingRow() {
   });
   // With Face ID since removed, the passcode can still turn the lock off.
   const unusable = available === false && !isOn;
+
+  async function turn(on: boolean) {
+    if (await lock.turn(on)) return;
+    toastProblem(
+      `Your phone could not check that it is you, so the lock is still ${on ? 'off' : 'on'}. ${LOCK_WORDS.retry}`,
+    );
+  }
+
   return (
     <SwitchRow
       icon="lock-outline"
@@ -23,7 +31,7 @@ export function LockSettingRow() {
       hint={unusable ? LOCK_WORDS.unavailable : LOCK_WORDS.hint}
       value={isOn}
       disabled={unusable}
-      onChange={(on) => lock.turn(on).catch(toastError)}
+      onChange={(on) => turn(on).catch(toastError)}
     />
   );
 }

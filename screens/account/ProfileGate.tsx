@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { CenteredScreen } from '@/components/CenteredScreen';
 import { Column } from '@/components/Layout';
@@ -7,9 +8,13 @@ import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
-import { endSession } from '@/services/session';
-import { leaveDeletedAccount } from '@/services/signOut';
+import { DELETE_ACCOUNT_PATH } from '@/lib/account/legal/deletion';
+import { leaveDeletedAccount, signOut } from '@/services/signOut';
 import { NameStep } from './NameStep';
+import { NoAccountToDelete } from './NoAccountToDelete';
+
+const cameToDelete = () =>
+  Platform.OS === 'web' && location.pathname === `/${DELETE_ACCOUNT_PATH}`;
 
 /** Shows its children only to an account that has a profile. */
 export function ProfileGate({ children }: { children: ReactNode }) {
@@ -30,10 +35,11 @@ export function ProfileGate({ children }: { children: ReactNode }) {
   // A profile that has just gone, perhaps under a queued change, is not a new account.
   if (profile.status === 'loading' || (stored && profile.status === 'ready'))
     return <Splash />;
+  const FirstStep = cameToDelete() ? NoAccountToDelete : NameStep;
   return (
     <CenteredScreen>
       {profile.status === 'ready' ? (
-        <NameStep />
+        <FirstStep />
       ) : (
         <Unloaded state={profile} what="your profile" />
       )}
@@ -41,7 +47,7 @@ export function ProfileGate({ children }: { children: ReactNode }) {
         <Text variant="secondary" color="muted" centered>
           Signed in as {account.email}
         </Text>
-        <Button kind="link" label="Sign out" onPress={endSession} />
+        <Button kind="link" label="Sign out" onPress={() => signOut(account)} />
       </Column>
     </CenteredScreen>
   );

@@ -10,7 +10,7 @@ import { useNow } from '@/hooks/useNow';
 import { useSignal } from '@/hooks/useSignal';
 import { HOUR } from '@/lib/time';
 import { awaitedCode } from '@/services/signIn';
-import { accountWasDeleted } from '@/services/signOut';
+import { farewell } from '@/services/signOut';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { LegalLinks } from './LegalLinks';
@@ -19,10 +19,10 @@ import { OtherWaysIn } from './OtherWaysIn';
 /** `intro` takes the place of the tagline, as an invite's preview does. */
 export function SignInScreen({ intro }: { intro?: ReactNode }) {
   const awaited = useSignal(awaitedCode);
-  const deleted = useSignal(accountWasDeleted);
+  const lastWords = useSignal(farewell);
   const now = useNow();
   const [mistyped, setMistyped] = useState('');
-  useEffect(() => () => accountWasDeleted.set(false), []);
+  useEffect(() => () => farewell.set(null), []);
 
   if (awaited === undefined) return <Splash />;
   const awaitsCode = awaited && now < awaited.sentAt + HOUR;
@@ -42,9 +42,7 @@ export function SignInScreen({ intro }: { intro?: ReactNode }) {
         )}
       </Column>
       {intro}
-      {deleted && !awaited && (
-        <Banner tone="mint" message="Your account has been deleted." />
-      )}
+      {!!lastWords && !awaited && <Banner tone="mint" message={lastWords} />}
       <Card>
         {awaitsCode ? (
           <CodeStep

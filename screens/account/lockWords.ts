@@ -9,13 +9,13 @@ export const LOCK_WORDS = Platform.select({
     hint: `${WHEN}. Also blocks screenshots`,
     unavailable: 'Set up a fingerprint or face unlock first',
     prompt: 'Unlock with your fingerprint, face or screen lock.',
-    failed: 'Not unlocked. Try again, or use your screen lock when offered.',
+    retry: 'Try again, or use your screen lock when offered.',
   },
   default: {
     setting: 'Face ID lock',
     hint: WHEN,
     unavailable: 'Needs the phone app, with Face ID or Touch ID set up',
     prompt: 'Unlock with Face ID, Touch ID or your passcode.',
-    failed: 'Not unlocked. Try again, or use your passcode when offered.',
+    retry: 'Try again, or use your passcode when offered.',
   },
 });

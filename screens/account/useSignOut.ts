@@ -3,9 +3,9 @@ import { useOnline } from '@/hooks/useOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
+import { slotOf } from '@/lib/account/pushTokens';
 import { signOutWarning } from '@/lib/account/signOutWarning';
-import { backend } from '@/services/backend';
-import { signOut } from '@/services/signOut';
+import { devicePushToken, signOut } from '@/services/signOut';
 import { toastError } from '@/utils/toasts';
 
 /** Where there is a `warning`, ask before calling `run`. */
@@ -13,12 +13,16 @@ export function useSignOut() {
   const account = useSession();
   const queued = useSignal(account.queue.state).waiting;
   const online = useOnline();
-  const getsPush = !!useProfile().profile.data?.pushToken && !!backend().push;
+  const pushSlot = slotOf(
+    useProfile().profile.data?.pushTokens,
+    useSignal(devicePushToken),
+  );
+  const getsPush = !!pushSlot;
   const [busy, setBusy] = useState(false);
 
   async function run() {
     setBusy(true);
-    await signOut(account, getsPush).catch(toastError);
+    await signOut(account, pushSlot).catch(toastError);
     setBusy(false);
   }
 

@@ -23,13 +23,15 @@ export function useLeaveGroup() {
   const command = useCommand('leaveGroup');
 
   async function leave(group: WithId<Group>) {
+    const deleteGroup = !successorOf(group, uid);
     const sure = await askFirst({
       title: `Leave ${group.name}?`,
       message: `${consequence(group, uid)} You keep the bills that you are on.`,
-      yes: successorOf(group, uid) ? 'Leave' : 'Delete group',
+      yes: deleteGroup ? 'Delete group' : 'Leave',
       destructive: true,
     });
-    if (!sure || !(await command.run({ groupId: group.id })).ok) return;
+    if (!sure || !(await command.run({ groupId: group.id, deleteGroup })).ok)
+      return;
     navigation.dispatch(StackActions.popTo('Tabs'));
     toastDone(`You left ${group.name}.`);
   }
