@@ -4,11 +4,7 @@ import type { MailGateway } from '@/lib/gateways';
 const PATIENCE_MS = 8000;
 
 /** Insists on TLS, unless the URL says `?requireTLS=false`. */
-export function createSmtpMail(
-  url: string,
-  from: string,
-  patienceMs = PATIENCE_MS,
-): MailGateway {
+export function createSmtpMail(url: string, from: string): MailGateway {
   const server = new URL(url);
   if (!server.searchParams.has('requireTLS'))
     server.searchParams.set('requireTLS', 'true');
@@ -25,7 +21,7 @@ export function createSmtpMail(
       });
       const message = {
         ...mail,
-        signal: AbortSignal.timeout(patienceMs),
+        signal: AbortSignal.timeout(PATIENCE_MS),
         headers: unsubscribeUrl
           ? {
               'List-Unsubscribe': `<${unsubscribeUrl}>`,

@@ -79,13 +79,16 @@ test('every notification switch is stored', async ({ server, openPhone }) => {
   await profileOf(server, ana).toMatchObject({ mailNotices: false });
 });
 
-test('signing out clears the push token and the device, and the next person starts at Home', async ({
+test('signing out clears this device and its push token alone, and the next person starts at Home', async ({
   server,
   openPhone,
 }) => {
   const ana = await createActor(server, 'Ana');
   const page = await openPhone(ana, '/profile');
-  await profileOf(server, ana).toMatchObject({ pushToken: expect.any(String) });
+  const token = expect.stringMatching(/./);
+  await profileOf(server, ana).toMatchObject({ pushTokens: { a: token } });
+  await openPhone(ana);
+  await profileOf(server, ana).toMatchObject({ pushTokens: { b: token } });
   await tap(page, 'Delete my reviews');
   await inspect(page, 'account-delete-reviews');
   await tap(page, 'Delete reviews');
@@ -95,7 +98,9 @@ test('signing out clears the push token and the device, and the next person star
 
   await tap(page, 'Sign out');
   await sees(page, 'Email me a code');
-  await profileOf(server, ana).toMatchObject({ pushToken: null });
+  await profileOf(server, ana).toMatchObject({
+    pushTokens: { a: '', b: token },
+  });
   await expectNothingSavedOf(page, ana);
   await signUp(page, 'Ben');
   await sees(page, 'Join with code');
@@ -165,6 +170,13 @@ test('the payer deletes their account from the web page, and the others can stil
   await expect
     .poll(() => server.store.get(shareDoc(billId, ben.uid)))
     .toMatchObject({ state: 'marked_paid' });
+
+  await page.goto('/delete-account');
+  await page.getByRole('link', { name: 'Continue to delete' }).click();
+  await enterCode(page, await askForCode(page, ana.email));
+  await sees(page, 'There is no such account');
+  await inspect(page, 'account-delete-unknown');
+  await expect(server.auth.getUserByEmail(ana.email)).rejects.toThrow();
 
   await signUp(page, 'Ana', ana.email);
   await sees(page, 'Join with code');

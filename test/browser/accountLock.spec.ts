@@ -23,6 +23,10 @@ test('an open sheet is out of sight and reach behind the lock, and is still ther
   await signUp(phone, 'Ana');
   await phone.getByRole('tab', { name: 'Profile' }).click();
   const lockSwitch = phone.getByRole('switch', { name: 'Face ID lock' });
+  await controls.getByLabel('Face ID matches').uncheck();
+  await lockSwitch.click();
+  await sees(phone, 'so the lock is still off');
+  await controls.getByLabel('Face ID matches').check();
   await lockSwitch.click();
   await expect(lockSwitch).toBeChecked();
   await tap(phone, 'Edit name and phone');

@@ -1,5 +1,5 @@
 import { userDoc } from '@/lib/account/refs';
-import { otherThan } from '../support/account';
+import { backupCodeIn, lockOut, otherThan } from '../support/account';
 import { createActor } from '../support/actors';
 import {
   button,
@@ -95,6 +95,29 @@ test('sign-in gets through a lost connection and lost replies, with one email', 
   await tap(page, 'Sign in');
   await sees(page, 'Join with code');
   expect(await mailsTo(email)).toHaveLength(1);
+});
+
+test('with Google out of reach and a stranger guessing, the backup code lets the owner in', async ({
+  server,
+  openPhone,
+}) => {
+  const { email } = await createActor(server, 'Ana');
+  const page = await openPhone(null);
+  await page.route(/google\.com/, (route) => route.abort());
+  await tap(page, 'Continue with Google');
+  await sees(page, 'We could not reach Google');
+
+  const code = await askForCode(page, email);
+  await lockOut(server, email);
+  await enterCode(page, code);
+  await sees(page, 'Enter the backup code');
+  const backup = backupCodeIn((await mailsTo(email)).at(-1));
+  await field(page, '16-digit backup code').pressSequentially(
+    backup.slice(0, -1),
+  );
+  await inspect(page, 'account-backup-code');
+  await page.keyboard.type(backup.at(-1));
+  await sees(page, 'Join with code');
 });
 
 test('a chat app’s browser is not offered Google', async ({ openPhone }) => {

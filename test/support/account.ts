@@ -1,8 +1,20 @@
 import { LOOPBACK, ports } from '@/dev/stack/place';
+import { senderFor } from './actors';
 import { finalize, setUpBill } from './bills';
 import { setUpGroup } from './groups';
 
 export const codeIn = (mail) => mail.text.match(/\d{6}/)[0];
+
+export const backupCodeIn = (mail) => mail.text.match(/\d{4}( \d{4}){3}/)[0];
+
+/** A stranger asks for all of an address's codes, and spends all their tries. */
+export async function lockOut(server, email) {
+  const send = senderFor(server, null);
+  for (let count = 0; count < 5; count++)
+    await send('sendSignInCode', { email });
+  for (let count = 0; count < 5; count++)
+    await send('checkSignInCode', { email, code: '000000' }).catch(() => {});
+}
 
 export const otherThan = (code) =>
   String((Number(code) + 1) % 1_000_000).padStart(6, '0');

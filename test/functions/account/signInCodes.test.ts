@@ -5,7 +5,13 @@ import { sha256 } from '@/functions/core/sha256';
 import { docRef } from '@/lib/refs';
 import { Refusal } from '@/lib/refusal';
 import { HOUR, MINUTE } from '@/lib/time';
-import { codeIn, everyDocument, otherThan } from '../../support/account';
+import {
+  backupCodeIn,
+  codeIn,
+  everyDocument,
+  lockOut,
+  otherThan,
+} from '../../support/account';
 import { senderFor } from '../../support/actors';
 import { createTestServer } from '../../support/testServer';
 
@@ -16,6 +22,8 @@ function setUp(t) {
   const send = senderFor(server, null);
   return {
     server,
+    request: (address = email, requestId = undefined) =>
+      send('sendSignInCode', { email: address }, requestId),
     async ask(address = email, requestId = undefined) {
       await send('sendSignInCode', { email: address }, requestId);
       return codeIn(server.mails.at(-1));
@@ -101,20 +109,60 @@ test('of several who send the right code at once, one gets in', async (t) => {
   assert.equal(winners(await race(4, (id) => check(code, id))).length, 1);
 });
 
-test('an address gets 5 codes an hour, even if asked at once and in any case', async (t) => {
-  const { server, ask } = setUp(t);
+test('an address gets 5 short codes an hour, even if asked at once and in any case', async (t) => {
+  const { server, request } = setUp(t);
   const results = await race(7, (id, index) =>
-    ask(index % 2 ? email : email.toUpperCase(), id),
+    request(index % 2 ? email : email.toUpperCase(), id),
   );
-  assert.equal(winners(results).length, 5);
+  assert.equal(results.filter(({ value }) => value.mailed).length, 5);
   assert.equal(server.mails.length, 5);
 
   server.advance(20 * MINUTE);
-  await assert.rejects(ask(), /at most 5 codes an hour.* in 40 minutes/);
-  await ask('ben@example.com');
+  assert.deepEqual(await request(), { mailed: true, backup: true });
+  assert.doesNotMatch(JSON.stringify(server.mails[5]), /\d{6}/);
   server.advance(40 * MINUTE);
+  assert.deepEqual(await request(), { mailed: true, backup: false });
+});
+
+test('a stranger who asks and guesses all hour cannot lock the owner out, or flood her', async (t) => {
+  const { server, request, check } = setUp(t);
+  for (let minute = 0; minute < 60; minute += 6) {
+    await lockOut(server, email);
+    if (minute % 18 === 0) {
+      assert.equal((await request()).backup, true);
+      await assert.rejects(check('0'.repeat(16)), /Check all 16 digits/);
+      const backup = backupCodeIn(server.mails.at(-1));
+      assert.ok((await check(backup)).link);
+      await assert.rejects(check(backup), /has been used/);
+    }
+    server.advance(6 * MINUTE);
+  }
+  assert.equal(server.mails.length, 5 + 9);
+});
+
+test('the overall cap on sign-in mail stops new addresses, and nobody who has an account', async (t) => {
+  const { server, ask } = setUp(t);
+  await server.auth.createUser({ email, emailVerified: true });
+  const full = {
+    uses: Array(300).fill(server.clock.now()),
+    expiresAt: new Date(),
+  };
+  await server.store.transact(async (tx) => {
+    for (let counter = 0; counter < 16; counter++)
+      tx.set(docRef(`counters/${sha256(`sign-in-mail:${counter}`)}`), full);
+  });
+  await assert.rejects(ask('ben@example.com'), /as many codes as we can/);
   await ask();
-  assert.equal(server.mails.length, 7);
+  assert.equal(server.mails.length, 1);
+});
+
+test('a code from an older email is named as such, and costs no try', async (t) => {
+  const { server, ask, check } = setUp(t);
+  const old = await ask();
+  server.advance(11 * MINUTE);
+  const code = await ask();
+  await assert.rejects(check(old), /from an older email/);
+  await assert.rejects(check(otherThan(code)), /4 tries left/);
 });
 
 test('a network gets 600 codes an hour', async (t) => {
@@ -160,8 +208,12 @@ test('mail being down is said plainly, and costs neither the allowance nor an ea
   const { server, ask, check } = setUp(t);
   const earlier = await ask();
   const outage = t.mock.method(server.mail, 'send', mailIsDown);
-  for (let attempt = 0; attempt < 6; attempt++)
-    await assert.rejects(ask(email, 'again'), /could not send the email/);
+  // At once, as when a phone repeats a request that the server is still working on.
+  await Promise.all(
+    Array.from({ length: 6 }, () =>
+      assert.rejects(ask(email, 'again'), /could not send the email/),
+    ),
+  );
   outage.mock.restore();
 
   await ask(email, 'again');
@@ -170,13 +222,14 @@ test('mail being down is said plainly, and costs neither the allowance nor an ea
 });
 
 test('mail being down gives a guesser no extra codes', async (t) => {
-  const { server, ask, check } = setUp(t);
-  t.mock.method(server.mail, 'send', (mail) =>
+  const { server, ask, request, check } = setUp(t);
+  const outage = t.mock.method(server.mail, 'send', (mail) =>
     check(otherThan(codeIn(mail))).catch(mailIsDown),
   );
   for (let attempt = 0; attempt < 5; attempt++)
     await assert.rejects(ask(), /could not send the email/);
-  await assert.rejects(ask(), /at most 5 codes an hour/);
+  outage.mock.restore();
+  assert.deepEqual(await request(), { mailed: true, backup: true });
 });
 
 test('Auth being down does not use up a right code', async (t) => {

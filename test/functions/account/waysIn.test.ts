@@ -6,9 +6,14 @@ import {
   connectAuthEmulator,
   createUserWithEmailAndPassword,
   getAuth,
+  GoogleAuthProvider,
+  signInWithCredential,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   signInWithEmailLink,
+  updatePassword,
 } from 'firebase/auth';
+import { decodeJwt } from 'jose';
 import { PROJECT_ID } from '@/dev/ports';
 import { localServer } from '@/dev/stack/localServer';
 import { LOOPBACK, ports } from '@/dev/stack/place';
@@ -16,6 +21,7 @@ import { sha256 } from '@/functions/core/sha256';
 import { describeError } from '@/utils/describeError';
 import { codeIn } from '../../support/account';
 import { senderFor } from '../../support/actors';
+import { callOverHttp } from '../../support/callOverHttp';
 import { createTestServer } from '../../support/testServer';
 
 // The phone's own sign-in services run here, on the Auth emulator. Only what they import is stood in for.
@@ -163,24 +169,96 @@ test('an address that Google has not verified does not open its owner’s accoun
   assert.equal(device.auth.currentUser, null);
 });
 
-test('whoever registered an address with a password loses it when its owner signs in', async (t) => {
-  const { email, byCode } = setUp(t);
+const PASSWORD = 'hunter22';
+const REFUSED = /does not show that the address is yours/;
+
+/** The statuses with which the rules and a command answer a session's token. */
+async function tryDoors(user) {
+  const token = await user.getIdToken(true);
+  const profile = `http://${LOOPBACK}:${ports.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents/users/${user.uid}`;
+  const answers = await Promise.all([
+    fetch(profile, { headers: { Authorization: `Bearer ${token}` } }),
+    callOverHttp('api', decodeJwt(token), 'createGroup', null),
+  ]);
+  return answers.map(({ status }) => status);
+}
+const SHUT = [403, 401];
+// Let in, it finds no profile, and its input is not understood.
+const OPEN = [404, 400];
+
+const byGoogleAs = (auth, email) =>
+  signInWithCredential(
+    auth,
+    GoogleAuthProvider.credential(idToken(sha256(email), email)),
+  );
+
+/** An account as the first release could leave it: a stranger's password, verified by the address's owner. */
+async function squat(t, email) {
+  const { auth } = localServer();
+  const { uid } = await auth.createUser({
+    email,
+    password: PASSWORD,
+    emailVerified: true,
+  });
   const theirs = newAuth(t);
-  const register = () =>
-    createUserWithEmailAndPassword(theirs, email, 'hunter22');
-  const early = await register();
-  const owner = await byCode(email, () => assert.rejects(register(), /in-use/));
-  assert.notEqual(owner.uid, early.user.uid);
-  await assert.rejects(early.user.getIdToken(true));
-  await assert.rejects(signInWithEmailAndPassword(theirs, email, 'hunter22'));
+  // No blocking function sees this, so it is a session like that release's, or a pass.
+  await signInWithCustomToken(theirs, await auth.createCustomToken(uid));
+  return theirs;
+}
+
+test('nobody can register a password', async (t) => {
+  const { email } = setUp(t);
+  await assert.rejects(
+    createUserWithEmailAndPassword(newAuth(t), email, PASSWORD),
+    REFUSED,
+  );
+  await assert.rejects(localServer().auth.getUserByEmail(email));
 });
 
-for (const way of ['byGoogle', 'byApple']) {
-  test(`that password also stops working when the owner signs in ${way}`, async (t) => {
+for (const way of ['byCode', 'byGoogle', 'byApple']) {
+  test(`no password or unvetted session opens the account of an owner who signs in ${way}`, async (t) => {
     const { email, ...ways } = setUp(t);
-    const theirs = newAuth(t);
-    await createUserWithEmailAndPassword(theirs, email, 'hunter22');
-    await ways[way](email);
-    await assert.rejects(signInWithEmailAndPassword(theirs, email, 'hunter22'));
+    const theirs = await squat(t, email);
+    const owner = await ways[way](email);
+    assert.equal(owner.uid, theirs.currentUser.uid);
+    assert.deepEqual(await tryDoors(owner), OPEN);
+    assert.deepEqual(await tryDoors(theirs.currentUser), SHUT);
+    await assert.rejects(
+      signInWithEmailAndPassword(theirs, email, PASSWORD),
+      REFUSED,
+    );
+
+    await updatePassword(owner, 'added later');
+    await assert.rejects(
+      signInWithEmailAndPassword(theirs, email, 'added later'),
+      REFUSED,
+    );
   });
 }
+
+test('nor does a Google account that the stranger linked, or their own address put in its place', async (t) => {
+  const { email, byCode } = setUp(t);
+  const { auth } = localServer();
+  const { uid } = await byCode(email);
+  const theirs = `eve-${email}`;
+  await auth.updateUser(uid, {
+    providerToLink: {
+      providerId: 'google.com',
+      uid: sha256(theirs),
+      email: theirs,
+    },
+  });
+  await assert.rejects(byGoogleAs(newAuth(t), theirs), REFUSED);
+
+  await auth.updateUser(uid, { email: theirs, emailVerified: true });
+  await assert.rejects(byCode(theirs), REFUSED);
+});
+
+test('an unverified account loses its address when the owner signs in', async (t) => {
+  const { email, byCode } = setUp(t);
+  const early = await localServer().auth.createUser({
+    email,
+    password: PASSWORD,
+  });
+  assert.notEqual((await byCode(email)).uid, early.uid);
+});

@@ -92,7 +92,7 @@ test('a code is found in whatever was copied from the email', () => {
   ])
     assert.equal(codeField.parse(typed), '012345', typed);
   for (const typed of ['', '12345', '1234567', 'abcdef'])
-    assert.match(problemWith(codeField, typed), /6 digits/);
+    assert.match(problemWith(codeField, typed), /all the digits/);
 });
 
 test('a name must be one that friends can tell from nobody', () => {
@@ -146,7 +146,7 @@ test('the lock falls at 5 minutes away, or if the clock was turned back', () => 
 });
 
 test('signing out asks first only when something would be lost', () => {
-  const token = { fields: { pushToken: 'abc' } };
+  const token = { fields: { pushTokens: { a: 'abc' } } };
   const rsvp = { fields: { status: 'yes' } };
   const calm = { queued: [token], online: true, getsPush: true };
   assert.equal(signOutWarning(calm), null);
