@@ -115,25 +115,36 @@ test('no text makes a field throw or hang', () => {
     read(unit.repeat(100_000));
 });
 
-test('however sends and tries interleave, no code is guessed at more than 5 times', () => {
+test('however a stranger asks and guesses, no short code outlasts 5 guesses, and the owner can get in', () => {
   const step = fc.constantFrom('send', 'guess', 'guess', 'guess', 'wait');
   const steps = fc.array(step, { minLength: 30, maxLength: 80 });
   fc.assert(
     fc.property(steps, (taken) => {
-      const guesses = new Map();
-      const noteGuess = ({ hash }) => {
-        guesses.set(hash, (guesses.get(hash) ?? 0) + 1);
-        return false;
-      };
+      const mailed = [];
       let codes = [];
       let now = 0;
-      for (const [hash, next] of taken.entries()) {
+      const attempt = (typed) => tryCode(codes, now, typed, (text) => text);
+      for (const [index, next] of taken.entries()) {
         if (next === 'wait') now += 3 * MINUTE;
-        else if (next === 'guess') ({ codes } = tryCode(codes, now, noteGuess));
-        else if (codes.length < 5)
-          codes = addCode(codes, { hash, sentAt: now });
+        else if (next === 'guess') {
+          ({ codes } = attempt('wrong!'));
+          for (const mail of mailed) mail.guesses++;
+        } else {
+          const hash = String(index).padStart(6, '0');
+          const sent = addCode(codes, {
+            requestId: hash,
+            sentAt: now,
+            salt: '',
+            hash,
+            backupHash: hash.padStart(16, '0'),
+          });
+          ({ codes } = sent);
+          if (sent.added) mailed.push({ ...sent.added, hash, guesses: 0 });
+          assert.equal(attempt(mailed.at(-1).backupHash).problem, null);
+        }
+        for (const { hash, guesses } of mailed)
+          if (guesses >= 5) assert.ok(attempt(hash).problem);
       }
-      assert.ok(Math.max(...guesses.values()) <= 5);
     }),
     SEEDED,
   );
