@@ -9,7 +9,6 @@ import { COMMANDS } from '@/lib/commands';
 import { Refusal } from '@/lib/refusal';
 import { everyDocument } from '../support/account';
 import { createActors, senderFor } from '../support/actors';
-import { callOverHttp } from '../support/callOverHttp';
 import { sendEveryCommand } from '../support/everyCommand';
 import { COMBINING_MARKS, fuzzCommand, nested } from '../support/fuzzCommand';
 import { createTestServer } from '../support/testServer';
@@ -97,6 +96,9 @@ test('every command refuses the wrong sender and malformed input, and is safe to
     await t.test(`${name} survives fuzzing`, () =>
       fuzzCommand(unmetered, sender, name, input),
     );
+  }
+
+  async function guardAgainstDeleted(sender, name, input) {
     if (COMMANDS[name].open || OPEN_TO_DELETED.includes(name)) return;
     await t.test(`${name} refuses a deleted account's token`, async (t) => {
       const { transact } = server.store;
@@ -115,6 +117,7 @@ test('every command refuses the wrong sender and malformed input, and is safe to
 
   async function step(sender, name, input, roles) {
     await guard(sender, name, input, roles);
+    await guardAgainstDeleted(sender, name, input);
     const requestId = crypto.randomUUID();
     const reply = await sender.send(name, input, requestId);
     await t.test(`${name} has one effect when repeated`, async () => {

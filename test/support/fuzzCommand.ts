@@ -62,7 +62,9 @@ function rehearsalOf(server) {
   const nothing = async () => {};
   const transact = (work) =>
     server.store
-      .transact(async (tx) => Promise.reject({ undone: await work(tx) }))
+      .transact(async (tx) => {
+        throw Object.assign(new Error(), { undone: await work(tx) });
+      })
       .catch((ending) =>
         'undone' in ending ? ending.undone : Promise.reject(ending),
       );

@@ -14,6 +14,7 @@ import {
   updatePassword,
 } from 'firebase/auth';
 import { decodeJwt } from 'jose';
+import { callOverHttp } from '@/dev/logins';
 import { PROJECT_ID } from '@/dev/ports';
 import { localServer } from '@/dev/stack/localServer';
 import { LOOPBACK, ports } from '@/dev/stack/place';
@@ -21,7 +22,6 @@ import { sha256 } from '@/functions/core/sha256';
 import { describeError } from '@/utils/describeError';
 import { codeIn } from '../../support/account';
 import { senderFor } from '../../support/actors';
-import { callOverHttp } from '../../support/callOverHttp';
 import { createTestServer } from '../../support/testServer';
 
 // The phone's own sign-in services run here, on the Auth emulator. Only what they import is stood in for.
