@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useNow } from '@/hooks/useNow';
 import { useSignal } from '@/hooks/useSignal';
 import { HOUR } from '@/lib/time';
+import { lapsedEmail } from '@/services/session';
 import { awaitedCode } from '@/services/signIn';
 import { farewell } from '@/services/signOut';
 import { CodeStep } from './CodeStep';
@@ -20,8 +21,9 @@ import { OtherWaysIn } from './OtherWaysIn';
 export function SignInScreen({ intro }: { intro?: ReactNode }) {
   const awaited = useSignal(awaitedCode);
   const lastWords = useSignal(farewell);
+  const lapsed = useSignal(lapsedEmail);
   const now = useNow();
-  const [mistyped, setMistyped] = useState('');
+  const [mistyped, setMistyped] = useState<string>();
   useEffect(() => () => farewell.set(null), []);
 
   if (awaited === undefined) return <Splash />;
@@ -43,6 +45,12 @@ export function SignInScreen({ intro }: { intro?: ReactNode }) {
       </Column>
       {intro}
       {!!lastWords && !awaited && <Banner tone="mint" message={lastWords} />}
+      {!!lapsed && !awaitsCode && (
+        <Banner
+          tone="sky"
+          message="Please sign in again. Anything that you have not sent yet is kept on this device."
+        />
+      )}
       <Card>
         {awaitsCode ? (
           <CodeStep
@@ -54,7 +62,7 @@ export function SignInScreen({ intro }: { intro?: ReactNode }) {
           />
         ) : (
           <>
-            <EmailStep lastEmail={awaited?.email ?? mistyped} />
+            <EmailStep lastEmail={awaited?.email ?? mistyped ?? lapsed ?? ''} />
             <OtherWaysIn />
           </>
         )}
