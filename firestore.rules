@@ -4,9 +4,9 @@ rules_version = '2';
 // id is its own uid, and only the listed fields. Functions write the rest.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // Anyone can make a password account for any address, so it must be verified.
+    // Only the function that vets a sign-in adds `provedEmail`: see lib/account/claims.ts.
     function signedIn() {
-      return request.auth != null && request.auth.token.get('email_verified', false) == true;
+      return request.auth != null && request.auth.token.get('provedEmail', false) == request.auth.token.get('email', '');
     }
 
     function isOwner(uid) {
@@ -60,11 +60,23 @@ service cloud.firestore {
           && isOptionalText(details, 'accountName', 240);
       }
 
+      // It has a letter or digit that shows, and is not what deleted accounts are called.
+      function isName(name) {
+        return isText(name, 160)
+          && !(name.replace('[^\\p{L}\\p{N}]|[\\x{115F}\\x{1160}\\x{3164}\\x{FFA0}]', '').lower() in ['', 'formermember']);
+      }
+
+      function isPushTokens(tokens) {
+        return tokens.keys().hasOnly(['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'])
+          && (tokens.get('a', '') + tokens.get('b', '') + tokens.get('c', '') + tokens.get('d', '')
+            + tokens.get('e', '') + tokens.get('f', '') + tokens.get('g', '') + tokens.get('h', '') + '').size() <= 32768;
+      }
+
       allow get: if isOwner(uid);
-      allow create, update: if isOwnChange(uid, ['displayName', 'phone', 'notices', 'mailNotices', 'inboxSeenAt', 'payment', 'pushToken', 'blocked', 'createdAt'])
-        && isText(incoming().displayName, 160)
+      allow create, update: if isOwnChange(uid, ['displayName', 'phone', 'notices', 'mailNotices', 'inboxSeenAt', 'payment', 'pushTokens', 'blocked', 'createdAt'])
+        && (isName(incoming().displayName) || incoming().displayName == resource.data.displayName)
         && isOptionalText(incoming(), 'phone', 20)
-        && isOptionalText(incoming(), 'pushToken', 4096)
+        && isPushTokens(incoming().get('pushTokens', {}))
         && isFlags(incoming().get('notices', {}), 20)
         && isFlags(incoming().get('blocked', {}), 1000)
         && isPayment(incoming().get('payment', {}))

@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { TapShield } from '@/components/TapShield';
 import { SessionContext } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
 import { watchLinks } from '@/services/openedLink';
@@ -40,6 +41,7 @@ export function App() {
           <Visit key={account?.uid} account={account} />
         )}
       </ErrorBoundary>
+      <TapShield />
     </SafeAreaProvider>
   );
 }

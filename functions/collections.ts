@@ -4,6 +4,7 @@ import { nudgeCountsSchema } from '@/lib/outings/nudges';
 import {
   appleTokenSchema,
   deletionSchema,
+  secretSchema,
   signInCodesSchema,
   usageSchema,
 } from './account/refs';
@@ -41,6 +42,7 @@ export const ALL_COLLECTIONS: Schemas = {
   reviewReports: reportsSchema,
   scans: scanSchema,
   searchPack: packPartSchema,
+  secrets: secretSchema,
   signInCodes: signInCodesSchema,
   usage: usageSchema,
 };

@@ -1,8 +1,15 @@
 /** Past any of these, the answer is a refusal that names it. */
 export const LIMITS = {
+  requestDepth: 12,
+  requestValues: 20_000,
+  requestCharacters: 200_000,
+  textCharacters: 5000,
+
   signInCodeMinutes: 10,
   signInCodeTries: 5,
   signInCodesPerHour: 5,
+  signInMailsPerAddressPerHour: 30,
+  signInMailsPerHour: 4800,
   // A whole office, or a mobile carrier's customers, may share one address.
   signInCodesPerNetworkPerHour: 600,
 
@@ -38,6 +45,8 @@ export const LIMITS = {
 
   photoBytes: 8 * 1024 * 1024,
   photoPixels: 50_000_000,
+  // Only a baseline JPEG can be shrunk as it is read. Any other may be held whole in memory.
+  wholePhotoPixels: 16_000_000,
 
   searchCharacters: 200,
   filtersPerSearch: 100,

@@ -1,5 +1,6 @@
 import { onIdTokenChanged, signOut, type User } from 'firebase/auth';
 import { z } from 'zod/v3';
+import { holdsAccount } from '@/lib/account/claims';
 import { logError } from '@/lib/log';
 import { createSignal } from '@/lib/signal';
 import { accountIsGone } from './authAnswers';
@@ -39,7 +40,7 @@ async function eraseAccountsExcept(uid?: string) {
 }
 
 async function identityOf(user: User | null): Promise<Identity | null> {
-  return user?.emailVerified
+  return user && holdsAccount((await user.getIdTokenResult()).claims)
     ? { uid: user.uid, email: user.email ?? '' }
     : null;
 }

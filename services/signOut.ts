@@ -9,10 +9,15 @@ import { awaitedCode } from './signIn';
 // On one bar of signal, signing out must still end.
 const PATIENCE_MS = 5000;
 
-/** Lets the sign-in screen say so. */
-export const accountWasDeleted = createSignal(false);
+/** What the sign-in screen says of an account that has just gone. */
+export const farewell = createSignal<string | null>(null);
 
-function clearPushToken({ uid, queue, write }: Session): Promise<void> {
+export const devicePushToken = createSignal<string | null>(null);
+
+function clearPushToken(
+  { uid, queue, write }: Session,
+  slot: string,
+): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, PATIENCE_MS);
     queue.subscribe(() => {
@@ -23,7 +28,7 @@ function clearPushToken({ uid, queue, write }: Session): Promise<void> {
     // This fails only if the device cannot save the change, which is sent all the same.
     write(
       userDoc(uid),
-      { pushToken: null },
+      { pushTokens: { [slot]: '' } },
       'Notifications may still reach this device.',
     ).catch(() => {});
   });
@@ -31,19 +36,24 @@ function clearPushToken({ uid, queue, write }: Session): Promise<void> {
 
 async function leaveDevice({ uid }: Session) {
   awaitedCode.set(null);
+  devicePushToken.set(null);
   await endSession();
   resetAddressBar();
   await saveLockSetting(uid, false);
 }
 
-export async function signOut(account: Session, getsPush: boolean) {
-  if (getsPush && online.get()) await clearPushToken(account);
+/** `pushSlot` is where the profile keeps this device's push token. */
+export async function signOut(account: Session, pushSlot?: string) {
+  if (pushSlot && online.get()) await clearPushToken(account, pushSlot);
   await leaveDevice(account);
 }
 
-export async function leaveDeletedAccount(account: Session) {
+export async function leaveDeletedAccount(
+  account: Session,
+  words = 'Your account has been deleted.',
+) {
   // The command's reply and the profile's disappearance both lead here.
   if (session.get() !== account) return;
-  accountWasDeleted.set(true);
+  farewell.set(words);
   await leaveDevice(account);
 }

@@ -1,7 +1,9 @@
+import uuid from 'react-native-uuid';
 import type { Clock, PushMessage } from '@/lib/gateways';
 import type { AppGateways } from '@/services/backend';
 import { online } from '@/services/connection';
 import { session } from '@/services/session';
+import { storage } from '@/services/storage';
 import { tryOutUrl } from './addresses';
 
 const POLL_MS = 2000;
@@ -25,9 +27,15 @@ export function createLocalClock(): Clock {
   return { now: () => Date.now() + offset };
 }
 
+const TOKEN_KEY = 'local-push-token';
+
 export function createLocalPush(): AppGateways['push'] {
   return {
-    register: async () => `local:${session.get()?.uid}`,
+    async register() {
+      const token = (await storage.getItem(TOKEN_KEY)) ?? `local:${uuid.v4()}`;
+      await storage.setItem(TOKEN_KEY, token);
+      return token;
+    },
     onReceive(handler) {
       let seen: number | undefined;
       return poll<PushMessage[]>(

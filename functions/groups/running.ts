@@ -1,6 +1,6 @@
 import type { Group } from '@/lib/groups/group';
 import { groupDoc } from '@/lib/groups/refs';
-import { withOrganizer } from '@/lib/groups/roster';
+import { successorOf, withOrganizer } from '@/lib/groups/roster';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { groupOfMember, groupOfOrganizer } from './access';
@@ -58,10 +58,19 @@ export const removeMember: Handler<'removeMember'> = async (
   await tidyAfter(call, groupId, memberId);
 };
 
-export const leaveGroup: Handler<'leaveGroup'> = async ({ groupId }, call) => {
+export const leaveGroup: Handler<'leaveGroup'> = async (
+  { groupId, deleteGroup },
+  call,
+) => {
   const { once, uid } = call;
-  await once(async (tx) =>
-    takeOut(tx, call, await groupOfMember(tx, groupId, uid), uid),
-  );
+  await once(async (tx) => {
+    const group = await groupOfMember(tx, groupId, uid);
+    if (!deleteGroup && !successorOf(group, uid))
+      refuse(
+        'failed-precondition',
+        'You are now the last member, so leaving would delete this group for good. Choose Leave again if you want that.',
+      );
+    await takeOut(tx, call, group, uid);
+  });
   await tidyAfter(call, groupId, uid);
 };

@@ -31,5 +31,8 @@ export const groupCommands = {
   regenerateInvite: command()(groupKey),
   removeMember: command()(memberKey),
   handOverGroup: command()(memberKey),
-  leaveGroup: command()(groupKey),
+  /** `deleteGroup` says that the person was warned that they are its last member. */
+  leaveGroup: command()(
+    groupKey.extend({ deleteGroup: z.boolean().default(false) }),
+  ),
 };

@@ -28,7 +28,7 @@ export function createHeadlessPhone(uid, { server, api, turnstile }) {
     const [listener, writer] = [full, lite].map((sdk) => {
       const db = sdk.getFirestore(app);
       sdk.connectFirestoreEmulator(db, LOOPBACK, ports.firestore, {
-        mockUserToken: { sub: uid, email_verified: true },
+        mockUserToken: { sub: uid, email: uid, provedEmail: uid },
       });
       return db;
     });

@@ -89,6 +89,7 @@ const TABLE = {
   'invites/owner': {},
   'reviewReports/owner': {},
   'searchPack/owner': {},
+  'secrets/owner': {},
   'signInCodes/owner': {},
   'usage/owner': {},
   'anythingElse/owner': {},

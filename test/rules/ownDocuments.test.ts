@@ -19,16 +19,16 @@ const ALLOWED = {
     {
       ...PROFILE,
       phone: '+639171234567',
-      pushToken: 'abc',
+      pushTokens: { a: '', h: 'abc' },
       notices: { youOwe: false },
       mailNotices: false,
       payment: { gcash: '+639171234567', maya: null },
       blocked: { ben: true },
     },
   ],
-  'a name of 40 emoji': [
+  'a name of a letter and 39 emoji': [
     'users/owner',
-    { ...PROFILE, displayName: '🍜'.repeat(40) },
+    { ...PROFILE, displayName: `美${'🍜'.repeat(39)}` },
   ],
   'a name with accents and a joined emoji': [
     'users/owner',
@@ -53,7 +53,19 @@ const REFUSED = {
     'users/owner',
     { ...PROFILE, payment: { verified: true } },
   ],
-  'an empty name': ['users/owner', { ...PROFILE, displayName: '' }],
+  ...Object.fromEntries(
+    [
+      ...['', '   ', '\u3164', 'former member', 'Former \u3164Member.'].map(
+        (displayName) => ({ displayName }),
+      ),
+      ...[{ i: 'abc' }, { a: ['abc'] }, 'abc'].map((pushTokens) => ({
+        pushTokens,
+      })),
+    ].map((fields) => [
+      JSON.stringify(fields),
+      ['users/owner', { ...PROFILE, ...fields }],
+    ]),
+  ),
   'an endless name': [
     'users/owner',
     { ...PROFILE, displayName: 'a'.repeat(2000) },

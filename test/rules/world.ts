@@ -7,7 +7,8 @@ setLogLevel('silent');
 
 export const ACTORS = [
   'signedOut',
-  'unverified',
+  'unvetted',
+  'readdressed',
   'stranger',
   'member',
   'owner',
@@ -51,12 +52,19 @@ export async function openWorld(t) {
 
   const contextOf = (actor) => {
     if (actor === 'signedOut') return environment.unauthenticatedContext();
-    // The hardest case: the owner's own uid, but an address that nobody proved.
-    if (actor === 'unverified')
+    const token = { email: 'ana@example.com', email_verified: true };
+    // The hardest cases have the owner's own uid: a password's session, and one that proved another address.
+    if (actor === 'unvetted')
+      return environment.authenticatedContext('owner', token);
+    if (actor === 'readdressed')
       return environment.authenticatedContext('owner', {
-        email_verified: false,
+        ...token,
+        provedEmail: 'eve@example.com',
       });
-    return environment.authenticatedContext(actor, { email_verified: true });
+    return environment.authenticatedContext(actor, {
+      ...token,
+      provedEmail: token.email,
+    });
   };
 
   /** Null deletes. */

@@ -158,7 +158,7 @@ test("a wrong, a regenerated and a deleted group's invite get the same answer", 
   await ana.send('regenerateInvite', { groupId });
   await isDead({ code, token });
   const { invite } = await read();
-  await ana.send('leaveGroup', { groupId });
+  await ana.send('leaveGroup', { groupId, deleteGroup: true });
   await isDead(invite);
 });
 

@@ -171,7 +171,7 @@ test("the longest-standing member succeeds a leaving organizer, and the leaver's
   ]);
 });
 
-test('the last two leaving together delete the group and all under it, but not its bills', async (t) => {
+test('the last to leave is warned, then deletes the group and all under it, but not its bills', async (t) => {
   const { server, ana, ben, cai, groupId } = await office(t);
   await answeredOuting(server, groupId, [ana, ben]);
   const bill = { mode: 'equal', dinerIds: [ana.uid, ben.uid], total: 1000_00 };
@@ -183,9 +183,12 @@ test('the last two leaving together delete the group and all under it, but not i
   const before = await bills();
 
   await cai.send('leaveGroup', { groupId });
-  await Promise.all(
+  const tries = await Promise.allSettled(
     [ana, ben].map(({ send }) => send('leaveGroup', { groupId })),
   );
+  const last = tries.findIndex(({ status }) => status === 'rejected');
+  assert.match(tries[last].reason.message, /would delete this group for good/);
+  await [ana, ben][last].send('leaveGroup', { groupId, deleteGroup: true });
   assert.deepEqual(await idsIn(server, ...GROUP_DATA), []);
   assert.deepEqual(await bills(), before);
   await finalize(server, ben, draft.billId);

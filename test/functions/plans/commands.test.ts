@@ -450,7 +450,10 @@ test('close, pick, two sweeps and a last vote give one result and one notice eac
   });
   t.after(() => rules.cleanup());
   const phone = rules
-    .authenticatedContext(carla.uid, { email_verified: true })
+    .authenticatedContext(carla.uid, {
+      email: carla.email,
+      provedEmail: carla.email,
+    })
     .firestore();
   const cast = (votes) =>
     setDoc(doc(phone, ballotDoc(key, carla.uid).path), {
