@@ -3,6 +3,7 @@ import { formatPhone } from '@/lib/account/phone';
 import { userDoc } from '@/lib/account/refs';
 import { memberName } from '@/lib/groups/group';
 import { LIMITS } from '@/lib/limits';
+import { openRequestOf } from '@/lib/outings/booking';
 import { requestMail } from '@/lib/outings/bookingMail';
 import type { Booking } from '@/lib/outings/outing';
 import { DAY } from '@/lib/time';
@@ -45,18 +46,39 @@ export async function askRestaurant(
     reference: request.reference,
     expiresAt: new Date(decision.startsAt + LINK_OUTLIVES_OUTING),
   });
-  queueMail(tx, now, {
-    to: email,
-    ...requestMail({
-      decision,
-      booking,
-      earlier: wanted.request ? plan.booking : null,
-      guest: {
-        name: memberName(group, uid),
-        phone: phone ? formatPhone(phone) : null,
-      },
-      link: `${settings.publicUrl}/booking/${token}`,
-    }),
-  });
+  queueMail(
+    tx,
+    now,
+    {
+      to: email,
+      ...requestMail({
+        decision,
+        booking,
+        earlier: wanted.request
+          ? { ...plan.booking!, startsAt: plan.decision!.startsAt }
+          : null,
+        guest: {
+          name: memberName(group, uid),
+          phone: phone ? formatPhone(phone) : null,
+        },
+        link: `${settings.publicUrl}/booking/${token}`,
+      }),
+    },
+    request.id,
+  );
   return booking;
+}
+
+/** Mails a change to a restaurant that was asked by mail. Any other hears from the organizer. */
+export async function askAgain(
+  tx: Tx,
+  call: Call,
+  outing: Outing,
+  wanted: Booking,
+): Promise<Booking> {
+  const request = openRequestOf(wanted);
+  const asked = request && (await tx.get(bookingRequestDoc(request.id)));
+  return asked
+    ? askRestaurant(tx, call, outing, { wanted, email: asked.email })
+    : wanted;
 }

@@ -1,24 +1,27 @@
-import { changed, isChange, liveBookingOf } from '@/lib/outings/booking';
+import {
+  awaitsAnswer,
+  changed,
+  isChange,
+  liveBookingOf,
+} from '@/lib/outings/booking';
 import type { Booking } from '@/lib/outings/outing';
-import type { Plan } from '@/lib/plans/plan';
+import { takesBookings } from '@/lib/plans/place';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { outingOfOrganizer } from './access';
-import { askRestaurant } from './askRestaurant';
-import { bookingContactDoc, bookingRequestDoc } from './refs';
+import { askAgain, askRestaurant } from './askRestaurant';
+import { bookingContactDoc } from './refs';
 import { releaseBooking } from './releaseBooking';
 import { saveBooking } from './saveBooking';
 
 const refuseNoBooking = () =>
   refuse('failed-precondition', 'This plan has no booking.');
 
-function refuseSecondBooking(plan: Plan) {
-  if (liveBookingOf(plan))
-    refuse(
-      'already-exists',
-      'This plan already has a booking. Change or withdraw that one.',
-    );
-}
+const refuseSecondBooking = () =>
+  refuse(
+    'already-exists',
+    'This plan already has a booking. Change or withdraw that one.',
+  );
 
 export const requestBooking: Handler<'requestBooking'> = (
   { groupId, planId, ...party },
@@ -27,7 +30,7 @@ export const requestBooking: Handler<'requestBooking'> = (
   call.once(async (tx) => {
     const { uid, now } = call;
     const outing = await outingOfOrganizer(tx, { groupId, planId }, uid);
-    refuseSecondBooking(outing.plan);
+    if (liveBookingOf(outing.plan)) refuseSecondBooking();
     const { listing } = outing.decision.restaurant;
     const { email } =
       (listing && (await tx.get(bookingContactDoc(listing.restaurantId)))) ??
@@ -40,14 +43,24 @@ export const requestBooking: Handler<'requestBooking'> = (
     saveBooking(tx, now, outing, booking, 'organizer');
   });
 
+/** Also settles, with no mail, whatever the organizer has now agreed by phone. */
 export const markBooked: Handler<'markBooked'> = (
   { groupId, planId, ...party },
   { once, uid, now },
 ) =>
   once(async (tx) => {
     const outing = await outingOfOrganizer(tx, { groupId, planId }, uid);
-    refuseSecondBooking(outing.plan);
-    const booking: Booking = { ...party, status: 'manual', updatedAt: now };
+    if (!takesBookings(outing.decision.restaurant))
+      refuse('failed-precondition', 'Someone’s home needs no booking.');
+    const live = liveBookingOf(outing.plan);
+    if (live && !awaitsAnswer(live) && !live.heldFor) refuseSecondBooking();
+    // The request stays, so that its link can say that the table was booked directly.
+    const booking: Booking = {
+      ...party,
+      status: 'manual',
+      updatedAt: now,
+      request: live?.request,
+    };
     saveBooking(tx, now, outing, booking, 'organizer');
   });
 
@@ -60,12 +73,7 @@ export const changeBooking: Handler<'changeBooking'> = (
     const outing = await outingOfOrganizer(tx, { groupId, planId }, uid);
     const earlier = liveBookingOf(outing.plan) ?? refuseNoBooking();
     if (!isChange(earlier, party)) return;
-    const wanted = changed(earlier, party);
-    const asked =
-      earlier.request && (await tx.get(bookingRequestDoc(earlier.request.id)));
-    const booking = asked
-      ? await askRestaurant(tx, call, outing, { wanted, email: asked.email })
-      : wanted;
+    const booking = await askAgain(tx, call, outing, changed(earlier, party));
     saveBooking(tx, now, outing, booking, 'organizer');
   });
 

@@ -1,4 +1,4 @@
-import { withGuest } from '@/lib/outings/namedGuests';
+import { withGuest } from '@/lib/outings/outing';
 import { planDoc } from '@/lib/plans/refs';
 import type { Handler } from '../core/handler';
 import { outingOfOrganizer } from './access';
@@ -11,6 +11,19 @@ export const addNamedGuest: Handler<'addNamedGuest'> = (
     const { plan } = await outingOfOrganizer(tx, key, uid);
     tx.update(planDoc(key), {
       namedGuests: withGuest(plan.namedGuests, { id: store.newId(), name }),
+    });
+  });
+
+export const confirmNamedGuest: Handler<'confirmNamedGuest'> = (
+  { guestId, ...key },
+  { once, uid },
+) =>
+  once(async (tx) => {
+    const { plan } = await outingOfOrganizer(tx, key, uid);
+    tx.update(planDoc(key), {
+      namedGuests: plan.namedGuests.map((guest) =>
+        guest.id === guestId ? { ...guest, optionId: undefined } : guest,
+      ),
     });
   });
 

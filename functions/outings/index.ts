@@ -4,13 +4,16 @@ import {
   requestBooking,
   withdrawBooking,
 } from './booking';
-import { addNamedGuest, removeNamedGuest } from './guests';
+import { changeOuting } from './changeOuting';
+import { addNamedGuest, confirmNamedGuest, removeNamedGuest } from './guests';
 import { nudgePendingMembers, remindRsvps } from './nudging';
 
 export { replyPages as outingPages } from './reply';
 
 export const outingHandlers = {
+  changeOuting,
   addNamedGuest,
+  confirmNamedGuest,
   removeNamedGuest,
   remindRsvps,
   requestBooking,

@@ -1,10 +1,11 @@
 import { groupDoc } from '@/lib/groups/refs';
-import { rsvpNotice } from '@/lib/outings/notices';
 import { nudgeRound } from '@/lib/outings/nudges';
 import { isUpcoming, turnoutOf } from '@/lib/outings/outing';
 import { rsvpsOf } from '@/lib/outings/refs';
+import { noticeOf } from '@/lib/plans/news';
 import { keyOfPlan, type PlanKey } from '@/lib/plans/plan';
 import { planDoc } from '@/lib/plans/refs';
+import { voterIdsOf } from '@/lib/plans/voting';
 import type { Instant } from '@/lib/time';
 import { attemptEach } from '../core/attemptEach';
 import type { Handler } from '../core/handler';
@@ -30,16 +31,11 @@ async function nudgePlan(tx: Tx, key: PlanKey, now: Instant) {
     return tx.update(planDoc(key), { nudgeAt: null });
 
   const { decision } = plan;
-  const { pendingIds } = turnoutOf(plan, rsvps, group.memberIds);
+  const { pendingIds } = turnoutOf(plan, rsvps, voterIdsOf(group));
   const round = nudgeRound({ decision, pendingIds, counts }, now);
   tx.update(planDoc(key), { nudgeAt: round.nudgeAt });
   tx.set(nudgeCountsDoc(key), round.counts);
-  notify(
-    tx,
-    now,
-    round.userIds,
-    rsvpNotice('rsvpNudge', { key, plan, decision }),
-  );
+  notify(tx, now, round.userIds, noticeOf('rsvpNudge', plan));
 }
 
 export async function nudgePendingMembers({ store }: Server, now: Instant) {
@@ -57,11 +53,11 @@ export const remindRsvps: Handler<'remindRsvps'> = (key, { once, uid, now }) =>
     const { pendingIds } = turnoutOf(
       outing.plan,
       await tx.list(rsvpsOf(key)),
-      outing.group.memberIds,
+      voterIdsOf(outing.group),
     );
     return sendReminder(tx, now, {
       subject: `rsvps:${key.planId}`,
       userIds: pendingIds.filter((id) => id !== uid),
-      notice: rsvpNotice('reminder', outing),
+      notice: noticeOf('rsvpReminder', outing.plan),
     });
   });

@@ -1,4 +1,4 @@
-import { liveBookingOf, withdrawn } from '@/lib/outings/booking';
+import { liveBookingOf, openRequestOf, settledAs } from '@/lib/outings/booking';
 import { cancellationMail } from '@/lib/outings/bookingMail';
 import type { Booking } from '@/lib/outings/outing';
 import type { Plan } from '@/lib/plans/plan';
@@ -19,9 +19,9 @@ export async function releaseBooking(
   const booking = liveBookingOf(plan);
   if (!booking || !plan.decision) return plan.booking;
   const now = clock.now();
-  const released = { ...withdrawn(booking), updatedAt: now };
-  const asked =
-    booking.request && (await store.get(bookingRequestDoc(booking.request.id)));
+  const released = { ...settledAs('withdrawn', booking), updatedAt: now };
+  const request = openRequestOf(booking);
+  const asked = request && (await store.get(bookingRequestDoc(request.id)));
   if (asked)
     queueMail(tx, now, {
       to: asked.email,

@@ -26,6 +26,7 @@ async function followLink(reader: Reader, token: string, now: Instant) {
     booking.status === 'withdrawn'
   )
     return { stale: 'closed' } as const;
+  if (booking.status === 'manual') return { stale: 'direct' } as const;
   if (booking.request.id !== request.id) return { stale: 'replaced' } as const;
   if (awaitsAnswer(booking) && now >= decision.startsAt)
     return { stale: 'late' } as const;

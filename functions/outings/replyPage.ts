@@ -13,6 +13,10 @@ const STALE = {
     'This request is closed',
     'The group no longer asks for this table. There is nothing to answer.',
   ],
+  direct: [
+    'The group has booked with you directly',
+    'Please keep the table that you agreed. There is nothing to answer here.',
+  ],
   replaced: [
     'This request was replaced',
     'The group has sent a newer one. Use the link in our latest mail.',
@@ -49,7 +53,7 @@ export function replyPage(
       <div class="card">
         <strong>Table for ${partySize}</strong>
         <div>${formatBookedTime(startsAt)}</div>
-        ${note && html`<p>Note from the guest: ${note}</p>`}
+        ${note && html`<p>Note from the guest:${note.split('\n').map((line) => html`<br />${line}`)}</p>`}
         <div class="muted">Reference ${booking.request?.reference}</div>
       </div>
       ${

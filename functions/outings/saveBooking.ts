@@ -1,33 +1,67 @@
-import { holdsTable } from '@/lib/outings/booking';
-import { bookingNotice } from '@/lib/outings/notices';
+import { awaitsAnswer, holdsTable } from '@/lib/outings/booking';
 import type { Booking } from '@/lib/outings/outing';
+import { groupDoc } from '@/lib/groups/refs';
+import { giveUpWaiting } from '@/lib/plans/lifecycle';
 import { canMove, stateAfter } from '@/lib/plans/moves';
+import { noticeOf } from '@/lib/plans/news';
 import { planDoc } from '@/lib/plans/refs';
+import { voterIdsOf } from '@/lib/plans/voting';
 import type { Instant } from '@/lib/time';
+import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
+import { takeStep } from '../plans/steps';
 import type { Outing } from './access';
+import { bookingRequestDoc } from './refs';
+
+/** The table as members see it. Blank while there is none. */
+const tableOf = (booking: Booking | null) =>
+  booking && holdsTable(booking) ? `${booking.partySize} ${booking.note}` : '';
 
 /**
  * Writes a booking with the plan state that follows from it. The group hears when
- * it gains or loses its table, and the organizer hears every answer.
+ * its table comes, goes or changes, and the organizer hears every answer.
  */
 export function saveBooking(
   tx: Tx,
   now: Instant,
-  outing: Outing,
+  { plan, group }: Outing,
   booking: Booking,
   by: 'organizer' | 'restaurant',
 ): void {
-  const { key, plan, group } = outing;
   const move = holdsTable(booking) ? 'book' : 'unbook';
-  const moves = canMove(plan, move);
-  tx.update(planDoc(key), {
+  const fields = {
     booking: { ...booking, updatedAt: now },
-    state: moves ? stateAfter(plan, move) : plan.state,
-  });
-  const readers = group.memberIds.filter((uid) =>
-    uid === plan.organizerId ? by === 'restaurant' : moves,
+    state: canMove(plan, move) ? stateAfter(plan, move) : plan.state,
+  };
+  takeStep(tx, { now }, { plan, group }, { fields });
+  const readers = voterIdsOf(group).filter((uid) =>
+    uid === plan.organizerId
+      ? by === 'restaurant'
+      : tableOf(booking) !== tableOf(plan.booking),
   );
-  notify(tx, now, readers, bookingNotice(outing, booking));
+  notify(tx, now, readers, noticeOf('booking', { ...plan, ...fields }));
 }
+
+/** Tells the organizer to call, if the plan still waits on this request. Safe to repeat. */
+export const reportUndelivered = (
+  { store, clock }: Server,
+  requestId: string,
+) =>
+  store.transact(async (tx) => {
+    const request = await tx.get(bookingRequestDoc(requestId));
+    if (!request) return;
+    const [group, plan] = await Promise.all([
+      tx.get(groupDoc(request.groupId)),
+      tx.get(planDoc(request)),
+    ]);
+    if (!group || !plan?.open || plan.booking?.request?.id !== requestId)
+      return;
+    if (awaitsAnswer(plan.booking) && !plan.booking.unanswered)
+      takeStep(
+        tx,
+        { now: clock.now() },
+        { group, plan },
+        giveUpWaiting(plan, 'undelivered'),
+      );
+  });

@@ -1,4 +1,4 @@
-import type { PlanKey } from '@/lib/plans/plan';
+import type { Plan, PlanKey } from '@/lib/plans/plan';
 import { planDoc } from '@/lib/plans/refs';
 import { refuse } from '@/lib/refusal';
 import type { Reader } from '../core/store';
@@ -24,4 +24,10 @@ export async function planOfOrganizer(
   if (found.plan.organizerId !== uid)
     refuse('permission-denied', 'Only the plan’s organizer can do that.');
   return found;
+}
+
+/** `seen` is the revision that the organizer was looking at. */
+export function checkRevision(plan: Plan, seen = plan.revision): void {
+  if (seen !== plan.revision)
+    refuse('aborted', 'The plan has changed. Have another look.');
 }

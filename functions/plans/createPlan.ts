@@ -1,39 +1,17 @@
-import type { CheckedInput } from '@/lib/commands';
 import { LIMITS } from '@/lib/limits';
-import { newPlan } from '@/lib/plans/lifecycle';
-import { addRestaurant } from '@/lib/plans/proposals';
+import { newPlan, skipVote } from '@/lib/plans/lifecycle';
+import { addDate, addRestaurant } from '@/lib/plans/proposals';
 import { openPlansOf, planDoc } from '@/lib/plans/refs';
+import { nextDueAt } from '@/lib/plans/schedule';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
-import type { Reader } from '../core/store';
 import { groupOfMember } from '../groups/access';
-import { findListed, listedPlace, newProposal, type Place } from './proposing';
+import { newProposal, resolvePlace } from './proposing';
 import { announce } from './steps';
-
-async function startingPlaces(
-  reader: Reader,
-  { groupId, restaurantId, againFromPlanId }: CheckedInput<'createPlan'>,
-): Promise<Place[]> {
-  if (restaurantId) return [await listedPlace(reader, restaurantId)];
-  if (!againFromPlanId) return [];
-  const earlier =
-    (await reader.get(planDoc({ groupId, planId: againFromPlanId }))) ??
-    refuse('not-found', 'That earlier plan no longer exists.');
-  // Looked up afresh, since a place may have moved or left the catalogue.
-  return Promise.all(
-    earlier.restaurants.map(
-      async ({ name, listing }) =>
-        (listing && (await findListed(reader, listing.restaurantId))) ?? {
-          name,
-          listing: null,
-        },
-    ),
-  );
-}
 
 export const createPlan: Handler<'createPlan'> = (input, call) =>
   call.once(async (tx) => {
-    const { groupId, title, voteDeadline } = input;
+    const { groupId, title, note } = input;
     const { store, uid, now } = call;
     const group = await groupOfMember(tx, groupId, uid);
     const open = await tx.list(openPlansOf(groupId));
@@ -44,16 +22,24 @@ export const createPlan: Handler<'createPlan'> = (input, call) =>
       );
 
     const plan = {
-      ...newPlan({ groupId, title, organizerId: uid }, now, voteDeadline),
+      ...newPlan({ groupId, title, note, organizerId: uid }, now, input),
       id: store.newId(),
       memberIds: group.memberIds,
     };
-    for (const place of await startingPlaces(store, input))
+    const places = await Promise.all(
+      input.places.map((choice) => resolvePlace(store, choice)),
+    );
+    for (const place of places)
       Object.assign(
         plan,
         addRestaurant(plan, { ...newProposal(call), ...place }),
       );
+    for (const startsAt of input.dates)
+      Object.assign(plan, addDate(plan, { ...newProposal(call), startsAt }));
+    const start = input.decided ? skipVote(plan, now) : null;
+    Object.assign(plan, start?.fields);
+    plan.dueAt = nextDueAt(plan, now);
     tx.set(planDoc({ groupId, planId: plan.id }), plan);
-    announce(tx, call, { group, plan }, 'opened');
+    announce(tx, call, { group, plan }, start?.news ?? 'opened');
     return { planId: plan.id };
   });

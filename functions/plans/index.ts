@@ -1,18 +1,13 @@
 import * as answers from './answers';
 import { createPlan } from './createPlan';
 import { movePlansOn } from './movePlansOn';
-import {
-  proposeByName,
-  proposeDate,
-  proposeRestaurant,
-  removeProposal,
-} from './proposing';
+import { proposeDate, proposePlace, removeProposal } from './proposing';
 import * as settling from './settling';
 
 export const planHandlers = {
   createPlan,
-  proposeRestaurant,
-  proposeByName,
+  proposeRestaurant: proposePlace,
+  proposeByName: proposePlace,
   proposeDate,
   removeProposal,
   ...answers,

@@ -1,14 +1,14 @@
 import { restaurantDoc } from '@/lib/places/refs';
-import type { PlanKey, PlanRestaurant, Proposal } from '@/lib/plans/plan';
+import type { CheckedPlace } from '@/lib/plans/commands';
+import type { PlanPlace } from '@/lib/plans/place';
+import type { PlanKey, Proposal } from '@/lib/plans/plan';
 import { addDate, addRestaurant, dropProposal } from '@/lib/plans/proposals';
 import { planDoc } from '@/lib/plans/refs';
 import { refuse } from '@/lib/refusal';
 import type { Call, Handler } from '../core/handler';
 import type { Reader } from '../core/store';
 import { planOfMember } from './access';
-import { readOptions } from './steps';
-
-export type Place = Pick<PlanRestaurant, 'name' | 'listing'>;
+import { readOptions, takeStep } from './steps';
 
 // Short, since every ballot repeats it, and it need only be unique within one plan.
 const ID_LENGTH = 6;
@@ -19,44 +19,57 @@ export const newProposal = ({ store, uid, now }: Call): Proposal => ({
   addedAt: now,
 });
 
-export async function findListed(
+/** A listed place is looked up afresh, since it may have moved or left the catalogue. */
+export async function resolvePlace(
   reader: Reader,
-  restaurantId: string,
-): Promise<Place | null> {
+  choice: CheckedPlace,
+): Promise<PlanPlace> {
+  if (!('restaurantId' in choice)) {
+    const { name, ...own } = choice;
+    return { name, listing: null, own };
+  }
+  const { restaurantId } = choice;
   const restaurant = await reader.get(restaurantDoc(restaurantId));
-  if (!restaurant) return null;
-  const { name, area, address, lat, lng } = restaurant;
-  return { name, listing: { restaurantId, area, address, lat, lng } };
+  if (!restaurant)
+    return choice.name
+      ? { name: choice.name, listing: null }
+      : refuse(
+          'not-found',
+          'We no longer list that place. Add it by name instead.',
+        );
+  const { name, area, address, lat, lng, cuisines, budget, hours } = restaurant;
+  return {
+    name,
+    listing: { restaurantId, area, address, lat, lng, cuisines, budget, hours },
+  };
 }
 
-export const listedPlace = async (reader: Reader, restaurantId: string) =>
-  (await findListed(reader, restaurantId)) ??
-  refuse('not-found', 'We no longer list that place. Add it by name instead.');
-
-const proposePlace = (call: Call, key: PlanKey, place: () => Promise<Place>) =>
+export const proposePlace = (
+  { groupId, planId, ...choice }: PlanKey & CheckedPlace,
+  call: Call,
+) =>
   call.once(async (tx) => {
+    const key = { groupId, planId };
     const { plan } = await planOfMember(tx, key, call.uid);
-    const added = { ...newProposal(call), ...(await place()) };
-    tx.update(planDoc(key), addRestaurant(plan, added));
+    const place = await resolvePlace(call.store, choice);
+    tx.update(
+      planDoc(key),
+      addRestaurant(plan, { ...newProposal(call), ...place }),
+    );
   });
-
-export const proposeRestaurant: Handler<'proposeRestaurant'> = (
-  { restaurantId, ...key },
-  call,
-) => proposePlace(call, key, () => listedPlace(call.store, restaurantId));
-
-export const proposeByName: Handler<'proposeByName'> = (
-  { name, ...key },
-  call,
-) => proposePlace(call, key, async () => ({ name, listing: null }));
 
 export const proposeDate: Handler<'proposeDate'> = (
   { startsAt, ...key },
   call,
 ) =>
   call.once(async (tx) => {
-    const { plan } = await planOfMember(tx, key, call.uid);
-    tx.update(planDoc(key), addDate(plan, { ...newProposal(call), startsAt }));
+    const found = await planOfMember(tx, key, call.uid);
+    const fields = addDate(found.plan, { ...newProposal(call), startsAt });
+    const isSooner = fields.voteDeadline < found.plan.voteDeadline;
+    takeStep(tx, call, found, {
+      fields,
+      news: isSooner ? 'deadlineSooner' : undefined,
+    });
   });
 
 export const removeProposal: Handler<'removeProposal'> = (
@@ -66,8 +79,7 @@ export const removeProposal: Handler<'removeProposal'> = (
   once(async (tx) => {
     const found = await planOfMember(tx, key, uid);
     const options = await readOptions(tx, found);
-    tx.update(
-      planDoc(key),
-      dropProposal(found.plan, options, { proposalId, uid, now }),
-    );
+    takeStep(tx, { now }, found, {
+      fields: dropProposal(found.plan, options, { proposalId, uid, now }),
+    });
   });

@@ -1,3 +1,4 @@
+import { billsOfPlan } from '@/lib/bills/refs';
 import {
   cancel,
   close,
@@ -5,14 +6,15 @@ import {
   moveDeadline,
   pick,
   reopen,
-  type Step,
+  reword,
+  type Transition,
 } from '@/lib/plans/lifecycle';
 import type { PlanKey } from '@/lib/plans/plan';
 import { refuse } from '@/lib/refusal';
 import type { Call, Handler } from '../core/handler';
 import type { Tx } from '../core/store';
 import { releaseBooking } from '../outings/releaseBooking';
-import { planOfOrganizer } from './access';
+import { checkRevision, planOfOrganizer } from './access';
 import { readOptions, takeStep } from './steps';
 
 type Found = Awaited<ReturnType<typeof planOfOrganizer>>;
@@ -20,13 +22,12 @@ type Found = Awaited<ReturnType<typeof planOfOrganizer>>;
 const organize = (
   call: Call,
   { revision, ...key }: PlanKey & { revision?: number },
-  choose: (found: Found, tx: Tx) => Step | Promise<Step>,
+  choose: (found: Found, tx: Tx) => Transition | Promise<Transition>,
 ) =>
   call.once(async (tx) => {
     const found = await planOfOrganizer(tx, key, call.uid);
     const step = await choose(found, tx);
-    if (revision !== undefined && revision !== found.plan.revision)
-      refuse('aborted', 'The plan has changed. Have another look.');
+    checkRevision(found.plan, revision);
     takeStep(tx, call, found, step);
   });
 
@@ -41,14 +42,22 @@ export const pickOption: Handler<'pickOption'> = (input, call) =>
   );
 
 export const setDeadline: Handler<'setDeadline'> = (input, call) =>
-  organize(call, input, ({ plan }) =>
-    moveDeadline(plan, call.now, input.voteDeadline),
-  );
+  organize(call, input, ({ plan }) => moveDeadline(plan, call.now, input));
 
 export const reopenVoting: Handler<'reopenVoting'> = (input, call) =>
-  organize(call, input, ({ plan }) =>
-    reopen(plan, call.now, input.voteDeadline),
-  );
+  organize(call, input, async ({ plan }, tx) => {
+    const reopened = reopen(plan, call.now, input);
+    const bills = await tx.list(billsOfPlan(input));
+    if (bills.some(({ state }) => state === 'final'))
+      refuse(
+        'failed-precondition',
+        'A bill for this meal is final, so voting cannot reopen.',
+      );
+    return reopened;
+  });
+
+export const rewordPlan: Handler<'rewordPlan'> = (input, call) =>
+  organize(call, input, ({ plan }) => reword(plan, input));
 
 export const handOverPlan: Handler<'handOverPlan'> = (input, call) =>
   organize(call, input, ({ plan, group }) =>

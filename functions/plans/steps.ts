@@ -1,15 +1,15 @@
-import type { Group } from '@/lib/groups/group';
-import type { News, Step } from '@/lib/plans/lifecycle';
-import { noticeOf, readersOf } from '@/lib/plans/news';
+import type { News, Transition } from '@/lib/plans/lifecycle';
+import { noticeOf, readersOf, type Audience } from '@/lib/plans/news';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import { ballotsOf, planDoc } from '@/lib/plans/refs';
-import { tallyOptions } from '@/lib/plans/voting';
+import { nextDueAt } from '@/lib/plans/schedule';
+import { tallyOptions, voterIdsOf } from '@/lib/plans/voting';
 import type { WithId } from '@/lib/refs';
 import type { Instant } from '@/lib/time';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
 
-type Found = { plan: WithId<Plan>; group: Pick<Group, 'memberIds'> };
+type Found = { plan: WithId<Plan>; group: Audience };
 
 /** The sweep has no `uid`. */
 type Actor = { now: Instant; uid?: string };
@@ -18,7 +18,7 @@ export const readOptions = async (tx: Tx, { plan, group }: Found) =>
   tallyOptions(
     plan,
     await tx.list(ballotsOf(keyOfPlan(plan))),
-    group.memberIds,
+    voterIdsOf(group),
   );
 
 export function announce(
@@ -30,17 +30,20 @@ export function announce(
   notify(
     tx,
     now,
-    readersOf(news, plan, group.memberIds, uid),
-    noticeOf(news, plan),
+    readersOf(news, plan, voterIdsOf(group), uid),
+    noticeOf(news, plan, group),
   );
 }
 
+/** Every change that may bear on when a plan is next due is written here. */
 export function takeStep(
   tx: Tx,
   actor: Actor,
-  { plan, group }: Found,
-  { fields, news }: Step,
+  { plan: before, group }: Found,
+  { fields, news }: Transition,
 ) {
-  tx.update(planDoc(keyOfPlan(plan)), fields);
-  if (news) announce(tx, actor, { group, plan: { ...plan, ...fields } }, news);
+  const plan = { ...before, ...fields };
+  const dueAt = nextDueAt(plan, actor.now);
+  tx.update(planDoc(keyOfPlan(plan)), { ...fields, dueAt });
+  if (news) announce(tx, actor, { group, plan }, news);
 }

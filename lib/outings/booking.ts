@@ -1,5 +1,7 @@
 import { LIMITS } from '../limits';
 import type { Plan } from '../plans/plan';
+import { countOf } from '../text';
+import { formatDayAndClock, type Instant } from '../time';
 import type { Booking, Party, Turnout } from './outing';
 
 export const holdsTable = ({ status }: Booking) =>
@@ -17,6 +19,15 @@ export const suggestedPartySize = ({ going, maybe }: Turnout) =>
 export const awaitsAnswer = (booking: Booking) =>
   (booking.change ?? booking).status === 'requested';
 
+/** The organizer has to get on the phone, or there may be no table. */
+export const needsCall = ({ booking }: Pick<Plan, 'booking'>) =>
+  !!booking &&
+  (booking.status === 'declined' || !!booking.unanswered || !!booking.heldFor);
+
+/** The request by which the restaurant hears of changes. A table booked by hand has none. */
+export const openRequestOf = ({ status, request }: Booking) =>
+  status === 'manual' ? undefined : request;
+
 /** What the group is asking for, or else what it has. */
 export function partyOf(booking: Booking): Party {
   const { partySize, note } =
@@ -29,15 +40,24 @@ export function isChange(booking: Booking, { partySize, note }: Party) {
   return partySize !== standing.partySize || note !== standing.note;
 }
 
+/** With nothing left waiting on it. */
+export const settledAs = (
+  status: Booking['status'],
+  { change, unanswered, heldFor, ...booking }: Booking,
+): Booking => ({ ...booking, status });
+
 /** A confirmed table stays as it is until the restaurant agrees to the change. */
-export function changed(booking: Booking, party: Party): Booking {
+export function changed(
+  { unanswered, ...booking }: Booking,
+  party: Party,
+): Booking {
   return booking.status === 'confirmed'
     ? { ...booking, change: { ...party, status: 'requested' } }
     : { ...booking, ...party };
 }
 
 export function answered(
-  { change, ...booking }: Booking,
+  { change, unanswered, ...booking }: Booking,
   status: 'confirmed' | 'declined',
 ): Booking {
   return change && status === 'declined'
@@ -45,29 +65,73 @@ export function answered(
     : { ...booking, ...change, status };
 }
 
-export function withdrawn({ change, ...booking }: Booking): Booking {
-  return { ...booking, status: 'withdrawn' };
+/** A live booking at a new time, to which the restaurant has yet to agree. */
+export function rescheduled(
+  { heldFor, ...booking }: Booking,
+  from: Instant,
+  to: Instant,
+): Booking {
+  if (booking.status !== 'manual')
+    return { ...settledAs('requested', booking), ...partyOf(booking) };
+  return heldFor === to ? booking : { ...booking, heldFor: heldFor ?? from };
 }
 
-export function describeBooking({ status, partySize, change }: Booking) {
-  const headline = {
-    requested: `Table for ${partySize} requested`,
-    confirmed: `Table for ${partySize} confirmed`,
-    manual: `Table for ${partySize} booked`,
-    declined: 'Request declined',
-    withdrawn: 'Booking withdrawn',
-  }[status];
-  const detail = change
-    ? {
-        requested: `Waiting for the restaurant to confirm a change to a table for ${change.partySize}.`,
-        declined: `The restaurant declined the change to a table for ${change.partySize}.`,
-      }[change.status]
-    : {
-        requested: 'Waiting for the restaurant to answer.',
-        confirmed: 'The restaurant is expecting you.',
-        manual: 'The organizer booked it with the restaurant.',
-        declined: `The restaurant has no table for ${partySize} at that time.`,
-        withdrawn: 'No table is held. RSVPs stay as they were.',
-      }[status];
+const UNANSWERED = {
+  silence: 'The restaurant has not answered',
+  undelivered: 'Our mail did not reach the restaurant with',
+};
+
+/** As a difference, so that the only size on show is the one that is held. */
+function describeChange(held: Party, asked: Party): string {
+  const more = asked.partySize - held.partySize;
+  if (more === 0) return 'a new note';
+  return more > 0
+    ? countOf(more, 'more seat')
+    : `${countOf(-more, 'seat')} fewer`;
+}
+
+export function describeBooking(booking: Booking) {
+  const { status, partySize, change, unanswered, heldFor } = booking;
+  const table = `Table for ${partySize}`;
+  if (heldFor)
+    return {
+      headline: 'Call to move the table',
+      detail: `The table for ${partySize} is still booked for ${formatDayAndClock(heldFor)}.`,
+    };
+  if (change) {
+    const waits = unanswered
+      ? UNANSWERED[unanswered]
+      : 'Waiting for the restaurant to answer';
+    return {
+      headline: unanswered ? 'Call about the change' : `${table} confirmed`,
+      detail: `${change.status === 'declined' ? 'The restaurant declined' : waits} the request for ${describeChange(booking, change)}.`,
+    };
+  }
+  if (unanswered)
+    return {
+      headline: 'Call to book',
+      detail: `${UNANSWERED[unanswered]} the request for a table for ${partySize}.`,
+    };
+  const [headline, detail] = (
+    {
+      requested: [
+        `${table} requested`,
+        'Waiting for the restaurant to answer.',
+      ],
+      confirmed: [`${table} confirmed`, 'The restaurant is expecting you.'],
+      manual: [
+        `${table} booked`,
+        'The organizer booked it with the restaurant.',
+      ],
+      declined: [
+        'Request declined',
+        `The restaurant has no table for ${partySize} at that time.`,
+      ],
+      withdrawn: [
+        'Booking withdrawn',
+        'No table is held. RSVPs stay as they were.',
+      ],
+    } as const
+  )[status];
   return { headline, detail };
 }

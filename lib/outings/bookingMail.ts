@@ -38,29 +38,37 @@ type Request = {
   decision: Decision;
   booking: Booking;
   /** As the restaurant last heard it, when this is a change. */
-  earlier: Booking | null;
+  earlier: (Booking & { startsAt: Instant }) | null;
   guest: { name: string; phone: string | null };
   link: string;
 };
 
+function openingOf({ decision, booking, earlier }: Request): string {
+  if (!earlier) return 'A group on Salusalo would like a table.';
+  const table = `table for ${earlier.partySize}`;
+  if (earlier.startsAt !== decision.startsAt)
+    return `The group has moved its meal to the time below. It no longer needs the ${table} on ${formatBookedTime(earlier.startsAt)}.`;
+  return booking.change
+    ? `The group would like to change its booking as below. If you decline, the ${table} that you confirmed stands.`
+    : `This replaces the request for a ${table}.`;
+}
+
+// Every line is marked, so that none can pass for a part of the mail around it.
+const quoted = (note: string) => note.replace(/^/gm, '> ');
+
 export function requestMail(request: Request): Letter {
   const { decision, booking, earlier, guest, link } = request;
   const { note } = booking.change ?? booking;
-  const opening = !earlier
-    ? 'A group on Salusalo would like a table.'
-    : booking.change
-      ? `The group would like to change its booking as below. If you decline, the table for ${earlier.partySize} that you confirmed stands.`
-      : `This replaces the request for a table for ${earlier.partySize}.`;
   return letter(
     earlier ? 'Booking change' : 'Booking request',
     decision,
     booking,
     {
-      opening,
+      opening: openingOf(request),
       facts: [
         `Name: ${guest.name}`,
         guest.phone && `Phone: ${guest.phone}`,
-        note && `Note from the guest: ${note}`,
+        note && `Note from the guest:\n${quoted(note)}`,
       ],
       closing: `Confirm or decline on this page. The link is for your staff only.\n${link}`,
     },

@@ -1,4 +1,6 @@
+import { z } from 'zod/v3';
 import { planPath } from '../paths';
+import { addressOf } from '../plans/place';
 import { keyOfPlan, type Decision, type Plan } from '../plans/plan';
 import type { WithId } from '../refs';
 import { HOUR, type Instant } from '../time';
@@ -13,11 +15,12 @@ export const REMINDERS = [
 ] as const;
 
 /** What "Add to calendar" does on one device. */
-export type CalendarDefault = {
-  to: 'calendar' | 'file';
+export const calendarDefaultSchema = z.object({
+  to: z.enum(['calendar', 'file']),
   /** Zero for no reminder. */
-  reminderMinutes: number;
-};
+  reminderMinutes: z.number(),
+});
+export type CalendarDefault = z.infer<typeof calendarDefaultSchema>;
 
 export const FIRST_CALENDAR_DEFAULT: CalendarDefault = {
   to: 'calendar',
@@ -34,27 +37,31 @@ export type CalendarEvent = {
   endsAt: Instant;
   /** Opens the plan. */
   link: string;
+  /** The plan's note, then the link. */
+  description: string;
   reminderMinutes: number;
 };
 
 export function calendarEventOf(
   plan: WithId<Plan>,
-  { restaurant: { name, listing }, startsAt }: Decision,
+  { restaurant, startsAt }: Decision,
   {
     publicUrl,
     reminderMinutes,
   }: { publicUrl: string; reminderMinutes: number },
 ): CalendarEvent {
+  const link = publicUrl + planPath(keyOfPlan(plan));
   return {
     uid: `${plan.id}@salusalo`,
     sequence: plan.revision,
     title: plan.title,
-    location: [name, listing?.address, listing?.area]
+    location: [restaurant.name, addressOf(restaurant)]
       .filter(Boolean)
       .join(', '),
     startsAt,
     endsAt: startsAt + MEAL_LENGTH,
-    link: publicUrl + planPath(keyOfPlan(plan)),
+    link,
+    description: plan.note ? `${plan.note}\n\n${link}` : link,
     reminderMinutes,
   };
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
-import { idField, lineField, textField } from '../fields';
+import { idField, lineField } from '../fields';
 import { LIMITS } from '../limits';
-import { planKeyFields } from '../plans/commands';
+import { noteField, planKeyFields } from '../plans/commands';
 
 export const partyFields = z.object({
   partySize: z
@@ -13,14 +13,15 @@ export const partyFields = z.object({
       LIMITS.partySize,
       `A table is for at most ${LIMITS.partySize} people.`,
     ),
-  // One line, so that it cannot pass for a part of the mail around it.
-  note: textField(300),
+  note: noteField,
 });
 
 export const outingCommands = {
   addNamedGuest: command()(
     planKeyFields.extend({ name: lineField('their name', 40) }),
   ),
+  /** After a move to another day: they can still come. */
+  confirmNamedGuest: command()(planKeyFields.extend({ guestId: idField })),
   removeNamedGuest: command()(planKeyFields.extend({ guestId: idField })),
   remindRsvps: command<{ reminded: number }>()(planKeyFields),
   requestBooking: command()(planKeyFields.merge(partyFields)),

@@ -1,33 +1,26 @@
-import { createEvent } from 'ics';
+import { ICalAlarmType, ICalCalendar } from 'ical-generator';
 import { formatManila } from '../time';
 import type { CalendarEvent } from './calendar';
 
 export function icsFileOf(event: CalendarEvent) {
-  const { uid, sequence, title, location, link, reminderMinutes } = event;
-  const { error, value } = createEvent({
-    productId: 'Salusalo',
-    uid,
+  const { uid, sequence, title, location, description } = event;
+  const calendar = new ICalCalendar({ prodId: '//Salusalo//Salusalo//EN' });
+  calendar.createEvent({
+    id: uid,
     sequence,
-    title,
+    summary: title,
     location,
-    description: link,
-    start: event.startsAt,
-    end: event.endsAt,
+    description,
+    start: new Date(event.startsAt),
+    end: new Date(event.endsAt),
     alarms:
-      reminderMinutes > 0
-        ? [
-            {
-              action: 'display',
-              description: title,
-              trigger: { minutes: reminderMinutes, before: true },
-            },
-          ]
+      event.reminderMinutes > 0
+        ? [{ type: ICalAlarmType.display, trigger: event.reminderMinutes * 60 }]
         : [],
   });
-  if (!value) throw error;
   return {
     name: `salusalo-${formatManila(event.startsAt, 'yyyy-MM-dd')}.ics`,
     mimeType: 'text/calendar',
-    text: value,
+    text: `${calendar.toString()}\r\n`,
   };
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod/v3';
+import { LIMITS } from '../limits';
 import { sum } from '../money';
 import type { Decision, Plan } from '../plans/plan';
 import type { WithId } from '../refs';
+import { refuse } from '../refusal';
 import { instant } from '../stored';
 
 const rsvpStatusSchema = z.enum(['yes', 'maybe', 'no']);
@@ -16,7 +18,12 @@ export const rsvpSchema = z.object({
 export type Rsvp = z.infer<typeof rsvpSchema>;
 
 /** Someone with no account, added by the organizer. */
-export const namedGuestSchema = z.object({ id: z.string(), name: z.string() });
+export const namedGuestSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** What they said yes to, once the plan has left that behind. */
+  optionId: z.string().optional(),
+});
 export type NamedGuest = z.infer<typeof namedGuestSchema>;
 
 const partySchema = z.object({ partySize: z.number(), note: z.string() });
@@ -27,6 +34,10 @@ export const bookingSchema = partySchema.extend({
   updatedAt: instant,
   /** Set when the restaurant was asked. `id` is a hash of its newest reply link. */
   request: z.object({ id: z.string(), reference: z.string() }).optional(),
+  /** Why the request that it waits on may never be answered. */
+  unanswered: z.enum(['silence', 'undelivered']).optional(),
+  /** The time that the restaurant still has, for a table booked by hand whose plan has moved. */
+  heldFor: instant.optional(),
   /** Asked of a confirmed table, which stands unless the restaurant agrees. */
   change: partySchema
     .extend({ status: z.enum(['requested', 'declined']) })
@@ -61,6 +72,32 @@ export function currentRsvps(
   return memberIds.flatMap((uid) => byMember.get(uid) ?? []);
 }
 
+/** Named guests, but for those who have yet to say whether another day works. */
+export const guestsGoing = ({ namedGuests, decision }: Plan) =>
+  namedGuests.filter(
+    ({ optionId }) => !optionId || optionId === decision?.optionId,
+  );
+
+/** Ties each guest to the decision that is about to be replaced. */
+export const guestsAskedAgain = ({ namedGuests, decision }: Plan) =>
+  namedGuests.map((guest) => ({ optionId: decision?.optionId, ...guest }));
+
+export function withGuest(guests: NamedGuest[], guest: NamedGuest) {
+  if (guests.length >= LIMITS.namedGuestsPerPlan)
+    refuse(
+      'resource-exhausted',
+      `You can add at most ${LIMITS.namedGuestsPerPlan} people by name.`,
+    );
+  if (
+    guests.some(({ name }) => name.toLowerCase() === guest.name.toLowerCase())
+  )
+    refuse(
+      'already-exists',
+      'That name is on the list. Add a surname to tell them apart.',
+    );
+  return [...guests, guest];
+}
+
 export type Turnout = ReturnType<typeof turnoutOf>;
 
 /** Who has answered what. `going` and `maybe` count heads, guests included. */
@@ -80,7 +117,7 @@ export function turnoutOf(
   return {
     answers,
     pendingIds: memberIds.filter((uid) => !answered.has(uid)),
-    going: heads('yes') + plan.namedGuests.length,
+    going: heads('yes') + guestsGoing(plan).length,
     maybe: heads('maybe'),
   };
 }

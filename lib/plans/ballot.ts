@@ -1,7 +1,13 @@
 import type { WithId } from '../refs';
 import type { Instant } from '../time';
 import type { Ballot } from './plan';
-import { isAhead, lineOf, pairingsOf, type Proposals } from './voting';
+import {
+  isAhead,
+  lineOf,
+  pairingsOf,
+  votedFor,
+  type Proposals,
+} from './voting';
 
 type OwnBallot = Ballot | null | undefined;
 type BallotChange = Omit<Ballot, 'at'>;
@@ -9,12 +15,9 @@ type Identified = { id: string };
 
 export type Answer = 'voted' | 'none' | 'waiting';
 
-const votedFor = (ballot: OwnBallot, { id }: Identified) =>
-  ballot?.votes?.[id] === true;
-
 /** Someone whose only votes were for a removed proposal is waited for again. */
 export function answerOf(options: Identified[], ballot: OwnBallot): Answer {
-  if (options.some((option) => votedFor(ballot, option))) return 'voted';
+  if (options.some((option) => votedFor(ballot, option.id))) return 'voted';
   return ballot?.none ? 'none' : 'waiting';
 }
 
@@ -37,7 +40,7 @@ export function membersByAnswer(
 
 /** Whether all of these options work for the voter, or only some. */
 export function tickOf(options: Identified[], ballot: OwnBallot) {
-  const ticked = options.filter((option) => votedFor(ballot, option)).length;
+  const ticked = options.filter((option) => votedFor(ballot, option.id)).length;
   return ticked > 0 && (ticked === options.length || ('mixed' as const));
 }
 
@@ -59,18 +62,18 @@ export function toggleOptions(
 ): BallotChange {
   const isFirstAnswer = answerOf(pairingsOf(plan), ballot) === 'waiting';
   return {
-    votes: setVotes(options, tickOf(options, ballot) !== true),
+    votes: {
+      // Ticks that "None of these work" is hiding must not come back unasked.
+      ...(ballot?.none && setVotes(pairingsOf(plan), false)),
+      ...setVotes(options, tickOf(options, ballot) !== true),
+    },
     none: false,
     ...(isFirstAnswer && markSeen(plan)),
   };
 }
 
-export function toggleNone(plan: Proposals, ballot: OwnBallot): BallotChange {
-  const options = pairingsOf(plan);
-  return answerOf(options, ballot) === 'none'
-    ? { none: false }
-    : { none: true, votes: setVotes(options, false), ...markSeen(plan) };
-}
+export const toggleNone = (plan: Proposals, ballot: OwnBallot): BallotChange =>
+  ballot?.none ? { none: false } : { none: true, ...markSeen(plan) };
 
 /** What was added after the voter answered, is untouched, and can still be voted for. */
 export function newProposalIds(

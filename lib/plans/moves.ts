@@ -9,6 +9,7 @@ const MOVES = {
   setDeadline: { voting: 'voting' },
   decide: { voting: 'decided' },
   reopen: { decided: 'voting' },
+  change: { decided: 'decided', booked: 'booked' },
   book: { decided: 'booked' },
   unbook: { booked: 'decided' },
   finish: { decided: 'done', booked: 'done' },
@@ -18,7 +19,7 @@ const MOVES = {
 
 type Move = keyof typeof MOVES;
 
-type Standing = Pick<Plan, 'state' | 'booking'>;
+type Standing = Pick<Plan, 'state' | 'booking' | 'attendance'>;
 
 const WHY_NOT: Record<PlanState, string> = {
   voting: 'This plan is still being voted on.',
@@ -31,8 +32,13 @@ const WHY_NOT: Record<PlanState, string> = {
 const nextState = ({ state }: Standing, move: Move) =>
   (MOVES[move] as Row)[state];
 
+export const hasVerifiedDiner = ({ attendance }: Pick<Plan, 'attendance'>) =>
+  Object.values(attendance).some(({ verifiedBy }) => verifiedBy);
+
 export function whyNotMove(plan: Standing, move: Move): string | null {
   if (!nextState(plan, move)) return WHY_NOT[plan.state];
+  if (move === 'reopen' && hasVerifiedDiner(plan))
+    return 'Someone has checked in, so voting cannot reopen.';
   if (move === 'reopen' && plan.booking?.status === 'requested')
     return 'A table has been requested. Withdraw that first.';
   return null;

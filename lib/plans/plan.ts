@@ -4,6 +4,7 @@ import type { WithId } from '../refs';
 import { attendanceSchema } from '../reviews/attendance';
 import { instant } from '../stored';
 import { HOUR } from '../time';
+import { planPlaceSchema } from './place';
 
 export const OUTING_LASTS = 3 * HOUR;
 
@@ -26,38 +27,36 @@ const proposalSchema = z.object({
 });
 export type Proposal = z.infer<typeof proposalSchema>;
 
-/** Carries the facts that an outing needs, so that they are there offline. */
-const planRestaurantSchema = proposalSchema.extend({
-  name: z.string(),
-  /** Null for a place proposed by name. */
-  listing: z
-    .object({
-      restaurantId: z.string(),
-      area: z.string(),
-      address: z.string().nullable(),
-      lat: z.number(),
-      lng: z.number(),
-    })
-    .nullable(),
-});
+const planRestaurantSchema = proposalSchema.merge(planPlaceSchema);
 export type PlanRestaurant = z.infer<typeof planRestaurantSchema>;
 
 const planDateSchema = proposalSchema.extend({ startsAt: instant });
 export type PlanDate = z.infer<typeof planDateSchema>;
 
 const decisionSchema = z.object({
+  /** What RSVPs and nudges refer to. A move to another day makes a new one. */
   optionId: z.string(),
   restaurant: planRestaurantSchema,
   startsAt: instant,
-  how: z.enum(['closed', 'deadline', 'picked']),
+  /** `set` is for a plan that began already decided. */
+  how: z.enum(['closed', 'deadline', 'picked', 'set']),
   tallies: z.record(z.number()),
   decidedAt: instant,
+  /** The latest change of time or place, with the option that was first chosen. */
+  moved: z
+    .object({
+      at: instant,
+      from: z.object({ name: z.string(), startsAt: instant }),
+      chosenId: z.string(),
+    })
+    .optional(),
 });
 export type Decision = z.infer<typeof decisionSchema>;
 
 export const planSchema = z.object({
   groupId: z.string(),
   title: z.string(),
+  note: z.string().optional(),
   organizerId: z.string(),
   state: planStateSchema,
   /** Neither done nor cancelled. */
@@ -65,6 +64,10 @@ export const planSchema = z.object({
   /** The group's, kept up while the plan is open, so that one query finds all of a person's. */
   memberIds: z.array(z.string()).optional(),
   voteDeadline: instant,
+  /** When voting opened, for as long as nobody has chosen the deadline. */
+  automaticSince: instant.nullish(),
+  /** Leading dates that the organizer has been told will pass before the deadline. */
+  warnedDateIds: z.array(z.string()).optional(),
   /** The deadline gave no winner, and the organizer has been asked to pick or extend. */
   awaitingPick: z.boolean().optional(),
   /** The organizer has been told that everyone has answered. */
@@ -80,7 +83,7 @@ export const planSchema = z.object({
   dueAt: instant.nullable(),
   /** When the sweep must next look for pending RSVPs. */
   nudgeAt: instant.nullable(),
-  /** Grows with each change of state. */
+  /** Grows with each change of state, time, place, title or note. */
   revision: z.number(),
   createdAt: instant,
 });
@@ -88,7 +91,7 @@ export type Plan = z.infer<typeof planSchema>;
 
 export const ballotSchema = z.object({
   votes: z.record(z.boolean()).optional(),
-  /** "None of these work". */
+  /** "None of these work". It hides `votes`, so that taking it back restores them. */
   none: z.boolean().optional(),
   /** Proposals added after this are new to the voter. */
   seenAt: instant.optional(),

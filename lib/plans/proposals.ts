@@ -1,9 +1,10 @@
 import { LIMITS } from '../limits';
 import { refuse } from '../refusal';
-import { formatDayAndClock, MINUTE, type Instant } from '../time';
+import { formatDayAndClock, type Instant } from '../time';
 import { stateAfter } from './moves';
+import { isDuplicate } from './place';
 import type { Plan, PlanDate, PlanRestaurant, Proposal } from './plan';
-import { abandonedAt, checkAhead } from './schedule';
+import { automaticDeadline, checkAhead, toTheMinute } from './schedule';
 import { lineOf, takesBallots, type Option, type Proposals } from './voting';
 
 const ROOM = {
@@ -14,7 +15,7 @@ const ROOM = {
 export const whyFull = (plan: Proposals, kind: keyof Proposals) =>
   plan[kind].length < ROOM[kind]
     ? null
-    : `A plan can have at most ${ROOM[kind]} ${kind}. One has to be removed first.`;
+    : `A plan can have at most ${ROOM[kind]} ${kind === 'dates' ? kind : 'places'}. One has to be removed first.`;
 
 /** After the deadline the organizer still may, to have something to pick. */
 export const mayPropose = (plan: Plan, uid: string, now: Instant) =>
@@ -31,45 +32,37 @@ function checkRoom(plan: Plan, kind: keyof Proposals) {
   if (full) refuse('resource-exhausted', full);
 }
 
-const spellingOf = (name: string) =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/&/g, 'and')
-    .replace(/[\s\p{M}\p{P}]/gu, '');
-
-/** Two branches of a chain share a name, so listed places are told apart by their listing. */
-const isSamePlace = (a: PlanRestaurant, b: PlanRestaurant) =>
-  a.listing && b.listing
-    ? a.listing.restaurantId === b.listing.restaurantId
-    : spellingOf(a.name) === spellingOf(b.name);
-
 export function addRestaurant(plan: Plan, added: PlanRestaurant) {
   checkMayPropose(plan, added.addedBy, added.addedAt);
-  const twin = plan.restaurants.find((each) => isSamePlace(each, added));
+  const twin = plan.restaurants.find((each) => isDuplicate(each, added));
   if (twin) refuse('already-exists', `${twin.name} is already in this plan.`);
   checkRoom(plan, 'restaurants');
   return { restaurants: [...plan.restaurants, added] };
 }
 
-const withDates = (plan: Plan, dates: PlanDate[]): Partial<Plan> => ({
+/** An automatic deadline follows the dates until it has passed. */
+const withDates = (plan: Plan, dates: PlanDate[], now: Instant) => ({
   dates,
-  ...(plan.awaitingPick && { dueAt: abandonedAt({ ...plan, dates }) }),
+  voteDeadline:
+    plan.automaticSince && takesBallots(plan, now)
+      ? automaticDeadline(plan.automaticSince, dates)
+      : plan.voteDeadline,
 });
 
-export function addDate(plan: Plan, added: PlanDate): Partial<Plan> {
+export function addDate(plan: Plan, added: PlanDate) {
   checkMayPropose(plan, added.addedBy, added.addedAt);
-  const startsAt = checkAhead(
-    added.startsAt - (added.startsAt % MINUTE),
-    added.addedAt,
-  );
+  const startsAt = checkAhead(toTheMinute(added.startsAt), added.addedAt);
   if (plan.dates.some((each) => each.startsAt === startsAt))
     refuse(
       'already-exists',
       `${formatDayAndClock(startsAt)} is already in this plan.`,
     );
   checkRoom(plan, 'dates');
-  return withDates(plan, [...plan.dates, { ...added, startsAt }]);
+  return withDates(
+    plan,
+    [...plan.dates, { ...added, startsAt }],
+    added.addedAt,
+  );
 }
 
 export function whyNotRemovable(
@@ -105,6 +98,7 @@ export function dropProposal(
     ...withDates(
       plan,
       plan.dates.filter((each) => each !== proposal),
+      now,
     ),
   };
 }

@@ -39,13 +39,17 @@ export function explainWin(options: Tally[], winner: Tally, now: Instant) {
     : `${lead} A date that has passed cannot win.`;
 }
 
+/** The option that the vote or the organizer chose, whatever has been changed since. */
+export const chosenIdOf = ({ moved, optionId }: Decision) =>
+  moved?.chosenId ?? optionId;
+
 /** The votes as they stood at the decision, with the chosen option first. */
 export function finalTallies(plan: Proposals, decision: Decision): Tally[] {
   const tallies = pairingsOf(plan).map((pairing) => ({
     ...pairing,
     votes: decision.tallies[pairing.id] ?? 0,
   }));
-  const isChosen = ({ id }: Tally) => Number(id === decision.optionId);
+  const isChosen = ({ id }: Tally) => Number(id === chosenIdOf(decision));
   return rankOptions(tallies, decision.decidedAt).sort(
     (a, b) => isChosen(b) - isChosen(a),
   );

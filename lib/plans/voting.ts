@@ -1,3 +1,4 @@
+import type { Group } from '../groups/group';
 import type { WithId } from '../refs';
 import type { Instant } from '../time';
 import type { Ballot, Plan, PlanDate, PlanRestaurant } from './plan';
@@ -9,6 +10,12 @@ type Pairing = { id: string; restaurant: PlanRestaurant; date: PlanDate };
 export type Tally = Pairing & { votes: number };
 
 export type Option = Tally & { voterIds: string[] };
+
+/** Everyone who votes on a group's plans and RSVPs to them, in join order. */
+export const voterIdsOf = (group: Pick<Group, 'memberIds'>) => group.memberIds;
+
+export const votedFor = (ballot: Ballot | null | undefined, optionId: string) =>
+  !ballot?.none && ballot?.votes?.[optionId] === true;
 
 export const datesInOrder = (dates: PlanDate[]) =>
   [...dates].sort((a, b) => a.startsAt - b.startsAt);
@@ -37,17 +44,17 @@ export const isAhead = ({ date }: Pairing, now: Instant) => date.startsAt > now;
 export const takesBallots = (plan: Plan, now: Instant) =>
   plan.state === 'voting' && now < plan.voteDeadline;
 
-/** Each option, with the current members for whom it works, in join order. */
+/** Each option, with the voters for whom it works, in join order. */
 export function tallyOptions(
   plan: Proposals,
   ballots: WithId<Ballot>[],
-  memberIds: string[],
+  everyVoterId: string[],
 ): Option[] {
-  const votesOf = new Map(ballots.map(({ id, votes }) => [id, votes]));
-  const counted = memberIds.map((uid) => votesOf.get(uid));
+  const ballotOf = new Map(ballots.map((ballot) => [ballot.id, ballot]));
+  const counted = everyVoterId.map((uid) => ballotOf.get(uid));
   return pairingsOf(plan).map((pairing) => {
-    const voterIds = memberIds.filter(
-      (_, index) => counted[index]?.[pairing.id] === true,
+    const voterIds = everyVoterId.filter((_, index) =>
+      votedFor(counted[index], pairing.id),
     );
     return { ...pairing, voterIds, votes: voterIds.length };
   });
