@@ -11,6 +11,8 @@ type DeviceCalendar = {
   add(
     event: CalendarEvent,
   ): Promise<'added' | 'moved' | 'present' | 'unavailable'>;
+  /** Moves the event if it is still there, and never asks or adds. False with no access. */
+  follow(event: CalendarEvent): Promise<boolean>;
 };
 
 async function defaultCalendar() {
@@ -23,41 +25,56 @@ async function defaultCalendar() {
   return writable.find((calendar) => calendar.isPrimary) ?? writable[0];
 }
 
+const factsOf = (event: CalendarEvent) => ({
+  title: event.title,
+  location: event.location,
+  notes: event.description,
+  startDate: new Date(event.startsAt),
+  endDate: new Date(event.endsAt),
+});
+
+async function updateEarlier(
+  calendar: Calendar.ExpoCalendar,
+  event: CalendarEvent,
+) {
+  // Found by its link, not by a saved id, which a reinstall or a second phone would not have.
+  const nearby = await calendar.listEvents(
+    new Date(event.startsAt - MOVED_WITHIN),
+    new Date(event.startsAt + MOVED_WITHIN),
+  );
+  const earlier = nearby.find(({ notes }) => notes?.includes(event.link));
+  if (!earlier) return null;
+  if (
+    new Date(earlier.startDate).getTime() === event.startsAt &&
+    earlier.title === event.title &&
+    earlier.location === event.location &&
+    earlier.notes === event.description
+  )
+    return 'present';
+  await earlier.update(factsOf(event));
+  return 'moved';
+}
+
 /** Null in a browser. */
 export const deviceCalendar: DeviceCalendar | null = {
-  async add({ title, location, link, startsAt, endsAt, reminderMinutes }) {
+  async add(event) {
     const { granted } = await Calendar.requestCalendarPermissions();
     const calendar = granted && (await defaultCalendar());
     if (!calendar) return 'unavailable';
-
-    const facts = {
-      title,
-      location,
-      startDate: new Date(startsAt),
-      endDate: new Date(endsAt),
-    };
-    // Found by its link, not by a saved id, which a reinstall or a second phone would not have.
-    const nearby = await calendar.listEvents(
-      new Date(startsAt - MOVED_WITHIN),
-      new Date(startsAt + MOVED_WITHIN),
-    );
-    const earlier = nearby.find(({ notes }) => notes?.includes(link));
-    if (!earlier) {
-      await calendar.createEvent({
-        ...facts,
-        notes: link,
-        timeZone: 'Asia/Manila',
-        alarms:
-          reminderMinutes > 0 ? [{ relativeOffset: -reminderMinutes }] : [],
-      });
-      return 'added';
-    }
-    if (
-      new Date(earlier.startDate).getTime() === startsAt &&
-      earlier.location === location
-    )
-      return 'present';
-    await earlier.update(facts);
-    return 'moved';
+    const outcome = await updateEarlier(calendar, event);
+    if (outcome) return outcome;
+    const { reminderMinutes } = event;
+    await calendar.createEvent({
+      ...factsOf(event),
+      timeZone: 'Asia/Manila',
+      alarms: reminderMinutes > 0 ? [{ relativeOffset: -reminderMinutes }] : [],
+    });
+    return 'added';
+  },
+  async follow(event) {
+    const { granted } = await Calendar.getCalendarPermissions();
+    const calendar = granted && (await defaultCalendar());
+    if (calendar) await updateEarlier(calendar, event);
+    return !!calendar;
   },
 };

@@ -6,8 +6,7 @@ import * as settling from './settling';
 
 export const planHandlers = {
   createPlan,
-  proposeRestaurant: proposePlace,
-  proposeByName: proposePlace,
+  proposePlace,
   proposeDate,
   removeProposal,
   ...answers,

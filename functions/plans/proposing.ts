@@ -44,12 +44,11 @@ export async function resolvePlace(
   };
 }
 
-export const proposePlace = (
-  { groupId, planId, ...choice }: PlanKey & CheckedPlace,
-  call: Call,
+export const proposePlace: Handler<'proposePlace'> = (
+  { place: choice, ...key },
+  call,
 ) =>
   call.once(async (tx) => {
-    const key = { groupId, planId };
     const { plan } = await planOfMember(tx, key, call.uid);
     const place = await resolvePlace(call.store, choice);
     tx.update(

@@ -8,7 +8,7 @@ import type { News } from './lifecycle';
 import { addressOf } from './place';
 import { keyOfPlan, type Decision, type Plan } from './plan';
 import { isSameDay } from './schedule';
-import { pairingsOf } from './voting';
+import { datesInOrder, pairingsOf } from './voting';
 
 type Topic = News | 'voteReminder' | 'rsvpReminder' | 'rsvpNudge' | 'booking';
 
@@ -32,6 +32,31 @@ export function describeMove({ moved, restaurant, startsAt }: Decision) {
   if (was.length > 0) return `Moved from ${was.join(', ')}.`;
   const address = addressOf(restaurant);
   return address ? `Now at ${address}.` : 'The way there has changed.';
+}
+
+const either = (names: string[]) => names.join(' or ');
+
+/** The plan for a group chat, where most will read it and never tap. */
+export function chatWordsOf(plan: Plan): string {
+  const { decision, restaurants, dates, note } = plan;
+  const lines = decision
+    ? [
+        whereAndWhen(decision),
+        addressOf(decision.restaurant),
+        note,
+        'Are you going?',
+      ]
+    : [
+        `${either(restaurants.map(({ name }) => name)) || 'Where do we eat'}?`,
+        either(
+          datesInOrder(dates).map(({ startsAt }) =>
+            formatDayAndClock(startsAt),
+          ),
+        ),
+        note,
+        `Vote by ${formatDayAndClock(plan.voteDeadline)}.`,
+      ];
+  return lines.filter(Boolean).join('\n');
 }
 
 const pickOrExtend = (plan: Plan) =>
@@ -67,7 +92,7 @@ const WORDS: Record<Topic, Words> = {
     title: `New plan: ${plan.title}`,
     body:
       pairingsOf(plan).length > 0
-        ? `${plan.restaurants.map(({ name }) => name).join(' or ')}? Say what works for you.${noteOf(plan)} ${closes(plan)}`
+        ? `${either(plan.restaurants.map(({ name }) => name))}? Say what works for you.${noteOf(plan)} ${closes(plan)}`
         : `Add places and dates, and say what works for you.${noteOf(plan)} ${closes(plan)}`,
     staleAt: plan.voteDeadline,
   }),

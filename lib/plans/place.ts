@@ -5,6 +5,14 @@ import { keyOf } from '../stored';
 
 const point = { lat: z.number(), lng: z.number() };
 
+/** What was typed beside the name of one of the group's own places. */
+const ownFactsSchema = z.object({
+  address: z.string().optional(),
+  link: z.string().optional(),
+  landmark: z.object({ name: z.string(), ...point }).optional(),
+  home: z.boolean().optional(),
+});
+
 /** Carries the facts that a vote and an outing need, so that they are there offline. */
 export const planPlaceSchema = z.object({
   name: z.string(),
@@ -22,22 +30,23 @@ export const planPlaceSchema = z.object({
       hours: z.string().nullish(),
     })
     .nullable(),
-  /** What was typed beside the name of one of the group's own places. */
-  own: z
-    .object({
-      address: z.string().optional(),
-      link: z.string().optional(),
-      landmark: z.object({ name: z.string(), ...point }).optional(),
-      home: z.boolean().optional(),
-    })
-    .optional(),
+  own: ownFactsSchema.optional(),
 });
 export type PlanPlace = z.infer<typeof planPlaceSchema>;
 
+const ownPlaceSchema = ownFactsSchema.extend({ name: z.string() });
+export type OwnPlace = z.infer<typeof ownPlaceSchema>;
+
 /** A place as a phone asks for it. The server looks up the facts of a listed one. */
-export type PlaceChoice = { name: string } & (
-  { restaurantId: string; landmarkId?: string } | NonNullable<PlanPlace['own']>
-);
+export const placeChoiceSchema = z.union([
+  z.object({
+    name: z.string(),
+    restaurantId: z.string(),
+    landmarkId: z.string().optional(),
+  }),
+  ownPlaceSchema,
+]);
+export type PlaceChoice = z.infer<typeof placeChoiceSchema>;
 
 export const choiceOf = ({ name, listing, own }: PlanPlace): PlaceChoice =>
   listing
@@ -99,10 +108,11 @@ const MAP_LINK =
 // As a maps app copies a dropped pin.
 const PIN = /^\(?(-?[1-8]?\d\.\d{3,}), ?(-?\d{1,3}\.\d{3,})\)?$/;
 
-type Way =
+export type Way =
   | { by: 'pin'; lat: number; lng: number }
   | { by: 'link'; url: string; host: string }
-  | { by: 'search'; words: string };
+  | { by: 'address'; address: string }
+  | { by: 'name' };
 
 /** The most exact way there that was given. Null for a home that nobody has located. */
 export function wayTo(place: PlanPlace): Way | null {
@@ -115,7 +125,7 @@ export function wayTo(place: PlanPlace): Way | null {
   // Beside a mall, an address is a floor or a wing, which no map would find.
   if (own.landmark)
     return { by: 'pin', lat: own.landmark.lat, lng: own.landmark.lng };
-  if (own.address) return { by: 'search', words: own.address };
+  if (own.address) return { by: 'address', address: own.address };
   if (link) return { by: 'link', ...link };
-  return own.home ? null : { by: 'search', words: `${name}, Metro Manila` };
+  return own.home ? null : { by: 'name' };
 }

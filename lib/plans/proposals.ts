@@ -2,7 +2,7 @@ import { LIMITS } from '../limits';
 import { refuse } from '../refusal';
 import { formatDayAndClock, type Instant } from '../time';
 import { stateAfter } from './moves';
-import { isDuplicate } from './place';
+import { isDuplicate, type PlanPlace } from './place';
 import type { Plan, PlanDate, PlanRestaurant, Proposal } from './plan';
 import { automaticDeadline, checkAhead, toTheMinute } from './schedule';
 import { lineOf, takesBallots, type Option, type Proposals } from './voting';
@@ -30,6 +30,23 @@ function checkMayPropose(plan: Plan, uid: string, now: Instant) {
 function checkRoom(plan: Plan, kind: keyof Proposals) {
   const full = whyFull(plan, kind);
   if (full) refuse('resource-exhausted', full);
+}
+
+const MOST_PAST_PLACES = 12;
+
+/** Where a group has gone, latest first, then where it has thought of going. */
+export function pastPlacesIn(plans: Plan[]): PlanPlace[] {
+  const latest = [...plans].sort((a, b) => b.createdAt - a.createdAt);
+  const distinct: PlanPlace[] = [];
+  for (const place of [
+    ...latest.flatMap(({ decision }) => decision?.restaurant ?? []),
+    ...latest.flatMap(({ restaurants }) => restaurants),
+  ]) {
+    if (distinct.length === MOST_PAST_PLACES) break;
+    if (!distinct.some((each) => isDuplicate(each, place)))
+      distinct.push(place);
+  }
+  return distinct;
 }
 
 export function addRestaurant(plan: Plan, added: PlanRestaurant) {

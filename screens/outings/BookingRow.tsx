@@ -5,8 +5,7 @@ import { liveBookingOf } from '@/lib/outings/booking';
 import type { Turnout } from '@/lib/outings/outing';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
-import { BookingStatus } from './BookingStatus';
-import { ShortOfSeats } from './ShortOfSeats';
+import { BookingStatus, ShortOfSeats } from './BookingStatus';
 
 type Props = { plan: WithId<Plan>; turnout: Turnout };
 

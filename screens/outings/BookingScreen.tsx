@@ -9,10 +9,12 @@ import { liveBookingOf } from '@/lib/outings/booking';
 import { isUpcoming, turnoutOf } from '@/lib/outings/outing';
 import { rsvpsOf } from '@/lib/outings/refs';
 import { restaurantDoc } from '@/lib/places/refs';
+import { takesBookings } from '@/lib/plans/place';
 import { planDoc } from '@/lib/plans/refs';
+import { voterIdsOf } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
 import type { ScreenProps } from '../routes';
-import { BookingDetails } from './BookingDetails';
+import { BookingDetails } from './BookingStatus';
 import { ContactRow } from './ContactRow';
 import { ManageBooking } from './ManageBooking';
 import { NewBooking } from './NewBooking';
@@ -36,16 +38,18 @@ export function BookingScreen({
       </Screen>
     );
   const { group, plan, rsvps } = loaded.data;
-  if (!isUpcoming(plan))
+  if (!isUpcoming(plan) || !takesBookings(plan.decision.restaurant))
     return (
       <Screen title="Booking" subtitle={plan.title}>
         <StatePanel
           icon="table-restaurant"
           title="Nothing to book"
           message={
-            plan.open
-              ? 'A table can be booked once the plan is decided.'
-              : 'This outing is over or was cancelled.'
+            !plan.open
+              ? 'This outing is over or was cancelled.'
+              : plan.decision
+                ? 'This meal is at someone’s home.'
+                : 'A table can be booked once the plan is decided.'
           }
         />
       </Screen>
@@ -53,7 +57,7 @@ export function BookingScreen({
 
   const { restaurant, startsAt } = plan.decision;
   const subtitle = `${formatWhen(startsAt)} · ${restaurant.name}`;
-  const turnout = turnoutOf(plan, rsvps, group.memberIds);
+  const turnout = turnoutOf(plan, rsvps, voterIdsOf(group));
   const place = { name: restaurant.name, phone: listed.data?.phone ?? null };
   const organizes = plan.organizerId === uid;
 

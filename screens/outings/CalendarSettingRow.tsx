@@ -6,7 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { REMINDERS } from '@/lib/outings/calendar';
 import { deviceCalendar } from '@/services/calendar';
-import { useCalendarDefault } from './useCalendarDefault';
+import { useCalendarDefault } from './useCalendar';
 
 const DESTINATIONS = [
   { value: 'calendar', label: 'My calendar' },

@@ -1,5 +1,7 @@
 import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/List';
 import { Pill } from '@/components/Pill';
 import { useCommand } from '@/hooks/useCommand';
@@ -8,11 +10,18 @@ import type { PlanKey } from '@/lib/plans/plan';
 import { colors } from '@/theme';
 import { toastUndo } from '@/utils/toasts';
 
-type Props = { planKey: PlanKey; guest: NamedGuest; removable: boolean };
+type Props = {
+  planKey: PlanKey;
+  guest: NamedGuest;
+  /** False once the plan has moved to another day, until the organizer has asked them. */
+  isGoing: boolean;
+  editable: boolean;
+};
 
-export function NamedGuestRow({ planKey, guest, removable }: Props) {
+export function NamedGuestRow({ planKey, guest, isGoing, editable }: Props) {
   const removal = useCommand('removeNamedGuest');
   const addition = useCommand('addNamedGuest');
+  const confirmation = useCommand('confirmNamedGuest');
   const { id: guestId, name } = guest;
 
   async function remove() {
@@ -24,18 +33,34 @@ export function NamedGuestRow({ planKey, guest, removable }: Props) {
     <ListRow
       leading={<Avatar person={guest} size={32} />}
       title={name}
-      hint="Going as a guest"
+      hint={isGoing ? 'Going as a guest' : 'A guest, to be asked again'}
       trailing={
-        removable ? (
-          <IconButton
-            icon="close"
-            label={`Remove ${name}`}
-            color={colors.muted}
-            disabled={removal.busy}
-            onPress={remove}
-          />
+        editable ? (
+          <Row gap="none">
+            {!isGoing && (
+              <Button
+                small
+                kind="tinted"
+                tone="mint"
+                label="Still going"
+                aria-label={`${name} is still going`}
+                busy={confirmation.busy}
+                onPress={() => confirmation.run({ ...planKey, guestId })}
+              />
+            )}
+            <IconButton
+              icon="close"
+              label={`Remove ${name}`}
+              color={colors.muted}
+              disabled={removal.busy}
+              onPress={remove}
+            />
+          </Row>
         ) : (
-          <Pill label="Yes" tone="mint" />
+          <Pill
+            label={isGoing ? 'Yes' : 'No answer'}
+            tone={isGoing ? 'mint' : 'neutral'}
+          />
         )
       }
     />

@@ -4,12 +4,13 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { wayTo } from '@/lib/plans/place';
 import type { Decision, Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
-import { lookUpPlace, openDirections } from '@/services/maps';
+import { showTheWay } from '@/services/directions';
 import { colors, radius, space } from '@/theme';
 import { toastError } from '@/utils/toasts';
-import { useAddToCalendar } from './useAddToCalendar';
+import { useAddToCalendar } from './useCalendar';
 
 type TileProps = { icon: IconName; label: string; onPress(): unknown };
 
@@ -28,20 +29,20 @@ type Props = { plan: WithId<Plan>; decision: Decision; started: boolean };
 
 export function OutingActions({ plan, decision, started }: Props) {
   const { navigate } = useNavigation();
-  const addToCalendar = useAddToCalendar(plan, decision);
+  const addToCalendar = useAddToCalendar(plan);
   const { name, listing } = decision.restaurant;
-  const showTheWay = () =>
-    listing ? openDirections({ name, ...listing }) : lookUpPlace(name);
+  const way = plan.open && wayTo(decision.restaurant);
+  if (started && !way && !listing) return null;
   return (
     <Row wrap>
-      <Tile
-        icon="directions"
-        label="Directions"
-        onPress={() => showTheWay().catch(toastError)}
-      />
-      {!started && (
-        <Tile icon="event" label="Add to calendar" onPress={addToCalendar} />
+      {way && (
+        <Tile
+          icon="directions"
+          label="Directions"
+          onPress={() => showTheWay(name, way).catch(toastError)}
+        />
       )}
+      {!started && <Tile icon="event" {...addToCalendar} />}
       {listing && (
         <Tile
           icon="storefront"

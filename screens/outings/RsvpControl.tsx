@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
+import { FailedChanges } from '@/components/FailedChanges';
 import { Column, Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
+import { useSession } from '@/hooks/useSession';
 import type { Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
@@ -20,7 +22,9 @@ const HEADLINES = {
 };
 
 export function RsvpControl({ plan }: { plan: WithId<Plan> }) {
-  const { status, guests, unsent, answer } = useMyRsvp(plan);
+  const { status, guests, unsent, failures, isCarriedOver, answer } =
+    useMyRsvp(plan);
+  const organizes = useSession().uid === plan.organizerId;
   const [editing, setEditing] = useState(false);
   return (
     <Column gap="none">
@@ -34,7 +38,7 @@ export function RsvpControl({ plan }: { plan: WithId<Plan> }) {
             kind="link"
             label={guests > 0 ? `+${countOf(guests, 'guest')}` : 'Add guests'}
             onPress={() => setEditing(true)}
-            style={styles.guests}
+            style={styles.link}
           />
         )}
       </Row>
@@ -44,6 +48,25 @@ export function RsvpControl({ plan }: { plan: WithId<Plan> }) {
         value={status}
         onChange={(chosen) => answer(chosen)}
       />
+      {isCarriedOver && status !== 'no' && !organizes && (
+        <Row gap="xs">
+          <Text variant="secondary" color="amber" grow>
+            The plan has changed.
+          </Text>
+          <Button
+            kind="link"
+            tone="red"
+            label="I can’t make it"
+            onPress={() => answer('no')}
+            style={styles.link}
+          />
+        </Row>
+      )}
+      {failures.length > 0 && (
+        <Column style={styles.failures}>
+          <FailedChanges failures={failures} />
+        </Column>
+      )}
       {editing && (
         <RsvpSheet
           current={{ status: status ?? 'yes', guests }}
@@ -57,5 +80,6 @@ export function RsvpControl({ plan }: { plan: WithId<Plan> }) {
 
 const styles = StyleSheet.create({
   top: { minHeight: size.target },
-  guests: { paddingHorizontal: space.xs },
+  failures: { marginTop: space.sm },
+  link: { paddingHorizontal: space.xs },
 });

@@ -8,7 +8,7 @@ import { Pill } from '@/components/Pill';
 import { Section } from '@/components/Section';
 import { useSession } from '@/hooks/useSession';
 import { memberName, type Group } from '@/lib/groups/group';
-import { isUpcoming, type Turnout } from '@/lib/outings/outing';
+import { guestsGoing, isUpcoming, type Turnout } from '@/lib/outings/outing';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
@@ -78,7 +78,8 @@ export function RsvpList({ group, plan, turnout, started }: Props) {
             key={guest.id}
             planKey={planKey}
             guest={guest}
-            removable={mayEdit}
+            isGoing={guestsGoing(plan).includes(guest)}
+            editable={mayEdit}
           />
         ))}
         {shown.length < rows.length && (

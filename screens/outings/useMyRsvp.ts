@@ -11,7 +11,7 @@ export function useMyRsvp(plan: WithId<Plan>) {
   const { uid } = useSession();
   const ref = rsvpDoc(keyOfPlan(plan), uid);
   const stored = useLive(ref).data;
-  const { write, pending } = useQueuedWrite(
+  const { write, pending, failures } = useQueuedWrite(
     ref,
     'The plan changed before your RSVP arrived, so it was not saved.',
   );
@@ -22,6 +22,9 @@ export function useMyRsvp(plan: WithId<Plan>) {
   return {
     status: rsvp?.status,
     guests,
+    failures,
+    /** My answer stands from before the time or place last changed. */
+    isCarriedOver: (rsvp?.at ?? Infinity) < (plan.decision?.moved?.at ?? 0),
     unsent: useIsSlow(pending !== null),
     answer(status: RsvpStatus, guestCount = guests) {
       if (plan.decision) write(rsvpTo(plan.decision, status, guestCount));

@@ -5,8 +5,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { keyOfPlan } from '@/lib/plans/plan';
-import { defaultDeadline } from '@/lib/plans/schedule';
-import type { Instant } from '@/lib/time';
+import type { DeadlineChoice as Choice } from '@/lib/plans/schedule';
 import { DeadlineChoice } from './DeadlineChoice';
 import type { PlanView } from './useVotes';
 
@@ -14,13 +13,11 @@ const WORDS = {
   setDeadline: {
     title: 'Change deadline',
     note: 'Everyone is told the new time.',
-    label: 'Extend by',
     action: 'Save deadline',
   },
   reopenVoting: {
     title: 'Reopen voting',
     note: 'The result is withdrawn and every vote is kept. If another option wins, everyone is asked to RSVP again.',
-    label: 'Keep voting open for',
     action: 'Reopen voting',
   },
 };
@@ -32,22 +29,13 @@ export function DeadlineSheet({
   command = 'setDeadline',
   onClose,
 }: Props) {
-  const { title, note, label, action } = WORDS[command];
+  const { title, note, action } = WORDS[command];
   const { run, busy, problem } = useCommand(command, { inline: true });
-  const from =
-    command === 'setDeadline' ? Math.max(now, plan.voteDeadline) : now;
-  const [voteDeadline, setVoteDeadline] = useState<Instant | null>(
-    defaultDeadline(from),
-  );
+  const [choice, setChoice] = useState<Choice | null>({});
 
   async function save() {
-    if (voteDeadline === null) return;
-    const { ok } = await run({
-      ...keyOfPlan(plan),
-      revision: plan.revision,
-      voteDeadline,
-    });
-    if (ok) onClose();
+    const { revision } = plan;
+    if ((await run({ ...keyOfPlan(plan), revision, ...choice })).ok) onClose();
   }
 
   return (
@@ -55,20 +43,15 @@ export function DeadlineSheet({
       title={title}
       onClose={onClose}
       footer={
-        <Button
-          label={action}
-          busy={busy}
-          disabled={voteDeadline === null}
-          onPress={save}
-        />
+        <Button label={action} busy={busy} disabled={!choice} onPress={save} />
       }
     >
       <Text color="muted">{note}</Text>
       <DeadlineChoice
-        label={label}
-        from={from}
-        value={voteDeadline}
-        onChange={setVoteDeadline}
+        dates={plan.dates.map(({ startsAt }) => startsAt)}
+        now={now}
+        value={choice}
+        onChange={setChoice}
       />
       {!!problem && <Banner tone="red" message={problem} />}
     </Sheet>

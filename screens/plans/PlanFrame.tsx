@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { ShareLinkButton } from '../groups/ShareLinkButton';
 import { PlanMenu } from './PlanMenu';
 import { stageOf } from './stage';
+import { tellTheChat } from './TellTheChat';
 import type { PlanView } from './useVotes';
 
 type Props = {
@@ -21,10 +22,10 @@ export function PlanFrame({ view, ...screen }: Props) {
       actions={
         <>
           {plan.open && (
-            <ShareLinkButton
-              groupId={group.id}
-              planId={plan.id}
-              title={plan.title}
+            <IconButton
+              icon="share"
+              label="Share link"
+              onPress={() => tellTheChat(view)}
             />
           )}
           <PlanMenu {...view} />

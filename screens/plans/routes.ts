@@ -1,10 +1,11 @@
 import type { PlanKey } from '@/lib/plans/plan';
-import { NewPlanScreen } from './NewPlanScreen';
+import { NewPlanScreen } from './create/NewPlanScreen';
 import { PlanScreen } from './PlanScreen';
 
 export type PlanRoutes = {
   NewPlan: { groupId: string; restaurantId?: string; againFromPlanId?: string };
-  Plan: PlanKey;
+  /** `created` when New plan has just made it. */
+  Plan: PlanKey & { created?: boolean };
 };
 
 export const planScreens = {

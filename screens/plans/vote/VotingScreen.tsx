@@ -3,17 +3,22 @@ import { Column } from '@/components/Layout';
 import { Segmented } from '@/components/Segmented';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { pairingsOf, takesBallots } from '@/lib/plans/voting';
+import { useCommand } from '@/hooks/useCommand';
+import { choiceOf, type PlaceChoice } from '@/lib/plans/place';
+import { keyOfPlan } from '@/lib/plans/plan';
+import { pairingsOf, takesBallots, type Proposals } from '@/lib/plans/voting';
 import { deviceIsOnManilaTime } from '@/lib/time';
+import { PlaceSheet } from '../place/PlaceSheet';
+import { PlanFrame } from '../PlanFrame';
+import { PlanNote } from '../PlanNote';
+import type { PlanView } from '../useVotes';
 import { AddDateSheet } from './AddDateSheet';
 import { DeadlineNote } from './DeadlineNote';
+import { needsGrid, Options } from './Options';
 import { OptionSheet } from './OptionSheet';
-import { PlanFrame } from './PlanFrame';
 import { ProposalLists } from './ProposalLists';
 import { ProposeButtons } from './ProposeButtons';
-import type { PlanView } from './useVotes';
 import { VotingFooter } from './VotingFooter';
-import { VotingGrid } from './VotingGrid';
 import { WhoVoted } from './WhoVoted';
 
 const TABS = [
@@ -22,14 +27,35 @@ const TABS = [
 ] as const;
 
 type Tab = (typeof TABS)[number]['value'];
-type OpenSheet = 'addDate' | 'proposals' | { optionId: string } | undefined;
+type OpenSheet =
+  keyof Proposals | 'proposals' | { optionId: string } | undefined;
+
+function AddPlaceSheet({
+  plan,
+  onClose,
+}: Pick<PlanView, 'plan'> & { onClose(): void }) {
+  const { run, busy, problem } = useCommand('proposePlace', { inline: true });
+  async function propose(place: PlaceChoice) {
+    if ((await run({ ...keyOfPlan(plan), place })).ok) onClose();
+  }
+  return (
+    <PlaceSheet
+      title="Add a place"
+      groupId={plan.groupId}
+      chosen={plan.restaurants.map(choiceOf)}
+      busy={busy}
+      problem={problem}
+      onChoose={propose}
+      onClose={onClose}
+    />
+  );
+}
 
 export function VotingScreen(view: PlanView) {
   const { plan, now } = view;
   const [tab, setTab] = useState<Tab>('options');
   const [sheet, setSheet] = useState<OpenSheet>();
   const closeSheet = () => setSheet(undefined);
-  const addDate = () => setSheet('addDate');
   const inspect = useCallback((optionId: string) => setSheet({ optionId }), []);
 
   const showing = pairingsOf(plan).length > 0 ? tab : 'setUp';
@@ -46,25 +72,31 @@ export function VotingScreen(view: PlanView) {
       >
         {showing === 'setUp' && (
           <>
-            <Text color="muted">
-              Voting starts once there is a restaurant and a date. Anyone in the
-              group can add them.
-            </Text>
+            <PlanNote {...view} />
+            {takesBallots(plan, now) && (
+              <Text color="muted">
+                Voting starts once there is a place and a date. Anyone in the
+                group can add them.
+              </Text>
+            )}
             <DeadlineNote {...view} />
-            <ProposalLists view={view} onAddDate={addDate} />
+            <ProposalLists view={view} onAdd={setSheet} />
           </>
         )}
         {showing === 'options' && (
-          <VotingGrid
+          <Options
             view={view}
             onInspect={inspect}
             above={
               <Column gap="sm">
                 {tabs}
+                <PlanNote {...view} />
                 <DeadlineNote {...view} />
                 {takesBallots(plan, now) && (
                   <Text variant="secondary" color="muted" centered>
-                    Tap all that work, or a whole date or place.
+                    {needsGrid(plan)
+                      ? 'Tap all that work, or a whole date or place.'
+                      : 'Tap all that work for you.'}
                     {!deviceIsOnManilaTime() && ' Times are Manila time.'}
                   </Text>
                 )}
@@ -73,7 +105,7 @@ export function VotingScreen(view: PlanView) {
             below={
               <ProposeButtons
                 view={view}
-                onAddDate={addDate}
+                onAdd={setSheet}
                 onEdit={() => setSheet('proposals')}
               />
             }
@@ -86,7 +118,10 @@ export function VotingScreen(view: PlanView) {
           </>
         )}
       </PlanFrame>
-      {sheet === 'addDate' && <AddDateSheet view={view} onClose={closeSheet} />}
+      {sheet === 'restaurants' && (
+        <AddPlaceSheet plan={plan} onClose={closeSheet} />
+      )}
+      {sheet === 'dates' && <AddDateSheet view={view} onClose={closeSheet} />}
       {sheet === 'proposals' && (
         <Sheet title="Proposals" onClose={closeSheet}>
           <ProposalLists view={view} />

@@ -13,21 +13,21 @@ import { datesInOrder, lineOf } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
 import { colors } from '@/theme';
 import { toastProblem } from '@/utils/toasts';
-import { AddDateButton, AddRestaurantButton } from './ProposeButtons';
-import { useVotes, type PlanView } from './useVotes';
+import { AddButton, type OnAdd } from './ProposeButtons';
+import { useVotes, type PlanView } from '../useVotes';
 
 type Props = {
   view: PlanView;
   /** Given, each list ends with the ways to add to it. */
-  onAddDate?(): void;
+  onAdd?: OnAdd;
 };
 
-export function ProposalLists({ view, onAddDate }: Props) {
+export function ProposalLists({ view, onAdd }: Props) {
   const { group, plan, now } = view;
   const { uid } = useSession();
   const { options } = useVotes(view);
   const removal = useCommand('removeProposal');
-  const adding = onAddDate && mayPropose(plan, uid, now);
+  const adding = onAdd && mayPropose(plan, uid, now);
 
   async function remove(proposalId: string, title: string) {
     const sure =
@@ -75,7 +75,7 @@ export function ProposalLists({ view, onAddDate }: Props) {
         )}
         {adding && (
           <Row>
-            <AddRestaurantButton plan={plan} />
+            <AddButton plan={plan} kind="restaurants" onAdd={onAdd} />
           </Row>
         )}
       </Section>
@@ -89,7 +89,7 @@ export function ProposalLists({ view, onAddDate }: Props) {
         )}
         {adding && (
           <Row>
-            <AddDateButton plan={plan} onPress={onAddDate} />
+            <AddButton plan={plan} kind="dates" onAdd={onAdd} />
           </Row>
         )}
       </Section>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -6,46 +5,37 @@ import { useSession } from '@/hooks/useSession';
 import { memberName } from '@/lib/groups/group';
 import { keyOfPlan } from '@/lib/plans/plan';
 import { mayPropose, whyFull } from '@/lib/plans/proposals';
-import { takesBallots } from '@/lib/plans/voting';
+import { takesBallots, type Proposals } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
 import { toastProblem } from '@/utils/toasts';
-import type { PlanView } from './useVotes';
+import type { PlanView } from '../useVotes';
 
-const LOOK = { small: true, grow: true, kind: 'tinted', icon: 'add' } as const;
+export type OnAdd = (kind: keyof Proposals) => void;
 
-const unlessFull = (full: string | null, add: () => void) =>
-  full ? () => toastProblem(full) : add;
+type AddProps = Pick<PlanView, 'plan'> & {
+  kind: keyof Proposals;
+  onAdd: OnAdd;
+};
 
-export function AddRestaurantButton({ plan }: Pick<PlanView, 'plan'>) {
-  const { navigate } = useNavigation();
-  const search = () => navigate('PickPlace', keyOfPlan(plan));
+export function AddButton({ plan, kind, onAdd }: AddProps) {
+  const full = whyFull(plan, kind);
   return (
     <Button
-      {...LOOK}
-      label="Add restaurant"
-      onPress={unlessFull(whyFull(plan, 'restaurants'), search)}
+      small
+      grow
+      kind="tinted"
+      icon="add"
+      label={kind === 'dates' ? 'Add date' : 'Add place'}
+      onPress={() => (full ? toastProblem(full) : onAdd(kind))}
     />
   );
 }
 
-export function AddDateButton({
-  plan,
-  onPress,
-}: Pick<PlanView, 'plan'> & { onPress(): void }) {
-  return (
-    <Button
-      {...LOOK}
-      label="Add date"
-      onPress={unlessFull(whyFull(plan, 'dates'), onPress)}
-    />
-  );
-}
-
-type Props = { view: PlanView; onAddDate(): void; onEdit(): void };
+type Props = { view: PlanView; onAdd: OnAdd; onEdit(): void };
 
 export function ProposeButtons({
   view: { group, plan, now },
-  onAddDate,
+  onAdd,
   onEdit,
 }: Props) {
   const { uid } = useSession();
@@ -56,8 +46,8 @@ export function ProposeButtons({
       {mayPropose(plan, uid, now) && (
         <>
           <Row>
-            <AddRestaurantButton plan={plan} />
-            <AddDateButton plan={plan} onPress={onAddDate} />
+            <AddButton plan={plan} kind="restaurants" onAdd={onAdd} />
+            <AddButton plan={plan} kind="dates" onAdd={onAdd} />
           </Row>
           <Button kind="link" label="Remove a proposal" onPress={onEdit} />
         </>

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { AvatarStack } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -9,8 +8,8 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Unloaded } from '@/components/Unloaded';
-import { memberName, type Group } from '@/lib/groups/group';
-import { membersByAnswer } from '@/lib/plans/ballot';
+import { useSession } from '@/hooks/useSession';
+import type { Group } from '@/lib/groups/group';
 import { keyOfPlan } from '@/lib/plans/plan';
 import {
   isAhead,
@@ -19,23 +18,19 @@ import {
   takesBallots,
 } from '@/lib/plans/voting';
 import { space } from '@/theme';
-import { RemindButton } from '../notices/RemindButton';
-import { People } from './People';
-import { TallyBar } from './TallyBar';
-import { useVotes, type PlanView } from './useVotes';
-
-const NAMED = 3;
+import { RemindButton } from '../../notices/RemindButton';
+import { Faces, facesOf, nameSome, People } from '../People';
+import { TallyBar } from '../TallyBar';
+import { useVotes, type PlanView } from '../useVotes';
 
 function Voters({ group, ids }: { group: Group; ids: string[] }) {
-  const people = ids
-    .slice(0, NAMED)
-    .map((id) => ({ id, name: memberName(group, id) }));
+  const { uid } = useSession();
+  const faces = facesOf(group, ids, uid, 5);
   return (
     <Row>
-      <AvatarStack people={people} size={22} />
+      <Faces people={faces} size={22} />
       <Text variant="secondary" color="muted" grow numberOfLines={2}>
-        {people.map(({ name }) => name).join(', ')}
-        {ids.length > NAMED && ` and ${ids.length - NAMED} more`}
+        {nameSome(faces, ids.length, uid)}
       </Text>
       <Icon name="chevron-right" />
     </Row>
@@ -50,14 +45,10 @@ export function WhoVoted({
   onInspect(optionId: string): void;
 }) {
   const { group, plan, now } = view;
-  const { ballots, options, leader } = useVotes(view);
+  const { ballots, answers, options, leader } = useVotes(view);
   if (ballots.status !== 'ready')
     return <Unloaded state={ballots} what="the votes" />;
-  const { waiting, none } = membersByAnswer(
-    plan,
-    ballots.data,
-    group.memberIds,
-  );
+  const { waiting, none } = answers;
   const supported = rankOptions(options, now).filter(({ votes }) => votes > 0);
 
   return (

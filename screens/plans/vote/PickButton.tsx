@@ -2,10 +2,10 @@ import { Button } from '@/components/Button';
 import { askFirst } from '@/components/Dialogs';
 import { useCommand } from '@/hooks/useCommand';
 import { keyOfPlan } from '@/lib/plans/plan';
-import type { Option } from '@/lib/plans/voting';
+import { voterIdsOf, type Option } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
 import { haptics } from '@/utils/haptics';
-import type { PlanView } from './useVotes';
+import type { PlanView } from '../useVotes';
 
 type Props = { view: PlanView; option: Option; small?: boolean };
 
@@ -17,7 +17,7 @@ export function PickButton({ view: { group, plan }, option, small }: Props) {
   async function pick() {
     const sure = await askFirst({
       title: `Pick ${name}?`,
-      message: `${when} works for ${option.votes} of ${group.memberIds.length}. Voting ends, and everyone is asked to RSVP.`,
+      message: `${when} works for ${option.votes} of ${voterIdsOf(group).length}. Voting ends, and everyone is asked to RSVP.`,
       yes: 'Pick it',
     });
     if (!sure) return;

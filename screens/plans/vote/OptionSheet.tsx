@@ -3,12 +3,11 @@ import { Pill } from '@/components/Pill';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useSession } from '@/hooks/useSession';
-import { membersByAnswer } from '@/lib/plans/ballot';
 import { isAhead } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
-import { People } from './People';
+import { People } from '../People';
 import { PickButton } from './PickButton';
-import { useVotes, type PlanView } from './useVotes';
+import { useVotes, type PlanView } from '../useVotes';
 
 type Props = { view: PlanView; optionId: string; onClose(): void };
 
@@ -16,14 +15,10 @@ type Props = { view: PlanView; optionId: string; onClose(): void };
 export function OptionSheet({ view, optionId, onClose }: Props) {
   const { group, plan, now } = view;
   const { uid } = useSession();
-  const { ballots, options, leader } = useVotes(view);
+  const { answers, options, leader } = useVotes(view);
   const option = options.find(({ id }) => id === optionId);
   if (!option) return null;
-  const { voted, none, waiting } = membersByAnswer(
-    plan,
-    ballots.data ?? [],
-    group.memberIds,
-  );
+  const { voted, none, waiting } = answers;
   const against = [...voted, ...none].filter(
     (id) => !option.voterIds.includes(id),
   );

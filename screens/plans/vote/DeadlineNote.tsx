@@ -6,11 +6,11 @@ import { useSession } from '@/hooks/useSession';
 import { memberName } from '@/lib/groups/group';
 import { keyOfPlan } from '@/lib/plans/plan';
 import { findDeadlineClash } from '@/lib/plans/schedule';
-import { takesBallots } from '@/lib/plans/voting';
+import { pairingsOf, takesBallots } from '@/lib/plans/voting';
 import { formatDayAndClock, formatWhen } from '@/lib/time';
 import { toastDone } from '@/utils/toasts';
-import { DeadlineSheet } from './DeadlineSheet';
-import type { PlanView } from './useVotes';
+import { DeadlineSheet } from '../DeadlineSheet';
+import type { PlanView } from '../useVotes';
 
 function ClashNote({
   plan,
@@ -55,15 +55,18 @@ export function DeadlineNote(view: PlanView) {
   if (takesBallots(plan, now) && !extending)
     return <ClashNote {...view} organizing={organizing} />;
 
-  const next = organizing
-    ? 'Pick an option, or give people more time.'
-    : `${memberName(group, plan.organizerId)} will pick an option or extend the deadline.`;
+  const isEmpty = pairingsOf(plan).length === 0;
+  const next = !organizing
+    ? `${memberName(group, plan.organizerId)} will pick an option or extend the deadline.`
+    : isEmpty
+      ? 'Add a place and a date to pick from, or give people more time.'
+      : 'Pick an option, or give people more time.';
   return (
     <>
-      {plan.awaitingPick ? (
+      {plan.awaitingPick || isEmpty ? (
         <Banner
           tone="amber"
-          message={`Voting closed with no winner. ${next}`}
+          message={`Voting closed with ${isEmpty ? 'nothing to vote on' : 'no winner'}. ${next}`}
         />
       ) : (
         <Banner

@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { PlanDate, PlanRestaurant } from '@/lib/plans/plan';
 import { formatClock, formatDayAndClock, formatManila } from '@/lib/time';
-import { lookUpPlace } from '@/services/maps';
 import { colors, opacity, radius, space, tones } from '@/theme';
-import { toastError } from '@/utils/toasts';
-import { Tick, type Ticked } from './Tick';
+import { PlaceFacts } from '../place/PlaceFacts';
+import { AboutPlace } from './AboutPlace';
+import { NewMark, type Ticked } from './OptionControl';
 
 type Line = {
   ticked: Ticked;
@@ -21,16 +19,6 @@ type Line = {
 
 // Five columns leave no room for more.
 const NARROW = { centered: true, maxFontSizeMultiplier: 1.3 };
-
-function NewMark() {
-  return (
-    <View style={styles.newMark}>
-      <Text variant="caption" color="onAccent" {...NARROW}>
-        New
-      </Text>
-    </View>
-  );
-}
 
 export const DateHeading = memo(function DateHeading({
   date: { id, startsAt },
@@ -81,44 +69,40 @@ export const DateHeading = memo(function DateHeading({
 });
 
 export const RestaurantHeading = memo(function RestaurantHeading({
-  restaurant: { id, name, listing },
+  restaurant,
   ticked,
   isNew,
   disabled,
   onToggle,
 }: Line & { restaurant: PlanRestaurant }) {
-  const { navigate } = useNavigation();
   return (
-    <Row gap="none">
+    <Row gap="md" style={styles.place}>
+      <AboutPlace place={restaurant} size={44} />
       <Touchable
         role="checkbox"
         aria-checked={ticked}
-        aria-label={`Any date at ${name}${isNew ? ', new' : ''}`}
+        aria-label={`Any date at ${restaurant.name}${isNew ? ', new' : ''}`}
         disabled={disabled}
-        onPress={() => onToggle(id)}
+        onPress={() => onToggle(restaurant.id)}
         style={styles.restaurant}
       >
-        {!disabled && <Tick ticked={ticked} size={22} />}
         <Column gap="none" grow>
-          <Text variant="strong">{name}</Text>
-          {listing && (
-            <Text variant="caption" color="muted">
-              {listing.area}
-            </Text>
-          )}
+          <Text variant="strong" numberOfLines={2}>
+            {restaurant.name}
+          </Text>
+          <PlaceFacts place={restaurant} />
         </Column>
         {isNew && <NewMark />}
+        {!disabled && (
+          <Text
+            variant="caption"
+            color={ticked === true ? 'orange' : 'sky'}
+            {...NARROW}
+          >
+            {ticked === true ? 'Clear' : 'Any date'}
+          </Text>
+        )}
       </Touchable>
-      <IconButton
-        icon={listing ? 'info-outline' : 'search'}
-        label={listing ? `About ${name}` : `Look up ${name} on a map`}
-        color={colors.muted}
-        onPress={() =>
-          listing
-            ? navigate('Restaurant', { restaurantId: listing.restaurantId })
-            : lookUpPlace(name).catch(toastError)
-        }
-      />
     </Row>
   );
 });
@@ -141,13 +125,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingLeft: space.md,
-    paddingVertical: space.xs,
+    paddingRight: space.xs,
   },
-  newMark: {
-    paddingHorizontal: 6,
-    borderRadius: radius.badge,
-    backgroundColor: colors.sky,
-  },
+  place: { padding: space.sm },
   onRim: { position: 'absolute', top: -9 },
 });

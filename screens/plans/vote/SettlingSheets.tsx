@@ -14,9 +14,9 @@ import { countOf } from '@/lib/text';
 import { space } from '@/theme';
 import { haptics } from '@/utils/haptics';
 import { PickButton } from './PickButton';
-import { PlaceAndTime } from './Result';
-import { TallyBar } from './TallyBar';
-import { useVotes, type PlanView } from './useVotes';
+import { PlaceThumb } from '../place/PlaceFacts';
+import { TallyBar } from '../TallyBar';
+import { useVotes, type PlanView } from '../useVotes';
 
 type Props = { view: PlanView; onClose(): void };
 
@@ -92,11 +92,16 @@ export function CloseSheet({
       }
     >
       <Card tone="mint">
-        <PlaceAndTime
-          overline="This will win"
-          restaurant={leader.restaurant}
-          startsAt={leader.date.startsAt}
-        />
+        <Row gap="md">
+          <PlaceThumb place={leader.restaurant} size={72} />
+          <Column gap="none" grow>
+            <Text variant="overline" color="mint">
+              This will win
+            </Text>
+            <Text variant="title">{leader.restaurant.name}</Text>
+            <Text variant="strong">{formatWhen(leader.date.startsAt)}</Text>
+          </Column>
+        </Row>
         <Text variant="secondary" color="muted">
           {explainWin(options, leader, now)}
         </Text>

@@ -1,0 +1,67 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { landingMessage } from '@/lib/groups/messages';
+import { chatWordsOf } from '@/lib/plans/news';
+import { voterIdsOf } from '@/lib/plans/voting';
+import { backend } from '@/services/backend';
+import { colors, radius, space } from '@/theme';
+import { shareMessage } from '../sharing/shareMessage';
+import type { PlanView } from './useVotes';
+
+/** The plan in words that need no tap, then the link that joins the group and opens it. */
+export function tellTheChat({ group, plan }: PlanView) {
+  const link = landingMessage(backend().config.publicUrl, group, plan.title, {
+    group: group.id,
+    plan: plan.id,
+  });
+  return shareMessage(`${chatWordsOf(plan)}\n${link}`);
+}
+
+/** Where New plan ends. */
+export function ShareSheet({
+  view,
+  onClose,
+}: {
+  view: PlanView;
+  onClose(): void;
+}) {
+  const { group, plan } = view;
+  return (
+    <Sheet
+      title={plan.decision ? 'Your invitation is ready' : 'Your vote is open'}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            icon="share"
+            label="Tell the chat"
+            onPress={() => tellTheChat(view).then(onClose)}
+          />
+          <Button kind="link" label="Not now" onPress={onClose} />
+        </>
+      }
+    >
+      <Text style={styles.bubble}>
+        {chatWordsOf(plan)}
+        {'\n'}
+        <Text color="sky">Open “{plan.title}” on Salusalo</Text>
+      </Text>
+      <Text variant="secondary" color="muted">
+        {voterIdsOf(group).length > 1 && `We have told ${group.name}. `}
+        Anyone who gets this link can join the group.
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    padding: space.lg,
+    borderRadius: radius.card,
+    borderBottomRightRadius: space.xs,
+    overflow: 'hidden',
+    backgroundColor: colors.input,
+  },
+});

@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@/components/AboveKeyboard';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Header } from '@/components/Header';
+import { Column } from '@/components/Layout';
+import { Overlay } from '@/components/Overlay';
+import { OSM_CREDIT } from '@/lib/places/credits';
+import { choiceOf, identityOf, type PlaceChoice } from '@/lib/plans/place';
+import { colors, size, space } from '@/theme';
+import { AddMark } from '../../places/AddMark';
+import { PlaceCard } from '../../places/PlaceCard';
+import { PlaceResults } from '../../places/PlaceResults';
+import { SearchBox } from '../../places/SearchBox';
+import { usePlaceSearch } from '../../places/usePlaceSearch';
+import { OwnPlaceSheet } from './OwnPlaceSheet';
+import { usePastPlaces } from './usePastPlaces';
+
+type Props = {
+  title: string;
+  groupId: string;
+  chosen: PlaceChoice[];
+  /** The latest choice is on its way to the server. */
+  busy?: boolean;
+  problem?: string | null;
+  onChoose(choice: PlaceChoice): unknown;
+  onClose(): void;
+};
+
+/** The group's past places, the catalogue, and a place of its own. Covers the screen. */
+export function PlaceSheet(props: Props) {
+  const { title, groupId, chosen, busy = false, problem, onClose } = props;
+  const search = usePlaceSearch();
+  const [latest, setLatest] = useState<string>();
+  const [typing, setTyping] = useState(false);
+  const isChosen = (choice: PlaceChoice) =>
+    chosen.some((each) => identityOf(each) === identityOf(choice));
+  const past = usePastPlaces(groupId)
+    .map(choiceOf)
+    .filter((choice) => !isChosen(choice));
+
+  function choose(choice: PlaceChoice) {
+    if (busy) return;
+    setLatest(identityOf(choice));
+    props.onChoose(choice);
+  }
+
+  return (
+    <>
+      <Overlay label={title} onClose={onClose}>
+        <SafeAreaView style={styles.page}>
+          <AboveKeyboard>
+            <Column gap="sm" style={styles.column}>
+              <Header title={title} onBack={onClose} />
+              <SearchBox search={search} />
+              {search.text === '' && past.length > 0 && (
+                <View>
+                  <ScrollView
+                    horizontal
+                    keyboardShouldPersistTaps="handled"
+                    showsHorizontalScrollIndicator={false}
+                    contentContainerStyle={styles.past}
+                  >
+                    {past.map((choice) => (
+                      <Chip
+                        key={identityOf(choice)}
+                        icon="history"
+                        label={choice.name}
+                        onPress={() => choose(choice)}
+                      />
+                    ))}
+                  </ScrollView>
+                </View>
+              )}
+              <PlaceResults
+                search={search}
+                footnote={OSM_CREDIT}
+                renderPlace={(place) => {
+                  const choice = { name: place.name, restaurantId: place.id };
+                  return (
+                    <PlaceCard
+                      place={place}
+                      mark={
+                        <AddMark
+                          added={isChosen(choice)}
+                          busy={busy && latest === identityOf(choice)}
+                        />
+                      }
+                      onPress={() => choose(choice)}
+                    />
+                  );
+                }}
+              />
+              {!!problem && !typing && <Banner tone="red" message={problem} />}
+              <Button
+                small
+                kind={search.found.data?.total === 0 ? 'solid' : 'quiet'}
+                icon="add-location-alt"
+                label="Add our own place"
+                accessibilityHint="A home, an office, a map link, or anywhere that we do not list"
+                onPress={() => setTyping(true)}
+              />
+            </Column>
+          </AboveKeyboard>
+        </SafeAreaView>
+      </Overlay>
+      {typing && (
+        <OwnPlaceSheet
+          start={{ name: search.text }}
+          busy={busy}
+          problem={problem}
+          onDone={choose}
+          onClose={() => setTyping(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  past: { gap: space.sm },
+});

@@ -1,0 +1,81 @@
+import { memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { FailedChanges } from '@/components/FailedChanges';
+import { Unloaded } from '@/components/Unloaded';
+import type { Proposals } from '@/lib/plans/voting';
+import { space } from '@/theme';
+import type { PlanView } from '../useVotes';
+import { Poll } from './Poll';
+import { useBallot } from './useBallot';
+import { GridDates, GridRows } from './VotingGrid';
+
+const DATE_ROW = [1];
+const NoneChip = memo(Chip);
+
+export const needsGrid = ({ restaurants, dates }: Proposals) =>
+  restaurants.length > 1 && dates.length > 1;
+
+type Props = {
+  view: PlanView;
+  above: ReactNode;
+  below: ReactNode;
+  onInspect(optionId: string): void;
+};
+
+/** The Options tab: a poll, or a grid whose dates stay in view. */
+export function Options({ view, above, below, onInspect }: Props) {
+  const ballot = useBallot(view, onInspect);
+  if (ballot.ballots.status !== 'ready')
+    return <Unloaded state={ballot.ballots} what="the votes" />;
+  const isGrid = needsGrid(view.plan);
+  const Rows = isGrid ? GridRows : Poll;
+
+  // Whatever comes and goes with a tap lies below the options, so they never move under a thumb.
+  return (
+    <ScrollView
+      tabIndex={0}
+      stickyHeaderIndices={DATE_ROW}
+      contentContainerStyle={styles.page}
+    >
+      {above}
+      <View>{isGrid && <GridDates view={view} ballot={ballot} />}</View>
+      <View style={styles.rows}>
+        <Rows view={view} ballot={ballot} />
+        <FailedChanges failures={ballot.failures} />
+        {ballot.isOpen && (
+          <NoneChip
+            icon="block"
+            label="None of these work"
+            selected={ballot.saidNone}
+            onPress={ballot.toggleNone}
+          />
+        )}
+        {ballot.isPending && (
+          <Banner
+            tone="amber"
+            icon="schedule"
+            message="Pending. Your answer is saved on this phone, and goes out as soon as it can."
+          />
+        )}
+        {ballot.hasNew && (
+          <Banner
+            icon="auto-awesome"
+            message="What is marked New came after you answered."
+            action={
+              <Button kind="link" label="Got it" onPress={ballot.markSeen} />
+            }
+          />
+        )}
+        {below}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingBottom: space.xxl },
+  rows: { gap: space.sm },
+});

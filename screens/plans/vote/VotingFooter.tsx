@@ -1,0 +1,133 @@
+import isEqual from 'fast-deep-equal';
+import { memo, useState } from 'react';
+import type { Person } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { useSession } from '@/hooks/useSession';
+import { voterIdsOf } from '@/lib/plans/voting';
+import { formatDayAndClock, formatWhen, type Instant } from '@/lib/time';
+import { colors } from '@/theme';
+import { Faces, facesOf, nameSome } from '../People';
+import { useVotes, type PlanView } from '../useVotes';
+import { CloseSheet, PickSheet } from './SettlingSheets';
+
+const SettlingButtons = memo(function SettlingButtons({
+  waiting,
+  ...view
+}: PlanView & { waiting: number }) {
+  const [sheet, setSheet] = useState<'pick' | 'close' | null>(null);
+  const closeSheet = () => setSheet(null);
+  const mustPick = view.plan.awaitingPick;
+  return (
+    <Row>
+      <Button
+        grow
+        small
+        kind={mustPick ? 'solid' : 'quiet'}
+        label="Pick one"
+        onPress={() => setSheet('pick')}
+      />
+      {!mustPick && (
+        <Button
+          grow
+          small
+          label="Close voting"
+          onPress={() => setSheet('close')}
+        />
+      )}
+      {sheet === 'pick' && <PickSheet view={view} onClose={closeSheet} />}
+      {sheet === 'close' && (
+        <CloseSheet view={view} waiting={waiting} onClose={closeSheet} />
+      )}
+    </Row>
+  );
+});
+
+const Leader = memo(function Leader({
+  name,
+  startsAt,
+}: {
+  name?: string;
+  startsAt?: Instant;
+}) {
+  return (
+    <Row>
+      <Icon
+        name={name ? 'star' : 'star-border'}
+        color={name ? colors.star : colors.muted}
+      />
+      <Text variant="label" grow numberOfLines={1}>
+        {name ? `Leading: ${name}` : 'Nothing leads yet'}
+      </Text>
+      <Text variant="caption" color="muted">
+        {startsAt ? formatDayAndClock(startsAt) : 'The most votes wins'}
+      </Text>
+    </Row>
+  );
+});
+
+type MissingProps = { faces: Person[]; waiting: number; voters: number };
+
+const Missing = memo(function Missing({
+  faces,
+  waiting,
+  voters,
+}: MissingProps) {
+  const { uid } = useSession();
+  return (
+    <Row>
+      {waiting > 0 ? (
+        <Faces people={faces} size={20} />
+      ) : (
+        <Icon name="check-circle" color={colors.mint} />
+      )}
+      <Text
+        variant="pill"
+        color={waiting > 0 ? 'amber' : 'mint'}
+        grow
+        numberOfLines={1}
+      >
+        {waiting > 0
+          ? `Waiting for ${nameSome(faces, waiting, uid, 'you')}`
+          : 'Everyone has answered'}
+      </Text>
+      <Text variant="caption" color="muted" figures>
+        {voters - waiting} of {voters} in
+      </Text>
+    </Row>
+  );
+}, isEqual);
+
+/** The leader and who is missing, always in view, over the organizer's ways to settle. */
+export function VotingFooter(view: PlanView) {
+  const { group, plan } = view;
+  const { uid } = useSession();
+  const { ballots, leader, answers } = useVotes(view);
+  if (ballots.status !== 'ready')
+    return (
+      <Text variant="secondary" color="muted" centered>
+        The deadline is {formatWhen(plan.voteDeadline)}.
+      </Text>
+    );
+  const waiting = answers.waiting.length;
+  return (
+    <>
+      <Column gap="xs" accessible testID="leader">
+        <Leader
+          name={leader?.restaurant.name}
+          startsAt={leader?.date.startsAt}
+        />
+        <Missing
+          faces={facesOf(group, answers.waiting, uid)}
+          waiting={waiting}
+          voters={voterIdsOf(group).length}
+        />
+      </Column>
+      {plan.organizerId === uid && (
+        <SettlingButtons {...view} waiting={waiting} />
+      )}
+    </>
+  );
+}
