@@ -198,13 +198,13 @@ test('guests make up the party, and the restaurant confirms its table by mail', 
   await expect(button(bens, 'Withdraw booking')).toHaveCount(0);
   await inspect(bens, 'outings-confirmed');
 
-  await tap(anas, 'Change party size');
+  await tap(anas, 'Change size or note');
   await tap(anas, 'More people');
   await inspect(anas, 'outings-change');
   await tap(anas, 'Send change');
   await staff.goto(replyPathIn(await letter(2)));
   await tap(staff, 'Decline');
-  await sees(bens, 'The restaurant declined the change to a table for 9.');
+  await sees(bens, 'The restaurant declined the request for 1 more seat.');
 
   await tap(anas, 'Withdraw booking');
   await tap(anas, 'Withdraw');
@@ -264,9 +264,9 @@ test('other places are called or looked up, then marked as booked', async ({
   await page.goto(`${path}/booking`);
   await sees(page, 'Nothing to book');
   await inspect(page, 'outings-nothing-to-book');
-  await ana.send('proposeByName', {
+  await ana.send('proposePlace', {
     ...key,
-    name: 'Aling Nena & Sons Carinderia at the corner of Kalayaan',
+    place: { name: 'Aling Nena & Sons Carinderia at the corner of Kalayaan' },
   });
   const reopened = await server.store.get(planDoc(key));
   await ana.send('pickOption', {
@@ -309,6 +309,6 @@ test('at the table the bill comes first, and a long list of RSVPs is folded', as
   await advanceClock(3 * HOUR);
   await expect(button(page, 'Add by name')).toHaveCount(0);
   await expect(choice(page, 'Yes')).toHaveCount(0);
-  await button(page, 'Directions').scrollIntoViewIfNeeded();
+  await sees(page, 'The plan was');
   await inspect(page, 'outings-done');
 });

@@ -11,6 +11,7 @@ import { keyOfPlan } from '@/lib/plans/plan';
 import { explainWin } from '@/lib/plans/result';
 import { isAhead, mostVotes, rankOptions } from '@/lib/plans/voting';
 import { countOf } from '@/lib/text';
+import { formatWhen } from '@/lib/time';
 import { space } from '@/theme';
 import { haptics } from '@/utils/haptics';
 import { PickButton } from './PickButton';

@@ -63,7 +63,7 @@ test('a request is mailed, opening its link changes nothing, and confirming book
   assert.match(mail.subject, /table for 6, Saturday 13 February 2027, 7:30 pm/);
   assert.match(
     mail.text,
-    /^Name: Ana Reyes\nPhone: 0917 123 4567\nNote from the guest: A <b>cake<\/b>, Phone: 0$/m,
+    /^Name: Ana Reyes\nPhone: 0917 123 4567\nNote from the guest:\n> A <b>cake<\/b>,\n> Phone: 0$/m,
   );
 
   const before = await plan();
@@ -233,12 +233,17 @@ test('a restaurant that takes no requests is booked by hand, and never mailed', 
   await refuses(ana, 'changeBooking', party, /no booking/);
   await ana.send('markBooked', { ...key, ...party });
   await refuses(ana, 'markBooked', party, /already has a booking/);
+  await sweep(server);
   await ana.send('changeBooking', { ...key, ...party, partySize: 5 });
   assert.equal(await standing(), 'booked, manual, 5');
   await sweep(server);
   await ana.send('withdrawBooking', key);
   assert.deepEqual(await letters(), []);
-  assert.deepEqual(pushesTo(ben), ['Table for 4 booked', 'Booking withdrawn']);
+  assert.deepEqual(pushesTo(ben), [
+    'Table for 4 booked',
+    'Table for 5 booked',
+    'Booking withdrawn',
+  ]);
 });
 
 test('each limit is named', async (t) => {

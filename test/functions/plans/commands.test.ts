@@ -5,7 +5,9 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { sweep } from '@/functions/sweep';
 import { restaurantDoc } from '@/lib/places/refs';
+import { choiceOf } from '@/lib/plans/place';
 import { ballotDoc, openPlansOf, planDoc } from '@/lib/plans/refs';
+import { pairingsOf } from '@/lib/plans/voting';
 import { DAY, fromManila, HOUR, MINUTE } from '@/lib/time';
 import { createActors } from '../../support/actors';
 import { setUpGroup } from '../../support/groups';
@@ -113,22 +115,144 @@ test('a group has at most 50 open plans, also when two are made at once', async 
   assert.ok(await send(ben, 'createPlan', { title: 'Room again' }));
 });
 
-test('plan again starts from the same places, as now listed, and no dates', async (t) => {
-  const { server, groupId, ben, send, key } = await setUp(t);
-  await list(server, 'manam');
-  await send(ben, 'proposeRestaurant', { restaurantId: 'manam' });
+test('a plan starts from earlier places as they are now listed, or else by name', async (t) => {
+  const { server, groupId, ben, send, read } = await setUp(t);
+  for (const restaurantId of ['manam', 'closed']) {
+    await list(server, restaurantId, { name: restaurantId });
+    await send(ben, 'proposePlace', { place: { restaurantId } });
+  }
   await list(server, 'manam', { area: 'Makati' });
-  const again = await (
-    await setUpVote(server, ben, groupId, { againFromPlanId: key.planId })
-  ).read();
+  await server.store.transact(async (tx) => tx.delete(restaurantDoc('closed')));
+  const places = (await read()).restaurants.map(choiceOf);
+  const { planId } = await send(ben, 'createPlan', { title: 'Again', places });
+  const { restaurants } = await server.store.get(planDoc({ groupId, planId }));
   assert.deepEqual(
-    again.restaurants.map(({ name, listing }) => listing?.area ?? name),
-    ['X', 'Y', 'Makati'],
+    restaurants.map(({ name, listing }) => listing?.area ?? name),
+    ['X', 'Y', 'Makati', 'closed'],
   );
-  assert.deepEqual(again.dates, []);
-  await assert.rejects(
-    setUpVote(server, ben, groupId, { againFromPlanId: 'gone' }),
-    /no longer exists/,
+});
+
+test('a new plan names what is wrong with its places and dates', async (t) => {
+  const { server, groupId, ben, send } = await setUp(t);
+  const named = (letters) => [...letters].map((name) => ({ name }));
+  for (const [input, reason] of [
+    [{ places: named('ABCDEF') }, /at most 5 places/],
+    [{ places: named('Aa') }, /already in this plan/],
+    [{ places: [{ name: 'https://maps.app.goo.gl/x' }] }, /Enter the name/],
+    [{ places: [{ name: 'A', link: 'tel:911' }] }, /http or https/],
+    [{ dates: Array(6).fill(FRI) }, /at most 5 dates/],
+    [{ dates: [server.clock.now()] }, /already passed/],
+    [{ decided: true, places: named('A') }, /one place and one time/],
+    [
+      { decided: true, places: named('AB'), dates: [FRI] },
+      /one place and one time/,
+    ],
+  ])
+    await assert.rejects(
+      send(ben, 'createPlan', { title: 'T', ...input }),
+      reason,
+    );
+  assert.equal(await server.store.count(openPlansOf(groupId)), 1);
+});
+
+test('a new plan is mailed, and one that is already decided invites with no vote', async (t) => {
+  const { server, ben, carla, read } = await setUp(t, {
+    title: 'Lola turns 80',
+    note: 'Tower 2, 14F\r\nbring  drinks',
+    places: ['X'],
+    dates: [FRI],
+    decided: true,
+  });
+  const { state, decision, dueAt, nudgeAt, groupId } = await read();
+  assert.deepEqual(
+    [state, decision.how, dueAt, nudgeAt],
+    ['decided', 'set', FRI + 3 * HOUR, server.clock.now() + DAY],
+  );
+  await sweep(server);
+  await setUpVote(server, carla, groupId, { places: ['X', 'Y'], dates: [SAT] });
+  await sweep(server);
+  const [invitation, vote] = server.mails.filter(({ to }) => to === ben.email);
+  assert.equal(invitation.subject, 'You are invited: Lola turns 80');
+  assert.match(
+    invitation.text,
+    /^X, Fri 12 Feb, 7:00 pm. “Tower 2, 14F\nbring drinks”/,
+  );
+  assert.match(vote.text, /^X or Y\? .*From Carla, Office/);
+});
+
+test('a title is corrected quietly, and a new note on an outing is news', async (t) => {
+  const { ana, send, read, told } = await setUp(t, {
+    places: ['X'],
+    dates: [FRI],
+    decided: true,
+  });
+  await send(ana, 'rewordPlan', { note: 'Bring drinks' });
+  await send(ana, 'rewordPlan', { title: 'Despedida' });
+  const { title, note } = await read();
+  assert.deepEqual([title, note], ['Despedida', 'Bring drinks']);
+  await send(ana, 'rewordPlan', { note: '' });
+  assert.equal((await read()).note, '');
+  assert.deepEqual(await told('New note'), [0, 1, 1]);
+});
+
+test('noon today on the automatic deadline is decided before lunch', async (t) => {
+  const { server, ana, ben, carla, send, vote, read, key, told } =
+    await setUp(t);
+  const noon = fromManila('2027-02-01T12:00');
+  await vote(carla, ['X', SAT]);
+  await send(ben, 'proposeDate', { startsAt: noon });
+  assert.deepEqual(await told('New deadline'), [1, 0, 1]);
+  const [lunch] = pairingsOf(await read());
+  for (const voter of [ana, ben])
+    await voter.write(ballotDoc(key, voter.uid), {
+      votes: { [lunch.id]: true },
+    });
+  server.advance(2 * HOUR);
+  await sweep(server);
+  assert.equal((await read()).decision.startsAt, noon);
+});
+
+test('an organizer who set the deadline is told once before a leading date passes', async (t) => {
+  const noon = fromManila('2027-02-01T12:00');
+  const { server, ana, ben, carla, vote, read, told } = await setUp(t, {
+    dates: [noon, SAT],
+    openFor: '3 days',
+  });
+  const wait = (span) => (server.advance(span), sweep(server));
+  await vote(carla, ['X', SAT]);
+  await wait(2 * HOUR);
+  assert.deepEqual(await told('Close voting now'), [0, 0, 0]);
+  await vote(ben, ['Y', noon]);
+  for (const span of [5, 5, 55]) await wait(span * MINUTE);
+  assert.deepEqual(await told('Close voting now'), [1, 0, 0]);
+  assert.equal(server.mails.at(-1).to, ana.email);
+  const { state, voteDeadline, dueAt } = await read();
+  assert.deepEqual(
+    [state, voteDeadline, dueAt],
+    ['voting', fromManila('2027-02-04T09:00'), voteDeadline],
+  );
+});
+
+test('a span counts from when it is sent, however long the form was open', async (t) => {
+  const { server, ana, send, read } = await setUp(t);
+  const now = server.advance(2 * HOUR);
+  await send(ana, 'setDeadline', { openFor: '15 minutes' });
+  assert.equal((await read()).voteDeadline, now + 15 * MINUTE);
+});
+
+test('a reminder at 06:17 waits for 08:00', async (t) => {
+  const { server, ana, send } = await setUp(t);
+  const reminders = async (time) => {
+    server.advance(fromManila(`2027-02-02T${time}`) - server.clock.now());
+    await sweep(server);
+    return server.mails.filter(({ subject }) => /^Your vote/.test(subject))
+      .length;
+  };
+  await reminders('06:17');
+  await send(ana, 'remindVoters');
+  assert.deepEqual(
+    [await reminders('07:59'), await reminders('08:00')],
+    [0, 2],
   );
 });
 
@@ -139,8 +263,7 @@ test('strangers can do nothing, and members cannot organize', async (t) => {
   const input = {
     ...{
       title: 'Mine',
-      name: 'Z',
-      restaurantId: 'manam',
+      place: { name: 'Z' },
       startsAt: SAT + DAY,
       voteDeadline: FRI,
     },
@@ -157,12 +280,13 @@ test('strangers can do nothing, and members cannot organize', async (t) => {
     'pickOption',
     'reopenVoting',
     'handOverPlan',
+    'rewordPlan',
+    'changeOuting',
     'cancelPlan',
   ];
   const takingPart = [
     'createPlan',
-    'proposeRestaurant',
-    'proposeByName',
+    'proposePlace',
     'proposeDate',
     'removeProposal',
     'remindVoters',
@@ -197,28 +321,33 @@ test('past dates and duplicates are refused with the reason', async (t) => {
   );
   await refused(
     ben,
-    'proposeByName',
-    { name: ' cafe  JUANITA and co' },
+    'proposePlace',
+    { place: { name: ' cafe  JUANITA and co' } },
     /Café Juanita & Co. is already in/,
   );
   await refused(
     ben,
-    'proposeRestaurant',
-    { restaurantId: 'nowhere' },
+    'proposePlace',
+    { place: { restaurantId: 'nowhere' } },
     /no longer list/,
   );
   for (const restaurantId of ['manam', 'manam-branch']) {
     await list(server, restaurantId);
-    await send(ben, 'proposeRestaurant', { restaurantId }, restaurantId);
-    await send(ben, 'proposeRestaurant', { restaurantId }, restaurantId);
+    await send(ben, 'proposePlace', { place: { restaurantId } }, restaurantId);
+    await send(ben, 'proposePlace', { place: { restaurantId } }, restaurantId);
   }
   await refused(
     ben,
-    'proposeRestaurant',
-    { restaurantId: 'manam' },
+    'proposePlace',
+    { place: { restaurantId: 'manam' } },
     /already in/,
   );
-  await refused(ben, 'proposeByName', { name: 'manam' }, /already in/);
+  await refused(
+    ben,
+    'proposePlace',
+    { place: { name: 'manam' } },
+    /already in/,
+  );
   assert.equal((await read()).restaurants.length, 3);
 });
 
@@ -244,8 +373,12 @@ test('two people adding at once get no duplicate and no sixth', async (t) => {
     /at most 5 dates/,
   );
   assert.match(
-    await race('proposeByName', { name: 'E' }, { name: 'F' }),
-    /at most 5 restaurants/,
+    await race(
+      'proposePlace',
+      { place: { name: 'E' } },
+      { place: { name: 'F' } },
+    ),
+    /at most 5 places/,
   );
   const { restaurants, dates } = await read();
   assert.deepEqual([restaurants.length, dates.length], [5, 5]);
@@ -254,7 +387,7 @@ test('two people adding at once get no duplicate and no sixth', async (t) => {
 test('a proposer removes until someone else votes, and the organizer always', async (t) => {
   const { ana, ben, carla, send, refused, read, key } = await setUp(t);
   async function proposeAndVote(voter) {
-    await send(ben, 'proposeByName', { name: 'Z' });
+    await send(ben, 'proposePlace', { place: { name: 'Z' } });
     const { restaurants, dates } = await read();
     const proposalId = restaurants[2].id;
     await voter?.write(ballotDoc(key, voter.uid), {
@@ -323,9 +456,14 @@ test('the deadline closes by the rule, and an unbooked outing ends 3 hours in', 
   assert.deepEqual(await told('Decided'), [1, 1, 1]);
   assert.equal(
     server.pushes.at(-1).body,
-    'Y, Fri 12 Feb, 7:00 pm. Voting closed at the deadline. Tied at 1; the earlier date wins.',
+    'Y, Fri 12 Feb, 7:00 pm. Are you going? From Ana, Office.',
   );
-  await refused(ben, 'proposeByName', { name: 'Z' }, /already decided/);
+  await refused(
+    ben,
+    'proposePlace',
+    { place: { name: 'Z' } },
+    /already decided/,
+  );
   assert.equal(await stateAt(FRI + 3 * HOUR - 1), 'decided');
   assert.equal(await stateAt(FRI + 3 * HOUR), 'done');
   await refused(ana, 'cancelPlan', {}, /is over/);

@@ -63,8 +63,8 @@ const STEPS = {
   place: ({ model, who, a, ask }) =>
     ask(
       who,
-      'proposeByName',
-      { name: `P${a}` },
+      'proposePlace',
+      { place: { name: `P${a}` } },
       mayAdd(model, who, model.places, `P${a}`) && {
         places: [...model.places, `P${a}`],
       },

@@ -66,7 +66,7 @@ test('R14: punctuation and line breaks are escaped, and read back', () => {
   assert.deepEqual([read.title, read.location], [title, name]);
 });
 
-test('any title and place stay text, however long', () => {
+test('any title and place stay text, in lines of at most 75 octets', () => {
   const words = fc.string({
     unit: fc.constantFrom(...'añ ,;:"\\\n🍜寿', '\\n', '\nEND:VEVENT\n'),
     minLength: 1,
@@ -76,6 +76,8 @@ test('any title and place stay text, however long', () => {
   fc.assert(
     fc.property(words, words, (title, name) => {
       const { text } = fileFor({ title, name, reminderMinutes: 60 });
+      for (const line of text.split('\r\n'))
+        assert.ok(Buffer.byteLength(line) <= 75, line);
       const read = readIcs(Buffer.from(text).toString());
       assert.deepEqual([read.title, read.location], [title, name]);
     }),

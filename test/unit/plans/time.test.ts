@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { afterQuietHours } from '@/lib/notices/quietHours';
 import {
-  defaultDeadline,
+  automaticDeadline,
   findDeadlineClash,
   quickDates,
 } from '@/lib/plans/schedule';
@@ -81,7 +81,7 @@ test('quiet hours run from 22:00 to 08:00', () => {
 });
 
 test('the default deadline is a day away, on the hour, and never at night', () => {
-  const from = (now) => toManila(defaultDeadline(fromManila(now)));
+  const from = (now) => toManila(automaticDeadline(fromManila(now), []));
   assert.equal(from('2027-02-01T09:10'), '2027-02-02T10:00');
   assert.equal(from('2027-02-01T23:10'), '2027-02-03T08:00');
 });

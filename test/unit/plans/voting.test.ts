@@ -134,17 +134,21 @@ test('anywhere on Friday or Saturday is two taps, and a full line is cleared by 
   });
 });
 
-test('"none of these work" and a vote replace each other', () => {
-  const voted = ballotFor('a', 'x_fri');
+test('"none of these work" hides my ticks until I take it back, or tick afresh', () => {
+  const voted = ballotFor('a', 'x_fri', 'y_sat');
+  const counted = (ballot) =>
+    tallyOptions(plan, [ballot], ['a']).flatMap(({ id, votes }) =>
+      votes ? id : [],
+    );
   const none = applyPatch(voted, toggleNone(plan, voted));
-  assert.equal(answerOf(options, none), 'none');
-  assert.equal(
-    answerOf(options, applyPatch(none, toggleNone(plan, none))),
-    'waiting',
-  );
-  assert.equal(
-    applyPatch(none, toggleOptions(plan, none, [options[0]])).none,
-    false,
+  assert.deepEqual([answerOf(options, none), counted(none)], ['none', []]);
+  assert.deepEqual(counted(applyPatch(none, toggleNone(plan, none))), [
+    'x_fri',
+    'y_sat',
+  ]);
+  assert.deepEqual(
+    counted(applyPatch(none, toggleOptions(plan, none, [options[0]]))),
+    ['x_fri'],
   );
 });
 
@@ -188,6 +192,7 @@ test('only a live booking blocks reopening, and an ended plan allows nothing', (
   const decided = (status) => ({
     state: 'decided',
     booking: status && { status },
+    attendance: {},
   });
   for (const status of [null, 'declined', 'withdrawn'])
     assert.equal(stateAfter(decided(status), 'reopen'), 'voting');
