@@ -1,7 +1,7 @@
 import { restaurantDoc } from '@/lib/places/refs';
 import type { CheckedPlace } from '@/lib/plans/commands';
 import type { PlanPlace } from '@/lib/plans/place';
-import type { PlanKey, Proposal } from '@/lib/plans/plan';
+import type { Proposal } from '@/lib/plans/plan';
 import { addDate, addRestaurant, dropProposal } from '@/lib/plans/proposals';
 import { planDoc } from '@/lib/plans/refs';
 import { refuse } from '@/lib/refusal';

@@ -115,8 +115,7 @@ export type Way =
   | { by: 'name' };
 
 /** The most exact way there that was given. Null for a home that nobody has located. */
-export function wayTo(place: PlanPlace): Way | null {
-  const { name, listing, own = {} } = place;
+export function wayTo({ listing, own = {} }: PlanPlace): Way | null {
   if (listing) return { by: 'pin', lat: listing.lat, lng: listing.lng };
   const [, lat, lng] = PIN.exec(own.address ?? '') ?? [];
   if (lat && lng) return { by: 'pin', lat: Number(lat), lng: Number(lng) };

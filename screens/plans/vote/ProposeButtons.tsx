@@ -3,7 +3,6 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useSession } from '@/hooks/useSession';
 import { memberName } from '@/lib/groups/group';
-import { keyOfPlan } from '@/lib/plans/plan';
 import { mayPropose, whyFull } from '@/lib/plans/proposals';
 import { takesBallots, type Proposals } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
