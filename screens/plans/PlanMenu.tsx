@@ -13,6 +13,7 @@ import { DeadlineSheet } from './DeadlineSheet';
 import { HandOverSheet } from './HandOverSheet';
 import { usePlanAgain } from './usePlanAgain';
 import type { PlanView } from './useVotes';
+import { WordingSheet } from './WordingSheet';
 
 function tableWarning(plan: Plan): string {
   const booking = liveBookingOf(plan);
@@ -29,7 +30,7 @@ export function PlanMenu(view: PlanView) {
   const planAgain = usePlanAgain(plan);
   const cancelPlan = useCommand('cancelPlan');
   const [sheet, setSheet] = useState<
-    'setDeadline' | 'reopenVoting' | 'handOver' | null
+    'setDeadline' | 'reopenVoting' | 'handOver' | 'reword' | null
   >(null);
   const closeSheet = () => setSheet(null);
 
@@ -47,6 +48,11 @@ export function PlanMenu(view: PlanView) {
   const cannotReopen = whyNotMove(plan, 'reopen');
   const organizing = plan.organizerId === uid && plan.open;
   const items: (MenuItem | false)[] = [
+    plan.organizerId === uid && {
+      label: 'Edit title and note',
+      icon: 'edit',
+      onPress: () => setSheet('reword'),
+    },
     organizing &&
       canMove(plan, 'setDeadline') && {
         label: 'Change deadline',
@@ -71,7 +77,7 @@ export function PlanMenu(view: PlanView) {
       },
     plan.restaurants.length > 0 && {
       ...planAgain,
-      hint: 'A new plan with these restaurants',
+      hint: 'A new plan with these places',
     },
     {
       label: 'Open group',
@@ -94,12 +100,12 @@ export function PlanMenu(view: PlanView) {
         label="Plan menu"
         onPress={() => showMenu(plan.title, items)}
       />
-      {sheet === 'handOver' ? (
+      {sheet === 'reword' && <WordingSheet plan={plan} onClose={closeSheet} />}
+      {sheet === 'handOver' && (
         <HandOverSheet view={view} onClose={closeSheet} />
-      ) : (
-        sheet && (
-          <DeadlineSheet view={view} command={sheet} onClose={closeSheet} />
-        )
+      )}
+      {(sheet === 'setDeadline' || sheet === 'reopenVoting') && (
+        <DeadlineSheet view={view} command={sheet} onClose={closeSheet} />
       )}
     </>
   );
