@@ -10,3 +10,12 @@ export function tidyLine(text: string): string {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
+
+/** Tidy lines, with at most one blank one between them. */
+export const tidyParagraphs = (text: string) =>
+  text
+    .split(/\r\n?|\n/)
+    .map(tidyLine)
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();

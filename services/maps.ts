@@ -26,8 +26,11 @@ export async function openDirections({
 }
 
 /** For a place that we know only by name. */
-export async function lookUpPlace(name: string): Promise<void> {
-  const words = encodeURIComponent(`${name}, Metro Manila`);
+export const lookUpPlace = (name: string) =>
+  searchMaps(`${name}, Metro Manila`);
+
+export async function searchMaps(text: string): Promise<void> {
+  const words = encodeURIComponent(text);
   await openMaps(
     Platform.select({
       ios: `https://maps.apple.com/?q=${words}`,

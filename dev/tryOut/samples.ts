@@ -46,14 +46,11 @@ export async function loadSamples(server: Server): Promise<string[]> {
     restaurantIds: string[],
     dates: Instant[],
   ) => {
+    const places = restaurantIds.map((restaurantId) => ({ restaurantId }));
     const key = {
       groupId,
-      ...(await ana.send('createPlan', { groupId, title })),
+      ...(await ana.send('createPlan', { groupId, title, places, dates })),
     };
-    for (const restaurantId of restaurantIds)
-      await ana.send('proposeRestaurant', { ...key, restaurantId });
-    for (const startsAt of dates)
-      await ana.send('proposeDate', { ...key, startsAt });
     const plan = (await server.store.get(planDoc(key)))!;
     return {
       key,

@@ -9,6 +9,7 @@ import { attemptEach } from '../core/attemptEach';
 import { inTurn } from '../core/inTurn';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
+import { reportUndelivered } from '../outings/saveBooking';
 import { deliveriesDue, deliveryDoc, mailCountsDoc } from './refs';
 import { sendParcel } from './sendParcel';
 
@@ -63,6 +64,9 @@ export async function deliver(
       ? tx.set(ref, { ...delivery, parcel, dueAt })
       : tx.delete(ref),
   );
+  // One failure may be a hiccup, and the second try is only a minute later.
+  if (parcel && delivery.bookingRequestId && delivery.tries > 1)
+    await reportUndelivered(server, delivery.bookingRequestId);
 }
 
 /** Retries what failed, and sends whatever a trigger missed. */

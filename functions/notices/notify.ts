@@ -15,7 +15,7 @@ import { deliveryDoc } from './refs';
 const INBOX_KEEPS = 60 * DAY;
 const QUEUE_KEEPS = 2 * DAY;
 
-type Contents = Pick<Delivery, 'parcel' | 'causedBy' | 'namedIds'>;
+type Contents = Omit<Delivery, 'dueAt' | 'tries' | 'expiresAt'>;
 
 function queue(tx: Tx, now: Instant, contents: Contents) {
   tx.set(deliveryDoc(randomUUID()), {
@@ -78,6 +78,11 @@ export function notifyEach(
 }
 
 /** Mail for someone with no account. It goes out only if the transaction commits. */
-export function queueMail(tx: Tx, now: Instant, mail: Mail): void {
-  queue(tx, now, { parcel: { mail } });
+export function queueMail(
+  tx: Tx,
+  now: Instant,
+  mail: Mail,
+  bookingRequestId?: string,
+): void {
+  queue(tx, now, { parcel: { mail }, bookingRequestId });
 }

@@ -6,7 +6,7 @@ import { groupDoc } from '@/lib/groups/refs';
 import { answerOf, membersByAnswer } from '@/lib/plans/ballot';
 import type { Ballot, Plan, PlanKey } from '@/lib/plans/plan';
 import { ballotsOf, planDoc } from '@/lib/plans/refs';
-import { pairingsOf, takesBallots } from '@/lib/plans/voting';
+import { pairingsOf, takesBallots, voterIdsOf } from '@/lib/plans/voting';
 import type { Server } from '../core/server';
 import { versionsOf, type Versions } from '../core/versions';
 import { takeStep } from './steps';
@@ -21,12 +21,12 @@ async function tellIfAllAnswered(server: Server, key: PlanKey) {
     store.get(groupDoc(key.groupId)),
     store.count(ballotsOf(key)),
   ]);
-  if (!group || count < group.memberIds.length) return;
+  if (!group || count < voterIdsOf(group).length) return;
   const ballots = await store.list(ballotsOf(key));
   await store.transact(async (tx) => {
     const plan = await tx.get(planDoc(key));
     if (!plan || !awaitsAnswers(plan, server)) return;
-    if (membersByAnswer(plan, ballots, group.memberIds).waiting.length > 0)
+    if (membersByAnswer(plan, ballots, voterIdsOf(group)).waiting.length > 0)
       return;
     takeStep(
       tx,

@@ -1,7 +1,7 @@
 import { membersByAnswer } from '@/lib/plans/ballot';
 import { noticeOf } from '@/lib/plans/news';
 import { ballotsOf } from '@/lib/plans/refs';
-import { pairingsOf, takesBallots } from '@/lib/plans/voting';
+import { pairingsOf, takesBallots, voterIdsOf } from '@/lib/plans/voting';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { sendReminder } from '../notices/remind';
@@ -21,7 +21,7 @@ export const remindVoters: Handler<'remindVoters'> = (
         'Add a restaurant and a date to vote on first.',
       );
     const ballots = await store.list(ballotsOf(key));
-    const { waiting } = membersByAnswer(plan, ballots, group.memberIds);
+    const { waiting } = membersByAnswer(plan, ballots, voterIdsOf(group));
     return sendReminder(tx, now, {
       subject: `votes:${plan.id}`,
       userIds: waiting.filter((each) => each !== uid),

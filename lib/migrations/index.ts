@@ -2,11 +2,16 @@ import { z } from 'zod/v3';
 import type { Fields } from '../patch';
 import { FORMAT_VERSION } from '../refs';
 import { answerOwners } from './answerOwners';
+import { watchOpenPlans } from './plans';
 import { pushTokensByDevice } from './pushTokens';
 import { applyUpgrades, type Upgrade } from './upgrade';
 
 /** In order. Once released, an upgrade is never changed or removed. */
-export const UPGRADES: Upgrade[] = [...answerOwners, pushTokensByDevice];
+export const UPGRADES: Upgrade[] = [
+  ...answerOwners,
+  pushTokensByDevice,
+  watchOpenPlans,
+];
 
 // Whatever has been parsed has lost its `v`, and is in today's format.
 const versioned = z.object({ v: z.number().default(FORMAT_VERSION) });

@@ -31,6 +31,8 @@ export const deliverySchema = z.object({
   /** Whose command it came from, if it holds mail for an account. */
   causedBy: z.string().optional(),
   namedIds: z.array(z.string()).optional(),
+  /** The request for a table that it carries. */
+  bookingRequestId: z.string().optional(),
   expiresAt: expiry,
 });
 export type Delivery = z.infer<typeof deliverySchema>;

@@ -4,6 +4,7 @@ import { ballotDoc, ballotsBy } from '../plans/refs';
 import { pairingsOf, takesBallots } from '../plans/voting';
 import type { Located, QueryRef, WithId } from '../refs';
 import { DAY, type Instant } from '../time';
+import { needsCall } from './booking';
 import { isCurrent, isUpcoming, type Rsvp } from './outing';
 import { rsvpDoc, rsvpsBy } from './refs';
 
@@ -36,8 +37,7 @@ export function needsMe(
   if (isUpcoming(plan))
     return (
       now < plan.decision.startsAt &&
-      (!isCurrent(plan, answer) ||
-        (organizes && plan.booking?.status === 'declined'))
+      (!isCurrent(plan, answer) || (organizes && needsCall(plan)))
     );
   const options = pairingsOf(plan);
   return takesBallots(plan, now) && options.length > 0

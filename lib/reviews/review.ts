@@ -3,21 +3,13 @@ import { idField, textField } from '../fields';
 import { LIMITS } from '../limits';
 import { DIETS } from '../places/diets';
 import { instant } from '../stored';
-import { tidyLine } from '../text';
+import { tidyParagraphs } from '../text';
 import type { Instant } from '../time';
 
 const starsField = (aspect: string) => {
   const message = `Give the ${aspect} 1 to 5 stars.`;
   return z.number().int(message).min(1, message).max(5, message);
 };
-
-const tidyParagraphs = (text: string) =>
-  text
-    .split(/\r\n?|\n/)
-    .map(tidyLine)
-    .join('\n')
-    .replace(/\n{3,}/g, '\n\n')
-    .trim();
 
 const distinct = <T>(values: T[]) => [...new Set(values)];
 

@@ -12,7 +12,6 @@ import { planDoc } from '@/lib/plans/refs';
 import { formatSpan, MINUTE, type Instant } from '@/lib/time';
 import { radius, space, tones, type Tone } from '@/theme';
 import { RsvpControl } from '../outings/RsvpControl';
-import { HowDecided } from '../plans/Result';
 
 const LOOKS: Record<
   NoticeKind,
@@ -31,23 +30,20 @@ const LOOKS: Record<
   reviewPrompt: { icon: 'star-outline', tone: 'amber' },
 };
 
-/** The tallies and the RSVP, for as long as the result that the notice speaks of stands. */
+/** The RSVP, for as long as the result that the notice speaks of stands. */
 function StandingResult({ notice }: { notice: InboxNotice }) {
   const key = planKeyIn(notice.path);
   const plan = useLive(key && planDoc(key)).data;
   if (
     !plan?.open ||
     !plan.decision ||
-    plan.decision.decidedAt > notice.createdAt
+    (plan.decision.moved?.at ?? plan.decision.decidedAt) > notice.createdAt
   )
     return null;
   return (
     <>
       <Divider />
       <Column gap="none" style={styles.result}>
-        {notice.kind === 'planDecided' && (
-          <HowDecided brief plan={plan} decision={plan.decision} />
-        )}
         <RsvpControl plan={plan} />
       </Column>
     </>

@@ -25,11 +25,12 @@ type RowProps = {
 };
 
 function PlanRow({ plan, groupName, restaurantId, onOpen }: RowProps) {
-  const propose = useCommand('proposeRestaurant');
+  const propose = useCommand('proposePlace');
   const isAdded = isProposedIn(plan, restaurantId);
 
   async function add() {
-    if (isAdded || (await propose.run({ ...keyOfPlan(plan), restaurantId })).ok)
+    const place = { restaurantId };
+    if (isAdded || (await propose.run({ ...keyOfPlan(plan), place })).ok)
       onOpen();
   }
 

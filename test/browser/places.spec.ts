@@ -171,6 +171,7 @@ test('a plan starts from a restaurant with no group, one or several', async ({
   await tap(page, 'Create group');
   await tap(page, 'Dinner');
   await tap(page, 'Create plan');
+  await tap(page, 'Not now');
   await expect(heading(page, 'Dinner')).toBeVisible();
   await sees(page, '101 Hawker Food House');
 
@@ -212,17 +213,18 @@ test('a plan takes a listed place, or any other by its name', async ({
   const { groupId } = await setUpGroup(server, [ana]);
   const { key } = await setUpVote(server, ana, groupId, {});
   const page = await openPhone(ana, `/groups/${groupId}/plans/${key.planId}`);
-  await tap(page, 'Add restaurant');
+  await tap(page, 'Add place');
   await searchFor(page, 'red crab');
   await tap(page, /Talaba House/);
-  await tap(page, 'Add restaurant');
+  await tap(page, 'Add place');
   await searchFor(page, 'red crab');
   await expect(button(page, /Talaba House.*Added/)).toBeVisible();
   await inspect(page, 'places-pick');
   await searchFor(page, 'Kay Aling Puring');
   await sees(page, 'No places found');
   await inspect(page, 'places-pick-unlisted');
-  await tap(page, 'Add “Kay Aling Puring”');
+  await tap(page, 'Add our own place');
+  await tap(page, 'Use this place');
   await expect(heading(page, 'Team dinner')).toBeVisible();
 
   const { restaurants } = await server.store.get(planDoc(key));

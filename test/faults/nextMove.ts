@@ -34,7 +34,7 @@ function onPlans(phone, random, { groupId, firstDate, title, organizes }) {
     return () => phone.queue(rsvpDoc(key, phone.uid), rsvp);
   }
   if (plan.restaurants.length === 0)
-    return () => phone.send('proposeByName', { ...key, name: title });
+    return () => phone.send('proposePlace', { ...key, place: { name: title } });
   if (plan.dates.length < 2)
     return () =>
       phone.send('proposeDate', {

@@ -66,7 +66,7 @@ export async function assertChangesKept({ store }, phones) {
 export function assertCommandsKept({ plans, bills }, replies) {
   const tookEffect = {
     createPlan: ({ title }, { planId }) => plans[planId].title === title,
-    proposeByName: ({ planId, name }) =>
+    proposePlace: ({ planId, place: { name } }) =>
       plans[planId].restaurants.some((each) => each.name === name),
     proposeDate: ({ planId, startsAt }) =>
       plans[planId].dates.some((each) => each.startsAt === startsAt),

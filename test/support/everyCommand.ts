@@ -52,8 +52,12 @@ async function decide({ server, step, people }, groupId) {
     revision: (await server.store.get(planDoc(key))).revision,
   });
   await step(ben, 'handOverPlan', { ...key, memberId: ana.uid }, { not: cai });
-  await step(ben, 'proposeRestaurant', { ...key, restaurantId: RESTAURANT });
-  await step(ben, 'proposeByName', { ...key, name: "Lola's" });
+  await step(ana, 'rewordPlan', { ...key, note: 'Bring cash' }, { not: ben });
+  await ben.send('proposePlace', {
+    ...key,
+    place: { restaurantId: RESTAURANT },
+  });
+  await step(ben, 'proposePlace', { ...key, place: { name: "Lola's" } });
   await step(ben, 'proposeDate', { ...key, startsAt: soon(25) });
   const [{ id: optionId }, spare] = pairingsOf(
     await server.store.get(planDoc(key)),
@@ -89,6 +93,12 @@ async function decide({ server, step, people }, groupId) {
     { not: ben },
   );
   await step(ana, 'closeVoting', await atRevision(), { not: ben });
+  await step(
+    ana,
+    'changeOuting',
+    { ...(await atRevision()), startsAt: soon(24) },
+    { not: ben },
+  );
   return key;
 }
 
@@ -97,12 +107,8 @@ async function book({ server, step, people: [ana, ben] }, key) {
   await step(ana, 'remindRsvps', key);
   await step(ana, 'addNamedGuest', { ...key, name: 'Tita' }, { not: ben });
   const [guest] = (await server.store.get(planDoc(key))).namedGuests;
-  await step(
-    ana,
-    'removeNamedGuest',
-    { ...key, guestId: guest.id },
-    { not: ben },
-  );
+  for (const name of ['confirmNamedGuest', 'removeNamedGuest'])
+    await step(ana, name, { ...key, guestId: guest.id }, { not: ben });
   await setBookingRequests(server, RESTAURANT, 'tables@restaurant.example');
   await step(ana, 'requestBooking', party, { not: ben });
   await step(ana, 'changeBooking', { ...party, partySize: 9 }, { not: ben });

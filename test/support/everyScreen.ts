@@ -19,7 +19,6 @@ export function everyScreen(ids) {
     Plan: [voting, /Silantro/],
     PlanDecided: [outing, /RSVPs/],
     PlanDone: [past, /Helm/],
-    PickPlace: [`${voting}/add-restaurant`, /Add a restaurant/],
     Booking: [`${outing}/booking`, /A high chair/],
     Restaurant: ['/restaurants/helm', /We will be back/],
     Review: [`${past}/review`, /^Post$/],
