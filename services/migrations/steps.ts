@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { draftOf } from '@/lib/formDraft';
+import { logError } from '@/lib/log';
 import { upgradeDocument } from '@/lib/migrations';
 import { answerDoc, answersTo } from '@/lib/outings/agenda';
 import { isUpcoming } from '@/lib/outings/outing';
@@ -17,12 +18,22 @@ import {
   refKey,
   savedRefSchema,
 } from '../data/savedReads';
-import { parseStored, readStored, validEntries } from '../data/storedJson';
+import { parseStored, validEntries, type Schema } from '../data/storedJson';
 import type { DeviceStep } from './migrateDevice';
 
 const fieldsSchema = z.record(z.unknown());
 
 const uidIn = (key: string) => key.slice(0, key.indexOf(':'));
+
+/** Null if malformed. What cannot be read just now is left for the next run. */
+async function readOrFail<T>(
+  storage: DeviceStorage,
+  key: string,
+  schema: Schema<T>,
+) {
+  const text = await storage.getItem(key);
+  return text === null ? null : parseStored(text, schema);
+}
 
 /** A null value is dropped. */
 async function move(
@@ -47,22 +58,31 @@ const outboxEntry = z.object({
   ifRefused: z.string(),
 });
 
+function upgradeWrite({
+  path,
+  fields: old,
+  ifRefused,
+}: z.infer<typeof outboxEntry>): QueuedWrite[] {
+  try {
+    const { at, ...fields } = upgradeDocument(path, old);
+    const id = `${path}@${old.at}`;
+    return [{ id, kind: 'write', path, at: old.at, fields, ifRefused }];
+  } catch (error) {
+    logError('Dropped a malformed unsent change', error);
+    return [];
+  }
+}
+
 async function queueOutbox(storage: DeviceStorage, key: string) {
-  const entries = await readStored(storage, key, z.array(z.unknown()));
-  const writes = validEntries(entries ?? [], outboxEntry).map(
-    ({ path, fields: old, ifRefused }): QueuedWrite => {
-      const { at, ...fields } = upgradeDocument(path, old);
-      const id = `${path}@${old.at}`;
-      return { id, kind: 'write', path, at: old.at, fields, ifRefused };
-    },
-  );
+  const entries = await readOrFail(storage, key, z.array(z.unknown()));
+  const writes = validEntries(entries ?? [], outboxEntry).flatMap(upgradeWrite);
   await move(storage, key, key.replace(':outbox:', ':queue:'), writes);
 }
 
 /** Each document goes through the upgrades that the server's own copy does. */
 async function upgradeRead(storage: DeviceStorage, key: string) {
   const ref = parseStored(key.slice(key.indexOf('{')), savedRefSchema);
-  const copy = await readStored(storage, key, copySchema);
+  const copy = await readOrFail(storage, key, copySchema);
   const data = ref && copy ? readSavedData(ref, copy.data) : undefined;
   await move(storage, key, key, data === undefined ? null : { ...copy, data });
 }
@@ -105,7 +125,7 @@ async function gatherHome(storage: DeviceStorage, key: string) {
 const keepChanges =
   (blank: Fields, savedIn?: (key: string) => [path: string, field?: string]) =>
   async (storage: DeviceStorage, key: string) => {
-    const typed = await readStored(storage, key, fieldsSchema);
+    const typed = await readOrFail(storage, key, fieldsSchema);
     const [path = '', field] = savedIn?.(key) ?? [];
     const reads = await savedReadsOf(storage, uidIn(key));
     const document = fieldsSchema.safeParse(
@@ -122,7 +142,7 @@ const keepChanges =
 
 /** That sign-in is no longer accepted, so the account's data waits for the next. */
 async function keepHolder(storage: DeviceStorage, key: string) {
-  const identity = await readStored(storage, key, fieldsSchema);
+  const identity = await readOrFail(storage, key, fieldsSchema);
   await move(
     storage,
     key,
