@@ -40,7 +40,7 @@ test('a format 1 phone keeps what it had read, and sends what it had not', async
   const plans = shown(openPlansFor('ana'));
   assert.deepEqual(
     ids(plans),
-    oldValue(/"open","==",true/).flatMap(({ data }) => ids(data)),
+    ids(oldValue(/"open","==",true/).flatMap(({ data }) => data)),
   );
   assert.deepEqual(
     shown(answersTo(plans.filter(isUpcoming), 'ana')).map(
