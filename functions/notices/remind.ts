@@ -11,6 +11,15 @@ type Reminder = {
   notice: Notice;
 };
 
+export async function spendReminder(tx: Tx, now: Instant, subject: string) {
+  const spend = await checkAllowance(tx, now, {
+    key: `reminder:${subject}`,
+    perHour: 1,
+    refusal: 'A reminder went out less than an hour ago. Give them a moment.',
+  });
+  spend();
+}
+
 /** Reads and then writes, so call it after the transaction's other reads. */
 export async function sendReminder(
   tx: Tx,
@@ -18,12 +27,7 @@ export async function sendReminder(
   { subject, userIds, notice }: Reminder,
 ): Promise<{ reminded: number }> {
   if (userIds.length === 0) return { reminded: 0 };
-  const spend = await checkAllowance(tx, now, {
-    key: `reminder:${subject}`,
-    perHour: 1,
-    refusal: 'A reminder went out less than an hour ago. Give them a moment.',
-  });
-  spend();
+  await spendReminder(tx, now, subject);
   notify(tx, now, userIds, notice);
   return { reminded: new Set(userIds).size };
 }

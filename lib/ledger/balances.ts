@@ -5,9 +5,11 @@ import {
   dueFromPerson,
   oldestFirst,
   otherSide,
+  pairOf,
   personIdOf,
   sideOf,
   sumOf,
+  unconfirmedOn,
   type Debt,
   type DebtSeat,
 } from './debt';
@@ -45,7 +47,7 @@ export function byPair(debts: Debt[]): [Debt, ...Debt[]][] {
 }
 
 /** What this person has yet to send over these debts, less what they have yet to get. */
-const netDueFrom = (debts: Debt[], personId: string) =>
+export const netDueFrom = (debts: Debt[], personId: string) =>
   sum(debts.map((debt) => dueFromPerson(debt, personId)));
 
 const undisputed = (debts: Debt[]) => debts.filter((debt) => !debt.disputedBy);
@@ -81,48 +83,52 @@ export type Balance = {
   outgoing: Payment[];
 };
 
-/** A viewer's own seat comes before one that they act for. */
-function seatOfViewer({ debtor, creditor }: Debt, uid: string) {
-  const seats = [creditor, debtor];
-  return (
-    seats.find((seat) => seat.uid === uid) ??
-    seats.find((seat) => actorsOf(seat).includes(uid))
-  );
+/** Of two people, the viewer themselves, or else the guest that they act for. If that is both, the one with a payment to confirm. */
+function viewpointOf(debts: Debt[], uid: string) {
+  const seats = [
+    ...debts.flatMap((debt) =>
+      unconfirmedOn(debt).map(({ sender }) => debt[otherSide(sender)]),
+    ),
+    ...debts.flatMap(({ creditor, debtor }) => [creditor, debtor]),
+  ];
+  const seat =
+    seats.find((each) => each.uid === uid) ??
+    seats.find((each) => actorsOf(each).includes(uid));
+  return seat ? personIdOf(seat) : uid;
+}
+
+function balanceBetween(me: Person, other: Person, debts: Debt[]): Balance {
+  const marked = paymentsIn(debts).filter(({ state }) => state === 'marked');
+  const incoming = marked.filter(({ senderId }) => senderId !== me.id);
+  return {
+    pair: pairOf(me.id, other.id),
+    me,
+    other,
+    debts,
+    net: sumOf(incoming) - netDueFrom(undisputed(debts), me.id),
+    disputed: debts.filter(({ disputedBy }) => disputedBy),
+    incoming,
+    outgoing: marked.filter(({ senderId }) => senderId === me.id),
+  };
 }
 
 /** One balance for each person: first what waits for me, then what I owe, then what I am owed. */
 export function balancesOf(all: Debt[], uid: string): Balance[] {
   const people = peopleIn(all);
-  const mine = all.filter(({ actorIds }) => actorIds.includes(uid));
   const rank = ({ incoming, net }: Balance) =>
     incoming.length > 0 ? 0 : net < 0 ? 1 : 2;
 
-  return byPair(mine)
-    .flatMap((debts): Balance[] => {
+  return byPair(all.filter(({ actorIds }) => actorIds.includes(uid)))
+    .flatMap((debts) => {
       const [first] = debts;
-      const seat = seatOfViewer(first, uid);
-      const me = seat && people.get(personIdOf(seat));
-      if (!me) return [];
-      const other = people.get(
-        personIdOf(first[otherSide(sideOf(first, me.id))]),
+      const side = sideOf(first, viewpointOf(debts, uid));
+      const me = people.get(personIdOf(first[side]));
+      const other = people.get(personIdOf(first[otherSide(side)]));
+      if (!me || !other || other === me) return [];
+      const mine = debts.filter((debt) =>
+        actorsOf(debt[sideOf(debt, me.id)]).includes(uid),
       );
-      if (!other || other === me) return [];
-      const marked = paymentsIn(debts).filter(
-        ({ state }) => state === 'marked',
-      );
-      const incoming = marked.filter(({ senderId }) => senderId !== me.id);
-      return [
-        {
-          pair: first.pair,
-          me,
-          other,
-          debts,
-          net: sumOf(incoming) - netDueFrom(undisputed(debts), me.id),
-          disputed: debts.filter(({ disputedBy }) => disputedBy),
-          incoming,
-          outgoing: marked.filter(({ senderId }) => senderId === me.id),
-        },
-      ];
+      return balanceBetween(me, other, mine);
     })
     .sort((a, b) => rank(a) - rank(b) || Math.abs(b.net) - Math.abs(a.net));
 }

@@ -149,6 +149,9 @@ export const owingSide = (debt: Facts) =>
 export const isOwedTo = (debt: Facts, uid: string) =>
   SIDES.some((side) => debt[side].uid === uid && dueFrom(debt, side) < 0);
 
+export const isOwedBy = (debt: Facts, uid: string) =>
+  SIDES.some((side) => debt[side].uid === uid && dueFrom(debt, side) > 0);
+
 /** What the bill, as last finalized, has the debtor owe. */
 export const billedOn = (debt: Facts) =>
   sumOf(

@@ -1,11 +1,18 @@
 import { FORMER_MEMBER } from '../groups/group';
 import { refuse } from '../refusal';
-import { actorsOf, otherSide, restate, type Debt, type DebtSeat } from './debt';
-import { paymentsIn } from './payments';
+import {
+  actorsOf,
+  otherSide,
+  restate,
+  unconfirmedOn,
+  type Debt,
+  type DebtSeat,
+} from './debt';
+import type { PostedBill } from './posting';
 
 // Who is behind a debt's seats can change. None of this touches an amount.
 
-export const withSeats = (debt: Debt, change: (seat: DebtSeat) => DebtSeat) =>
+const withSeats = (debt: Debt, change: (seat: DebtSeat) => DebtSeat) =>
   restate({
     ...debt,
     debtor: change(debt.debtor),
@@ -20,6 +27,19 @@ export const withName = (debt: Debt, uid: string, name: string) =>
 
 export const withAgreement = (debt: Debt, uid: string) =>
   withSeatsHeldBy(debt, uid, { agreed: true });
+
+/** Lets each guest's host, and whoever runs the bill, act for them. */
+export const withAgents = (
+  debt: Debt,
+  seats: PostedBill['seats'],
+  runnerIds: string[],
+) =>
+  withSeats(debt, (seat) => {
+    const hostId = seats.find(({ id }) => id === seat.id)?.hostId;
+    const host = seats.find(({ uid }) => uid === hostId);
+    const agentIds = [...new Set([host?.uid ?? [], runnerIds].flat())];
+    return seat.guest ? { ...seat, agentIds } : seat;
+  });
 
 /** A debt once this account is deleted. What was sent to it now stands on its sender's word. */
 export function withoutAccount(debt: Debt, uid: string): Debt {
@@ -52,10 +72,8 @@ export type SeatMove = Pick<DebtSeat, 'name' | 'uid' | 'mergedInto'>;
 /** All of a guest seat's debts after it has moved. Seats that were merged into it go along. */
 export function moveSeat(debts: Debt[], seatId: string, move: SeatMove) {
   const follows = (seat: DebtSeat) => (seat.mergedInto ?? seat.id) === seatId;
-  // Its parts would end up between different people, and nobody could confirm it whole.
-  if (
-    paymentsIn(debts).some(({ state, whole }) => state === 'marked' && !whole)
-  )
+  // Its parts could end up between different people, and nobody could confirm it whole.
+  if (debts.flatMap(unconfirmedOn).some(({ partCount }) => partCount > 1))
     refuse(
       'failed-precondition',
       'A payment on this seat is waiting. Confirm it or undo it first.',

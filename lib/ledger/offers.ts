@@ -1,10 +1,11 @@
 import { LIMITS } from '../limits';
-import { formatPesos, sum, type Centavos } from '../money';
-import type { Balance } from './balances';
+import { formatPesos, type Centavos } from '../money';
+import { netDueFrom, type Balance } from './balances';
 import type { StepInput } from './commands';
 import {
   actorsOf,
   dueFromPerson,
+  isOwedBy,
   isOwedTo,
   otherSide,
   owingSide,
@@ -13,7 +14,7 @@ import {
   type Debt,
 } from './debt';
 import type { Payment } from './payments';
-import { PAYMENT_STEPS, type StepName } from './steps';
+import { PAYMENT_STEPS, paysOneAtATime, type StepName } from './steps';
 
 /** A step that the viewer may take now: send the command `name` with `input`. */
 export type Offer = {
@@ -81,7 +82,7 @@ export function offersOn(balance: Balance, uid: string) {
   const debts = balance.debts
     .filter((debt) => owingSide(debt) && !debt.disputedBy)
     .slice(0, LIMITS.debtsPerStep);
-  const due = sum(debts.map((debt) => dueFromPerson(debt, me.id)));
+  const due = netDueFrom(debts, me.id);
   const input = inputFor(debts, me.id, Math.abs(due));
   if (debts.length === 0) return { next: null, more: paymentUnasked(balance) };
   if (due < 0) {
@@ -89,12 +90,18 @@ export function offersOn(balance: Balance, uid: string) {
     const next: Offer = { name: 'markReceived', label, input, anyAmount: true };
     return { next, more: offersToOneOwed(debts, me.id, -due) };
   }
-  const label = `I paid ${sentBy(me.id, debts, due)}`;
-  const next: Offer =
-    due > 0
-      ? { name: 'markPaid', label, input, anyAmount: true }
-      : { name: 'markPaid', label: 'Call it even', input };
-  return { next, more: [] };
+  const paying = paysOneAtATime(debts, { uid, personId: me.id })
+    ? debts.filter((debt) => dueFromPerson(debt, me.id) > 0).slice(0, 1)
+    : debts;
+  return { next: offerToPay(paying, me.id), more: [] };
+}
+
+function offerToPay(debts: Debt[], personId: string): Offer {
+  const due = netDueFrom(debts, personId);
+  const input = inputFor(debts, personId, due);
+  if (due === 0) return { name: 'markPaid', label: 'Call it even', input };
+  const label = `I paid ${sentBy(personId, debts, due)}`;
+  return { name: 'markPaid', label, input, anyAmount: true };
 }
 
 /** For money that was sent before a correction took the whole share away. */
@@ -145,7 +152,7 @@ function offerAs(
   const personId = all.map(personOn).find(Boolean);
   if (!personId) return [];
   const debts = all.filter((debt) => personOn(debt) === personId);
-  const due = sum(debts.map((debt) => dueFromPerson(debt, personId)));
+  const due = netDueFrom(debts, personId);
   return [{ ...offer, input: inputFor(debts, personId, Math.abs(due)) }];
 }
 
@@ -165,9 +172,14 @@ export function offersOnShare(debts: Debt[], uid: string): Offer[] {
       name: 'withdrawDispute',
       label: 'It is mine after all',
     }),
-    ...offerAs('owed', flagged, uid, {
-      name: 'forgiveDebt',
-      label: 'Forgive it',
-    }),
+    ...offerAs(
+      'owed',
+      flagged.filter((debt) => !isOwedBy(debt, uid)),
+      uid,
+      {
+        name: 'forgiveDebt',
+        label: 'Forgive it',
+      },
+    ),
   ];
 }

@@ -46,7 +46,7 @@ export const postedFields = {
 
 export const NO_AMOUNTS: Amounts = { shares: {}, paid: {} };
 
-type BillSeat = Pick<DebtSeat, 'id' | 'name' | 'uid'> & {
+type BillSeat = Pick<DebtSeat, 'id' | 'name' | 'uid' | 'mergedInto'> & {
   guest?: boolean;
   hostId?: string | null;
 };
@@ -59,9 +59,6 @@ export type PostedBill = Pick<
 
 export const amountsOf = (bill: Pick<PostedBill, 'postings'>): Amounts =>
   bill.postings?.at(-1) ?? NO_AMOUNTS;
-
-export const agentsFor = ({ guest, hostId }: BillSeat, runnerIds: string[]) =>
-  guest ? [...new Set([...(hostId ? [hostId] : []), ...runnerIds])] : [];
 
 function netsOn({ shares, paid }: Amounts): Nets {
   const nets: Nets = new Map(Object.entries(paid));
@@ -82,7 +79,6 @@ const joins = ({ debtor, creditor }: Debt, { from, to }: Transfer) =>
 
 type Post = {
   bill: PostedBill;
-  runnerIds: string[];
   amounts: Amounts;
   /** The bill's debts so far. */
   debts: Debt[];
@@ -90,7 +86,7 @@ type Post = {
 };
 
 /** All of a bill's debts once it has these amounts. Only differences are posted, so payments stay. */
-export function postAmounts({ bill, runnerIds, amounts, debts, now }: Post) {
+export function postAmounts({ bill, amounts, debts, now }: Post) {
   const { id: billId, title, date, groupId, groupName } = bill;
   const heading = { billId, title, date, groupId, groupName };
   const transfers = rematchNets(netsOn(amounts), debts.map(billedTransfer));
@@ -101,10 +97,9 @@ export function postAmounts({ bill, runnerIds, amounts, debts, now }: Post) {
       .filter((seat) => seat.id === id);
     const seat = known[0] ?? bill.seats.find((each) => each.id === id);
     if (!seat) throw new Error('An amount names a seat that the bill lacks.');
-    const { name, uid, guest = false } = seat;
-    const agentIds = agentsFor(seat, runnerIds);
+    const { name, uid, guest = false, mergedInto } = seat;
     const agreed = known.some((each) => each.agreed);
-    return { id, name, uid, guest, agentIds, ...known[0], agreed };
+    return { id, name, uid, guest, mergedInto, agentIds: [], agreed };
   }
 
   const added = transfers

@@ -96,6 +96,9 @@ export function settleLines(bill: PostedBill, all: Debt[]): SettleLine[] {
   });
 }
 
+export const hasGuestPage = ({ seat, debts }: SettleLine) =>
+  !!seat.guest && debts.some(({ open }) => open);
+
 /** Where a line stands, in a few words for the whole table. */
 export function describeLine({ status, share, toPay, toGet }: SettleLine) {
   return {

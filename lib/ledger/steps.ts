@@ -5,6 +5,7 @@ import type { Instant } from '../time';
 import {
   actorsOf,
   dueFromPerson,
+  isOwedBy,
   oldestFirst,
   otherSide,
   paymentPartsOn,
@@ -44,6 +45,12 @@ export const myWordSettles = (debts: Debt[], { uid, personId }: Actor) =>
     const others = actorsOf(counterpartOn(debt, personId));
     return others.length === 0 || others.includes(uid);
   });
+
+/** Different people may act for one guest on different bills, and none could confirm a payment that covered them all. */
+export const paysOneAtATime = (debts: Debt[], actor: Actor) =>
+  debts.length > 1 &&
+  debts.some((debt) => !counterpartOn(debt, actor.personId).uid) &&
+  !myWordSettles(debts, actor);
 
 type PaymentStep = (payment: Payment, actor: Actor) => Payment['state'] | false;
 
@@ -111,6 +118,7 @@ function markPaid(request: StepRequest): StepResult {
     unconfirmedOn(debt).some(({ sender }) => sender !== sideOf(debt, personId));
   if (debts.some(waitsForMe))
     notNow('Say first whether their payment arrived.');
+  if (paysOneAtATime(debts, request)) notNow('Pay a guest one bill at a time.');
   const state = myWordSettles(debts, request) ? 'received' : 'marked';
   return recordPayment(request, debts, {
     senderId: personId,
@@ -135,9 +143,11 @@ function recordCash(request: StepRequest): StepResult {
 }
 
 /** Oldest first. Refuses unless every one is owed to this person. */
-function owedTo({ debts, personId }: StepRequest) {
-  if (debts.some((debt) => dueFromPerson(debt, personId) >= 0))
-    notNow('Only someone who is owed can do that.');
+function owedTo({ debts, personId, uid }: StepRequest) {
+  // Acting for a guest does not let anyone off their own debt to that guest.
+  const isOwed = (debt: Debt) =>
+    dueFromPerson(debt, personId) < 0 && !isOwedBy(debt, uid);
+  if (!debts.every(isOwed)) notNow('Only someone who is owed can do that.');
   return oldestFirst(debts);
 }
 

@@ -82,7 +82,6 @@ function balances({ people, bills, payments }: z.output<typeof balancesCase>) {
         groupName: null,
         seats,
       },
-      runnerIds: [],
       amounts,
       debts: [],
       now: 0,

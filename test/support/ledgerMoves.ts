@@ -1,0 +1,95 @@
+import { balancesOf } from '@/lib/ledger/balances';
+import { dueFrom, personIdOf } from '@/lib/ledger/debt';
+import { offersOn, offersOnPayment, offersOnShare } from '@/lib/ledger/offers';
+import { paymentsIn } from '@/lib/ledger/payments';
+
+/** Every button that these debts give this person. `gain` is who, by plain reasoning, ends up how far ahead of whom. */
+export function buttonsFor(debts, uid) {
+  return balancesOf(debts, uid).flatMap((balance) => {
+    const { me, other } = balance;
+    const { next, more } = offersOn(balance, uid);
+    const signs = { markPaid: 1, markReceived: -1, forgiveDebt: -1 };
+    const onBalance = [
+      next ?? [],
+      more,
+      balance.debts.flatMap((debt) => offersOnShare([debt], uid)),
+    ]
+      .flat()
+      .map((offer) => ({
+        ...offer,
+        sign: offer.input.paymentId ? null : (signs[offer.name] ?? 0),
+      }))
+      .filter(({ sign }) => sign !== null);
+    const onPayments = paymentsIn(balance.debts).flatMap((payment) =>
+      offersOnPayment(payment, balance, uid).map((offer) => ({
+        ...offer,
+        sign: {
+          undoPaid: -1,
+          markNotReceived: 1,
+          undoReceived: payment.cash ? 1 : 0,
+          markReceived: 0,
+        }[offer.name],
+      })),
+    );
+    return [...onPayments, ...onBalance].map(({ sign, ...offer }) => ({
+      ...offer,
+      gain: (amount) =>
+        Object.fromEntries(
+          [me, other].map(({ id }) => [
+            id,
+            (id === offer.input.personId ? sign : -sign) * amount,
+          ]),
+        ),
+    }));
+  });
+}
+
+/** One of them, seen from Home, a group or a bill, and often with another amount. */
+export function pickButton(random, debts, uid) {
+  const sample = random.pick(debts);
+  const field = random.pick(['pair', 'pair', 'groupId', 'billId']);
+  const button = random.pick(
+    buttonsFor(
+      debts.filter((debt) => debt[field] === sample[field]),
+      uid,
+    ),
+  );
+  if (!button) return null;
+  const amount =
+    button.anyAmount && random.chance(0.5)
+      ? random.between(
+          1,
+          button.input.amount + (button.name === 'forgiveDebt' ? 0 : 50_00),
+        )
+      : button.input.amount;
+  return {
+    name: button.name,
+    input: { ...button.input, amount },
+    gains: button.gain(amount),
+  };
+}
+
+/** Adds up `{id: amount}` records, and leaves out whoever comes to zero. */
+export function addUp(records, idOf = (id) => id) {
+  const totals = {};
+  for (const [id, amount] of records.flatMap(Object.entries))
+    totals[idOf(id)] = (totals[idOf(id)] ?? 0) + amount;
+  return Object.fromEntries(
+    Object.entries(totals).filter(([, total]) => total !== 0),
+  );
+}
+
+export const gainsOfBill = ({ shares, paid }) => [
+  paid,
+  Object.fromEntries(Object.entries(shares).map(([id, share]) => [id, -share])),
+];
+
+/** Each person's net, as the ledger has it. */
+export const netsIn = (debts) =>
+  addUp(
+    debts.flatMap((debt) =>
+      ['debtor', 'creditor'].map((side) => ({
+        [personIdOf(debt[side])]: -dueFrom(debt, side),
+      })),
+    ),
+  );
