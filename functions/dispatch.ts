@@ -11,6 +11,7 @@ import type { Server } from './core/server';
 import { sizeProblem } from './core/sizeProblem';
 import { groupHandlers } from './groups';
 import { outingHandlers } from './outings';
+import { payQrHandlers } from './payqr';
 import { placeHandlers } from './places';
 import { planHandlers } from './plans';
 import { receiptHandlers } from './receipts';
@@ -27,6 +28,7 @@ const HANDLERS: Handlers = {
   ...receiptHandlers,
   ...reviewHandlers,
   ...settleHandlers,
+  ...payQrHandlers,
   readClock: async (_input, { now }) => ({ now }),
 };
 

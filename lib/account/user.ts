@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { lineField } from '../fields';
 import { FORMER_MEMBER } from '../groups/group';
-import { paymentDetailsSchema } from '../settle/payment';
+import { paymentDetailsSchema } from '../ledger/paymentDetails';
 import { instant } from '../stored';
 
 // A few letters, such as the Hangul filler, draw nothing. `firestore.rules` reads a name the same way.

@@ -1,21 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button } from '@/components/Button';
+import type { ReactNode } from 'react';
 import { DraftNote } from '@/components/DraftNote';
 import { FormField } from '@/components/FormField';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useDraftForm, useFormDraft } from '@/hooks/useDraftForm';
 import { useOnline } from '@/hooks/useOnline';
 import { useProfile } from '@/hooks/useProfile';
 import type { FormDraft } from '@/lib/formDraft';
-import type { PaymentDetails } from '@/lib/settle/payment';
-import { paymentForm, type TypedPayment } from '@/lib/settle/paymentForm';
+import type { PaymentDetails } from '@/lib/ledger/paymentDetails';
+import { paymentForm, type TypedPayment } from '@/lib/payqr/paymentForm';
 import { toastDone } from '@/utils/toasts';
 import { QrField } from './QrField';
-
-const TITLE = 'Payment details';
 
 const WALLET = {
   keyboardType: 'phone-pad',
@@ -31,14 +25,21 @@ const asTyped = (details: PaymentDetails = {}): TypedPayment => ({
   accountName: details.accountName ?? '',
 });
 
-type FormProps = {
+type Props = {
+  /** Puts the fields on a screen or in a sheet. */
+  children(fields: ReactNode, save: () => unknown): ReactNode;
+  onSaved(): void;
+  /** Shown until the form is ready. */
+  fallback?: ReactNode;
+};
+
+type OpenProps = Props & {
   saved: TypedPayment;
   draft: FormDraft | null;
   onDraft(draft: FormDraft | null): void;
 };
 
-function PaymentForm({ saved, draft, onDraft }: FormProps) {
-  const navigation = useNavigation();
+function OpenForm({ saved, draft, onDraft, onSaved, children }: OpenProps) {
   const online = useOnline();
   const { write } = useProfile();
   const { control, handleChanges, restored, discard } = useDraftForm(
@@ -49,18 +50,20 @@ function PaymentForm({ saved, draft, onDraft }: FormProps) {
   );
 
   const save = handleChanges((payment) => {
-    write({ payment });
+    if (Object.keys(payment).length > 0) {
+      write({ payment });
+      toastDone(
+        online
+          ? 'Your payment details are saved.'
+          : 'Saved on this phone. Others will see them once you are back online.',
+      );
+    }
     onDraft(null);
-    toastDone(
-      online
-        ? 'Your payment details are saved.'
-        : 'Saved on this phone. Others will see them once you are back online.',
-    );
-    navigation.goBack();
+    onSaved();
   });
 
-  return (
-    <Screen title={TITLE} footer={<Button label="Save" onPress={save} />}>
+  const fields = (
+    <>
       {restored && (
         <DraftNote
           message="These changes are not saved yet."
@@ -68,9 +71,9 @@ function PaymentForm({ saved, draft, onDraft }: FormProps) {
         />
       )}
       <Text variant="secondary" color="muted">
-        When a bill names you as its payer, the people on it see these, so that
-        they can pay you back. Fill in only what you use.
+        Only people who owe you see these. Add just what you use.
       </Text>
+      <QrField />
       <FormField
         control={control}
         name="gcash"
@@ -103,23 +106,21 @@ function PaymentForm({ saved, draft, onDraft }: FormProps) {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <Section title="QR code">
-        <QrField />
-      </Section>
-    </Screen>
+    </>
   );
+  return children(fields, save);
 }
 
-export function PaymentDetailsScreen() {
+export function PaymentForm(props: Props) {
   const me = useProfile().profile.data;
   const [draft, setDraft] = useFormDraft('payment-details');
-  if (!me || draft === undefined)
-    return (
-      <Screen title={TITLE}>
-        <Skeleton />
-      </Screen>
-    );
+  if (!me || draft === undefined) return props.fallback;
   return (
-    <PaymentForm saved={asTyped(me.payment)} draft={draft} onDraft={setDraft} />
+    <OpenForm
+      {...props}
+      saved={asTyped(me.payment)}
+      draft={draft}
+      onDraft={setDraft}
+    />
   );
 }

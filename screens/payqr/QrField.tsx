@@ -2,24 +2,43 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { askFirst } from '@/components/Dialogs';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useCommand } from '@/hooks/useCommand';
 import { useLive } from '@/hooks/useLive';
+import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
-import { userDoc } from '@/lib/account/refs';
+import { paymentQrOf } from '@/lib/payqr/picture';
+import { readPayload } from '@/lib/payqr/payload';
 import { photoDoc } from '@/lib/photos';
-import { qrUnder } from '@/lib/settle/payment';
 import { pickPhotos, shrinkPhoto } from '@/services/photoPicker';
 import { radius } from '@/theme';
 import { toastDone, toastError } from '@/utils/toasts';
 import { StoredPhoto } from '../photos/StoredPhoto';
 
-const LONGEST_SIDE = 1600;
+// A screenshot keeps its pixels, or a small code in it could not be read.
+const LONGEST_SIDE = 2800;
+
+function Verdict() {
+  const code = readPayload(useProfile().profile.data?.payment?.qr ?? '');
+  const isRead = 'fields' in code;
+  return (
+    <Column grow gap="xs">
+      <Text variant="strong" color={isRead ? 'mint' : 'amber'}>
+        {isRead ? (code.name ?? 'QR Ph code') : 'Shown as a picture'}
+      </Text>
+      <Text variant="secondary" color="muted">
+        {isRead
+          ? 'Each person gets this code with their exact amount in it.'
+          : 'We could not read one QR Ph code here, so people will type the amount. A sharper picture may work.'}
+      </Text>
+    </Column>
+  );
+}
 
 export function QrField() {
-  const qr = qrUnder(userDoc(useSession().uid));
+  const qr = paymentQrOf(useSession().uid);
   const stored = useLive(photoDoc(qr, 'thumb'));
   const adding = useCommand('setPaymentQr');
   const removing = useCommand('setPaymentQr');
@@ -34,7 +53,7 @@ export function QrField() {
   async function remove() {
     const sure = await askFirst({
       title: 'Remove your QR code?',
-      message: 'It also comes off the bills that you paid.',
+      message: 'People who owe you will no longer see it.',
       yes: 'Remove',
       destructive: true,
     });
@@ -46,17 +65,20 @@ export function QrField() {
   return (
     <Card>
       {stored.data ? (
-        <StoredPhoto
-          photo={qr}
-          size="thumb"
-          alt="Your payment QR code"
-          contentFit="contain"
-          style={styles.preview}
-        />
+        <Row gap="md">
+          <StoredPhoto
+            photo={qr}
+            size="thumb"
+            alt="Your payment QR code"
+            contentFit="contain"
+            style={styles.preview}
+          />
+          <Verdict />
+        </Row>
       ) : (
         <Text variant="secondary" color="muted">
-          Save your QR code from GCash, Maya or your bank app, then add that
-          image here.
+          Add your QR code from GCash, Maya or your bank, and each person gets
+          it with their exact amount. A screenshot will do.
         </Text>
       )}
       <Row>
@@ -66,7 +88,7 @@ export function QrField() {
           kind="tinted"
           tone="sky"
           icon="qr-code-2"
-          label={stored.data ? 'Replace' : 'Add QR image'}
+          label={stored.data ? 'Replace' : 'Add QR code'}
           busy={adding.busy}
           onPress={() => choose().catch(toastError)}
         />
@@ -86,5 +108,5 @@ export function QrField() {
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 200, borderRadius: radius.input },
+  preview: { width: 96, height: 120, borderRadius: radius.input },
 });
