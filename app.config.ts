@@ -24,6 +24,8 @@ const extra: AppConfig = {
 };
 
 const FACE_ID = 'Salusalo uses Face ID to unlock the app, if you turn that on.';
+const PHOTOS =
+  'Salusalo uses the photos that you choose for a receipt, a review or your payment QR code.';
 
 const collected = (type: string, linked: boolean) => ({
   NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
@@ -89,9 +91,17 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
     {
       cameraPermission:
         'Salusalo uses the camera to photograph a receipt, or a dish for your review.',
-      photosPermission:
-        'Salusalo uses the photos that you choose for a receipt, a review or your payment QR code.',
+      photosPermission: PHOTOS,
       microphonePermission: false,
+    },
+  ],
+  [
+    'expo-media-library',
+    {
+      photosPermission: PHOTOS,
+      savePhotosPermission:
+        'Salusalo saves a payment QR code to your photos when you ask it to.',
+      granularPermissions: [],
     },
   ],
   [
@@ -150,6 +160,7 @@ const config: ExpoConfig = {
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
     ].map((name) => `android.permission.${name}`),
     intentFilters: [
       {

@@ -52,7 +52,8 @@ service cloud.firestore {
 
     match /users/{uid} {
       function isPayment(details) {
-        return details.keys().hasOnly(['gcash', 'maya', 'bankName', 'bankAccount', 'accountName'])
+        return details.keys().hasOnly(['gcash', 'maya', 'bankName', 'bankAccount', 'accountName', 'qr'])
+          && isOptionalText(details, 'qr', 2048)
           && isOptionalText(details, 'gcash', 20)
           && isOptionalText(details, 'maya', 20)
           && isOptionalText(details, 'bankName', 160)

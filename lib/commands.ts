@@ -4,6 +4,7 @@ import { billCommands } from './bills/commands';
 import { clockCommands } from './clock';
 import { groupCommands } from './groups/commands';
 import { outingCommands } from './outings/commands';
+import { payQrCommands } from './payqr/commands';
 import { placeCommands } from './places/commands';
 import { planCommands } from './plans/commands';
 import { receiptCommands } from './receipts/commands';
@@ -21,6 +22,7 @@ export const COMMANDS = {
   ...receiptCommands,
   ...reviewCommands,
   ...settleCommands,
+  ...payQrCommands,
 };
 
 export type Commands = typeof COMMANDS;

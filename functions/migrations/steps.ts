@@ -1,5 +1,6 @@
+import { accountOwners, qrPayloads } from './accounts';
 import { planMembers } from './planMembers';
 import type { MigrationStep } from './step';
 
 /** In order. Once released, a step is never changed or removed. */
-export const STEPS: MigrationStep[] = [planMembers];
+export const STEPS: MigrationStep[] = [planMembers, accountOwners, qrPayloads];

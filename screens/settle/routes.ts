@@ -1,5 +1,5 @@
 import { MyBillsScreen } from './MyBillsScreen';
-import { PaymentDetailsScreen } from './PaymentDetailsScreen';
+import { PaymentDetailsScreen } from '../payqr/PaymentDetailsScreen';
 
 export type SettleRoutes = { MyBills: undefined; PaymentDetails: undefined };
 

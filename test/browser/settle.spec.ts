@@ -82,7 +82,7 @@ test('a diner sees where to pay, pays, and the payer confirms', async ({
   await field(payer, 'GCash number').fill('+63 917 123 4567');
   await field(payer, 'Bank').fill('BPI');
   const chooser = payer.waitForEvent('filechooser');
-  await tap(payer, 'Add QR image');
+  await tap(payer, 'Add QR code');
   await (
     await chooser
   ).setFiles({

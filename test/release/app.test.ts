@@ -101,6 +101,7 @@ test('the phone apps ask only for the permissions that they use', async () => {
     'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   for (const key of asked) assert.match(ios.infoPlist[key], /^Salusalo /);

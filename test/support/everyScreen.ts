@@ -29,7 +29,7 @@ export function everyScreen(ids) {
     EditBill: [`/bills/${ids.draftBillId}/edit`, /Crispy pata/],
     BillFinal: [`/bills/${ids.finalBillId}`, /Benjamin Santos/],
     MyBills: ['/my-bills', /Final bills/],
-    PaymentDetails: ['/payment-details', /^QR code$/],
+    PaymentDetails: ['/payment-details', /^Add QR code$|^Replace$/],
     NoticeSettings: ['/profile/notifications', /Email me too/],
     DeleteAccount: ['/profile/delete', /Delete my account/],
   };

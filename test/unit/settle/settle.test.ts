@@ -5,7 +5,7 @@ import { sum } from '@/lib/money';
 import { sharesFor } from '@/lib/settle/issue';
 import { openBills, openMoney } from '@/lib/settle/openMoney';
 import { amountToPaste, waysToPay } from '@/lib/settle/payment';
-import { paymentForm } from '@/lib/settle/paymentForm';
+import { paymentForm } from '@/lib/payqr/paymentForm';
 import {
   balanceOf,
   toShare,
