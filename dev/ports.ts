@@ -18,6 +18,7 @@ export function portsAround(port: number) {
     eventarc: first + 12,
     tasks: first + 13,
     inspector: first + 14,
+    firestoreEmulator: first + 18,
     // A browser keeps one sign-in, and six connections, per address: each try-out phone has its own.
     phones: [0, 1, 2].map((n) => ({
       app: first + 2 + n,

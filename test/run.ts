@@ -1,76 +1,35 @@
 import './support/ownPorts';
 import '@/dev/stack/noMetadata';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { stripVTControlCharacters } from 'node:util';
+import { availableParallelism } from 'node:os';
+import pMap from 'p-map';
+import { buildLocalApp } from '@/dev/stack/build';
 import { emulatorLog } from '@/dev/stack/emulators';
+import { quirkLog } from '@/dev/stack/place';
 import { requireJava } from '@/dev/stack/preflight';
-import { startStack } from '@/dev/stack/startStack';
+import { sum } from '@/lib/money';
 import { refuse } from '@/lib/refusal';
 import { exitOnFailure } from '@/scripts/exitOnFailure';
+import { BROWSERS, runStage, STAGES } from './stages';
 import { installBrowser } from './support/chromium';
+import { forkStacks } from './support/stacks';
 
-function nodeTests(folder) {
-  const files = readdirSync(folder, { recursive: true }).filter((file) =>
-    file.endsWith('.test.ts'),
-  );
-  return {
-    command: `node --import tsx --test --test-reporter=spec --test-timeout=1500000 ${files.map((file) => join(folder, file)).join(' ')}`,
-    passed: /^ℹ pass (\d+)/m,
-    failed: /^ℹ fail (\d+)/m,
-  };
+const STAGES_AT_ONCE = Math.floor(availableParallelism() / 2) + 1;
+
+/** Each browser worker has a stack to itself. The other stages share one more, with a project for each test. */
+async function startStacks(names) {
+  const needs = (kind) => names.some((name) => STAGES[name].stack === kind);
+  const browsers = needs('browser') ? BROWSERS : 0;
+  const count = browsers + Number(needs('server'));
+  if (count === 0) return {};
+  requireJava();
+  if (browsers > 0) installBrowser();
+  const stacks = await forkStacks(count);
+  return { browser: stacks.slice(0, browsers), server: stacks.slice(browsers) };
 }
 
-/** A stage with no `passed` pattern counts as one check. */
-const STAGES = {
-  lint: { command: 'eslint . --max-warnings 0 && prettier --check .' },
-  types: { command: 'tsc --noEmit' },
-  unit: nodeTests('test/unit'),
-  native: {
-    command: 'jest',
-    passed: /^Tests:.* (\d+) passed/m,
-    failed: /^Tests:.* (\d+) failed/m,
-  },
-  rules: { ...nodeTests('test/rules'), needsStack: true },
-  browser: {
-    command: 'playwright test',
-    passed: /^ +(\d+) passed/m,
-    failed: /^ +(\d+) failed/m,
-    needsStack: true,
-  },
-  functions: { ...nodeTests('test/functions'), needsStack: true },
-  faults: { ...nodeTests('test/faults'), needsStack: true },
-  release: { ...nodeTests('test/release'), needsStack: true },
-};
-
-async function runStage({ command, passed, failed }) {
-  const child = spawn(command, {
-    shell: true,
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', (text) => {
-      output += stripVTControlCharacters(text);
-      process.stdout.write(text);
-    });
-  }
-  const [code] = await once(child, 'close');
-  const count = (pattern) => Number(pattern?.exec(output)?.[1] ?? 0);
-  const passes = passed ? count(passed) : Number(code === 0);
-  return {
-    passed: passes,
-    failed: code === 0 && passes > 0 ? 0 : Math.max(1, count(failed)),
-  };
-}
-
-function checkNothingLeftTheMachine() {
+function checkNothingLeftTheMachine(log) {
   const requests =
-    readFileSync(emulatorLog, 'utf8').match(
-      /(External network resource|Google API) requested.*\n.*/g,
-    ) ?? [];
+    log.match(/(External network resource|Google API) requested.*\n.*/g) ?? [];
   requests.forEach((request) => console.error(request));
   return {
     passed: Number(requests.length === 0),
@@ -78,37 +37,56 @@ function checkNothingLeftTheMachine() {
   };
 }
 
+function printQuirks(log) {
+  const met = log.split('\n').filter(Boolean);
+  console.log(`Emulator faults handled in dev/stack: ${met.length}`);
+  for (const quirk of new Set(met))
+    console.log(`  ${met.filter((each) => each === quirk).length} × ${quirk}`);
+}
+
 async function main(asked) {
-  const names = asked.length > 0 ? asked : Object.keys(STAGES);
+  const names = asked.length > 0 ? [...new Set(asked)] : Object.keys(STAGES);
   if (names.some((name) => !STAGES[name]))
     refuse(
       'invalid-argument',
       `Choose among: ${Object.keys(STAGES).join(', ')}.`,
     );
-  if (names.some((name) => STAGES[name].needsStack)) {
-    requireJava();
-    installBrowser();
-  }
+  const stacks = await startStacks(names);
 
   const results = {};
-  let stack;
-  for (const name of names) {
-    console.log(`\n━━ ${name} ━━`);
-    if (STAGES[name].needsStack) stack ??= await startStack();
-    const start = Date.now();
-    results[name] = {
-      ...(await runStage(STAGES[name])),
-      seconds: Math.round((Date.now() - start) / 1000),
-    };
+  async function run(name) {
+    const stage = STAGES[name];
+    const own = stacks[stage.stack] ?? [];
+    await Promise.all([
+      stage.stack === 'browser' && buildLocalApp(),
+      ...own.map((stack) => stack.ready()),
+    ]);
+    const logFile = `.local/test-logs/${name}.log`;
+    console.log(`Started ${name}, writing to ${logFile}`);
+    const { output, ...result } = await runStage(
+      stage,
+      logFile,
+      own[0] && { SALUSALO_PORT: own[0].port },
+    );
+    console.log(`\n━━ ${name}: ${result.seconds} s ━━\n${output}`);
+    results[name] = result;
   }
-  if (stack) {
-    await stack.stop();
-    results['no outside address'] = checkNothingLeftTheMachine();
+  await pMap(names, run, { concurrency: STAGES_AT_ONCE });
+
+  const all = Object.values(stacks).flat();
+  await Promise.all(all.map((stack) => stack.stop()));
+  const readAll = (file) => all.map((stack) => stack.read(file)).join('');
+  if (all.length > 0) {
+    results['no outside address'] = checkNothingLeftTheMachine(
+      readAll(emulatorLog),
+    );
+    printQuirks(readAll(quirkLog));
   }
 
   console.table(results);
+  console.log(`${Math.round(process.uptime())} s in all`);
   const total = (column) =>
-    Object.values(results).reduce((sum, result) => sum + result[column], 0);
+    sum(Object.values(results).map((result) => result[column]));
   process.stdout.write(
     `${total('passed')} passed, ${total('failed')} failed\n`,
     () => process.exit(total('failed') > 0 ? 1 : 0),

@@ -52,7 +52,14 @@ export async function buildLocalApp(
   await writeFile(stamp, fingerprint);
 }
 
-export async function buildLocalFunctions(): Promise<void> {
-  await bundleFunctions('dev/functions.ts', join(emulatorRoot, 'functions'));
-  await copyFile('firestore.rules', join(emulatorRoot, 'firestore.rules'));
+/** Builds for this stack, and gives a copy to the folder of each of the `others`. */
+export async function buildLocalFunctions(
+  others: string[] = [],
+): Promise<void> {
+  const built = join(emulatorRoot, 'functions');
+  await bundleFunctions('dev/functions.ts', built);
+  for (const root of others)
+    await cp(built, join(root, 'functions'), { recursive: true });
+  for (const root of [emulatorRoot, ...others])
+    await copyFile('firestore.rules', join(root, 'firestore.rules'));
 }

@@ -4,10 +4,8 @@ import {
   request as forward,
   type IncomingMessage,
 } from 'node:http';
-import { connect, createServer as createRelay } from 'node:net';
-import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { functionUrl, listenHost, LOOPBACK, ports } from './place';
+import { functionUrl, listenHost } from './place';
 
 async function askWebFunction(request: IncomingMessage) {
   const { method, headers, url } = request;
@@ -47,16 +45,4 @@ export function openFrontDoor(port: number, { framed = false } = {}): void {
       () => response.destroy(),
     ),
   ).listen(port, listenHost);
-}
-
-export function relayFirestore(port: number): void {
-  createRelay({ noDelay: true }, (browser) => {
-    const emulator = connect({
-      host: LOOPBACK,
-      port: ports.firestore,
-      noDelay: true,
-    });
-    // Either side hanging up ends both, and the SDK reconnects.
-    pipeline(browser, emulator, browser, () => {});
-  }).listen(port, LOOPBACK);
 }

@@ -14,13 +14,16 @@ export const appUrl = `http://${publicHost}:${ports.app}`;
 export const tryOutUrl = `http://${LOOPBACK}:${ports.tryOut}`;
 export const authUrl = `http://${LOOPBACK}:${ports.auth}`;
 export const firestoreUrl = `http://${LOOPBACK}:${ports.firestore}`;
+export const firestoreEmulatorUrl = `http://${LOOPBACK}:${ports.firestoreEmulator}`;
 export const functionUrl = (name: string) =>
   `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${REGION}/${name}`;
 
 /** The emulator runs functions in another folder, so they are told where this one is. */
 export const localRoot = process.env.SALUSALO_LOCAL ?? resolve('.local');
 export const webRoot = resolve(localRoot, 'web');
-export const emulatorRoot = resolve(localRoot, `emulator-${ports.app}`);
+export const emulatorRootAt = (port: number) =>
+  resolve(localRoot, `emulator-${port}`);
+export const emulatorRoot = emulatorRootAt(ports.app);
 export const clockFile = resolve(emulatorRoot, 'clock-offset.json');
 export const quirkLog = resolve(emulatorRoot, 'quirks.log');
 export const keepsDataFile = resolve(emulatorRoot, 'keeps-data');

@@ -6,7 +6,8 @@ import { FORMAT_VERSION } from '@/lib/refs';
 import { startTryOut } from '../tryOut/server';
 import { buildLocalApp, buildLocalFunctions } from './build';
 import { endLeftovers, startEmulators } from './emulators';
-import { openFrontDoor, relayFirestore } from './frontDoor';
+import { relayFirestore } from './firestore';
+import { openFrontDoor } from './frontDoor';
 import { localServer } from './localServer';
 import { startMailCatcher } from './mailCatcher';
 import {
@@ -26,7 +27,8 @@ type Options = {
   keepsData?: boolean;
   /** Shows each mail and push. */
   print?(text: string): void;
-  compression?: number;
+  /** Whoever started this stack makes the bundles. */
+  prebuilt?: boolean;
 };
 
 /** The whole product on this computer. Its servers end with the process; stop the emulators first. */
@@ -34,7 +36,7 @@ export async function startStack({
   save,
   keepsData,
   print,
-  compression,
+  prebuilt,
 }: Options = {}) {
   requireJava();
   mkdirSync(emulatorRoot, { recursive: true });
@@ -47,9 +49,12 @@ export async function startStack({
   if (save) copyFileSync(clockIn(save), clockFile);
   else writeFileSync(clockFile, '0');
 
+  for (const { firestore } of [ports, ...ports.phones])
+    await relayFirestore(firestore);
+  if (!prebuilt) await buildLocalFunctions();
   const [emulators] = await Promise.all([
-    buildLocalFunctions().then(() => startEmulators(save)),
-    buildLocalApp(compression),
+    startEmulators(save),
+    prebuilt || buildLocalApp(),
   ]);
   if (save) await restoreSessions(save);
   const migration = await migrate(localServer().auth.app);
@@ -58,9 +63,6 @@ export async function startStack({
 
   startMailCatcher(startTryOut(print).onMail);
   openFrontDoor(ports.app);
-  for (const phone of ports.phones) {
-    openFrontDoor(phone.app, { framed: true });
-    relayFirestore(phone.firestore);
-  }
+  for (const { app } of ports.phones) openFrontDoor(app, { framed: true });
   return emulators;
 }

@@ -16,15 +16,16 @@ export const test = base.extend({
   server: async ({}, provide) => {
     await resetStack();
     await provide(localServer());
+    await untilQuiet(localServer());
   },
 
   /** Opens a path on a new phone, signed in as `actor` unless that is null. */
   openPhone: async ({ browser, server }, provide) => {
-    const closers = [];
+    const contexts = [];
     const crashes = [];
     await provide(async (actor, path = '/', options = {}) => {
-      const { context, close } = await newPhone(browser, actor, options);
-      closers.push(close);
+      const context = await newPhone(browser, actor, options);
+      contexts.push(context);
       context.on('weberror', (failure) =>
         crashes.push(failure.error().message),
       );
@@ -32,8 +33,7 @@ export const test = base.extend({
       await page.goto(path);
       return page;
     });
-    await untilQuiet(server);
-    await Promise.all(closers.map((close) => close()));
+    await Promise.all(contexts.map((context) => context.close()));
     expect(crashes).toEqual([]);
   },
 });

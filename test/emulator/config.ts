@@ -10,7 +10,7 @@ export const emulatorConfig = {
   emulators: {
     auth: reachable(ports.auth),
     firestore: {
-      ...reachable(ports.firestore),
+      ...internal(ports.firestoreEmulator),
       websocketPort: ports.firestoreSocket,
     },
     functions: reachable(ports.functions),

@@ -13,7 +13,6 @@ import { startFlakyApi } from './flakyApi';
 import { createHeadlessPhone } from './headlessPhone';
 import { nextMove } from './nextMove';
 import * as promises from './promises';
-import { createTurnstile } from './turnstile';
 
 const PHONES = 20;
 const MOVES = Number(process.env.FAULT_MOVES ?? 400);
@@ -42,14 +41,12 @@ test(`${PHONES} phones make ${MOVES} moves through faults, seed ${SEED}`, async 
     ...Array.from({ length: PHONES }, (_, index) => `Diner ${index}`),
   );
   const { groupId } = await setUpGroup(server, actors);
-  const turnstile = createTurnstile();
   const api = await startFlakyApi(t, {
     server,
-    turnstile,
     random: seededRandom(SEED + 1),
   });
   const phones = actors.map(({ uid }) =>
-    createHeadlessPhone(uid, { server, api, turnstile }),
+    createHeadlessPhone(uid, { server, api }),
   );
   t.after(() => Promise.all(phones.map((phone) => phone.quit())));
 
@@ -77,7 +74,7 @@ test(`${PHONES} phones make ${MOVES} moves through faults, seed ${SEED}`, async 
     const phone = random.pick(organizes ? phones.slice(0, 2) : phones);
     if (random.chance(0.4)) phone.online.set(true);
     else if (phone.online.get() && random.chance(0.12) && ++met.cuts)
-      await turnstile.between(() => phone.online.set(false));
+      phone.online.set(false);
     const move = nextMove(phone, random, {
       ...setting,
       organizes,
@@ -86,14 +83,13 @@ test(`${PHONES} phones make ${MOVES} moves through faults, seed ${SEED}`, async 
     if (move && ++met.moves) start(move);
     await sleep(random.between(0, 20));
 
-    if (random.chance(0.03) && ++met.restarts)
-      await turnstile.between(phone.restart);
+    if (random.chance(0.03) && ++met.restarts) await phone.restart();
     if (random.chance(0.05) && api.lateCopies.length > 0 && ++met.lateCopies)
       start(api.lateCopies.shift());
     if (random.chance(0.01)) {
       mailIsDown = met.failedMails === 0 || !mailIsDown;
       server.advance(MINUTE);
-      start(() => turnstile.pass(overlappingSweeps));
+      start(overlappingSweeps);
     }
     while (inFlight.size >= MOST_IN_FLIGHT) await Promise.race(inFlight);
   }
@@ -108,11 +104,6 @@ test(`${PHONES} phones make ${MOVES} moves through faults, seed ${SEED}`, async 
     () => assert.ok(phones.every((phone) => phone.pending() === 0)),
     PATIENTLY,
   );
-  // Now and then the emulator never tells one SDK of a commit, so each phone reconnects once more.
-  await turnstile.between(() =>
-    phones.forEach(({ online }) => online.set(false)),
-  );
-  for (const phone of phones) phone.online.set(true);
 
   await t.test('every phone ends up agreeing with the server', () =>
     pRetry(() => promises.assertPhonesAgree(server, phones), PATIENTLY),

@@ -6,31 +6,27 @@ import { dispatch } from '@/functions/dispatch';
 import { Refusal } from '@/lib/refusal';
 
 /** The callables at `/<uid>/<name>`, behind a line that loses requests and replies and keeps late copies. */
-export async function startFlakyApi(t, { server, random, turnstile }) {
+export async function startFlakyApi(t, { server, random }) {
   const api = { faulty: true, lostReplies: 0, lateCopies: [], crashes: [] };
   const strikes = (probability) => api.faulty && random.chance(probability);
   const losesReply = () => strikes(0.15) && ++api.lostReplies > 0;
 
   const answer = (uid, callable, envelope) =>
-    turnstile
-      .pass(() =>
-        dispatch(server, callable, { uid, address: LOOPBACK }, envelope),
-      )
-      .then(
-        (result = null) => ({ result }),
-        (error) => {
-          if (error instanceof Refusal)
-            return {
-              error: {
-                status: 'ABORTED',
-                details: { code: error.code, sentence: error.message },
-              },
-            };
-          // Firestore gives up on a transaction under too much contention, and the phone then retries.
-          if (typeof error.code !== 'number') api.crashes.push(error);
-          return { error: { status: 'INTERNAL' } };
-        },
-      );
+    dispatch(server, callable, { uid, address: LOOPBACK }, envelope).then(
+      (result = null) => ({ result }),
+      (error) => {
+        if (error instanceof Refusal)
+          return {
+            error: {
+              status: 'ABORTED',
+              details: { code: error.code, sentence: error.message },
+            },
+          };
+        // Firestore gives up on a transaction under too much contention, and the phone then retries.
+        if (typeof error.code !== 'number') api.crashes.push(error);
+        return { error: { status: 'INTERNAL' } };
+      },
+    );
 
   const listener = createServer(async (request, response) => {
     const [, uid, callable] = request.url.split('/');

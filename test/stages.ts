@@ -1,0 +1,73 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import {
+  closeSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  readFileSync,
+} from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { dirname, join } from 'node:path';
+import { stripVTControlCharacters } from 'node:util';
+
+export const BROWSERS = Math.min(availableParallelism(), 3);
+const WORKERS = Math.ceil(availableParallelism() / 2);
+
+export function nodeTests(folder) {
+  const files = readdirSync(folder, { recursive: true })
+    .filter((file) => file.endsWith('.test.ts'))
+    .map((file) => join(folder, file));
+  return {
+    command: `node --import tsx --test --test-reporter=spec --test-timeout=1500000 --test-concurrency=${WORKERS} ${files.join(' ')}`,
+    total: /^ℹ tests (\d+)/m,
+    passed: /^ℹ pass (\d+)/m,
+  };
+}
+
+/** The longest first, so that none is left to run alone at the end. One with no patterns is a single check. */
+export const STAGES = {
+  browser: {
+    command: `playwright test --forbid-only --workers ${BROWSERS}`,
+    total: /^Running (\d+) test/m,
+    passed: /^ +(\d+) passed/m,
+    stack: 'browser',
+  },
+  native: {
+    command: 'jest --runInBand',
+    total: /^Tests:.* (\d+) total/m,
+    passed: /^Tests:.* (\d+) passed/m,
+  },
+  release: { ...nodeTests('test/release'), stack: 'server' },
+  functions: { ...nodeTests('test/functions'), stack: 'server' },
+  faults: { ...nodeTests('test/faults'), stack: 'server' },
+  lint: { command: 'eslint . --max-warnings 0 && prettier --check .' },
+  unit: nodeTests('test/unit'),
+  rules: { ...nodeTests('test/rules'), stack: 'server' },
+  types: { command: 'tsc --noEmit' },
+};
+
+/** Whatever did not pass has failed: a skipped or interrupted test too. */
+export async function runStage({ command, total, passed }, logFile, env) {
+  const start = Date.now();
+  mkdirSync(dirname(logFile), { recursive: true });
+  const log = openSync(logFile, 'w');
+  const [code] = await once(
+    spawn(command, {
+      shell: true,
+      stdio: ['ignore', log, log],
+      env: { ...process.env, ...env },
+    }),
+    'exit',
+  );
+  closeSync(log);
+  const output = stripVTControlCharacters(readFileSync(logFile, 'utf8'));
+  const count = (pattern) => Number(pattern?.exec(output)?.[1] ?? 0);
+  const passes = passed ? count(passed) : Number(code === 0);
+  return {
+    output,
+    passed: passes,
+    failed: Math.max(count(total) - passes, Number(code !== 0 || passes === 0)),
+    seconds: Math.round((Date.now() - start) / 1000),
+  };
+}
