@@ -14,7 +14,7 @@ import { createMemoryStorage } from '../support/memoryStorage';
 for (const sdk of [full, lite]) sdk.setLogLevel('silent');
 
 /** The app's data layer on the real SDK, with no screens. Only its storage survives a restart. */
-export function createHeadlessPhone(uid, { server, api, turnstile }) {
+export function createHeadlessPhone(uid, { server, api }) {
   const storage = createMemoryStorage();
   const watched = new Map();
   // By stamp: the last thing that the queue said of each change.
@@ -34,7 +34,7 @@ export function createHeadlessPhone(uid, { server, api, turnstile }) {
     });
     const database = createDatabase(listener, writer, online);
     async function merge(path, fields) {
-      await turnstile.pass(() => database.merge(path, fields));
+      await database.merge(path, fields);
       if (api.losesReply()) throw new Error('The reply was lost.');
     }
     data = openAccountData({
