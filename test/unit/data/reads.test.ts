@@ -120,9 +120,8 @@ test('a malformed key, copy or document costs only itself, and stops no erasure'
   assert.equal(reads.copies().length, 1);
   await reads.forget(({ path }) => path === BALLOTS.path);
   assert.equal(storage.items.size, 0);
-  const log = JSON.stringify(logged.calls.map((call) => call.arguments));
-  assert.match(log, /malformed/);
-  assert.doesNotMatch(log, /secret/);
+  assert.match(logged(), /malformed/);
+  assert.doesNotMatch(logged(), /secret/);
 });
 
 test('a closed account saves nothing more', async (t) => {

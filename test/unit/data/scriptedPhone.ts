@@ -14,7 +14,8 @@ export const CLOSED = 'Voting closed.';
 /** One device, whose timers the test moves and whose server's every answer it gives. */
 export function scriptedDevice(t, storage = createMemoryStorage()) {
   t.mock.timers.enable({ apis: ['setTimeout', 'Date'], now: 1_000_000 });
-  const logged = t.mock.method(console, 'error', () => {}).mock;
+  const { mock } = t.mock.method(console, 'error', () => {});
+  const logged = () => mock.calls.map((call) => call.arguments).join();
 
   async function pass(ms = 0) {
     await settle();
