@@ -5,8 +5,8 @@ import type {
   Transaction,
   UpdateData,
 } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
 import { parseDocument } from '@/lib/collections';
+import { logError } from '@/lib/log';
 import {
   FORMAT_VERSION,
   stampsOf,
@@ -51,8 +51,8 @@ function parse<T>(snapshot: DocumentSnapshot): WithId<T> | undefined {
     snapshot.data(),
     ALL_COLLECTIONS,
   );
-  if (!document)
-    logger.error('A stored document is damaged', { path, problem });
+  if (problem)
+    logError('A stored document is damaged', undefined, { path, problem });
   return document;
 }
 

@@ -2,7 +2,6 @@ import '@/dev/stack/noMetadata';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getFirestore } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
 import { claimsDoc, claimsOf } from '@/lib/bills/refs';
 import { ballotDoc, ballotsOf } from '@/lib/plans/refs';
 import { FORMAT_VERSION } from '@/lib/refs';
@@ -13,7 +12,7 @@ const UNREADABLE = /could not be read/;
 
 test('a damaged document costs only itself, unless money or an overwrite depends on it', async (t) => {
   const { store } = createTestServer(t);
-  const logged = t.mock.method(logger, 'error', () => {});
+  const logged = t.mock.method(console, 'error', () => {});
   await store.transact(async (tx) => {
     for (const [uid, at] of [
       ['ana', 1],
@@ -26,7 +25,9 @@ test('a damaged document costs only itself, unless money or an overwrite depends
   const sound = [{ id: 'ana', at: 1 }];
 
   assert.deepEqual(await store.list(claimsOf('b')), sound);
-  assert.deepEqual(logged.mock.calls[0].arguments[1], {
+  assert.deepEqual(JSON.parse(logged.mock.calls[0].arguments[0]), {
+    severity: 'ERROR',
+    message: 'A stored document is damaged',
     path: 'bills/b/claims/ben',
     problem: 'at: invalid_type',
   });

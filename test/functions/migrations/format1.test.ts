@@ -20,6 +20,7 @@ import { restaurantDoc } from '@/lib/places/refs';
 import { membersByAnswer } from '@/lib/plans/ballot';
 import { ballotsOf, planDoc } from '@/lib/plans/refs';
 import { tallyOptions } from '@/lib/plans/voting';
+import { stampsOf } from '@/lib/refs';
 import { reviewsOf } from '@/lib/reviews/refs';
 import { averageRating } from '@/lib/reviews/summary';
 import { DAY } from '@/lib/time';
@@ -48,9 +49,9 @@ test('format 1 opens whole', async (t) => {
           snapshot.data(),
           ALL_COLLECTIONS,
         );
-        const { v, ...stored } = snapshot.data();
         assert.equal(problem, undefined, `${path}: ${problem}`);
-        const read = asJson(document);
+        const stored = { ...snapshot.data(), ...stampsOf(path) };
+        const read = asJson({ ...document, ...stampsOf(path) });
         assert.deepEqual(read, applyPatch(read, asJson(stored)));
       }
     },
