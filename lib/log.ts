@@ -25,9 +25,19 @@ function describe(error: unknown) {
 /**
  * Writes one line of JSON to the console, which Cloud Logging reads as an entry.
  * `message` is fixed words: it and the line hold nothing about a person.
+ * `about` locates a damaged document, by ids and field names alone.
  */
-export function logError(message: string, error?: unknown): void {
+export function logError(
+  message: string,
+  error?: unknown,
+  about?: { path: string; problem: string },
+): void {
   console.error(
-    JSON.stringify({ severity: 'ERROR', message, ...describe(error) }),
+    JSON.stringify({
+      severity: 'ERROR',
+      message,
+      ...about,
+      ...describe(error),
+    }),
   );
 }

@@ -201,11 +201,12 @@ test('two people racing for the 200th seat: one gets it, and the other is told t
 });
 
 test('a person is in at most 100 groups, made or joined', async (t) => {
-  const { server, others, token } = await office(t, 'Ben');
+  const { server, others, token, read } = await office(t, 'Ben');
   const [ben] = others;
+  const group = await read();
   await server.store.transact(async (tx) => {
     for (let i = 0; i < 99; i++)
-      tx.set(groupDoc(`old${i}`), { memberIds: [ben.uid] });
+      tx.set(groupDoc(`old${i}`), { ...group, memberIds: [ben.uid] });
   });
   const create = () => ben.send('createGroup', { name: 'One', type: 'family' });
   await create();
