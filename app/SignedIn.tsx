@@ -6,6 +6,7 @@ import { LockGate } from '@/screens/account/LockGate';
 import { ProfileGate } from '@/screens/account/ProfileGate';
 import { usePushNotices } from '@/screens/notices/usePushNotices';
 import { keepAppOffline } from '@/services/offlineShell';
+import { watchServerClock } from '@/services/serverClock';
 import { toastProblem } from '@/utils/toasts';
 import { Navigator } from './Navigator';
 import { Stage } from './Stage';
@@ -35,6 +36,7 @@ function QueueToasts() {
 
 export function SignedIn() {
   useEffect(() => keepAppOffline(), []);
+  useEffect(() => watchServerClock(), []);
   return (
     <LockGate>
       <Stage>

@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 import { installBackend, type Backend } from '@/services/backend';
 import { watchConnection } from '@/services/connection';
 import { migrateDevice } from '@/services/migrations/migrateDevice';
-import { watchServerClock } from '@/services/serverClock';
 import { watchSession } from '@/services/session';
 import { storage } from '@/services/storage';
 import { loadAccountCode, startFailed } from './accountCode';
@@ -13,7 +12,6 @@ import { App } from './App';
 export function startApp(backend: Backend): void {
   installBackend(backend);
   watchConnection();
-  watchServerClock();
   watchSession({
     migrated: migrateDevice(
       storage,

@@ -30,13 +30,19 @@ async function measure() {
   skew.set(clockSkew({ askedAt, answeredAt, serverTime: answer.now }) || null);
 }
 
-export function watchServerClock(): void {
-  void measure();
-  online.subscribe(measure);
-  AppState.addEventListener(
+export function watchServerClock(): () => void {
+  // After the first screen is drawn.
+  const first = setTimeout(measure);
+  const stopFollowing = online.subscribe(measure);
+  const returns = AppState.addEventListener(
     'change',
     (state) => state === 'active' && void measure(),
   );
+  return () => {
+    clearTimeout(first);
+    stopFollowing();
+    returns.remove();
+  };
 }
 
 /** The time by the server's clock, whatever the device's says. */
