@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { COMMANDS } from './commands';
 
 const common = {
   /** A command's request id too, so that every copy of it has one effect. */
@@ -21,7 +22,7 @@ const queuedWriteSchema = z.object({
 const queuedCommandSchema = z.object({
   ...common,
   kind: z.literal('command'),
-  name: z.string(),
+  name: z.string().refine((name) => name in COMMANDS),
   input: z.record(z.unknown()),
 });
 

@@ -25,12 +25,11 @@ function clearPushToken(
       clearTimeout(timer);
       resolve();
     });
-    // This fails only if the device cannot save the change, which is sent all the same.
-    write(
+    void write(
       userDoc(uid),
       { pushTokens: { [slot]: '' } },
       'Notifications may still reach this device.',
-    ).catch(() => {});
+    );
   });
 }
 

@@ -23,6 +23,9 @@ const NOT_ACCEPTED =
 const PERMANENT =
   /^(functions\/)?(invalid-argument|not-found|already-exists|permission-denied|failed-precondition|out-of-range|unimplemented)$/;
 const PASSING_REFUSALS = ['unavailable', 'unauthenticated'];
+// A function that threw has the same code as a lost connection, but not the same message.
+const CRASH = /^INTERNAL/;
+const MOST_CRASHES = 10;
 
 async function explainDenial(
   database: Database,
@@ -63,13 +66,16 @@ async function send(
 export async function deliverChange(
   destinations: Destinations,
   change: QueuedChange,
+  earlierTries: number,
 ): Promise<Delivery> {
   try {
     return await send(destinations, change);
   } catch (error) {
     if (error instanceof Refusal && !PASSING_REFUSALS.includes(error.code))
       return { outcome: 'refused', problem: error.message };
-    if (!PERMANENT.test((error as { code?: string }).code ?? '')) throw error;
+    const { code = '', message = '' } = error as Record<string, string>;
+    const keepsCrashing = CRASH.test(message) && earlierTries >= MOST_CRASHES;
+    if (!PERMANENT.test(code) && !keepsCrashing) throw error;
     logError('A queued change was not accepted', error);
     return { outcome: 'refused', problem: NOT_ACCEPTED };
   }

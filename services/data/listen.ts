@@ -58,6 +58,8 @@ export function listen(
         else decoded.set(path, readDocument(ref, path, change.doc.data()));
         unreported = true;
       }
+      // A new connection's first answer counts, even if nothing has changed.
+      unreported ||= snapshot.metadata.fromCache;
       if (snapshot.metadata.fromCache || !unreported) return;
       unreported = false;
       onData(snapshot.docs.flatMap((each) => decoded.get(each.ref.path) ?? []));

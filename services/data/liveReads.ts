@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/query-core';
 import isEqual from 'fast-deep-equal';
 import { logError } from '@/lib/log';
 import type { Ref } from '@/lib/refs';
@@ -50,16 +51,18 @@ export function createLiveReads(
   let closed = false;
 
   function show(read: LiveRead, known: LiveState<ReadData>) {
-    const { ref } = read;
-    read.known = read.shown = known;
+    const { ref, shown } = read;
+    let next = (read.known = known);
     if (known.status === 'ready') {
       let { data } = known;
       for (const change of queue.state.get().waiting)
         if (change.kind === 'write' && covers(ref, change.path))
           data = overlay(ref, data, change);
-      if (data !== known.data) read.shown = { ...known, data };
+      next = { ...known, data };
     }
-    read.watchers.forEach((notify) => notify());
+    // What is unchanged keeps its identity, so the echo of one's own write draws nothing.
+    read.shown = replaceEqualDeep(shown, next);
+    if (read.shown !== shown) read.watchers.forEach((notify) => notify());
   }
 
   function keep(read: LiveRead, data: ReadData, fresh: boolean) {

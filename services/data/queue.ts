@@ -38,17 +38,29 @@ export type Queue = ReturnType<typeof createQueue>;
 const hasFailed = (change: QueuedChange): change is QueueState['failed'][0] =>
   change.problem !== undefined;
 
+const remember = <T>(list: T[], item: T) =>
+  [...list, item].slice(-MOST_REMEMBERED);
+
+/**
+ * The SDK reaches `fetch` through a chain of promises, which drawing a tap would hold up.
+ * Unlike a timer, this wait ends before the next frame or tap.
+ */
+async function letRequestsLeave() {
+  for (let turn = 0; turn < 64; turn++) await Promise.resolve();
+}
+
 /** All that one account changes from this device, kept on it until the server has answered. */
 export function createQueue(parts: QueueParts) {
   const { uid, storage, launch, online } = parts;
   const prefix = `${uid}:queue:`;
   const ownKey = prefix + launch.id;
-  const state = createSignal<QueueState>({
+  let current: QueueState = {
     waiting: [],
     failed: [],
     delivered: [],
     inMemoryOnly: false,
-  });
+  };
+  const state = createSignal(current);
   const listeners = new Set<(event: QueueEvent) => void>();
   const sendingTo = new Set<string>();
   const pauses = new Map<string, ReturnType<typeof setTimeout>>();
@@ -57,15 +69,17 @@ export function createQueue(parts: QueueParts) {
   let recovered = false;
   let closed = false;
 
-  const update = (next: (now: QueueState) => Partial<QueueState>) =>
-    state.set({ ...state.get(), ...next(state.get()) });
+  function update(changed: Partial<QueueState>) {
+    current = { ...current, ...changed };
+    state.set(current);
+  }
 
   const announce = (event: QueueEvent) =>
     listeners.forEach((listener) => listener(event));
 
   async function save() {
     if (closed) return;
-    const kept = [...state.get().failed, ...state.get().waiting];
+    const kept = [...current.failed, ...current.waiting];
     let inMemoryOnly = false;
     try {
       if (kept.length > 0) await storage.setItem(ownKey, JSON.stringify(kept));
@@ -74,29 +88,28 @@ export function createQueue(parts: QueueParts) {
       logError('Could not save the queue', error);
       inMemoryOnly = true;
     }
-    if (inMemoryOnly !== state.get().inMemoryOnly)
-      update(() => ({ inMemoryOnly }));
+    if (inMemoryOnly !== current.inMemoryOnly) update({ inMemoryOnly });
   }
 
   function finish(change: QueuedChange, delivery: Delivery) {
     const { problem, revision } = delivery;
-    update(({ waiting, failed, delivered }) => ({
+    const { waiting, failed, delivered } = current;
+    update({
       waiting: waiting.filter((each) => each !== change),
-      ...(problem !== undefined && {
-        failed: [...failed, { ...change, problem }].slice(-MOST_REMEMBERED),
-      }),
-      ...(revision !== undefined && {
-        delivered: [...delivered, { ...change, revision }].slice(
-          -MOST_REMEMBERED,
-        ),
-      }),
-    }));
+      failed:
+        problem === undefined
+          ? failed
+          : remember(failed, { ...change, problem }),
+      delivered:
+        revision === undefined
+          ? delivered
+          : remember(delivered, { ...change, revision }),
+    });
     announce({ change, ...delivery });
     void save();
   }
 
-  function pause(change: QueuedChange) {
-    const failures = attempts.get(change) ?? 0;
+  function pause(change: QueuedChange, failures: number) {
     attempts.set(change, failures + 1);
     const resume = () => pauses.delete(change.path) && sendNext();
     pauses.set(change.path, setTimeout(resume, backoffMs(failures)));
@@ -109,31 +122,39 @@ export function createQueue(parts: QueueParts) {
 
   async function send(change: QueuedChange) {
     sendingTo.add(change.path);
-    const delivery = await deliverChange(parts, change).catch(() => null);
+    const failures = attempts.get(change) ?? 0;
+    const delivery = await deliverChange(parts, change, failures).catch(
+      () => null,
+    );
     sendingTo.delete(change.path);
     if (closed) return;
     if (delivery) finish(change, delivery);
-    else pause(change);
+    else pause(change, failures);
     sendNext();
   }
 
   /** One change at a time for each document, so that they arrive in order. */
   function sendNext() {
     if (!recovered || closed || !online.get()) return;
-    for (const change of state.get().waiting)
+    for (const change of current.waiting)
       if (!sendingTo.has(change.path) && !pauses.has(change.path))
         void send(change);
   }
 
-  function add(changes: QueuedChange[]): Promise<void> {
+  async function add(changes: QueuedChange[]): Promise<void> {
     const unsent = changes.filter((change) => !hasFailed(change));
-    update(({ waiting, failed }) => ({
-      waiting: [...waiting, ...unsent].sort((a, b) => a.at - b.at),
-      failed: [...failed, ...changes.filter(hasFailed)],
-    }));
+    current = {
+      ...current,
+      waiting: [...current.waiting, ...unsent].sort((a, b) => a.at - b.at),
+      failed: [...current.failed, ...changes.filter(hasFailed)],
+    };
     sendNext();
-    for (const change of unsent) announce({ change, outcome: 'queued' });
-    return save();
+    await letRequestsLeave();
+    state.set(current);
+    for (const change of unsent)
+      if (current.waiting.includes(change))
+        announce({ change, outcome: 'queued' });
+    await save();
   }
 
   async function takeOver(key: string) {
@@ -141,12 +162,12 @@ export function createQueue(parts: QueueParts) {
     if (text === null || closed) return;
     const left = parseStored(text, z.array(z.unknown())) ?? [];
     // A takeover that was cut short leaves the same changes under two keys.
-    const { waiting, failed } = state.get();
+    const { waiting, failed } = current;
     const held = new Set([...waiting, ...failed].map(({ id }) => id));
     await add(
       validEntries(left, queuedChangeSchema).filter(({ id }) => !held.has(id)),
     );
-    if (!state.get().inMemoryOnly) await storage.multiRemove([key]);
+    if (!current.inMemoryOnly) await storage.multiRemove([key]);
   }
 
   // A launch that is still running sends its own changes: two tabs never both do.
@@ -173,9 +194,7 @@ export function createQueue(parts: QueueParts) {
     ready: recover(),
     add: (change: QueuedChange) => add([change]),
     dismiss(id: string) {
-      update(({ failed }) => ({
-        failed: failed.filter((each) => each.id !== id),
-      }));
+      update({ failed: current.failed.filter((each) => each.id !== id) });
       void save();
     },
     subscribe(listener: (event: QueueEvent) => void) {

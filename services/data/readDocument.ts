@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { parseDocument } from '@/lib/collections';
 import { logError } from '@/lib/log';
-import { collectionOf, type Ref } from '@/lib/refs';
+import type { Ref } from '@/lib/refs';
 import { locate, pathOf, type ReadData, type ReadDocument } from './overlay';
 import { validEntries } from './storedJson';
 
@@ -13,7 +13,7 @@ export function readDocument(
 ): ReadDocument | undefined {
   const { document, problem } = parseDocument<object>(path, stored);
   if (document) return Object.assign(document, locate(ref, path));
-  logError(`Dropped a malformed document of ${collectionOf(path)}: ${problem}`);
+  logError('Dropped a malformed document', null, { path, problem });
 }
 
 const located = z

@@ -194,6 +194,23 @@ test('a command keeps its order and request id through a restart, and holds up n
   );
 });
 
+test('a command that keeps crashing the server ends, but one with no answer does not', async (t) => {
+  const { open, pass } = scriptedDevice(t);
+  const phone = await open();
+  await phone.send(BILL, 'changeBill', { changes: [] });
+  const messages = [
+    'INTERNAL [500]',
+    ...Array(20).fill('internal [0]'),
+    'INTERNAL [500]',
+  ];
+  for (const message of messages) {
+    assert.deepEqual(phone.problems(), []);
+    phone.sent.pop().reject({ code: 'functions/internal', message });
+    await pass(30_000);
+  }
+  assert.match(phone.problems()[0], /could not accept/);
+});
+
 test('a second tab sends the first one’s changes only once that has gone', async (t) => {
   const { open, launch, pass } = scriptedDevice(t);
   await (await open()).vote({ a: true });

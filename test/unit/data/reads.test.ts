@@ -30,6 +30,19 @@ test('a list under any parent tells documents of one id apart', async (t) => {
   assert.equal(phone.reads.state(docRef(other.docPath)).data.none, true);
 });
 
+test('one’s own write is drawn once, not again for its answer and its echo', async (t) => {
+  const { open, pass } = scriptedDevice(t);
+  const phone = await open();
+  const draw = t.mock.fn();
+  phone.reads.watch(BALLOTS, draw);
+  await phone.vote({ a: true });
+  phone.sent[0].accept();
+  await pass();
+  const { at } = phone.sent[0].fields;
+  phone.listeners[0].send([BENS, { id: 'ana', votes: { a: true }, at }]);
+  assert.equal(draw.mock.callCount(), 1);
+});
+
 test('a denied read loses its saved copy, and photos never have one', async (t) => {
   const { open, pass, storage } = scriptedDevice(t);
   const phone = await open();
