@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useProfile } from '@/hooks/useProfile';
 import { profileForm } from '@/lib/account/profileForm';
-import { backend } from '@/services/backend';
+import { serverNow } from '@/services/serverClock';
 import { suggestedName } from '@/services/suggestedName';
 import { ProfileFields } from './ProfileFields';
 
@@ -17,7 +17,7 @@ export function NameStep() {
     phone: '',
   });
   const submit = form.handleSubmit((details) => {
-    if (!pending) write({ ...details, createdAt: backend().clock.now() });
+    if (!pending) write({ ...details, createdAt: serverNow() });
   });
   return (
     <>

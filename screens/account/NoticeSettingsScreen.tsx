@@ -1,3 +1,4 @@
+import { FailedChanges } from '@/components/FailedChanges';
 import { List, SwitchRow } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -8,10 +9,11 @@ import { NOTICE_KINDS, type NoticeKind } from '@/lib/notices/notice';
 const KINDS = Object.keys(NOTICE_KINDS) as NoticeKind[];
 
 export function NoticeSettingsScreen() {
-  const { profile, write } = useProfile();
+  const { profile, write, failures } = useProfile();
   const { notices = {}, mailNotices = true } = profile.data ?? {};
   return (
     <Screen title="Notifications">
+      <FailedChanges failures={failures} />
       <List>
         <SwitchRow
           icon="mail-outline"

@@ -25,7 +25,7 @@ export function ProfileGate({ children }: { children: ReactNode }) {
   // Joining a group reads the name on the server, so a queued profile is not enough.
   if (exists && !pending?.createdAt && !stored) setStored(true);
 
-  // Only deleting the account removes a profile. Leaving erases the outbox, so it takes the server's word.
+  // Only deleting the account removes a profile. Leaving erases the queue, so it takes the server's word.
   const deleted = stored && profile.fresh && profile.data === null;
   useEffect(() => {
     if (deleted) void leaveDeletedAccount(account);

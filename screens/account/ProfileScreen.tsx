@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { FailedChanges } from '@/components/FailedChanges';
 import { List, ListRow } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useProfile } from '@/hooks/useProfile';
 import { CalendarSettingRow } from '../outings/CalendarSettingRow';
 import { DeleteReviewsRow } from './DeleteReviewsRow';
 import { LegalLinks } from './LegalLinks';
@@ -11,8 +13,10 @@ import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen() {
   const navigation = useNavigation();
+  const { failures } = useProfile();
   return (
     <Screen tab title="Profile">
+      <FailedChanges failures={failures} />
       <ProfileCard />
       <Section title="Money">
         <List>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { z } from 'zod/v3';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
@@ -30,8 +31,9 @@ export function NewBooking(props: Props) {
   const myPhone = useProfile().profile.data?.phone;
   // The size follows the RSVPs as they come in, until the organizer sets it.
   const [chosenSize, chooseSize] = useState<number>();
-  const [typedNote, saveNote] = useSavedState<string>(
+  const [typedNote, saveNote] = useSavedState(
     `bookingNote:${planKey.planId}`,
+    z.string(),
   );
   const party = {
     partySize: chosenSize ?? suggestedPartySize(turnout),
