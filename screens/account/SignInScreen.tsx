@@ -44,7 +44,7 @@ export function SignInScreen({ intro }: { intro?: ReactNode }) {
         )}
       </Column>
       {intro}
-      {!!lastWords && !awaited && <Banner tone="mint" message={lastWords} />}
+      {!!lastWords && !awaited && <Banner tone="sky" message={lastWords} />}
       {!!lapsed && !awaitsCode && (
         <Banner
           tone="sky"

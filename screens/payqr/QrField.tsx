@@ -14,7 +14,7 @@ import { readPayload } from '@/lib/payqr/payload';
 import { photoDoc } from '@/lib/photos';
 import { pickPhotos, shrinkPhoto } from '@/services/photoPicker';
 import { radius } from '@/theme';
-import { toastDone, toastError } from '@/utils/toasts';
+import { toastError } from '@/utils/toasts';
 import { StoredPhoto } from '../photos/StoredPhoto';
 
 // A screenshot keeps its pixels, or a small code in it could not be read.
@@ -30,7 +30,7 @@ function Verdict() {
       </Text>
       <Text variant="secondary" color="muted">
         {isRead
-          ? 'Each person gets this code with their exact amount in it.'
+          ? 'Each person gets this code with their exact amount in it, and can open the whole picture.'
           : 'We could not read one QR Ph code here, so people will type the amount. A sharper picture may work.'}
       </Text>
     </Column>
@@ -47,7 +47,7 @@ export function QrField() {
     const [picked] = await pickPhotos('library');
     if (!picked) return;
     const photo = await shrinkPhoto(picked, LONGEST_SIDE);
-    if ((await adding.run({ photo })).ok) toastDone('Your QR code is saved.');
+    await adding.run({ photo });
   }
 
   async function remove() {

@@ -1,7 +1,12 @@
+import { readFile } from 'node:fs/promises';
+import { findPayload } from '@/functions/payqr/findPayload';
+import { billPath } from '@/lib/paths';
+import { withAmount } from '@/lib/payqr/payload';
+import { setUpDinner } from '../support/account';
 import { createActors } from '../support/actors';
 import { ANAS_CODE, drawWalletScreen } from '../support/payqr';
 import { drawPlate } from '../support/pictures';
-import { field, inspect, sees, tap, test } from './phones';
+import { expect, field, inspect, sees, tap, test } from './phones';
 
 async function upload(page, buttonName, buffer) {
   const choosing = page.waitForEvent('filechooser');
@@ -11,11 +16,17 @@ async function upload(page, buttonName, buffer) {
   ).setFiles({ name: 'wallet.jpg', mimeType: 'image/jpeg', buffer });
 }
 
+async function saveCode(page) {
+  const saving = page.waitForEvent('download');
+  await tap(page, 'Save to downloads');
+  return findPayload(await readFile(await (await saving).path()));
+}
+
 test('a screenshot of a wallet becomes a code with each debtor’s amount in it', async ({
   server,
   openPhone,
 }) => {
-  const [ana] = await createActors(server, 'Ana', 'Ben');
+  const [ana, ben] = await createActors(server, 'Ana', 'Ben');
   const hers = await openPhone(ana, '/payment-details');
   await sees(hers, 'A screenshot will do');
   await inspect(hers, 'payqr-details-empty');
@@ -28,4 +39,20 @@ test('a screenshot of a wallet becomes a code with each debtor’s amount in it'
   await field(hers, 'GCash number').fill('0917 123 4567');
   await inspect(hers, 'payqr-details');
   await tap(hers, 'Save');
+
+  const { billId } = await setUpDinner(server, [ana, ben]);
+  const his = await openPhone(ben, billPath(billId));
+  await tap(his, 'Show QR code');
+  const drawn = his.getByRole('img', { name: 'QR code that pays Ana ₱900.00' });
+  const forHim = withAmount(ANAS_CODE, 900_00);
+  expect(await findPayload(await drawn.screenshot())).toEqual(forHim);
+  await inspect(his, 'payqr-amount');
+  expect(await saveCode(his)).toEqual(forHim);
+
+  await his.getByRole('radio', { name: 'Original' }).click();
+  expect(await saveCode(his)).toEqual({ payload: ANAS_CODE });
+  await inspect(his, 'payqr-original');
+  await his.getByRole('radio', { name: 'Number' }).click();
+  await tap(his, 'Copy the GCash number');
+  await sees(his, 'Copied the GCash number');
 });

@@ -3,13 +3,20 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { screenLayout } from '@/app/screenLayout';
 import { Stage } from '@/app/Stage';
 import { askFirst } from '@/components/Dialogs';
 import { Sheet } from '@/components/Sheet';
+import { TapShield } from '@/components/TapShield';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 
@@ -116,4 +123,35 @@ test('under another screen, a sheet waits and a question ends', async () => {
 
   act(() => navigation.goBack());
   expect(noteField()).toHaveDisplayValue('A high chair');
+});
+
+test('a sheet that closes under a thumb leaves a shield there, for a moment', async () => {
+  function Closable() {
+    const [open, setOpen] = useState(true);
+    return (
+      <>
+        {open && (
+          <Sheet title="Form" onClose={() => setOpen(false)}>
+            <Note />
+          </Sheet>
+        )}
+        <TapShield />
+      </>
+    );
+  }
+  const shield = () =>
+    screen.queryByTestId('tap-shield', { includeHiddenElements: true });
+  await onStage(<Closable />);
+  // Jest's views have no layout.
+  View.prototype.getBoundingClientRect = () => ({
+    left: 0,
+    right: 44,
+    top: 0,
+    bottom: 44,
+  });
+  fireEvent.press(screen.getByLabelText('Close'), {
+    nativeEvent: { pageX: 20, pageY: 30 },
+  });
+  expect(shield()).toHaveStyle({ left: 20, top: 30 });
+  await waitFor(() => expect(shield()).toBeNull(), { timeout: 60_000 });
 });
