@@ -1,3 +1,4 @@
+import { signedInState } from '@/dev/logins';
 import { userDoc } from '@/lib/account/refs';
 import { backupCodeIn, lockOut, otherThan } from '../support/account';
 import { createActor } from '../support/actors';
@@ -118,6 +119,33 @@ test('with Google out of reach and a stranger guessing, the backup code lets the
   await inspect(page, 'account-backup-code');
   await page.keyboard.type(backup.at(-1));
   await sees(page, 'Join with code');
+});
+
+test('someone signed in under the first release signs in once more, and their unsent change arrives', async ({
+  server,
+  openPhone,
+}) => {
+  const ana = await createActor(server, 'Ana');
+  const { uid, email } = ana;
+  const fields = { displayName: 'Anabel', at: Date.now(), v: 1 };
+  const storageState = await signedInState(ana, { vetted: false });
+  storageState.origins[0].localStorage.push(
+    { name: 'signed-in', value: JSON.stringify({ uid, email }) },
+    {
+      name: `${uid}:outbox:launch`,
+      value: JSON.stringify([
+        { path: `users/${uid}`, fields, ifRefused: 'Lost.' },
+      ]),
+    },
+  );
+  const page = await openPhone(null, '/', { storageState });
+  await sees(page, 'Please sign in again');
+  await expect(field(page, 'Email')).toHaveValue(email);
+  await inspect(page, 'account-sign-in-again');
+  await enterCode(page, await askForCode(page, email));
+  await expect
+    .poll(() => server.store.get(userDoc(uid)))
+    .toMatchObject({ displayName: 'Anabel' });
 });
 
 test('a chat app’s browser is not offered Google', async ({ openPhone }) => {
