@@ -4,6 +4,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import {
   connectAuthEmulator,
   getAuth,
+  signInWithCustomToken,
   signInWithEmailLink,
 } from 'firebase/auth';
 import { UnsecuredJWT, type JWTPayload } from 'jose';
@@ -35,7 +36,10 @@ export const callOverHttp = (
   });
 
 /** A browser's storage after this person has signed in, for tests that are not about signing in. */
-export async function signedInState({ email }: { email: string }) {
+export async function signedInState(
+  { uid, email }: { uid: string; email: string },
+  { vetted = true } = {},
+) {
   const app = initializeApp(
     { projectId: PROJECT_ID, apiKey: 'local' },
     randomUUID(),
@@ -46,7 +50,13 @@ export async function signedInState({ email }: { email: string }) {
     url: appUrl,
     handleCodeInApp: true,
   });
-  const { user } = await signInWithEmailLink(auth, email, link);
+  // No blocking function sees a custom token, so its session is like one of the first release.
+  const { user } = vetted
+    ? await signInWithEmailLink(auth, email, link)
+    : await signInWithCustomToken(
+        auth,
+        await localServer().auth.createCustomToken(uid),
+      );
   const value = JSON.stringify({ ...user.toJSON(), appName: '[DEFAULT]' });
   await deleteApp(app);
   return {

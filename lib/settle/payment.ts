@@ -9,6 +9,7 @@ export const paymentDetailsSchema = z.object({
   bankName: z.string().nullish(),
   bankAccount: z.string().nullish(),
   accountName: z.string().nullish(),
+  qr: z.string().nullish(),
 });
 export type PaymentDetails = z.infer<typeof paymentDetailsSchema>;
 

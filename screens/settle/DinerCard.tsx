@@ -38,7 +38,7 @@ export function DinerCard({
         }
       />
       {owing && <Divider />}
-      {owing && <PayTo bill={bill} />}
+      {owing && <PayTo bill={bill} amount={standing.amount} />}
       {status === 'marked' && (
         <StepButton small kind="quiet" share={share} step="undoPaid" />
       )}

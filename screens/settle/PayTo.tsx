@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
@@ -8,6 +7,8 @@ import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import type { Bill } from '@/lib/bills/bill';
 import { billDoc } from '@/lib/bills/refs';
+import type { Centavos } from '@/lib/money';
+import { photoDoc } from '@/lib/photos';
 import type { WithId } from '@/lib/refs';
 import {
   hasWayToPay,
@@ -16,12 +17,27 @@ import {
   waysToPay,
 } from '@/lib/settle/payment';
 import { paymentCopyDoc } from '@/lib/settle/refs';
-import { radius } from '@/theme';
-import { StoredPhoto } from '../photos/StoredPhoto';
+import { OriginalCode } from '../payqr/OriginalCode';
+import { PayQr } from '../payqr/PayQr';
 import { CopyButton } from '../sharing/CopyButton';
 
+type Props = { bill: WithId<Bill>; amount: Centavos };
+
+function Original({ bill, amount }: Props) {
+  const picture = useLive(photoDoc(qrUnder(billDoc(bill.id)), 'full'));
+  return picture.status === 'ready' ? (
+    <OriginalCode
+      picture={picture.data}
+      name={bill.payerName}
+      amount={amount}
+    />
+  ) : (
+    <Unloaded state={picture} what="their picture" cards={1} />
+  );
+}
+
 /** The payer's numbers and QR code, for someone who owes. */
-export function PayTo({ bill }: { bill: WithId<Bill> }) {
+export function PayTo({ bill, amount }: Props) {
   const [qrOpen, setQrOpen] = useState(false);
   const copy = useLive(paymentCopyDoc(bill.id, bill.payerId));
   if (copy.status !== 'ready')
@@ -69,23 +85,14 @@ export function PayTo({ bill }: { bill: WithId<Bill> }) {
       )}
       {qrOpen && (
         <Sheet title={`Pay ${bill.payerName}`} onClose={() => setQrOpen(false)}>
-          <StoredPhoto
-            photo={qrUnder(billDoc(bill.id))}
-            size="full"
-            alt="Payment QR code"
-            contentFit="contain"
-            style={styles.qr}
+          <PayQr
+            payee={{ details, hasPicture: hasQr }}
+            name={bill.payerName}
+            amount={amount}
+            original={<Original bill={bill} amount={amount} />}
           />
-          <Text variant="secondary" color="muted">
-            Paying from this phone? Take a screenshot, then upload it in your
-            wallet or bank app.
-          </Text>
         </Sheet>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  qr: { width: '100%', aspectRatio: 0.8, borderRadius: radius.input },
-});

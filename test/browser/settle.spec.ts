@@ -101,9 +101,7 @@ test('a diner sees where to pay, pays, and the payer confirms', async ({
   await expect.poll(() => clipboard(diner)).toBe('1430.00');
   await inspect(diner, 'settle-owing');
   await tap(diner, 'Show QR code');
-  await expect(
-    diner.getByRole('img', { name: 'Payment QR code' }),
-  ).toBeVisible();
+  await expect(diner.getByRole('img', { name: 'own QR code' })).toBeVisible();
   await inspect(diner, 'settle-qr');
   await tap(diner, 'Close');
   await openShare(diner, ben);
