@@ -1,13 +1,14 @@
 /** One of the group's own places, as people type or paste it. */
 import { z } from 'zod/v3';
-import { lineField, textField } from '../fields';
+import { lineField, textField, typedField } from '../fields';
 import { readLink } from './place';
 
 const LONGEST_PASTE = 2000;
 
-const pasteField = z
-  .string()
-  .max(LONGEST_PASTE, `Use at most ${LONGEST_PASTE} characters.`);
+const pasteField = typedField(
+  LONGEST_PASTE,
+  `Use at most ${LONGEST_PASTE} characters.`,
+);
 
 // With no scheme it takes "www." or a path to make a link, since "Cafe.ph" may be a name.
 const LINK =

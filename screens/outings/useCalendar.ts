@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod/v3';
+import { useOpenPlans } from '@/hooks/useOpenPlans';
 import { useSavedState } from '@/hooks/useSavedState';
 import { logError } from '@/lib/log';
 import {
@@ -96,7 +97,8 @@ export function useAddToCalendar(plan: WithId<Plan>) {
 }
 
 /** Moves the events that this phone has added, as their plans change. */
-export function useCalendarSync(plans: WithId<Plan>[]): void {
+export function CalendarSync() {
+  const plans = useOpenPlans().data ?? [];
   const { isOutdated, eventOf, remember } = useCopies();
   const outdated = plans.filter(
     (plan) => isUpcoming(plan) && isOutdated(plan, 'calendar'),
@@ -117,4 +119,5 @@ export function useCalendarSync(plans: WithId<Plan>[]): void {
         logError('Could not move a calendar event', error),
       );
   }, [versions]);
+  return null;
 }

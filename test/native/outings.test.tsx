@@ -3,12 +3,14 @@ import * as Calendar from 'expo-calendar';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { DAY, formatManila, fromManila, HOUR } from '@/lib/time';
+import { session } from '@/services/session';
 import { readIcs } from '../support/outings';
 import { renderApp } from './renderApp';
 
 jest.mock('expo-calendar', () => ({
   EntityTypes: { EVENT: 'event' },
   requestCalendarPermissions: jest.fn(),
+  getCalendarPermissions: jest.fn(),
   getCalendars: jest.fn(),
   getDefaultCalendarSync: jest.fn(),
 }));
@@ -86,6 +88,7 @@ function setUpPhone({ granted }) {
   const work = createCalendar({ allowsModifications: true });
   const own = createCalendar({ allowsModifications: true, isPrimary: true });
   Calendar.requestCalendarPermissions.mockResolvedValue({ granted });
+  Calendar.getCalendarPermissions.mockResolvedValue({ granted });
   Calendar.getCalendars.mockResolvedValue([holidays, work, own]);
   Calendar.getDefaultCalendarSync.mockReturnValue(own);
   return { holidays, work, own };
@@ -159,6 +162,28 @@ test('a plan that was decided again moves its entry', async () => {
     dentist,
     { location: PLACE, startDate: new Date(STARTS_AT) },
   ]);
+});
+
+test('an entry follows its plan the next time the app is open, with no tap', async () => {
+  const { own } = setUpPhone({ granted: true });
+  await addToCalendar();
+  await screen.findByText('Added to your calendar.');
+  screen.unmount();
+  session.get().close();
+
+  const plan = documents['groups/g/plans/p'];
+  const decision = { ...plan.decision, startsAt: STARTS_AT + DAY };
+  const moved = { ...plan, decision, note: 'Bring drinks', revision: 2 };
+  renderApp({ documents: { ...documents, 'groups/g/plans/p': moved } });
+  await waitFor(() =>
+    expect(own.events).toMatchObject([
+      {
+        startDate: new Date(STARTS_AT + DAY),
+        notes: `Bring drinks\n\n${LINK}`,
+      },
+    ]),
+  );
+  expect(Calendar.requestCalendarPermissions).toHaveBeenCalledTimes(1);
 });
 
 test('a phone with no calendar that takes events gets the file', async () => {

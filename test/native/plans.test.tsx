@@ -53,3 +53,15 @@ test('the date wheels are set to Manila time', async () => {
     await screen.findByLabelText('Add Sun 14 Feb, 7:00 pm'),
   ).toBeOnTheScreen();
 });
+
+test('the place picker opens over the vote, and leads to a place of our own', async () => {
+  openPlan();
+  fireEvent.press(await screen.findByLabelText('Add place'));
+  fireEvent.changeText(
+    await screen.findByLabelText('Search restaurants'),
+    'Lola’s https://maps.app.goo.gl/Ab12',
+  );
+  fireEvent.press(await screen.findByLabelText('Add our own place'));
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Lola’s');
+  expect(screen.getByText('Leads to maps.app.goo.gl.')).toBeOnTheScreen();
+});

@@ -3,7 +3,21 @@ import { inboxOf } from '@/lib/notices/refs';
 import { restaurantDoc } from '@/lib/places/refs';
 import { ballotDoc, planDoc } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';
+import { NO_REVIEWS } from '@/lib/reviews/summary';
 import { DAY } from '@/lib/time';
+
+/** Puts an invented restaurant in the catalogue. */
+export const listRestaurant = (server, id, facts = {}) =>
+  server.store.transact(async (tx) =>
+    tx.set(restaurantDoc(id), {
+      ...{ name: 'Manam', area: 'BGC', lat: 14.55, lng: 121.05 },
+      ...{ areas: [], cuisines: [], serves: [], osmIds: [], diets: {} },
+      ...{ address: null, budget: null, hours: null, seats: null },
+      ...{ phone: null, website: null, guide: null, venue: 'restaurant' },
+      ...{ bookingMode: 'phone', reviews: NO_REVIEWS, updatedAt: 0 },
+      ...facts,
+    }),
+  );
 
 /** A plan open for votes on `places`, which are proposed by name, and `dates`. */
 export async function setUpVote(

@@ -7,15 +7,16 @@ import { site } from '@/functions/web/site';
 import { userDoc } from '@/lib/account/refs';
 import { rsvpsOf } from '@/lib/outings/refs';
 import { restaurantDoc } from '@/lib/places/refs';
-import { fromManila, HOUR } from '@/lib/time';
+import { DAY, fromManila, HOUR, MINUTE } from '@/lib/time';
 import { replyPathIn } from '../../support/outings';
 import { setUpDinner } from './dinner';
 
+const DINNER = fromManila('2027-02-13T19:30');
 const DESK = 'tables@restaurant.example';
 
 async function setUp(t) {
   const dinner = await setUpDinner(t, {
-    startsAt: fromManila('2027-02-13T19:30'),
+    startsAt: DINNER,
   });
   const { server, ana, key, plan } = dinner;
   await setBookingRequests(server, 'helm', DESK);
@@ -29,6 +30,16 @@ async function setUp(t) {
     ...dinner,
     visit,
     letters,
+    mailedTo: ({ email }) =>
+      server.mails
+        .filter(({ to }) => to === email)
+        .map(({ subject }) => subject),
+    move: async (to) =>
+      ana.send('changeOuting', {
+        ...key,
+        revision: (await plan()).revision,
+        ...to,
+      }),
     read: async (path) => (await visit(path)).text(),
     reply: (path, answer) => visit(`${path}?answer=${answer}`, 'POST'),
     /** Returns the path of the reply link that the restaurant gets. */
@@ -244,6 +255,97 @@ test('a restaurant that takes no requests is booked by hand, and never mailed', 
     'Table for 5 booked',
     'Booking withdrawn',
   ]);
+});
+
+test('a table got by phone settles an unanswered request, and the restaurant is never told to release it', async (t) => {
+  const { ana, key, ask, letters, read, reply, standing } = await setUp(t);
+  const link = await ask('requestBooking', 6);
+  await ana.send('markBooked', { ...key, partySize: 6, note: '' });
+  await reply(link, 'declined');
+  assert.match(await read(link), /booked with you directly/);
+  await ana.send('changeBooking', { ...key, partySize: 7, note: '' });
+  assert.equal(await standing(), 'booked, manual, 7');
+  await ana.send('cancelPlan', key);
+  assert.equal((await letters()).length, 1);
+});
+
+for (const [asked, lead, patience] of [
+  ['days ahead', 5 * DAY, DAY],
+  ['that morning', 10 * HOUR, 7 * HOUR],
+  ['an hour before', HOUR, 30 * MINUTE],
+])
+  test(`silence after a request made ${asked} is mailed once, and a late answer still counts`, async (t) => {
+    const { server, ana, plan, ask, reply, mailedTo } = await setUp(t);
+    server.advance(DINNER - lead - server.clock.now());
+    const link = await ask('requestBooking', 6);
+    const calls = [];
+    for (const span of [patience - 1, 1, MINUTE]) {
+      server.advance(span);
+      await sweep(server);
+      calls.push(
+        mailedTo(ana).filter((each) => each === 'Call to book').length,
+      );
+    }
+    assert.deepEqual(calls, [0, 1, 1]);
+    await reply(link, 'confirmed');
+    const { state, booking, dueAt } = await plan();
+    assert.deepEqual(
+      [state, booking.unanswered, dueAt],
+      ['booked', undefined, DINNER + 3 * HOUR],
+    );
+  });
+
+test('a request whose mail is refused tells the organizer to call', async (t) => {
+  const { server, ana, key, plan, mailedTo } = await setUp(t);
+  const { send } = server.mail;
+  server.mail.send = (mail) =>
+    mail.to === DESK ? Promise.reject(new Error('550')) : send(mail);
+  await ana.send('requestBooking', { ...key, partySize: 6, note: '' });
+  for (const minutes of [0, 1, 1, 5]) {
+    server.advance(minutes * MINUTE);
+    await sweep(server);
+  }
+  assert.deepEqual(mailedTo(ana), ['Call to book']);
+  assert.equal((await plan()).booking.unanswered, 'undelivered');
+});
+
+test('the restaurant’s answers are mailed, and members hear of a new size or note', async (t) => {
+  const { server, ana, ben, plan, ask, read, reply, mailedTo } = await setUp(t);
+  for (const [name, size, note, answer] of [
+    ['requestBooking', 9, '', 'declined'],
+    ['requestBooking', 3, '', 'confirmed'],
+    ['changeBooking', 4, '', 'confirmed'],
+    ['changeBooking', 4, 'A cake\nNo nuts', 'confirmed'],
+  ]) {
+    const link = await ask(name, size, note);
+    assert.equal(/A cake<br \/>No nuts/.test(await read(link)), !!note);
+    await reply(link, answer);
+    await sweep(server);
+  }
+  const confirmations = [3, 4, 4].map((size) => `Table for ${size} confirmed`);
+  assert.deepEqual(mailedTo(ana), ['Request declined', ...confirmations]);
+  assert.deepEqual(mailedTo(ben), confirmations);
+  assert.equal((await plan()).booking.note, 'A cake\nNo nuts');
+});
+
+test('a new time asks the restaurant again, and a new place releases the table', async (t) => {
+  const { plan, ask, letters, read, reply, standing, move } = await setUp(t);
+  const first = await ask('requestBooking', 6);
+  await reply(first, 'confirmed');
+  await move({ startsAt: DINNER + 30 * MINUTE });
+  const change = (await letters()).at(-1);
+  assert.match(change.subject, /^Booking change .* 8:00 pm$/);
+  assert.match(change.text, /no longer needs the table for 6 on .* 7:30 pm/);
+  assert.match(await read(first), /was replaced/);
+  assert.equal(await standing(), 'decided, requested, 6');
+
+  await move({ place: { name: 'Lola’s', home: true } });
+  assert.match(
+    (await letters()).at(-1).subject,
+    /^Booking cancelled .* 8:00 pm$/,
+  );
+  assert.match(await read(replyPathIn(change)), /is closed/);
+  assert.equal((await plan()).booking, null);
 });
 
 test('each limit is named', async (t) => {

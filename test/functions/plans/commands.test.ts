@@ -8,11 +8,10 @@ import { restaurantDoc } from '@/lib/places/refs';
 import { choiceOf } from '@/lib/plans/place';
 import { ballotDoc, openPlansOf, planDoc } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';
-import { NO_REVIEWS } from '@/lib/reviews/summary';
 import { DAY, fromManila, HOUR, MINUTE } from '@/lib/time';
 import { createActors } from '../../support/actors';
 import { setUpGroup } from '../../support/groups';
-import { noticesTo, setUpVote } from '../../support/plans';
+import { listRestaurant, noticesTo, setUpVote } from '../../support/plans';
 import { createTestServer } from '../../support/testServer';
 
 const FRI = fromManila('2027-02-12T19:00');
@@ -53,18 +52,6 @@ async function setUp(t, settings = {}, gateways = {}) {
     },
   };
 }
-
-const list = (server, id, facts = {}) =>
-  server.store.transact(async (tx) =>
-    tx.set(restaurantDoc(id), {
-      ...{ name: 'Manam', area: 'BGC', lat: 14.55, lng: 121.05 },
-      ...{ areas: [], cuisines: [], serves: [], osmIds: [], diets: {} },
-      ...{ address: null, budget: null, hours: null, seats: null },
-      ...{ phone: null, website: null, guide: null, venue: 'restaurant' },
-      ...{ bookingMode: 'phone', reviews: NO_REVIEWS, updatedAt: 0 },
-      ...facts,
-    }),
-  );
 
 const refusalsOf = async (attempts) =>
   (await Promise.allSettled(attempts)).flatMap(
@@ -119,10 +106,10 @@ test('a group has at most 50 open plans, also when two are made at once', async 
 test('a plan starts from earlier places as they are now listed, or else by name', async (t) => {
   const { server, groupId, ben, send, read } = await setUp(t);
   for (const restaurantId of ['manam', 'closed']) {
-    await list(server, restaurantId, { name: restaurantId });
+    await listRestaurant(server, restaurantId, { name: restaurantId });
     await send(ben, 'proposePlace', { place: { restaurantId } });
   }
-  await list(server, 'manam', { area: 'Makati' });
+  await listRestaurant(server, 'manam', { area: 'Makati' });
   await server.store.transact(async (tx) => tx.delete(restaurantDoc('closed')));
   const places = (await read()).restaurants.map(choiceOf);
   const { planId } = await send(ben, 'createPlan', { title: 'Again', places });
@@ -333,7 +320,7 @@ test('past dates and duplicates are refused with the reason', async (t) => {
     /no longer list/,
   );
   for (const restaurantId of ['manam', 'manam-branch']) {
-    await list(server, restaurantId);
+    await listRestaurant(server, restaurantId);
     await send(ben, 'proposePlace', { place: { restaurantId } }, restaurantId);
     await send(ben, 'proposePlace', { place: { restaurantId } }, restaurantId);
   }

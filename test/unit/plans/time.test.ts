@@ -86,6 +86,34 @@ test('the default deadline is a day away, on the hour, and never at night', () =
   assert.equal(from('2027-02-01T23:10'), '2027-02-03T08:00');
 });
 
+test('the automatic deadline is an hour before the earliest date, or half-way to it', () => {
+  const at = (time) => fromManila(`2027-02-01T${time}`);
+  const closes = (added, starts) =>
+    toManila(
+      automaticDeadline(at('09:00'), [
+        { addedAt: at(added), startsAt: at(starts) },
+      ]),
+    ).slice(11);
+  assert.equal(closes('09:00', '12:00'), '11:00');
+  assert.equal(closes('10:58', '12:00'), '11:29');
+  assert.equal(closes('11:50', '12:00'), '11:55');
+  fc.assert(
+    fc.property(
+      fc.nat(DAY - 1),
+      fc.integer({ min: 2, max: 3 * DAY }),
+      (later, ahead) => {
+        const addedAt = at('09:00') + later;
+        const startsAt = addedAt + ahead;
+        const deadline = automaticDeadline(at('09:00'), [
+          { addedAt, startsAt },
+        ]);
+        return addedAt < deadline && deadline < startsAt;
+      },
+    ),
+    { seed: 4, numRuns: 500 },
+  );
+});
+
 test('a date that the deadline would miss is pointed out', () => {
   const dates = [{ startsAt: 10 * HOUR }, { startsAt: 2 * DAY }];
   const clash = (now) => findDeadlineClash({ dates, voteDeadline: DAY }, now);
