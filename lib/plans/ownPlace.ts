@@ -14,7 +14,7 @@ const pasteField = typedField(
 const LINK =
   /(?:[Hh][Tt]{2}[Pp][Ss]?:\/\/|\b[Ww]ww\.|\b(?:[\w-]{1,63}\.){1,4}[a-z]{2,3}\/)\S+/;
 
-function splitAtLink(text: string) {
+export function splitAtLink(text: string) {
   const [link] = LINK.exec(text) ?? [];
   if (!link) return { words: text, link: '' };
   return {

@@ -42,7 +42,7 @@ export const lineOf = <T extends Pairing>(options: T[], proposalId: string) =>
 export const isAhead = ({ date }: Pairing, now: Instant) => date.startsAt > now;
 
 export const takesBallots = (plan: Plan, now: Instant) =>
-  plan.state === 'voting' && now < plan.voteDeadline;
+  plan.state === 'voting' && !plan.awaitingPick && now < plan.voteDeadline;
 
 /** Each option, with the voters for whom it works, in join order. */
 export function tallyOptions(

@@ -78,79 +78,74 @@ export function ChangeOutingSheet({
     onClose();
   }
 
+  const back = () => setSheet(undefined);
+  if (sheet === 'edit')
+    return <OwnPlaceSheet start={place} onDone={choose} onClose={back} />;
+  if (sheet === 'search')
+    return (
+      <PlaceSheet
+        title="Another place"
+        groupId={plan.groupId}
+        chosen={[place]}
+        onChoose={choose}
+        onClose={back}
+      />
+    );
   return (
-    <>
-      <FormSheet
-        title="Change time or place"
-        dirty={isChanged}
-        busy={busy}
-        problem={newTime === null ? 'Choose a date and a time.' : problem}
-        doneLabel={isChanged ? 'Save and tell everyone' : 'Keep as it is'}
-        onDone={save}
-        onClose={onClose}
-      >
-        <List>
-          <ListRow
-            icon="place"
-            title={place.name}
-            hint="Choose another place"
-            onPress={() => setSheet('search')}
+    <FormSheet
+      title="Change time or place"
+      dirty={isChanged}
+      busy={busy}
+      problem={newTime === null ? 'Choose a date and a time.' : problem}
+      doneLabel={isChanged ? 'Save and tell everyone' : 'Keep as it is'}
+      onDone={save}
+      onClose={onClose}
+    >
+      <List>
+        <ListRow
+          icon="place"
+          title={place.name}
+          hint="Choose another place"
+          onPress={() => setSheet('search')}
+        />
+        {!('restaurantId' in place) && (
+          <Button
+            kind="link"
+            label="Edit its address or link"
+            onPress={() => setSheet('edit')}
           />
-          {!('restaurantId' in place) && (
-            <Button
-              kind="link"
-              label="Edit its address or link"
-              onPress={() => setSheet('edit')}
+        )}
+      </List>
+      <Text
+        variant="heading"
+        color={movesTime ? 'orange' : 'text'}
+        aria-live="polite"
+      >
+        {formatWhen(startsAt)}
+      </Text>
+      <Row wrap>
+        {Object.entries(SHIFTS)
+          .map(([label, shift]) => ({ label, at: decision.startsAt + shift }))
+          .filter(({ at }) => at > now)
+          .map(({ label, at }) => (
+            <Chip
+              key={label}
+              label={label}
+              lit={at === startsAt}
+              onPress={() => {
+                setNewTime(at === startsAt ? undefined : at);
+                countShift(shifts + 1);
+              }}
             />
-          )}
-        </List>
-        <Text
-          variant="heading"
-          color={movesTime ? 'orange' : 'text'}
-          aria-live="polite"
-        >
-          {formatWhen(startsAt)}
-        </Text>
-        <Row wrap>
-          {Object.entries(SHIFTS)
-            .map(([label, shift]) => ({ label, at: decision.startsAt + shift }))
-            .filter(({ at }) => at > now)
-            .map(({ label, at }) => (
-              <Chip
-                key={label}
-                label={label}
-                lit={at === startsAt}
-                onPress={() => {
-                  setNewTime(at === startsAt ? undefined : at);
-                  countShift(shifts + 1);
-                }}
-              />
-            ))}
-        </Row>
-        <DateTimePicker key={shifts} initial={startsAt} onChange={setNewTime} />
-        <Text variant="secondary" color="muted">
-          {isSameDay(startsAt, decision.startsAt)
-            ? 'On the same day, everyone’s answer stands.'
-            : 'That is another day, so everyone is asked again.'}{' '}
-          {whatHappensToTable(plan, movesPlace, movesTime)}
-        </Text>
-      </FormSheet>
-      {sheet === 'search' && (
-        <PlaceSheet
-          title="Another place"
-          groupId={plan.groupId}
-          chosen={[place]}
-          onChoose={choose}
-          onClose={() => setSheet(undefined)}
-        />
-      )}
-      {sheet === 'edit' && (
-        <OwnPlaceSheet
-          start={place}
-          onDone={choose}
-          onClose={() => setSheet(undefined)}
-        />
-      )}
-    </>
+          ))}
+      </Row>
+      <DateTimePicker key={shifts} initial={startsAt} onChange={setNewTime} />
+      <Text variant="secondary" color="muted">
+        {isSameDay(startsAt, decision.startsAt)
+          ? 'On the same day, everyone’s answer stands.'
+          : 'That is another day, so everyone is asked again.'}{' '}
+        {whatHappensToTable(plan, movesPlace, movesTime)}
+      </Text>
+    </FormSheet>
   );
 }

@@ -27,7 +27,7 @@ import { tellTheChat } from '../plans/TellTheChat';
 import type { PlanView } from '../plans/useVotes';
 import { ChangeOutingSheet } from './ChangeOutingSheet';
 
-const MOST_FACES = 5;
+const MOST_FACES = 4;
 
 type Props = {
   view: PlanView;

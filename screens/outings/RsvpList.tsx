@@ -41,6 +41,9 @@ export function RsvpList({ group, plan, turnout, started }: Props) {
   const [showsAll, setShowsAll] = useState(false);
   const [adding, setAdding] = useState(false);
   const { going, maybe, pendingIds } = turnout;
+  const confirmed = guestsGoing(plan);
+  const pending =
+    pendingIds.length + plan.namedGuests.length - confirmed.length;
   const planKey = keyOfPlan(plan);
   const mayEdit = plan.organizerId === uid && isUpcoming(plan);
   const rows = rowsOf(turnout);
@@ -53,8 +56,8 @@ export function RsvpList({ group, plan, turnout, started }: Props) {
         {maybe > 0 && (
           <Pill icon="help" iconTone="amber" label={`${maybe} maybe`} />
         )}
-        {pendingIds.length > 0 && !started && (
-          <Pill icon="schedule" label={`${pendingIds.length} yet to answer`} />
+        {pending > 0 && !started && (
+          <Pill icon="schedule" label={`${pending} yet to answer`} />
         )}
       </Row>
       <List>
@@ -78,7 +81,7 @@ export function RsvpList({ group, plan, turnout, started }: Props) {
             key={guest.id}
             planKey={planKey}
             guest={guest}
-            isGoing={guestsGoing(plan).includes(guest)}
+            isGoing={confirmed.includes(guest)}
             editable={mayEdit}
           />
         ))}

@@ -21,7 +21,7 @@ export const facesOf = (group: Group, ids: string[], uid: string, most = 3) =>
     .slice(0, most)
     .map((id) => personIn(group, id));
 
-/** "You, Ben and 4 others", by first names. */
+/** "You, Ben and 4 more", by first names. */
 export function nameSome(
   faces: Person[],
   total: number,
@@ -31,7 +31,7 @@ export function nameSome(
   const names = faces
     .slice(0, total > 3 ? 2 : 3)
     .map(({ id, name }) => (id === uid ? me : name.replace(/ [^(]*[^( ]/, '')));
-  if (total > names.length) names.push(`${total - names.length} others`);
+  if (total > names.length) names.push(`${total - names.length} more`);
   const last = names.pop();
   return names.length > 0 ? `${names.join(', ')} and ${last}` : (last ?? '');
 }

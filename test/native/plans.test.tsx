@@ -61,7 +61,7 @@ test('the place picker opens over the vote, and leads to a place of our own', as
     await screen.findByLabelText('Search restaurants'),
     'Lola’s https://maps.app.goo.gl/Ab12',
   );
-  fireEvent.press(await screen.findByLabelText('Add our own place'));
+  fireEvent.press(await screen.findByLabelText('Use this link'));
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Lola’s');
   expect(screen.getByText('Leads to maps.app.goo.gl.')).toBeOnTheScreen();
 });

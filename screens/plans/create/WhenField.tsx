@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -75,22 +76,24 @@ export function WhenField({
       {[...quick, ...others].map(({ at, label }) => {
         const selected = chosen.includes(at);
         return (
-          <Chip
-            key={at}
-            icon="add"
-            label={label}
-            selected={selected}
-            disabled={isFull && !selected}
-            onPress={() => (selected ? onChange(without(at)) : add(at))}
-          />
+          <View key={at} style={styles.half}>
+            <Chip
+              label={label}
+              selected={selected}
+              disabled={isFull && !selected}
+              onPress={() => (selected ? onChange(without(at)) : add(at))}
+            />
+          </View>
         );
       })}
-      <Chip
-        icon="event"
-        label="Another time"
-        disabled={isFull}
-        onPress={() => setPicking(true)}
-      />
+      <View style={styles.half}>
+        <Chip
+          icon="event"
+          label="Another time"
+          disabled={isFull}
+          onPress={() => setPicking(true)}
+        />
+      </View>
       {picking && (
         <TimeSheet
           initial={chosen.at(-1) ?? tomorrowEvening(now)}
@@ -105,3 +108,6 @@ export function WhenField({
     </ChipField>
   );
 }
+
+// Fixed columns, so that a tick never moves the next chip.
+const styles = StyleSheet.create({ half: { width: '48.5%' } });

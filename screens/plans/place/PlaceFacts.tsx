@@ -41,7 +41,7 @@ export function PlaceThumb({
 }
 
 /** "₱₱ · Filipino · BGC". Blank for a bare name. */
-export function factsOf({ listing, own }: PlanPlace): string {
+function factsOf({ listing, own }: PlanPlace): string {
   const [cuisine] = listing?.cuisines ?? [];
   const budget = listing?.budget;
   return [
@@ -59,7 +59,7 @@ export function PlaceFacts({ place }: { place: PlanPlace }) {
   const facts = factsOf(place);
   return (
     !!facts && (
-      <Text variant="caption" color="muted" numberOfLines={2}>
+      <Text variant="caption" color="muted" numberOfLines={1}>
         {facts}
       </Text>
     )

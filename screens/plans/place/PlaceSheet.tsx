@@ -9,6 +9,7 @@ import { Header } from '@/components/Header';
 import { Column } from '@/components/Layout';
 import { Overlay } from '@/components/Overlay';
 import { OSM_CREDIT } from '@/lib/places/credits';
+import { splitAtLink } from '@/lib/plans/ownPlace';
 import { choiceOf, identityOf, type PlaceChoice } from '@/lib/plans/place';
 import { colors, size, space } from '@/theme';
 import { AddMark } from '../../places/AddMark';
@@ -42,39 +43,51 @@ export function PlaceSheet(props: Props) {
     .map(choiceOf)
     .filter((choice) => !isChosen(choice));
 
+  const hasLink = !!splitAtLink(search.text).link;
+
   function choose(choice: PlaceChoice) {
     if (busy) return;
     setLatest(identityOf(choice));
     props.onChoose(choice);
   }
 
+  if (typing)
+    return (
+      <OwnPlaceSheet
+        start={{ name: search.text }}
+        busy={busy}
+        problem={problem}
+        onDone={choose}
+        onClose={() => setTyping(false)}
+      />
+    );
   return (
-    <>
-      <Overlay label={title} onClose={onClose}>
-        <SafeAreaView style={styles.page}>
-          <AboveKeyboard>
-            <Column gap="sm" style={styles.column}>
-              <Header title={title} onBack={onClose} />
-              <SearchBox search={search} />
-              {search.text === '' && past.length > 0 && (
-                <View>
-                  <ScrollView
-                    horizontal
-                    keyboardShouldPersistTaps="handled"
-                    showsHorizontalScrollIndicator={false}
-                    contentContainerStyle={styles.past}
-                  >
-                    {past.map((choice) => (
-                      <Chip
-                        key={identityOf(choice)}
-                        icon="history"
-                        label={choice.name}
-                        onPress={() => choose(choice)}
-                      />
-                    ))}
-                  </ScrollView>
-                </View>
-              )}
+    <Overlay label={title} onClose={onClose}>
+      <SafeAreaView style={styles.page}>
+        <AboveKeyboard>
+          <Column gap="sm" style={styles.column}>
+            <Header title={title} onBack={onClose} />
+            <SearchBox search={search} />
+            {search.text === '' && past.length > 0 && (
+              <View>
+                <ScrollView
+                  horizontal
+                  keyboardShouldPersistTaps="handled"
+                  showsHorizontalScrollIndicator={false}
+                  contentContainerStyle={styles.past}
+                >
+                  {past.map((choice) => (
+                    <Chip
+                      key={identityOf(choice)}
+                      icon="history"
+                      label={choice.name}
+                      onPress={() => choose(choice)}
+                    />
+                  ))}
+                </ScrollView>
+              </View>
+            )}
+            {!hasLink && (
               <PlaceResults
                 search={search}
                 footnote={OSM_CREDIT}
@@ -94,29 +107,22 @@ export function PlaceSheet(props: Props) {
                   );
                 }}
               />
-              {!!problem && !typing && <Banner tone="red" message={problem} />}
-              <Button
-                small
-                kind={search.found.data?.total === 0 ? 'solid' : 'quiet'}
-                icon="add-location-alt"
-                label="Add our own place"
-                accessibilityHint="A home, an office, a map link, or anywhere that we do not list"
-                onPress={() => setTyping(true)}
-              />
-            </Column>
-          </AboveKeyboard>
-        </SafeAreaView>
-      </Overlay>
-      {typing && (
-        <OwnPlaceSheet
-          start={{ name: search.text }}
-          busy={busy}
-          problem={problem}
-          onDone={choose}
-          onClose={() => setTyping(false)}
-        />
-      )}
-    </>
+            )}
+            {!!problem && <Banner tone="red" message={problem} />}
+            <Button
+              small
+              kind={
+                hasLink || search.found.data?.total === 0 ? 'solid' : 'quiet'
+              }
+              icon="add-location-alt"
+              label={hasLink ? 'Use this link' : 'Add our own place'}
+              accessibilityHint="A home, an office, a map link, or anywhere that we do not list"
+              onPress={() => setTyping(true)}
+            />
+          </Column>
+        </AboveKeyboard>
+      </SafeAreaView>
+    </Overlay>
   );
 }
 

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useSession } from '@/hooks/useSession';
+import type { Plan } from '@/lib/plans/plan';
 import { voterIdsOf } from '@/lib/plans/voting';
 import { formatDayAndClock, formatWhen, type Instant } from '@/lib/time';
 import { colors } from '@/theme';
@@ -45,24 +46,27 @@ const SettlingButtons = memo(function SettlingButtons({
   );
 });
 
-const Leader = memo(function Leader({
-  name,
-  startsAt,
-}: {
-  name?: string;
-  startsAt?: Instant;
-}) {
+type LeaderProps = { plan: Plan; name?: string; startsAt?: Instant };
+
+/** Names only what is in question. */
+const Leader = memo(function Leader({ plan, name, startsAt }: LeaderProps) {
+  const [what, when] = startsAt
+    ? [
+        (plan.restaurants.length > 1 || plan.dates.length === 1) && name,
+        plan.dates.length > 1 && formatDayAndClock(startsAt),
+      ].filter(Boolean)
+    : [];
   return (
     <Row>
       <Icon
-        name={name ? 'star' : 'star-border'}
-        color={name ? colors.star : colors.muted}
+        name={what ? 'star' : 'star-border'}
+        color={what ? colors.star : colors.muted}
       />
       <Text variant="label" grow numberOfLines={1}>
-        {name ? `Leading: ${name}` : 'Nothing leads yet'}
+        {what ? `Leading: ${what}` : 'Nothing leads yet'}
       </Text>
       <Text variant="caption" color="muted">
-        {startsAt ? formatDayAndClock(startsAt) : 'The most votes wins'}
+        {what ? when : 'The most votes wins'}
       </Text>
     </Row>
   );
@@ -94,7 +98,7 @@ const Missing = memo(function Missing({
           : 'Everyone has answered'}
       </Text>
       <Text variant="caption" color="muted" figures>
-        {voters - waiting} of {voters} in
+        {voters - waiting} of {voters}
       </Text>
     </Row>
   );
@@ -116,6 +120,7 @@ export function VotingFooter(view: PlanView) {
     <>
       <Column gap="xs" accessible testID="leader">
         <Leader
+          plan={plan}
           name={leader?.restaurant.name}
           startsAt={leader?.date.startsAt}
         />

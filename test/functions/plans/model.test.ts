@@ -330,7 +330,7 @@ function assertOuting(model, { plan, rsvps, parcels, desks, reached }) {
       desks.links.push(replyPathIn(mail));
     }
   }
-  const table = plan.open && model.table;
+  const table = model.state !== 'cancelled' && model.table;
   if (table?.byHand) {
     // The organizer has spoken to them, which settles whatever was mailed.
     desks.asked.clear();
