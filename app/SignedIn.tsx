@@ -5,6 +5,7 @@ import { useSignal } from '@/hooks/useSignal';
 import { LockGate } from '@/screens/account/LockGate';
 import { ProfileGate } from '@/screens/account/ProfileGate';
 import { usePushNotices } from '@/screens/notices/usePushNotices';
+import { CalendarSync } from '@/screens/outings/useCalendar';
 import { keepAppOffline } from '@/services/offlineShell';
 import { watchServerClock } from '@/services/serverClock';
 import { toastProblem } from '@/utils/toasts';
@@ -43,6 +44,7 @@ export function SignedIn() {
         <QueueToasts />
         <ProfileGate>
           <WithProfile />
+          <CalendarSync />
         </ProfileGate>
       </Stage>
     </LockGate>
