@@ -1,5 +1,6 @@
-import { RUNNERS_ONLY, runsBill, type Bill } from '@/lib/bills/bill';
+import type { Bill } from '@/lib/bills/bill';
 import { billDoc } from '@/lib/bills/refs';
+import { RUNNERS_ONLY, runsBill } from '@/lib/bills/seats';
 import { groupDoc } from '@/lib/groups/refs';
 import { refuse } from '@/lib/refusal';
 import type { Reader } from '../core/store';
@@ -20,9 +21,12 @@ export async function draftRunBy(reader: Reader, billId: string, uid: string) {
   return asDraft(await billRunBy(reader, billId, uid));
 }
 
+export const groupOfBill = async (reader: Reader, { groupId }: Bill) =>
+  groupId ? reader.get(groupDoc(groupId)) : null;
+
 export async function billAndGroup(reader: Reader, billId: string) {
   const bill = await reader.get(billDoc(billId));
-  return { bill, group: bill && (await reader.get(groupDoc(bill.groupId))) };
+  return { bill, group: bill && (await groupOfBill(reader, bill)) };
 }
 
 /** A draft and its group, for anyone on the bill or in that group. */

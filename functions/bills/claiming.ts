@@ -2,10 +2,8 @@ import type { Bill } from '@/lib/bills/bill';
 import {
   isReadyToClaim,
   stillClaiming,
-  unseatedClaimers,
+  withClaimers,
 } from '@/lib/bills/claims';
-import { withClaimers } from '@/lib/bills/diners';
-import { checkLimit } from '@/lib/bills/limits';
 import { claimsOf } from '@/lib/bills/refs';
 import { billPath } from '@/lib/paths';
 import type { WithId } from '@/lib/refs';
@@ -14,45 +12,45 @@ import type { Call, Handler } from '../core/handler';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
 import { sendReminder } from '../notices/remind';
-import { draftRunBy, draftSeenBy } from './access';
+import { billAndGroup, draftRunBy } from './access';
 import { storeBill } from './storeBill';
 
-const withTold = (bill: WithId<Bill>, uids: string[]) => ({
+const withNotified = (bill: WithId<Bill>, uids: string[]) => ({
   ...bill,
-  toldIds: [...new Set([...bill.toldIds, ...uids])],
+  notifiedIds: [...new Set([...bill.notifiedIds, ...uids])],
 });
 
 /** Tells each diner, once, that there are lines to claim. Returns the bill to store. */
 export function callToClaim(tx: Tx, { uid, now }: Call, bill: WithId<Bill>) {
-  if (!isReadyToClaim(bill)) return bill;
-  const untold = stillClaiming(bill, []).filter(
-    (id) => id !== uid && !bill.toldIds.includes(id),
+  if (!isReadyToClaim(bill) || bill.unchecked) return bill;
+  const unaware = stillClaiming(bill, []).filter(
+    (id) => id !== uid && !bill.notifiedIds.includes(id),
   );
-  if (untold.length > 0)
-    notify(tx, now, untold, {
-      kind: 'billActivity',
+  if (unaware.length > 0)
+    notify(tx, now, unaware, {
+      kind: 'billNeedsYou',
       title: 'The bill is ready',
       body: `${bill.title}: tap what you had.`,
       path: billPath(bill.id),
     });
-  return withTold(bill, [uid, ...untold]);
+  return withNotified(bill, [uid, ...unaware]);
 }
 
-export const readClock: Handler<'readClock'> = async (_input, { now }) => ({
-  now,
-});
-
-export const seatClaimers: Handler<'seatClaimers'> = (
-  { billId },
-  { once, uid },
-) =>
-  once(async (tx) => {
-    const { bill, group } = await draftSeenBy(tx, billId, uid);
-    const claimers = unseatedClaimers(bill, await tx.list(claimsOf(billId)));
-    if (claimers.length === 0) return;
-    checkLimit('diners', bill.diners.length + 1);
-    storeBill(tx, withTold(withClaimers(bill, claimers, group), claimers));
-  });
+/** Makes diners of the members who have claimed a line, and takes off those who have dropped their last. */
+export async function seatClaimers(tx: Tx, billId: string): Promise<void> {
+  const { bill, group } = await billAndGroup(tx, billId);
+  if (bill?.state !== 'draft') return;
+  const claims = await tx.list(claimsOf(billId));
+  const seated = withClaimers(bill, claims, group);
+  if (seated !== bill)
+    storeBill(
+      tx,
+      withNotified(
+        seated,
+        claims.map(({ id }) => id),
+      ),
+    );
+}
 
 export const remindClaims: Handler<'remindClaims'> = (
   { billId },

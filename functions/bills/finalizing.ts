@@ -1,36 +1,36 @@
 import type { Bill, Claims } from '@/lib/bills/bill';
-import { unseatedClaimers } from '@/lib/bills/claims';
-import { withClaimers } from '@/lib/bills/diners';
+import { withClaimers } from '@/lib/bills/claims';
 import { isSame } from '@/lib/bills/merge';
 import { previewBill } from '@/lib/bills/preview';
 import { claimsOf } from '@/lib/bills/refs';
 import type { Shares } from '@/lib/bills/split';
-import { layTable } from '@/lib/bills/table';
-import { groupDoc } from '@/lib/groups/refs';
+import { applyClaims } from '@/lib/bills/table';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
 import type { Call, Handler } from '../core/handler';
 import type { Tx } from '../core/store';
 import { issueShares } from '../settle/issueShares';
-import { billRunBy } from './access';
+import { billRunBy, groupOfBill } from './access';
 import { storeBill } from './storeBill';
 
 export function sharesOrRefusal(bill: Bill, claims: WithId<Claims>[]): Shares {
-  const { shares, blockers } = previewBill(bill, layTable(bill, claims));
+  const { shares, blockers } = previewBill(bill, applyClaims(bill, claims));
   return shares ?? refuse('failed-precondition', blockers);
 }
 
 export async function makeFinal(
   tx: Tx,
   { uid, now }: Pick<Call, 'uid' | 'now'>,
-  draft: WithId<Bill>,
+  bill: WithId<Bill>,
   shares: Shares,
 ) {
-  const bill =
-    uid === draft.payerId ? { ...draft, confirmedPayerId: uid } : draft;
-  await issueShares(tx, now, bill, shares);
+  await issueShares(tx, { uid, now }, bill, shares);
   // The revision stays, so that the claims are read ever after as they were just now.
-  storeBill(tx, { ...bill, state: 'final' });
+  storeBill(tx, {
+    ...bill,
+    state: 'final',
+    finalizedAt: bill.finalizedAt ?? now,
+  });
 }
 
 export const finalizeBill: Handler<'finalizeBill'> = (
@@ -47,12 +47,10 @@ export const finalizeBill: Handler<'finalizeBill'> = (
 
     const [claims, group] = await Promise.all([
       tx.list(claimsOf(billId)),
-      tx.get(groupDoc(stored.groupId)),
+      groupOfBill(tx, stored),
     ]);
     const isDraft = stored.state === 'draft';
-    const bill = isDraft
-      ? withClaimers(stored, unseatedClaimers(stored, claims), group)
-      : stored;
+    const bill = isDraft ? withClaimers(stored, claims, group) : stored;
     const current = sharesOrRefusal(bill, claims);
     if (!isSame(current, shares))
       refuse(
@@ -60,5 +58,7 @@ export const finalizeBill: Handler<'finalizeBill'> = (
         'Claims changed after that preview. Check the new shares.',
       );
     // A second tap on the same preview changes nothing.
-    if (isDraft) await makeFinal(tx, { uid, now }, bill, current);
+    if (!isDraft) return;
+    const groupName = group?.name ?? bill.groupName;
+    await makeFinal(tx, { uid, now }, { ...bill, groupName }, current);
   });

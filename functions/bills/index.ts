@@ -1,13 +1,12 @@
-import { readClock, remindClaims, seatClaimers } from './claiming';
-import { changeBill, createBill, deleteBill, saveReceipt } from './drafting';
+import { remindClaims } from './claiming';
+import { createBill } from './createBill';
+import { changeBill, deleteBill, saveReceipt } from './drafting';
 import { finalizeBill } from './finalizing';
 
 export const billHandlers = {
   createBill,
   changeBill,
   saveReceipt,
-  seatClaimers,
-  readClock,
   remindClaims,
   finalizeBill,
   deleteBill,

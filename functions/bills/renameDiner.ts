@@ -1,4 +1,10 @@
 import { billDoc, everyBillOf } from '@/lib/bills/refs';
+import {
+  findSeat,
+  seatHeldBy,
+  withDistinctNames,
+  withSeatFields,
+} from '@/lib/bills/seats';
 import { FORMER_MEMBER, memberName, type Group } from '@/lib/groups/group';
 import { finishEach } from '../core/attemptEach';
 import type { Server } from '../core/server';
@@ -21,14 +27,13 @@ export async function renameDiner(
   await finishEach('rename a diner on a bill', bills, ({ id }) =>
     store.transact(async (tx) => {
       const { bill, group } = await billAndGroup(tx, id);
-      if (!bill) return;
-      const shown = nameIn(group, uid, name);
-      tx.update(billDoc(id), {
-        diners: bill.diners.map((diner) =>
-          diner.id === uid ? { ...diner, name: shown } : diner,
-        ),
-        payerName: bill.payerId === uid ? shown : bill.payerName,
+      const seat = bill && (seatHeldBy(bill, uid) ?? findSeat(bill, uid));
+      if (!seat) return;
+      const seats = withSeatFields(bill, [seat.id], {
+        name: nameIn(group, uid, name),
+        uid: name === FORMER_MEMBER ? null : uid,
       });
+      tx.update(billDoc(id), { seats: withDistinctNames(seats, seat.id) });
     }),
   );
 }

@@ -1,7 +1,7 @@
 import type { Bill } from '@/lib/bills/bill';
-import { peopleOn } from '@/lib/bills/diners';
 import { checkReceiptLimits } from '@/lib/bills/receipt';
 import { billDoc } from '@/lib/bills/refs';
+import { peopleOn } from '@/lib/bills/seats';
 import type { WithId } from '@/lib/refs';
 import type { Tx } from '../core/store';
 

@@ -46,23 +46,54 @@ function whyUnreadable(digits: string): string {
   return 'It is not clear where the centavos start. Write it like 1,250.50.';
 }
 
-/** Reads pesos as people type or paste them, and never guesses. */
-export function parseAmount(
-  typed: string,
-  { signed = false } = {},
-): { centavos: Centavos } | Unreadable {
-  const text = tidy(typed);
-  if (!text) return { problem: 'Enter an amount.' };
+type Read = { centavos: Centavos } | Unreadable;
+
+function readPesos(text: string): Read {
   const digits = text
-    .replace(MINUS, '$1')
+    .trim()
     .replace(CURRENCY_BEFORE, '')
     .replace(CURRENCY_AFTER, '');
   const centavos = readHundredths(digits);
-  if (centavos === null) return { problem: whyUnreadable(digits) };
-  if (centavos > LIMITS.billCentavos) return { problem: TOO_LARGE };
-  if (!MINUS.test(text)) return { centavos };
-  return signed
-    ? { centavos: 0 - centavos }
+  return centavos === null ? { problem: whyUnreadable(digits) } : { centavos };
+}
+
+/** Reads each part, and folds them into one amount. */
+const combine = (
+  parts: Read[],
+  operation: (a: Centavos, b: Centavos) => number,
+) =>
+  parts.reduce((a, b) => {
+    if ('problem' in a) return a;
+    return 'problem' in b ? b : { centavos: operation(a.centavos, b.centavos) };
+  });
+
+function readProduct(text: string): Read {
+  const factors = text.split(/[x×*]/i).map(readPesos);
+  const product = combine(factors, (a, b) => (a * b) / 100);
+  // Nobody orders none of a dish, so "0x10" is a slip.
+  return factors.length > 1 && 'centavos' in product && product.centavos === 0
+    ? { problem: NOT_AN_AMOUNT }
+    : product;
+}
+
+const readSum = (text: string) =>
+  combine(text.split('+').map(readProduct), (a, b) => a + b);
+
+export const isSum = (typed: string) => /[+x×*]/i.test(typed);
+
+/** Reads pesos as people type or paste them, or a sum such as `450+3x95`, and never guesses. */
+export function parseAmount(typed: string, { signed = false } = {}): Read {
+  const text = tidy(typed);
+  if (!text) return { problem: 'Enter an amount.' };
+  const read = readSum(text.replace(MINUS, '$1'));
+  if ('problem' in read) return read;
+  if (!(read.centavos <= LIMITS.billCentavos)) return { problem: TOO_LARGE };
+  if (!Number.isInteger(read.centavos))
+    return { problem: 'That comes to a fraction of a centavo.' };
+  if (!MINUS.test(text)) return read;
+  // In "-5+3" the minus could belong to the five or to the whole.
+  return signed && !text.includes('+')
+    ? { centavos: 0 - read.centavos }
     : { problem: 'Enter the amount without a minus sign.' };
 }
 

@@ -1,56 +1,164 @@
 import { z } from 'zod/v3';
-import type { Centavos } from '../money';
-import { centavos, instant, soundEntries } from '../stored';
-import { MOST_UNITS } from './limits';
+import { stripSchema } from '../receipts/reading';
 
-/** A share of a line, or a count of its units. Zero is no claim. */
-const claimSchema = z.union([
-  z.literal('share'),
-  z.number().int().min(0).max(MOST_UNITS),
-]);
-export type Claim = z.infer<typeof claimSchema>;
+const whole = z.number().int();
+const ids = z.array(z.string());
 
 /** A percentage in hundredths: 1250 is 12.5%. */
-const rateSchema = z.number();
-export type Rate = z.infer<typeof rateSchema>;
+export type Rate = number;
 export const FULL_RATE = 100_00;
 
-const billLineSchema = z.object({
+const claimSchema = z.union([z.literal('share'), whole]);
+
+/** A share of a line, or a count of its units. Zero is no claim. */
+export type Claim = z.infer<typeof claimSchema>;
+
+const lineSchema = z.object({
   id: z.string(),
   label: z.string(),
-  qty: z.number(),
-  total: centavos,
+  qty: whole.positive(),
+  total: whole,
   doubtful: z.boolean().optional(),
+  /** Where the photo shows this line. */
+  strip: stripSchema.optional(),
 });
-export type BillLine = z.infer<typeof billLineSchema>;
 
-/** A member's id is their uid. A guest has no account. */
-const dinerSchema = z.object({
+export type BillLine = z.infer<typeof lineSchema>;
+
+export const portionSchema = z.union([z.literal(1), z.literal(0.5)]);
+
+const seatSchema = z.object({
+  /** An account's seat has its uid. A guest's has an id that no other seat shares. */
   id: z.string(),
   name: z.string(),
+  /** Who holds the seat now. Their claims document has this name. */
+  uid: z.string().nullable(),
   guest: z.boolean().optional(),
-  /** The member who brought this guest, and may claim for them. */
+  /** The account that brought this guest, and may claim for them. */
   hostId: z.string().nullish(),
+  /** Has no part in the split: they only paid, or a correction took them off. */
+  absent: z.boolean().optional(),
+  /** Became a diner by claiming a line, and is one only while they claim any. */
+  selfAdded: z.boolean().optional(),
+  leftGroup: z.boolean().optional(),
+  portion: portionSchema.optional(),
   treated: z.boolean().optional(),
   /** Pays nothing toward the treated, so long as someone else does. */
   ownOnly: z.boolean().optional(),
+  /** Counts only while that seat is a diner too. */
   coveredBy: z.string().nullish(),
 });
-export type Diner = z.infer<typeof dinerSchema>;
 
-/** Comes off the diners that it names, or else off the whole table. */
-export type Discount = { label?: string; amount: Centavos; for?: string[] };
+export type Seat = z.infer<typeof seatSchema>;
 
-const billDiscountSchema = z.object({
+const payerSchema = z.object({
+  /** Null for a deposit, until someone says who paid it. */
+  seatId: z.string().nullable(),
+  /** Null for the one payer who paid the rest. */
+  amount: whole.nullable(),
+  /** Paid beforehand, so the receipt's amount due leaves it out. */
+  deposit: z.boolean().optional(),
+});
+
+export type Payer = z.infer<typeof payerSchema>;
+
+const feeSchema = z.object({
   id: z.string(),
   label: z.string(),
-  amount: centavos,
-  for: z.array(z.string()),
-  rate: rateSchema.nullable(),
+  amount: whole,
+});
+
+export type Fee = z.infer<typeof feeSchema>;
+
+const discountSchema = feeSchema.extend({
+  rate: whole.nullable(),
   /** A senior citizen's or PWD's, even while nobody has said whose. */
   personal: z.boolean(),
+  /** The diners whom it comes off. With none, it comes off the whole table. */
+  for: ids,
 });
-export type BillDiscount = z.infer<typeof billDiscountSchema>;
+
+export type BillDiscount = z.infer<typeof discountSchema>;
+
+const assignmentSchema = z.object({
+  lineId: z.string(),
+  dinerId: z.string(),
+  claim: claimSchema,
+  /** The first revision of the bill that held it. */
+  revision: whole,
+  /** Who made it, where the diner has a phone and so may disagree. */
+  by: z.string().optional(),
+});
+
+/** A claim made for someone by whoever runs the bill, or by a guest's host. */
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+export const modeSchema = z.enum(['equal', 'itemized']);
+
+/** Whether lines start as nobody's or as everybody's. */
+export const styleSchema = z.enum(['own', 'shared']);
+
+export const billSchema = z.object({
+  groupId: z.string().nullable(),
+  groupName: z.string().nullable(),
+  planId: z.string().nullable(),
+  title: z.string(),
+  /** When the meal was, which may be days before the bill was made. */
+  date: whole,
+  organizerId: z.string(),
+  mode: modeSchema,
+  style: styleSchema,
+  state: z.enum(['draft', 'final']),
+  /** When it was first final. A draft that has this is being corrected. */
+  finalizedAt: whole.optional(),
+  /** Members in join order, then guests in the order added. */
+  seats: z.array(seatSchema),
+  paidBy: z.array(payerSchema),
+  /** The organizer and every seat's holder. The rules and queries read this list. */
+  peopleIds: ids,
+  /** The revision at which each account was last taken off the bill. */
+  removedAt: z.record(whole),
+  /** Those who have been told that there are lines to claim. */
+  notifiedIds: ids,
+  lines: z.array(lineSchema),
+  assignments: z.array(assignmentSchema),
+  /** The revision at which each of these lines was given to every diner. */
+  sharedAt: z.record(whole),
+  subtotal: whole,
+  serviceCharge: whole,
+  fees: z.array(feeSchema),
+  tax: whole,
+  taxIncluded: z.boolean(),
+  rounding: whole,
+  tip: whole,
+  discounts: z.array(discountSchema),
+  /** A charge given as a percentage follows the subtotal. */
+  rates: z.object({
+    serviceCharge: whole.nullable(),
+    tax: whole.nullable(),
+    tip: whole.nullable(),
+  }),
+  /** The service percentage is of the prices without their VAT. */
+  serviceBeforeVat: z.boolean().optional(),
+  printedSubtotal: whole.nullable(),
+  amountDue: whole.nullable(),
+  photoIds: ids,
+  /** A scan was unsure of its reading, and nobody has saved the lines since. */
+  unchecked: z.boolean().optional(),
+  revision: whole,
+  createdAt: whole,
+});
+
+export type Bill = z.infer<typeof billSchema>;
+
+export const claimsSchema = z.object({
+  /** By line, as `writeClaim` puts them. */
+  lines: z.record(z.string()).optional(),
+  done: z.boolean().optional(),
+  at: whole,
+});
+
+export type Claims = z.infer<typeof claimsSchema>;
 
 export const CHARGE_NAMES = ['serviceCharge', 'tax', 'tip'] as const;
 export type ChargeName = (typeof CHARGE_NAMES)[number];
@@ -60,103 +168,3 @@ export const CHARGE_LABELS: Record<ChargeName, string> = {
   tax: 'VAT',
   tip: 'Tip',
 };
-
-export type Charges = Record<ChargeName, Centavos> & {
-  subtotal: Centavos;
-  taxIncluded: boolean;
-  discounts: Discount[];
-};
-
-/** A claim set for someone by whoever runs the bill, or by a guest's host. */
-const rulingSchema = z.object({
-  lineId: z.string(),
-  /** Null gives the line to every diner. */
-  dinerId: z.string().nullable(),
-  claim: claimSchema,
-  /** The first revision of the bill that held it. */
-  revision: z.number(),
-  /** Absent in a phone's preview, until the server has it. */
-  at: instant.optional(),
-});
-export type Ruling = z.infer<typeof rulingSchema>;
-
-export const billSchema = z.object({
-  groupId: z.string(),
-  planId: z.string().nullable(),
-  title: z.string(),
-  organizerId: z.string(),
-  payerId: z.string(),
-  payerName: z.string(),
-  /** Who last agreed, as its payer, to have their payment details on this bill. */
-  confirmedPayerId: z.string().optional(),
-  mode: z.enum(['equal', 'itemized']),
-  state: z.enum(['draft', 'final']),
-  /** Members in join order, then guests in the order added. */
-  diners: z.array(dinerSchema),
-  /** The accounts on this bill: its member diners, organizer and payer. */
-  peopleIds: z.array(z.string()),
-  /** The revision at which each member was last taken off the bill. */
-  removedAt: z.record(z.number()),
-  /** The accounts that know that the lines are ready to claim. */
-  toldIds: z.array(z.string()),
-  lines: z.array(billLineSchema),
-  rulings: z.array(rulingSchema),
-  /** Lines whose unclaimed units are divided among all the diners. */
-  restSharedIds: z.array(z.string()),
-  subtotal: centavos,
-  serviceCharge: centavos,
-  tax: centavos,
-  taxIncluded: z.boolean(),
-  tip: centavos,
-  discounts: z.array(billDiscountSchema),
-  /** A charge given as a percentage follows the subtotal. */
-  rates: z.object({
-    serviceCharge: rateSchema.nullable(),
-    tax: rateSchema.nullable(),
-    tip: rateSchema.nullable(),
-  }),
-  /** While this is null, the subtotal is the sum of the lines. */
-  printedSubtotal: centavos.nullable(),
-  amountDue: centavos.nullable(),
-  photoIds: z.array(z.string()),
-  /** A scan was unsure of its reading, and nobody has saved the lines since. */
-  unchecked: z.boolean().optional(),
-  /** Reopened after money moved, so it keeps its payer and cannot be deleted. */
-  paymentsMade: z.boolean().optional(),
-  revision: z.number(),
-  createdAt: instant,
-});
-export type Bill = z.infer<typeof billSchema>;
-
-const ownClaimSchema = z.object({
-  claim: claimSchema,
-  /** The revision of the bill that the diner was looking at. */
-  seen: z.number().catch(-1),
-  /** When it was made, by the server's clock, if the phone could tell. */
-  madeAt: instant.nullish().catch(null),
-});
-export type OwnClaim = z.infer<typeof ownClaimSchema>;
-
-export const claimsSchema = z.object({
-  /** The rules cannot check each entry, so a phone may have written anything. */
-  lines: soundEntries(ownClaimSchema).optional(),
-  done: z.boolean().optional(),
-  at: instant,
-});
-export type Claims = z.infer<typeof claimsSchema>;
-
-export const runsBill = (bill: Bill, uid: string) =>
-  uid === bill.organizerId || uid === bill.payerId;
-
-export const RUNNERS_ONLY = 'Only the bill’s organizer or payer can do that.';
-
-export const mayActFor = (bill: Bill, uid: string, diner?: Diner) =>
-  runsBill(bill, uid) || diner?.hostId === uid;
-
-export const findDiner = (
-  { diners }: Pick<Bill, 'diners'>,
-  id?: string | null,
-) => diners.find((diner) => diner.id === id);
-
-export const maySeePhoto = (bill: Bill, uid: string) =>
-  bill.photoIds.length > 0 && bill.peopleIds.includes(uid);

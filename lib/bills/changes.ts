@@ -1,27 +1,28 @@
-import { memberName, type Group } from '../groups/group';
+import type { Roster } from '../groups/group';
+import type { WithId } from '../refs';
 import { Refusal, refuse } from '../refusal';
-import type { Instant } from '../time';
-import { findDiner, mayActFor, RUNNERS_ONLY, type Bill } from './bill';
-import { withRuling } from './claims';
+import type { Bill, BillDiscount, Seat } from './bill';
+import { withAssignment } from './claims';
+import type { BillChange } from './fields';
+import { withDepositPayer, withPayers } from './paidBy';
+import { receiptOf, withReceipt } from './receipt';
 import {
   dinerOn,
+  findSeat,
+  mayActFor,
+  RUNNERS_ONLY,
+  runsBill,
   withCover,
-  withDinerFields,
+  withDiner,
+  withDistinctNames,
   withGuest,
-  withMember,
   withoutDiner,
-} from './diners';
-import type { Change } from './fields';
+  withSeatFields,
+  withTidySeats,
+} from './seats';
 
-/** Who is changing the bill. `group` is null once it is deleted or out of reach. */
-export type Changer = { uid: string; group: Group | null; now?: Instant };
-
-function groupWith(uid: string, group: Group | null): Group {
-  if (!group) refuse('permission-denied', 'You are no longer in this group.');
-  if (!group.memberIds.includes(uid))
-    refuse('failed-precondition', 'That person is not in this group.');
-  return group;
-}
+/** Who is changing the bill. `group` is null if it has none, or they are not in it. */
+export type Actor = { uid: string; group: Roster | null };
 
 function checkLine(bill: Bill, lineId: string): void {
   if (!bill.lines.some(({ id }) => id === lineId))
@@ -33,115 +34,143 @@ export const toggled = (ids: string[], chosen: string[], on: boolean) => [
   ...new Set(on ? chosen : []),
 ];
 
+/** Someone has now vouched for these diners, so they stay whatever they claim. */
+function changeDiners(bill: Bill, ids: string[], fields: Partial<Seat>) {
+  ids.forEach((id) => dinerOn(bill, id));
+  return {
+    seats: withSeatFields(bill, ids, { ...fields, selfAdded: undefined }),
+  };
+}
+
+function takeOff(bill: Bill, dinerId: string): Bill {
+  const uid = findSeat(bill, dinerId)?.uid;
+  return {
+    ...withoutDiner(bill, dinerId),
+    removedAt: { ...bill.removedAt, ...(uid && { [uid]: bill.revision }) },
+  };
+}
+
+function changeDiscount(
+  { discounts }: Bill,
+  discountId: string,
+  fields: (discount: BillDiscount) => Partial<BillDiscount>,
+) {
+  const discount =
+    discounts.find(({ id, personal }) => personal && id === discountId) ??
+    refuse('not-found', 'That discount is no longer on the bill.');
+  return {
+    discounts: discounts.map((each) =>
+      each === discount ? { ...each, ...fields(each) } : each,
+    ),
+  };
+}
+
 function changedFields(
-  bill: Bill,
-  change: Change,
-  { group, now: at }: Changer,
+  bill: WithId<Bill>,
+  change: BillChange,
+  { uid, group }: Actor,
 ): Partial<Bill> {
   switch (change.kind) {
     case 'title':
       return { title: change.title };
+    case 'date':
+      return { date: change.date };
     case 'mode':
-      return { mode: change.mode };
-    case 'payer': {
-      const { uid } = change;
-      if (bill.paymentsMade && uid !== bill.payerId)
-        refuse(
-          'failed-precondition',
-          'Payments have been made, so the payer cannot change.',
-        );
-      return {
-        payerId: uid,
-        payerName: memberName(groupWith(uid, group), uid),
-      };
-    }
+      return withReceipt({ ...bill, mode: change.mode }, receiptOf(bill));
+    case 'style':
+      return { style: change.style };
+    case 'paidBy':
+      return withPayers(bill, change.payers, group);
+    case 'depositBy':
+      return withDepositPayer(bill, change.seatId, group);
     case 'addMember':
-      return {
-        diners: withMember(
-          bill.diners,
-          change.uid,
-          groupWith(change.uid, group),
-        ),
-      };
+      return { seats: withDiner(bill, change.uid, group) };
     case 'addGuest': {
       const { dinerId: id, name, hostId } = change;
-      return { diners: withGuest(bill, { id, name, hostId }) };
+      return { seats: withGuest(bill, { id, name, hostId }) };
     }
     case 'nameGuest': {
       const { dinerId, name } = change;
       if (!dinerOn(bill, dinerId).guest)
         refuse('failed-precondition', 'Members choose their own names.');
-      return { diners: withDinerFields(bill, [dinerId], { name }) };
+      const seats = withSeatFields(bill, [dinerId], { name });
+      return { seats: withDistinctNames(seats, dinerId) };
     }
     case 'removeDiner':
-      return withoutDiner(bill, change.dinerId);
+      return takeOff(bill, change.dinerId);
+    case 'clearDiners':
+      return bill.seats.map(({ id }) => id).reduce(takeOff, bill);
     case 'treat':
-      return {
-        diners: withDinerFields(bill, change.dinerIds, {
-          treated: change.on,
-          ownOnly: false,
-        }),
-      };
+      return changeDiners(bill, change.dinerIds, {
+        treated: change.on,
+        ownOnly: false,
+      });
     case 'ownOnly':
-      return {
-        diners: withDinerFields(bill, change.dinerIds, { ownOnly: change.on }),
-      };
+      return changeDiners(bill, change.dinerIds, { ownOnly: change.on });
+    case 'portion':
+      return changeDiners(bill, [change.dinerId], { portion: change.portion });
     case 'cover':
-      return { diners: withCover(bill, change.dinerId, change.by) };
-    case 'discountFor': {
-      const discount =
-        bill.discounts.find(
-          ({ id, personal }) => personal && id === change.discountId,
-        ) ?? refuse('not-found', 'That discount is no longer on the bill.');
-      const named = toggled(
-        discount.for,
-        [dinerOn(bill, change.dinerId).id],
-        change.on,
-      );
-      return {
-        discounts: bill.discounts.map((each) =>
-          each === discount ? { ...each, for: named } : each,
+      return { seats: withCover(bill, change.dinerId, change.by) };
+    case 'discountFor':
+      return changeDiscount(bill, change.discountId, (discount) => ({
+        for: toggled(
+          discount.for,
+          [dinerOn(bill, change.dinerId).id],
+          change.on,
         ),
-      };
-    }
+      }));
+    case 'discountForTable':
+      return changeDiscount(bill, change.discountId, () => ({
+        personal: false,
+        for: [],
+      }));
     case 'claim':
       checkLine(bill, change.lineId);
-      dinerOn(bill, change.dinerId);
-      return { rulings: withRuling(bill, { ...change, at }, change.claim) };
+      return {
+        ...changeDiners(bill, [change.dinerId], {}),
+        assignments: withAssignment(bill, {
+          ...change,
+          by: dinerOn(bill, change.dinerId).uid ? uid : undefined,
+        }),
+      };
     case 'everyone': {
-      const { lineId, on } = change;
-      checkLine(bill, lineId);
-      return {
-        rulings: withRuling(
-          bill,
-          { lineId, dinerId: null, at },
-          on ? 'share' : null,
-        ),
-      };
+      const sharedAt = { ...bill.sharedAt };
+      for (const lineId of change.lineIds) {
+        checkLine(bill, lineId);
+        if (change.on) sharedAt[lineId] = bill.revision;
+        else delete sharedAt[lineId];
+      }
+      return { sharedAt };
     }
-    case 'shareRest':
-      change.lineIds.forEach((lineId) => checkLine(bill, lineId));
-      return {
-        restSharedIds: toggled(bill.restSharedIds, change.lineIds, change.on),
-      };
   }
 }
 
-function applyChange<B extends Bill>(
-  bill: B,
-  change: Change,
-  changer: Changer,
-): B {
-  const openToHost = change.kind === 'claim' || change.kind === 'nameGuest';
-  if (
-    !mayActFor(
-      bill,
-      changer.uid,
-      openToHost ? findDiner(bill, change.dinerId) : undefined,
-    )
-  )
+function mayMake(bill: Bill, change: BillChange, uid: string): boolean {
+  if (runsBill(bill, uid)) return true;
+  switch (change.kind) {
+    case 'claim':
+    case 'nameGuest':
+      return mayActFor(bill, uid, findSeat(bill, change.dinerId));
+    // Where people say what they had, they can also say whether they were there.
+    case 'addMember':
+      return bill.mode === 'itemized' && change.uid === uid;
+    case 'removeDiner':
+      return bill.mode === 'itemized' && change.dinerId === uid;
+    default:
+      return false;
+  }
+}
+
+/** Rights go by the bill `before` a batch, in which a payer may hand their role on. */
+function applyChange(
+  before: Bill,
+  bill: WithId<Bill>,
+  change: BillChange,
+  actor: Actor,
+) {
+  if (!mayMake(before, change, actor.uid))
     refuse('permission-denied', RUNNERS_ONLY);
-  return { ...bill, ...changedFields(bill, change, changer) };
+  return { ...bill, ...changedFields(bill, change, actor) };
 }
 
 export const nextRevision = <B extends Bill>(bill: B): B => ({
@@ -150,29 +179,37 @@ export const nextRevision = <B extends Bill>(bill: B): B => ({
 });
 
 /** The bill's next revision, or a refusal of all the changes. */
-export function applyChanges<B extends Bill>(
-  bill: B,
-  changes: Change[],
-  changer: Changer,
-): B {
-  return changes.reduce(
-    (next, change) => applyChange(next, change, changer),
-    nextRevision(bill),
+export const applyChanges = (
+  bill: WithId<Bill>,
+  changes: BillChange[],
+  actor: Actor,
+): WithId<Bill> =>
+  withTidySeats(
+    changes.reduce(
+      (next, change) => applyChange(bill, next, change, actor),
+      nextRevision(bill),
+    ),
   );
-}
 
-/** For a screen, whose bill can move on beneath it: a change that no longer fits is left out. */
-export function previewChanges<B extends Bill>(
-  bill: B,
-  changes: Change[],
-  changer: Changer,
-): B {
-  return changes.reduce((preview, change) => {
+/** Applies the changes that still fit, and says which those were. */
+export function fitChanges(
+  bill: WithId<Bill>,
+  changes: BillChange[],
+  actor: Actor,
+) {
+  let changed = nextRevision(bill);
+  const fitting = changes.filter((change) => {
     try {
-      return applyChange(preview, change, changer);
+      changed = applyChange(bill, changed, change, actor);
+      return true;
     } catch (error) {
-      if (error instanceof Refusal) return preview;
+      if (error instanceof Refusal) return false;
       throw error;
     }
-  }, nextRevision(bill));
+  });
+  return { bill: withTidySeats(changed), fitting };
 }
+
+/** For a screen, whose bill can move on beneath it. */
+export const previewChanges = (...change: Parameters<typeof fitChanges>) =>
+  fitChanges(...change).bill;

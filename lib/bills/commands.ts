@@ -1,25 +1,36 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
 import { idField, revisionField } from '../fields';
+import { modeSchema } from './bill';
 import {
   billTitleField,
   centavosField,
   changesField,
-  modeField,
   receiptField,
 } from './fields';
 
 export const billKeyFields = z.object({ billId: idField });
 
 export const billCommands = {
-  /** `changes` seat the diners. `final` settles an equal split in the same step. */
-  createBill: command<{ billId: string }>()(
+  /**
+   * Its amount comes from a typed `total`, a typed `receipt` or a scan. `changes`
+   * seat the diners, and `final` settles an equal split in the same step.
+   */
+  createBill: command<{
+    billId: string;
+    existed?: boolean;
+    unchecked?: boolean;
+  }>()(
     z.object({
-      groupId: idField,
+      /** The same for every try from one form, however it was changed in between. */
+      formId: idField.optional(),
+      groupId: idField.nullable(),
       planId: idField.nullable(),
       title: billTitleField,
-      mode: modeField,
+      mode: modeSchema,
       total: centavosField.nullable(),
+      receipt: receiptField.optional(),
+      scanId: idField.optional(),
       changes: changesField,
       final: z.boolean(),
     }),
@@ -31,10 +42,6 @@ export const billCommands = {
   saveReceipt: command()(
     billKeyFields.extend({ base: receiptField, mine: receiptField }),
   ),
-  /** Makes diners of the members who have claimed a line. */
-  seatClaimers: command()(billKeyFields),
-  /** Lets a phone date its claims without trusting its own clock. */
-  readClock: command<{ now: number }>()(z.object({})),
   remindClaims: command<{ reminded: number }>()(billKeyFields),
   /** `shares` are those of the preview. */
   finalizeBill: command()(

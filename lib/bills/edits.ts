@@ -1,10 +1,10 @@
-import type { BillLine } from './bill';
+import type { BillLine, Fee } from './bill';
 import type { Receipt } from './fields';
 import { checkLimit } from './limits';
 
 export type ReceiptDiscount = Receipt['discounts'][number];
 
-type Entries = { lines: BillLine; discounts: ReceiptDiscount };
+type Entries = { lines: BillLine; fees: Fee; discounts: ReceiptDiscount };
 
 /** Replaces the entry with this id, or else adds it: at `place`, or at the end. */
 export function putEntry<List extends keyof Entries>(

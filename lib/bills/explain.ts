@@ -1,59 +1,57 @@
-import { formatPesos, type Centavos } from '../money';
+import { formatPesos, sum, type Centavos } from '../money';
+import { allocate, namesDiners, prorate, type Allocation } from './allocate';
 import { dinersCoveredBy } from './covering';
 import { sliceLine } from './ownParts';
-import { namesDiners, portion, reckon, type Reckoning } from './reckon';
 import { subtotalGap } from './split';
-import {
-  addedCharges,
-  countClaims,
-  sumOfAmounts,
-  type ClaimedLine,
-  type Table,
-} from './table';
+import { isOnLine, type ClaimedLine, type Table } from './table';
+import { addedCharges, sumOfAmounts } from './totals';
 import { namesOf } from './wording';
 
 export type ShareRow = { label: string; detail?: string; amount: Centavos };
 
-type Seat = NonNullable<ReturnType<Reckoning['seats']['get']>>;
+type Diner = NonNullable<ReturnType<Allocation['diners']['get']>>;
 
 /** What one line costs a diner before charges, or null if they have none of it. */
 export function explainLine(
   line: ClaimedLine,
   dinerId: string,
-  dinerCount: number,
 ): ShareRow | null {
-  const claim = line.claims.get(dinerId) ?? 0;
-  const cut = sliceLine(line, dinerCount);
-  if (!claim && !cut.perDiner) return null;
-  const slices =
-    cut.perDiner + (claim === 'share' ? cut.perSharer : claim * cut.perUnit);
-  const { sharers } = countClaims(line);
-  const units = claim === 'share' ? cut.perSharer : claim;
-  const shared = claim === 'share' && sharers > 1;
-  const sharedWhole = shared && units === line.qty;
+  if (!isOnLine(line, dinerId)) return null;
+  const { qty, sharers } = line;
+  const { slices, perUnit, perWeight: rest } = sliceLine(line);
+  const count = line.counts.get(dinerId) ?? 0;
+  const weight = sharers.get(dinerId) ?? 0;
+  const shared = weight > 0 && sharers.size > 1;
+  const units = count + (weight > 0 && !shared ? rest : 0);
   const detail = [
-    units > 0 && line.qty > 1 && !sharedWhole && `${units} of ${line.qty}`,
-    shared && `Shared by ${sharers}`,
-    cut.perDiner > 0 && `Unclaimed part split among ${dinerCount}`,
+    units > 0 && qty > 1 && `${units} of ${qty}`,
+    shared &&
+      `${rest < qty ? `${rest} of ${qty} shared` : 'Shared'} by ${sharers.size}`,
   ].filter(Boolean);
   return {
     label: line.label,
     detail: detail.join(' · ') || undefined,
-    amount: portion(line.total, BigInt(slices), BigInt(cut.slices)),
+    amount: prorate(
+      line.total,
+      BigInt(count * perUnit + weight * rest),
+      BigInt(slices),
+    ),
   };
 }
 
-function ownRows(table: Table, seat: Seat, whole: bigint): ShareRow[] {
+function foodRows(table: Table, diner: Diner, whole: bigint): ShareRow[] {
   const { mode, items, diners, subtotal } = table;
   if (mode === 'itemized')
-    return items.flatMap(
-      (line) => explainLine(line, seat.id, diners.length) ?? [],
-    );
+    return items.flatMap((line) => explainLine(line, diner.id) ?? []);
+  const portions = sum(diners.map(({ portion = 1 }) => portion));
+  const isHalf = diners.some(
+    ({ id, portion }) => id === diner.id && portion === 0.5,
+  );
   return [
     {
-      label: 'Equal share',
-      detail: `${formatPesos(subtotal)} among ${diners.length}`,
-      amount: portion(subtotal, seat.own, whole),
+      label: isHalf ? 'Half portion' : 'Equal share',
+      detail: `${formatPesos(subtotal)} among ${String(portions).replace(/^0?\.5|\.5/, '½')}`,
+      amount: prorate(subtotal, diner.own, whole),
     },
   ];
 }
@@ -69,15 +67,15 @@ function tableCharges(table: Table): ShareRow[] {
   ];
 }
 
-function discountRows(reckoning: Reckoning, seat: Seat): ShareRow[] {
-  const { personal, total, whole, scale, allOwing } = reckoning;
-  let left = portion(total + sumOfAmounts(personal), seat.own, whole);
+function discountRows(allocation: Allocation, diner: Diner): ShareRow[] {
+  const { personal, total, whole, scale, allOwing } = allocation;
+  let left = prorate(total + sumOfAmounts(personal), diner.own, whole);
   const own = personal
-    .filter(({ named }) => named.has(seat.id))
+    .filter(({ named }) => named.has(diner.id))
     .map(({ label = 'Personal discount', ...discount }) => {
       const used = Math.min(
         left,
-        portion(discount.amount, seat.own, discount.whole),
+        prorate(discount.amount, diner.own, discount.whole),
       );
       left -= used;
       return { label, amount: -used };
@@ -86,54 +84,57 @@ function discountRows(reckoning: Reckoning, seat: Seat): ShareRow[] {
     label: 'Discount passed on',
     detail: 'More than its holder could use',
     amount:
-      portion(total, seat.owing, allOwing) - portion(1, seat.owing, scale),
+      prorate(total, diner.owing, allOwing) - prorate(1, diner.owing, scale),
   };
   return [...own, excess];
 }
 
 function treatRow(
   table: Table,
-  { treatEach }: Reckoning,
-  seat: Seat,
+  { treatEach }: Allocation,
+  diner: Diner,
 ): ShareRow {
-  const treated = table.diners.filter((diner) => diner.treated);
   return {
     label: 'Treat',
-    detail: `For ${namesOf(treated)}`,
-    amount: seat.chipsIn ? treatEach : 0,
+    detail: `For ${namesOf(table.diners.filter(({ treated }) => treated))}`,
+    amount: diner.chipsIn ? treatEach : 0,
   };
 }
 
-/** A diner's lines, charges and discounts, which add up exactly to their share. */
-export function explainShare(table: Table, dinerId: string): ShareRow[] {
-  const reckoning = reckon(table);
-  const { seats, whole } = reckoning;
-  const seat = seats.get(dinerId);
-  if (!seat) return [];
-
-  const own = ownRows(table, seat, whole);
-  const adjustments = [
+/** One diner's lines, charges and discounts, which add up to their amount before covering. */
+function ownRows(table: Table, allocation: Allocation, dinerId: string) {
+  const { diners, whole } = allocation;
+  const diner = diners.get(dinerId);
+  if (!diner) return [];
+  const food = foodRows(table, diner, whole);
+  const adjustments: ShareRow[] = [
     ...tableCharges(table).map(({ label, amount }) => ({
       label,
-      amount: portion(amount, seat.own, whole),
+      amount: prorate(amount, diner.own, whole),
     })),
-    ...discountRows(reckoning, seat),
-    treatRow(table, reckoning, seat),
+    ...discountRows(allocation, diner),
+    treatRow(table, allocation, diner),
   ];
-  const balance = {
-    label: seat.treated ? 'Treated by the table' : 'Rounding',
-    amount: seat.amount - sumOfAmounts([...own, ...adjustments]),
+  const balance: ShareRow = {
+    label: diner.treated ? 'Treated by the table' : 'Rounding',
+    amount: diner.amount - sumOfAmounts([...food, ...adjustments]),
   };
-  const covered = dinersCoveredBy(table.diners, dinerId).map(
-    ({ id, name }) => ({
-      label: `Covering ${name}`,
-      amount: seats.get(id)?.amount ?? 0,
-    }),
-  );
   return [
-    ...own,
-    ...[...adjustments, balance, ...covered].filter(
-      ({ amount }) => amount !== 0,
+    ...food,
+    ...[...adjustments, balance].filter(({ amount }) => amount !== 0),
+  ];
+}
+
+/** A diner's rows, then those of each diner whom they cover. They add up exactly to the share. */
+export function explainShare(table: Table, dinerId: string): ShareRow[] {
+  const allocation = allocate(table);
+  return [
+    ...ownRows(table, allocation, dinerId),
+    ...dinersCoveredBy(table.diners, dinerId).flatMap(({ id, name }) =>
+      ownRows(table, allocation, id).map((row) => ({
+        ...row,
+        label: `${name}: ${row.label}`,
+      })),
     ),
   ];
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
-import { idField, lineField } from '../fields';
-import { FULL_RATE } from './bill';
+import { idField, instantField, lineField } from '../fields';
+import { stripSchema } from '../receipts/reading';
+import { FULL_RATE, modeSchema, portionSchema, styleSchema } from './bill';
 import {
   BILL_LIMITS,
   describeLimit,
@@ -8,19 +9,18 @@ import {
   MOST_UNITS,
 } from './limits';
 
-/** No uid starts like this, so a guest cannot be passed off as an account. */
-export const GUEST_PREFIX = 'guest-';
-
 export const centavosField = z
   .number()
   .int()
   .min(0)
   .max(BILL_LIMITS.total, describeLimit('total'));
 
-export const modeField = z.enum(['equal', 'itemized']);
 export const billTitleField = lineField('a name for the bill', LONGEST_LABEL);
 export const labelField = lineField('a name', LONGEST_LABEL);
 export const guestNameField = lineField('the guest’s name', 40);
+
+// Every claim repeats its line's id, and the rules bound the size of a claims document.
+const lineIdField = idField.refine((id) => id.length <= 24);
 
 const dinerIds = z
   .array(idField)
@@ -41,19 +41,26 @@ export const receiptField = z.object({
   lines: z
     .array(
       z.object({
-        id: idField,
+        id: lineIdField,
         label: labelField,
         qty: z.number().int().min(1).max(MOST_UNITS),
         total: centavosField,
         doubtful: z.boolean().optional(),
+        strip: stripSchema.optional(),
       }),
     )
     .max(BILL_LIMITS.lines, describeLimit('lines'))
     .refine(hasDistinctIds),
   printedSubtotal: centavosField.nullable(),
   serviceCharge: figureField,
+  serviceBeforeVat: z.boolean(),
+  fees: z
+    .array(z.object({ id: idField, label: labelField, amount: centavosField }))
+    .max(BILL_LIMITS.fees, describeLimit('fees'))
+    .refine(hasDistinctIds),
   tax: figureField,
   taxIncluded: z.boolean(),
+  rounding: z.number().int().min(-BILL_LIMITS.total).max(BILL_LIMITS.total),
   tip: figureField,
   discounts: z
     .array(
@@ -67,6 +74,7 @@ export const receiptField = z.object({
     )
     .max(BILL_LIMITS.discounts, describeLimit('discounts'))
     .refine(hasDistinctIds),
+  deposit: centavosField,
   amountDue: centavosField.nullable(),
 });
 
@@ -80,22 +88,40 @@ const change = <Kind extends string, Shape extends z.ZodRawShape>(
 
 const on = z.boolean();
 
+const payersField = z
+  .array(z.object({ seatId: idField, amount: centavosField.min(1).nullable() }))
+  .max(BILL_LIMITS.payers, describeLimit('payers'))
+  .refine(
+    (payers) => payers.filter(({ amount }) => amount === null).length === 1,
+    'Exactly one payer pays the rest.',
+  )
+  .refine(
+    (payers) => hasDistinctIds(payers.map(({ seatId: id }) => ({ id }))),
+    'Name each payer once.',
+  );
+
 const changeField = z.discriminatedUnion('kind', [
   change('title', { title: billTitleField }),
-  change('mode', { mode: modeField }),
-  change('payer', { uid: idField }),
+  change('date', { date: instantField }),
+  change('mode', { mode: modeSchema }),
+  change('style', { style: styleSchema }),
+  change('paidBy', { payers: payersField }),
+  change('depositBy', { seatId: idField }),
   change('addMember', { uid: idField }),
   change('addGuest', {
-    dinerId: idField.refine((id) => id.startsWith(GUEST_PREFIX)),
+    dinerId: idField,
     name: guestNameField,
     hostId: idField.nullable(),
   }),
   change('nameGuest', { dinerId: idField, name: guestNameField }),
   change('removeDiner', { dinerId: idField }),
+  change('clearDiners', {}),
   change('treat', { dinerIds, on }),
   change('ownOnly', { dinerIds, on }),
+  change('portion', { dinerId: idField, portion: portionSchema }),
   change('cover', { dinerId: idField, by: idField.nullable() }),
   change('discountFor', { discountId: idField, dinerId: idField, on }),
+  change('discountForTable', { discountId: idField }),
   change('claim', {
     lineId: idField,
     dinerId: idField,
@@ -104,11 +130,10 @@ const changeField = z.discriminatedUnion('kind', [
       z.number().int().min(0).max(MOST_UNITS),
     ]),
   }),
-  change('everyone', { lineId: idField, on }),
-  change('shareRest', { lineIds: z.array(idField).max(BILL_LIMITS.lines), on }),
+  change('everyone', { lineIds: z.array(idField).max(BILL_LIMITS.lines), on }),
 ]);
 
 /** Says one thing only, so that two people's changes do not overwrite each other. */
-export type Change = z.output<typeof changeField>;
+export type BillChange = z.output<typeof changeField>;
 
 export const changesField = z.array(changeField).max(2000);

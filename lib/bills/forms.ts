@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { formatAmount } from '../money';
 import { parseAmount, parseRate, type Unreadable } from './amount';
-import { labelField, type Figure } from './fields';
+import { guestNameField, labelField, type Figure } from './fields';
 import { BILL_LIMITS, describeLimit, MOST_UNITS } from './limits';
 import { unitsOf } from './scanned';
 
@@ -75,7 +75,11 @@ export function readFigure(
 }
 
 export const chargeForm = z
-  .object({ figure: typedFigure, included: z.boolean() })
+  .object({
+    figure: typedFigure,
+    included: z.boolean(),
+    beforeVat: z.boolean(),
+  })
   .transform((charge, context) => {
     const figure = readFigure(charge.figure);
     return 'problem' in figure
@@ -103,17 +107,44 @@ export const discountForm = z
     return { ...discount, figure, for: discount.personal ? discount.for : [] };
   });
 
-/** Blank means that the receipt does not print it. */
-export const printedForm = z
-  .object({ amount: z.string() })
-  .transform(({ amount }, context) => {
-    const read = amount.trim() ? parseAmount(amount) : { centavos: null };
-    return 'problem' in read ? reject(context, 'amount', read) : read;
-  });
-
 export function parseTotal(typed: string) {
   const read = parseAmount(typed);
   return 'centavos' in read && read.centavos === 0
-    ? { problem: 'Enter a total above zero.' }
+    ? { problem: 'Enter an amount above zero.' }
     : read;
 }
+
+/** Blank means that the receipt does not print it. */
+export const printedForm = (options: { signed: boolean }) =>
+  z.object({ amount: z.string() }).transform(({ amount }, context) => {
+    const read = amount.trim()
+      ? parseAmount(amount, options)
+      : { centavos: null };
+    return 'problem' in read ? reject(context, 'amount', read) : read;
+  });
+
+const typedAmount = z.string().transform((typed, context) => {
+  const read = parseTotal(typed);
+  if ('centavos' in read) return read.centavos;
+  context.addIssue({ code: 'custom', message: read.problem });
+  return z.NEVER;
+});
+
+export const feeForm = z.object({ label: labelField, amount: typedAmount });
+
+export const paidByForm = z.object({
+  restId: z.string(),
+  others: z.array(
+    z.object({
+      seatId: z.string().min(1, 'Choose who paid this.'),
+      amount: typedAmount,
+    }),
+  ),
+  depositId: z.string().nullable(),
+});
+
+/** Guests' names, typed with commas between them. */
+export const guestNamesField = z
+  .string()
+  .transform((typed) => typed.split(/[,;\n]/).filter((name) => name.trim()))
+  .pipe(z.array(guestNameField));

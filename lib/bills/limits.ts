@@ -9,8 +9,10 @@ export const BILL_LIMITS = {
   lines: LIMITS.linesPerBill,
   diners: LIMITS.dinersPerBill,
   total: LIMITS.billCentavos,
+  fees: LIMITS.feesPerBill,
+  payers: LIMITS.payersPerBill,
   discounts: LIMITS.discountsPerBill,
-  'claims made for other people': LIMITS.rulingsPerBill,
+  'claims made for other people': LIMITS.assignmentsPerBill,
 };
 
 type Measure = keyof typeof BILL_LIMITS;

@@ -1,37 +1,65 @@
-import type { Diner } from './bill';
+import type { Claim, Seat } from './bill';
 import { explainLine } from './explain';
+import { sliceLine } from './ownParts';
 import {
+  isOnLine,
   isOverclaimed,
   isUnclaimed,
   looseUnits,
-  spareUnits,
+  uncountedUnits,
   type ClaimedLine,
 } from './table';
 import { describeHolders } from './wording';
 
-/** A line as `readerId` sees it while claiming for `dinerId`, who is usually the same person. */
+/** The one other claim that a row offers, beside its tap. */
+export type Shortcut = { label: string; claim: Claim };
+
+const JUST_ONE = { label: 'Just 1', claim: 1 };
+
+/** A line as `uid` sees it while claiming for `dinerId`, who is usually the same person. */
 export function viewLine(
   line: ClaimedLine,
-  diners: Diner[],
+  diners: Seat[],
   dinerId: string,
-  readerId: string,
+  uid: string,
 ) {
-  const { id, label, qty, total, claims, givenToAll = false } = line;
-  const othersClaims = new Map(claims);
-  othersClaims.delete(dinerId);
+  const { id, label, qty, total, counts, sharers, forAll } = line;
+  const ticked = isOnLine(line, dinerId);
+  const count = counts.get(dinerId) ?? 0;
+  const weight = sharers.get(dinerId) ?? 0;
+  const othersShare = sharers.size > Math.sign(weight);
+  const available = uncountedUnits(line) + count;
+  const { perUnit, perWeight } = sliceLine(line);
+  const units = count + (weight * perWeight) / perUnit;
+  const withTheTable = !!forAll && count === 0 && othersShare;
+
+  function shortcut(): Shortcut | null {
+    const onlyMine = { label: 'Only mine', claim: qty };
+    if (withTheTable) return qty === 1 ? onlyMine : JUST_ONE;
+    if (count === 0) return units > 1 ? JUST_ONE : null;
+    if (!forAll) return null;
+    return count < qty && available === qty
+      ? onlyMine
+      : { label: 'Share it', claim: 'share' };
+  }
+
   return {
     id,
     label,
     qty,
     total,
-    givenToAll,
-    claim: claims.get(dinerId) ?? 0,
-    cost: explainLine(line, dinerId, diners.length)?.amount ?? null,
-    mostUnits: spareUnits({ ...line, claims: othersClaims }),
-    looseUnits: looseUnits(line),
-    faces: diners.filter((diner) => claims.has(diner.id)).slice(0, 3),
-    holders: describeHolders(line, diners, readerId),
-    unclaimed: isUnclaimed(line),
+    ticked,
+    /** Others have counted every unit, so a share would be of nothing. */
+    taken: !ticked && available <= 0,
+    cost: explainLine(line, dinerId)?.amount ?? null,
+    shortcut: ticked ? shortcut() : null,
+    /** `units` is a fraction where several share. It stops short of taking a line from those who chose it. */
+    stepper:
+      ticked && qty > 1 && !withTheTable
+        ? { units, most: available - Number(othersShare && !forAll) }
+        : null,
+    holders: describeHolders(line, diners, uid),
+    unclaimedUnits: isUnclaimed(line) ? looseUnits(line) : 0,
     overclaimed: isOverclaimed(line),
   };
 }

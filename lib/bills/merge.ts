@@ -17,6 +17,7 @@ export const isSame = (a: unknown, b: unknown) =>
 const keyed = (receipt: Receipt) => ({
   ...receipt,
   lines: { ...receipt.lines },
+  fees: { ...receipt.fees },
   discounts: { ...receipt.discounts },
 });
 
@@ -70,6 +71,9 @@ export function mergeEdits({ base, mine }: Edits, theirs: Receipt) {
       (figure) => `${CHARGE_LABELS[name]} is now ${describeFigure(figure)}`,
     );
 
+  const pickSwitch = (name: 'taxIncluded' | 'serviceBeforeVat') =>
+    (mine[name] === base[name] ? theirs : mine)[name];
+
   const merged: Receipt = {
     lines: pickEach(
       ({ lines }) => lines,
@@ -80,14 +84,20 @@ export function mergeEdits({ base, mine }: Edits, theirs: Receipt) {
       describePrinted('subtotal'),
     ),
     serviceCharge: pickCharge('serviceCharge'),
+    serviceBeforeVat: pickSwitch('serviceBeforeVat'),
+    fees: pickEach(
+      ({ fees }) => fees,
+      ({ amount }) => formatPesos(amount),
+    ),
     tax: pickCharge('tax'),
-    taxIncluded: (mine.taxIncluded === base.taxIncluded ? theirs : mine)
-      .taxIncluded,
+    taxIncluded: pickSwitch('taxIncluded'),
+    rounding: pick((each) => each.rounding, describePrinted('rounding')),
     tip: pickCharge('tip'),
     discounts: pickEach(
       ({ discounts }) => discounts,
       ({ figure }) => describeFigure(figure),
     ),
+    deposit: pick((each) => each.deposit, describePrinted('deposit')),
     amountDue: pick((each) => each.amountDue, describePrinted('amount due')),
   };
   return { merged, clashes };

@@ -1,4 +1,9 @@
-import { countClaims, type ClaimedLine, type Table } from './table';
+import {
+  uncountedUnits,
+  weightOf,
+  type ClaimedLine,
+  type Table,
+} from './table';
 
 /** What each diner ate, as whole numbers in the right proportion to each other. */
 type OwnParts = { parts: Map<string, bigint>; unclaimed: bigint };
@@ -7,29 +12,29 @@ const gcd = (a: bigint, b: bigint): bigint => (b === 0n ? a : gcd(b, a % b));
 const lcm = (a: bigint, b: bigint) => (a / gcd(a, b)) * b;
 
 /** Cuts a line into equal slices, so that every claim on it is a whole number of them. */
-export function sliceLine(line: ClaimedLine, dinerCount: number) {
-  const { unitsLeft, sharers } = countClaims(line);
-  const rest = Math.max(unitsLeft, 0);
-  const toAll = sharers === 0 && !!line.restShared && dinerCount > 0;
-  const perUnit = toAll ? dinerCount : Math.max(sharers, 1);
+export function sliceLine(line: ClaimedLine) {
+  const uncounted = uncountedUnits(line);
+  const rest = Math.max(uncounted, 0);
+  let weights = 0;
+  for (const weight of line.sharers.values()) weights += weight;
+  const perUnit = Math.max(weights, 1);
   return {
     // While counts exceed the quantity, the line still costs no more than its total.
-    slices: (line.qty - unitsLeft + rest) * perUnit,
+    slices: (line.qty - uncounted + rest) * perUnit,
     perUnit,
-    perSharer: rest,
-    perDiner: toAll ? rest : 0,
-    unclaimed: sharers > 0 || toAll ? 0 : rest,
+    perWeight: rest,
+    unclaimed: weights > 0 ? 0 : rest,
   };
 }
 
 export function ownParts({ mode, diners, items }: Table): OwnParts {
   if (mode === 'equal')
-    return { parts: new Map(diners.map(({ id }) => [id, 1n])), unclaimed: 0n };
+    return {
+      parts: new Map(diners.map((each) => [each.id, BigInt(weightOf(each))])),
+      unclaimed: 0n,
+    };
 
-  const cuts = items.map((line) => ({
-    line,
-    ...sliceLine(line, diners.length),
-  }));
+  const cuts = items.map((line) => ({ line, ...sliceLine(line) }));
   const denominator = [...new Set(cuts.map(({ slices }) => slices))]
     .map(BigInt)
     .reduce(lcm, 1n);
@@ -37,17 +42,16 @@ export function ownParts({ mode, diners, items }: Table): OwnParts {
   const parts = new Map<string, bigint>();
   const add = (id: string, part: bigint) =>
     parts.set(id, (parts.get(id) ?? 0n) + part);
-  let common = 0n;
   let unclaimed = 0n;
   for (const { line, ...cut } of cuts) {
     const slice = (BigInt(line.total) * denominator) / BigInt(cut.slices);
-    const share = slice * BigInt(cut.perSharer);
-    line.claims.forEach((claim, id) =>
-      add(id, claim === 'share' ? share : slice * BigInt(claim * cut.perUnit)),
+    line.counts.forEach((count, id) =>
+      add(id, slice * BigInt(count * cut.perUnit)),
     );
-    common += slice * BigInt(cut.perDiner);
+    line.sharers.forEach((weight, id) =>
+      add(id, slice * BigInt(weight * cut.perWeight)),
+    );
     unclaimed += slice * BigInt(cut.unclaimed);
   }
-  for (const { id } of diners) add(id, common);
   return { parts, unclaimed };
 }

@@ -1,55 +1,160 @@
-import type { Bill } from './bill';
-import { amountDueGap, unnamedDiscounts } from './receipt';
-import { splitBill, subtotalGap } from './split';
-import { layTable, linesClaimedBy, type Table } from './table';
-import { describeGap, describeProblem, namesOf } from './wording';
+import { formatPesos, sum } from '../money';
+import { countOf } from '../text';
+import type { Bill, Seat } from './bill';
+import { isReadyToClaim } from './claims';
+import { depositOf, restOf } from './paidBy';
+import { amountDueGap, followsAmountDue, unnamedDiscounts } from './receipt';
+import { splitBill, subtotalGap, type Problem } from './split';
+import {
+  applyClaims,
+  isOverclaimed,
+  isUnclaimed,
+  linesClaimedBy,
+  uncountedUnits,
+  type Table,
+} from './table';
+import { billTotal, sumOfLines } from './totals';
+import { describeGap, listNames, namesOf } from './wording';
+
+/** Something that must be put right before Finalize. */
+export type Blocker = {
+  kind: Problem | 'no-amount' | 'unnamed-discount' | 'paid-by';
+  message: string;
+};
+
+function describeProblem(problem: Problem, table: Table): string {
+  switch (problem) {
+    case 'unclaimed':
+      return `${countOf(table.items.filter(isUnclaimed).length, 'item')} unclaimed`;
+    case 'overclaimed':
+      return `${countOf(table.items.filter(isOverclaimed).length, 'item')} overclaimed`;
+    case 'subtotal-gap':
+      return `Lines are ${describeGap(subtotalGap(table), 'subtotal')}`;
+    case 'negative-total':
+      return `Discounts are ${describeGap(-billTotal(table), 'bill')}`;
+    case 'nobody-pays':
+      return 'Nobody is left to pay';
+    case 'cover-circle':
+      return 'Diners cover each other in a circle';
+  }
+}
+
+/** These come first, since they can be answered while the others claim. */
+function openQuestions(bill: Bill): Blocker[] {
+  const deposit = depositOf(bill);
+  const questions: (Blocker | false)[] = [
+    bill.subtotal === 0 &&
+      billTotal(bill) === 0 && {
+        kind: 'no-amount',
+        message: 'The bill has no amount',
+      },
+    unnamedDiscounts(bill).length > 0 && {
+      kind: 'unnamed-discount',
+      message: 'Say who is a senior or PWD',
+    },
+    deposit?.seatId === null && {
+      kind: 'paid-by',
+      message: `Say who paid the ${formatPesos(deposit.amount ?? 0)} deposit`,
+    },
+    restOf(bill) < Math.min(billTotal(bill), 0) && {
+      kind: 'paid-by',
+      message: `Payments are ${describeGap(-restOf(bill), 'total')}`,
+    },
+  ];
+  return questions.filter((question) => question !== false);
+}
+
+/** The shares as they stand, if the split works, and all that blocks Finalize. */
+export function checkBill(bill: Bill, table: Table) {
+  const split = splitBill(table);
+  const problems = 'problems' in split ? split.problems : [];
+  const blockers: Blocker[] = [
+    ...openQuestions(bill),
+    ...problems.map((kind) => ({
+      kind,
+      message: describeProblem(kind, table),
+    })),
+  ];
+  return { shares: 'shares' in split ? split.shares : null, blockers };
+}
 
 function describeDueGap(bill: Bill): string | false {
   const gap = amountDueGap(bill);
+  const apart = listNames(
+    [bill.tip > 0 && 'tip', !!depositOf(bill) && 'deposit'].filter(
+      (name) => name !== false,
+    ),
+  );
   return (
     gap !== 0 &&
-    `Total${bill.tip ? ' before tip' : ''} is ${describeGap(gap, 'amount due')}`
+    `Total${apart && ` without ${apart}`} is ${describeGap(gap, 'amount due')}`
   );
 }
 
 /** How a bill compares with its receipt's printed subtotal and amount due. */
 export function checkAgainstPrint(bill: Bill) {
-  const table = layTable(bill, []);
+  const table = applyClaims(bill, []);
   const gaps = [
-    subtotalGap(table) !== 0 && describeProblem('subtotal-gap', table),
+    bill.lines.length > 0 &&
+      subtotalGap(table) !== 0 &&
+      describeProblem('subtotal-gap', table),
     describeDueGap(bill),
   ].filter((gap) => gap !== false);
   const comparable =
-    bill.amountDue !== null ||
-    (bill.mode === 'itemized' && bill.printedSubtotal !== null);
+    (bill.amountDue !== null && !followsAmountDue(bill)) ||
+    (isReadyToClaim(bill) && bill.printedSubtotal !== null);
   return { gaps, matches: comparable && gaps.length === 0 };
+}
+
+/** A dish at this price or more is usually for sharing. */
+const PLATTER_PRICE = 250_00;
+
+/** Tapping a dish that nobody else taps takes all of it, which someone who had a taste did not mean. */
+function describePlatters(table: Table, { id, name }: Seat): string | false {
+  const platters = table.items
+    .filter(({ sharers }) => sharers.size === 1 && sharers.has(id))
+    .map((line) => ({
+      label: line.label,
+      units: uncountedUnits(line),
+      price: line.total / line.qty,
+    }))
+    .filter(({ price }) => price >= PLATTER_PRICE);
+  const units = sum(platters.map((each) => each.units));
+  const cost = sum(platters.map((each) => each.units * each.price));
+  const othersEach =
+    (sumOfLines(table.items) - cost) / (table.diners.length - 1);
+  return (
+    units > 1 &&
+    cost > 2 * othersEach &&
+    `${name} pays alone for ${units} whole dishes: ${listNames(
+      platters.map(({ label }) => label),
+      4,
+    )}. Were they shared?`
+  );
 }
 
 /** What deserves a second look, but does not stop a bill from being finalized. */
 function findWarnings(bill: Bill, table: Table): string[] {
-  const idle = bill.diners.filter(
+  const claimers = bill.mode === 'itemized' ? table.diners : [];
+  const idle = claimers.filter(
     ({ id }) => linesClaimedBy(table, id).length === 0,
   );
+  const dueGap = describeDueGap(bill);
   return [
-    bill.mode === 'itemized' &&
-      idle.length > 0 &&
+    ...claimers.map((diner) => describePlatters(table, diner)),
+    idle.length > 0 &&
       `${namesOf(idle)} ${idle.length > 1 ? 'have' : 'has'} no claims.`,
-    unnamedDiscounts(bill).length > 0 &&
-      'A senior or PWD discount names nobody, so it comes off everyone.',
-    describeDueGap(bill),
+    dueGap && `${dueGap}.`,
   ].filter((warning) => warning !== false);
 }
 
 /** The shares that finalizing would make or, while they are null, what blocks it. */
 export function previewBill<B extends Bill>(bill: B, table: Table) {
-  const split = splitBill(table);
-  const problems = 'problems' in split ? split.problems : [];
+  const { shares, blockers } = checkBill(bill, table);
   return {
     bill,
-    shares: 'shares' in split ? split.shares : null,
-    blockers: problems
-      .map((each) => `${describeProblem(each, table)}.`)
-      .join(' '),
+    shares: blockers.length === 0 ? shares : null,
+    blockers: blockers.map(({ message }) => `${message}.`).join(' '),
     warnings: findWarnings(bill, table),
   };
 }

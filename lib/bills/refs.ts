@@ -32,6 +32,22 @@ export const draftsOf = (uid: string, limit: number) =>
 export const everyBillOf = (uid: string) =>
   queryRef<Bill>('bills', { where: [['peopleIds', 'array-contains', uid]] });
 
+export const billsOrganizedBy = (uid: string, groupId: string) =>
+  queryRef<Bill>('bills', {
+    where: [
+      ['groupId', '==', groupId],
+      ['organizerId', '==', uid],
+    ],
+  });
+
+export const draftsOfGroup = (groupId: string) =>
+  queryRef<Bill>('bills', {
+    where: [
+      ['groupId', '==', groupId],
+      ['state', '==', 'draft'],
+    ],
+  });
+
 export const claimsOf = (billId: string) =>
   queryRef<Claims>(`bills/${billId}/claims`);
 

@@ -1,13 +1,8 @@
 import { sum, type Centavos } from '../money';
+import { allocate } from './allocate';
 import { coverChains, dinersCoveredBy } from './covering';
-import { reckon } from './reckon';
-import {
-  billTotal,
-  isOverclaimed,
-  isUnclaimed,
-  sumOfLines,
-  type Table,
-} from './table';
+import { isOverclaimed, isUnclaimed, type Table } from './table';
+import { billTotal, sumOfLines } from './totals';
 
 export type Problem =
   | 'unclaimed'
@@ -44,13 +39,13 @@ function findProblems(table: Table): Problem[] {
 export function splitBill(table: Table): Split {
   const problems = findProblems(table);
   if (problems.length > 0) return { problems };
-  const { seats, somebodyPays } = reckon(table);
+  const { diners, somebodyPays } = allocate(table);
   if (!somebodyPays) return { problems: ['nobody-pays'] };
   const chains = coverChains(table.diners);
   if (!chains) return { problems: ['cover-circle'] };
 
   const shares = new Map<string, Centavos>();
-  for (const { id, amount } of seats.values()) {
+  for (const { id, amount } of diners.values()) {
     const whoPays = chains.get(id)?.at(-1) ?? id;
     shares.set(whoPays, (shares.get(whoPays) ?? 0) + amount);
   }
@@ -65,7 +60,7 @@ export const withoutWideGap = (table: Table): Table =>
 
 /** What a diner's claims come to so far, with charges and the people they cover. */
 export function runningTotal(table: Table, dinerId: string): Centavos {
-  const { seats } = reckon(withoutWideGap(table));
+  const { diners } = allocate(withoutWideGap(table));
   const covered = dinersCoveredBy(table.diners, dinerId).map(({ id }) => id);
-  return sum([dinerId, ...covered].map((id) => seats.get(id)?.amount ?? 0));
+  return sum([dinerId, ...covered].map((id) => diners.get(id)?.amount ?? 0));
 }

@@ -1,61 +1,102 @@
-import { memberName, type Group } from '../groups/group';
+import type { Group } from '../groups/group';
 import type { Centavos } from '../money';
 import { currentRsvps, type Rsvp } from '../outings/outing';
 import type { Plan } from '../plans/plan';
 import type { WithId } from '../refs';
 import { formatDay, type Instant } from '../time';
-import { findDiner, type Bill, type Diner } from './bill';
-import { GUEST_PREFIX, type Change } from './fields';
+import type { Bill } from './bill';
+import { applyChanges, type Actor } from './changes';
+import type { BillChange, Receipt } from './fields';
+import { receiptOf, withReceipt } from './receipt';
+import { guestSeatId, withSeatIds } from './seats';
 
-type Start = Pick<
-  Bill,
-  'planId' | 'title' | 'mode' | 'organizerId' | 'createdAt'
->;
+/** Stands in for a bill's id, and so in its guests' seat ids, until the server gives it one. */
+export const NEW_BILL_ID = 'new';
 
-/** A typed total is what an equal split divides, and what an itemized bill is checked against. */
-export function blankBill(
-  group: WithId<Group>,
-  start: Start,
-  total: Centavos | null,
-): Bill {
-  const { organizerId, mode } = start;
-  const printedSubtotal = mode === 'equal' ? total : null;
+type Start = Pick<Bill, 'title' | 'mode' | 'style'> & {
+  organizer: { id: string; name: string };
+  group: WithId<Group> | null;
+  plan: WithId<Plan> | null;
+  now: Instant;
+};
+
+/** A bill with no diners and no amount, paid by whoever starts it. */
+export function blankBill({
+  organizer,
+  group,
+  plan,
+  now,
+  ...start
+}: Start): WithId<Bill> {
   return {
     ...start,
-    groupId: group.id,
-    payerId: organizerId,
-    payerName: memberName(group, organizerId),
+    id: NEW_BILL_ID,
+    groupId: group?.id ?? null,
+    groupName: group?.name ?? null,
+    planId: plan?.id ?? null,
+    date: Math.min(plan?.decision?.startsAt ?? now, now),
+    createdAt: now,
+    organizerId: organizer.id,
     state: 'draft',
-    diners: [],
-    peopleIds: [organizerId],
+    seats: [{ ...organizer, uid: organizer.id, absent: true }],
+    paidBy: [{ seatId: organizer.id, amount: null }],
+    peopleIds: [organizer.id],
     removedAt: {},
-    toldIds: [],
+    notifiedIds: [],
     lines: [],
-    rulings: [],
-    restSharedIds: [],
-    subtotal: printedSubtotal ?? 0,
+    assignments: [],
+    sharedAt: {},
+    subtotal: 0,
     serviceCharge: 0,
+    fees: [],
     tax: 0,
     taxIncluded: true,
+    rounding: 0,
     tip: 0,
     rates: { serviceCharge: null, tax: null, tip: null },
     discounts: [],
-    printedSubtotal,
-    amountDue: mode === 'equal' ? null : total,
+    printedSubtotal: null,
+    amountDue: null,
     photoIds: [],
     revision: 0,
   };
 }
 
+type Typed = { total: Centavos | null; receipt?: Receipt };
+
+/** A typed total is what was paid, and so stands as the amount due. */
+export const withTyped = (bill: WithId<Bill>, { total, receipt }: Typed) =>
+  withReceipt(bill, { ...(receipt ?? receiptOf(bill)), amountDue: total });
+
+/** The receipt goes on twice: a change may name its deposit, and its discounts may name diners. */
+export const startBill = (
+  blank: WithId<Bill>,
+  entered: Typed & { changes: BillChange[] },
+  actor: Actor,
+) =>
+  withTyped(
+    applyChanges(withTyped(blank, entered), entered.changes, actor),
+    entered,
+  );
+
+export function withBillId(bill: WithId<Bill>, id: string): WithId<Bill> {
+  const standIn = guestSeatId(NEW_BILL_ID, '');
+  return withSeatIds({ ...bill, id }, (seatId) =>
+    seatId.startsWith(standIn)
+      ? guestSeatId(id, seatId.slice(standIn.length))
+      : seatId,
+  );
+}
+
 export const addMembers = (uids: string[]) =>
-  uids.map((uid): Change => ({ kind: 'addMember', uid }));
+  uids.map((uid): BillChange => ({ kind: 'addMember', uid }));
 
 /** Those who said yes and their guests. With no yes to go by, the whole group. */
 export function expectedDiners(
   group: Group,
   plan: Plan | null,
   rsvps: WithId<Rsvp>[],
-): Change[] {
+): BillChange[] {
   const answers = plan ? currentRsvps(plan, rsvps, group.memberIds) : [];
   const going = answers.filter(({ status }) => status === 'yes');
   // Numbered, not named after the host, whose name must go when their account does.
@@ -75,47 +116,12 @@ export function expectedDiners(
     ...addMembers(
       going.length > 0 ? going.map(({ id }) => id) : group.memberIds,
     ),
-    ...[...brought, ...named].map(({ id, name, hostId }): Change => ({
+    ...[...brought, ...named].map(({ id, name, hostId }): BillChange => ({
       kind: 'addGuest',
-      dinerId: GUEST_PREFIX + id,
+      dinerId: guestSeatId(NEW_BILL_ID, id),
       name,
       hostId,
     })),
-  ];
-}
-
-/** The shortest way from a blank bill to this one's diners, treats, covering and payer. */
-export function seatingOf(bill: Bill): Change[] {
-  const ids = (diners: Diner[]) => diners.map(({ id }) => id);
-  const members = bill.diners.filter(({ guest }) => !guest);
-  const guests = bill.diners.filter(({ guest }) => guest);
-  return [
-    ...addMembers(ids(members)),
-    ...guests.map(({ id, name, hostId }): Change => ({
-      kind: 'addGuest',
-      dinerId: id,
-      name,
-      hostId: findDiner(bill, hostId)?.id ?? null,
-    })),
-    // Guests first: until then their hosts cover them, which could close a circle.
-    ...[...guests, ...members.filter(({ coveredBy }) => coveredBy)].map(
-      ({ id, coveredBy = null }): Change => ({
-        kind: 'cover',
-        dinerId: id,
-        by: coveredBy,
-      }),
-    ),
-    {
-      kind: 'treat',
-      dinerIds: ids(bill.diners.filter(({ treated }) => treated)),
-      on: true,
-    },
-    {
-      kind: 'ownOnly',
-      dinerIds: ids(bill.diners.filter(({ ownOnly }) => ownOnly)),
-      on: true,
-    },
-    { kind: 'payer', uid: bill.payerId },
   ];
 }
 

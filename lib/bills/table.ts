@@ -1,111 +1,93 @@
-import { sum, type Centavos } from '../money';
 import type { WithId } from '../refs';
-import {
-  CHARGE_LABELS,
-  CHARGE_NAMES,
-  type Bill,
-  type BillLine,
-  type Charges,
-  type Claim,
-  type Claims,
-  type Diner,
-  type Ruling,
-} from './bill';
-import { outranks, ownClaims } from './claims';
+import type { Assignment, Bill, BillLine, Claims, Seat } from './bill';
+import { readClaim, standingClaim } from './claims';
+import { dinersOf } from './seats';
+import type { Charges } from './totals';
 
 export type ClaimedLine = BillLine & {
-  /** By diner, in the diners' order. Nobody here has a count of zero. */
-  claims: Map<string, Claim>;
-  /** Units that nobody has are divided among all the diners. */
-  restShared?: boolean;
-  /** Every diner was given a share, though some may have dropped theirs since. */
-  givenToAll?: boolean;
+  /** Units by diner. Nobody here has a count of zero. */
+  counts: Map<string, number>;
+  /** Those who divide the units that nobody counted, each with their `weightOf`. */
+  sharers: Map<string, number>;
+  /** It started as everybody's, though some may have dropped it since. */
+  forAll?: boolean;
 };
 
-/** A bill with everyone's claims laid on its lines: all that a split needs. */
+/** A bill with everyone's claims on its lines: all that a split needs. */
 export type Table = Charges & {
   mode: Bill['mode'];
-  diners: Diner[];
+  diners: Seat[];
   items: ClaimedLine[];
 };
 
-/** For each diner and line, the later of their own claim and a ruling stands. */
-export function layTable(bill: Bill, claims: WithId<Claims>[]): Table {
-  const restShared = new Set(bill.restSharedIds);
-  const givenToAll = new Set(
-    bill.rulings.filter(({ dinerId }) => !dinerId).map(({ lineId }) => lineId),
-  );
-  const items = bill.lines.map((line) => ({
-    ...line,
-    claims: new Map<string, Claim>(),
-    restShared: restShared.has(line.id),
-    givenToAll: givenToAll.has(line.id),
+/** A diner's portion in halves, so that it is a whole number. */
+export const weightOf = ({ portion = 1 }: Seat) => portion * 2;
+
+/** Gives a function that works out who has one line, so a screen pays only for those that it shows. */
+export function claimsByLine(bill: Bill, claims: WithId<Claims>[]) {
+  const documents = new Map(claims.map(({ id, lines }) => [id, lines]));
+  const diners = dinersOf(bill).map((diner) => ({
+    id: diner.id,
+    weight: weightOf(diner),
+    written: diner.uid ? documents.get(diner.uid) : undefined,
   }));
-  const claimsOn = new Map(items.map((line) => [line.id, line.claims]));
-  const documents = new Map(claims.map((document) => [document.id, document]));
+  const assignments = new Map<string, Map<string, Assignment>>();
+  for (const each of bill.assignments)
+    assignments.set(
+      each.lineId,
+      (assignments.get(each.lineId) ?? new Map()).set(each.dinerId, each),
+    );
 
-  for (const { id } of bill.diners) {
-    // Rulings are stored oldest first, so the last one for a line is kept.
-    const rulings = new Map<string, Ruling>();
-    for (const ruling of bill.rulings)
-      if ((ruling.dinerId ?? id) === id) rulings.set(ruling.lineId, ruling);
-
-    for (const [lineId, own] of ownClaims(documents.get(id))) {
-      const ruling = rulings.get(lineId);
-      if (ruling && !outranks(own, ruling, bill)) continue;
-      rulings.delete(lineId);
-      if (own.claim) claimsOn.get(lineId)?.set(id, own.claim);
+  return (line: BillLine): ClaimedLine => {
+    const assigned = assignments.get(line.id);
+    const sharedAt =
+      bill.sharedAt[line.id] ?? (bill.style === 'shared' ? 0 : null);
+    const claimed = {
+      ...line,
+      counts: new Map<string, number>(),
+      sharers: new Map<string, number>(),
+      forAll: sharedAt !== null,
+    };
+    for (const { id, weight, written } of diners) {
+      const { claim = 0, revision = -1 } =
+        standingClaim(readClaim(written?.[line.id], bill), assigned?.get(id)) ??
+        {};
+      if (claim !== 'share' && claim > 0) claimed.counts.set(id, claim);
+      if (claim === 'share' || (sharedAt !== null && revision < sharedAt))
+        claimed.sharers.set(id, weight);
     }
-    for (const { lineId, claim } of rulings.values())
-      if (claim) claimsOn.get(lineId)?.set(id, claim);
-  }
-  return { ...bill, items };
+    // Nobody asked for these shares, so they give way once every unit is counted.
+    if (claimed.forAll && uncountedUnits(claimed) <= 0) claimed.sharers.clear();
+    return claimed;
+  };
 }
 
-export const sumOfLines = (lines: { total: Centavos }[]) =>
-  sum(lines.map((line) => line.total));
+export const applyClaims = (bill: Bill, claims: WithId<Claims>[]): Table => ({
+  ...bill,
+  diners: dinersOf(bill),
+  items: bill.lines.map(claimsByLine(bill, claims)),
+});
 
-/** VAT that the prices already include is never added. */
-export const addedCharges = (charges: Charges) =>
-  CHARGE_NAMES.filter((name) => name !== 'tax' || !charges.taxIncluded).map(
-    (name) => ({ label: CHARGE_LABELS[name], amount: charges[name] }),
-  );
-
-export const sumOfAmounts = (rows: { amount: Centavos }[]) =>
-  sum(rows.map(({ amount }) => amount));
-
-export const billTotal = (charges: Charges): Centavos =>
-  charges.subtotal +
-  sumOfAmounts(addedCharges(charges)) -
-  sumOfAmounts(charges.discounts);
-
-/** `unitsLeft` are those that nobody has counted, which go to the sharers. */
-export function countClaims(line: ClaimedLine) {
-  let unitsLeft = line.qty;
-  let sharers = 0;
-  for (const claim of line.claims.values()) {
-    if (claim === 'share') sharers++;
-    else unitsLeft -= claim;
-  }
-  return { unitsLeft, sharers };
-}
-
-/** Units that can still be counted, keeping one for any sharers. Negative when overclaimed. */
-export function spareUnits(line: ClaimedLine): number {
-  const { unitsLeft, sharers } = countClaims(line);
-  return unitsLeft - Math.min(sharers, 1);
+/** These go to the sharers. Negative when more are counted than were ordered. */
+export function uncountedUnits({ qty, counts }: ClaimedLine): number {
+  let left = qty;
+  for (const count of counts.values()) left -= count;
+  return left;
 }
 
 /** Units that nobody has counted or taken a share of. */
-export function looseUnits(line: ClaimedLine): number {
-  const { unitsLeft, sharers } = countClaims(line);
-  return sharers > 0 ? 0 : Math.max(unitsLeft, 0);
-}
+export const looseUnits = (line: ClaimedLine) =>
+  line.sharers.size > 0 ? 0 : Math.max(uncountedUnits(line), 0);
 
 export const isUnclaimed = (line: ClaimedLine) =>
-  line.total > 0 && !line.restShared && looseUnits(line) > 0;
+  line.total > 0 && looseUnits(line) > 0;
 
-export const isOverclaimed = (line: ClaimedLine) => spareUnits(line) < 0;
+/** Counts exceed the quantity, or leave nothing for someone who has a share. */
+export const isOverclaimed = (line: ClaimedLine) =>
+  uncountedUnits(line) < Math.min(line.sharers.size, 1);
+
+export const isOnLine = (line: ClaimedLine, dinerId: string) =>
+  line.counts.has(dinerId) || line.sharers.has(dinerId);
 
 export const linesClaimedBy = (table: Table, dinerId: string) =>
-  table.items.filter((line) => line.claims.has(dinerId));
+  table.items.filter((line) => isOnLine(line, dinerId));

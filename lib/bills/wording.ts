@@ -1,16 +1,13 @@
 import { formatPesos, type Centavos } from '../money';
 import { countOf } from '../text';
-import { findDiner, type Bill, type BillLine, type Diner } from './bill';
-import { subtotalGap, type Problem } from './split';
-import {
-  billTotal,
-  countClaims,
-  isOverclaimed,
-  isUnclaimed,
-  looseUnits,
-  type ClaimedLine,
-  type Table,
-} from './table';
+import type { Bill, BillLine, Seat } from './bill';
+import { dinersOf, findDiner, findSeat } from './seats';
+import { isOnLine, type ClaimedLine } from './table';
+
+export const STYLE_WORDS = {
+  own: { label: 'Own orders', hint: 'Each taps what they had' },
+  shared: { label: 'Shared everything', hint: 'Mark only the exceptions' },
+} satisfies Record<Bill['style'], object>;
 
 export function listNames(names: string[], most = 8): string {
   const shown =
@@ -22,13 +19,71 @@ export function listNames(names: string[], most = 8): string {
     .join(' and ');
 }
 
-export function describeGuest(
-  bill: Pick<Bill, 'diners'>,
-  guest: Diner,
-): string {
-  const host = findDiner(bill, guest.hostId);
+export const namesOf = (seats: Seat[]) =>
+  listNames(seats.map(({ name }) => name));
+
+export function describeGuest(bill: Pick<Bill, 'seats'>, guest: Seat): string {
+  const host = findSeat(bill, guest.hostId);
   return host ? `Guest of ${host.name}` : 'Guest';
 }
+
+/** What sets a diner's share apart from the others'. */
+export const traitsOf = (bill: Bill, diner: Seat): string[] =>
+  [
+    bill.discounts.some((discount) => discount.for.includes(diner.id)) &&
+      'Senior or PWD',
+    diner.portion === 0.5 && 'Half portion',
+    !!diner.treated && 'Treated',
+  ].filter((trait) => trait !== false);
+
+/** "Guest · Half portion · Ben pays" */
+export function describeDiner(bill: Bill, diner: Seat): string {
+  const coverer = findDiner(bill, diner.coveredBy);
+  const own = diner.ownOnly ? 'Pays only their own part' : 'Pays their own';
+  return [
+    diner.guest && 'Guest',
+    ...traitsOf(bill, diner),
+    !diner.treated && (coverer ? `${coverer.name} pays` : own),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "2 seniors or PWDs · 3 half portions", or what could be said. */
+export function describeTable(bill: Bill): string {
+  const diners = dinersOf(bill);
+  const holders = bill.discounts.flatMap((discount) => discount.for);
+  const count = (is: (diner: Seat) => unknown, one: string, many = one) => {
+    const { length } = diners.filter(is);
+    return length > 0 && countOf(length, one, many);
+  };
+  return (
+    [
+      count(
+        ({ id }) => holders.includes(id),
+        'senior or PWD',
+        'seniors or PWDs',
+      ),
+      count(({ portion }) => portion === 0.5, 'half portion', 'half portions'),
+      count(({ treated }) => treated, 'treated'),
+      count(
+        ({ coveredBy }) => coveredBy && findDiner(bill, coveredBy),
+        'paid for',
+      ),
+    ]
+      .filter(Boolean)
+      .join(' · ') || 'Each pays their own'
+  );
+}
+
+/** Those who paid the restaurant, for this reader: "you and Ben". */
+export const describePayers = (bill: Bill, uid: string) =>
+  listNames(
+    [...new Set(bill.paidBy.map(({ seatId }) => seatId))]
+      .flatMap((id) => findSeat(bill, id) ?? [])
+      .map((seat) => (seat.uid === uid ? 'you' : seat.name)),
+    3,
+  );
 
 export const describeUnits = ({
   qty,
@@ -38,11 +93,11 @@ export const describeUnits = ({
     ? `${qty} × ${formatPesos(total / qty)}`
     : `${qty} for ${formatPesos(total)}`;
 
-/** A long name goes by its first word, where no other diner's starts the same. */
-function shortName({ name }: Diner, diners: Diner[]): string {
+/** A long name goes by its first word, where no other's starts the same. */
+export function shortName(name: string, people: { name: string }[]): string {
   if (name.length <= 10) return name;
   const [first = name] = name.split(' ');
-  return diners.filter((other) => other.name.startsWith(first)).length > 1
+  return people.filter((other) => other.name.startsWith(first)).length > 1
     ? name
     : first;
 }
@@ -50,86 +105,36 @@ function shortName({ name }: Diner, diners: Diner[]): string {
 /** Who has a line, with the reader first: "You ×2, Ben and Cai". */
 export function describeHolders(
   line: ClaimedLine,
-  diners: Diner[],
+  diners: Seat[],
   uid: string,
 ): string {
-  const list = (some: Diner[]) =>
-    listNames(
-      some
-        .sort((a, b) => Number(b.id === uid) - Number(a.id === uid))
-        .map((diner) => {
-          const name = diner.id === uid ? 'You' : shortName(diner, diners);
-          const claim = line.claims.get(diner.id);
-          return typeof claim === 'number' ? `${name}\u00A0×${claim}` : name;
-        }),
-      5,
-    );
-  const { sharers } = countClaims(line);
-  if (
-    sharers === line.claims.size &&
-    sharers > 2 * Math.max(diners.length - sharers, 1)
-  ) {
-    const others = list(diners.filter(({ id }) => !line.claims.has(id)));
-    return others
-      ? `Everyone but ${others.replace(/^You\b/, 'you')}`
-      : 'Everyone';
+  const { counts, sharers, qty } = line;
+  function nameOf(diner: Seat) {
+    const name = diner.uid === uid ? 'You' : shortName(diner.name, diners);
+    const count = counts.get(diner.id);
+    return count && count !== qty ? `${name}\u00A0×${count}` : name;
   }
-  const holders = list(diners.filter(({ id }) => line.claims.has(id)));
-  if (line.restShared && looseUnits(line) > 0)
-    return holders ? `${holders}; the rest split among all` : 'Split among all';
+  const list = (isListed: (id: string) => boolean) =>
+    listNames(
+      diners
+        .filter(({ id }) => isListed(id))
+        .sort((a, b) => Number(b.uid === uid) - Number(a.uid === uid))
+        .map(nameOf),
+      4,
+    );
+  const midSentence = (names: string) => names.replace(/^You\b/, 'you');
+
+  if (sharers.size > 2 * Math.max(diners.length - sharers.size, 1)) {
+    if (counts.size > 0)
+      return `${list((id) => counts.has(id))}; ${sharers.size} share the rest`;
+    const others = list((id) => !sharers.has(id));
+    return others ? `Everyone but ${midSentence(others)}` : 'Everyone';
+  }
+  const holders = list((id) => isOnLine(line, id));
+  if (sharers.size === 0 && [...counts.values()].join() === String(qty))
+    return `Only ${midSentence(holders)}`;
   return holders || (line.total > 0 ? 'Nobody yet' : 'Free');
 }
 
 export const describeGap = (gap: Centavos, target: string) =>
   `${formatPesos(Math.abs(gap))} ${gap < 0 ? 'short of' : 'over'} the ${target}`;
-
-export function describeProblem(problem: Problem, table: Table): string {
-  switch (problem) {
-    case 'unclaimed':
-      return `${countOf(table.items.filter(isUnclaimed).length, 'item')} unclaimed`;
-    case 'overclaimed':
-      return `${countOf(table.items.filter(isOverclaimed).length, 'item')} overclaimed`;
-    case 'subtotal-gap':
-      return `Lines are ${describeGap(subtotalGap(table), 'subtotal')}`;
-    case 'negative-total':
-      return `Discounts are ${describeGap(-billTotal(table), 'bill')}`;
-    case 'nobody-pays':
-      return 'Nobody is left to pay';
-    case 'cover-circle':
-      return 'Diners cover each other in a circle';
-  }
-}
-
-export const namesOf = (diners: Diner[]) =>
-  listNames(diners.map(({ name }) => name));
-
-export function describeTreats(diners: Diner[]): string | null {
-  const treated = diners.filter((diner) => diner.treated);
-  const paying = diners.filter((diner) => !diner.treated);
-  if (treated.length === 0) return null;
-  if (paying.length === 0) return 'Everyone is treated.';
-  const apart = paying.filter(({ ownOnly }) => ownOnly);
-  const treating = paying.filter(({ ownOnly }) => !ownOnly);
-  const pay = (some: Diner[]) =>
-    `${namesOf(some)} ${some.length > 1 ? 'pay' : 'pays'}`;
-  const treat = (by: Diner[], whom: string) =>
-    by.length <= treated.length
-      ? `${pay(by)} for ${whom}.`
-      : `${namesOf(treated)} ${treated.length > 1 ? 'are' : 'is'} treated.`;
-  return apart.length > 0 && treating.length > 0
-    ? `${pay(apart)} only their own part. ${treat(treating, 'everyone else')}`
-    : treat(paying, 'everyone');
-}
-
-export function describeCovering(diners: Diner[]): string | null {
-  const sentences = diners.flatMap(({ id, name }) => {
-    const covered = diners.filter(({ coveredBy }) => coveredBy === id);
-    return covered.length > 0 ? `${name} covers ${namesOf(covered)}.` : [];
-  });
-  return sentences.join(' ') || null;
-}
-
-export const describeWhoPays = (diners: Diner[]) =>
-  [describeTreats(diners), describeCovering(diners)]
-    .filter(Boolean)
-    .join(' ') || 'Each their own share';

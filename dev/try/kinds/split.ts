@@ -1,8 +1,10 @@
 import { z } from 'zod/v3';
+import { portionSchema } from '@/lib/bills/bill';
 import { checkLimit } from '@/lib/bills/limits';
 import { sortOutLines } from '@/lib/bills/scanned';
 import { splitBill } from '@/lib/bills/split';
-import { billTotal, sumOfLines, type Table } from '@/lib/bills/table';
+import { weightOf, type Table } from '@/lib/bills/table';
+import { billTotal, sumOfLines } from '@/lib/bills/totals';
 import { Refusal } from '@/lib/refusal';
 import type { Trial } from '..';
 import { readCases } from '../readCases';
@@ -15,6 +17,7 @@ const billCase = z.object({
   diners: z.array(
     z.object({
       id: z.string().min(1),
+      portion: portionSchema.nullish().transform((portion) => portion ?? 1),
       treated: z.boolean().optional(),
       ownOnly: z.boolean().optional(),
       coveredBy: z.string().nullish(),
@@ -32,6 +35,14 @@ const billCase = z.object({
     .default([]),
   subtotal: z.number().int().nullable().default(null),
   serviceCharge: charge,
+  fees: z
+    .array(z.object({ label: z.string().default('Fee'), amount: count }))
+    .default([]),
+  rounding: z
+    .number()
+    .int()
+    .nullish()
+    .transform((amount) => amount ?? 0),
   tax: charge,
   taxIncluded: z.boolean().default(true),
   tip: charge,
@@ -55,23 +66,30 @@ const pricedCase = billCase.refine(
 
 function toTable(bill: z.output<typeof billCase>): Table {
   const { lines, vouchers, subtotal } = sortOutLines(bill.items, bill.subtotal);
-  const items = lines.map((line, index) => ({
-    ...line,
-    id: String(index),
-    claims: new Map(Object.entries(line.claims).filter(([, claim]) => claim)),
-  }));
+  const claimsOn = ({ claims }: (typeof lines)[number]) =>
+    Object.entries(claims).filter(([, claim]) => claim);
   // Whoever claims a line is a diner, listed or not.
   const unlisted = new Set(
-    bill.mode === 'itemized'
-      ? items.flatMap(({ claims }) => [...claims.keys()])
-      : [],
+    bill.mode === 'itemized' ? lines.flatMap(claimsOn).map(([id]) => id) : [],
   );
   for (const { id } of bill.diners) unlisted.delete(id);
-  const diners = [...bill.diners, ...[...unlisted].map((id) => ({ id }))];
+  const diners = [...bill.diners, ...[...unlisted].map((id) => ({ id }))].map(
+    (diner) => ({ ...diner, name: diner.id, uid: null }),
+  );
+  const weights = new Map(diners.map((diner) => [diner.id, weightOf(diner)]));
+  const items = lines.map((line, index) => {
+    const counts = new Map<string, number>();
+    const sharers = new Map<string, number>();
+    for (const [id, claim] of claimsOn(line)) {
+      if (claim === 'share') sharers.set(id, weights.get(id) ?? 0);
+      else counts.set(id, claim);
+    }
+    return { ...line, id: String(index), counts, sharers };
+  });
   return {
     ...bill,
     items,
-    diners: diners.map((diner) => ({ ...diner, name: diner.id })),
+    diners,
     subtotal: subtotal ?? sumOfLines(items),
     discounts: [...bill.discounts, ...vouchers],
   };

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import type { Bill } from '@/lib/bills/bill';
-import { addedCharges, billTotal } from '@/lib/bills/table';
+import { addedCharges, billTotal } from '@/lib/bills/totals';
 import { formatPesos } from '@/lib/money';
 import { space } from '@/theme';
 

@@ -2,14 +2,13 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { explainShare } from '@/lib/bills/explain';
 import { withoutWideGap } from '@/lib/bills/split';
-import { sumOfAmounts } from '@/lib/bills/table';
+import { sumOfAmounts } from '@/lib/bills/totals';
 import { StatementRows } from '../../settle/StatementRows';
-import type { DraftSheetProps } from './openDraft';
+import { useTable, type DraftSheetProps } from './openDraft';
 
-export function BreakdownSheet({
-  draft: { table, dinerId, other },
-  onClose,
-}: DraftSheetProps) {
+export function BreakdownSheet({ draft, onClose }: DraftSheetProps) {
+  const { dinerId, other } = draft;
+  const table = useTable(draft);
   const rows = explainShare(withoutWideGap(table), dinerId);
   const total = { label: 'So far', amount: sumOfAmounts(rows), sum: true };
   return (

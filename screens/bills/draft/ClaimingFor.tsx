@@ -1,40 +1,56 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
-import { Text } from '@/components/Text';
-import { colors, radius, space, tones } from '@/theme';
-import { GuestSheet } from '../people/GuestSheet';
+import type { Seat } from '@/lib/bills/bill';
+import { findSeat } from '@/lib/bills/seats';
+import { shortName } from '@/lib/bills/wording';
+import { space } from '@/theme';
+import { Face, FaceRow } from '../Face';
 import { useOpenDraft } from './openDraft';
+import { EVERYONE } from './useDraft';
 
-/** Stays above the lines for as long as taps on them are for someone else. */
+/** The faces of those whom I may claim for. Taps on the lines count for the one that is ringed. */
 export function ClaimingFor() {
-  const draft = useOpenDraft({ urgent: true });
-  const [naming, setNaming] = useState(false);
-  const { other, uid, actFor } = draft;
-  if (!other) return null;
+  const draft = useOpenDraft();
+  const { bill, diners, uid, myId, runs, doneIds, claimFor } = draft;
+  const chosenId = draft.forEveryone ? EVERYONE : draft.dinerId;
+  const others = diners.filter(
+    ({ id, hostId }) => id !== myId && (runs || hostId === uid),
+  );
+  if (!runs && others.length === 0) return null;
+
+  const face = (seat: Seat, caption = shortName(seat.name, diners)) => (
+    <Face
+      key={seat.id}
+      id={seat.id}
+      name={seat.name}
+      role="radio"
+      caption={caption}
+      label={seat.id === myId ? caption : seat.name}
+      icon={seat.id === EVERYONE ? 'groups' : undefined}
+      chosen={seat.id === chosenId}
+      done={doneIds.some((id) => id === seat.uid)}
+      onPress={claimFor}
+    />
+  );
+
   return (
-    <Row gap="none" role="status" style={styles.strip}>
-      <Avatar person={other} size={28} />
-      <Text variant="label" grow numberOfLines={2} style={styles.words}>
-        Claiming for {other.name}
-      </Text>
-      {other.guest && (
+    <Row gap="xs" style={styles.strip}>
+      <FaceRow label="Claim for">
+        {face(findSeat(bill, myId) ?? { id: myId, name: 'You', uid }, 'You')}
+        {runs &&
+          bill.style === 'own' &&
+          face({ id: EVERYONE, name: 'Everyone', uid: null })}
+        {/* Those with no phone of their own come first. */}
+        {others.filter((diner) => !diner.uid).map((diner) => face(diner))}
+        {others.filter((diner) => diner.uid).map((diner) => face(diner))}
+      </FaceRow>
+      {runs && (
         <IconButton
-          icon="edit"
-          color={colors.sky}
-          label="Name this guest"
-          onPress={() => setNaming(true)}
-        />
-      )}
-      <Button kind="link" label="Back to me" onPress={() => actFor(uid)} />
-      {naming && (
-        <GuestSheet
-          party={draft}
-          guest={other}
-          onClose={() => setNaming(false)}
+          filled
+          icon="person-add"
+          label="Add or remove diners"
+          onPress={() => draft.showSheet('diners')}
         />
       )}
     </Row>
@@ -42,13 +58,5 @@ export function ClaimingFor() {
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    marginBottom: space.xs,
-    paddingLeft: space.md,
-    borderRadius: radius.input,
-    borderWidth: 1,
-    borderColor: tones.sky.edge,
-    backgroundColor: tones.sky.fill,
-  },
-  words: { paddingLeft: space.sm },
+  strip: { alignItems: 'flex-start', paddingBottom: space.xs },
 });

@@ -1,74 +1,84 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
+import { showMenu } from '@/components/Dialogs';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
-import { Meter } from '@/components/Meter';
 import { Text } from '@/components/Text';
-import { mayActFor, maySeePhoto } from '@/lib/bills/bill';
+import { Touchable } from '@/components/Touchable';
+import { styleSchema } from '@/lib/bills/bill';
 import { stillClaiming } from '@/lib/bills/claims';
-import { isUnclaimed } from '@/lib/bills/table';
+import { shortName, STYLE_WORDS } from '@/lib/bills/wording';
 import { space } from '@/theme';
 import { DraftNotes } from './DraftNotes';
-import { useOpenDraft } from './openDraft';
+import { useOpenDraft, type OpenDraft } from './openDraft';
+
+function instruction({ bill, diners, other, forEveryone }: OpenDraft): string {
+  if (forEveryone) return 'Tap what everyone shared';
+  const who = other ? shortName(other.name, diners) : 'you';
+  return bill.style === 'own'
+    ? `Tap what ${who} had`
+    : `Untick what ${who} skipped`;
+}
+
+const chooseStyle = ({ bill, change }: OpenDraft) =>
+  showMenu(
+    'How did you eat?',
+    styleSchema.options.map((style) => ({
+      ...STYLE_WORDS[style],
+      icon:
+        style === bill.style
+          ? 'radio-button-checked'
+          : 'radio-button-unchecked',
+      onPress: () => change({ kind: 'style', style }),
+    })),
+  );
 
 export function ClaimingHeader() {
-  const { bill, table, claims, uid, runs, other, showSheet, openEditor } =
-    useOpenDraft();
-  const members = bill.diners.filter(({ guest }) => !guest).length;
-  const done = members - stillClaiming(bill, claims).length;
-  const lines = table.items.length;
-  const claimed = lines - table.items.filter(isUnclaimed).length;
-  const claimsForOthers =
-    runs || bill.diners.some((diner) => mayActFor(bill, uid, diner));
+  const draft = useOpenDraft();
+  const { bill, claims, runs } = draft;
+  const claimers = stillClaiming(bill, []).length;
+  const done = claimers - stillClaiming(bill, claims).length;
+  const words = (
+    <>
+      <Text variant="heading" numberOfLines={1}>
+        {instruction(draft)}
+      </Text>
+      <Row gap="none">
+        <Text variant="pill" color="muted">
+          {STYLE_WORDS[bill.style].label}
+        </Text>
+        {runs && <Icon name="expand-more" size={18} />}
+      </Row>
+    </>
+  );
 
   return (
     <Column gap="sm" style={styles.header}>
       <DraftNotes />
-      <Column gap="none">
-        <Row spread>
-          <Text role="heading" aria-level={2} variant="heading">
-            Tap what {other ? 'they' : 'you'} had
-          </Text>
-          <Button
-            kind="link"
-            icon="group"
-            label={`${done} of ${members} done`}
-            style={styles.done}
-            onPress={() => showSheet('progress')}
-          />
-        </Row>
-        <Row>
-          <Column grow>
-            <Meter value={claimed} of={lines} />
-          </Column>
-          <Text variant="caption" color="muted" figures>
-            {claimed} of {lines} claimed
-          </Text>
-        </Row>
-      </Column>
-      <Row wrap style={styles.tools}>
-        {claimsForOthers && (
-          <Chip label="Claim for…" onPress={() => showSheet('progress')} />
-        )}
-        {runs && <Chip label="Who pays" onPress={() => showSheet('whoPays')} />}
+      <Row gap="none">
         {runs ? (
-          <Chip icon="edit" label="Edit" onPress={() => openEditor()} />
+          <Touchable style={styles.words} onPress={() => chooseStyle(draft)}>
+            {words}
+          </Touchable>
         ) : (
-          maySeePhoto(bill, uid) && (
-            <Chip
-              icon="receipt-long"
-              label="Receipt"
-              onPress={() => showSheet('photo')}
-            />
-          )
+          <Column gap="none" grow>
+            {words}
+          </Column>
         )}
+        <Button
+          kind="link"
+          icon="group"
+          label={claimers > 1 ? `${done} of ${claimers} done` : 'Diners'}
+          style={styles.done}
+          onPress={() => draft.showSheet('table')}
+        />
       </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: space.xs },
-  done: { paddingRight: 0 },
-  tools: { marginTop: space.xs },
+  header: { paddingBottom: space.sm },
+  words: { flex: 1 },
+  done: { paddingRight: 0, paddingLeft: space.sm },
 });

@@ -1,77 +1,91 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
+import { FailedChanges } from '@/components/FailedChanges';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { findDiner } from '@/lib/bills/bill';
-import { runningTotal, splitBill } from '@/lib/bills/split';
+import { readClaim } from '@/lib/bills/claims';
+import { checkBill } from '@/lib/bills/preview';
+import { findDiner } from '@/lib/bills/seats';
+import { runningTotal } from '@/lib/bills/split';
 import { formatPesos } from '@/lib/money';
 import { countOf } from '@/lib/text';
-import { Blocker } from './Blocker';
-import { DoneButton } from './DoneButton';
-import { useOpenDraft } from './openDraft';
+import { BlockerStrip } from './BlockerStrip';
+import { useOpenDraft, useTable, type OpenDraft } from './openDraft';
 
-function RunningTotal() {
-  const { bill, table, dinerId, other, pendingLines, showSheet } =
-    useOpenDraft();
+function captionOf({ bill, dinerId, other, pendingLines }: OpenDraft): string {
   const diner = findDiner(bill, dinerId);
   const coverer = findDiner(bill, diner?.coveredBy);
-
-  function caption() {
-    const claims = Object.values(pendingLines ?? {}).filter(
-      (own) => own?.claim,
+  if (pendingLines) {
+    const { length } = Object.values(pendingLines).filter(
+      (written) => readClaim(written, bill)?.claim,
     );
-    if (pendingLines)
-      return `${claims.length > 0 ? countOf(claims.length, 'claim') : 'Change'} pending`;
-    if (other) return `Total for ${other.name}`;
-    if (!diner)
-      return bill.mode === 'equal'
-        ? 'You are not on this bill'
-        : 'Claim a line to join';
-    if (diner.treated) return 'You are treated';
-    return coverer ? `Covered by ${coverer.name}` : 'Your total, with charges';
+    return `${length > 0 ? countOf(length, 'claim') : 'Change'} pending`;
   }
+  if (other) return `Total for ${other.name}`;
+  if (!diner) return 'You are not on this bill';
+  if (diner.treated) return 'You are treated';
+  return coverer ? `${coverer.name} pays for you` : 'Your total, with charges';
+}
 
-  return (
-    <Touchable style={styles.total} onPress={() => showSheet('breakdown')}>
-      <Text
-        variant="pill"
-        color={pendingLines ? 'amber' : 'muted'}
-        numberOfLines={1}
-      >
-        {caption()}
-      </Text>
-      <Row gap="xs">
-        <Text variant="title" figures testID="running-total">
-          {formatPesos(runningTotal(table, dinerId))}
-        </Text>
-        <Icon name="expand-less" />
-      </Row>
-    </Touchable>
+function DinerButton() {
+  const { bill, uid, myId, doneIds, setDone, change } = useOpenDraft();
+  if (!findDiner(bill, myId))
+    return (
+      <Button
+        label="I was there"
+        onPress={() => change({ kind: 'addMember', uid })}
+      />
+    );
+  return doneIds.includes(uid) ? (
+    <Button
+      kind="tinted"
+      tone="mint"
+      icon="check"
+      label="All done"
+      accessibilityHint="Says that you are still claiming"
+      onPress={() => setDone(false)}
+    />
+  ) : (
+    <Button label="I’m done" onPress={() => setDone(true)} />
   );
 }
 
 export function DraftFooter() {
-  const { table, runs, showSheet } = useOpenDraft();
-  const split = runs ? splitBill(table) : null;
-  const problems = split && 'problems' in split ? split.problems : [];
+  const draft = useOpenDraft();
+  const { bill, runs, dinerId, showSheet } = draft;
+  const table = useTable(draft);
+  const [blocker] = runs ? checkBill(bill, table).blockers : [];
   return (
     <>
-      {problems.map((problem) => (
-        <Blocker key={problem} problem={problem} />
-      ))}
+      <FailedChanges failures={draft.failures} />
+      {blocker && <BlockerStrip blocker={blocker} table={table} />}
       <Row>
-        <RunningTotal />
+        <Touchable style={styles.total} onPress={() => showSheet('breakdown')}>
+          <Text
+            variant="pill"
+            color={draft.pendingLines ? 'amber' : 'muted'}
+            numberOfLines={1}
+          >
+            {captionOf(draft)}
+          </Text>
+          <Row gap="xs">
+            <Text variant="title" figures testID="running-total">
+              {formatPesos(runningTotal(table, dinerId))}
+            </Text>
+            <Icon name="expand-less" />
+          </Row>
+        </Touchable>
         {runs ? (
           <Button
             label="Finalize"
-            disabled={problems.length > 0}
+            disabled={!!blocker}
             style={styles.action}
             onPress={() => showSheet('preview')}
           />
         ) : (
-          table.mode === 'itemized' && <DoneButton kind="solid" />
+          bill.mode === 'itemized' && <DinerButton />
         )}
       </Row>
     </>

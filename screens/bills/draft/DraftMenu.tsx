@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { askFirst, showMenu } from '@/components/Dialogs';
+import { askFirst, showMenu, type MenuItem } from '@/components/Dialogs';
 import { IconButton } from '@/components/IconButton';
 import { useCommand } from '@/hooks/useCommand';
+import { findDiner, maySeePhoto } from '@/lib/bills/seats';
 import { useOpenDraft } from './openDraft';
 
 export function DraftMenu() {
   const { goBack } = useNavigation();
-  const { bill, runs, change, showSheet, openEditor } = useOpenDraft();
+  const { bill, uid, runs, change, showSheet, openEditor } = useOpenDraft();
   const deletion = useCommand('deleteBill');
-  if (!runs) return null;
   const equal = bill.mode === 'equal';
 
   async function deleteBill() {
@@ -21,42 +21,70 @@ export function DraftMenu() {
     if (sure && (await deletion.run({ billId: bill.id })).ok) goBack();
   }
 
-  const open = () =>
-    showMenu(bill.title, [
-      {
-        label: equal ? 'Edit total and charges' : 'Edit lines and charges',
-        icon: 'edit',
-        onPress: () => openEditor(),
+  const forRunners: MenuItem[] = [
+    {
+      label: equal ? 'Edit total and charges' : 'Edit lines and charges',
+      icon: 'edit',
+      onPress: () => openEditor(),
+    },
+    {
+      label: 'Who was there',
+      icon: 'person-add',
+      onPress: () => showSheet('diners'),
+    },
+    {
+      label: 'At the table',
+      hint: 'Children, treats, seniors and PWDs',
+      icon: 'group',
+      onPress: () => showSheet('table'),
+    },
+    {
+      label: 'Paid by',
+      hint: 'Two cards, or a deposit',
+      icon: 'credit-card',
+      onPress: () => showSheet('paidBy'),
+    },
+    {
+      label: equal ? 'Split by item instead' : 'Split equally instead',
+      hint: 'Lines and claims are kept',
+      icon: 'swap-horiz',
+      onPress: () =>
+        change({ kind: 'mode', mode: equal ? 'itemized' : 'equal' }),
+    },
+    {
+      label: 'Name and date',
+      icon: 'drive-file-rename-outline',
+      onPress: () => showSheet('details'),
+    },
+    {
+      label: 'Delete bill',
+      icon: 'delete-outline',
+      destructive: true,
+      onPress: deleteBill,
+    },
+  ];
+  const forDiners: (MenuItem | false)[] = [
+    maySeePhoto(bill, uid) && {
+      label: 'See the receipt',
+      icon: 'receipt-long',
+      onPress: () => showSheet('photo'),
+    },
+    !equal &&
+      !!findDiner(bill, uid) && {
+        label: 'I was not there',
+        hint: 'Takes you off this bill',
+        icon: 'person-remove',
+        onPress: () => change({ kind: 'removeDiner', dinerId: uid }),
       },
-      {
-        label: 'Diners and payer',
-        icon: 'group-add',
-        onPress: () => showSheet('diners'),
-      },
-      {
-        label: 'Who pays',
-        hint: 'Treats, covering, senior and PWD',
-        icon: 'volunteer-activism',
-        onPress: () => showSheet('whoPays'),
-      },
-      {
-        label: equal ? 'Split by item instead' : 'Split equally instead',
-        hint: 'Lines and claims are kept',
-        icon: 'swap-horiz',
-        onPress: () =>
-          change({ kind: 'mode', mode: equal ? 'itemized' : 'equal' }),
-      },
-      {
-        label: 'Rename',
-        icon: 'drive-file-rename-outline',
-        onPress: () => showSheet('rename'),
-      },
-      !bill.paymentsMade && {
-        label: 'Delete bill',
-        icon: 'delete-outline',
-        destructive: true,
-        onPress: deleteBill,
-      },
-    ]);
-  return <IconButton icon="more-vert" label="Bill options" onPress={open} />;
+  ];
+
+  const items = runs ? forRunners : forDiners;
+  if (!items.some(Boolean)) return null;
+  return (
+    <IconButton
+      icon="more-vert"
+      label="Bill options"
+      onPress={() => showMenu(bill.title, items)}
+    />
+  );
 }

@@ -1,13 +1,12 @@
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { unnamedDiscounts } from '@/lib/bills/receipt';
 import { ReopenedNote } from '../../settle/ReopenedNote';
 import { useReceiptEdits } from '../edit/useReceiptEdits';
 import { useOpenDraft } from './openDraft';
 
 /** Loose ends that are easy to miss. */
 export function DraftNotes() {
-  const { bill, runs, openEditor, showSheet } = useOpenDraft();
+  const { bill, runs, openEditor } = useOpenDraft();
   const { unsaved } = useReceiptEdits(bill);
   const review = runs && (
     <Button
@@ -34,21 +33,6 @@ export function DraftNotes() {
             action={review}
           />
         )
-      )}
-      {runs && unnamedDiscounts(bill).length > 0 && (
-        <Banner
-          tone="amber"
-          icon="elderly"
-          message="Whose senior or PWD discount is it?"
-          action={
-            <Button
-              kind="link"
-              tone="amber"
-              label="Choose"
-              onPress={() => showSheet('whoPays')}
-            />
-          }
-        />
       )}
     </>
   );

@@ -1,16 +1,12 @@
 import { Button } from '@/components/Button';
-import { List, ListRow } from '@/components/List';
 import { Section } from '@/components/Section';
 import { StatePanel } from '@/components/StatePanel';
-import { maySeePhoto } from '@/lib/bills/bill';
 import { splitBill } from '@/lib/bills/split';
-import { billTotal } from '@/lib/bills/table';
-import { describeWhoPays } from '@/lib/bills/wording';
-import { formatPesos } from '@/lib/money';
-import { countOf } from '@/lib/text';
 import { ModeSwitch } from '../ModeSwitch';
+import { BillFacts } from './BillFacts';
+import { BillTotals } from './BillTotals';
 import { DraftNotes } from './DraftNotes';
-import { useOpenDraft } from './openDraft';
+import { useOpenDraft, useTable } from './openDraft';
 import { ShareList } from './ShareList';
 
 function NoLines() {
@@ -30,12 +26,12 @@ function NoLines() {
           <Button
             icon="photo-camera"
             label="Scan receipt"
-            onPress={() => openEditor('scan')}
+            onPress={() => openEditor({ start: 'scan' })}
           />
           <Button
             kind="quiet"
             label="Type the lines"
-            onPress={() => openEditor('line')}
+            onPress={() => openEditor({ start: 'line' })}
           />
         </>
       )}
@@ -44,38 +40,13 @@ function NoLines() {
 }
 
 function EqualSplit() {
-  const { bill, table, uid, runs, openEditor, showSheet } = useOpenDraft();
-  const split = splitBill(table);
-  const ifRuns = (action: () => void) => (runs ? action : undefined);
+  const draft = useOpenDraft();
+  const { bill } = draft;
+  const split = splitBill(useTable(draft));
   return (
     <>
-      <List>
-        <ListRow
-          icon="payments"
-          title={`${formatPesos(billTotal(bill))} in all`}
-          hint="With charges, tip and discounts"
-          onPress={ifRuns(openEditor)}
-        />
-        <ListRow
-          icon="group"
-          title={countOf(bill.diners.length, 'diner')}
-          hint={`Paid by ${bill.payerName}`}
-          onPress={ifRuns(() => showSheet('diners'))}
-        />
-        <ListRow
-          icon="volunteer-activism"
-          title="Who pays"
-          hint={describeWhoPays(bill.diners)}
-          onPress={ifRuns(() => showSheet('whoPays'))}
-        />
-        {maySeePhoto(bill, uid) && (
-          <ListRow
-            icon="receipt-long"
-            title="Receipt"
-            onPress={() => showSheet('photo')}
-          />
-        )}
-      </List>
+      <BillTotals bill={bill} />
+      <BillFacts />
       {'shares' in split && (
         <Section title="Shares so far">
           <ShareList bill={bill} shares={split.shares} />

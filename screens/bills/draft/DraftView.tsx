@@ -67,7 +67,7 @@ export function DraftView({ saved, claims }: Props) {
     },
     openEditor(start) {
       showSheet(null);
-      navigate('EditBill', { billId: saved.id, ...(start && { start }) });
+      navigate('EditBill', { billId: saved.id, ...start });
     },
   };
   const OpenSheet = sheet && DRAFT_SHEETS[sheet];

@@ -8,51 +8,58 @@ import { StyleSheet } from 'react-native';
 import { Column } from '@/components/Layout';
 import type { BillLine } from '@/lib/bills/bill';
 import { viewLine } from '@/lib/bills/lineView';
+import { seatHeldBy } from '@/lib/bills/seats';
 import { space } from '@/theme';
+import { BillFacts } from './BillFacts';
 import { BillTotals } from './BillTotals';
 import { ClaimingFor } from './ClaimingFor';
 import { ClaimingHeader } from './ClaimingHeader';
-import { DoneButton } from './DoneButton';
-import { LineCard } from './LineCard';
+import { LineRow } from './LineRow';
 import { useOpenDraft } from './openDraft';
+import { EVERYONE } from './useDraft';
 
-function LiveLine({ index }: { index: number }) {
-  const {
-    table,
-    uid,
-    dinerId,
-    runs,
-    pendingLines,
-    pointingOut,
-    setClaim,
-    change,
-  } = useOpenDraft({ urgent: true });
-  const line = table.items[index];
-  if (!line) return null;
-  const view = viewLine(line, table.diners, dinerId, uid);
+function LiveLine({ line }: { line: BillLine }) {
+  const draft = useOpenDraft({ urgent: true });
+  const { bill, diners, dinerId, uid, other, pendingLines } = draft;
+  const claimed = draft.withClaims(line);
+  const view = draft.forEveryone
+    ? {
+        ...viewLine(claimed, diners, EVERYONE, uid),
+        ticked: line.id in bill.sharedAt,
+        taken: false,
+      }
+    : viewLine(claimed, diners, dinerId, uid);
+
+  function alert() {
+    if (!other && pendingLines?.[line.id]) return 'Pending';
+    const by = draft.overruled.find(({ lineId }) => lineId === line.id)?.by;
+    return (
+      by && `${seatHeldBy(bill, by)?.name ?? 'The organizer'} changed this`
+    );
+  }
+
   return (
-    <LineCard
+    <LineRow
       line={view}
-      pending={dinerId === uid && !!pendingLines?.[line.id]?.claim}
-      pointedOut={pointingOut && view.unclaimed}
-      onClaim={setClaim}
-      onChange={runs ? change : null}
+      alert={alert()}
+      pointedOut={draft.pointingOut && view.unclaimedUnits > 0}
+      onClaim={draft.setClaim}
     />
   );
 }
 
 function ListEnd() {
-  const { bill, runs } = useOpenDraft();
+  const { bill } = useOpenDraft();
   return (
     <Column style={styles.end}>
       <BillTotals bill={bill} />
-      {runs && <DoneButton kind="quiet" />}
+      <BillFacts />
     </Column>
   );
 }
 
-const renderLine: ListRenderItem<BillLine> = ({ index }) => (
-  <LiveLine index={index} />
+const renderLine: ListRenderItem<BillLine> = ({ item }) => (
+  <LiveLine line={item} />
 );
 
 type Props = { lines: BillLine[]; ref: Ref<FlashListRef<BillLine>> };

@@ -7,17 +7,18 @@ import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { isSame } from '@/lib/bills/merge';
 import { previewBill } from '@/lib/bills/preview';
-import { billTotal } from '@/lib/bills/table';
+import { billTotal } from '@/lib/bills/totals';
+import { describePayers } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
 import { haptics } from '@/utils/haptics';
 import { useReceiptEdits } from '../edit/useReceiptEdits';
-import type { DraftSheetProps } from './openDraft';
+import { useTable, type DraftSheetProps } from './openDraft';
 import { ShareList } from './ShareList';
 
 export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
   const finalize = useCommand('finalizeBill', { inline: true });
   const { unsaved } = useReceiptEdits(draft.bill);
-  const live = previewBill(draft.bill, draft.table);
+  const live = previewBill(draft.bill, useTable(draft));
   // The figures hold still, so that what is confirmed is what was read. They
   // move on only while my own changes are landing, and after a refusal.
   const [shown, show] = useState({
@@ -53,7 +54,9 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
               <Banner tone="red" message={finalize.problem} />
             )}
             <Row spread>
-              <Text variant="strong">Total</Text>
+              <Text variant="label" color="muted">
+                Paid by {describePayers(bill, draft.uid)}
+              </Text>
               <Text variant="heading" figures>
                 {formatPesos(billTotal(bill))}
               </Text>

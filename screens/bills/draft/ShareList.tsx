@@ -1,35 +1,37 @@
 import { Avatar } from '@/components/Avatar';
 import { List, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
-import { findDiner, type Bill, type Diner } from '@/lib/bills/bill';
+import type { Bill } from '@/lib/bills/bill';
+import { coverChains } from '@/lib/bills/covering';
+import { dinersOf } from '@/lib/bills/seats';
 import type { Shares } from '@/lib/bills/split';
-import { describeGuest } from '@/lib/bills/wording';
+import { namesOf, traitsOf } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
 
-function describeDiner(bill: Bill, diner: Diner) {
-  const coverer = findDiner(bill, diner.coveredBy);
-  if (diner.treated) return 'Treated';
-  if (coverer) return `Covered by ${coverer.name}`;
-  return diner.guest ? describeGuest(bill, diner) : undefined;
-}
-
+/** One row for each share. A covered diner is named in the row of whoever pays for them. */
 export function ShareList({ bill, shares }: { bill: Bill; shares: Shares }) {
+  const diners = dinersOf(bill);
+  const chains = coverChains(diners);
   return (
     <List>
-      {bill.diners.map((diner) => {
+      {diners.map((diner) => {
         const amount = shares[diner.id];
+        if (amount === undefined) return null;
+        const covered = diners.filter(
+          ({ id }) => id !== diner.id && chains?.get(id)?.at(-1) === diner.id,
+        );
+        const notes = traitsOf(bill, diner);
+        if (covered.length > 0) notes.push(`With ${namesOf(covered)}`);
         return (
           <ListRow
             key={diner.id}
             leading={<Avatar person={diner} size={32} />}
             title={diner.name}
-            hint={describeDiner(bill, diner)}
+            hint={notes.join(' · ')}
             trailing={
-              amount !== undefined && (
-                <Text variant="strong" figures testID={`preview-${diner.id}`}>
-                  {formatPesos(amount)}
-                </Text>
-              )
+              <Text variant="strong" figures testID={`preview-${diner.id}`}>
+                {formatPesos(amount)}
+              </Text>
             }
           />
         );

@@ -1,76 +1,78 @@
 import type { ComponentType } from 'react';
-import { z } from 'zod/v3';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/FormField';
-import { FormSheet } from '@/components/FormSheet';
-import { List } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { billTitleField } from '@/lib/bills/fields';
+import { isReadyToClaim, stillClaiming } from '@/lib/bills/claims';
+import { RemindButton } from '../../notices/RemindButton';
 import { ReceiptPhoto } from '../../receipts/ReceiptPhoto';
+import { DetailsSheet } from '../DetailsSheet';
 import { DinerPicker } from '../people/DinerPicker';
-import { PayerRow } from '../people/PayerRow';
-import { WhoPaysSheet } from '../people/WhoPaysSheet';
+import { GuestField, useGuestNames } from '../people/GuestField';
+import { PaidBySheet } from '../people/PaidBySheet';
+import { TableSheet } from '../people/TableSheet';
 import { BreakdownSheet } from './BreakdownSheet';
 import type { DraftSheetProps, SheetName } from './openDraft';
 import { PreviewSheet } from './PreviewSheet';
-import { ProgressSheet } from './ProgressSheet';
 
-const titleForm = z.object({ title: billTitleField });
-
-function RenameSheet({ draft: { bill, change }, onClose }: DraftSheetProps) {
-  const { control, handleSubmit, formState } = useCheckedForm(titleForm, {
-    title: bill.title,
-  });
-  const save = handleSubmit(async ({ title }) => {
-    if (await change({ kind: 'title', title })) onClose();
-  });
+function DinersSheet({ draft, onClose }: DraftSheetProps) {
+  const names = useGuestNames(draft);
+  const close = () => names.add() && onClose();
   return (
-    <FormSheet
-      title="Rename the bill"
-      dirty={formState.isDirty}
-      busy={formState.isSubmitting}
-      onDone={save}
-      onClose={onClose}
+    <Sheet
+      title="Who was there?"
+      onClose={close}
+      footer={<Button label="Done" onPress={close} />}
     >
-      <FormField
-        control={control}
-        name="title"
-        label="Name of the bill"
-        autoFocus
-        onSubmitEditing={save}
-      />
-    </FormSheet>
+      <DinerPicker editable={draft} />
+      <GuestField names={names} autoFocus={!draft.group} />
+    </Sheet>
+  );
+}
+
+function DraftTableSheet({ draft, onClose }: DraftSheetProps) {
+  const { bill, claims, uid, runs } = draft;
+  const mayRemind =
+    runs &&
+    isReadyToClaim(bill) &&
+    stillClaiming(bill, claims).some((id) => id !== uid);
+  return (
+    <TableSheet
+      editable={draft}
+      doneIds={isReadyToClaim(bill) ? draft.doneIds : []}
+      actions={
+        mayRemind && (
+          <RemindButton
+            command="remindClaims"
+            input={{ billId: bill.id }}
+            label="Remind those not done"
+          />
+        )
+      }
+      onAddDiscount={(dinerId) =>
+        draft.openEditor({ start: 'discount', dinerId })
+      }
+      onClose={onClose}
+    />
   );
 }
 
 export const DRAFT_SHEETS: Record<SheetName, ComponentType<DraftSheetProps>> = {
   breakdown: BreakdownSheet,
-  preview: PreviewSheet,
-  progress: ProgressSheet,
-  rename: RenameSheet,
-  diners: ({ draft, onClose }) => (
-    <Sheet
-      title="Diners and payer"
+  details: ({ draft, onClose }) => (
+    <DetailsSheet editable={draft} onClose={onClose} />
+  ),
+  diners: DinersSheet,
+  paidBy: ({ draft, onClose }) => (
+    <PaidBySheet
+      editable={draft}
+      onAddDeposit={() => draft.openEditor({ start: 'deposit' })}
       onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
-    >
-      <DinerPicker party={draft} />
-      <List>
-        <PayerRow party={draft} />
-      </List>
-    </Sheet>
+    />
   ),
   photo: ({ draft: { bill }, onClose }) => (
     <Sheet title="The receipt" onClose={onClose}>
       <ReceiptPhoto billId={bill.id} photoIds={bill.photoIds} height={440} />
     </Sheet>
   ),
-  whoPays: ({ draft, onClose }) => (
-    <WhoPaysSheet
-      party={draft}
-      onAddDiscount={() => draft.openEditor('personalDiscount')}
-      onClose={onClose}
-    />
-  ),
+  preview: PreviewSheet,
+  table: DraftTableSheet,
 };

@@ -1,15 +1,16 @@
-import { createContext, use, useDeferredValue, type ReactNode } from 'react';
-import type { EditorStart } from '../routes';
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useMemo,
+  type ReactNode,
+} from 'react';
+import { applyClaims } from '@/lib/bills/table';
+import type { EditorStart } from '../routeParams';
 import type { Draft } from './useDraft';
 
 export type SheetName =
-  | 'breakdown'
-  | 'diners'
-  | 'photo'
-  | 'preview'
-  | 'progress'
-  | 'rename'
-  | 'whoPays';
+  'breakdown' | 'details' | 'diners' | 'paidBy' | 'photo' | 'preview' | 'table';
 
 /** The draft on screen, and the ways around that screen. */
 export type OpenDraft = Draft & {
@@ -44,5 +45,9 @@ export function useOpenDraft({ urgent = false } = {}): OpenDraft {
   if (!draft) throw new Error('No draft is open.');
   return draft;
 }
+
+/** Every line with its claims, for whatever shows an amount. */
+export const useTable = ({ bill, claims }: Draft) =>
+  useMemo(() => applyClaims(bill, claims), [bill, claims]);
 
 export type DraftSheetProps = { draft: OpenDraft; onClose(): void };

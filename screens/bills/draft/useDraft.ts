@@ -1,84 +1,103 @@
 import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useIsSlow } from '@/hooks/useIsSlow';
 import { useLive } from '@/hooks/useLive';
 import { useQueuedWrite } from '@/hooks/useQueuedWrite';
 import { useSession } from '@/hooks/useSession';
-import { useSteady } from '@/hooks/useSteady';
+import type { Bill, Claim, Claims } from '@/lib/bills/bill';
+import { disagreements, withClaimers, writeClaim } from '@/lib/bills/claims';
+import { claimsDoc } from '@/lib/bills/refs';
 import {
+  dinersOf,
   findDiner,
   mayActFor,
   runsBill,
-  type Bill,
-  type Claim,
-  type Claims,
-} from '@/lib/bills/bill';
-import { claimsDoc } from '@/lib/bills/refs';
-import { layTable } from '@/lib/bills/table';
+  seatHeldBy,
+} from '@/lib/bills/seats';
+import { claimsByLine } from '@/lib/bills/table';
 import { groupsOf } from '@/lib/groups/refs';
 import type { WithId } from '@/lib/refs';
 import { haptics } from '@/utils/haptics';
 import { useBillChanges } from './useBillChanges';
-import { useSeatedClaimers } from './useSeatedClaimers';
-import { useServerTime } from './useServerTime';
+
+/** Chosen in place of a diner, it makes a tap give a line to all of them. */
+export const EVERYONE = '*';
 
 /** A draft as this phone shows it, and what its user can do to it. */
 export function useDraft(saved: WithId<Bill>, claims: WithId<Claims>[]) {
   const { uid } = useSession();
   const group =
     useLive(groupsOf(uid)).data?.find(({ id }) => id === saved.groupId) ?? null;
-  const { write, pending } = useQueuedWrite(
+  const own = useQueuedWrite(
     claimsDoc(saved.id, uid),
     'The bill was finalized before your claim arrived.',
   );
-  const serverTime = useServerTime();
-  const seated = useSeatedClaimers(saved, claims, { uid, group }, !pending);
-  const { bill, change, changing } = useBillChanges(seated, { uid, group });
-  const table = useMemo(() => layTable(bill, claims), [bill, claims]);
+  // The server seats claimers too, a moment later.
+  const seated = useMemo(
+    () => withClaimers(saved, claims, group),
+    [saved, claims, group],
+  );
+  const { bill, change, changing, failures } = useBillChanges(seated, {
+    uid,
+    group,
+  });
+  const runs = runsBill(bill, uid);
+  const myId = seatHeldBy(bill, uid)?.id ?? uid;
 
-  const [chosenId, actFor] = useState(uid);
+  const [chosenId, claimFor] = useState(myId);
   const chosen = findDiner(bill, chosenId);
   const other =
-    chosenId !== uid && mayActFor(bill, uid, chosen) ? chosen : undefined;
-  const dinerId = other?.id ?? uid;
+    chosenId !== myId && mayActFor(bill, uid, chosen) ? chosen : undefined;
+  const forEveryone = chosenId === EVERYONE && runs && bill.style === 'own';
+  const dinerId = other?.id ?? myId;
 
   function setClaim(lineId: string, claim: Claim) {
     haptics.tap();
-    // My own ruling on this line is still on its way, so this must follow it there.
-    const behindRuling =
-      runsBill(bill, uid) &&
-      bill.rulings.some(
-        (ruling) =>
-          ruling.lineId === lineId && ruling.revision > saved.revision,
+    // A change of mine to this line is still on its way, so this must follow it there.
+    const isBehindChange =
+      (bill.sharedAt[lineId] ?? 0) > saved.revision ||
+      bill.assignments.some(
+        (each) =>
+          each.lineId === lineId &&
+          each.dinerId === myId &&
+          each.revision > saved.revision,
       );
-    if (other || behindRuling)
-      void change({ kind: 'claim', lineId, dinerId, claim });
-    else
-      write({
-        lines: {
-          [lineId]: { claim, seen: saved.revision, madeAt: serverTime() },
-        },
-      });
+    if (forEveryone)
+      change({ kind: 'everyone', lineIds: [lineId], on: claim !== 0 });
+    else if (other || isBehindChange)
+      change({ kind: 'claim', lineId, dinerId, claim });
+    else own.write({ lines: { [lineId]: writeClaim(claim, saved.revision) } });
   }
 
   return {
     uid,
+    myId,
     group,
     bill,
     claims,
-    table,
-    runs: runsBill(bill, uid),
-    change: useSteady(change),
+    runs,
+    diners: useMemo(() => dinersOf(bill), [bill]),
+    withClaims: useMemo(() => claimsByLine(bill, claims), [bill, claims]),
+    /** The lines on which someone else's word has replaced mine. */
+    overruled: disagreements(bill, claims).filter(
+      ({ overruled }) => overruled === uid,
+    ),
+    change: useLatestCallback(change),
     /** Whose claims the lines show and take: mine, or `other`'s. */
     dinerId,
     other,
-    actFor,
-    setClaim: useSteady(setClaim),
-    done: !!claims.find(({ id }) => id === uid)?.done,
-    setDone: (done: boolean) => write({ done }),
+    forEveryone,
+    claimFor,
+    setClaim: useLatestCallback(setClaim),
+    doneIds: claims.filter(({ done }) => done).map(({ id }) => id),
+    setDone: (done: boolean) => own.write({ done }),
     /** My queued claims, once they are slow to arrive. */
-    pendingLines: useIsSlow(!!pending) ? (pending?.lines ?? {}) : null,
+    pendingLines: useIsSlow(!!own.pending || changing)
+      ? (own.pending?.lines ?? {})
+      : null,
     /** The server has yet to hear something that this phone shows. */
-    sending: changing || !!pending,
+    sending: changing || !!own.pending,
+    failures: [...own.failures, ...failures],
   };
 }
 

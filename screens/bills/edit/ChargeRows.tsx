@@ -9,17 +9,18 @@ import {
   type BillDiscount,
   type Rate,
 } from '@/lib/bills/bill';
-import { amountDueGap, fittedToAmountDue } from '@/lib/bills/receipt';
-import { sumOfLines } from '@/lib/bills/table';
+import { amountDueGap, followsAmountDue } from '@/lib/bills/receipt';
+import { sumOfLines } from '@/lib/bills/totals';
 import { namesOf } from '@/lib/bills/wording';
 import { formatPesos, type Centavos } from '@/lib/money';
-import type { Form } from './EditorForm';
-import type { ReceiptEdits } from './useReceiptEdits';
+import type { EditedReceipt, Form } from './EditorForm';
 
 const hintOf = (rate: Rate | null, words: string | false) =>
   [rate !== null && formatRate(rate), words].filter(Boolean).join(' · ');
 
-function describeSubtotal({ mode, printedSubtotal, lines }: Bill): string {
+function describeSubtotal(bill: Bill): string {
+  const { mode, printedSubtotal, lines } = bill;
+  if (followsAmountDue(bill)) return 'Worked out from the amount due';
   if (mode === 'equal') return 'Before the charges below';
   return printedSubtotal === null
     ? 'The sum of the lines'
@@ -28,13 +29,13 @@ function describeSubtotal({ mode, printedSubtotal, lines }: Bill): string {
 
 function describeHolders(bill: Bill, discount: BillDiscount): string {
   if (!discount.personal) return 'For the whole table';
-  const holders = bill.diners.filter(({ id }) => discount.for.includes(id));
+  const holders = bill.seats.filter(({ id }) => discount.for.includes(id));
   return holders.length > 0
     ? `For ${namesOf(holders)}`
     : 'Tap to say whose it is';
 }
 
-type Props = { edits: ReceiptEdits; onOpen(form: Form): void };
+type Props = { edits: EditedReceipt; onOpen(form: Form): void };
 
 export function ChargeRows({ edits, onOpen }: Props) {
   const { bill, receipt } = edits;
@@ -51,8 +52,8 @@ export function ChargeRows({ edits, onOpen }: Props) {
   });
 
   function splitAmountDue() {
-    edits.hold();
-    edits.edit(() => fittedToAmountDue(bill));
+    edits.hold?.();
+    edits.edit((mine) => ({ ...mine, printedSubtotal: null }));
   }
 
   return (
@@ -75,6 +76,18 @@ export function ChargeRows({ edits, onOpen }: Props) {
             {...opens({ kind: 'charge', name }, bill[name])}
           />
         ))}
+        {bill.fees.map((fee) => (
+          <ListRow
+            key={`fee-${fee.id}`}
+            title={fee.label}
+            {...opens({ kind: 'fee', fee }, fee.amount)}
+          />
+        ))}
+        <ListRow
+          title={bill.fees.length > 0 ? 'Another fee' : 'Fee'}
+          hint="Corkage, room or delivery"
+          {...opens({ kind: 'fee' }, null)}
+        />
         {bill.discounts.map((discount, index) => (
           <ListRow
             key={discount.id}
@@ -92,8 +105,21 @@ export function ChargeRows({ edits, onOpen }: Props) {
           {...opens({ kind: 'discount' }, null)}
         />
         <ListRow
+          title="Rounding"
+          {...opens({ kind: 'rounding' }, bill.rounding)}
+        />
+        <ListRow
+          title="Deposit"
+          hint="Paid beforehand"
+          {...opens({ kind: 'deposit' }, receipt.deposit)}
+        />
+        <ListRow
           title="Amount due"
-          hint="As printed, to check against"
+          hint={
+            followsAmountDue(bill)
+              ? 'What was paid. Only a tip or a deposit adds to it'
+              : 'As printed, to check against'
+          }
           {...opens({ kind: 'amountDue' }, bill.amountDue)}
         />
       </List>

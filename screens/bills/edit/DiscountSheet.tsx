@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
+import { Row } from '@/components/Layout';
 import { List, SwitchRow } from '@/components/List';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { Bill } from '@/lib/bills/bill';
@@ -9,8 +10,10 @@ import { toggled } from '@/lib/bills/changes';
 import type { ReceiptDiscount } from '@/lib/bills/edits';
 import { discountForm, typeFigure } from '@/lib/bills/forms';
 import { priceFigure } from '@/lib/bills/receipt';
+import { dinersOf } from '@/lib/bills/seats';
+import { shortName } from '@/lib/bills/wording';
+import { Face } from '../Face';
 import { newId } from '../newId';
-import { DinerChips } from '../people/DinerChips';
 import { FigureField } from './FigureField';
 
 const usualName = (personal: boolean) =>
@@ -19,7 +22,8 @@ const usualName = (personal: boolean) =>
 type Props = {
   bill: Bill;
   discount?: ReceiptDiscount;
-  startsPersonal: boolean;
+  /** Whose it is to begin with. */
+  dinerId?: string;
   onSave(discount: ReceiptDiscount): void;
   onDelete(discount: ReceiptDiscount): void;
   onClose(): void;
@@ -28,17 +32,17 @@ type Props = {
 export function DiscountSheet({
   bill,
   discount,
-  startsPersonal,
+  dinerId,
   onSave,
   onDelete,
   onClose,
 }: Props) {
   const { control, handleSubmit, formState, getValues, setValue } =
     useCheckedForm(discountForm, {
-      label: discount?.label ?? usualName(startsPersonal),
+      label: discount?.label ?? usualName(!!dinerId),
       figure: typeFigure(discount?.figure ?? { amount: 0 }),
-      personal: discount?.personal ?? startsPersonal,
-      for: discount?.for ?? [],
+      personal: discount?.personal ?? !!dinerId,
+      for: discount?.for ?? (dinerId ? [dinerId] : []),
     });
   const { field: figure, fieldState } = useController({
     control,
@@ -89,14 +93,24 @@ export function DiscountSheet({
         />
       </List>
       {personal.value && (
-        <DinerChips
-          label="Whose it is"
-          people={bill.diners}
-          isChosen={(id) => holders.value.includes(id)}
-          onChange={(id, on) =>
-            holders.onChange(toggled(holders.value, [id], on))
-          }
-        />
+        <Row wrap gap="none" role="group" aria-label="Whose it is">
+          {dinersOf(bill).map(({ id, name }) => {
+            const chosen = holders.value.includes(id);
+            return (
+              <Face
+                key={id}
+                id={id}
+                name={name}
+                role="checkbox"
+                caption={shortName(name, bill.seats)}
+                chosen={chosen}
+                onPress={() =>
+                  holders.onChange(toggled(holders.value, [id], !chosen))
+                }
+              />
+            );
+          })}
+        </Row>
       )}
       <FormField
         control={control}

@@ -4,14 +4,14 @@ import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
-import { RUNNERS_ONLY, runsBill } from '@/lib/bills/bill';
 import { billDoc } from '@/lib/bills/refs';
+import { RUNNERS_ONLY, runsBill } from '@/lib/bills/seats';
 import { allOf } from '@/lib/loadable';
 import type { ScreenProps } from '../../routes';
-import { Editor } from './Editor';
+import { DraftEditor } from './DraftEditor';
 
 export function EditBillScreen({ route, navigation }: ScreenProps<'EditBill'>) {
-  const { billId, start } = route.params;
+  const { billId, ...start } = route.params;
   const { uid } = useSession();
   const loaded = allOf({ bill: useLive(billDoc(billId)) });
   const showBill = () => navigation.popTo('Bill', { billId });
@@ -42,11 +42,10 @@ export function EditBillScreen({ route, navigation }: ScreenProps<'EditBill'>) {
     );
 
   return (
-    <Editor
+    <DraftEditor
       key={billId}
       saved={bill}
       start={start}
-      // Or a reload would open that sheet again.
       onStarted={() => navigation.replaceParams({ billId })}
       onSaved={showBill}
     />

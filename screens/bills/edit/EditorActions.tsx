@@ -1,9 +1,5 @@
 import { askFirst, showMenu } from '@/components/Dialogs';
 import { IconButton } from '@/components/IconButton';
-import { useLive } from '@/hooks/useLive';
-import { claimsOf } from '@/lib/bills/refs';
-import { layTable } from '@/lib/bills/table';
-import { countOf } from '@/lib/text';
 import type { ReceiptEdits } from './useReceiptEdits';
 
 type Props = {
@@ -20,21 +16,15 @@ export function EditorActions({
   onScan,
 }: Props) {
   const { bill, unsaved } = edits;
-  const { data: claims = [] } = useLive(claimsOf(bill.id));
   const hasPhoto = bill.photoIds.length > 0;
 
   async function scan() {
-    const claimed = layTable(bill, claims).items.filter(
-      (line) => line.claims.size > 0,
-    );
     const sure =
       (bill.lines.length === 0 && !unsaved) ||
       (await askFirst({
         title: 'Replace the lines and charges?',
         message:
-          claimed.length > 0
-            ? `A new scan replaces ${countOf(claimed.length, 'claimed line')}, so everyone will have to claim again.`
-            : 'A new scan replaces what is here, your edits included.',
+          'A new scan replaces what is here, your edits included. Lines that it finds again keep their claims.',
         yes: 'Replace',
         destructive: true,
       }));

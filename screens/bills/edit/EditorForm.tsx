@@ -1,4 +1,4 @@
-import type { BillLine, ChargeName } from '@/lib/bills/bill';
+import type { Bill, BillLine, ChargeName, Fee } from '@/lib/bills/bill';
 import {
   dropEntry,
   putEntry,
@@ -6,21 +6,32 @@ import {
   type ReceiptDiscount,
 } from '@/lib/bills/edits';
 import type { Receipt } from '@/lib/bills/fields';
+import type { WithId } from '@/lib/refs';
 import { toastError, toastUndo } from '@/utils/toasts';
 import { ChargeSheet } from './ChargeSheet';
 import { DiscountSheet } from './DiscountSheet';
+import { FeeSheet } from './FeeSheet';
 import { LineSheet } from './LineSheet';
 import { PrintedSheet } from './PrintedSheet';
-import type { ReceiptEdits } from './useReceiptEdits';
 
-/** With no line or discount, the form adds one. */
+/** A receipt, the bill that it makes, and the way to change it. */
+export type EditedReceipt = {
+  bill: WithId<Bill>;
+  receipt: Receipt;
+  edit(change: (receipt: Receipt) => Receipt): void;
+  /** Called as a form opens. */
+  hold?(): void;
+};
+
+/** With no line, fee or discount, the form adds one. */
 export type Form =
   | { kind: 'line'; line?: BillLine }
-  | { kind: 'discount' | 'personalDiscount'; discount?: ReceiptDiscount }
+  | { kind: 'fee'; fee?: Fee }
+  | { kind: 'discount'; discount?: ReceiptDiscount; dinerId?: string }
   | { kind: 'charge'; name: ChargeName }
-  | { kind: 'printedSubtotal' | 'amountDue' };
+  | { kind: 'printedSubtotal' | 'rounding' | 'deposit' | 'amountDue' };
 
-type Props = { form: Form; edits: ReceiptEdits; onClose(): void };
+type Props = { form: Form; edits: EditedReceipt; onClose(): void };
 
 export function EditorForm({ form, edits, onClose }: Props) {
   const { bill, receipt } = edits;
@@ -41,8 +52,8 @@ export function EditorForm({ form, edits, onClose }: Props) {
   }
 
   function remove(
-    list: 'lines' | 'discounts',
-    entry: BillLine | ReceiptDiscount,
+    list: 'lines' | 'fees' | 'discounts',
+    entry: BillLine | Fee | ReceiptDiscount,
   ) {
     const place = receipt[list].findIndex(({ id }) => id === entry.id);
     edits.edit((mine) => dropEntry(mine, list, entry.id));
@@ -56,19 +67,30 @@ export function EditorForm({ form, edits, onClose }: Props) {
     case 'line':
       return (
         <LineSheet
+          bill={bill}
           line={form.line}
           onSave={(line) => tryEdit((mine) => putLine(mine, line))}
           onDelete={(line) => remove('lines', line)}
           onClose={onClose}
         />
       );
+    case 'fee':
+      return (
+        <FeeSheet
+          fee={form.fee}
+          onSave={(fee) =>
+            tryEdit((mine) => putEntry(mine, 'fees', fee)) && onClose()
+          }
+          onDelete={(fee) => remove('fees', fee)}
+          onClose={onClose}
+        />
+      );
     case 'discount':
-    case 'personalDiscount':
       return (
         <DiscountSheet
           bill={bill}
           discount={form.discount}
-          startsPersonal={form.kind === 'personalDiscount'}
+          dinerId={form.dinerId}
           onSave={(discount) =>
             tryEdit((mine) => putEntry(mine, 'discounts', discount)) &&
             onClose()
@@ -88,6 +110,8 @@ export function EditorForm({ form, edits, onClose }: Props) {
         />
       );
     case 'printedSubtotal':
+    case 'rounding':
+    case 'deposit':
     case 'amountDue':
       return (
         <PrintedSheet

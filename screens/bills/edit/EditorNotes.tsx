@@ -8,14 +8,14 @@ import { countOf } from '@/lib/text';
 import { space } from '@/theme';
 import type { ReceiptEdits } from './useReceiptEdits';
 
-type ScanProps = { bill: Bill; unchecked: boolean; problem: string | null };
+type ScanProps = { bill: Bill; problem: string | null };
 
-function adviceOn({ bill, unchecked, problem }: ScanProps): string | null {
+function adviceOn({ bill, problem }: ScanProps): string | null {
   const doubts = bill.lines.filter(({ doubtful }) => doubtful).length;
   if (problem) return problem;
   if (bill.mode === 'itemized' && doubts > 0)
     return `Check ${countOf(doubts, 'marked line')} against the photo.`;
-  return unchecked ? 'Check the amounts against the photo.' : null;
+  return bill.unchecked ? 'Check the amounts against the photo.' : null;
 }
 
 export function ScanNote(props: ScanProps) {

@@ -3,6 +3,7 @@ import { TextField } from '@/components/TextField';
 import type { Figure } from '@/lib/bills/fields';
 import { readFigure, type TypedFigure } from '@/lib/bills/forms';
 import { formatPesos, type Centavos } from '@/lib/money';
+import { AmountField } from '../AmountField';
 
 const UNITS = [
   { value: 'pesos', label: 'Pesos' },
@@ -26,6 +27,16 @@ export function FigureField({
   onSubmit,
 }: Props) {
   const figure = readFigure(value);
+  const field = {
+    hint:
+      'rate' in figure ? `That is ${formatPesos(price(figure))}.` : undefined,
+    autoFocus: true,
+    selectTextOnFocus: true,
+    value: value.typed,
+    problem,
+    onChangeText: (typed: string) => onChange({ ...value, typed }),
+    onSubmitEditing: () => onSubmit(),
+  };
   return (
     <>
       <Segmented
@@ -34,22 +45,16 @@ export function FigureField({
         value={value.unit}
         onChange={(unit) => onChange({ ...value, unit })}
       />
-      <TextField
-        label={value.unit === 'pesos' ? 'Amount' : 'Percentage'}
-        placeholder={value.unit === 'pesos' ? '₱0.00' : '0%'}
-        hint={
-          'rate' in figure
-            ? `That is ${formatPesos(price(figure))}.`
-            : undefined
-        }
-        inputMode="decimal"
-        autoFocus
-        selectTextOnFocus
-        value={value.typed}
-        problem={problem}
-        onChangeText={(typed) => onChange({ ...value, typed })}
-        onSubmitEditing={() => onSubmit()}
-      />
+      {value.unit === 'pesos' ? (
+        <AmountField label="Amount" {...field} />
+      ) : (
+        <TextField
+          label="Percentage"
+          placeholder="0%"
+          inputMode="decimal"
+          {...field}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
@@ -8,9 +8,12 @@ import { FormSheet } from '@/components/FormSheet';
 import { Row } from '@/components/Layout';
 import { Segmented } from '@/components/Segmented';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
-import type { BillLine } from '@/lib/bills/bill';
+import type { Bill, BillLine } from '@/lib/bills/bill';
 import { lineForm } from '@/lib/bills/forms';
 import { formatAmount, formatPesos } from '@/lib/money';
+import type { WithId } from '@/lib/refs';
+import { LineStrip } from '../../receipts/LineStrip';
+import { FormAmountField } from '../AmountField';
 import { newId } from '../newId';
 
 const PRICES = [
@@ -19,6 +22,7 @@ const PRICES = [
 ] as const;
 
 type Props = {
+  bill: WithId<Bill>;
   line?: BillLine;
   /** False if the line was refused. */
   onSave(line: BillLine): boolean;
@@ -26,7 +30,7 @@ type Props = {
   onClose(): void;
 };
 
-export function LineSheet({ line, onSave, onDelete, onClose }: Props) {
+export function LineSheet({ bill, line, onSave, onDelete, onClose }: Props) {
   const { control, handleSubmit, formState, reset, setFocus } = useCheckedForm(
     lineForm,
     {
@@ -41,7 +45,8 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props) {
   const total = lineForm.safeParse({ ...typed, label: 'Line' }).data?.total;
 
   const save = handleSubmit((entered) => {
-    if (onSave({ ...entered, id: line?.id ?? newId() })) onClose();
+    if (onSave({ ...entered, id: line?.id ?? newId(), strip: line?.strip }))
+      onClose();
   });
   const addAnother = handleSubmit((entered) => {
     if (!onSave({ ...entered, id: newId() })) return;
@@ -70,6 +75,13 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props) {
         )
       }
     >
+      {line?.strip && (
+        <LineStrip
+          billId={bill.id}
+          photoIds={bill.photoIds}
+          strip={line.strip}
+        />
+      )}
       {added && <Banner tone="mint" message={added} />}
       <FormField
         control={control}
@@ -81,26 +93,24 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props) {
         onSubmitEditing={() => setFocus('price')}
       />
       <Row style={styles.figures}>
-        <FormField
-          control={control}
-          name="qty"
-          label="Quantity"
-          inputMode="decimal"
-          selectTextOnFocus
-          grow
-        />
-        <FormField
+        <View style={styles.quantity}>
+          <FormField
+            control={control}
+            name="qty"
+            label="Quantity"
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        </View>
+        <FormAmountField
           control={control}
           name="price"
           label="Price"
-          placeholder="₱0.00"
           hint={
             typed.priceOf === 'unit' && total
               ? `${formatPesos(total)} in all`
               : undefined
           }
-          inputMode="decimal"
-          selectTextOnFocus
           grow
           onSubmitEditing={line ? save : addAnother}
         />
@@ -121,4 +131,7 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start' },
+  quantity: { width: '30%' },
+});

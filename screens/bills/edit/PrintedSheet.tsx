@@ -1,21 +1,34 @@
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { Bill } from '@/lib/bills/bill';
 import type { Receipt } from '@/lib/bills/fields';
 import { printedForm } from '@/lib/bills/forms';
-import { sumOfLines } from '@/lib/bills/table';
+import { receiptOf } from '@/lib/bills/receipt';
+import { sumOfLines } from '@/lib/bills/totals';
 import { formatAmount, formatPesos } from '@/lib/money';
+import { FormAmountField } from '../AmountField';
 
 const WORDS = {
   printedSubtotal: {
     title: 'Subtotal',
     hint: 'Before service, tip and discounts.',
+    blank: null,
+  },
+  rounding: {
+    title: 'Rounding',
+    hint: 'As printed, with a minus if the total was rounded down.',
+    blank: 0,
+  },
+  deposit: {
+    title: 'Deposit',
+    hint: 'Paid beforehand, and left out of the amount due. Whoever paid it is paid back.',
+    blank: 0,
   },
   amountDue: {
     title: 'Amount due',
     hint: 'What the receipt asks for, before any tip.',
+    blank: null,
   },
 };
 
@@ -27,12 +40,18 @@ type Props = {
 };
 
 export function PrintedSheet({ name, bill, onSave, onClose }: Props) {
-  const printed = bill[name];
-  const { control, handleSubmit, formState } = useCheckedForm(printedForm, {
-    amount: printed === null ? '' : formatAmount(printed),
-  });
-  const save = handleSubmit(({ centavos }) => onSave({ [name]: centavos }));
-  const { title, hint } = WORDS[name];
+  const printed = receiptOf(bill)[name];
+  const signed = name === 'rounding';
+  const { title, hint, blank } = WORDS[name];
+  const { control, handleSubmit, formState } = useCheckedForm(
+    printedForm({ signed }),
+    {
+      amount: printed ? formatAmount(printed) : '',
+    },
+  );
+  const save = handleSubmit(({ centavos }) =>
+    onSave({ [name]: centavos ?? blank }),
+  );
   return (
     <FormSheet
       title={title}
@@ -40,15 +59,14 @@ export function PrintedSheet({ name, bill, onSave, onClose }: Props) {
       onDone={save}
       onClose={onClose}
     >
-      <FormField
+      <FormAmountField
         control={control}
         name="amount"
         label="Amount"
-        placeholder="₱0.00"
         hint={hint}
-        inputMode="decimal"
+        // A number pad has no minus sign.
+        inputMode={signed ? 'text' : 'decimal'}
         autoFocus
-        selectTextOnFocus
         onSubmitEditing={save}
       />
       {name === 'printedSubtotal' &&

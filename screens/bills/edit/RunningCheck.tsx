@@ -4,7 +4,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Bill } from '@/lib/bills/bill';
 import { checkAgainstPrint } from '@/lib/bills/preview';
-import { billTotal } from '@/lib/bills/table';
+import { billTotal } from '@/lib/bills/totals';
 import { formatPesos } from '@/lib/money';
 import { colors } from '@/theme';
 

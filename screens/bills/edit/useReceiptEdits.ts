@@ -1,34 +1,22 @@
 import { useMemo, useRef } from 'react';
+import { z } from 'zod/v3';
 import { useCommand } from '@/hooks/useCommand';
-import { useSession } from '@/hooks/useSession';
-import { useSignal } from '@/hooks/useSignal';
+import { useSavedState } from '@/hooks/useSavedState';
 import type { Bill } from '@/lib/bills/bill';
-import type { Receipt } from '@/lib/bills/fields';
+import { receiptField, type Receipt } from '@/lib/bills/fields';
 import { isSameReceipt, mergeEdits, type Edits } from '@/lib/bills/merge';
 import { receiptOf, withReceipt } from '@/lib/bills/receipt';
+import { upgradedEdits } from '@/lib/migrations/bills';
 import type { WithId } from '@/lib/refs';
-import type { Signal } from '@/lib/signal';
-import { savedValue } from '@/services/savedValue';
-import type { Session } from '@/services/session';
 
-type Store = Signal<Edits | null | undefined>;
-
-// The editor and the bill beneath it follow the same edits.
-const stores = new WeakMap<Session, Map<string, Store>>();
-
-function storeFor(session: Session, billId: string): Store {
-  const byBill = stores.get(session) ?? new Map<string, Store>();
-  const store =
-    byBill.get(billId) ??
-    savedValue<Edits>(`${session.uid}:billEdits:${billId}`);
-  stores.set(session, byBill.set(billId, store));
-  return store;
-}
+const editsSchema = z.object({ base: receiptField, mine: receiptField });
 
 /** My edits to a bill's receipt, kept on this device until the server has them. */
 export function useReceiptEdits(saved: WithId<Bill>) {
-  const store = storeFor(useSession(), saved.id);
-  const kept = useSignal(store);
+  const [kept, store] = useSavedState<Edits>(
+    `billEdits:${saved.id}`,
+    useMemo(() => upgradedEdits(saved.id).pipe(editsSchema), [saved.id]),
+  );
   const saving = useCommand('saveReceipt', { inline: true });
   const held = useRef<Edits | null>(null);
 
@@ -52,7 +40,7 @@ export function useReceiptEdits(saved: WithId<Bill>) {
 
   function keep(next: Edits) {
     held.current = next;
-    store.set(isSameReceipt(next.base, next.mine) ? null : next);
+    store(isSameReceipt(next.base, next.mine) ? null : next);
   }
 
   return {

@@ -1,37 +1,37 @@
-import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import type { Diner } from '@/lib/bills/bill';
-import type { Change } from '@/lib/bills/fields';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { dinersOf } from '@/lib/bills/seats';
 import { addMembers } from '@/lib/bills/start';
-import { membersOf } from '@/lib/groups/group';
+import { shortName } from '@/lib/bills/wording';
 import { countOf } from '@/lib/text';
-import { DinerChips } from './DinerChips';
-import { GuestSheet } from './GuestSheet';
-import type { Party } from './party';
+import { space } from '@/theme';
+import { candidatesFor, type EditableBill } from '../editableBill';
+import { Face } from '../Face';
 
-const remove = (ids: string[]) =>
-  ids.map((dinerId): Change => ({ kind: 'removeDiner', dinerId }));
-
-export function DinerPicker({ party }: { party: Party }) {
-  const { bill, group, change } = party;
-  const [editing, setEditing] = useState<{ guest?: Diner } | null>(null);
-  const seated = new Set(bill.diners.map(({ id }) => id));
+/** Who was there: a tap on a face puts them on the bill, or takes them off. */
+export function DinerPicker({ editable }: { editable: EditableBill }) {
+  const { bill, group, change } = editable;
+  const people = candidatesFor(editable);
+  const dining = new Set(dinersOf(bill).map(({ id }) => id));
   const memberIds = group?.memberIds ?? [];
-  const absentIds = memberIds.filter((id) => !seated.has(id));
-  const leavers = bill.diners.filter(
-    ({ id, guest }) => !guest && !memberIds.includes(id),
-  );
+  const absentIds = memberIds.filter((id) => !dining.has(id));
+  const label = countOf(dining.size, 'diner');
+  const toggle = (id: string) =>
+    change(
+      dining.has(id)
+        ? { kind: 'removeDiner', dinerId: id }
+        : { kind: 'addMember', uid: id },
+    );
 
   return (
-    <>
-      <DinerChips
-        label={countOf(bill.diners.length, 'diner')}
-        people={[...(group ? membersOf(group) : []), ...leavers]}
-        isChosen={(id) => seated.has(id)}
-        onChange={(id, on) => change(...(on ? addMembers : remove)([id]))}
-        action={
-          memberIds.length > 2 &&
+    <Column gap="xs" role="group" aria-label={label}>
+      <Row spread>
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+        {memberIds.length > 2 &&
           (absentIds.length > 0 ? (
             <Button
               kind="link"
@@ -42,35 +42,25 @@ export function DinerPicker({ party }: { party: Party }) {
             <Button
               kind="link"
               label="Clear all"
-              onPress={() => change(...remove(memberIds))}
-            />
-          ))
-        }
-      >
-        {bill.diners
-          .filter(({ guest }) => guest)
-          .map((guest) => (
-            <Chip
-              key={guest.id}
-              lit
-              icon="edit"
-              label={guest.name}
-              onPress={() => setEditing({ guest })}
+              onPress={() => change({ kind: 'clearDiners' })}
             />
           ))}
-        <Chip
-          icon="person-add"
-          label="Add guest"
-          onPress={() => setEditing({})}
-        />
-      </DinerChips>
-      {editing && (
-        <GuestSheet
-          party={party}
-          guest={editing.guest}
-          onClose={() => setEditing(null)}
-        />
-      )}
-    </>
+      </Row>
+      <Row wrap gap="none" style={styles.faces}>
+        {people.map(({ id, name }) => (
+          <Face
+            key={id}
+            id={id}
+            name={name}
+            role="checkbox"
+            caption={shortName(name, people)}
+            chosen={dining.has(id)}
+            onPress={toggle}
+          />
+        ))}
+      </Row>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ faces: { rowGap: space.sm } });

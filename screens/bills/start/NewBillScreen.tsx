@@ -1,47 +1,159 @@
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { DraftNote } from '@/components/DraftNote';
+import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
-import { useLive } from '@/hooks/useLive';
-import { useNow } from '@/hooks/useNow';
-import { billsOfPlan } from '@/lib/bills/refs';
-import { expectedDiners, suggestTitle } from '@/lib/bills/start';
-import { groupDoc } from '@/lib/groups/refs';
-import { allOf } from '@/lib/loadable';
-import { rsvpsOf } from '@/lib/outings/refs';
-import { planDoc } from '@/lib/plans/refs';
+import { BILL_LIMITS, describeLimit } from '@/lib/bills/limits';
+import { dinersOf } from '@/lib/bills/seats';
+import { billTotal } from '@/lib/bills/totals';
+import { formatPesos } from '@/lib/money';
+import { textStyles } from '@/theme';
 import type { ScreenProps } from '../../routes';
-import { NewBillForm } from './NewBillForm';
+import { AmountField } from '../AmountField';
+import { ModeSwitch } from '../ModeSwitch';
+import { DinerPicker } from '../people/DinerPicker';
+import { GuestField, useGuestNames } from '../people/GuestField';
+import type { EditorStart } from '../routeParams';
+import { useScanReceipt } from '../ScanReceiptButton';
+import { NewBillOptions } from './NewBillOptions';
+import { useNewBill } from './useNewBill';
+import { useOpenNewBill } from './useOpenNewBill';
 
+/** A bill with no photo: a total to split equally, or lines to type. */
 export function NewBillScreen({ route, navigation }: ScreenProps<'NewBill'>) {
-  const { groupId, planId = null, mode } = route.params;
-  const now = useNow();
-  const key = planId ? { groupId, planId } : null;
-  const group = useLive(groupDoc(groupId));
-  const outing = allOf({
-    group,
-    plan: useLive(key && planDoc(key)),
-    rsvps: useLive(key && rsvpsOf(key)),
-    bills: useLive(key && billsOfPlan(key)),
+  const form = useNewBill(route.params);
+  const guests = useGuestNames(form.editable);
+  const camera = useScanReceipt({
+    ...route.params,
+    mode: form.editable.bill.mode,
   });
-  const loaded = key ? outing : allOf({ group });
-  if (loaded.status !== 'ready')
+  const openBill = useOpenNewBill();
+  const [totalAsked, setTotalAsked] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const { bill } = form.editable;
+  const diners = dinersOf(bill);
+  const total = billTotal(bill);
+  const equal = bill.mode === 'equal';
+
+  if (!form.ready)
     return (
       <Screen title="New bill">
-        <Unloaded state={loaded} what="this group" />
+        {form.state.status !== 'ready' && (
+          <Unloaded state={form.state} what="this group" />
+        )}
       </Screen>
     );
 
-  const { plan = null, rsvps = [], bills = [] } = outing.data ?? {};
+  function askForTotal() {
+    setTotalAsked(true);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  const isMistyped = !!form.total.trim() && !!form.totalProblem;
+
+  async function splitNow() {
+    if (isMistyped || bill.subtotal === 0) return askForTotal();
+    const added = guests.add();
+    const made = added && (await form.create(added, { final: true }));
+    if (made) openBill(made.billId);
+  }
+
+  function openEditor(start?: EditorStart) {
+    if (equal && isMistyped) askForTotal();
+    else if (guests.add())
+      navigation.navigate('NewBillEditor', { ...route.params, ...start });
+  }
+
+  const scan = () => guests.add() && camera.choose();
+
   return (
-    <NewBillForm
-      navigation={navigation}
-      group={loaded.data.group}
-      planId={planId}
-      mode={mode === 'itemized' ? mode : 'equal'}
-      suggested={{
-        title: suggestTitle(plan, bills.length, now),
-        changes: expectedDiners(loaded.data.group, plan, rsvps),
-        total: '',
-      }}
-    />
+    <Screen
+      title="New bill"
+      subtitle={bill.groupName ?? undefined}
+      scrollRef={scrollRef}
+      footer={
+        <>
+          {form.problem && <Banner tone="red" message={form.problem} />}
+          {equal ? (
+            <Button
+              label={`Split ${total > 0 ? `${formatPesos(total)} ` : ''}among ${diners.filter(({ treated }) => !treated).length}`}
+              busy={form.busy}
+              onPress={splitNow}
+            />
+          ) : (
+            <Row>
+              <Button
+                grow
+                kind="quiet"
+                label="Type the lines"
+                onPress={() => openEditor({ start: 'line' })}
+              />
+              <Button grow label="Scan receipt" onPress={scan} />
+            </Row>
+          )}
+        </>
+      }
+    >
+      {form.restored && (
+        <DraftNote
+          message="This is the bill that you started earlier."
+          onDiscard={form.discard}
+        />
+      )}
+      <ModeSwitch
+        value={bill.mode}
+        onChange={(mode) => navigation.setParams({ mode })}
+      />
+      {equal ? (
+        <>
+          <AmountField
+            label="Total"
+            autoFocus
+            style={textStyles.display}
+            value={form.total}
+            onChangeText={(typed) => form.enter({ total: typed })}
+            problem={totalAsked ? form.totalProblem : null}
+          />
+          <Row>
+            <Button
+              small
+              grow
+              kind="quiet"
+              icon="photo-camera"
+              label="Scan total"
+              onPress={scan}
+            />
+            <Button
+              small
+              grow
+              kind="quiet"
+              icon="tune"
+              label="Tip, discount"
+              onPress={() => openEditor()}
+            />
+          </Row>
+        </>
+      ) : (
+        <Text variant="secondary" color="muted">
+          Scan the receipt, then everyone taps what they had on their own phone.
+        </Text>
+      )}
+      <DinerPicker editable={form.editable} />
+      {diners.length < BILL_LIMITS.diners ? (
+        <GuestField names={guests} />
+      ) : (
+        <Banner tone="amber" message={describeLimit('diners')} />
+      )}
+      <NewBillOptions
+        editable={form.editable}
+        onOpen={guests.add}
+        onEdit={openEditor}
+      />
+      {camera.sheet}
+    </Screen>
   );
 }

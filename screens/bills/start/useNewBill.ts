@@ -1,78 +1,178 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { z } from 'zod/v3';
 import { useCommand } from '@/hooks/useCommand';
+import { useLive } from '@/hooks/useLive';
 import { useSavedState } from '@/hooks/useSavedState';
 import { useSession } from '@/hooks/useSession';
-import type { Bill } from '@/lib/bills/bill';
-import { previewChanges } from '@/lib/bills/changes';
-import { billTitleField, type Change } from '@/lib/bills/fields';
+import { userDoc } from '@/lib/account/refs';
+import { fitChanges } from '@/lib/bills/changes';
+import {
+  changesField,
+  receiptField,
+  type BillChange,
+} from '@/lib/bills/fields';
 import { parseTotal } from '@/lib/bills/forms';
-import { blankBill, seatingOf } from '@/lib/bills/start';
-import type { Group } from '@/lib/groups/group';
-import type { WithId } from '@/lib/refs';
-import { tryChanges, type Party } from '../people/party';
+import { receiptOf } from '@/lib/bills/receipt';
+import { billsOfGroup, billsOfPlan } from '@/lib/bills/refs';
+import {
+  addMembers,
+  blankBill,
+  expectedDiners,
+  suggestTitle,
+  withTyped,
+} from '@/lib/bills/start';
+import type { CommandInput } from '@/lib/commands';
+import { memberName } from '@/lib/groups/group';
+import { groupDoc } from '@/lib/groups/refs';
+import { allOf } from '@/lib/loadable';
+import { upgradeNewBill } from '@/lib/migrations/bills';
+import { rsvpsOf } from '@/lib/outings/refs';
+import { planDoc } from '@/lib/plans/refs';
+import { HOUR } from '@/lib/time';
+import { serverNow } from '@/services/serverClock';
+import { toastDone } from '@/utils/toasts';
+import { tryChanges, type EditableBill } from '../editableBill';
+import { newId } from '../newId';
+import type { Company, NewBillParams } from '../routeParams';
 
-type Entries = { title: string; total: string; changes: Change[] };
+const formSchema = z.object({
+  formId: z.string(),
+  editedAt: z.number().optional(),
+  total: z.string(),
+  /** What was changed from the diners whom the group or the outing suggests. */
+  changes: changesField,
+  receipt: receiptField.optional(),
+});
 
-export type NewBill = Pick<Bill, 'planId' | 'mode'> & {
-  group: WithId<Group>;
-  suggested: Entries;
-};
+const savedForm = z.preprocess(
+  (saved) => upgradeNewBill(saved, newId()),
+  formSchema,
+);
 
-/** A bill that exists only on this phone until `create` sends it. */
-export function useNewBill({ group, planId, mode, suggested }: NewBill) {
+type Form = z.infer<typeof formSchema>;
+
+/** After this long, a form that was left belongs to another meal. */
+const FORM_LASTS = 3 * HOUR;
+
+function useCompany({ groupId, planId }: Company) {
+  const key = groupId && planId ? { groupId, planId } : null;
+  const me = useLive(userDoc(useSession().uid));
+  const group = useLive(groupId ? groupDoc(groupId) : null);
+  const plan = useLive(key && planDoc(key));
+  const rsvps = useLive(key && rsvpsOf(key));
+  const earlier = useLive(key && billsOfPlan(key));
+  const latest = useLive(groupId ? billsOfGroup(groupId, 1) : null);
+  return {
+    state: key
+      ? allOf({ group, plan, rsvps })
+      : allOf({ it: groupId ? group : me }),
+    myName: me.data?.displayName ?? '',
+    group: group.data ?? null,
+    plan: plan.data ?? null,
+    rsvps: rsvps.data ?? [],
+    earlierBills: earlier.data?.length ?? 0,
+    style: latest.data?.[0]?.style ?? 'own',
+  };
+}
+
+/** A bill that exists only on this phone until `create` sends it. Screens with the same params share it. */
+export function useNewBill(params: NewBillParams) {
   const { uid } = useSession();
-  const [entered, keep] = useSavedState<Partial<Entries>>(
-    `newBill:${planId ?? group.id}`,
+  const { state, myName, group, plan, rsvps, earlierBills, style } =
+    useCompany(params);
+  const [kept, keep] = useSavedState(
+    `newBill:${params.planId ?? params.groupId ?? 'table'}`,
+    savedForm,
   );
-  const [totalAsked, setTotalAsked] = useState(false);
+  const [opened] = useState(() => ({ now: serverNow(), formId: newId() }));
   const { run, busy, problem } = useCommand('createBill', { inline: true });
 
-  const entries = { ...suggested, ...entered };
-  const enter = (some: Partial<Entries>) => keep({ ...entered, ...some });
-  const title = entries.title.trim() || suggested.title;
-  const read = parseTotal(entries.total);
-  const total = 'centavos' in read ? read.centavos : null;
+  const { now, formId } = opened;
+  const saved = kept && now - (kept.editedAt ?? now) < FORM_LASTS ? kept : null;
+  const form: Form = saved ?? { formId, total: '', changes: [] };
+  const enter = (some: Partial<Form>) =>
+    keep({ ...form, ...some, editedAt: serverNow() });
 
-  const changer = { uid, group };
-  const blank = blankBill(
+  const read = parseTotal(form.total);
+  const typed = {
+    total: 'centavos' in read ? read.centavos : null,
+    receipt: form.receipt,
+  };
+  const actor = { uid, group };
+  const blank = blankBill({
+    organizer: { id: uid, name: group ? memberName(group, uid) : myName },
     group,
-    { planId, title, mode, organizerId: uid, createdAt: 0 },
-    total,
+    plan,
+    title: suggestTitle(plan, earlierBills, now),
+    mode: params.mode === 'itemized' ? 'itemized' : 'equal',
+    style,
+    now,
+  });
+  const expected = group
+    ? expectedDiners(group, plan, rsvps)
+    : addMembers([uid]);
+  const seated = fitChanges(
+    withTyped(blank, typed),
+    [...expected, ...form.changes],
+    actor,
   );
-  const bill = previewChanges(blank, entries.changes, changer);
-  const party: Party = {
-    ...changer,
+  const bill = withTyped(seated.bill, typed);
+
+  const editable: EditableBill = {
+    ...actor,
     bill,
-    async change(...changes) {
-      const changed = tryChanges(bill, changes, changer);
-      if (changed) enter({ changes: seatingOf(changed) });
+    change(...changes) {
+      const changed = tryChanges(bill, changes, actor);
+      if (changed)
+        enter({
+          changes: [...form.changes, ...changes],
+          receipt: receiptOf(changed),
+        });
       return !!changed;
     },
   };
 
-  /** The new bill's id, or null with the reason on screen. */
-  async function create({ final }: { final: boolean }) {
-    const needsTotal = final || (mode === 'equal' && !!entries.total.trim());
-    setTotalAsked(needsTotal);
-    if (needsTotal && total === null) return null;
+  /** The server's reply, or null with the reason on screen. `added` were made too late for this render. */
+  async function create(
+    added: BillChange[],
+    fields: Partial<CommandInput<'createBill'>> = {},
+  ) {
+    // Should the reply be lost, the kept form makes the next try the same bill.
+    enter({ changes: [...form.changes, ...added] });
     const outcome = await run({
-      groupId: group.id,
-      planId,
-      title,
-      mode,
-      total,
-      changes: seatingOf(bill),
-      final,
+      ...typed,
+      formId: form.formId,
+      groupId: blank.groupId,
+      planId: blank.planId,
+      title: blank.title,
+      mode: blank.mode,
+      changes: [...seated.fitting, ...added],
+      final: false,
+      ...fields,
     });
-    // Should a failed request have got through, only the same title makes a retry a repeat.
-    keep(outcome.ok ? null : { ...entered, title });
-    return outcome.ok ? outcome.reply.billId : null;
+    if (!outcome.ok) return null;
+    keep(null);
+    if (outcome.reply.existed)
+      toastDone('Your first try had gone through. Here is that bill.');
+    return outcome.reply;
   }
 
-  const problems = {
-    total: totalAsked && 'problem' in read ? read.problem : null,
-    title: billTitleField.safeParse(title).error?.issues[0]?.message,
-    server: problem,
+  return {
+    state,
+    ready: state.status === 'ready' && kept !== undefined,
+    editable,
+    total: form.total,
+    totalProblem: 'problem' in read ? read.problem : null,
+    /** It came back with what was entered on an earlier visit. */
+    restored: form.formId !== formId,
+    discard: () => keep(null),
+    enter,
+    // The latest, since a scan waits for its reading while the form goes on changing.
+    create: useLatestCallback(create),
+    busy,
+    problem,
   };
-  return { party, entries, enter, create, busy, problems };
 }
+
+export type NewBill = ReturnType<typeof useNewBill>;

@@ -24,6 +24,10 @@ test('amounts read as people type them', () => {
     '1,234,567.89': 1234567_89,
     '\u200E₱\u00A01\u202F200.00\n': 1200_00,
     '\uFEFF１２０．５０': 120_50,
+    '450+320': 770_00,
+    '3x95': 285_00,
+    '₱1,200 + 2 × P99.50 + 3*10': 1429_00,
+    '0.35X1290': 451_50,
     '.5': 50,
     '12.': 12_00,
     '0': 0,
@@ -38,7 +42,8 @@ test('amounts read as people type them', () => {
 test('what is ambiguous, or no amount, gets a message that names the cause', () => {
   const refused = [
     [/Enter an amount/, ['', '  ']],
-    [/thousands or centavos/, ['1.200', '₱12.345']],
+    [/thousands or centavos/, ['1.200', '₱12.345', '5+1.200']],
+    [/fraction of a centavo/, ['0.33x0.5']],
     [/two digits/, ['1234.567', '1,200.505', '0.125']],
     [
       /not clear/,
@@ -67,15 +72,17 @@ test('what is ambiguous, or no amount, gets a message that names the cause', () 
         '10%',
         '0x10',
         'NaN',
-        '1+2',
+        '1+',
+        'x3',
+        '3xx4',
         '12-15',
         '1O0',
         'P.50',
         '--5',
       ],
     ],
-    [/minus/, ['-500', '−₱500.00', '₱-500']],
-    [/at most ₱10,000,000/, ['10,000,000.01', '9'.repeat(400)]],
+    [/minus/, ['-500', '−₱500.00', '₱-500', '-5+3']],
+    [/at most ₱10,000,000/, ['10,000,000.01', '9'.repeat(400), '9999x9999']],
   ];
   for (const [cause, texts] of refused)
     for (const text of texts)
@@ -104,7 +111,9 @@ test('no text makes a parser throw or hang', () => {
         text,
       );
   };
-  const nearMisses = fc.string({ unit: fc.constantFrom(...'0019,,.. -₱Pp%') });
+  const nearMisses = fc.string({
+    unit: fc.constantFrom(...'0019,,.. -₱Pp%+x'),
+  });
   fc.assert(
     fc.property(fc.oneof(nearMisses, fc.string({ unit: 'binary' })), check),
     { seed: 6, numRuns: 5000 },
@@ -135,7 +144,11 @@ test('a line takes its total or the price of one, and a weight is one unit', () 
 
 test('charges and discounts take an amount or a percentage', () => {
   const charge = (typed, unit) =>
-    chargeForm.safeParse({ figure: { typed, unit }, included: true });
+    chargeForm.safeParse({
+      figure: { typed, unit },
+      included: true,
+      beforeVat: false,
+    });
   assert.deepEqual(charge('60', 'pesos').data.figure, { amount: 60_00 });
   assert.deepEqual(charge('7,5', 'percent').data.figure, { rate: 750 });
   assert.deepEqual(charge('10 %', 'pesos').data.figure, { rate: 1000 });

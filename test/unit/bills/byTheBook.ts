@@ -17,18 +17,24 @@ function plus(a, b) {
 const total = (fractions) => fractions.reduce(plus, whole(0));
 
 function ownParts({ mode, diners, items }) {
-  const own = Object.fromEntries(
-    diners.map(({ id }) => [id, whole(mode === 'equal' ? 1 : 0)]),
+  const halves = Object.fromEntries(
+    diners.map(({ id, portion }) => [id, whole(portion === 0.5 ? 1 : 2)]),
   );
-  for (const line of mode === 'equal' ? [] : items) {
+  if (mode === 'equal') return halves;
+  const own = Object.fromEntries(diners.map(({ id }) => [id, whole(0)]));
+  for (const line of items) {
+    const sharerIds = [...line.claims.keys()].filter(
+      (id) => line.claims.get(id) === 'share',
+    );
     const counts = [...line.claims.values()].filter(
       (claim) => claim !== 'share',
     );
     const rest = whole(counts.reduce((left, count) => left - count, line.qty));
+    const allHalves = total(sharerIds.map((id) => halves[id]));
     for (const [id, claim] of line.claims) {
       const units =
         claim === 'share'
-          ? over(rest, whole(line.claims.size - counts.length))
+          ? over(times(rest, halves[id]), allHalves)
           : whole(claim);
       own[id] = plus(
         own[id],
@@ -44,6 +50,8 @@ const dueOn = (table, discounts) =>
     (due, { amount }) => due - amount,
     table.subtotal +
       table.serviceCharge +
+      table.fees.reduce((all, fee) => all + fee.amount, 0) +
+      table.rounding +
       table.tip +
       (table.taxIncluded ? 0 : table.tax),
   );

@@ -8,7 +8,7 @@ import fc from 'fast-check';
 import { trial } from '@/dev/try/kinds/split';
 import { explainShare } from '@/lib/bills/explain';
 import { runningTotal, splitBill } from '@/lib/bills/split';
-import { billTotal, sumOfAmounts, sumOfLines } from '@/lib/bills/table';
+import { billTotal, sumOfAmounts, sumOfLines } from '@/lib/bills/totals';
 import { sum } from '@/lib/money';
 import cases from '../../cases/bills.json';
 import { exactAmounts, roundedShares, whoPaysFor } from './byTheBook';
@@ -221,7 +221,11 @@ function tablesOf({ diners, lines, mostUnits, mostPerLine }) {
     .record({
       mode: fc.constantFrom('itemized', 'itemized', 'equal'),
       seats: perDiner(
-        fc.record({ treat: fc.nat(5), cover: fc.nat(diners * 4) }),
+        fc.record({
+          portion: fc.constantFrom(1, 1, 0.5),
+          treat: fc.nat(5),
+          cover: fc.nat(diners * 4),
+        }),
       ),
       lines: fc.array(
         fc.record({
@@ -233,6 +237,11 @@ function tablesOf({ diners, lines, mostUnits, mostPerLine }) {
       ),
       gap: sometimes(fc.integer({ min: -100, max: 100 })),
       serviceCharge: charge,
+      fees: fc.array(
+        fc.record({ label: fc.constant('Corkage'), amount: charge }),
+        { maxLength: 2 },
+      ),
+      rounding: sometimes(fc.integer({ min: -99, max: 99 })),
       tax: charge,
       taxIncluded: fc.boolean(),
       tip: charge,
@@ -244,19 +253,29 @@ function tablesOf({ diners, lines, mostUnits, mostPerLine }) {
     .map(({ seats, lines, gap, ...charges }) => ({
       ...charges,
       subtotal: Math.max(sumOfLines(lines) + gap, 0),
-      diners: seats.map(({ treat, cover }, index) => ({
+      diners: seats.map(({ portion, treat, cover }, index) => ({
+        portion,
         id: ids[index],
         name: ids[index],
         treated: treat === 3,
         ownOnly: treat === 2,
         coveredBy: cover < index ? ids[cover] : null,
       })),
-      items: lines.map(({ wishes, ...line }, index) => ({
-        ...line,
-        id: `line-${index}`,
-        label: `Dish ${index}`,
-        claims: soundClaims(line.qty, wishes, ids),
-      })),
+      items: lines.map(({ wishes, ...line }, index) => {
+        const claims = soundClaims(line.qty, wishes, ids);
+        return {
+          ...line,
+          id: `line-${index}`,
+          label: `Dish ${index}`,
+          claims,
+          counts: new Map([...claims].filter(([, claim]) => claim !== 'share')),
+          sharers: new Map(
+            ids
+              .map((id, seat) => [id, 2 * seats[seat].portion])
+              .filter(([id]) => claims.get(id) === 'share'),
+          ),
+        };
+      }),
     }))
     .filter((table) => exactAmounts(table) !== null);
 }
@@ -327,7 +346,8 @@ holds(
       })[0];
     const items = shuffled(table.items).map((line) => ({
       ...line,
-      claims: new Map(shuffled([...line.claims])),
+      counts: new Map(shuffled([...line.counts])),
+      sharers: new Map(shuffled([...line.sharers])),
     }));
     assert.deepEqual(
       splitBill({ ...table, items, discounts: shuffled(table.discounts) }),

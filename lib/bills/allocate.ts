@@ -1,12 +1,12 @@
 import type { Centavos } from '../money';
-import type { Discount } from './bill';
 import { ownParts } from './ownParts';
-import { billTotal, sumOfAmounts, type Table } from './table';
+import type { Table } from './table';
+import { billTotal, sumOfAmounts, type Discount } from './totals';
 
 const add = (values: bigint[]) => values.reduce((a, b) => a + b, 0n);
 
 /** `amount × part ÷ whole` to the nearest centavo, for showing and never for adding up. */
-export const portion = (
+export const prorate = (
   amount: Centavos,
   part: bigint,
   whole: bigint,
@@ -42,7 +42,7 @@ function chargeAndDiscount(table: Table, total: Centavos) {
     relief: perPart(each.amount, each.whole),
   }));
 
-  const seats = table.diners.map(({ id, treated = false, ownOnly }) => {
+  const diners = table.diners.map(({ id, treated = false, ownOnly }) => {
     const net = reliefs.reduce(
       (left, { named, relief }) => (named.has(id) ? left - relief : left),
       charge,
@@ -50,21 +50,21 @@ function chargeAndDiscount(table: Table, total: Centavos) {
     const own = partOf(id);
     return { id, treated, ownOnly, own, owing: net > 0n ? own * net : 0n };
   });
-  const allOwing = add(seats.map(({ owing }) => owing)) + unclaimed * charge;
-  return { seats, whole, personal, scale, allOwing };
+  const allOwing = add(diners.map(({ owing }) => owing)) + unclaimed * charge;
+  return { diners, whole, personal, scale, allOwing };
 }
 
 /**
  * What each diner pays before covering. Unclaimed lines keep their part of the
  * charges to themselves, so the amounts also serve as running totals.
  */
-export function reckon(table: Table) {
+export function allocate(table: Table) {
   const total = Math.max(billTotal(table), 0);
   const charged = chargeAndDiscount(table, total);
   const treats = add(
-    charged.seats.filter(({ treated }) => treated).map(({ owing }) => owing),
+    charged.diners.filter(({ treated }) => treated).map(({ owing }) => owing),
   );
-  const paying = charged.seats.filter(
+  const paying = charged.diners.filter(
     ({ treated, own }) => !treated && own > 0n,
   );
   const willing = paying.filter(({ ownOnly }) => !ownOnly);
@@ -73,29 +73,29 @@ export function reckon(table: Table) {
 
   // Dividing the total by these weights also takes any excess discount off everyone.
   const allWeight = charged.allOwing * treaters;
-  const floored = charged.seats.map((seat) => {
-    const chipsIn = treating.has(seat);
-    const weight = seat.treated
+  const floored = charged.diners.map((diner) => {
+    const chipsIn = treating.has(diner);
+    const weight = diner.treated
       ? 0n
-      : seat.owing * treaters + (chipsIn ? treats : 0n);
+      : diner.owing * treaters + (chipsIn ? treats : 0n);
     const amount = weight && (BigInt(total) * weight) / allWeight;
-    return { ...seat, chipsIn, weight, amount: Number(amount) };
+    return { ...diner, chipsIn, weight, amount: Number(amount) };
   });
 
   const allClaimed = add(floored.map(({ weight }) => weight)) === allWeight;
   let leftover = allClaimed ? total - sumOfAmounts(floored) : 0;
-  const seats = floored.map((seat) =>
-    seat.weight > 0n && leftover-- > 0
-      ? { ...seat, amount: seat.amount + 1 }
-      : seat,
+  const diners = floored.map((diner) =>
+    diner.weight > 0n && leftover-- > 0
+      ? { ...diner, amount: diner.amount + 1 }
+      : diner,
   );
   return {
     ...charged,
     total,
-    seats: new Map(seats.map((seat) => [seat.id, seat])),
+    diners: new Map(diners.map((diner) => [diner.id, diner])),
     somebodyPays: paying.length > 0,
-    treatEach: portion(total, treats, allWeight),
+    treatEach: prorate(total, treats, allWeight),
   };
 }
 
-export type Reckoning = ReturnType<typeof reckon>;
+export type Allocation = ReturnType<typeof allocate>;

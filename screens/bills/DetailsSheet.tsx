@@ -1,0 +1,53 @@
+import { useController } from 'react-hook-form';
+import { z } from 'zod/v3';
+import { DateTimePicker } from '@/components/DateTimePicker';
+import { FormField } from '@/components/FormField';
+import { FormSheet } from '@/components/FormSheet';
+import { Text } from '@/components/Text';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { billTitleField } from '@/lib/bills/fields';
+import { instantField } from '@/lib/fields';
+import { DAY } from '@/lib/time';
+import { serverNow } from '@/services/serverClock';
+import type { EditableBill } from './editableBill';
+
+const detailsForm = z.object({
+  title: billTitleField,
+  date: z
+    .number({ message: 'Enter a date and a time.' })
+    .pipe(instantField)
+    .refine((date) => date < serverNow() + DAY, 'That day has not come yet.'),
+});
+
+type Props = { editable: EditableBill; onClose(): void };
+
+export function DetailsSheet({ editable: { bill, change }, onClose }: Props) {
+  const { control, handleSubmit, formState } = useCheckedForm(detailsForm, {
+    title: bill.title,
+    date: bill.date,
+  });
+  const { field, fieldState } = useController({ control, name: 'date' });
+  const save = handleSubmit(({ title, date }) => {
+    if (change({ kind: 'title', title }, { kind: 'date', date })) onClose();
+  });
+  return (
+    <FormSheet
+      title="Name and date"
+      dirty={formState.isDirty}
+      problem={fieldState.error?.message}
+      onDone={save}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="title"
+        label="Name of the bill"
+        onSubmitEditing={save}
+      />
+      <Text variant="label" color="muted">
+        When you ate
+      </Text>
+      <DateTimePicker initial={bill.date} onChange={field.onChange} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,146 @@
+import { memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Avatar, type Person } from '@/components/Avatar';
+import { Icon, type IconName } from '@/components/Icon';
+import { Column } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { shortName } from '@/lib/bills/wording';
+import { colors, radius } from '@/theme';
+
+const AVATAR = 36;
+
+type Props = Person & {
+  role: 'radio' | 'checkbox';
+  chosen: boolean;
+  /** Under the face, where a whole name seldom fits. */
+  caption: string;
+  /** For a screen reader, if not the name. */
+  label?: string;
+  /** In place of the initial. */
+  icon?: IconName;
+  /** They have finished claiming. */
+  done?: boolean;
+  onPress(id: string): unknown;
+};
+
+export const Face = memo(function Face(props: Props) {
+  const { id, name, role, chosen, caption, label, icon, done } = props;
+  const leftOut = role === 'checkbox' && !chosen;
+  const symbol = leftOut ? 'add' : icon;
+  return (
+    <Touchable
+      role={role}
+      aria-checked={chosen}
+      aria-label={label ?? name}
+      style={styles.face}
+      onPress={() => props.onPress(id)}
+    >
+      <View style={[styles.ring, chosen && styles.chosen]}>
+        {symbol ? (
+          <View style={styles.disc}>
+            <Icon name={symbol} color={leftOut ? colors.muted : colors.text} />
+          </View>
+        ) : (
+          <Avatar person={{ id, name }} size={AVATAR} />
+        )}
+        {done && (
+          <View style={styles.badge}>
+            <Icon name="check-circle" size={16} color={colors.mint} />
+          </View>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        color={chosen ? 'text' : 'muted'}
+        numberOfLines={1}
+      >
+        {caption}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** One row of faces, of which one is chosen. */
+export function FaceRow(props: { label: string; children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View role="radiogroup" aria-label={props.label} style={styles.row}>
+        {props.children}
+      </View>
+    </ScrollView>
+  );
+}
+
+type PickerProps = {
+  label: string;
+  people: Person[];
+  chosenId?: string | null;
+  problem?: string;
+  onChoose(id: string): unknown;
+};
+
+export function PersonPicker({
+  label,
+  people,
+  chosenId,
+  problem,
+  onChoose,
+}: PickerProps) {
+  return (
+    <Column gap="xs">
+      <Text variant="label" color="muted" aria-hidden>
+        {label}
+      </Text>
+      <FaceRow label={label}>
+        {people.map(({ id, name }) => (
+          <Face
+            key={id}
+            id={id}
+            name={name}
+            role="radio"
+            caption={shortName(name, people)}
+            chosen={id === chosenId}
+            onPress={onChoose}
+          />
+        ))}
+      </FaceRow>
+      {!!problem && (
+        <Text role="alert" variant="secondary" color="red">
+          {problem}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  face: { width: 59, alignItems: 'center', justifyContent: 'flex-start' },
+  ring: {
+    padding: 2,
+    borderWidth: 2,
+    borderColor: colors.clear,
+    borderRadius: radius.round,
+  },
+  chosen: { borderColor: colors.orange },
+  disc: {
+    width: AVATAR,
+    height: AVATAR,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.input,
+  },
+  badge: {
+    position: 'absolute',
+    right: -3,
+    bottom: -3,
+    borderRadius: radius.round,
+    backgroundColor: colors.page,
+  },
+});

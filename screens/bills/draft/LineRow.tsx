@@ -1,0 +1,179 @@
+import equal from 'fast-deep-equal';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Stepper } from '@/components/Stepper';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { LineView } from '@/lib/bills/lineView';
+import { describeUnits } from '@/lib/bills/wording';
+import { formatPesos } from '@/lib/money';
+import { colors, faded, radius, size, space, tones } from '@/theme';
+import { toastProblem } from '@/utils/toasts';
+import type { Draft } from './useDraft';
+
+type Props = {
+  line: LineView;
+  /** Leads the row's second line, in amber. */
+  alert?: string;
+  pointedOut: boolean;
+  onClaim: Draft['setClaim'];
+};
+
+const Tick = memo(function Tick({ ticked }: { ticked: boolean }) {
+  return (
+    <Icon
+      name={ticked ? 'check-circle' : 'radio-button-unchecked'}
+      size={26}
+      color={ticked ? colors.orange : colors.inputEdge}
+    />
+  );
+});
+
+const Dish = memo(function Dish(line: Pick<LineView, 'label' | 'total'>) {
+  return (
+    <View style={styles.dish}>
+      <Text variant="strong" grow numberOfLines={2}>
+        {line.label}
+      </Text>
+      <Text variant="label" figures>
+        {formatPesos(line.total)}
+      </Text>
+    </View>
+  );
+});
+
+function describeClaims(line: LineView): string {
+  const { qty, total, cost, holders, unclaimedUnits } = line;
+  if (line.overclaimed) return `More than the ${qty} ordered · ${holders}`;
+  return [
+    cost === null
+      ? qty > 1 && describeUnits(line)
+      : cost !== total && formatPesos(cost),
+    holders,
+    unclaimedUnits > 0 && unclaimedUnits < qty && `${unclaimedUnits} left`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function Units({ line, onClaim }: Pick<Props, 'line' | 'onClaim'>) {
+  const { id, label, qty, stepper, shortcut } = line;
+  if (!stepper) return null;
+  const units = Math.round(stepper.units * 10) / 10;
+  return (
+    <View style={styles.units}>
+      <Text variant="label" figures style={styles.count}>
+        {units} of {qty}
+      </Text>
+      {shortcut && (
+        <Button
+          kind="link"
+          label={shortcut.label}
+          aria-label={`${shortcut.label}: ${label}`}
+          onPress={() => onClaim(id, shortcut.claim)}
+        />
+      )}
+      <Stepper
+        label={label}
+        value={units}
+        max={stepper.most}
+        onChange={(next) =>
+          onClaim(id, next > units ? Math.floor(next) : Math.ceil(next) + 0)
+        }
+      />
+    </View>
+  );
+}
+
+function Line({ line, alert, pointedOut, onClaim }: Props) {
+  const { id, label, total, ticked, shortcut } = line;
+
+  function toggle() {
+    if (line.taken)
+      toastProblem(
+        `All of ${label} is counted already. Ask whoever has it to share it.`,
+      );
+    else onClaim(id, ticked ? 0 : 'share');
+  }
+
+  const warning = alert || pointedOut ? 'amber' : 'muted';
+  return (
+    <View style={[styles.row, ticked && styles.mine]}>
+      <View style={styles.top}>
+        <Touchable
+          role="checkbox"
+          aria-checked={ticked}
+          aria-label={`${label}, ${formatPesos(total)}, ${line.holders}`}
+          style={styles.claim}
+          onPress={toggle}
+        >
+          <Tick ticked={ticked} />
+          <View style={styles.words}>
+            <Dish label={label} total={total} />
+            {/* One line, or other people's claims would move the rows under my thumb. */}
+            <Text
+              variant="pill"
+              color={line.overclaimed ? 'red' : warning}
+              numberOfLines={1}
+              testID={`holders-${id}`}
+            >
+              {[alert, describeClaims(line)].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+        </Touchable>
+        {shortcut && !line.stepper && (
+          <Touchable
+            aria-label={`${shortcut.label}: ${label}`}
+            style={styles.shortcut}
+            onPress={() => onClaim(id, shortcut.claim)}
+          >
+            <Text variant="caption" color="sky" centered>
+              {shortcut.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      <Units line={line} onClaim={onClaim} />
+    </View>
+  );
+}
+
+export const LineRow = memo(Line, equal);
+
+const styles = StyleSheet.create({
+  row: {
+    marginBottom: 3,
+    borderRadius: radius.input,
+    backgroundColor: colors.card,
+  },
+  mine: { backgroundColor: faded(colors.orange, 0.1) },
+  top: { flexDirection: 'row' },
+  claim: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+  },
+  words: { flex: 1, minWidth: 0 },
+  dish: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  shortcut: {
+    width: size.button,
+    paddingHorizontal: 6,
+    marginVertical: space.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.hairline,
+  },
+  units: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: 46,
+    paddingRight: 6,
+    paddingBottom: 6,
+  },
+  count: { flexGrow: 1, color: tones.orange.label },
+});
