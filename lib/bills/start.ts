@@ -1,6 +1,6 @@
 import type { Group } from '../groups/group';
 import type { Centavos } from '../money';
-import { currentRsvps, type Rsvp } from '../outings/outing';
+import { currentRsvps, guestsGoing, type Rsvp } from '../outings/outing';
 import type { Plan } from '../plans/plan';
 import type { WithId } from '../refs';
 import { formatDay, type Instant } from '../time';
@@ -108,7 +108,7 @@ export function expectedDiners(
       })),
     )
     .map((guest, index) => ({ ...guest, name: `Guest ${index + 1}` }));
-  const named = (plan?.namedGuests ?? []).map((guest) => ({
+  const named = (plan ? guestsGoing(plan) : []).map((guest) => ({
     ...guest,
     hostId: null,
   }));
