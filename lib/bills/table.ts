@@ -29,7 +29,11 @@ export function claimsByLine(bill: Bill, claims: WithId<Claims>[]) {
   const diners = dinersOf(bill).map((diner) => ({
     id: diner.id,
     weight: weightOf(diner),
-    written: diner.uid ? documents.get(diner.uid) : undefined,
+    // A deleted account holds its seat no longer, but what it claimed stays.
+    written:
+      diner.guest && !diner.uid
+        ? undefined
+        : documents.get(diner.uid ?? diner.id),
   }));
   const assignments = new Map<string, Map<string, Assignment>>();
   for (const each of bill.assignments)
