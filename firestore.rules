@@ -165,15 +165,23 @@ service cloud.firestore {
       allow read: if isMember(resource.data.groupId);
 
       match /claims/{uid} {
+        // Rules cannot loop, so the entries are measured and matched as joined text.
+        function isClaims(lines) {
+          return lines is map
+            && lines.size() <= 1500
+            && lines.keys().join('').size() <= 18000
+            && lines.keys().join('').matches('[\\w-]*')
+            && lines.values().join(' ').matches('((share|\\d{1,4})@\\d{1,9}( |$))*')
+            && lines.values().join('').size() <= 15 * lines.size();
+        }
+
         function takesClaims(bill) {
           return bill.state == 'draft' && maySee(bill);
         }
 
         allow read: if maySee(bill());
-        // Rules cannot loop, so whoever reads `lines` checks each entry.
         allow create, update: if isOwnChange(uid, ['lines', 'done'])
-          && incoming().get('lines', {}) is map
-          && incoming().get('lines', {}).size() <= 1500
+          && isClaims(incoming().get('lines', {}))
           && incoming().get('done', false) is bool
           && takesClaims(bill());
       }

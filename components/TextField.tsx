@@ -1,4 +1,10 @@
-import { startTransition, useOptimistic, useState, type Ref } from 'react';
+import {
+  startTransition,
+  useOptimistic,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radius, size, space, textStyles } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +17,8 @@ export type TextFieldProps = TextInputProps & {
   hint?: string;
   problem?: string | null;
   icon?: IconName;
+  /** Buttons inside the box, after the text. */
+  trailing?: ReactNode;
   grow?: boolean;
   ref?: Ref<TextInput>;
 };
@@ -21,6 +29,7 @@ export function TextField({
   hint,
   problem,
   icon,
+  trailing,
   grow,
   style,
   value,
@@ -76,6 +85,7 @@ export function TextField({
           style={[styles.input, rest.multiline && styles.multiline, style]}
           {...rest}
         />
+        {trailing}
       </View>
       {problem ? (
         <Text role="alert" variant="secondary" color="red">

@@ -30,8 +30,10 @@ export const LIMITS = {
   unitsPerLine: 9999,
   dinersPerBill: 200,
   discountsPerBill: 20,
+  feesPerBill: 20,
+  payersPerBill: 20,
   // These are stored on the bill, which must fit one Firestore document.
-  rulingsPerBill: 4000,
+  assignmentsPerBill: 4000,
   billCentavos: 10_000_000_00,
   receiptScansPerHour: 60,
 

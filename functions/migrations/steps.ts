@@ -1,6 +1,12 @@
+import { billsStep } from './bills';
 import { accountOwners, qrPayloads } from './accounts';
 import { planMembers } from './planMembers';
 import type { MigrationStep } from './step';
 
 /** In order. Once released, a step is never changed or removed. */
-export const STEPS: MigrationStep[] = [planMembers, accountOwners, qrPayloads];
+export const STEPS: MigrationStep[] = [
+  billsStep,
+  planMembers,
+  accountOwners,
+  qrPayloads,
+];

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { findDiner, mayActFor } from '@/lib/bills/bill';
+import { findDiner, mayActFor } from '@/lib/bills/seats';
 import { billDoc } from '@/lib/bills/refs';
 import { idField } from '@/lib/fields';
 import { refuse } from '@/lib/refusal';

@@ -1,8 +1,9 @@
 import { html, raw } from 'hono/html';
 import type { Bill } from '@/lib/bills/bill';
+import { mainPayer } from '@/lib/bills/paidBy';
 import { explainShare } from '@/lib/bills/explain';
 import { billDoc, claimsOf } from '@/lib/bills/refs';
-import { layTable } from '@/lib/bills/table';
+import { applyClaims } from '@/lib/bills/table';
 import { formatPesos } from '@/lib/money';
 import { photoDoc, photoUri } from '@/lib/photos';
 import type { WithId } from '@/lib/refs';
@@ -66,7 +67,7 @@ const amountRow = (row: StatementRow) =>
 
 async function howToPay(store: Store, bill: WithId<Bill>) {
   const [copy, qr] = await Promise.all([
-    store.get(paymentCopyDoc(bill.id, bill.payerId)),
+    store.get(paymentCopyDoc(bill.id, mainPayer(bill).id)),
     store.get(photoDoc(qrUnder(billDoc(bill.id)), 'full')),
   ]);
   if (!copy || !hasWayToPay(copy))
@@ -103,9 +104,9 @@ export const guestPage = createPages().get(
       return c.html(page('The bill is being corrected', wait));
     }
 
-    const table = layTable(bill, await store.list(claimsOf(billId)));
+    const table = applyClaims(bill, await store.list(claimsOf(billId)));
     const rows = statementOf(share, explainShare(table, share.dinerId));
-    const { headline, amount } = standingOf(share, bill.payerName);
+    const { headline, amount } = standingOf(share, mainPayer(bill).name);
     const body = html`<style>
         ${raw(STYLE)}
       </style>

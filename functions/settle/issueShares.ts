@@ -1,10 +1,10 @@
 import { userDoc } from '@/lib/account/refs';
 import type { Bill } from '@/lib/bills/bill';
+import { mainPayer } from '@/lib/bills/paidBy';
 import type { Centavos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
 import { sharesFor } from '@/lib/settle/issue';
 import { finalNotice, namedPayerNotice } from '@/lib/settle/notices';
-import { isPayerConfirmed } from '@/lib/settle/payment';
 import { shareDoc, sharesOf } from '@/lib/settle/refs';
 import { isParty } from '@/lib/settle/share';
 import type { Instant } from '@/lib/time';
@@ -15,19 +15,24 @@ import { preparePaymentCopy } from './paymentCopies';
 /** Turns a split into debts. It reads, so call it before the transaction's first write. */
 export async function issueShares(
   tx: Tx,
-  now: Instant,
+  { uid, now }: { uid: string; now: Instant },
   bill: WithId<Bill>,
   amounts: Record<string, Centavos>,
 ) {
   const [earlier, writePaymentCopy] = await Promise.all([
     tx.list(sharesOf(bill.id)),
-    preparePaymentCopy(tx, bill),
+    uid === mainPayer(bill).id ? preparePaymentCopy(tx, bill) : () => {},
   ]);
-  const members = [...bill.diners, ...earlier].filter(({ guest }) => !guest);
-  const uids = new Set([bill.payerId, ...members.map(({ id }) => id)]);
+  const members = [...bill.seats, ...earlier].filter(({ guest }) => !guest);
+  const uids = new Set([mainPayer(bill).id, ...members.map(({ id }) => id)]);
   const users = await tx.getAll([...uids].map(userDoc));
   const accountIds = users.flatMap((user) => user?.id ?? []);
-  const shares = sharesFor({ bill, amounts, earlier, accountIds });
+  const shares = sharesFor({
+    bill: { ...bill, payerId: mainPayer(bill).id, diners: bill.seats },
+    amounts,
+    earlier,
+    accountIds,
+  });
   const dropped = earlier
     .filter(({ id }) => !shares.some(({ dinerId }) => dinerId === id))
     .map((share) => ({ ...share, billTitle: bill.title, amount: 0 }));
@@ -38,10 +43,12 @@ export async function issueShares(
   for (const share of [...shares, ...dropped]) {
     const { dinerId } = share;
     const notice = finalNotice(share, earlier.length > 0);
-    if (notice && dinerId !== bill.payerId && isParty(share, dinerId))
+    if (notice && dinerId !== mainPayer(bill).id && isParty(share, dinerId))
       notify(tx, now, [dinerId], notice);
   }
-  const owed = shares.find(({ openFor }) => openFor.includes(bill.payerId));
-  if (owed && !isPayerConfirmed(bill))
-    notify(tx, now, [bill.payerId], namedPayerNotice(owed));
+  const owed = shares.find(({ openFor }) =>
+    openFor.includes(mainPayer(bill).id),
+  );
+  if (owed && uid !== mainPayer(bill).id)
+    notify(tx, now, [mainPayer(bill).id], namedPayerNotice(owed));
 }

@@ -1,9 +1,10 @@
 import { userDoc } from '@/lib/account/refs';
 import type { Bill } from '@/lib/bills/bill';
+import { mainPayer } from '@/lib/bills/paidBy';
 import { billDoc } from '@/lib/bills/refs';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
-import { isPayerConfirmed, qrUnder } from '@/lib/settle/payment';
+import { qrUnder } from '@/lib/settle/payment';
 import { paymentCopyDoc, sharesOf } from '@/lib/settle/refs';
 import type { Handler } from '../core/handler';
 import type { Store, Tx } from '../core/store';
@@ -15,9 +16,7 @@ import { paymentCopiesOf } from './refs';
 
 /** Reads the payer's details, and returns the write that puts them on the bill. */
 export async function preparePaymentCopy(tx: Tx, bill: WithId<Bill>) {
-  // Anyone can name a member as payer, and must not learn their numbers by doing so.
-  if (!isPayerConfirmed(bill)) return () => {};
-  const { id: billId, payerId: ownerId } = bill;
+  const [billId, ownerId] = [bill.id, mainPayer(bill).id];
   const [owner, qr] = await Promise.all([
     tx.get(userDoc(ownerId)),
     readPhoto(tx, qrUnder(userDoc(ownerId))),
@@ -64,13 +63,11 @@ export const confirmPayer: Handler<'confirmPayer'> = (
 ) =>
   once(async (tx) => {
     const bill = await tx.get(billDoc(billId));
-    if (bill?.payerId !== uid)
+    if (!bill || mainPayer(bill).id !== uid)
       refuse('permission-denied', 'You are not the payer of this bill.');
     refuseUnlessFinal(bill);
-    const confirmed = { confirmedPayerId: uid };
-    const writeCopy = await preparePaymentCopy(tx, { ...bill, ...confirmed });
+    const writeCopy = await preparePaymentCopy(tx, bill);
     writeCopy();
-    tx.update(billDoc(billId), confirmed);
   });
 
 export const setPaymentQr: Handler<'setPaymentQr'> = async (

@@ -1,3 +1,4 @@
+import { mainPayer } from '@/lib/bills/paidBy';
 import { billDoc } from '@/lib/bills/refs';
 import { refuse } from '@/lib/refusal';
 import { reopenedNotice } from '@/lib/settle/notices';
@@ -21,12 +22,11 @@ export const reopenBill: Handler<'reopenBill'> = (
 
     tx.update(billDoc(billId), {
       state: 'draft',
-      paymentsMade: shares.some(({ payments }) => payments.length > 0),
       revision: revision + 1,
     });
     for (const { dinerId } of shares)
       tx.update(shareDoc(billId, dinerId), { openFor: [] });
-    deletePaymentCopy(tx, billId, bill.payerId);
+    deletePaymentCopy(tx, billId, mainPayer(bill).id);
 
     const notice = reopenedNotice({ billId, billTitle: bill.title });
     notify(tx, now, partiesAmong(shares, uid), notice);

@@ -3,8 +3,8 @@ import type { ReceiptReading } from '../receipts/reading';
 import { tidyLine } from '../text';
 import type { Bill } from './bill';
 import { checkLimit, LONGEST_LABEL, MOST_UNITS } from './limits';
-import { fittedToAmountDue, receiptOf, withReceipt } from './receipt';
-import { sumOfLines } from './table';
+import { receiptOf, withReceipt } from './receipt';
+import { sumOfLines } from './totals';
 
 type PrintedLine = { label: string; qty: number; total: Centavos };
 
@@ -93,6 +93,10 @@ export function withReading<B extends Bill>(
     })),
     printedSubtotal: subtotal && checked(subtotal),
     serviceCharge: { amount: checked(reading.serviceCharge ?? 0) },
+    serviceBeforeVat: false,
+    fees: [],
+    rounding: 0,
+    deposit: 0,
     tax: { amount: checked(reading.tax ?? 0) },
     taxIncluded: reading.taxIncluded,
     tip: receiptOf(bill).tip,
@@ -105,9 +109,5 @@ export function withReading<B extends Bill>(
     })),
     amountDue: reading.total && checked(reading.total),
   });
-  const priced =
-    totalsOnly && subtotal === null
-      ? withReceipt(scanned, fittedToAmountDue(scanned))
-      : scanned;
-  return { ...priced, unchecked: !reading.confident };
+  return { ...scanned, unchecked: !reading.confident };
 }

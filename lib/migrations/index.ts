@@ -4,10 +4,13 @@ import { FORMAT_VERSION } from '../refs';
 import { answerOwners } from './answerOwners';
 import { watchOpenPlans } from './plans';
 import { pushTokensByDevice } from './pushTokens';
+import { billUpgrade, claimsUpgrade } from './bills';
 import { applyUpgrades, type Upgrade } from './upgrade';
 
 /** In order. Once released, an upgrade is never changed or removed. */
 export const UPGRADES: Upgrade[] = [
+  billUpgrade,
+  claimsUpgrade,
   ...answerOwners,
   pushTokensByDevice,
   watchOpenPlans,

@@ -1,11 +1,11 @@
-import type { Bill } from '../bills/bill';
+import type { Seat } from '../bills/bill';
 import { FORMER_MEMBER } from '../groups/group';
 import type { Centavos } from '../money';
 import type { WithId } from '../refs';
 import { toShare, type Share } from './share';
 
 type Finalizing = {
-  bill: WithId<Pick<Bill, 'title' | 'payerId' | 'diners'>>;
+  bill: WithId<{ title: string; payerId: string; diners: Seat[] }>;
   amounts: Record<string, Centavos>;
   /** The shares from before the bill was reopened. */
   earlier: Share[];

@@ -1,5 +1,4 @@
 import { z } from 'zod/v3';
-import type { Bill } from '../bills/bill';
 import { formatAmount, type Centavos } from '../money';
 import type { PhotoKey } from '../photos';
 
@@ -21,9 +20,6 @@ export const paymentCopySchema = z.object({
   hasQr: z.boolean(),
 });
 export type PaymentCopy = z.infer<typeof paymentCopySchema>;
-
-export const isPayerConfirmed = (bill: Bill) =>
-  bill.confirmedPayerId === bill.payerId;
 
 /** A user has one QR image, and a bill one copy of its payer's. */
 export const qrUnder = (parent: { path: string }): PhotoKey => ({

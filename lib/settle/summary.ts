@@ -1,4 +1,4 @@
-import type { Bill } from '../bills/bill';
+import type { Seat } from '../bills/bill';
 import { coverChains } from '../bills/covering';
 import { listNames } from '../bills/wording';
 import { formatPesos, sum } from '../money';
@@ -13,7 +13,7 @@ export type SeatedShare = Share & {
 
 /** Shares in the diners' order and under their present names. Removed diners come last. */
 export function seatShares(
-  { diners }: Pick<Bill, 'diners'>,
+  { diners }: { diners: Seat[] },
   shares: Share[],
 ): SeatedShare[] {
   const chains = coverChains(diners);
@@ -34,7 +34,7 @@ export function seatShares(
 
 /** The bill as a message for the group chat. */
 export function summaryText(
-  bill: Pick<Bill, 'title' | 'payerName'>,
+  bill: { title: string; payerName: string },
   shares: SeatedShare[],
   details: PaymentDetails,
   url: string,

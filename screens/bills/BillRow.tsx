@@ -5,7 +5,7 @@ import { useLive } from '@/hooks/useLive';
 import type { Bill } from '@/lib/bills/bill';
 import { isReadyToClaim } from '@/lib/bills/claims';
 import { claimsOf } from '@/lib/bills/refs';
-import { billTotal } from '@/lib/bills/table';
+import { billTotal } from '@/lib/bills/totals';
 import { formatPesos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
 import { formatDay } from '@/lib/time';
@@ -14,7 +14,7 @@ export function BillRow({ bill }: { bill: WithId<Bill> }) {
   const { navigate } = useNavigation();
   // Saves a copy, so that a draft seen only as a row can be claimed offline.
   useLive(bill.state === 'draft' ? claimsOf(bill.id) : null);
-  const unbrokenDay = formatDay(bill.createdAt).replace(/ /g, '\u00A0');
+  const unbrokenDay = formatDay(bill.date).replace(/ /g, '\u00A0');
   return (
     <ListRow
       icon="receipt-long"

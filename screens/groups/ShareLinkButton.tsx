@@ -7,7 +7,7 @@ import { backend } from '@/services/backend';
 import { shareMessage } from '../sharing/shareMessage';
 
 type Props = {
-  groupId: string;
+  groupId: string | null;
   title: string;
   planId?: string | null;
   billId?: string;
@@ -20,7 +20,7 @@ export function ShareLinkButton({ groupId, title, planId, billId }: Props) {
   if (!group) return null;
   const landing = billId
     ? { bill: billId }
-    : { group: groupId, plan: planId ?? undefined };
+    : { group: group.id, plan: planId ?? undefined };
   const { publicUrl } = backend().config;
   return (
     <IconButton

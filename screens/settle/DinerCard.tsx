@@ -1,6 +1,7 @@
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Layout';
 import type { Bill } from '@/lib/bills/bill';
+import { mainPayer } from '@/lib/bills/paidBy';
 import type { WithId } from '@/lib/refs';
 import { amountToPaste } from '@/lib/settle/payment';
 import type { Share } from '@/lib/settle/share';
@@ -23,7 +24,7 @@ export function DinerCard({
   const { icon, tone: tableTone } = STATUS_LOOKS[status];
   // To the table a refund is pending, but to me it is money coming.
   const tone = status === 'refundDue' ? 'mint' : tableTone;
-  const standing = standingOf(share, bill.payerName);
+  const standing = standingOf(share, mainPayer(bill).name);
   const owing = status === 'owes';
   return (
     <Card tone={tone === 'neutral' ? undefined : tone}>

@@ -6,16 +6,12 @@ import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import type { Bill } from '@/lib/bills/bill';
+import { mainPayer } from '@/lib/bills/paidBy';
 import { billDoc } from '@/lib/bills/refs';
 import type { Centavos } from '@/lib/money';
 import { photoDoc } from '@/lib/photos';
 import type { WithId } from '@/lib/refs';
-import {
-  hasWayToPay,
-  isPayerConfirmed,
-  qrUnder,
-  waysToPay,
-} from '@/lib/settle/payment';
+import { hasWayToPay, qrUnder, waysToPay } from '@/lib/settle/payment';
 import { paymentCopyDoc } from '@/lib/settle/refs';
 import { OriginalCode } from '../payqr/OriginalCode';
 import { PayQr } from '../payqr/PayQr';
@@ -28,7 +24,7 @@ function Original({ bill, amount }: Props) {
   return picture.status === 'ready' ? (
     <OriginalCode
       picture={picture.data}
-      name={bill.payerName}
+      name={mainPayer(bill).name}
       amount={amount}
     />
   ) : (
@@ -39,13 +35,13 @@ function Original({ bill, amount }: Props) {
 /** The payer's numbers and QR code, for someone who owes. */
 export function PayTo({ bill, amount }: Props) {
   const [qrOpen, setQrOpen] = useState(false);
-  const copy = useLive(paymentCopyDoc(bill.id, bill.payerId));
+  const copy = useLive(paymentCopyDoc(bill.id, mainPayer(bill).id));
   if (copy.status !== 'ready')
     return <Unloaded state={copy} what="the payment details" cards={1} />;
   if (!copy.data || !hasWayToPay(copy.data))
     return (
       <Text variant="secondary" color="muted">
-        {isPayerConfirmed(bill)
+        {copy.data
           ? 'They have no payment details here.'
           : 'They have not shown their payment details yet.'}{' '}
         Pay in cash, or ask where to send it.
@@ -84,10 +80,13 @@ export function PayTo({ bill, amount }: Props) {
         />
       )}
       {qrOpen && (
-        <Sheet title={`Pay ${bill.payerName}`} onClose={() => setQrOpen(false)}>
+        <Sheet
+          title={`Pay ${mainPayer(bill).name}`}
+          onClose={() => setQrOpen(false)}
+        >
           <PayQr
             payee={{ details, hasPicture: hasQr }}
-            name={bill.payerName}
+            name={mainPayer(bill).name}
             amount={amount}
             original={<Original bill={bill} amount={amount} />}
           />

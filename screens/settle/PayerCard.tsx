@@ -6,12 +6,13 @@ import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { useLive } from '@/hooks/useLive';
 import type { Bill } from '@/lib/bills/bill';
-import { billTotal } from '@/lib/bills/table';
+import { mainPayer } from '@/lib/bills/paidBy';
+import { billTotal } from '@/lib/bills/totals';
 import { listNames } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
 import { openMoney } from '@/lib/settle/openMoney';
-import { isPayerConfirmed, waysToPay } from '@/lib/settle/payment';
+import { waysToPay } from '@/lib/settle/payment';
 import { paymentCopyDoc } from '@/lib/settle/refs';
 import type { Share } from '@/lib/settle/share';
 import { Headline } from './Headline';
@@ -39,7 +40,7 @@ function ConfirmPayer({ billId }: { billId: string }) {
 /** What the others see of my payment details. */
 function DetailsShown({ bill }: { bill: WithId<Bill> }) {
   const navigation = useNavigation();
-  const copy = useLive(paymentCopyDoc(bill.id, bill.payerId));
+  const copy = useLive(paymentCopyDoc(bill.id, mainPayer(bill).id));
   if (copy.status !== 'ready') return null;
   const ways = waysToPay(copy.data?.details ?? {}).map(({ label }) => label);
   if (copy.data?.hasQr) ways.push('QR code');
@@ -74,9 +75,10 @@ type Props = { bill: WithId<Bill>; shares: Share[] };
 
 /** What is still owed to the payer, or by them. */
 export function PayerCard({ bill, shares }: Props) {
+  const copy = useLive(paymentCopyDoc(bill.id, mainPayer(bill).id));
   const { youOwe, owedToYou, toConfirm, sent } = openMoney(
     shares,
-    bill.payerId,
+    mainPayer(bill).id,
   );
   if (owedToYou > 0) {
     const notes = [
@@ -93,7 +95,7 @@ export function PayerCard({ bill, shares }: Props) {
           amount={owedToYou}
           note={notes.filter(Boolean).join(' ')}
         />
-        {isPayerConfirmed(bill) ? (
+        {copy.data !== null ? (
           <DetailsShown bill={bill} />
         ) : (
           <ConfirmPayer billId={bill.id} />

@@ -10,8 +10,8 @@ import { totalOf } from '@/lib/settle/share';
 /** Says, on a reopened draft, that earlier payments still count. */
 export function ReopenedNote({ bill }: { bill: WithId<Bill> }) {
   const { uid } = useSession();
-  const mine = useLive(bill.paymentsMade ? shareDoc(bill.id, uid) : null);
-  if (!bill.paymentsMade) return null;
+  const mine = useLive(bill.finalizedAt ? shareDoc(bill.id, uid) : null);
+  if (!bill.finalizedAt) return null;
   const paid = totalOf(mine.data?.payments ?? []);
   return (
     <Banner

@@ -9,7 +9,9 @@ import { Skeleton } from '@/components/Skeleton';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
-import { findDiner, runsBill, type Bill } from '@/lib/bills/bill';
+import type { Bill } from '@/lib/bills/bill';
+import { mainPayer } from '@/lib/bills/paidBy';
+import { dinersOf, findDiner, runsBill } from '@/lib/bills/seats';
 import type { WithId } from '@/lib/refs';
 import { sharesOf } from '@/lib/settle/refs';
 import { debtorsAmong, type Share } from '@/lib/settle/share';
@@ -33,7 +35,8 @@ type Props = { bill: WithId<Bill> };
 
 function MyStanding({ bill, shares }: Props & { shares: Share[] }) {
   const { uid } = useSession();
-  if (uid === bill.payerId) return <PayerCard bill={bill} shares={shares} />;
+  if (uid === mainPayer(bill).id)
+    return <PayerCard bill={bill} shares={shares} />;
   const mine = shares.find(({ dinerId }) => dinerId === uid);
   if (mine) return <DinerCard bill={bill} share={mine} />;
   const coverer = findDiner(bill, findDiner(bill, uid)?.coveredBy);
@@ -52,7 +55,7 @@ export function SettleView({ bill }: Props) {
   const [openedId, setOpenedId] = useState<string>();
   const stored = useLive(sharesOf(bill.id));
   const shares = useMemo(
-    () => seatShares(bill, stored.data ?? []),
+    () => seatShares({ diners: dinersOf(bill) }, stored.data ?? []),
     [bill, stored.data],
   );
   const shareOf = (id?: string) => shares.find(({ dinerId }) => dinerId === id);

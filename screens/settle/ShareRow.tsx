@@ -8,7 +8,8 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSession } from '@/hooks/useSession';
-import { findDiner, type Bill } from '@/lib/bills/bill';
+import type { Bill } from '@/lib/bills/bill';
+import { findDiner } from '@/lib/bills/seats';
 import { describeGuest, listNames } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
 import { describeStatus, statusOf, type Status } from '@/lib/settle/statement';
@@ -35,7 +36,7 @@ export function ShareRow({ bill, share, onOpen }: Props) {
   const { tone, icon } = STATUS_LOOKS[statusOf(share)];
   const next = uid === share.payerId ? nextStep(share, uid) : null;
   const status = describeStatus(share);
-  const diner = findDiner(bill, dinerId) ?? { id: dinerId, name };
+  const diner = findDiner(bill, dinerId) ?? { id: dinerId, name, uid: null };
   const hint = [
     share.guest && describeGuest(bill, diner),
     diner.treated && 'Treated',

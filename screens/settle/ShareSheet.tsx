@@ -5,10 +5,11 @@ import { Sheet } from '@/components/Sheet';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
-import { findDiner, mayActFor, type Bill } from '@/lib/bills/bill';
+import type { Bill } from '@/lib/bills/bill';
+import { findDiner, mayActFor } from '@/lib/bills/seats';
 import { explainShare } from '@/lib/bills/explain';
 import { claimsOf } from '@/lib/bills/refs';
-import { layTable } from '@/lib/bills/table';
+import { applyClaims } from '@/lib/bills/table';
 import type { WithId } from '@/lib/refs';
 import { hasGuestPage, type Share } from '@/lib/settle/share';
 import { statementOf } from '@/lib/settle/statement';
@@ -28,7 +29,7 @@ export function ShareSheet({ bill, share, onClose }: Props) {
   const claims = useLive(claimsOf(bill.id));
   const parts = useMemo(
     () =>
-      claims.data ? explainShare(layTable(bill, claims.data), dinerId) : [],
+      claims.data ? explainShare(applyClaims(bill, claims.data), dinerId) : [],
     [bill, claims.data, dinerId],
   );
   const diner = findDiner(bill, dinerId);

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/hooks/useProfile';
 import type { Bill } from '@/lib/bills/bill';
+import { mainPayer } from '@/lib/bills/paidBy';
 import { billPath } from '@/lib/paths';
 import type { WithId } from '@/lib/refs';
 import { waysToPay } from '@/lib/settle/payment';
@@ -19,9 +20,14 @@ export function SummarySheet({ bill, shares, onClose }: Props) {
   const me = useProfile().profile.data;
   const [withDetails, setWithDetails] = useState(false);
   // A chat holds more people than the bill does, so only the payer may put their numbers there.
-  const details = me?.id === bill.payerId ? (me.payment ?? {}) : {};
+  const details = me?.id === mainPayer(bill).id ? (me.payment ?? {}) : {};
   const url = backend().config.publicUrl + billPath(bill.id);
-  const text = summaryText(bill, shares, withDetails ? details : {}, url);
+  const text = summaryText(
+    { ...bill, payerName: mainPayer(bill).name },
+    shares,
+    withDetails ? details : {},
+    url,
+  );
   return (
     <Sheet
       title="Summary for the chat"

@@ -2,7 +2,7 @@ import { billsOfGroup, claimsDoc, claimsOf } from '@/lib/bills/refs';
 import { receiptOf } from '@/lib/bills/receipt';
 import { splitBill } from '@/lib/bills/split';
 import { addMembers } from '@/lib/bills/start';
-import { isUnclaimed, layTable } from '@/lib/bills/table';
+import { applyClaims, isUnclaimed } from '@/lib/bills/table';
 import { rsvpDoc, rsvpsOf } from '@/lib/outings/refs';
 import { ballotDoc, ballotsOf, openPlansOf } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';
@@ -71,7 +71,7 @@ function runDraft(phone, random, bill, claims) {
       });
   }
   if (claims.length < ENOUGH) return null;
-  const table = layTable(bill, claims);
+  const table = applyClaims(bill, claims);
   const { shares } = splitBill(table);
   if (shares)
     return () => phone.send('finalizeBill', { billId, revision, shares });
@@ -79,12 +79,12 @@ function runDraft(phone, random, bill, claims) {
   return () =>
     phone.send('changeBill', {
       billId,
-      changes: [{ kind: 'shareRest', lineIds, on: true }],
+      changes: [{ kind: 'everyone', lineIds, on: true }],
     });
 }
 
 function settle(phone, bill) {
-  const paying = bill.payerId !== phone.uid;
+  const paying = bill.paidBy[0].seatId !== phone.uid;
   const share = phone
     .look(sharesOf(bill.id))
     ?.find(({ id, state }) =>
@@ -112,7 +112,7 @@ function onBills(phone, random, { groupId, memberIds, title, organizes }) {
         planId: null,
         title,
         mode: 'itemized',
-        total: null,
+        total: 1_00,
         final: false,
         changes: addMembers(memberIds),
       });
@@ -125,10 +125,7 @@ function onBills(phone, random, { groupId, memberIds, title, organizes }) {
 
   const claims = phone.look(claimsOf(bill.id)) ?? [];
   const line = random.pick(bill.lines);
-  const claim = {
-    claim: random.pick(['share', 'share', 0]),
-    seen: bill.revision,
-  };
+  const claim = `${random.pick(['share', 'share', 0])}@${bill.revision}`;
   return (
     (bill.organizerId === phone.uid && runDraft(phone, random, bill, claims)) ||
     (line &&

@@ -5,7 +5,17 @@ import { isAllowed, openWorld, WORLD } from './world';
 const PROFILE = { displayName: 'Ana', createdAt: 1 };
 const BALLOT = { votes: { a: true } };
 const RSVP = { status: 'yes', guests: 3, optionId: 'won' };
-const CLAIMS = { lines: { a: { claim: 'share' } } };
+const CLAIMS = { lines: { a: 'share@1', b: '2@14', c: '0@3' } };
+const ownClaims = (lines) => ['bills/draft/claims/owner', { lines }];
+const manyClaims = (count, idLength) =>
+  ownClaims(
+    Object.fromEntries(
+      Array.from({ length: count }, (_, index) => [
+        String(index).padStart(idLength, 'x'),
+        'share@999999999',
+      ]),
+    ),
+  );
 
 const ballotOn = (plan, uid = 'owner') =>
   `groups/g/plans/${plan}/ballots/${uid}`;
@@ -36,6 +46,7 @@ const ALLOWED = {
   ],
   'a ballot that says none work': [ballotOn('voting'), { none: true }],
   'an RSVP once booked': [rsvpOn('booked'), RSVP],
+  'a claim on every line of the longest bill': manyClaims(300, 24),
   'claims by a member who was not yet a diner': [
     'bills/draft/claims/member',
     CLAIMS,
@@ -98,6 +109,13 @@ const REFUSED = {
   'a fourth guest': [rsvpOn('decided'), { ...RSVP, guests: 4 }],
   'an unknown answer': [rsvpOn('decided'), { ...RSVP, status: 'attended' }],
   'claims on a final bill': ['bills/final/claims/owner', CLAIMS],
+  'a claim that is a long text': ownClaims({ a: 'x'.repeat(900_000) }),
+  'many claims run into one': ownClaims({ a: 'share@1 '.repeat(1000) + '1@1' }),
+  'a claim that is a map': ownClaims({ a: { junk: 'x'.repeat(900_000) } }),
+  'a claim that is a list': ownClaims({ a: ['share@1'] }),
+  'a claim that is a number': ownClaims({ a: 1 }),
+  'claims under long names': manyClaims(300, 1000),
+  'too many claims': manyClaims(1501, 4),
   'claims with an amount': [
     'bills/draft/claims/owner',
     { ...CLAIMS, amount: 0 },

@@ -121,13 +121,13 @@ async function split({ server, step, people, lines, photo }, key) {
   const [ana, ben] = people;
   const changes = [
     ...addMembers(people.map(({ uid }) => uid)),
-    { kind: 'addGuest', dinerId: GUEST, name: 'Tita', hostId: null },
+    { kind: 'addGuest', dinerId: `new_${GUEST}`, name: 'Tita', hostId: null },
   ];
   const draft = {
     ...key,
     title: 'Dinner',
     mode: 'itemized',
-    total: null,
+    total: 1_00,
     final: false,
     changes,
   };
@@ -152,7 +152,6 @@ async function split({ server, step, people, lines, photo }, key) {
     { not: ben },
   );
   await step(ben, 'readClock', {}, FOR_ANYONE);
-  await step(ben, 'seatClaimers', { billId });
   await step(ana, 'remindClaims', { billId });
   await step(
     ana,
@@ -161,7 +160,7 @@ async function split({ server, step, people, lines, photo }, key) {
       billId,
       changes: lines.map(({ id }) => ({
         kind: 'everyone',
-        lineId: id,
+        lineIds: [id],
         on: true,
       })),
     },
@@ -184,7 +183,12 @@ async function settle(
   });
   await step(ana, 'setPaymentQr', { photo }, FOR_ANYONE);
   await step(ana, 'confirmPayer', { billId }, { not: ben });
-  await step(ana, 'getGuestLink', { billId, dinerId: GUEST }, { not: ben });
+  await step(
+    ana,
+    'getGuestLink',
+    { billId, dinerId: `${billId}_${GUEST}` },
+    { not: ben },
+  );
   await step(ana, 'remindDebts', { billId });
   await step(ben, 'markPaid', await bensShare(), { not: cai });
   await step(ben, 'undoPaid', await bensShare(), { not: cai });

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { useQueuedCommand } from '@/hooks/useQueuedCommand';
 import type { Bill } from '@/lib/bills/bill';
-import { previewChanges, type Changer } from '@/lib/bills/changes';
-import type { Change } from '@/lib/bills/fields';
+import { previewChanges, type Actor } from '@/lib/bills/changes';
+import type { BillChange } from '@/lib/bills/fields';
 import { billDoc } from '@/lib/bills/refs';
 import type { WithId } from '@/lib/refs';
-import { tryChanges } from '../people/party';
+import { tryChanges } from '../editableBill';
 
 /** Queues changes to a bill, and shows them without waiting for a weak signal. */
-export function useBillChanges(saved: WithId<Bill>, { uid, group }: Changer) {
+export function useBillChanges(saved: WithId<Bill>, { uid, group }: Actor) {
   const { send, pending, failures } = useQueuedCommand(
     'changeBill',
     billDoc(saved.id),
@@ -24,7 +24,7 @@ export function useBillChanges(saved: WithId<Bill>, { uid, group }: Changer) {
     [saved, pending, uid, group],
   );
 
-  async function change(...changes: Change[]): Promise<boolean> {
+  function change(...changes: BillChange[]): boolean {
     if (!tryChanges(bill, changes, { uid, group })) return false;
     send({ billId: saved.id, changes });
     return true;

@@ -154,12 +154,15 @@ test('R09: after the payer deletes their account, the bill adds up and can still
   await ben.send('markPaid', { billId, dinerId: ben.uid, revision });
 
   const bill = await store.get(billDoc(billId));
-  assert.deepEqual([bill.payerId, bill.payerName], [ana.uid, 'former member']);
+  assert.deepEqual(
+    [bill.paidBy[0].seatId, bill.seats[0].name],
+    [ana.uid, 'former member'],
+  );
   const shares = await store.getAll(
     [ana, ben, cai].map(({ uid }) => shareDoc(billId, uid)),
   );
   assert.deepEqual(
-    shares.map(({ amount, state }, i) => [bill.diners[i].name, amount, state]),
+    shares.map(({ amount, state }, i) => [bill.seats[i].name, amount, state]),
     [
       ['former member', 600_00, 'received'],
       ['Ben', 600_00, 'marked_paid'],
