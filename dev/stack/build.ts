@@ -46,7 +46,7 @@ export async function buildLocalApp(
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
   // Expo reads this folder only from inside the project that it exports.
   await cp('public', 'dev/app/public', { recursive: true });
-  await exportWeb('dev/app', 'dev/app/dist', quality);
+  await exportWeb('dev/app', 'dev/app/dist', { quality });
   await rm(webRoot, { recursive: true, force: true });
   await rename('dev/app/dist', webRoot);
   await writeFile(stamp, fingerprint);

@@ -6,13 +6,15 @@ import { bundleFunctions } from './bundleFunctions';
 import { exportWeb } from './exportWeb';
 
 const FOLDER = 'dist/functions';
+const SOURCE_MAPS = 'dist/source-maps';
 
 /** The one folder that `firebase deploy` uploads: the functions, and the web app that they serve. */
 async function buildRelease() {
   const settings = readSettings();
-  await rm(FOLDER, { recursive: true, force: true });
+  for (const folder of [FOLDER, SOURCE_MAPS])
+    await rm(folder, { recursive: true, force: true });
   await bundleFunctions('functions/index.ts', FOLDER);
-  await exportWeb('.', `${FOLDER}/web`);
+  await exportWeb('.', `${FOLDER}/web`, { sourceMaps: SOURCE_MAPS });
 
   const lines = Object.entries(settings).flatMap(([name, value]) =>
     value ? `SALUSALO_${name}=${JSON.stringify(value)}\n` : [],

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join, resolve, sep } from 'node:path';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { basename, join, resolve, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
@@ -44,11 +44,17 @@ async function compress(file: string, quality: number) {
   );
 }
 
+type Options = {
+  quality?: number;
+  /** A folder for the source maps, which are not served. */
+  sourceMaps?: string;
+};
+
 /** Exports an Expo project's web app, ready for the web function to serve. */
 export async function exportWeb(
   project: string,
   folder: string,
-  quality = constants.BROTLI_MAX_QUALITY,
+  { quality = constants.BROTLI_MAX_QUALITY, sourceMaps }: Options,
 ) {
   await expo(project, [
     'export',
@@ -56,10 +62,17 @@ export async function exportWeb(
     'web',
     '--output-dir',
     resolve(folder),
+    ...(sourceMaps ? ['--source-maps'] : []),
   ]);
   const files = (await readdir(folder, { recursive: true })).map((file) =>
     file.replaceAll(sep, '/'),
   );
+
+  if (sourceMaps) {
+    await mkdir(sourceMaps, { recursive: true });
+    for (const file of files.filter((each) => each.endsWith('.map')))
+      await rename(join(folder, file), join(sourceMaps, basename(file)));
+  }
 
   const worker = join(folder, 'service-worker.js');
   const assets = files

@@ -70,7 +70,7 @@ test(`${PHONES} phones make ${MOVES} moves through faults, seed ${SEED}`, async 
     ) && met.failedMails > 0;
   for (let step = 0; met.moves < MOVES || !reached(); step++) {
     assert.ok(step < 20 * MOVES, 'the group got stuck');
-    const organizes = random.chance(0.25);
+    const organizes = random.chance(met.moves < MOVES ? 0.25 : 0.6);
     const phone = random.pick(organizes ? phones.slice(0, 2) : phones);
     if (random.chance(0.4)) phone.online.set(true);
     else if (phone.online.get() && random.chance(0.12) && ++met.cuts)

@@ -14,6 +14,7 @@ import { setUpBill } from '../support/bills';
 import { setUpGroup } from '../support/groups';
 import { drawReceipt } from '../support/receipts';
 import { createTestServer } from '../support/testServer';
+import { assertHoldsOnlyTheApp } from './bundleSources';
 import { EXAMPLE_SETTINGS } from './exampleSettings';
 
 const run = async (command, cwd, env) =>
@@ -27,6 +28,11 @@ test('the built functions package', async (t) => {
   await cp('dist/functions', folder, { recursive: true });
   // It holds the example settings, so nobody should come across it and deploy it.
   await rm('dist/functions', { recursive: true });
+
+  await t.test(
+    'has a web app with nothing from dev/, test/ or the server',
+    () => assertHoldsOnlyTheApp('dist/source-maps', 'web'),
+  );
 
   await t.test('holds nothing from dev/, test/ or the app', async () => {
     // esbuild heads each source with its path.
