@@ -1,10 +1,16 @@
 import type { Bill } from '@/lib/bills/bill';
 import {
+  disagreements,
   isReadyToClaim,
   stillClaiming,
   withClaimers,
 } from '@/lib/bills/claims';
-import { claimsOf } from '@/lib/bills/refs';
+import { claimsDoc, claimsOf } from '@/lib/bills/refs';
+import { findSeat, seatHeldBy } from '@/lib/bills/seats';
+import { billTotal } from '@/lib/bills/totals';
+import { listNames } from '@/lib/bills/wording';
+import { formatPesos } from '@/lib/money';
+import { mention } from '@/lib/notices/notice';
 import { billPath } from '@/lib/paths';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
@@ -15,10 +21,21 @@ import { sendReminder } from '../notices/remind';
 import { billAndGroup, draftRunBy } from './access';
 import { storeBill } from './storeBill';
 
+const WHAT_TO_DO = {
+  own: 'Tap what you had',
+  shared: 'Untick what you skipped',
+};
+
 const withNotified = (bill: WithId<Bill>, uids: string[]) => ({
   ...bill,
   notifiedIds: [...new Set([...bill.notifiedIds, ...uids])],
 });
+
+const nameOn = (bill: Bill, uid: string) =>
+  mention(uid, seatHeldBy(bill, uid)?.name ?? 'The organizer');
+
+const titleInGroup = ({ title, groupName }: Bill) =>
+  groupName ? `${title} in ${groupName}` : title;
 
 /** Tells each diner, once, that there are lines to claim. Returns the bill to store. */
 export function callToClaim(tx: Tx, { uid, now }: Call, bill: WithId<Bill>) {
@@ -30,10 +47,43 @@ export function callToClaim(tx: Tx, { uid, now }: Call, bill: WithId<Bill>) {
     notify(tx, now, unaware, {
       kind: 'billNeedsYou',
       title: 'The bill is ready',
-      body: `${bill.title}: tap what you had.`,
+      body: `${nameOn(bill, uid)} added ${titleInGroup(bill)}, ${formatPesos(billTotal(bill))}. ${WHAT_TO_DO[bill.style]}.`,
       path: billPath(bill.id),
     });
   return withNotified(bill, [uid, ...unaware]);
+}
+
+/** Tells each diner whose own claim this revision has just replaced. Reads, then writes. */
+export async function tellOverruled(
+  tx: Tx,
+  { uid, now }: Call,
+  bill: WithId<Bill>,
+) {
+  const assignments = bill.assignments.filter(
+    ({ revision }) => revision === bill.revision,
+  );
+  const uids = new Set(
+    assignments.flatMap(({ dinerId }) => findSeat(bill, dinerId)?.uid ?? []),
+  );
+  const documents = await tx.getAll(
+    [...uids].map((each) => claimsDoc(bill.id, each)),
+  );
+  for (const own of documents) {
+    const lineIds = disagreements(
+      { ...bill, assignments },
+      own ? [own] : [],
+    ).map(({ lineId }) => lineId);
+    const labels = bill.lines
+      .filter(({ id }) => lineIds.includes(id))
+      .map(({ label }) => label);
+    if (own && labels.length > 0)
+      notify(tx, now, [own.id], {
+        kind: 'billActivity',
+        title: `${nameOn(bill, uid)} changed your claim`,
+        body: `${listNames(labels, 3)}, on ${titleInGroup(bill)}. You can change it back.`,
+        path: billPath(bill.id),
+      });
+  }
 }
 
 /** Makes diners of the members who have claimed a line, and takes off those who have dropped their last. */
@@ -67,7 +117,7 @@ export const remindClaims: Handler<'remindClaims'> = (
       notice: {
         kind: 'reminder',
         title: 'The table is waiting for you',
-        body: `${bill.title}: tap what you had, then say that you are done.`,
+        body: `${nameOn(bill, uid)} is finishing ${titleInGroup(bill)}. ${WHAT_TO_DO[bill.style]}, then say that you are done.`,
         path: billPath(billId),
       },
     });

@@ -9,7 +9,7 @@ import { partiesAmong } from '@/lib/settle/share';
 import type { Handler } from '../core/handler';
 import { notify } from '../notices/notify';
 import { draftRunBy, draftSeenBy } from './access';
-import { callToClaim } from './claiming';
+import { callToClaim, tellOverruled } from './claiming';
 import { storeBill } from './storeBill';
 
 export const changeBill: Handler<'changeBill'> = ({ billId, changes }, call) =>
@@ -21,6 +21,7 @@ export const changeBill: Handler<'changeBill'> = ({ billId, changes }, call) =>
       // A payer who has left can correct their bill, but cannot draw more members into it.
       group: group?.memberIds.includes(uid) ? group : null,
     });
+    await tellOverruled(tx, call, changed);
     storeBill(tx, callToClaim(tx, call, changed));
     return { revision: changed.revision };
   });

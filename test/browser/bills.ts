@@ -56,6 +56,47 @@ export async function typeCharge(page, name, typed) {
   await tap(page, 'Done');
 }
 
+/** Opens a diner's row in "At the table", and ticks these. `paidBy` is whoever pays for them. */
+export async function markDiner(page, name, options, paidBy) {
+  await tap(sheet(page), new RegExp(`^${name} `));
+  for (const option of options) await tick(page, `${name}’s share`, option);
+  if (!paidBy) return;
+  await tick(page, `${name}’s share`, 'Someone else pays');
+  await choose(sheet(page), paidBy);
+}
+
+/** Taps a button that opens the camera, and gives it this photo. */
+export async function photograph(page, name, buffer) {
+  const camera = page.waitForEvent('filechooser');
+  await tap(page, name);
+  await (
+    await camera
+  ).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export const WHILE_READING = { timeout: 90_000 };
+
+/** Gives a function that says how many taps there have been since. */
+export async function countTaps(page) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => window.taps++, true);
+  });
+  return () => page.evaluate(() => window.taps);
+}
+
+/** The lines of which all can be seen, with nothing over them. */
+export const linesInView = (page) =>
+  line(page, '.*').evaluateAll(
+    (rows) =>
+      rows.filter((row) => {
+        const { left, top, bottom } = row.getBoundingClientRect();
+        return [top + 2, bottom - 2].every((y) =>
+          row.contains(document.elementFromPoint(left + 20, y)),
+        );
+      }).length,
+  );
+
 export async function confirmShares(page) {
   await tap(page, 'Finalize');
   await tap(page, 'Confirm shares');

@@ -5,6 +5,7 @@ import {
   line,
   seesShares,
   setUpTable,
+  sheet,
   tick,
   typeCharge,
   typeLines,
@@ -80,7 +81,7 @@ test('R05: a voucher typed as a line is a deduction', async ({
   await typeCharge(ana, 'Amount due', '820');
   await sees(ana, 'Matches the receipt');
   await tap(ana, 'Start claiming');
-  await ana.getByRole('switch', { name: 'Everyone had Platter' }).click();
+  await tap(ana, 'Split the rest');
   await confirmShares(ana);
   await seesShares(ana, people, ['₱410.00', '₱410.00']);
 });
@@ -91,7 +92,7 @@ test('edits survive a reload, a failed save and leaving the screen', async ({
 }) => {
   const { people, path } = await setUpTable(server, ['Ana', 'Ben'], twoDishes);
   const ana = await openPhone(people[0], path);
-  await tap(ana, 'Edit');
+  await tap(ana, 'Edit lines and charges');
   await sees(ana, 'Check 1 marked line');
   await inspect(ana, 'bills-editor');
   await tap(ana, /^Sinigang/);
@@ -181,7 +182,7 @@ test('a gap blocks Finalize, which jumps to where it is put right', async ({
   await expect(button(ana, 'Finalize')).toBeEnabled();
 });
 
-test('a draft is renamed, its diners and payer changed, and a change that cannot be sent is taken back', async ({
+test('a draft is renamed, its diners and payer changed, and a change made offline waits', async ({
   server,
   openPhone,
 }) => {
@@ -192,25 +193,28 @@ test('a draft is renamed, its diners and payer changed, and a change that cannot
   );
   const ana = await openPhone(people[0], path);
   await tap(ana, 'Bill options');
-  await tap(ana, 'Rename');
+  await tap(ana, 'Name and date');
+  await inspect(ana, 'bills-details');
   await field(ana, 'Name of the bill').fill('Merienda');
   await tap(ana, 'Done');
   await tap(ana, 'Bill options');
-  await tap(ana, 'Diners and payer');
+  await tap(ana, 'Who was there');
   await tick(ana, /diners/, 'Ben');
   await sees(ana, '1 item unclaimed');
   await inspect(ana, 'bills-diners');
   await tick(ana, /diners/, 'Ben');
+  await tap(ana, 'Done');
   await tap(ana, /^Paid by you/);
-  await tap(ana, 'Cai');
+  await choose(sheet(ana), 'Cai');
   await tap(ana, 'Done');
 
   const cai = await openPhone(people[2], path);
   await sees(cai, 'Merienda');
   await expect(button(cai, 'Finalize')).toBeEnabled();
   await goOffline(cai);
-  const everyone = cai.getByRole('switch', { name: 'Everyone had Sinigang' });
-  await everyone.click();
-  await sees(cai, 'Needs connection');
-  await expect(everyone).not.toBeChecked();
+  await choose(cai, 'Everyone');
+  await line(cai, 'Sinigang').click();
+  await sees(cai, 'Change pending');
+  await goOnline(cai);
+  await expect(line(ana, 'Sinigang')).toBeChecked();
 });

@@ -8,9 +8,11 @@ import { useCommand } from '@/hooks/useCommand';
 import { isSame } from '@/lib/bills/merge';
 import { previewBill } from '@/lib/bills/preview';
 import { billTotal } from '@/lib/bills/totals';
-import { describePayers } from '@/lib/bills/wording';
+import { describePayers, listNames } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
 import { haptics } from '@/utils/haptics';
+import { PaymentDetailsSheet } from '../../payqr/PaymentDetailsSheet';
+import { AskHowToPay } from '../AskHowToPay';
 import { useReceiptEdits } from '../edit/useReceiptEdits';
 import { useTable, type DraftSheetProps } from './openDraft';
 import { ShareList } from './ShareList';
@@ -18,6 +20,7 @@ import { ShareList } from './ShareList';
 export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
   const finalize = useCommand('finalizeBill', { inline: true });
   const { unsaved } = useReceiptEdits(draft.bill);
+  const [addingDetails, setAddingDetails] = useState(false);
   const live = previewBill(draft.bill, useTable(draft));
   // The figures hold still, so that what is confirmed is what was read. They
   // move on only while my own changes are landing, and after a refusal.
@@ -43,6 +46,13 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
     else if (outcome.error) show({ ...shown, refused: true });
   }
 
+  const changedLabels = bill.lines
+    .filter(({ id }) => draft.overruled.some(({ lineId }) => lineId === id))
+    .map(({ label }) => label);
+  const backToShares = () => setAddingDetails(false);
+  if (addingDetails)
+    return <PaymentDetailsSheet onDone={backToShares} onClose={backToShares} />;
+
   return (
     <Sheet
       title="Check the shares"
@@ -53,6 +63,10 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
             {finalize.problem && (
               <Banner tone="red" message={finalize.problem} />
             )}
+            <AskHowToPay
+              editable={draft}
+              onAdd={() => setAddingDetails(true)}
+            />
             <Row spread>
               <Text variant="label" color="muted">
                 Paid by {describePayers(bill, draft.uid)}
@@ -85,6 +99,12 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
             <Banner
               tone="amber"
               message="These shares leave out your unsaved edits."
+            />
+          )}
+          {draft.overruled.length > 0 && (
+            <Banner
+              tone="amber"
+              message={`Someone changed what you marked on ${listNames(changedLabels, 4)}.`}
             />
           )}
           {warnings.map((warning) => (

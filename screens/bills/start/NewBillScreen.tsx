@@ -12,8 +12,10 @@ import { dinersOf } from '@/lib/bills/seats';
 import { billTotal } from '@/lib/bills/totals';
 import { formatPesos } from '@/lib/money';
 import { textStyles } from '@/theme';
+import { PaymentDetailsSheet } from '../../payqr/PaymentDetailsSheet';
 import type { ScreenProps } from '../../routes';
 import { AmountField } from '../AmountField';
+import { AskHowToPay } from '../AskHowToPay';
 import { ModeSwitch } from '../ModeSwitch';
 import { DinerPicker } from '../people/DinerPicker';
 import { GuestField, useGuestNames } from '../people/GuestField';
@@ -33,6 +35,7 @@ export function NewBillScreen({ route, navigation }: ScreenProps<'NewBill'>) {
   });
   const openBill = useOpenNewBill();
   const [totalAsked, setTotalAsked] = useState(false);
+  const [addingDetails, setAddingDetails] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const { bill } = form.editable;
   const diners = dinersOf(bill);
@@ -78,6 +81,12 @@ export function NewBillScreen({ route, navigation }: ScreenProps<'NewBill'>) {
       footer={
         <>
           {form.problem && <Banner tone="red" message={form.problem} />}
+          {equal && total > 0 && (
+            <AskHowToPay
+              editable={form.editable}
+              onAdd={() => setAddingDetails(true)}
+            />
+          )}
           {equal ? (
             <Button
               label={`Split ${total > 0 ? `${formatPesos(total)} ` : ''}among ${diners.filter(({ treated }) => !treated).length}`}
@@ -154,6 +163,12 @@ export function NewBillScreen({ route, navigation }: ScreenProps<'NewBill'>) {
         onEdit={openEditor}
       />
       {camera.sheet}
+      {addingDetails && (
+        <PaymentDetailsSheet
+          onDone={() => setAddingDetails(false)}
+          onClose={() => setAddingDetails(false)}
+        />
+      )}
     </Screen>
   );
 }

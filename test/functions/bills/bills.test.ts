@@ -264,6 +264,24 @@ test('the draft of someone who is removed passes on, and they run only final bil
   );
 });
 
+test('the organizer can clear any claim, and its diner is told', async (t) => {
+  const { server, ana, ben, billId, change, shares } = await setUp(t);
+  await ben.write(claimsDoc(billId, ben.uid), {
+    lines: { 'line-0': writeClaim(5, 999_999_999) },
+  });
+  const claimForBen = (lineId, claim) =>
+    change(ana, { kind: 'claim', lineId, dinerId: ben.uid, claim });
+  await claimForBen('line-0', 0);
+  await claimForBen('line-1', 'share');
+  const notices = await noticesTo(server, ben, 'changed your claim');
+  assert.deepEqual(
+    notices.map(({ body }) => body.split(',')[0]),
+    ['Sisig'],
+  );
+  await finalize(server, ana, billId);
+  assert.deepEqual(await shares(), { Ana: 300_00, Ben: 200_00 });
+});
+
 test('a late copy of a change does not undo what came after it', async (t) => {
   const { server, ana, ben, billId, claim, shares } = await setUp(t);
   const give = {
