@@ -6,7 +6,7 @@ import { useSignal } from './useSignal';
 
 const opened = new WeakMap<Session, Map<string, SavedValue<unknown>>>();
 
-function valueOf<T>(session: Session, name: string, schema?: Schema<T>) {
+function valueOf<T>(session: Session, name: string, schema: Schema<T>) {
   const values = opened.get(session) ?? new Map();
   const value: SavedValue<T> =
     values.get(name) ?? savedValue(`${session.uid}:${name}`, schema);
@@ -18,7 +18,7 @@ function valueOf<T>(session: Session, name: string, schema?: Schema<T>) {
  * State, such as a draft, kept on the device for this account and shared by all
  * who use its name. Undefined while it loads.
  */
-export function useSavedState<T>(name: string, schema?: Schema<T>) {
+export function useSavedState<T>(name: string, schema: Schema<T>) {
   const saved = valueOf(useSession(), name, schema);
   return [useSignal(saved), saved.set] as const;
 }

@@ -1,7 +1,9 @@
+import uuid from 'react-native-uuid';
 import { z } from 'zod/v3';
 import { draftOf } from '@/lib/formDraft';
 import { logError } from '@/lib/log';
 import { upgradeDocument } from '@/lib/migrations';
+import { upgradedEdits, upgradeNewBill } from '@/lib/migrations/bills';
 import { answerDoc, answersTo } from '@/lib/outings/agenda';
 import { isUpcoming } from '@/lib/outings/outing';
 import type { Fields } from '@/lib/patch';
@@ -24,6 +26,7 @@ import type { DeviceStep } from './migrateDevice';
 const fieldsSchema = z.record(z.unknown());
 
 const uidIn = (key: string) => key.slice(0, key.indexOf(':'));
+const idIn = (key: string) => key.slice(key.lastIndexOf(':') + 1);
 
 /** Null if malformed. What cannot be read just now is left for the next run. */
 async function readOrFail<T>(
@@ -140,6 +143,11 @@ const keepChanges =
     await move(storage, key, key.replace(':', ':draft:'), draft);
   };
 
+const rewrite =
+  (upgrade: (id: string) => Schema<unknown>) =>
+  async (storage: DeviceStorage, key: string) =>
+    move(storage, key, key, await readOrFail(storage, key, upgrade(idIn(key))));
+
 /** That sign-in is no longer accepted, so the account's data waits for the next. */
 async function keepHolder(storage: DeviceStorage, key: string) {
   const identity = await readOrFail(storage, key, fieldsSchema);
@@ -170,7 +178,15 @@ export const DEVICE_STEPS: DeviceStep[] = [
     keys: /^[^:]+:review:/,
     migrate: keepChanges(
       { food: 0, ambience: 0, service: 0, text: '', diets: [], photoIds: [] },
-      (key) => [`reviews/${key.split(':')[2]}`],
+      (key) => [`reviews/${idIn(key)}`],
+    ),
+  },
+  { to: 2, keys: /^[^:]+:billEdits:/, migrate: rewrite(upgradedEdits) },
+  {
+    to: 2,
+    keys: /^[^:]+:newBill:/,
+    migrate: rewrite(() =>
+      z.unknown().transform((form) => upgradeNewBill(form, uuid.v4())),
     ),
   },
   { to: 2, keys: /^signed-in$/, migrate: keepHolder },

@@ -1,9 +1,16 @@
 import { userDoc } from '@/lib/account/refs';
+import { writeClaim } from '@/lib/bills/claims';
+import { billDoc, claimsDoc } from '@/lib/bills/refs';
+import { dinersOf } from '@/lib/bills/seats';
+import { parseDocument } from '@/lib/collections';
 import { groupDoc } from '@/lib/groups/refs';
 import { billPath, planPath } from '@/lib/paths';
 import { ballotDoc, planDoc } from '@/lib/plans/refs';
+import { docRef } from '@/lib/refs';
 import { reviewDoc } from '@/lib/reviews/refs';
 import { DAY } from '@/lib/time';
+import documents from '../fixtures/format-1/documents.json';
+import phones from '../fixtures/format-1/phones.json';
 import { createActors } from '../support/actors';
 import { setUpGroup } from '../support/groups';
 import { noticesTo, setUpVote } from '../support/plans';
@@ -257,4 +264,70 @@ test('text stays live on a page that the browser has translated', async ({
   });
   await claim(page, 'Sisig');
   await expect(shown(page, 'Nobody yet')).toHaveCount(0);
+});
+
+test('the server seats and unseats a claimer, with no phone asking', async ({
+  server,
+}) => {
+  const {
+    people: [, ben],
+    billId,
+  } = await setUpTable(server, ['Ana', 'Ben'], (uid) => ({
+    dinerIds: [uid],
+    lines: [{ label: 'Sisig', total: 300_00 }],
+  }));
+  const bill = () => server.store.get(billDoc(billId));
+  for (const [claimed, diners] of [
+    ['share', 2],
+    [0, 1],
+  ]) {
+    const { lines, revision } = await bill();
+    await ben.write(claimsDoc(billId, ben.uid), {
+      lines: { [lines[0].id]: writeClaim(claimed, revision) },
+    });
+    await expect.poll(async () => dinersOf(await bill())).toHaveLength(diners);
+  }
+});
+
+test('what a phone of the first release had not sent arrives once its owner signs in again', async ({
+  server: { auth, store },
+  openPhone,
+}) => {
+  const email = 'ana@example.com';
+  await auth.createUser({ uid: 'ana', email, emailVerified: true });
+  await store.transact(async (tx) => {
+    for (const path of [
+      'users/ana',
+      'groups/barkada',
+      'groups/barkada/plans/voting',
+      'groups/barkada/plans/decided',
+      'bills/claiming',
+    ])
+      tx.set(docRef(path), parseDocument(path, documents[path]).document);
+  });
+  const page = await openPhone(null, '/privacy');
+  await page.evaluate(
+    (items) => Object.assign(localStorage, items),
+    phones.ana,
+  );
+  await page.evaluate(() => localStorage.removeItem('ana:lock'));
+  await page.goto('/');
+  await expect(field(page, 'Email')).toHaveValue(email);
+  await inspect(page, 'sign-in-after-upgrade');
+  await enterCode(page, await askForCode(page, email));
+
+  const paths = [
+    'groups/barkada/plans/voting/ballots/ana',
+    'groups/barkada/plans/decided/rsvps/ana',
+    'bills/claiming/claims/ana',
+    'users/ana',
+  ];
+  await expect
+    .poll(() => store.getAll(paths.map((path) => docRef(path))))
+    .toMatchObject([
+      { votes: { id36_id38: true, id35_id38: true } },
+      { status: 'yes' },
+      { lines: { 'line-0': 'share@4', 'line-3': '0@4', 'line-5': '0@4' } },
+      { displayName: 'Ana R. Santos', notices: { rsvpNudge: false } },
+    ]);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { userDoc } from '@/lib/account/refs';
+import { changesField, receiptField } from '@/lib/bills/fields';
 import { billDoc, claimsOf } from '@/lib/bills/refs';
 import { groupsOf } from '@/lib/groups/refs';
 import { answersTo } from '@/lib/outings/agenda';
@@ -69,6 +70,7 @@ test('a format 1 phone keeps what it had read, and sends what it had not', async
     outbox.map(({ path, fields }) => [path, fields.at, FORMAT_VERSION]),
   );
   assert.deepEqual(sent[0].fields.votes, { id36_id38: true });
+  assert.deepEqual(sent[3].fields.lines, { 'line-0': 'share@4' });
   assert.doesNotMatch(logged(), /ERROR/);
 });
 
@@ -94,6 +96,13 @@ test('its drafts keep what was changed, and its account waits to sign in again',
       ['text', 'Ang sarap ng'],
     ],
   );
+  const { total, changes: seating } = value('ana:newBill:barkada');
+  assert.equal(total, '2,480.50');
+  assert.deepEqual(changesField.parse(seating).at(-1).payers, [
+    { seatId: 'ana', amount: null },
+  ]);
+  const { mine } = value('ana:billEdits:scannedDraft');
+  assert.equal(receiptField.parse(mine).lines[0].total, 370_00);
   for (const key of ['ana:bookingNote:decided', 'ana:calendar', 'ana:lock'])
     assert.equal(items.get(key), phones.ana[key]);
   assert.deepEqual(value('account'), {
@@ -114,6 +123,7 @@ test('a phone that was signing in needs no step', async () => {
 
 test('stopped after any write, or run again, the migration ends the same', async (t) => {
   t.mock.method(console, 'error', () => {});
+  t.mock.method(Math, 'random', () => 0);
   const { items: expected } = await migrated();
   for (let allowed = 0, left = -1; left < 0; allowed += 3) {
     const storage = storageOf(phones.ana);
@@ -134,6 +144,7 @@ test('stopped after any write, or run again, the migration ends the same', async
 
 test('a truncated value costs only itself', async (t) => {
   t.mock.method(console, 'error', () => {});
+  t.mock.method(Math, 'random', () => 0);
   const cut = [
     'ana:payment-details',
     'ana:read:{"kind":"doc","path":"bills/feast"}',
