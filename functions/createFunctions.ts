@@ -13,6 +13,7 @@ import { REGION, type Callable } from '@/lib/command';
 import { Refusal } from '@/lib/refusal';
 import { accountTriggers } from './account';
 import { networkOf } from './core/networkOf';
+import { billTriggers } from './bills/followClaims';
 import type { Server } from './core/server';
 import { sizeProblem } from './core/sizeProblem';
 import { dispatch } from './dispatch';
@@ -75,6 +76,7 @@ export function createFunctions(server: () => Server, secrets: string[] = []) {
       () => sweep(server()),
     ),
     ...accountTriggers(server),
+    ...billTriggers(server),
     ...noticeTriggers(server),
     ...planTriggers(server),
     ...settleTriggers(server),

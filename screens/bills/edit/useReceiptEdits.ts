@@ -6,7 +6,6 @@ import type { Bill } from '@/lib/bills/bill';
 import { receiptField, type Receipt } from '@/lib/bills/fields';
 import { isSameReceipt, mergeEdits, type Edits } from '@/lib/bills/merge';
 import { receiptOf, withReceipt } from '@/lib/bills/receipt';
-import { upgradedEdits } from '@/lib/migrations/bills';
 import type { WithId } from '@/lib/refs';
 
 const editsSchema = z.object({ base: receiptField, mine: receiptField });
@@ -15,7 +14,7 @@ const editsSchema = z.object({ base: receiptField, mine: receiptField });
 export function useReceiptEdits(saved: WithId<Bill>) {
   const [kept, store] = useSavedState<Edits>(
     `billEdits:${saved.id}`,
-    useMemo(() => upgradedEdits(saved.id).pipe(editsSchema), [saved.id]),
+    editsSchema,
   );
   const saving = useCommand('saveReceipt', { inline: true });
   const held = useRef<Edits | null>(null);

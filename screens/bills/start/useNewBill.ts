@@ -26,7 +26,6 @@ import type { CommandInput } from '@/lib/commands';
 import { memberName } from '@/lib/groups/group';
 import { groupDoc } from '@/lib/groups/refs';
 import { allOf } from '@/lib/loadable';
-import { upgradeNewBill } from '@/lib/migrations/bills';
 import { rsvpsOf } from '@/lib/outings/refs';
 import { planDoc } from '@/lib/plans/refs';
 import { HOUR } from '@/lib/time';
@@ -44,11 +43,6 @@ const formSchema = z.object({
   changes: changesField,
   receipt: receiptField.optional(),
 });
-
-const savedForm = z.preprocess(
-  (saved) => upgradeNewBill(saved, newId()),
-  formSchema,
-);
 
 type Form = z.infer<typeof formSchema>;
 
@@ -83,7 +77,7 @@ export function useNewBill(params: NewBillParams) {
     useCompany(params);
   const [kept, keep] = useSavedState(
     `newBill:${params.planId ?? params.groupId ?? 'table'}`,
-    savedForm,
+    formSchema,
   );
   const [opened] = useState(() => ({ now: serverNow(), formId: newId() }));
   const { run, busy, problem } = useCommand('createBill', { inline: true });
