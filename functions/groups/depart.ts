@@ -8,6 +8,7 @@ import { keyOfPlan, type PlanKey } from '@/lib/plans/plan';
 import { ballotDoc, openPlansOf, planDoc } from '@/lib/plans/refs';
 import type { WithId } from '@/lib/refs';
 import { MINUTE, type Instant } from '@/lib/time';
+import { passOnGroupBills } from '../bills/passOnBills';
 import { finishEach } from '../core/attemptEach';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
@@ -16,6 +17,10 @@ import { releaseBooking } from '../outings/releaseBooking';
 import { takeStep } from '../plans/steps';
 import { revokeInvite } from './invites';
 import { closedPlansOf, departureDoc, departuresBefore } from './refs';
+
+/** How many of a person's bills are rewritten while they wait. The sweep does the rest. */
+export const BILLS_WHILE_WAITING = 25;
+const BILLS_PER_SWEEP = 1000;
 
 function deleteAnswers(tx: Tx, key: PlanKey, uid: string) {
   tx.delete(ballotDoc(key, uid));
@@ -71,16 +76,20 @@ export async function takeOut(
 
 /** The part that grows with a group's history, and so stays out of the transaction. */
 export async function tidyAfter(
-  { store }: Server,
+  server: Server,
   groupId: string,
   uid: string,
+  mostBills = BILLS_WHILE_WAITING,
 ): Promise<void> {
+  const { store } = server;
   const [departure, group] = await Promise.all([
     store.get(departureDoc(groupId, uid)),
     store.get(groupDoc(groupId)),
   ]);
   if (!departure) return;
   if (!group) await store.deleteTree(groupDoc(groupId));
+  const billsLeft =
+    group && (await passOnGroupBills(server, uid, groupId, mostBills));
   const plans = await store.list(closedPlansOf(groupId));
   await store.transact(async (tx) => {
     const roster = await tx.get(groupDoc(groupId));
@@ -91,7 +100,8 @@ export async function tidyAfter(
       if (organizerId && plan.organizerId === uid)
         tx.update(planDoc(keyOfPlan(plan)), { organizerId });
     }
-    tx.delete(departureDoc(groupId, uid));
+    if (!billsLeft || roster?.memberIds.includes(uid))
+      tx.delete(departureDoc(groupId, uid));
   });
 }
 
@@ -108,10 +118,10 @@ export async function departFromGroup(
   await tidyAfter(server, groupId, uid);
 }
 
-/** Picks up after a function that stopped between `takeOut` and `tidyAfter`. */
+/** Picks up after a function that stopped, or left bills to pass on, after `takeOut`. */
 export async function finishDepartures(server: Server, now: Instant) {
   const stalled = await server.store.list(departuresBefore(now - MINUTE));
   await finishEach('tidy after a departure', stalled, ({ groupId, uid }) =>
-    tidyAfter(server, groupId, uid),
+    tidyAfter(server, groupId, uid, BILLS_PER_SWEEP),
   );
 }

@@ -6,8 +6,8 @@ import { applyClaims, isUnclaimed } from '@/lib/bills/table';
 import { rsvpDoc, rsvpsOf } from '@/lib/outings/refs';
 import { ballotDoc, ballotsOf, openPlansOf } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';
-import { sharesOf } from '@/lib/settle/refs';
 import { DAY } from '@/lib/time';
+import { onMoney } from './money';
 
 // Voting closes, and a bill is finalized, once this many have answered.
 const ENOUGH = 10;
@@ -83,45 +83,53 @@ function runDraft(phone, random, bill, claims) {
     });
 }
 
-function settle(phone, bill) {
-  const paying = bill.paidBy[0].seatId !== phone.uid;
-  const share = phone
-    .look(sharesOf(bill.id))
-    ?.find(({ id, state }) =>
-      paying ? id === phone.uid && state === 'owed' : state === 'marked_paid',
-    );
-  return (
-    share &&
-    (() =>
-      phone.send(paying ? 'markPaid' : 'markReceived', {
-        billId: bill.id,
-        dinerId: share.id,
-        revision: share.revision,
-      }))
-  );
+function correctLunch(phone, random, bill, memberIds) {
+  const { id: billId, revision } = bill;
+  const { shares } = splitBill(applyClaims(bill, []));
+  const changes = addMembers([random.pick(memberIds)]);
+  return random.chance(0.5)
+    ? () => phone.send('changeBill', { billId, changes })
+    : () => phone.send('finalizeBill', { billId, revision, shares });
 }
 
 function onBills(phone, random, { groupId, memberIds, title, organizes }) {
   const bills = phone.look(billsOfGroup(groupId, 100));
   if (!bills) return null;
   const drafts = bills.filter(({ state }) => state === 'draft');
-  if (drafts.length === 0 && organizes) {
-    return () =>
-      phone.send('createBill', {
-        groupId,
-        planId: null,
-        title,
-        mode: 'itemized',
-        total: 1_00,
-        final: false,
-        changes: addMembers(memberIds),
-      });
-  }
+  const create = (fields) => () =>
+    phone.send('createBill', { groupId, planId: null, title, ...fields });
+  if (drafts.length === 0 && organizes)
+    return create({
+      mode: 'itemized',
+      total: 1_00,
+      final: false,
+      changes: addMembers(memberIds),
+    });
+  // Quick lunches, so that there are debts both ways early in the run.
+  if (organizes && random.chance(bills.length < 4 ? 0.6 : 0.05))
+    return create({
+      mode: 'equal',
+      total: random.between(100_00, 9000_00),
+      final: true,
+      changes: addMembers(
+        memberIds.filter((_, index) => index < 2 || random.chance(0.4)),
+      ),
+    });
   const bill = random.pick(
     random.chance(0.7) && drafts.length > 0 ? drafts : bills,
   );
   if (!bill) return null;
-  if (bill.state === 'final') return settle(phone, bill);
+  if (bill.state === 'final')
+    return (
+      bill.organizerId === phone.uid &&
+      (() =>
+        phone.send('reopenBill', { billId: bill.id, revision: bill.revision }))
+    );
+  if (bill.mode === 'equal')
+    return (
+      bill.organizerId === phone.uid &&
+      correctLunch(phone, random, bill, memberIds)
+    );
 
   const claims = phone.look(claimsOf(bill.id)) ?? [];
   const line = random.pick(bill.lines);
@@ -138,4 +146,4 @@ function onBills(phone, random, { groupId, memberIds, title, organizes }) {
 
 /** Something this person could tap, going by what their phone shows, however stale. */
 export const nextMove = (phone, random, setting) =>
-  random.pick([onPlans, onBills])(phone, random, setting);
+  random.pick([onPlans, onBills, onMoney])(phone, random, setting);

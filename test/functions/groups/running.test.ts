@@ -192,7 +192,7 @@ test('the last to leave is warned, then deletes the group and all under it, but 
   assert.deepEqual(await idsIn(server, ...GROUP_DATA), []);
   assert.deepEqual(await bills(), before);
   await finalize(server, ben, draft.billId);
-  assert.equal((await idsIn(server, 'shares')).length, 4);
+  assert.equal((await idsIn(server, 'debts')).length, 3);
 });
 
 test('the sweep finishes a deletion that was cut short', async (t) => {

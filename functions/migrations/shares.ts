@@ -1,0 +1,45 @@
+import { z } from 'zod/v3';
+import type { Bill } from '@/lib/bills/bill';
+import { billDoc } from '@/lib/bills/refs';
+import { seatIdOf } from '@/lib/migrations/bills';
+import {
+  billWithShares,
+  debtsFromShares,
+  oldShareSchema,
+} from '@/lib/migrations/shares';
+import type { Fields } from '@/lib/patch';
+import type { WithId } from '@/lib/refs';
+import type { Tx } from '../core/store';
+import { storeDebts } from '../ledger/debts';
+import { guestLinkDoc, guestLinkSchema } from '../ledger/refs';
+import { deletePhoto } from '../photos/photoStore';
+import type { RawReader } from './step';
+
+/** Moves the money that format 1 kept under a bill into the ledger, and returns the bill to store. */
+export async function moveShares(
+  tx: Tx,
+  raw: RawReader,
+  upgraded: WithId<Bill>,
+  oldBill: Fields,
+) {
+  const { path } = billDoc(upgraded.id);
+  const [oldShares, paymentCopies, links] = await Promise.all([
+    raw.list(`${path}/shares`),
+    raw.list(`${path}/payment`),
+    raw.list(`${path}/guestLinks`),
+  ]);
+  const shares = oldShares.map(({ fields }) => oldShareSchema.parse(fields));
+  const bill = billWithShares(upgraded, shares);
+  const agreedId = z.string().optional().parse(oldBill.confirmedPayerId);
+  storeDebts(tx, debtsFromShares(bill, shares, agreedId));
+
+  for (const old of [...oldShares, ...paymentCopies, ...links])
+    tx.delete({ kind: 'doc', path: old.path });
+  deletePhoto(tx, { parentPath: path, photoId: 'payment-qr' });
+  for (const { id, fields } of links)
+    tx.set(
+      guestLinkDoc(bill.id, seatIdOf(bill.id, id)),
+      guestLinkSchema.parse(fields),
+    );
+  return bill;
+}
