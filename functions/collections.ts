@@ -10,6 +10,7 @@ import {
 } from './account/refs';
 import { counterSchema, requestSchema } from './core/refs';
 import { departureSchema, storedInviteSchema } from './groups/refs';
+import { guestLinkSchema } from './ledger/refs';
 import { mailCountsSchema } from './notices/refs';
 import { formatSchema } from './migrations/refs';
 import { bookingContactSchema, bookingRequestSchema } from './outings/refs';
@@ -20,7 +21,6 @@ import {
 } from './places/refs';
 import { scanSchema } from './receipts/refs';
 import { reportsSchema } from './reviews/refs';
-import { guestLinkSchema } from './settle/refs';
 
 /** What phones read, and what only the server does, by collection name. */
 export const ALL_COLLECTIONS: Schemas = {

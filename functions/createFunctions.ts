@@ -19,7 +19,6 @@ import { sizeProblem } from './core/sizeProblem';
 import { dispatch } from './dispatch';
 import { noticeTriggers } from './notices';
 import { planTriggers } from './plans/allAnswered';
-import { settleTriggers } from './settle';
 import { sweep } from './sweep';
 import { site } from './web/site';
 
@@ -79,6 +78,5 @@ export function createFunctions(server: () => Server, secrets: string[] = []) {
     ...billTriggers(server),
     ...noticeTriggers(server),
     ...planTriggers(server),
-    ...settleTriggers(server),
   };
 }

@@ -10,24 +10,24 @@ import { oncePerRequest, refuseIfDeleted } from './core/once';
 import type { Server } from './core/server';
 import { sizeProblem } from './core/sizeProblem';
 import { groupHandlers } from './groups';
+import { ledgerHandlers } from './ledger';
 import { outingHandlers } from './outings';
 import { payQrHandlers } from './payqr';
 import { placeHandlers } from './places';
 import { planHandlers } from './plans';
 import { receiptHandlers } from './receipts';
 import { reviewHandlers } from './reviews';
-import { settleHandlers } from './settle';
 
 const HANDLERS: Handlers = {
   ...accountHandlers,
   ...billHandlers,
   ...groupHandlers,
+  ...ledgerHandlers,
   ...outingHandlers,
   ...placeHandlers,
   ...planHandlers,
   ...receiptHandlers,
   ...reviewHandlers,
-  ...settleHandlers,
   ...payQrHandlers,
   readClock: async (_input, { now }) => ({ now }),
 };

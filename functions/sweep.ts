@@ -3,6 +3,7 @@ import type { Instant } from '@/lib/time';
 import { accountChores } from './account';
 import type { Server } from './core/server';
 import { groupChores } from './groups';
+import { ledgerChores } from './ledger';
 import { noticeChores } from './notices';
 import { outingChores } from './outings';
 import { placeChores } from './places';
@@ -17,6 +18,7 @@ const CHORES: Chore[] = [
   ...outingChores,
   ...groupChores,
   ...accountChores,
+  ...ledgerChores,
   ...placeChores,
   ...noticeChores,
 ];

@@ -3,25 +3,25 @@ import { accountCommands } from './account/commands';
 import { billCommands } from './bills/commands';
 import { clockCommands } from './clock';
 import { groupCommands } from './groups/commands';
+import { ledgerCommands } from './ledger/commands';
 import { outingCommands } from './outings/commands';
 import { payQrCommands } from './payqr/commands';
 import { placeCommands } from './places/commands';
 import { planCommands } from './plans/commands';
 import { receiptCommands } from './receipts/commands';
 import { reviewCommands } from './reviews/commands';
-import { settleCommands } from './settle/commands';
 
 export const COMMANDS = {
   ...accountCommands,
   ...billCommands,
   ...clockCommands,
   ...groupCommands,
+  ...ledgerCommands,
   ...outingCommands,
   ...placeCommands,
   ...planCommands,
   ...receiptCommands,
   ...reviewCommands,
-  ...settleCommands,
   ...payQrCommands,
 };
 

@@ -1,17 +1,16 @@
 import { userDoc } from '@/lib/account/refs';
-import { FORMER_MEMBER } from '@/lib/groups/group';
+import { everyBillOf } from '@/lib/bills/refs';
 import { groupsOf } from '@/lib/groups/refs';
 import { refuse } from '@/lib/refusal';
 import { DAY, MINUTE, type Instant } from '@/lib/time';
 import { passOnBills } from '../bills/passOnBills';
-import { renameDiner } from '../bills/renameDiner';
 import { attemptEach } from '../core/attemptEach';
 import type { Handler } from '../core/handler';
 import type { Server } from '../core/server';
-import { departFromGroup } from '../groups/depart';
+import { BILLS_WHILE_WAITING, departFromGroup } from '../groups/depart';
+import { forgetOnDebts } from '../ledger/holders';
 import { forgetMentions } from '../notices/forgetMentions';
 import { deleteReviewsOf } from '../reviews/author';
-import { forgetPayments } from '../settle/forgetPayments';
 import { revokeAppleToken } from './apple';
 import { deletionDoc, dueDeletions } from './refs';
 
@@ -29,11 +28,10 @@ async function erase(server: Server, uid: string) {
   await auth.deleteUser(uid).catch(unlessGone);
   for (const group of await store.list(groupsOf(uid)))
     await departFromGroup(server, group.id, uid);
-  // Before the bills, so that one finalized meanwhile finds no payment details to copy.
+  // Before the bills, so that one finalized meanwhile finds the account gone.
   await store.deleteTree(userDoc(uid));
   await passOnBills(server, uid);
-  await renameDiner(server, uid, FORMER_MEMBER);
-  await forgetPayments(server, uid);
+  await forgetOnDebts(server, uid);
   await forgetMentions(server, uid);
   await deleteReviewsOf(server, uid);
   // Last, so that an outage at Apple keeps none of the data above.
@@ -48,13 +46,19 @@ async function erase(server: Server, uid: string) {
 /** Succeeds once the job is stored: whatever this call cannot finish, the sweep does. */
 export const deleteAccount: Handler<'deleteAccount'> = async (_input, call) => {
   const { store, uid, now } = call;
+  // A long history is left to the next sweep, so that the answer is always prompt.
+  const limit = BILLS_WHILE_WAITING;
+  const isShort = (await store.count({ ...everyBillOf(uid), limit })) < limit;
   const isNew = await store.transact(async (tx) => {
     if (await tx.get(deletionDoc(uid))) return false;
-    tx.set(deletionDoc(uid), { dueAt: now + RETRY_AFTER });
+    tx.set(deletionDoc(uid), { dueAt: isShort ? now + RETRY_AFTER : now });
+    tx.delete(userDoc(uid));
     return true;
   });
   if (isNew)
-    await attemptEach('delete an account', [uid], () => erase(call, uid));
+    await attemptEach('delete an account', [uid], () =>
+      isShort ? erase(call, uid) : call.auth.deleteUser(uid),
+    );
 };
 
 export const discardSignIn: Handler<'discardSignIn'> = async (input, call) => {

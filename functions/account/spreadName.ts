@@ -3,6 +3,7 @@ import { FORMER_MEMBER } from '@/lib/groups/group';
 import { renameDiner } from '../bills/renameDiner';
 import type { Server } from '../core/server';
 import { renameMember } from '../groups/renameMember';
+import { renameOnDebts } from '../ledger/holders';
 import { renameAuthor } from '../reviews/author';
 import { deletionDoc } from './refs';
 
@@ -18,6 +19,7 @@ export async function spreadName(server: Server, uid: string): Promise<void> {
   await renameMember(server, uid, name);
   await Promise.all([
     renameDiner(server, uid, name),
+    renameOnDebts(server, uid, name),
     renameAuthor(server, uid, name),
   ]);
   // A newer name, or a deletion, may have been spread meanwhile and just overwritten.

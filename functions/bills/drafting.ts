@@ -3,11 +3,8 @@ import { mergeEdits } from '@/lib/bills/merge';
 import { receiptOf, withReceipt } from '@/lib/bills/receipt';
 import { billDoc } from '@/lib/bills/refs';
 import { refuse } from '@/lib/refusal';
-import { deletedNotice } from '@/lib/settle/notices';
-import { sharesOf } from '@/lib/settle/refs';
-import { partiesAmong } from '@/lib/settle/share';
 import type { Handler } from '../core/handler';
-import { notify } from '../notices/notify';
+import { voidBill } from '../ledger/posting';
 import { draftRunBy, draftSeenBy } from './access';
 import { callToClaim, tellOverruled } from './claiming';
 import { storeBill } from './storeBill';
@@ -49,17 +46,10 @@ export const deleteBill: Handler<'deleteBill'> = async (
   // A repeat skips the checks, so it goes on with the id that passed them.
   const deletedId = await once(async (tx) => {
     const bill = await draftRunBy(tx, billId, uid);
-    const shares = await tx.list(sharesOf(billId));
-    if (shares.some(({ payments }) => payments.length > 0))
-      refuse(
-        'failed-precondition',
-        'Payments have been made, so this bill cannot be deleted.',
-      );
-    // Only a reopened bill has shares, and their people were told to wait for it.
-    const waiting = partiesAmong(shares, uid);
-    notify(tx, now, waiting, deletedNotice({ billId, billTitle: bill.title }));
+    if (!(await voidBill(tx, { uid, now }, bill))) return null;
     tx.delete(billDoc(billId));
     return billId;
   });
-  await store.deleteTree(billDoc(deletedId));
+  if (deletedId) await store.deleteTree(billDoc(deletedId));
+  return { deleted: deletedId !== null };
 };

@@ -9,7 +9,7 @@ import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
 import type { Call, Handler } from '../core/handler';
 import type { Tx } from '../core/store';
-import { issueShares } from '../settle/issueShares';
+import { postBill } from '../ledger/posting';
 import { billRunBy, groupOfBill } from './access';
 import { storeBill } from './storeBill';
 
@@ -24,13 +24,8 @@ export async function makeFinal(
   bill: WithId<Bill>,
   shares: Shares,
 ) {
-  await issueShares(tx, { uid, now }, bill, shares);
   // The revision stays, so that the claims are read ever after as they were just now.
-  storeBill(tx, {
-    ...bill,
-    state: 'final',
-    finalizedAt: bill.finalizedAt ?? now,
-  });
+  storeBill(tx, await postBill(tx, { uid, now }, bill, shares));
 }
 
 export const finalizeBill: Handler<'finalizeBill'> = (

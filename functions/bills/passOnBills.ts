@@ -6,11 +6,13 @@ import {
   draftsOfGroup,
   everyBillOf,
 } from '@/lib/bills/refs';
-import { runsBill, withSeatFields } from '@/lib/bills/seats';
-import type { Group } from '@/lib/groups/group';
+import { runsBill, withDistinctNames, withSeatFields } from '@/lib/bills/seats';
+import { FORMER_MEMBER, type Group } from '@/lib/groups/group';
+import type { WithId } from '@/lib/refs';
 import { finishEach } from '../core/attemptEach';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
+import { passOnDebts } from '../ledger/posting';
 import { billAndGroup } from './access';
 import { storeBill } from './storeBill';
 
@@ -24,6 +26,11 @@ const heirsOf = (bill: Bill, group: Group | null, uid: string) =>
     ]),
   ].filter((other) => other !== uid);
 
+async function handOver(tx: Tx, bill: WithId<Bill>) {
+  await passOnDebts(tx, bill);
+  storeBill(tx, bill);
+}
+
 async function passOnFromLeaver(tx: Tx, billId: string, uid: string) {
   const { bill, group } = await billAndGroup(tx, billId);
   if (!bill || !group || group.memberIds.includes(uid)) return;
@@ -31,21 +38,22 @@ async function passOnFromLeaver(tx: Tx, billId: string, uid: string) {
     group.memberIds.includes(other),
   );
   if (heir && runsBill(bill, uid))
-    storeBill(tx, {
+    await handOver(tx, {
       ...bill,
       organizerId: heir,
       seats: withSeatFields(bill, [uid], { leftGroup: true }),
     });
 }
 
-/** After someone leaves a group, they run only the final bills that they paid. Safe to repeat. */
+/** After someone leaves a group, they run only the final bills that they paid. Returns whether more than `most` may be left. */
 export async function passOnGroupBills(
   { store }: Server,
   uid: string,
   groupId: string,
-): Promise<void> {
+  most: number,
+): Promise<boolean> {
   const [organized, drafts] = await Promise.all([
-    store.list(billsOrganizedBy(uid, groupId)),
+    store.list({ ...billsOrganizedBy(uid, groupId), limit: most }),
     store.list(draftsOfGroup(groupId)),
   ]);
   const paid = drafts.filter(
@@ -54,22 +62,37 @@ export async function passOnGroupBills(
   await finishEach('pass on a bill', [...organized, ...paid], ({ id }) =>
     store.transact((tx) => passOnFromLeaver(tx, id, uid)),
   );
+  return organized.length === most;
+}
+
+async function firstAccount(tx: Tx, uids: string[]) {
+  for (const uid of uids) if (await tx.get(userDoc(uid))) return uid;
 }
 
 /** Returns whether anyone else can still open the bill. */
 async function passOnFromDeleted(tx: Tx, billId: string, uid: string) {
   const { bill, group } = await billAndGroup(tx, billId);
   if (!bill) return false;
-  const needsRunner = bill.state === 'draft' && runsBill(bill, uid);
-  if (group && !needsRunner) return true;
+  const heir = await firstAccount(tx, heirsOf(bill, group, uid));
+  if (!heir) return false;
 
-  const accounts = await tx.getAll(heirsOf(bill, group, uid).map(userDoc));
-  const heir = accounts.find(Boolean);
-  if (heir && needsRunner) storeBill(tx, { ...bill, organizerId: heir.id });
-  return Boolean(heir);
+  const held = bill.seats
+    .filter((seat) => seat.uid === uid)
+    .map(({ id }) => id);
+  await handOver(tx, {
+    ...bill,
+    organizerId: heir,
+    seats: withDistinctNames(
+      withSeatFields(bill, held, { name: FORMER_MEMBER, uid: null }),
+      uid,
+    ),
+    peopleIds: bill.peopleIds.filter((other) => other !== uid),
+    consent: null,
+  });
+  return true;
 }
 
-/** Before an account goes, each draft that it runs passes on. A bill with nobody left is deleted. */
+/** Takes a deleted account's name, access and role off its bills. A bill with nobody left is deleted. */
 export async function passOnBills(
   { store }: Server,
   uid: string,

@@ -1,6 +1,5 @@
 import { billDoc, everyBillOf } from '@/lib/bills/refs';
 import {
-  findSeat,
   seatHeldBy,
   withDistinctNames,
   withSeatFields,
@@ -27,7 +26,7 @@ export async function renameDiner(
   await finishEach('rename a diner on a bill', bills, ({ id }) =>
     store.transact(async (tx) => {
       const { bill, group } = await billAndGroup(tx, id);
-      const seat = bill && (seatHeldBy(bill, uid) ?? findSeat(bill, uid));
+      const seat = bill && seatHeldBy(bill, uid);
       if (!seat) return;
       const seats = withSeatFields(bill, [seat.id], {
         name: nameIn(group, uid, name),

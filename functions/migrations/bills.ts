@@ -2,6 +2,7 @@ import { billSchema } from '@/lib/bills/bill';
 import { billDoc, claimsOf } from '@/lib/bills/refs';
 import { groupDoc } from '@/lib/groups/refs';
 import { upgradeBill } from '@/lib/migrations/bills';
+import { moveShares } from './shares';
 import type { MigrationStep } from './step';
 
 /** A bill is upgraded beside its claims, which decide what its rulings came to. */
@@ -20,6 +21,7 @@ export const billsStep: MigrationStep = {
       ),
     );
     const group = bill.groupId ? await tx.get(groupDoc(bill.groupId)) : null;
-    tx.set(billDoc(id), { ...bill, groupName: group?.name ?? null });
+    const upgraded = { ...bill, id, groupName: group?.name ?? null };
+    tx.set(billDoc(id), await moveShares(tx, raw, upgraded, fields));
   },
 };

@@ -5,7 +5,7 @@ import { Refusal } from '@/lib/refusal';
 import { accountPages } from '../account';
 import { groupPages } from '../groups';
 import { outingPages } from '../outings';
-import { settlePages } from '../settle';
+import { ledgerPages } from '../ledger';
 import { appShell } from './appShell';
 import { createPages, page } from './page';
 
@@ -28,7 +28,7 @@ export const site = createPages()
   .route('/', accountPages)
   .route('/', groupPages)
   .route('/', outingPages)
-  .route('/', settlePages)
+  .route('/', ledgerPages)
   .on(
     'GET',
     [

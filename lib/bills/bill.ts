@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { postedFields } from '../ledger/posting';
 import { stripSchema } from '../receipts/reading';
 
 const whole = z.number().int();
@@ -111,6 +112,7 @@ export const billSchema = z.object({
   state: z.enum(['draft', 'final']),
   /** When it was first final. A draft that has this is being corrected. */
   finalizedAt: whole.optional(),
+  ...postedFields,
   /** Members in join order, then guests in the order added. */
   seats: z.array(seatSchema),
   paidBy: z.array(payerSchema),

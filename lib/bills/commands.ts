@@ -50,5 +50,6 @@ export const billCommands = {
       shares: z.record(idField, centavosField),
     }),
   ),
-  deleteBill: command()(billKeyFields),
+  /** Not `deleted` while it waits for a payer's consent. */
+  deleteBill: command<{ deleted: boolean }>()(billKeyFields),
 };

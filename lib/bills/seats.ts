@@ -30,6 +30,8 @@ export const isPayer = ({ paidBy }: Pick<Bill, 'paidBy'>, seatId: string) =>
 /** The organizer and the accounts that paid. A payer who left the group has no say in a new draft. */
 export const runsBill = (bill: Bill, uid: string) =>
   uid === bill.organizerId ||
+  // A correction may have taken off the very payer whose consent it needs.
+  !!bill.consent?.waitingFor.includes(uid) ||
   (isPayer(bill, uid) &&
     (!!bill.finalizedAt || !findSeat(bill, uid)?.leftGroup));
 

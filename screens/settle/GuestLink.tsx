@@ -11,7 +11,7 @@ import { shareMessage } from '../sharing/shareMessage';
 export function GuestLink({ share }: { share: Share }) {
   const { billId, dinerId } = share;
   // Fetched ahead, since a browser opens its share sheet only straight after a tap.
-  const link = useAnswer('getGuestLink', { billId, dinerId });
+  const link = useAnswer('getGuestLink', { billId, seatId: dinerId });
 
   const send = () =>
     link.data

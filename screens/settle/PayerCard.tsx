@@ -9,6 +9,7 @@ import type { Bill } from '@/lib/bills/bill';
 import { mainPayer } from '@/lib/bills/paidBy';
 import { billTotal } from '@/lib/bills/totals';
 import { listNames } from '@/lib/bills/wording';
+import { debtsOfBill } from '@/lib/ledger/refs';
 import { formatPesos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
 import { openMoney } from '@/lib/settle/openMoney';
@@ -18,7 +19,8 @@ import type { Share } from '@/lib/settle/share';
 import { Headline } from './Headline';
 
 function ConfirmPayer({ billId }: { billId: string }) {
-  const confirm = useCommand('confirmPayer');
+  const confirm = useCommand('agreeToBeOwed');
+  const debtIds = useLive(debtsOfBill(billId)).data?.map(({ id }) => id) ?? [];
   return (
     <>
       <Divider />
@@ -31,7 +33,7 @@ function ConfirmPayer({ billId }: { billId: string }) {
         icon="account-balance-wallet"
         label="Show my payment details"
         busy={confirm.busy}
-        onPress={() => confirm.run({ billId })}
+        onPress={() => confirm.run({ debtIds })}
       />
     </>
   );

@@ -29,17 +29,22 @@ export function StepButton({ share, step, ...look }: Props) {
   const effect = stepFor(share, step, uid);
   if (!effect) return null;
 
-  const { billId, dinerId, revision } = share;
+  const input = {
+    debts: { [`${share.billId}_${share.dinerId}`]: share.revision },
+    personId: uid,
+    amount: effect.amount,
+    paymentId: null,
+  };
   const amount = formatPesos(effect.amount);
   const iAmPayer = uid === share.payerId;
 
   async function take() {
-    if (!(await taking.run({ billId, dinerId, revision })).ok) return;
+    if (!(await taking.run(input)).ok) return;
     haptics.success();
     // In a list of names, a thumb can land on the wrong row.
     if (step === 'markReceived' && iAmPayer)
       toastUndo(`${amount} received from ${share.name}.`, () =>
-        undoing.run({ billId, dinerId, revision: revision + 1 }),
+        undoing.run(input),
       );
   }
 

@@ -22,6 +22,7 @@ import {
 } from '../data/savedReads';
 import { parseStored, validEntries, type Schema } from '../data/storedJson';
 import type { DeviceStep } from './migrateDevice';
+import { savedPaymentCopies, savedShares } from './shares';
 
 const fieldsSchema = z.record(z.unknown());
 
@@ -162,6 +163,8 @@ async function keepHolder(storage: DeviceStorage, key: string) {
 /** In order. Once released, a step is never changed or removed. */
 export const DEVICE_STEPS: DeviceStep[] = [
   { to: 2, keys: /^[^:]+:outbox:/, migrate: queueOutbox },
+  savedShares,
+  savedPaymentCopies,
   { to: 2, keys: /^[^:]+:read:/, migrate: upgradeRead },
   { to: 2, keys: /^[^:]+:groupIds$/, migrate: gatherHome },
   { to: 2, keys: /^[^:]+:new-plan:/, migrate: keepChanges({ title: '' }) },

@@ -2,9 +2,9 @@ import { userDoc } from '@/lib/account/refs';
 import { billDoc } from '@/lib/bills/refs';
 import { NOTICE_KINDS } from '@/lib/notices/notice';
 import { billPath, groupPath } from '@/lib/paths';
-import { shareDoc } from '@/lib/settle/refs';
 import { setUpDinner } from '../support/account';
 import { createActor, createActors } from '../support/actors';
+import { lineOn } from '../support/ledger';
 import {
   expect,
   field,
@@ -168,8 +168,8 @@ test('the payer deletes their account from the web page, and the others can stil
   await inspect(his, 'account-former-member');
   await tap(his, 'I paid');
   await expect
-    .poll(() => server.store.get(shareDoc(billId, ben.uid)))
-    .toMatchObject({ state: 'marked_paid' });
+    .poll(() => lineOn(server, billId, ben.uid))
+    .toMatchObject({ status: 'settled' });
 
   await page.goto('/delete-account');
   await page.getByRole('link', { name: 'Continue to delete' }).click();

@@ -11,6 +11,7 @@ import { seededRandom } from '../support/random';
 import { createTestServer } from '../support/testServer';
 import { startFlakyApi } from './flakyApi';
 import { createHeadlessPhone } from './headlessPhone';
+import { assertMoneyKept } from './money';
 import { nextMove } from './nextMove';
 import * as promises from './promises';
 
@@ -120,6 +121,9 @@ test(`${PHONES} phones make ${MOVES} moves through faults, seed ${SEED}`, async 
   );
   await t.test('every final bill adds up', () =>
     promises.assertBillsAddUp(outcome),
+  );
+  await t.test('no money is lost or doubled', () =>
+    assertMoneyKept(server, outcome, replies()),
   );
   await t.test('no command crashes', () => assert.deepEqual(api.crashes, []));
 

@@ -71,11 +71,11 @@ export function createHeadlessPhone(uid, { server, api }) {
     },
     queue: (ref, patch) => data.write(ref, patch, 'Too late.'),
     pending: () => data.queue.state.get().waiting.length,
-    async send(name, input) {
+    async send(name, input, requestId = crypto.randomUUID()) {
       if (!online.get()) return;
       const send = createCommandSender(getFunctions(app, `${api.url}/${uid}`));
       // A command that is refused or never answered promises nothing.
-      await send(name, input, crypto.randomUUID()).then(
+      await send(name, input, requestId).then(
         (reply) => replies.push({ name, input, reply }),
         () => {},
       );

@@ -1,12 +1,13 @@
 import { setBookingRequests } from '@/functions/outings/bookingContacts';
 import { userDoc } from '@/lib/account/refs';
+import { debtsOfBill } from '@/lib/ledger/refs';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { ballotDoc } from '@/lib/plans/refs';
-import { shareDoc } from '@/lib/settle/refs';
 import { DAY, HOUR, startOfManilaDay } from '@/lib/time';
 import { createActors } from './actors';
 import { finalize, setUpBill } from './bills';
 import { setUpGroup } from './groups';
+import { takeStep } from './ledger';
 import { setUpOuting, setUpVote } from './plans';
 
 const NAMES = [
@@ -95,16 +96,10 @@ export async function setUpBusyGroup(server, { members, lines, pastDinners }) {
       planId: key.planId,
     }));
     await finalize(server, ana, finalBillId);
-    await ben.send('confirmPayer', { billId: finalBillId });
+    const debts = await server.store.list(debtsOfBill(finalBillId));
+    await ben.send('agreeToBeOwed', { debtIds: debts.map(({ id }) => id) });
   }
-  const { revision } = await server.store.get(
-    shareDoc(finalBillId, dinerIds[2]),
-  );
-  await people[2].send('markPaid', {
-    billId: finalBillId,
-    dinerId: dinerIds[2],
-    revision,
-  });
+  await takeStep(server, people[2], 'markPaid', finalBillId);
 
   const vote = await setUpVote(server, ana, groupId, {
     title: 'Despedida for Tita Baby before she flies to Vancouver',

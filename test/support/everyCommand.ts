@@ -6,9 +6,15 @@ import { addMembers } from '@/lib/bills/start';
 import { groupDoc } from '@/lib/groups/refs';
 import { ballotDoc, planDoc } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';
-import { shareDoc } from '@/lib/settle/refs';
 import { MINUTE } from '@/lib/time';
 import { previewOf } from './bills';
+import {
+  lineOn,
+  reopen,
+  settleGroupInput,
+  setUpFinalBill,
+  stepInput,
+} from './ledger';
 import { drawReceipt } from './receipts';
 
 const RESTAURANT = 'locavore';
@@ -176,26 +182,57 @@ async function settle(
   { server, step, people: [ana, ben, cai], photo },
   billId,
 ) {
-  const bensShare = async () => ({
-    billId,
-    dinerId: ben.uid,
-    revision: (await server.store.get(shareDoc(billId, ben.uid))).revision,
-  });
+  const { groupId } = await server.store.get(billDoc(billId));
+  const [{ id: debtId }] = (await lineOn(server, billId, ben.uid)).debts;
   await step(ana, 'setPaymentQr', { photo }, FOR_ANYONE);
-  await step(ana, 'confirmPayer', { billId }, { not: ben });
+  await step(ana, 'agreeToBeOwed', { debtIds: [debtId] }, { not: cai });
+  await step(
+    ben,
+    'readPaymentDetails',
+    { debtId, withPicture: false },
+    { not: cai },
+  );
   await step(
     ana,
     'getGuestLink',
-    { billId, dinerId: `${billId}_${GUEST}` },
+    { billId, seatId: `${billId}_${GUEST}` },
     { not: ben },
   );
   await step(ana, 'remindDebts', { billId });
-  await step(ben, 'markPaid', await bensShare(), { not: cai });
-  await step(ben, 'undoPaid', await bensShare(), { not: cai });
-  await ben.send('markPaid', await bensShare());
-  await step(ana, 'markNotReceived', await bensShare(), { not: cai });
-  await step(ana, 'markReceived', await bensShare(), { not: cai });
-  await step(ana, 'undoReceived', await bensShare(), { not: cai });
+
+  const coffee = await setUpFinalBill(server, [cai, ben, ana], groupId, 90_00, {
+    payerId: ben.uid,
+  });
+  const settleUp = await step(
+    cai,
+    'settleGroup',
+    await settleGroupInput(server, groupId),
+  );
+  await step(ben, 'undoSettleGroup', settleUp);
+  await ben.send(
+    'markReceived',
+    await stepInput(server, ben, 'markReceived', coffee, ana.uid),
+  );
+  await reopen(server, cai, coffee);
+  await cai.send('deleteBill', { billId: coffee });
+  await step(ben, 'declineCorrection', { billId: coffee }, { not: cai });
+
+  for (const [sender, name] of [
+    [ben, 'disputeDebt'],
+    [ben, 'withdrawDispute'],
+    [ana, 'stopReminders'],
+    [ana, 'resumeReminders'],
+    [ben, 'markPaid'],
+    [ben, 'undoPaid'],
+    [ben, 'markPaid'],
+    [ana, 'markReceived'],
+    [ana, 'undoReceived'],
+    [ana, 'markNotReceived'],
+    [ana, 'forgiveDebt'],
+  ]) {
+    const input = await stepInput(server, sender, name, billId, ben.uid);
+    await step(sender, name, input, { not: cai });
+  }
   await step(
     ana,
     'reopenBill',

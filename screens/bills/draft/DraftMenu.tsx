@@ -18,7 +18,8 @@ export function DraftMenu() {
       yes: 'Delete',
       destructive: true,
     });
-    if (sure && (await deletion.run({ billId: bill.id })).ok) goBack();
+    const outcome = sure && (await deletion.run({ billId: bill.id }));
+    if (outcome && outcome.ok && outcome.reply.deleted) goBack();
   }
 
   const forRunners: MenuItem[] = [

@@ -12,12 +12,12 @@ import { rsvpDoc } from '@/lib/outings/refs';
 import { restaurantDoc } from '@/lib/places/refs';
 import { planDoc } from '@/lib/plans/refs';
 import { reviewsBy } from '@/lib/reviews/refs';
-import { shareDoc } from '@/lib/settle/refs';
 import { DAY, HOUR, MINUTE } from '@/lib/time';
 import { everyDocument, setUpDinner } from '../../support/account';
 import { createActors } from '../../support/actors';
 import { finalize, setUpBill } from '../../support/bills';
 import { setUpGroup } from '../../support/groups';
+import { lineOn, linesOn, takeStep } from '../../support/ledger';
 import { setUpOuting } from '../../support/plans';
 import { createTestServer } from '../../support/testServer';
 
@@ -38,8 +38,7 @@ async function setUp(t) {
 async function payAndBeTakenOff(server, diner, payer) {
   const { groupId, billId } = await setUpDinner(server, [payer, diner]);
   const dinerId = diner.uid;
-  const share = await server.store.get(shareDoc(billId, dinerId));
-  await diner.send('markPaid', { billId, dinerId, revision: share.revision });
+  await takeStep(server, diner, 'markPaid', billId);
   const { revision } = await server.store.get(billDoc(billId));
   await payer.send('reopenBill', { billId, revision });
   const changes = [{ kind: 'removeDiner', dinerId }];
@@ -125,9 +124,6 @@ test('deleting an account leaves no name, email or phone anywhere, and passes on
   assert.deepEqual(stillHers.map((path) => path.split('/').at(-2)).sort(), [
     'claims',
     'deletions',
-    'shares',
-    'shares',
-    'shares',
   ]);
   const [kept] = await store.list(reviewsBy(ben.uid));
   const photos = paths.filter((path) => path.includes('/photos/'));
@@ -147,26 +143,26 @@ test('deleting an account leaves no name, email or phone anywhere, and passes on
 });
 
 test('R09: after the payer deletes their account, the bill adds up and can still be paid', async (t) => {
-  const { server, ana, ben, cai, billId } = await setUp(t);
+  const { server, ana, ben, billId } = await setUp(t);
   const { store } = server;
   await ana.send('deleteAccount', CONFIRMED);
-  const { revision } = await store.get(shareDoc(billId, ben.uid));
-  await ben.send('markPaid', { billId, dinerId: ben.uid, revision });
+  await takeStep(server, ben, 'markPaid', billId);
 
   const bill = await store.get(billDoc(billId));
   assert.deepEqual(
     [bill.paidBy[0].seatId, bill.seats[0].name],
     [ana.uid, 'former member'],
   );
-  const shares = await store.getAll(
-    [ana, ben, cai].map(({ uid }) => shareDoc(billId, uid)),
-  );
   assert.deepEqual(
-    shares.map(({ amount, state }, i) => [bill.seats[i].name, amount, state]),
+    (await linesOn(server, billId)).map(({ seat, share, status }) => [
+      seat.name,
+      share,
+      status,
+    ]),
     [
-      ['former member', 600_00, 'received'],
-      ['Ben', 600_00, 'marked_paid'],
-      ['Cai', 600_00, 'owed'],
+      ['former member', 600_00, 'payer'],
+      ['Ben', 600_00, 'settled'],
+      ['Cai', 600_00, 'owes'],
     ],
   );
   assert.deepEqual(await pathsNaming(server, ana), []);
@@ -176,15 +172,12 @@ test('a bill goes with the last account that could open it', async (t) => {
   const { server, ana, ben, cai, groupId, billId } = await setUp(t);
   await cai.send('leaveGroup', { groupId });
   for (const { send } of [ana, ben]) await send('deleteAccount', CONFIRMED);
-  assert.equal(
-    (await server.store.get(shareDoc(billId, cai.uid))).amount,
-    600_00,
-  );
+  assert.equal((await lineOn(server, billId, cai.uid)).toPay, 600_00);
 
   await cai.send('deleteAccount', CONFIRMED);
   const paths = Object.keys(await everyDocument(server));
   assert.deepEqual(
-    paths.filter((path) => path.startsWith('bills/')),
+    paths.filter((path) => /^(bills|debts)\//.test(path)),
     [],
   );
 });
@@ -224,8 +217,8 @@ test('a bill finalized in the middle of a deletion keeps no name', async (t) => 
 
   await ana.send('deleteAccount', CONFIRMED);
 
-  const share = await server.store.get(shareDoc(billId, ana.uid));
-  assert.deepEqual([share.name, share.amount], ['former member', 250_00]);
+  const { seat, toPay } = await lineOn(server, billId, ana.uid);
+  assert.deepEqual([seat.name, toPay], ['former member', 250_00]);
   assert.deepEqual(await pathsNaming(server, ana), []);
 });
 
@@ -269,9 +262,9 @@ test('a new name replaces the old one everywhere, even if it changes again midwa
     [members[ana.uid].name, bill.payerName, review.authorName],
     ['Tasya', 'Tasya', 'Tasya'],
   );
-  // Her GCash account name is hers to edit, and a share is shown under the bill's name for her.
+  // Her GCash account name is hers to edit, and a notice keeps the name that she had.
   const stale = (await pathsNaming(server, ana)).filter(
-    (path) => !/^users|\/(payment|shares)\//.test(path),
+    (path) => !/^users|^deliveries/.test(path),
   );
   assert.deepEqual(stale, []);
 });
