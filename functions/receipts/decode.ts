@@ -64,7 +64,11 @@ function markSpaces(slices: Slice[]): Slice[] {
       (stride > 1.9 * pitch || (hint > SPACE_CHANCE && wordGap))
     )
       marked[Math.floor((last.to + next.from) / 2)] = [
-        { text: ' ', chance: 1 },
+        // A gap between columns keeps its width.
+        {
+          text: ' '.repeat(Math.max(1, Math.round(stride / pitch - 1.2))),
+          chance: 1,
+        },
       ];
   });
   return marked;

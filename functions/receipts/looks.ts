@@ -2,14 +2,14 @@ import { usualHeight, type TextBox } from '@/lib/receipts/layout/boxes';
 import { findCounts } from './counts';
 import { detectPrint } from './detect';
 import type { Page } from './page';
-import { readPricedPart } from './pricedPart';
+import { readPricedPart, readShopAndDate } from './pricedPart';
 import { createReader } from './reader';
 import type { Region } from './regions';
 import { frameAround, surveyPage } from './survey';
 
 const MARGINS = {
-  narrow: { above: 3, below: 1.9 },
-  usual: { above: 5, below: 4 },
+  narrow: { above: 3.6, below: 1.9 },
+  usual: { above: 6, below: 4 },
   wide: { above: 25, below: 8 },
 };
 
@@ -33,10 +33,13 @@ const CLOSER_LOOKS = [
 export async function* looksAt(page: Page): AsyncGenerator<TextBox[], void> {
   const reader = createReader(page);
   const boxesOf = async (regions: Region[]) =>
-    [...regions, ...(await findCounts(regions, reader))].map(reader.boxOf);
+    [...regions, ...(await findCounts(page, regions, reader))].map(
+      reader.boxOf,
+    );
 
   const surveyed = await surveyPage(page, reader);
-  await readPricedPart(surveyed, reader, MARGINS.narrow);
+  const lines = await readPricedPart(surveyed, reader, MARGINS.narrow);
+  await readShopAndDate(surveyed, lines, reader);
   yield await boxesOf(surveyed);
   if (!surveyed.some((region) => /\d\d/.test(reader.boxOf(region).text)))
     return;

@@ -1,8 +1,8 @@
 import { sum } from '../money';
 import { parseReceipt, type ParsedReceipt } from './grammar/parseReceipt';
-import type { Print } from './print';
+import type { Row } from './layout/rows';
+import { similarity } from './print';
 import { bestBy, rankBy } from './ranking';
-import { similarity } from './similarity';
 
 const SAME_ROW = 0.8;
 /** Rows at a photo's edge may be cut through, and so match nothing. */
@@ -10,7 +10,7 @@ const RAGGED_ROWS = 2;
 const MOST_SEAMS = 3;
 
 /** The ways in which the end of `top` may be the start of `bottom`, each joined once. */
-function seamsOf(top: Print[], bottom: Print[]) {
+function seamsOf(top: Row[], bottom: Row[]) {
   return top.flatMap((_, start) => {
     const likeness = top
       .slice(start, start + bottom.length)
@@ -33,7 +33,7 @@ function seamsOf(top: Print[], bottom: Print[]) {
  * Reads a receipt from two photos, in either order. Rounds of the same order
  * can look like an overlap, so the sums decide between the likely seams.
  */
-export function parseHalves(one: Print[], other: Print[]): ParsedReceipt {
+export function parseHalves(one: Row[], other: Row[]): ParsedReceipt {
   const seams = rankBy(
     [...seamsOf(one, other), ...seamsOf(other, one)],
     ({ fit }) => fit,

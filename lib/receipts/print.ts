@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { sum } from '../money';
 import { rankBy } from './ranking';
 
@@ -39,4 +40,12 @@ export function poolPrints(looks: Print[]): Print {
     ),
     Math.max(...looks.map(({ clarity }) => clarity)),
   );
+}
+
+const essence = (text: string) => text.toLowerCase().replace(/[^a-z\d]/g, '');
+
+/** From 0 to 1, by edit distance over letters and digits. */
+export function similarity(one: string, other: string): number {
+  const [a, b] = [essence(one), essence(other)];
+  return 1 - distance(a, b) / Math.max(a.length, b.length, 1);
 }

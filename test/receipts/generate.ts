@@ -18,18 +18,24 @@ export const SCENES = [
   { name: 'banquet', lines: 60, fill: 0.98 },
 ];
 
-/** The same seed always gives the same bill, font and photo. */
-export async function generateReceipt(seed) {
+/** The same seed always gives the same bill, font and photo. `chosen` may fix the `scene`, and what `tableBill` takes. */
+export async function generateReceipt(seed, chosen = {}) {
   const random = seededRandom(seed);
-  const scene = SCENES[seed % SCENES.length];
+  const { scene = SCENES[seed % SCENES.length] } = chosen;
   const font = Object.keys(FONTS)[seed % Object.keys(FONTS).length];
-  const { rows, truth } = tableBill(
+  const { name, rows, truth } = tableBill(
     random,
     scene.lines ?? random.between(8, 24),
+    chosen,
   );
   const printed = printRows(rows, font);
   const photo = await (scene.screenshot
     ? printed.png().toBuffer()
     : photograph(printed, random, scene));
-  return { name: `${seed}: ${scene.name}, ${font}`, photo, truth };
+  return {
+    name: `${seed}: ${scene.name}, ${font}; ${name}`,
+    photo,
+    rows,
+    truth,
+  };
 }

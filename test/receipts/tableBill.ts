@@ -1,147 +1,176 @@
 import { formatAmount, sum } from '@/lib/money';
+import { DISHES, MISLEADING_DISHES } from './dishes';
+import { LINE_LAYOUTS, printLine, WRAPPINGS } from './lineLayouts';
 import { spread } from './print';
+import { SUMMARIES } from './summaries';
 
-const DISHES =
-  'Sizzling Sisig,Crispy Pata,Kare-Kare,Sinigang na Hipon,Lechon Kawali,Garlic Rice,Plain Rice,Chicken Inasal,Pancit Canton,Lumpiang Shanghai,Halo-Halo,Leche Flan,Bulalo,Pinakbet,Laing,Bicol Express,Tokwa at Baboy,Calamares,Buko Juice,Mango Shake,San Mig Light,Pale Pilsen,Iced Tea,Coke Zero,Gyoza 6pcs,Tonkotsu Ramen,Salmon Sashimi,Ebi Tempura,Truffle Pasta,Caesar Salad,Yang Chow,Hakaw,Americano,Turon,Grilled Tuna Belly with Ensaladang Talong,Salted Egg Shrimp Family Platter Special,Slow Roasted Beef Belly and Mushroom Gravy'.split(
-    ',',
-  );
-const ADD_ONS = ['Add Egg', 'Extra Sauce', 'Add Cheese', 'Upsize'];
-
-const money = (amount) => (amount < 0 ? '-' : '') + formatAmount(amount);
-const wrap = (label, room) =>
-  label.match(new RegExp(`\\S.{0,${room - 1}}(?= |$)`, 'g'));
-
-/** The ways in which tills print a line. */
-const LAYOUTS = [
-  ({ label, qty, total }, columns) => {
-    const [first, ...rest] = wrap(label, columns - 14);
-    return [
-      spread(`${String(qty).padEnd(2)} ${first}`, `${money(total)}V`, columns),
-      ...rest.map((part) => `   ${part}`),
-    ];
-  },
-  ({ label, qty, total }, columns) => {
-    const [first, ...rest] = wrap(label, columns - 23);
-    const figures = money(Math.abs(total) / qty) + money(total).padStart(10);
-    return [
-      spread(`${String(qty).padEnd(2)} ${first}`, figures, columns),
-      ...rest.map((part) => `   ${part}`),
-    ];
-  },
-  ({ label, qty, total }, columns) => {
-    const [first, ...rest] = wrap(label, columns - 23);
-    const figures =
-      money(Math.abs(total) / qty) +
-      String(qty).padStart(4) +
-      money(total).padStart(10);
-    return [spread(first, figures, columns), ...rest];
-  },
-  ({ label, qty, total }, columns) => [
-    ...wrap(label, columns),
-    spread(
-      `    ${qty} @ ${money(Math.abs(total) / qty)}`,
-      money(total),
-      columns,
-    ),
-  ],
+const SHOPS = [
+  'Bahay Kubo Grill',
+  'Kusina ni Lola',
+  "Aling Nena's",
+  'The Long Table',
 ];
+const ADD_ONS = ['Add Egg', 'Extra Sauce', 'Add Cheese', 'Upsize'];
+const NOTES = [
+  'No onions',
+  'Spicy',
+  'Well done',
+  'Sauce on the side',
+  'Serve later',
+  'Large',
+];
+const NOTE_MARKS = [null, null, '  ', '  * ', '- '];
 
-function order({ between, chance, pick }, lines) {
+/** `scale` turns a price in pesos into one of the country's. */
+const COUNTRIES = {
+  ph: {
+    sign: 'PHP',
+    scale: 1,
+    address: ['28 Jupiter St., Makati City', 'VAT REG TIN: 204-551-870-000'],
+  },
+  sg: {
+    sign: 'S$',
+    scale: 0.05,
+    address: ['12 Amoy Street', 'Singapore 069931'],
+  },
+  my: {
+    sign: 'RM',
+    scale: 0.1,
+    address: ['Meja Panjang Sdn Bhd (104471-W)', '47100 Puchong'],
+  },
+  id: { sign: 'Rp', scale: 500, address: ['Jl. Kemang Raya 14'] },
+  in: {
+    sign: 'Rs',
+    scale: 1,
+    address: ['14 Hill Road, Mumbai', 'GSTIN: 27AAAAA0000A1Z5'],
+  },
+  us: { sign: '$', scale: 0.05, address: ['410 Main St', 'Austin, TX 78701'] },
+};
+
+/** The names of the layouts that the reader may be tuned on, or with `reserved` of those that it may not. */
+export const namesIn = (layouts, reserved = false) =>
+  Object.keys(layouts).filter((name) => !!layouts[name].reserved === reserved);
+
+export const PHILIPPINE = namesIn(SUMMARIES).filter(
+  (name) => SUMMARIES[name].country === 'ph',
+);
+
+function order({ between, chance, pick }, lines, scale) {
   const items = [];
   while (items.length < lines) {
     const qty = pick([1, 1, 1, 1, 2, 2, 3, 4, 6, 12]);
-    const item = {
-      label: pick(DISHES),
-      qty,
-      total:
-        qty * (between(4, qty > 3 ? 18 : 95) * 1000 + pick([0, 500, 800, 900])),
-    };
-    items.push(item);
-    if (chance(0.08))
-      items.push({ label: pick(ADD_ONS), qty: 1, total: between(3, 12) * 500 });
-    else if (chance(0.03))
-      items.push({ label: `VOID ${item.label}`, qty, total: -item.total });
+    const price =
+      between(4, qty > 3 ? 18 : 95) * 1000 + pick([0, 500, 800, 900]);
+    const label = pick(chance(0.08) ? MISLEADING_DISHES : DISHES);
+    const total = qty * Math.round(price * scale);
+    items.push({ label, qty, total });
+    if (chance(0.06))
+      items.push({
+        label: pick(ADD_ONS),
+        qty: 1,
+        total: Math.round(between(3, 12) * 500 * scale),
+      });
+    else if (chance(0.02) && lines > 1)
+      items.push({ label: `VOID ${label}`, qty, total: -total });
   }
   return items;
 }
 
-/** A Philippine table-service bill: the rows that a till would print, and what they say. */
-export function tableBill(random, lines) {
+/**
+ * A table-service bill: the rows that a till would print, and what they say.
+ * `chosen` may fix its `summary`, `layout`, `wrapping` or `dishes`.
+ */
+export function tableBill(random, lines, chosen = {}) {
   const { between, chance, pick } = random;
+  const {
+    summary = pick(PHILIPPINE),
+    layout = pick(namesIn(LINE_LAYOUTS)),
+    wrapping = pick(WRAPPINGS),
+    dishes,
+  } = chosen;
+  const { country, print } = SUMMARIES[summary];
+  const { sign, scale, address } = COUNTRIES[country];
   const columns = pick([40, 42, 48]);
-  const row = (label, amount) => spread(label, money(amount), columns);
+  const [separator, flag] = [
+    pick([',', '.']),
+    country === 'ph' ? pick(['', 'V']) : '',
+  ];
+  function money(amount, prefix = '', whole = false) {
+    const figure = formatAmount(amount);
+    const shown =
+      country === 'id'
+        ? figure.slice(0, -3).replaceAll(',', separator)
+        : figure;
+    return (
+      (amount < 0 ? '-' : '') +
+      prefix +
+      (whole ? shown.replace(/\.00$/, '') : shown)
+    );
+  }
+
+  const noteMark = pick(NOTE_MARKS);
+  const printed = order(random, lines, scale).map((item, index) => {
+    const line = {
+      ...item,
+      label: dishes?.[index] ?? item.label,
+      serial: index + 1,
+      sign,
+      code: pick(['PC', 'PC', 'JR', 'HR']),
+      measure: pick(['ORDER', 'PCS', 'GLASS']),
+      unit: money(Math.abs(item.total) / item.qty),
+      amount: money(item.total) + flag,
+    };
+    const { label, indent, rows } = printLine(
+      line,
+      LINE_LAYOUTS[layout],
+      wrapping,
+      columns,
+    );
+    const notes =
+      noteMark && chance(0.2)
+        ? [' '.repeat(indent) + noteMark + pick(NOTES)]
+        : [];
+    return { item: { ...item, label }, rows: [...rows, ...notes] };
+  });
+  const items = printed.map(({ item }) => item);
+  const subtotal = sum(items.map((item) => item.total));
+  const summed = print(random, subtotal);
+
+  const shop = pick(SHOPS);
+  const day = between(13, 28);
   const centred = (text) => text.padStart((columns + text.length) / 2);
   const rule = pick(['-', '=']).repeat(columns);
-
-  const items = order(random, lines);
-  const guests = between(4, 10);
-  const seniors = chance(0.4) ? between(1, 3) : 0;
-  const subtotal = sum(items.map((item) => item.total));
-  const exempt = Math.round((subtotal * seniors) / guests / 1.12);
-  const vatable = Math.round(subtotal / 1.12) - exempt;
-  const [relief, discount, tax] = [
-    exempt * 0.12,
-    exempt * 0.2,
-    vatable * 0.12,
-  ].map(Math.round);
-  const percent = pick([0, 5, 8, 10, 10]);
-  const serviceCharge = Math.round(
-    ((vatable + exempt - discount) * percent) / 100,
-  );
-  const total = subtotal - relief - discount + serviceCharge;
-  const cash = Math.ceil(total / 500_00) * 500_00;
-  const layout = pick(LAYOUTS);
-
+  const { heading } = LINE_LAYOUTS[layout];
   const rows = [
-    ...[
-      'Bahay Kubo Grill',
-      '28 Jupiter St., Makati City',
-      'VAT REG TIN: 204-551-870-000',
-    ].map(centred),
+    ...[shop, ...address].map(centred),
     '',
-    spread(`Table ${between(1, 40)}`, `Guests: ${guests}`, columns),
+    spread(`Table ${between(1, 40)}`, `Guests: ${between(4, 10)}`, columns),
     spread(
-      `02/${between(10, 28)}/2027 19:${between(10, 59)}`,
+      `02/${day}/2027 19:${between(10, 59)}`,
       `Check ${between(1000, 9999)}`,
       columns,
     ),
     rule,
-    ...items.flatMap((item) => layout(item, columns)),
+    ...(heading && chance(0.5) ? [spread(heading, 'Amount', columns)] : []),
+    ...printed.flatMap((line) => line.rows),
     rule,
-    row(pick(['Subtotal', 'Sub Total', 'Gross Sales']), subtotal),
-    ...(seniors
-      ? [
-          row(pick(['Less 12% VAT', 'VAT-EXT AMT']), -relief),
-          row(
-            pick(['SNR CTZN 20%', 'Senior Disc 20%', 'PWD Discount']),
-            -discount,
-          ),
-        ]
-      : []),
-    ...(percent
-      ? [row(pick([`Service Charge ${percent}%`, 'Svc Chg']), serviceCharge)]
-      : []),
-    row(pick(['TOTAL', 'TOTAL DUE', 'Amount Due']), total),
-    ...(chance(0.5) ? [row('Cash', cash), row('Change', cash - total)] : []),
-    '',
-    row('VATable Sales', vatable),
-    row('VAT-Exempt Sales', exempt),
-    row('VAT Amount', tax),
+    ...summed.rows.filter(Boolean).flatMap(([label, amount, ...style]) => {
+      const parts = label.split(/[|^]/);
+      const pricedAt = label.includes('^') ? 0 : parts.length - 1;
+      return parts.map((part, at) =>
+        at === pricedAt && amount !== undefined
+          ? spread(part, money(amount, ...style), columns)
+          : part,
+      );
+    }),
     '',
     ...['Thank you, come again', 'PTU No. FP012027-047-0318842-00000'].map(
       centred,
     ),
   ];
   return {
+    name: `${layout}; ${summary}`,
     rows: chance(0.4) ? rows.map((text) => text.toUpperCase()) : rows,
-    truth: {
-      items,
-      subtotal,
-      serviceCharge: serviceCharge || null,
-      tax,
-      taxIncluded: true,
-      discount: relief + discount || null,
-      total,
-    },
+    truth: { shop, date: `2027-02-${day}`, items, subtotal, ...summed.truth },
   };
 }

@@ -16,6 +16,8 @@ export function asRecord({
 }: ParsedReceipt) {
   return {
     currency,
+    shop: reading.shop,
+    date: reading.date,
     items: reading.items.map(({ label, qty, total }) => ({
       label,
       qty,
@@ -26,6 +28,9 @@ export function asRecord({
     tax: reading.tax,
     taxIncluded: reading.taxIncluded,
     discount: sum(reading.discounts.map(({ amount }) => amount)) || null,
+    fees: sum(reading.fees.map(({ amount }) => amount)),
+    deposit: reading.deposit ?? 0,
+    rounding: reading.rounding ?? 0,
     total: reading.total,
     confident: reading.confident,
   };

@@ -1,15 +1,19 @@
+import { distance } from 'fastest-levenshtein';
 import type { Centavos } from '../../money';
-import type { Print } from '../print';
+import type { Spelling } from '../print';
 import { rankBy } from '../ranking';
 
 /** The sizes that a printed amount may have, with their chances, likeliest first. */
 export type Amounts = Map<Centavos, number>;
 
-/** The amount at the end of a row, and the columns that it takes. */
+/** How a till prints money: as 1,250.00, as 1,250, or always in thousands, as 38.000. */
+export type Notation = 'decimals' | 'whole' | 'thousands';
+
+/** The amount at the end of a row, and where in the row's text it stands. */
 export type Tail = {
   digits: string;
-  /** `smudged` has another mark for its decimal point, or one decimal; `bare` has none. */
-  form: 'decimal' | 'smudged' | 'bare';
+  /** `smudged` has another mark for its decimal point, or one decimal; `grouped` and `bare` have none. */
+  form: 'decimal' | 'grouped' | 'smudged' | 'bare';
   negative: boolean;
   start: number;
   end: number;
@@ -32,31 +36,36 @@ const LOOKALIKES: Record<string, string> = {
   B: '8',
 };
 
-const SIGN = String.raw`(?<sign>(?:[-(~] ?)?(?:(?:[$₱]|\b(?:PHP|Php|USD|P|S)) {0,8})?-?)`;
-/** A tax code such as V, VA or T1. */
-const FLAG = String.raw`(?<close> ?[-)])?(?: {0,3}(?![AaPp][Mm])[A-Za-z*#]{1,2}\d?| \d[A-Z]\d?)?[ .,:'*|]*$`;
+export const CURRENCY = String.raw`S?\$|[₱₹]|\b(?:P[Hh][Pp]|USD|SGD|MYR|IDR|INR|RM|R[PpSs]\.?|P)`;
+const SIGN = String.raw`(?<sign>(?:(?:\(-\)|[-(~]) ?)?(?:(?:${CURRENCY}|\bS(?! )) {0,8})?[-(]?)`;
+/** A tax code such as V, VA, T1 or ZRL. */
+const FLAG = String.raw`(?:[/,.]-|(?<close> ?[-)]))?(?: {0,3}(?![AaPp][Mm])[A-Za-z*#]{1,2}\d?| \d[A-Z]\d?|(?<=\.\d\d) {1,3}[A-Z]{3})?[ .,:'*|]*$`;
 const WHOLE = String.raw`(?:\d{1,3}(?:(?:, ?|\.)\d{3}){1,2}|\d{1,8})`;
 
-const FORMS = (
-  [
-    // A third decimal is a tax flag that was read as a digit.
-    [
-      'decimal',
-      String.raw`(?<digits>${WHOLE} ?[.,]{1,2} {0,2}\d ?\d|(?<![\w.])\.\d\d)(?:(?<!,\d\d)\d| [01])?`,
-    ],
-    [
-      'smudged',
-      String.raw`(?<![\d:/-])(?<digits>${WHOLE}[ :;'-]\d\d|${WHOLE}\.\d)`,
-    ],
-    [
-      'bare',
-      String.raw`(?<=^|[ $₱P(]| -)(?<digits>\d{1,3}(?:,\d{3})+|\d{1,7})`,
-    ],
-  ] as const
-).map(([form, body]) => ({
+const formOf = (form: Tail['form'], body: string) => ({
   form,
   pattern: new RegExp(`${SIGN}(?<!\\d)${body}${FLAG}`),
-}));
+});
+
+// A third decimal is a tax flag that was read as a digit.
+const DECIMAL = formOf(
+  'decimal',
+  String.raw`(?<digits>${WHOLE} ?[.,]{1,2} {0,2}\d ?\d|(?<![\w.])\.\d\d)(?:(?<!, ?\d\d)\d| [01])?`,
+);
+const GROUPED = formOf(
+  'grouped',
+  String.raw`(?<digits>\d{1,3}(?: ?[.,] ?\d ?\d ?\d){1,2})`,
+);
+const UNCLEAR = [
+  formOf(
+    'smudged',
+    String.raw`(?<![\d:/-])(?<digits>${WHOLE}[ :;'-]\d\d|${WHOLE}\.\d)`,
+  ),
+  formOf(
+    'bare',
+    String.raw`(?<=^|[ :$₱PpM(]|[ :]-|R[ps]\.)(?<digits>\d{1,3},\d{5}|\d{1,7})`,
+  ),
+];
 
 /** Puts digits back where a figure was read with letters in it, as in "1O5.OO". */
 export const withDigits = (text: string) =>
@@ -68,23 +77,22 @@ export const withDigits = (text: string) =>
         : figure,
   );
 
-export function tailOf(row: string): Tail | null {
+export function tailOf(row: string, notation?: Notation): Tail | null {
   const text = withDigits(row.trimEnd());
-  for (const { form, pattern } of FORMS) {
+  const clear =
+    notation === 'thousands' ? [GROUPED, DECIMAL] : [DECIMAL, GROUPED];
+  for (const { form, pattern } of [...clear, ...UNCLEAR]) {
     const match = pattern.exec(text);
     if (!match) continue;
     const { sign = '', digits = '', close = '' } = match.groups!;
     // A dash may end a row of leaders, or only part a dish from its price: "Tea - 2.50".
-    const isDash =
-      /[-.]$/.test(text.slice(0, match.index)) ||
-      /^[a-z)] - /i.test(text.slice(Math.max(0, match.index - 2)));
+    const isDash = /(?:[-.]-.|[a-z)] - )$/i.test(
+      text.slice(0, match.index + 2),
+    );
     return {
       digits: digits.replace(/\.\d$/, '$&0').replace(/\D/g, ''),
       form,
-      negative:
-        (/[-~]/.test(sign) && !isDash) ||
-        close.includes('-') ||
-        sign.includes('('),
+      negative: (/[-~(]/.test(sign) && !isDash) || close.includes('-'),
       start: match.index,
       end: match.index + sign.length + digits.length,
     };
@@ -92,49 +100,104 @@ export function tailOf(row: string): Tail | null {
   return null;
 }
 
-export const endsInPrice = (text: string) => tailOf(text)?.form === 'decimal';
+/** Printed as only money is. */
+export const isPrice = (tail: Tail | null) =>
+  tail?.form === 'decimal' || tail?.form === 'grouped';
+
+export const endsInPrice = (text: string) => isPrice(tailOf(text));
+
+const AROUND_FIGURES = new RegExp(
+  `(?:${CURRENCY})(?![A-Za-z])|(?<=\\.\\d\\d) +[A-Z]{3}$`,
+  'g',
+);
 
 /** Numbers alone, with at most a currency or a tax flag. */
 export const isFigures = (text: string) =>
   /\d/.test(text) &&
-  !/[a-z]{3}|^\W*[a-z]{2}/i.test(withDigits(text).replace(/php|usd/gi, ''));
+  !/[a-z]{3}|^\W*[a-z]{2}/i.test(withDigits(text).replace(AROUND_FIGURES, ''));
 
-/**
- * Every amount that a row may end in. Bare digits have lost their decimal
- * point, unless this is a till that prints `wholeUnits`.
- */
-export function amountsOf({ spellings }: Print, wholeUnits: boolean): Amounts {
-  const amounts: Amounts = new Map();
-  const add = (amount: Centavos, chance: number) =>
-    amounts.set(amount, (amounts.get(amount) ?? 0) + chance);
-  for (const { text, chance } of spellings) {
-    // Such a till prints no decimals, so what follows its figure is a misread tax flag.
-    const tail = tailOf(
-      wholeUnits
-        ? text.replace(/(?<=  \d+) \S{1,3}$/, '').replace(/\.(?=\d{3}$)/, ',')
-        : text,
-    );
-    if (!tail) continue;
-    const figure = Number(tail.digits);
-    // Double-width print, or a lost comma, puts a space inside the amount.
-    const [, lead] =
-      /(?:^|[^\d.,])(\d{1,2}) $/.exec(text.slice(0, tail.start)) ?? [];
-    if (lead) add(Number(lead + tail.digits), chance * 0.2);
-    if (tail.form !== 'bare') add(figure, chance);
-    else {
-      const whole = wholeUnits ? 0.9 : tail.digits.length < 3 ? 0.5 : 0.1;
-      add(figure * 100, chance * whole);
-      add(figure, chance * (1 - whole));
-    }
-  }
-  return new Map(rankBy(amounts, ([, chance]) => chance));
+/** The chance that digits with no decimal point are whole pesos, and have not lost it. */
+function chanceOfWhole({ form, digits }: Tail, notation: Notation) {
+  if (form === 'decimal' || form === 'smudged') return 0;
+  if (notation === 'thousands') return 1;
+  if (notation === 'whole' || form === 'grouped') return 0.9;
+  return digits.length < 3 ? 0.5 : 0.2;
 }
 
-export const likeliest = (amounts: Amounts): Centavos =>
+/** Every amount that a row may end in. */
+export function amountsOf(spellings: Spelling[], notation: Notation): Amounts {
+  const amounts: Amounts = new Map();
+  const add = (amount: Centavos, chance: number) =>
+    chance > 0 && amounts.set(amount, (amounts.get(amount) ?? 0) + chance);
+  for (const { text, chance } of spellings) {
+    // Such a till prints no decimals, so what follows its figure is a misread tax flag.
+    const tail =
+      notation === 'whole'
+        ? tailOf(text.replace(/(?<=  \d+) \S{1,3}$/, ''), 'thousands')
+        : tailOf(text, notation);
+    if (!tail) continue;
+    const whole = chanceOfWhole(tail, notation);
+    // Double-width print, or a lost comma, puts a space inside the amount.
+    const [, lead] =
+      /(?:^|[^\d.,])(\d{1,5}) $/.exec(text.slice(0, tail.start)) ?? [];
+    for (const [digits, share] of [
+      [tail.digits, 1],
+      [lead + tail.digits, lead ? (tail.digits[0] === '0' ? 2 : 0.2) : 0],
+    ] as const) {
+      add(Number(digits) * 100, chance * share * whole);
+      add(Number(digits), chance * share * (1 - whole));
+    }
+  }
+  return new Map(
+    rankBy(amounts, ([, chance]) => chance).map(([amount, chance]) => [
+      amount,
+      Math.min(chance, 1),
+    ]),
+  );
+}
+
+export const likeliest = ({ amounts }: { amounts: Amounts }): Centavos =>
   amounts.keys().next().value ?? 0;
+
+/** The chance that the print says `amount`. Worn print may be one digit off every spelling. */
+export function chanceOf({ amounts }: { amounts: Amounts }, amount: Centavos) {
+  const seen = likeliest({ amounts });
+  const nearMiss =
+    distance(String(seen), String(amount)) === 1
+      ? 0.0002 + 0.02 * (1 - (amounts.get(seen) ?? 1))
+      : 0;
+  return Math.max(amounts.get(amount) ?? 0, nearMiss);
+}
 
 /** Menus favour whole prices, and prices that end in 0, 5 or 9. */
 export function popularityOf(price: Centavos): number {
   if (price % 100 !== 0) return [0, 5, 9].includes(price % 10) ? 2 : 1;
   return price < 40_00 || [0, 5, 9].includes((price / 100) % 10) ? 16 : 4;
+}
+
+/** Philippine prices include 12% VAT. */
+export const VAT = 0.12;
+
+export const netOfVat = (gross: Centavos): Centavos =>
+  Math.round(gross / (1 + VAT));
+
+export const vatIn = (gross: Centavos): Centavos => gross - netOfVat(gross);
+
+const COINS = [5, 10, 25, 50, 1_00, 5_00, 100_00, 500_00, 1000_00];
+
+/** Whether a till would print `total` for `exact`: to a coin that is small beside it, or a centavo off. */
+export function roundsTo(exact: Centavos, total: Centavos): boolean {
+  const gap = Math.abs(total - exact);
+  return (
+    gap === 1 ||
+    COINS.some(
+      (coin) =>
+        gap > 0 &&
+        gap < coin &&
+        total % coin === 0 &&
+        coin <= Math.max(10, total / (coin > 1_00 ? 200 : 100)) &&
+        // Whole pesos need no rounding, so such a gap is a misread digit.
+        (coin > 5_00 ? total >= 20_000_00 : exact % 1_00 !== 0),
+    )
+  );
 }

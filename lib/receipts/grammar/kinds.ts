@@ -1,12 +1,14 @@
-import { tillWordsIn } from './tillWords';
+import { tillWordsIn, type TillWord } from './tillWords';
 
-/** What a row's words say it is. The arithmetic may still overrule them. */
+/** What a row's words say it is. Its position and the arithmetic may overrule them. */
 export type Kind =
+  /** Any words that are not the till's own. */
   | 'item'
   | 'void'
   | 'subtotal'
   | 'discount'
   | 'vatRelief'
+  | 'deposit'
   | 'service'
   | 'fee'
   | 'tip'
@@ -25,74 +27,121 @@ export type Kind =
   /** A table number, a date, a TIN. */
   | 'detail';
 
-type Rule = [words: RegExp, kind: Kind, among?: 'any words'];
+/** What else a label may hold besides a phrase: any words, only the till's, or none. */
+type Company = 'any' | 'till' | 'none';
 
-/** The first rule that fits wins. Most need a label made of the till's words alone. */
-const RULES: Rule[] = [
-  [
-    /suggested (tip|gratuity)|(tip|gratuity) suggested|saved/,
-    'aside',
-    'any words',
-  ],
-  [/column.* (column|items|amount|total)|items column/, 'heading'],
-  [/detail.* (order|tax)$/, 'detail'],
-  [
-    /less.* vat\b|vat (exempt )?discount|(senior|sc).* vat\b|discount vat\b/,
-    'vatRelief',
-    'any words',
-  ],
-  [/vat exempt( amount)?$/, 'vatRelief'],
-  [/vat exempt|exempt sales|zero (filler|sales)/, 'aside', 'any words'],
-  [/^(exempt|zero)/, 'aside'],
-  [/vatable|net.* vat\b|^vat sales/, 'net', 'any words'],
-  [
-    /(total|amount|sales).* (net|with) (discount|service)|total net tax/,
-    'subtotal',
-  ],
-  [/(total|due|amount|sales).* (with (tax|vat)|(tax|vat) with)/, 'total'],
-  [/discount/, 'discount', 'any words'],
-  [/subtotal|sub total/, 'subtotal', 'any words'],
-  [/service (charge|fee)|gratuity/, 'service', 'any words'],
-  [/\b(tax|vat)\b/, 'tax', 'any words'],
-  [/void/, 'void', 'any words'],
-  [/senior|promo|less/, 'discount'],
-  [/service|\bsc\b|^filler charge$/, 'service'],
-  [/total.* tip/, 'aside'],
-  [/tip/, 'tip'],
-  [/rounding/, 'rounding'],
-  [/change/, 'change'],
-  [/fee/, 'fee'],
-  [/(detail|order) filler items|total (column|detail)$/, 'detail'],
-  [/payment (total|due)/, 'total'],
-  [/payment|^charge( amount)?$/, 'payment'],
-  [/items|gross|^(sub|amount|sales( amount)?)$/, 'subtotal'],
-  [/net (sales|amount)$/, 'net'],
-  [/total|(amount|balance) due/, 'total', 'any words'],
-  [/due|balance|\bpay\b|order amount/, 'total'],
-  [/detail|^(order ?)+$/, 'detail'],
-  [/^(filler ?)+$/, 'section'],
+/** The first phrase that fits wins. Its words must come in order, though not side by side. */
+const PHRASES: [Kind, Company, phrases: string][] = [
+  ['aside', 'any', 'suggested tip, suggested gratuity, saved'],
+  ['aside', 'any', 'tip suggested, gratuity suggested'],
+  ['aside', 'any', 'split amount, amount split, total split, split order'],
+  ['heading', 'till', 'column column, column items, items column'],
+  ['heading', 'till', 'column amount, column total, items amount'],
+  ['detail', 'till', 'detail order, tax detail, vat detail, discount detail'],
+  ['aside', 'any', 'exempt sales, zero filler, zero sales'],
+  ['net', 'any', 'vatable, net vat'],
+  ['net', 'none', 'vat sales'],
+  ['vatRelief', 'any', 'less vat, vat discount, discount vat, vat adjustment'],
+  ['vatRelief', 'any', 'senior vat, pwd vat, sc vat, vat exempt'],
+  ['aside', 'till', 'exempt, zero'],
+  ['total', 'any', 'rounding total, total rounding, amount with rounding'],
+  ['rounding', 'till', 'rounding'],
+  ['subtotal', 'till', 'net discount, with discount, net service, net tax'],
+  ['subtotal', 'till', 'total with service, amount with service'],
+  ['total', 'till', 'total with tax, total with vat, total vat with'],
+  ['total', 'till', 'amount with tax, amount with vat, due vat with'],
+  ['total', 'till', 'sales with tax, sales with vat, sales vat with'],
+  ['total', 'till', 'balance deposit, due deposit, net deposit'],
+  ['discount', 'any', 'discount'],
+  ['subtotal', 'any', 'subtotal, sub total'],
+  ['service', 'any', 'service charge, service fee, gratuity'],
+  ['tax', 'any', 'tax, vat'],
+  ['void', 'any', 'void'],
+  ['deposit', 'any', 'deposit, less payment'],
+  ['service', 'none', 'senior charge, charge'],
+  ['discount', 'any', 'senior, pwd, less, promo'],
+  ['discount', 'till', 'off'],
+  ['service', 'till', 'service, sc'],
+  ['aside', 'till', 'total tip'],
+  ['tip', 'till', 'tip'],
+  ['change', 'till', 'change'],
+  ['fee', 'any', 'fee'],
+  ['detail', 'till', 'detail filler items, order filler items'],
+  ['detail', 'none', 'total column, total detail, balance detail'],
+  ['total', 'till', 'payment total, payment due'],
+  ['payment', 'till', 'payment, charge amount'],
+  ['subtotal', 'till', 'items, gross'],
+  ['subtotal', 'none', 'sub, amount, sales, sales amount'],
+  ['net', 'none', 'net, net sales, net amount, total net sales'],
+  ['total', 'any', 'total, amount due, balance due'],
+  ['total', 'till', 'due, balance, pay, order amount, filler amount'],
+  ['fee', 'any', 'charge'],
+  ['detail', 'till', 'detail'],
+  ['detail', 'none', 'order, order order'],
 ];
 
-const DATE_OR_TIME = /\d\d?[/-]\d\d?[/-]\d\d|\d:\d\d:\d\d|\d:?\d\d ?[ap]m\b/i;
-const PHONE_OR_SERIAL = /\d{3}[-.) ]+\d{3}[-.]\d{3}|\d{15}/;
+const RULES = PHRASES.flatMap(([kind, company, phrases]) =>
+  phrases.split(', ').map((phrase) => ({
+    kind,
+    company,
+    wanted: phrase.split(' '),
+  })),
+);
+
+/** Whether all of `wanted` is in `all`, in order. */
+function holdsInOrder(all: ArrayLike<string>, wanted: ArrayLike<string>) {
+  let found = 0;
+  for (let at = 0; at < all.length; at++)
+    if (all[at] === wanted[found]) found++;
+  return found === wanted.length;
+}
+
+const DATE_TIME_OR_SERIAL =
+  /\d\d?[/-]\d\d?[/-]\d\d|\d:\d\d:\d\d|\d:?\d\d ?[ap]m\b|\d{3}[-.) ]+\d{3}[-.]\d{3}|\d{15}/i;
 
 export function kindOf(label: string): Kind {
   const { words, mostly } = tillWordsIn(label);
-  const phrase = words.join(' ');
   const rule = RULES.find(
-    ([pattern, , among]) => (among || mostly) && pattern.test(phrase),
+    ({ company, wanted }) =>
+      (mostly || company === 'any') &&
+      (company !== 'none' || wanted.length === words.length) &&
+      holdsInOrder(words, wanted),
   );
-  if (rule) return rule[1];
-  return DATE_OR_TIME.test(label) || PHONE_OR_SERIAL.test(label)
-    ? 'detail'
-    : 'item';
+  if (rule) return rule.kind;
+  if (mostly && words.every((word) => word === 'filler')) return 'section';
+  return DATE_TIME_OR_SERIAL.test(label) ? 'detail' : 'item';
 }
 
-/** A senior citizen's or PWD's discount, which is by law 20% and free of VAT. */
-export const isPersonal = (label: string) =>
-  tillWordsIn(label).words.some((word) =>
-    ['senior', 'sc', 'vat'].includes(word),
-  );
+export const mentions = (label: string, ...wanted: TillWord[]) =>
+  tillWordsIn(label).words.some((word) => wanted.includes(word));
 
-export const standsAmongLines = (kind: Kind) =>
-  ['item', 'section', 'void', 'discount', 'vatRelief', 'fee'].includes(kind);
+const SPELLED_OUT = [
+  'service charges',
+  'service fee',
+  'local tax',
+  'discount',
+  'deposit',
+  'down payment',
+  'advance payment',
+  'rounding adjustment',
+  'senior citizen discount',
+  'amount due',
+  'grand total',
+];
+
+/** What a label such as "S/Chrg" or "Lcl Tx" is short for, if it is one of a till's charges. */
+export function spellOut(label: string): string | undefined {
+  const letters = label.toLowerCase().replace(/[^a-z]/g, '');
+  return SPELLED_OUT.find(
+    (phrase) =>
+      letters.length > 1 &&
+      phrase[0] === letters[0] &&
+      holdsInOrder(phrase, letters),
+  );
+}
+
+export const isOneOf = (row: { kind: Kind } | undefined, ...kinds: Kind[]) =>
+  !!row && kinds.includes(row.kind);
+
+export const standsAmongLines = (row: { kind: Kind }) =>
+  isOneOf(row, 'item', 'section', 'void', 'discount', 'vatRelief', 'fee');

@@ -1,150 +1,171 @@
-import { MOST_UNITS } from '../../bills/limits';
 import { sum, type Centavos } from '../../money';
-import type { Print } from '../print';
-import { bestBy } from '../ranking';
-import type { ReceiptLine, ReceiptReading } from '../reading';
-import { accountsOf, type Account } from './accounts';
+import type { Row } from '../layout/rows';
+import type { ReceiptReading } from '../reading';
 import { likeliest } from './amounts';
-import type { Choice } from './choices';
-import {
-  isDoubtful,
-  isLine,
-  isProven,
-  unexplainedTotal,
-  weightForTotal,
-} from './doubts';
-import { entriesOf } from './entries';
-import type { Entry } from './entry';
-import { isPersonal, type Kind } from './kinds';
+import { chargesOf, printedAs } from './charges';
+import { totalOf } from './checks';
+import { currencyOf, dateOf, shopOf, type Currency } from './header';
+import { interpretationsOf, type Interpretation } from './interpret';
+import { isOneOf, mentions } from './kinds';
+import { linesOf } from './lines';
+import { parseRows } from './parseRows';
+import { pricedRowsOf } from './pricedRows';
+import type { Choice } from './roles';
+import { WEIGHTS } from './weights';
 
 export type ParsedReceipt = {
   reading: ReceiptReading;
+  /** The rows that each of the reading's items was printed on. */
+  itemRows: Row[][];
   /** The subtotal as the till prints it, which may be net of VAT or of a discount. */
   printedSubtotal: Centavos | null;
-  currency: 'PHP' | 'USD';
+  currency: Currency;
   /** How well the figures bear each other out. It compares readings of one receipt. */
   score: number;
+  /** Any doubt that is left is about what the print means, so a closer look would not help. */
+  settled: boolean;
 };
 
-const SEVERAL_WITNESSES = 10;
+const { lead, proof, dearestRole } = WEIGHTS.confidence;
 
-const totalOf = (choices: Choice[]) => sum(choices.map(({ amount }) => amount));
+const linesIn = ({ lines }: Interpretation) =>
+  lines.choices.filter(({ role }) => role === 'line');
 
-function toLine(choice: Choice, proven: boolean): ReceiptLine {
-  const { label, qty, unit } = choice.entry;
-  const units = Math.abs(choice.amount) / (unit ?? NaN);
-  const byUnitPrice = Number.isInteger(units) && units <= MOST_UNITS;
-  return {
-    label: label || 'Unreadable item',
-    qty: byUnitPrice ? units : (qty ?? 1),
-    total: choice.amount,
-    doubtful: isDoubtful(choice, proven),
-  };
+const weightForTotal = ({ checks }: Interpretation) =>
+  sum(checks.map(({ weight, of }) => (of === 'total' ? weight : 0)));
+
+/** A clear total after the last figure that was accounted for may be the real one. */
+function unexplainedTotal({ charges, checks, total }: Interpretation) {
+  const rows = charges.choices.map(({ row }) => row);
+  const last = checks.findLast(
+    ({ of, row }) => of === 'total' || row.kind === 'total',
+  );
+  const rest = rows.slice(rows.findIndex((row) => row === last?.row) + 1);
+  const next = rest.find((row) => isOneOf(row, 'total', 'tip', 'change'));
+  const amount = next?.kind === 'total' && next.regular ? likeliest(next) : 0;
+  // A smaller one is what is left after a payment, or a part of the total, unless it is called due.
+  const isDue =
+    !!next &&
+    mentions(next.label, 'due') &&
+    !rows.some(({ kind }) => kind === 'payment');
+  return amount > (isDue ? 0 : (last?.amount ?? 0)) && amount !== total
+    ? amount
+    : null;
 }
 
-/** The amount on the first row of a kind, as the arithmetic reads it where it can. */
-function printedAs(
-  kind: Kind,
-  { charges, witnesses }: Account,
-): Centavos | null {
-  const heard = (entry: Entry) =>
-    witnesses.find((witness) => witness.entry === entry);
-  const entry = bestBy(
-    charges.choices
-      .map((choice) => choice.entry)
-      .filter((each) => each.kind === kind && (each.regular || heard(each))),
-    (each) => Number(!!heard(each)),
-  );
-  return entry ? (heard(entry)?.amount ?? likeliest(entry.amounts)) : null;
-}
-
-/** Some tills print net sales, VAT and the total on one row. */
-function vatInTable({ witnesses, total }: Account): Centavos | null {
-  const first = witnesses.find(
-    ({ entry, amount }) => entry.kind === 'net' && amount === total,
-  )?.entry.unit;
-  return first && first < total ? Math.min(first, total - first) : null;
-}
-
-function chargesOf(account: Account) {
-  const counted = [...account.lines.choices, ...account.charges.choices].filter(
-    ({ amount }) => amount !== 0,
-  );
-  const playing = (role: Choice['role']) =>
-    counted.filter((choice) => choice.role === role);
-  const added = totalOf(playing('tax'));
-  // A till may take all the VAT off, then add back the part that is still due.
-  const relief = playing('discount').find(
-    ({ entry, amount }) => entry.kind === 'vatRelief' && -amount >= added,
-  );
-  const included = account.witnesses.find(
-    ({ of, weight }) => of === 'vat' && weight > 1.5,
-  );
-  // A bill has one tax, so a local tax on top of included VAT joins the service charge.
-  const localTax = included && !relief ? added : 0;
-  return {
-    serviceCharge: totalOf(playing('service')) + localTax || null,
-    tax:
-      included?.amount ??
-      (added || (printedAs('tax', account) ?? vatInTable(account))),
-    taxAdded: added > 0 && !relief && !included,
-    discounts: playing('discount')
-      .map((choice) => ({
-        label: choice.entry.label || 'Discount',
-        amount: -choice.amount - (choice === relief ? added : 0),
-        personal: isPersonal(choice.entry.label),
-      }))
-      .filter(({ amount }) => amount > 0),
-  };
-}
-
-function amountDueOf(account: Account): Centavos | null {
-  const weight = weightForTotal(account);
-  if (weight > SEVERAL_WITNESSES) return account.total;
+function amountDueOf(best: Interpretation): Centavos | null {
+  const weight = weightForTotal(best);
+  if (weight > 2 * proof) return best.total;
   return (
-    unexplainedTotal(account) ??
-    (weight > 0 ? account.total : printedAs('total', account))
+    unexplainedTotal(best) ??
+    (weight > 0 ? best.total : printedAs('total', best))
   );
 }
 
-function currencyOf(rows: Print[], taxAdded: boolean) {
-  const text = rows.map((row) => row.text).join('\n');
-  if (/₱|\bphp|\b[vu]at(able)?\b/i.test(text)) return 'PHP';
-  return taxAdded || /\$ ?\d/.test(text) ? 'USD' : 'PHP';
+/** The sums hold either way, but who owes what may differ. */
+const isAmbiguous = ({ row, amount }: Choice) =>
+  // A gratuity that was taken for a tip written in by hand.
+  (row.kind === 'tip' && mentions(row.label, 'gratuity')) ||
+  // A round sum taken off under unknown words: a voucher, or someone's deposit.
+  (row.kind === 'item' && amount < 0 && amount % 500_00 === 0);
+
+/** The sums hold, a printed total says so, and no interpretation with another outcome comes close. */
+function isProven(
+  best: Interpretation,
+  others: Interpretation[],
+  inPesos: boolean,
+) {
+  const { balanced, lines, charges, score } = best;
+  function outcomeOf(each: Interpretation) {
+    const { serviceCharge, fees, taxIncluded, discounts, deposit } = chargesOf(
+      each,
+      inPesos,
+    );
+    const sizes = [linesIn(each), fees, discounts].map((some) =>
+      some.map(({ amount }) => amount),
+    );
+    return JSON.stringify([
+      each.total,
+      serviceCharge,
+      taxIncluded,
+      deposit,
+      sizes,
+    ]);
+  }
+  const outcome = outcomeOf(best);
+  return (
+    balanced &&
+    !unexplainedTotal(best) &&
+    weightForTotal(best) >= proof &&
+    lines.runnerUp - lines.cost >= lead &&
+    [...lines.choices, ...charges.choices].every(
+      ({ cost }) => cost <= dearestRole,
+    ) &&
+    !others.some(
+      (other) => score - other.score < lead && outcomeOf(other) !== outcome,
+    )
+  );
 }
 
 /** Reads a receipt's rows. Only what is printed becomes a line, whatever the sums would like. */
-export function parseReceipt(rows: Print[]): ParsedReceipt {
-  const [account, ...others] = accountsOf(entriesOf(rows)) as [
-    Account,
-    ...Account[],
+export function parseReceipt(printed: Row[]): ParsedReceipt {
+  const { rows, thousands } = parseRows(printed);
+  const priced = pricedRowsOf(rows, thousands);
+  const [best, ...others] = interpretationsOf(priced) as [
+    Interpretation,
+    ...Interpretation[],
   ];
-  const proven = isProven(account, others);
-  const lines = account.lines.choices.filter(isLine);
-  const items = lines.map((line) => toLine(line, proven));
-  const { taxAdded, ...charges } = chargesOf(account);
-  const printedSubtotal = printedAs('subtotal', account);
-  const currency = currencyOf(rows, taxAdded);
+  const currency = currencyOf(rows, best.base, thousands);
+  const inPesos = currency === 'PHP';
+  const proven = isProven(best, others, inPesos);
+  const chosen = linesIn(best);
+  const lines = linesOf(chosen, rows, { proven, inPesos });
+  const printedSubtotal =
+    printedAs('subtotal', best) ??
+    best.checks.find(
+      ({ row, of, amount }) =>
+        row.kind === 'total' && of === 'part' && amount === best.base,
+    )?.amount ??
+    null;
+  // A card slip adds up too.
+  const sound =
+    proven &&
+    chosen.some(
+      ({ row }) => row.kind === 'item' || row.count || row.amongDishes,
+    );
+
   return {
     reading: {
-      shop: null,
-      date: null,
-      fees: [],
-      rounding: null,
-      deposit: null,
-      items,
+      shop: chosen[0]
+        ? shopOf(
+            rows.slice(
+              0,
+              Math.min(...lines[0]!.rows.map(({ index }) => index)),
+            ),
+          )
+        : null,
+      date: dateOf(rows, currency),
+      items: lines.map(({ label, qty, total, doubtful }) => ({
+        label,
+        qty,
+        total,
+        doubtful,
+      })),
       subtotal:
         printedSubtotal === null
           ? null
-          : Math.max(0, totalOf(lines) + account.base - account.lines.sum),
-      ...charges,
-      taxIncluded: !taxAdded && (currency === 'PHP' || !!charges.tax),
-      total: amountDueOf(account) || null,
+          : Math.max(0, totalOf(chosen) + best.base - best.lines.sum),
+      ...chargesOf(best, inPesos),
+      total: amountDueOf(best) || null,
       confident:
-        proven && items.length > 0 && !items.some((item) => item.doubtful),
+        sound &&
+        !lines.some(({ doubtful }) => doubtful) &&
+        !best.charges.choices.some(isAmbiguous),
     },
+    itemRows: lines.map((line) => line.rows),
     printedSubtotal,
     currency,
-    score: account.score,
+    score: best.score,
+    settled: sound && !lines.some(({ unclear }) => unclear),
   };
 }

@@ -1,63 +1,186 @@
-import { median } from '../ranking';
-import { hasDecimals, hasWords, type Fields } from './fields';
+import { sum } from '../../money';
+import { rankBy } from '../ranking';
+import { WEIGHTS } from './weights';
 
-const NOTE = /^\s*(?:[-+*>#]|(?:no|add|extra|sub|side|less)\b)/i;
-const UNFINISHED = /(?:&|\b(?:with|and|w\/|na|sa))$/i;
-/** The columns that a till may keep clear in front of its figures. */
-const GUTTER = 4;
-/** A till with less room than this for a label cuts it short instead. */
-const NARROWEST_WRAP = 16;
+/** Some or all of a name, on one row. `start` and `end` are columns, and `margin` is that of any count before it. */
+export type Part = {
+  text: string;
+  margin: number;
+  start: number;
+  end: number;
+  /** A blank or a rule parts it from the row above. */
+  apart: boolean;
+  /** It has a count or a price of its own. */
+  counted: boolean;
+};
 
-const isDish = ({ kind }: Fields) => kind === 'item' || kind === 'void';
+/** The rows that are surely a line's name, and the unpriced rows on either side, top to bottom. */
+export type Name<P extends Part = Part> = { above: P[]; own: P[]; below: P[] };
 
-const mayContinue = (row: Fields, next: Fields) =>
-  isDish(row) &&
-  isDish(next) &&
-  next.qty === null &&
-  !`${row.label}${next.label}`.includes(':') &&
-  !NOTE.test(next.print.text);
+/** How a till sets a name that is longer than `width` letters: going on `below` the price, or starting `above` it. */
+type Style = { side: 'above' | 'below'; hanging: boolean; width: number };
 
-/** Where `row` would end if the first word of `next` were on it too. */
-const reachOf = (row: Fields, next: Fields) =>
-  row.labelEnd + 1 + next.label.split(' ')[0]!.length;
+const COSTS = WEIGHTS.wrapping;
+/** In columns. */
+export const FLUSH = 0.8;
+const PLAY = { hanging: 5, gutter: 5 };
 
-/** Tells, for this receipt, a label that runs on to the next row from a note under it. */
-export function wrapTestFor(rows: Fields[]) {
-  const priced = rows.filter((row) => isDish(row) && hasDecimals(row));
-  const labelled = priced.filter((row) => hasWords(row.label));
-  const sharesRows = labelled.length > priced.length / 2;
-  const edge = sharesRows
-    ? Math.min(...labelled.map((row) => row.figuresStart))
-    : median(priced.map((row) => row.tail!.end));
-  const longest = Math.max(...labelled.map((row) => row.labelEnd));
+/** In letters. A till wraps at less than this only for want of room. */
+export const NARROW = 16;
 
-  // One label that plainly runs on shows that this till wraps, and where.
-  const tillWraps = rows
-    .slice(rows.indexOf(priced[0]!), rows.indexOf(priced.at(-1)!) + 2)
-    .some(({ label }) => UNFINISHED.test(label) || /^(?:and|&) /i.test(label));
-  const width =
-    tillWraps && sharesRows ? longest : Math.max(edge - GUTTER, longest);
-  const playOf = (row: Fields) =>
-    Number(tillWraps) + Number(row.labelStart > row.indent);
+const NOTE_MARK = /^[-+*>#~=]|:/;
+const NOTE_WORD = /^(?:no|add|extra|sub|side|less)\b|,/i;
+const LINKS = String.raw`(?:&|\b(?:with|and|na|sa|at|ng|con|de|of)\b|\bw/)`;
+const UNFINISHED = new RegExp(String.raw`(?:${LINKS}|\([^)]*|[a-z]-)$`, 'i');
+const CONTINUED = new RegExp(String.raw`^(?:${LINKS}|[^(]*\))`, 'i');
 
-  const standsUnder = (row: Fields, next: Fields) =>
-    mayContinue(row, next) &&
-    Math.abs(next.labelStart - row.labelStart) <= playOf(row);
-  // Where notes are set flush under short labels, a row under a long one is a note too.
-  const hasFlushNotes = labelled.some((row) => {
-    const next = rows[rows.indexOf(row) + 1];
-    return (
-      !tillWraps &&
-      next &&
-      !next.tail &&
-      standsUnder(row, next) &&
-      reachOf(row, next) < width - GUTTER
-    );
+const isFlush = (part: Part, other: Part) =>
+  Math.abs(part.start - other.start) < FLUSH ||
+  Math.abs(part.margin - other.margin) < FLUSH ||
+  Math.abs(part.margin - other.start) < FLUSH;
+
+const firstWordOf = ({ text }: Part) => text.split(' ')[0]!.length;
+
+/** What the words alone gain by being one name. `priced` is whether `next` would otherwise start a line. */
+function gainInSense(row: Part, next: Part, priced: boolean): number {
+  if (UNFINISHED.test(row.text)) return COSTS.brokenPhrase;
+  const continues =
+    CONTINUED.test(next.text) ||
+    (/^[a-z(]/.test(next.text) && /^[A-Z]/.test(row.text));
+  if (!continues) return 0;
+  return priced ? COSTS.brokenPhrase : COSTS.continuedPhrase;
+}
+
+/** The names as a till of this style would have set them, and the cost of believing that. */
+function wrapAs<P extends Part>(
+  names: Name<P>[],
+  edge: number,
+  style: Style | null,
+  free: Set<Part>,
+) {
+  const owned: Part[] = names.flatMap(({ own }) => own);
+  const longest = Math.max(...owned.map(({ text }) => text.length));
+  const joins: { row: Part; next: Part; cost: number; rarity: number }[] = [];
+
+  function tryJoin(row: Part, next: Part, { side, hanging, width }: Style) {
+    const loose = side === 'below' ? next : row;
+    const indent = next.start - row.start;
+    if (
+      next.apart ||
+      !(isFlush(next, row) || (hanging && indent > 0 && indent < PLAY.hanging))
+    )
+      return false;
+    const roomIn = ({ text }: Part) => width - text.length - firstWordOf(next);
+    const cost =
+      Math.max(0, roomIn(row) - (hanging && !owned.includes(row) ? 2 : 0)) *
+        COSTS.roomLeft +
+      Number(loose.text.length > width + 2) * COSTS.overlong +
+      Number(NOTE_MARK.test(loose.text)) * COSTS.markedAsNote +
+      Number(loose.counted) * COSTS.ownCount +
+      Number(free.has(loose)) * COSTS.outsideTable +
+      Math.min(
+        Math.max(0, edge - 2 - row.end - firstWordOf(next)),
+        PLAY.gutter,
+      ) *
+        COSTS.columnLeft +
+      Number(NOTE_WORD.test(loose.text)) * COSTS.wordedAsNote -
+      gainInSense(row, next, side === 'above');
+    if (cost >= COSTS.dearest) return false;
+    // A note falls by any name, and the rest of a name only by a full one.
+    const full = owned.filter((part) => roomIn(part) <= width - longest);
+    const isFirst = owned.includes(side === 'below' ? row : next);
+    const rarity = -Math.log((full.length + 0.5) / (owned.length + 1));
+    joins.push({
+      row,
+      next,
+      cost,
+      rarity: isFirst ? Math.min(rarity, COSTS.mostRarity) : 0,
+    });
+    return true;
+  }
+
+  const wrapped = names.map(({ above, own, below }) => {
+    const parts = [...own];
+    if (!style || own.length === 0) return parts;
+    if (style.side === 'below')
+      below.every(
+        (next) => tryJoin(parts.at(-1)!, next, style) && parts.push(next),
+      );
+    else
+      [...above]
+        .reverse()
+        .every((row) => tryJoin(row, parts[0]!, style) && parts.unshift(row));
+    return parts;
   });
 
-  return (row: Fields, next: Fields) =>
-    !hasFlushNotes &&
-    width - row.labelStart >= NARROWEST_WRAP &&
-    standsUnder(row, next) &&
-    (reachOf(row, next) >= width || UNFINISHED.test(row.label));
+  const seen = new Set<Part>([...wrapped.flat(), ...free]);
+  const notes = names.flatMap(({ above, own, below }) =>
+    [...above, ...below]
+      .filter(
+        (part) =>
+          !seen.has(part) && seen.add(part) && !NOTE_MARK.test(part.text),
+      )
+      .map((part) => ({ flush: !!own[0] && isFlush(part, own[0]) })),
+  );
+  const alike = joins.some(({ row, next }) =>
+    notes.some(({ flush }) => flush === isFlush(next, row)),
+  );
+  const reach = Math.min(
+    ...joins.map(({ row, next }) => row.end + 1 + firstWordOf(next)),
+  );
+  const cost =
+    notes.length * COSTS.note +
+    Number(notes.some(({ flush }) => flush)) * COSTS.flushNotes +
+    Number(alike) * COSTS.notesLikeNames +
+    Number(!!style) * COSTS.tillWraps +
+    Number(style?.side === 'above') * COSTS.priceOnLastRow +
+    Number(joins.some(({ next }) => next.margin < next.start)) *
+      COSTS.countOnLastRow +
+    Number(!!style?.hanging) * COSTS.hangingIndent +
+    Math.min(
+      Math.max(0, edge - PLAY.gutter - reach) * COSTS.unusedColumn,
+      COSTS.mostUnused +
+        Math.max(0, NARROW - (style?.width ?? 0)) * COSTS.unusedColumn,
+    ) +
+    sum(joins.map((join) => join.cost - (alike ? 0.3 : 1) * join.rarity));
+  return { wrapped, cost };
+}
+
+/**
+ * Tells the rest of a name from a note, by finding the one way of wrapping that
+ * best explains every unpriced row. `edge` is the column at which the figures
+ * start, and `free` rows may be the receipt's header. The likeliest comes
+ * first, and after it any that are nearly as likely.
+ */
+export function wrappingsOf<P extends Part>(
+  names: Name<P>[],
+  edge: number,
+  free: P[],
+): P[][][] {
+  const lengthsOf = (parts: Part[]) => parts.map(({ text }) => text.length);
+  const least = Math.max(0, ...lengthsOf(names.flatMap(({ own }) => own)));
+  const room =
+    edge - Math.min(...names.flatMap(({ own }) => own[0]?.start ?? []));
+  const loose = lengthsOf(
+    names.flatMap(({ above, below }) => [...above, ...below]),
+  );
+  const styles = [
+    ...new Set([least, ...loose.filter((length) => length > least)]),
+  ].flatMap((width) =>
+    (['below', 'above'] as const)
+      // Beside the price, a name has only the room that the figures leave.
+      .filter((side) => side === 'above' || width <= Math.max(least, room))
+      .flatMap((side) =>
+        [false, true].map((hanging) => ({ side, hanging, width })),
+      ),
+  );
+  const ranked = rankBy(
+    [null, ...styles].map((style) => wrapAs(names, edge, style, new Set(free))),
+    ({ cost }) => -cost,
+  );
+  return ranked
+    .filter(
+      ({ cost }) => cost - ranked[0]!.cost < WEIGHTS.confidence.wrappingLead,
+    )
+    .map(({ wrapped }) => wrapped);
 }

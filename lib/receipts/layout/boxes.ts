@@ -12,7 +12,11 @@ export type Box = {
 };
 
 /** Print that was found but not read has no text. It still shows how the paper lies. */
-export type TextBox = Box & Print;
+export type TextBox = Box &
+  Print & {
+    /** Where it lay on the photo, before the paper was flattened. */
+    found?: Box;
+  };
 
 export const leftOf = (box: Box) => box.x - box.width / 2;
 

@@ -1,4 +1,4 @@
-import { endsInPrice } from '../grammar/amounts';
+import { endsInPrice, isFigures } from '../grammar/amounts';
 import { kindOf } from '../grammar/kinds';
 import { bestBy, median } from '../ranking';
 import {
@@ -20,6 +20,8 @@ const JITTER = 0.11;
 const PERSISTENCE = 0.95;
 const COST = {
   crease: 5,
+  /** Without it, a long column would slip a whole row for a slight gain on each. */
+  wholeRow: 0.8,
   unpaired: 3.5,
   ofDetail: 1.5,
   ofNote: 0.7,
@@ -38,6 +40,7 @@ function costOfHolding(label: Run, neighbours: Run[], height: number) {
   const kind = kindOf(text);
   if (kind === 'detail' || kind === 'heading' || !/[a-z]{2}|\d/i.test(text))
     return COST.ofDetail;
+  if (isFigures(text)) return 0;
   if (endsInPrice(text) || (kind !== 'item' && kind !== 'section'))
     return COST.ofSum;
   const indent = leftOf(label) - Math.min(...neighbours.map(leftOf));
@@ -60,7 +63,10 @@ export function pairPrices(labels: Run[], prices: Run[]): Map<Run, Run> {
     const kept = last ? PERSISTENCE ** (Math.abs(y - last.y) / pitch) : 0;
     const variance = USUAL_DRIFT ** 2 * (1 - kept ** 2) + JITTER ** 2;
     const surprise = (drift - kept * (last?.drift ?? 0)) ** 2 / (2 * variance);
-    return Math.min(surprise, COST.crease + Math.abs(drift));
+    return (
+      Math.min(surprise, COST.crease + Math.abs(drift)) +
+      COST.wholeRow * drift ** 4
+    );
   }
 
   const holdingCosts = labels.map((label, index) =>

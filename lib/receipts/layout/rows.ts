@@ -1,7 +1,7 @@
 import { sum } from '../../money';
 import { isFigures, tailOf } from '../grammar/amounts';
 import { printOf, type Print } from '../print';
-import { median } from '../ranking';
+import { median, quantile } from '../ranking';
 import {
   boxAround,
   gapBetween,
@@ -9,6 +9,7 @@ import {
   leftOf,
   rightOf,
   usualHeight,
+  type Box,
   type TextBox,
 } from './boxes';
 import { withoutClutter } from './clutter';
@@ -17,6 +18,20 @@ import { pairPrices, type Run } from './pairPrices';
 
 /** The blank at each end of a box, in heights of it. */
 const PADDING = 0.25;
+const WIDEST_ROW = 200;
+const STEEPEST_LEAN = 0.15;
+/** Rows that are this many times the usual spacing apart have a blank or a rule between them. */
+const APART = 1.45;
+
+/** A row of the receipt, as text. */
+export type Row = Print & {
+  /** The column of the paper at which each character starts, and the last one ends. */
+  columns: number[];
+  /** A blank or a rule parts it from the row above. */
+  apart: boolean;
+  /** Where its print lies on the photo. */
+  boxes: Box[];
+};
 
 function runOf(boxes: TextBox[]): Run {
   const y =
@@ -62,28 +77,58 @@ function joinLevel(boxes: TextBox[], height: number, reach: number): Run[] {
 }
 
 /** Sets a row as a till would, with spaces that keep its indent and its columns. */
-function typeset({ boxes }: Run, margin: number, pitch: number): Print {
-  const read = boxes.filter((box) => box.text);
+function typeset(read: TextBox[], margin: number, pitch: number) {
+  const columnsOf = (box: TextBox) => ({
+    from: (leftOf(box) + PADDING * box.height - margin) / pitch,
+    to: (rightOf(box) - PADDING * box.height - margin) / pitch,
+  });
+  const columns: number[] = [];
+  const pieces = read.map((box) => {
+    const { from, to } = columnsOf(box);
+    const { length } = box.text;
+    const start = Math.round(isFigures(box.text) ? to - length : from);
+    const last = columns.pop();
+    const spaces = Math.max(
+      last === undefined ? 0 : 2,
+      Math.min(start, WIDEST_ROW) - columns.length,
+    );
+    for (let at = 0; at < spaces; at++) columns.push(last ?? 0);
+    for (let at = 0; at <= length; at++)
+      columns.push(from + ((to - from) * at) / length);
+    return { box, indent: ' '.repeat(spaces) };
+  });
+
   const figures = read.findLast((box) => /\d/.test(box.text));
   const set = (spelling: string) =>
-    read.reduce((row, box) => {
-      const text = box === figures ? spelling : box.text;
-      const column = isFigures(box.text)
-        ? (rightOf(box) - PADDING * box.height - margin) / pitch - text.length
-        : (leftOf(box) + PADDING * box.height - margin) / pitch;
-      return (
-        (row && `${row}  `).padEnd(Math.min(Math.round(column), 200)) + text
-      );
-    }, '');
+    pieces
+      .map(
+        ({ box, indent }) => indent + (box === figures ? spelling : box.text),
+      )
+      .join('');
   const words = read.filter((box) => !isFigures(box.text));
   const judged = words.length > 0 ? words : read;
-  return printOf(
+  const print = printOf(
     (figures?.spellings ?? [{ text: '', chance: 1 }]).map(
       ({ text, chance }) => ({ text: set(text), chance }),
     ),
     sum(judged.map((box) => box.clarity * box.text.length)) /
       sum(judged.map((box) => box.text.length)) || 0,
   );
+  return { ...print, columns };
+}
+
+/** Paper that is seen at an angle has leaning columns. This stands them upright. */
+function withoutLean<B extends TextBox>(boxes: B[], height: number): B[] {
+  const labels = boxes.filter(({ text }) => text && !isFigures(text));
+  const lean = median(
+    labels.flatMap((box) =>
+      labels
+        .filter(({ y }) => y > box.y + height / 2 && y < box.y + 6 * height)
+        .map((below) => (leftOf(below) - leftOf(box)) / (below.y - box.y))
+        .filter((slope) => Math.abs(slope) < STEEPEST_LEAN),
+    ),
+  );
+  return boxes.map((box) => ({ ...box, x: box.x - lean * box.y }));
 }
 
 /** The prices that stand alone at the right, without the unit prices before them. */
@@ -114,14 +159,15 @@ function priceColumnOf(boxes: TextBox[], height: number): Run[] {
 }
 
 /** Turns the print found on a photo into the receipt's rows, top to bottom. */
-export function groupRows(found: TextBox[]): Print[] {
+export function groupRows(found: TextBox[]): Row[] {
   const usual = usualHeight(found);
-  const boxes = withoutClutter(
-    flatten(found).map((box) =>
+  const onPaper = withoutClutter(
+    flatten(found.map((box) => ({ ...box, found: box }))).map((box) =>
       isSpeck(box, usual) ? { ...box, text: '' } : box,
     ),
   );
-  const height = usualHeight(boxes);
+  const height = usualHeight(onPaper);
+  const boxes = withoutLean(onPaper, height);
   const prices = priceColumnOf(boxes, height);
   const inPrices = new Set(prices.flatMap((price) => price.boxes));
   const labels = joinLevel(
@@ -149,7 +195,16 @@ export function groupRows(found: TextBox[]): Print[] {
             Math.max(1, box.width - 2 * PADDING * box.height) / box.text.length,
         ),
     ) || height / 2;
-  return rows
-    .map((row) => typeset(row, margin, pitch))
-    .filter((row) => row.text);
+  const printed = rows
+    .map(({ y, boxes: all }) => ({ y, read: all.filter(({ text }) => text) }))
+    .filter(({ read }) => read.some(({ text }) => /[a-z\d]/i.test(text)));
+  const gaps = printed.map(
+    ({ y }, at) => y - (printed[at - 1]?.y ?? -Infinity),
+  );
+  const spacing = Math.max(quantile(gaps, 0.3), 0.8 * height);
+  return printed.map(({ read }, at) => ({
+    ...typeset(read, margin, pitch),
+    apart: gaps[at]! > APART * spacing,
+    boxes: read.map((box) => box.found ?? box),
+  }));
 }

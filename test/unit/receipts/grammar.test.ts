@@ -6,7 +6,7 @@ import { parseHalves } from '@/lib/receipts/halves';
 import { problemWith } from '@/lib/receipts/reading';
 import { tableBill } from '../../receipts/tableBill';
 import { seededRandom } from '../../support/random';
-import { rowsOf } from './rowsOf';
+import { rowsOf } from '../../receipts/rowsOf';
 
 const read = (text) => parseReceipt(rowsOf(text)).reading;
 const amountsOf = ({ items }) => items.map(({ total }) => total);

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { sum } from '@/lib/money';
 import { parseReceipt } from '@/lib/receipts/grammar/parseReceipt';
-import { rowsOf } from './rowsOf';
+import { rowsOf } from '../../receipts/rowsOf';
 
 const money = (amount) => (amount / 100).toFixed(2);
 
@@ -12,20 +12,26 @@ function summaryOf({
   serviceCharge,
   tax,
   taxIncluded,
+  fees,
   discounts,
+  rounding,
+  deposit,
   total,
 }) {
   const off = (personal) =>
-    sum(
-      discounts
-        .filter((each) => each.personal === personal)
-        .map(({ amount }) => amount),
-    );
+    discounts
+      .filter((each) => each.personal === personal)
+      .map(({ amount }) => amount);
   const charges = {
     service: serviceCharge,
+    ...Object.fromEntries(
+      fees.map(({ label, amount }) => [`"${label}"`, amount]),
+    ),
     [taxIncluded ? 'vat' : 'tax']: tax,
     personal: off(true),
     discount: off(false),
+    rounding,
+    deposit,
     total,
   };
   return [
@@ -33,27 +39,28 @@ function summaryOf({
       .map((item) => `${item.qty} ${item.label} ${money(item.total)}`)
       .join(' | '),
     Object.entries(charges)
-      .filter(([, amount]) => amount)
-      .map(([name, amount]) => `${name} ${money(amount)}`)
+      .map(([name, amounts]) => [name, [amounts].flat().filter(Boolean)])
+      .filter(([, amounts]) => amounts.length > 0)
+      .map(([name, amounts]) => `${name} ${amounts.map(money).join(' + ')}`)
       .join(', '),
   ];
 }
 
-const CASE = /^### (.*)\n([^]*?)\n> (.*)\n= (.*)$/gm;
+const CASE = /^### (.*)\n([^]*?)\n> (.*)\n= (.*)(\n\? .*)?$/gm;
 
-for (const [, name, printed, ...expected] of readFileSync(
+for (const [, name, printed, lines, charges, doubt] of readFileSync(
   'test/cases/receipts.txt',
   'utf8',
 ).matchAll(CASE)) {
   test(name, () => {
     const { reading } = parseReceipt(rowsOf(printed));
-    assert.deepEqual(summaryOf(reading), expected);
+    assert.deepEqual(summaryOf(reading), [lines, charges]);
     assert.ok(
       [null, sum(reading.items.map((item) => item.total))].includes(
         reading.subtotal,
       ),
       'no false gap',
     );
-    assert.ok(reading.confident, 'confident');
+    assert.equal(reading.confident, !doubt, 'confident');
   });
 }

@@ -1,0 +1,306 @@
+import { sum } from '../../money';
+import { similarity } from '../print';
+import { chanceOf, likeliest, roundsTo } from './amounts';
+import { columnOf, hasWords } from './cells';
+import {
+  isOneOf,
+  kindOf,
+  mentions,
+  spellOut,
+  standsAmongLines,
+  type Kind,
+} from './kinds';
+import { isSum, type ParsedRow } from './parseRows';
+import type { PricedRow } from './pricedRows';
+import { tillWordsIn } from './tillWords';
+
+/** What some rows come to if each is as it looks. */
+export const faceValueOf = (rows: PricedRow[]) =>
+  sum(
+    rows.map(
+      (row) => likeliest(row) * (row.tail.negative ? -1 : Number(row.regular)),
+    ),
+  );
+
+const isDish = (row: PricedRow) =>
+  row.kind === 'item' && row.regular && !row.recap && !row.tail.negative;
+
+const MOST_CATEGORIES = 6;
+
+/**
+ * Marks the sums of a seat, a course or the whole table, and rows such as
+ * "Kitchen" and "Wine" that split one. Whatever a subtotal adds up is a dish.
+ */
+function markRecaps(rows: PricedRow[]): PricedRow[] {
+  const [recaps, summed] = [new Set<PricedRow>(), new Set<PricedRow>()];
+  const sections: PricedRow[] = [];
+  let group: PricedRow[] = [];
+  for (const row of rows) {
+    const sums = (some: PricedRow[]) =>
+      faceValueOf(some) > 0 && chanceOf(row, faceValueOf(some)) > 0.1;
+    const unlikeDish =
+      row.kind !== 'item' ||
+      (!row.count && (group.length > 1 || !!group[0]?.count));
+    const isCharge =
+      isOneOf(row, 'subtotal', 'total', 'net', 'tax', 'service') &&
+      tillWordsIn(row.label).mostly;
+    if (
+      unlikeDish &&
+      !row.tail.negative &&
+      (sums(group) || sums(group.filter(standsAmongLines)))
+    ) {
+      if (isOneOf(row, 'subtotal', 'net') && sums(group))
+        group.forEach((each) => summed.add(each));
+      if (
+        isOneOf(row, 'subtotal', 'total') &&
+        group.some((each) => isDish(each) && (each.count || summed.has(each)))
+      ) {
+        sections.push(row);
+        group.filter(isDish).forEach((each) => summed.add(each));
+      }
+      recaps.add(row);
+      group = [];
+    } else if (!isCharge) group.push(row);
+    else if (group.length === 0 && recaps.size > 0) recaps.add(row);
+  }
+
+  const end = rows.findIndex((row) => !standsAmongLines(row));
+  for (let start = Math.max(1, end - MOST_CATEGORIES); start < end; start++) {
+    const categories = rows.slice(start, end);
+    if (faceValueOf(categories) === faceValueOf(rows.slice(0, start)))
+      for (const row of categories)
+        if (!row.count && !summed.has(row)) recaps.add(row);
+  }
+  // On a bill in sections, a section's own sums say nothing about the whole.
+  const lastSection = sections.length > 1 ? sections.at(-1)!.index : -1;
+  return rows.map((row) => ({
+    ...row,
+    kind:
+      row.index <= lastSection && recaps.has(row) && isSum(row)
+        ? 'aside'
+        : row.kind,
+    recap: recaps.has(row),
+    amongDishes: summed.has(row) && row.regular,
+  }));
+}
+
+/** Where the till starts to sum up the whole table. */
+function firstSumIn(rows: PricedRow[]): number {
+  const dish = Math.max(
+    rows.findIndex(isDish),
+    rows.findLastIndex((row) => row.amongDishes),
+  );
+  const found = rows.findIndex(
+    (row, index) =>
+      index > dish &&
+      isOneOf(row, 'subtotal', 'total', 'net', 'tax') &&
+      (row.recap || (!row.proven && tillWordsIn(row.label).mostly)),
+  );
+  return found < 0 ? rows.length : found;
+}
+
+const startOf = (row: ParsedRow) => (row.lead ?? row.name[0])?.from ?? NaN;
+
+const amountStartOf = (row: PricedRow) => columnOf(row, row.tail.start);
+
+const endOf = (row: ParsedRow) => row.name.at(-1)?.to ?? NaN;
+
+const isUnknown = (row: { kind: Kind }) =>
+  isOneOf(row, 'item', 'section', 'detail');
+
+/** A charge under the label that it spells with the unpriced rows above or below it. */
+function withWholeLabel(
+  row: PricedRow,
+  all: ParsedRow[],
+  taken: Set<ParsedRow>,
+): PricedRow {
+  const opens = ({ label }: ParsedRow) => /^(?:less|add)\b/i.test(label);
+  function joinedTo(...offsets: number[]) {
+    const others = offsets.map((offset) => all[row.index + offset]);
+    const isLoose = (other?: ParsedRow): other is ParsedRow =>
+      !!other &&
+      !other.tail &&
+      !taken.has(other) &&
+      other.kind !== 'detail' &&
+      hasWords(other.text);
+    if (!others.every(isLoose)) return undefined;
+    const parts = offsets[0]! < 0 ? [...others, row] : [row, ...others];
+    if (parts.slice(1).some((part) => part.apart || opens(part)))
+      return undefined;
+    const label = parts
+      .map((part) => part.label)
+      .join(' ')
+      .trim();
+    const kind = kindOf(label);
+    const [other] = others as [ParsedRow];
+    const aligned =
+      Math.abs(startOf(other) - startOf(row)) < 3 ||
+      (Math.abs(endOf(other) - endOf(row)) < 1 &&
+        endOf(row) > amountStartOf(row) - 8);
+    // A form prints some labels with no amount, and those name nothing else.
+    const completes = isUnknown(row)
+      ? !isUnknown({ kind }) ||
+        (offsets.join() === '-1' &&
+          row.name.length === 1 &&
+          !/[\d:]/.test(other.text))
+      : isOneOf(
+          row,
+          'fee',
+          'service',
+          'deposit',
+          'discount',
+          'tax',
+          'vatRelief',
+          'payment',
+        ) &&
+        (row.kind === 'fee' || kind !== other.kind || kind === row.kind) &&
+        (tillWordsIn(other.label).words.length > 0 ||
+          (row.name.length === 1 && row.kind === 'fee'));
+    if (hasWords(row.label) && !(aligned && completes)) return undefined;
+    others.forEach((each) => taken.add(each));
+    return { ...row, label, kind };
+  }
+  // The row below may be the start of the next label, which has the better claim if it is unknown without it.
+  const next = all[row.index + 2];
+  const isFree =
+    isUnknown(row) || !next?.tail || isSum(next) || next.name.length > 1;
+  return (
+    joinedTo(-1) ??
+    joinedTo(-2, -1) ??
+    (isFree ? joinedTo(1) : undefined) ??
+    row
+  );
+}
+
+/** "18% 7.20": a suggested tip under the total, and a charge above it. */
+const BARE_PERCENTAGE = /^[^\w-]*\d\d(\.\d+)? ?%[^a-z-]*(tip|total|$)/i;
+
+function kindAmongLines(
+  row: PricedRow,
+  earlier: PricedRow[],
+  all: ParsedRow[],
+): Kind {
+  if (!row.tail.negative) return row.kind;
+  const above = all[row.index - 1];
+  const cancels = (line: PricedRow) =>
+    isDish(line) &&
+    (similarity(line.label, row.label) >= 0.65 ||
+      (row.kind === 'item' &&
+        !!row.count &&
+        likeliest(line) === likeliest(row)));
+  if (mentions(row.label, 'void') || (above?.kind === 'void' && !above.tail))
+    return 'void';
+  if (isOneOf(row, 'vatRelief', 'tax', 'aside')) return 'vatRelief';
+  if (row.kind !== 'discount' && earlier.some(cancels)) return 'void';
+  return row.kind === 'deposit' ? 'deposit' : 'discount';
+}
+
+function kindBelowLines(
+  row: PricedRow,
+  earlier: PricedRow[],
+  later: PricedRow[],
+): Kind {
+  const { label } = row;
+  const spelledOut = (isUnknown(row) || row.kind === 'fee') && spellOut(label);
+  const kind = spelledOut ? kindOf(spelledOut) : row.kind;
+  const lastTotal = earlier.findLast((each) => each.kind === 'total');
+  const lastSum = earlier.findLast((each) =>
+    isOneOf(each, 'total', 'subtotal'),
+  );
+  const totalFollows = later.some(
+    (each) => each.kind === 'total' && likeliest(each) > 0,
+  );
+
+  if (row.tail.negative) {
+    if (isOneOf({ kind }, 'tax', 'aside', 'net')) return 'vatRelief';
+    return kind;
+  }
+  if (kind === 'heading') return 'subtotal';
+  if (later[0]?.kind === 'total' && similarity(label, 'tax') > 0.6)
+    return 'tax';
+  if (BARE_PERCENTAGE.test(row.text)) return lastTotal ? 'aside' : 'service';
+  // With no rate, between two plain totals, it is the blank that a guest fills in by hand.
+  if (
+    similarity(label.slice(-8), 'gratuity') > 0.8 &&
+    !/\d|auto/i.test(label) &&
+    earlier.at(-1)?.kind === 'total' &&
+    !mentions(later[0]?.label ?? '', 'due', 'balance')
+  )
+    return 'tip';
+  // "Charge" is also how a card pays.
+  if (
+    kind === 'service' &&
+    lastTotal &&
+    likeliest(row) === likeliest(lastTotal)
+  )
+    return 'payment';
+
+  if (
+    !lastSum ||
+    totalFollows ||
+    earlier.some((each) => each.kind === 'change')
+  )
+    return kind;
+  const since = earlier.slice(earlier.indexOf(lastSum));
+  const running = sum(
+    since.map(
+      (each) =>
+        (each.tail.negative || each.kind === 'discount' ? -1 : 1) *
+        likeliest(each),
+    ),
+  );
+  const sumsUp = [...row.amounts.keys()]
+    .slice(0, 2)
+    .some(
+      (amount) =>
+        roundsTo(running, amount) ||
+        (amount === running && amount !== likeliest(lastSum)),
+    );
+  // The last of several sums is the amount due, whatever the till calls it.
+  const isLastSum =
+    !lastTotal &&
+    isOneOf({ kind }, 'net', 'subtotal') &&
+    !mentions(label, 'vat', 'vatable', 'items');
+  return (sumsUp && !isOneOf({ kind }, 'payment', 'change')) || isLastSum
+    ? 'total'
+    : kind;
+}
+
+/** Revises each row's label and kind by where it stands and what stands around it. */
+export function inContext(priced: PricedRow[], all: ParsedRow[]): PricedRow[] {
+  const taken = new Set<ParsedRow>();
+  // An amount that was pushed onto a row of its own is named by the row above it.
+  const named = priced.map((row) => {
+    const above = all[row.index - 1];
+    if (hasWords(row.label) || !above || above.tail || !hasWords(above.label))
+      return row;
+    taken.add(above);
+    const isName = !isOneOf(above, 'heading', 'detail', 'section');
+    return isName ? { ...row, label: above.label, kind: above.kind } : row;
+  });
+  const marked = markRecaps(named);
+  const firstSum = firstSumIn(marked);
+  const dishes = marked.slice(0, firstSum).filter(isDish);
+  const counted =
+    dishes.filter(({ count }) => count).length >= dishes.length / 2;
+  const lastDish = marked.indexOf(dishes.at(-1)!);
+
+  const rows: PricedRow[] = [];
+  marked.forEach((found, at) => {
+    const likeDish = found.amongDishes || (counted && !!found.count);
+    if (at < firstSum && (at <= lastDish || likeDish || found.tail.negative)) {
+      const kind = kindAmongLines(found, rows, all);
+      return rows.push({
+        ...found,
+        kind,
+        amongDishes: !found.recap && (likeDish || !counted),
+      });
+    }
+    const row = withWholeLabel(found, all, taken);
+    return rows.push({
+      ...row,
+      kind: kindBelowLines(row, rows.slice(lastDish + 1), marked.slice(at + 1)),
+    });
+  });
+  return rows;
+}

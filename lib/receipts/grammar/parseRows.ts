@@ -1,0 +1,100 @@
+import type { Row } from '../layout/rows';
+import { printOf, type Spelling } from '../print';
+import { isPrice, tailOf, type Notation, type Tail } from './amounts';
+import { cellsOf, textOf, tidyLabel, wordsOf, type Cells } from './cells';
+import { isOneOf, kindOf, type Kind } from './kinds';
+
+/** One row taken apart by itself, before the rest of the receipt has had its say. */
+export type ParsedRow = Row &
+  Cells & { index: number; label: string; kind: Kind; tail: Tail | null };
+
+const MOST_ROWS = 1000;
+const WIDEST_ROW = 240;
+/** Words to the right of a price: a remark, handwriting, or something beside the paper. */
+const AFTER_PRICE =
+  /(?<=[A-Za-z].*\d\.\d\d[A-Z]?)(?: {2,}(?!.*\d[.,: ]\d|.*\d{3})\S.*| ?\([A-Za-z ]+\))$/;
+/** "2 @ 5.00" alone gives a unit price, and leaves the amount to another row. */
+const UNIT_PRICE_ONLY = /@ ?$|^[^A-Za-z]*@ *$|^ *\(?[\d.]+ ?[xX×] ?$/;
+
+/** Makes two rows of "Subtotal 19.00  Tax 1.57". */
+function splitSums(row: Row): Row[] {
+  const [first] = /^.*?\d\.\d\d(?= +[a-z]{3}.*\d\.\d\d)/i.exec(row.text) ?? [];
+  if (!first || !['subtotal', 'tax', 'detail'].includes(kindOf(first)))
+    return [row];
+  const rest = row.spellings.map(({ text, chance }) => ({
+    text: text.slice(first.length).padStart(text.length),
+    chance,
+  }));
+  return [
+    { ...row, ...printOf([{ text: first, chance: 1 }], row.clarity) },
+    { ...row, ...printOf(rest, row.clarity) },
+  ];
+}
+
+/** A figure that runs on from a dish's name, as in "Combo 12", is no amount. */
+function amountIn(text: string, notation?: Notation): Tail | null {
+  const tail = tailOf(text, notation);
+  const before = text.slice(0, tail?.start);
+  if (!tail || UNIT_PRICE_ONLY.test(before)) return null;
+  const inLabel =
+    !isPrice(tail) &&
+    /[^\s:] ?$/.test(before) &&
+    !/[$₱]/.test(text) &&
+    ['item', 'section'].includes(kindOf(before));
+  return inLabel ? null : tail;
+}
+
+function parseRow(printed: Row, index: number, notation?: Notation): ParsedRow {
+  const clip = (text: string) =>
+    text.slice(0, WIDEST_ROW).replace(AFTER_PRICE, '');
+  const spellings = printed.spellings.map(({ text, chance }) => ({
+    text: clip(text),
+    chance,
+  }));
+  // A worn amount is often likelier as letters, so a spelling with a figure in its column comes first.
+  const isPriced = ({ text, chance }: Spelling, rank: number) =>
+    (rank === 0 || (chance > 0.03 && /\S {2,}\S+( \S+)?$/.test(text))) &&
+    amountIn(text, notation);
+  const text = spellings.find(isPriced)?.text ?? clip(printed.text);
+  const row = { ...printed, text, spellings };
+  const tail = amountIn(text, notation);
+  const cells = cellsOf(wordsOf(row, tail?.start));
+  return {
+    ...row,
+    ...cells,
+    index,
+    label: tidyLabel(textOf(cells.name)),
+    kind: cells.name.length > 0 ? kindOf(text.slice(0, tail?.start)) : 'item',
+    tail,
+  };
+}
+
+export const isSum = (row: { kind: Kind }) =>
+  isOneOf(row, 'subtotal', 'total', 'payment', 'change');
+
+/** "149.000" is a price with a misread tax flag, unless the till prints its sums that way too. */
+function printsThousands(rows: ParsedRow[]): boolean {
+  const lead = (some: ParsedRow[]) =>
+    some.reduce((votes, { text }) => {
+      const form = tailOf(text, 'thousands')?.form;
+      return votes + Number(form === 'grouped') - Number(form === 'decimal');
+    }, 0);
+  // Whole pesos pass a thousand too, but mostly in the sums.
+  const small = rows.filter(
+    ({ kind, tail }) =>
+      kind === 'item' && tail?.form === 'bare' && tail.digits.length === 3,
+  );
+  return lead(rows.filter(isSum)) >= 0 && lead(rows) > 4 * small.length;
+}
+
+export function parseRows(printed: Row[]) {
+  const split = printed.slice(0, MOST_ROWS).flatMap(splitSums);
+  const rows = split.map((row, index) => parseRow(row, index));
+  const thousands = printsThousands(rows);
+  return {
+    rows: thousands
+      ? split.map((row, index) => parseRow(row, index, 'thousands'))
+      : rows,
+    thousands,
+  };
+}

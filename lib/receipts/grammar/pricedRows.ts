@@ -1,0 +1,184 @@
+import { sum, type Centavos } from '../../money';
+import { similarity } from '../print';
+import { bestBy, median } from '../ranking';
+import {
+  amountsOf,
+  chanceOf,
+  isPrice,
+  likeliest,
+  netOfVat,
+  popularityOf,
+  type Amounts,
+  type Notation,
+  type Tail,
+} from './amounts';
+import { columnOf, hasWords, quantityIn, type Quantity } from './cells';
+import { inContext } from './context';
+import { isOneOf, mentions } from './kinds';
+import { isSum, type ParsedRow } from './parseRows';
+
+type WithTail = ParsedRow & { tail: Tail };
+
+/** A row that ends in an amount. */
+export type PricedRow = WithTail &
+  Quantity & {
+    amounts: Amounts;
+    /** Printed as this till prints its amounts, and in their column. */
+    regular: boolean;
+    /** The smallest step that the till prints: a centavo, or a whole peso. */
+    precision: Centavos;
+    /** These three are positions in `WEIGHTS`. */
+    slight: boolean;
+    recap?: boolean;
+    amongDishes?: boolean;
+  };
+
+const COLUMN_PLAY = 5;
+
+/** The rows with amounts, from the column headings to any table of suggested tips. */
+function withAmounts(rows: ParsedRow[]): WithTail[] {
+  const firstPrice = rows.findIndex(
+    (row) => row.kind === 'item' && isPrice(row.tail),
+  );
+  const heading = rows.findIndex(
+    ({ kind, index, tail }) =>
+      kind === 'heading' &&
+      !isPrice(tail) &&
+      (firstPrice < 0 || index < firstPrice),
+  );
+  const firstTotal = rows.findIndex(
+    ({ kind, index, tail }) => kind === 'total' && tail && index > firstPrice,
+  );
+  const tipGuide = rows.findIndex(
+    ({ kind, index, label }) =>
+      firstTotal >= 0 &&
+      index > firstTotal &&
+      kind === 'aside' &&
+      mentions(label, 'tip', 'gratuity'),
+  );
+  return rows
+    .slice(heading + 1, tipGuide < 0 ? undefined : tipGuide)
+    .filter((row): row is WithTail => !!row.tail)
+    .filter((row) => isPrice(row.tail) || !isOneOf(row, 'detail', 'heading'));
+}
+
+/** How this till prints each kind of amount, which says what a figure with no decimal point means. */
+function notationsOf(rows: WithTail[], thousands: boolean) {
+  const decimals = rows.filter(({ tail }) => tail.form === 'decimal');
+  const largest = Math.max(...decimals.map(({ tail }) => Number(tail.digits)));
+  const wholeSums =
+    decimals.filter(isSum).length < rows.filter(isSum).length / 3;
+  const wholeItems =
+    decimals.filter((row) => row.kind === 'item').length <= (wholeSums ? 1 : 0);
+  return {
+    notationOf({ kind, tail }: WithTail): Notation {
+      if (thousands) return 'thousands';
+      const whole =
+        kind === 'item'
+          ? wholeItems && (wholeSums || Number(tail.digits) * 100 <= largest)
+          : wholeSums;
+      return whole ? 'whole' : 'decimals';
+    },
+    mayHaveLostItsPoint: ({ tail }: WithTail) =>
+      Number(tail.digits) >= 100 && Number(tail.digits) <= largest,
+  };
+}
+
+export const amountEndOf = (row: WithTail) => columnOf(row, row.tail.end);
+
+/** "2 @ 125.00" with its signs misread: left of the amount above, and a whole part of it. */
+function isUnitPriceOf(row: WithTail, above?: WithTail): boolean {
+  const units = Number(above?.tail.digits) / Number(row.tail.digits);
+  return (
+    !hasWords(row.label) &&
+    Number.isInteger(units) &&
+    amountEndOf(row) < amountEndOf(above!) - COLUMN_PLAY
+  );
+}
+
+/** Some tills take a senior's meal off the bill, then put it back without its VAT. */
+function mergeVatRelief(rows: PricedRow[]): PricedRow[] {
+  const putsBack = (off?: PricedRow, back?: PricedRow) =>
+    !!off?.tail.negative &&
+    !!back &&
+    !back.tail.negative &&
+    Math.abs(netOfVat(likeliest(off)) - likeliest(back)) <= 1 &&
+    mentions(`${off.label} ${back.label}`, 'senior', 'pwd', 'sc', 'vat');
+  return rows.flatMap((row, index) => {
+    if (putsBack(rows[index - 1], row)) return [];
+    const next = rows[index + 1];
+    if (!putsBack(row, next)) return row;
+    const amounts = new Map([[likeliest(row) - likeliest(next!), 1]]);
+    return { ...row, kind: 'vatRelief', label: 'VAT exemption', amounts };
+  });
+}
+
+/** A void and its line cancel whatever they say, so the sums cannot judge them. They judge each other. */
+function agreeOnVoids(rows: PricedRow[]): PricedRow[] {
+  const agreed = new Map<PricedRow, Amounts>();
+  rows.forEach((row, index) => {
+    if (row.kind !== 'void') return;
+    const line = rows
+      .slice(0, index)
+      .findLast(
+        (each) =>
+          each.kind === 'item' &&
+          similarity(each.label, row.label) >= 0.5 &&
+          row.amounts.has(likeliest(each)),
+      );
+    if (!line) return;
+    const odds = (amount: Centavos) =>
+      Math.sqrt(chanceOf(line, amount) * chanceOf(row, amount)) *
+      popularityOf(amount);
+    const sizes = [...line.amounts.keys()];
+    const amount = bestBy(sizes, odds)!;
+    const amounts = new Map([[amount, odds(amount) / sum(sizes.map(odds))]]);
+    agreed.set(line, amounts).set(row, amounts);
+  });
+  return rows.map((row) => ({
+    ...row,
+    amounts: agreed.get(row) ?? row.amounts,
+  }));
+}
+
+export function pricedRowsOf(
+  all: ParsedRow[],
+  thousands: boolean,
+): PricedRow[] {
+  const rows = withAmounts(all);
+  const { notationOf, mayHaveLostItsPoint } = notationsOf(rows, thousands);
+
+  const priced = rows.map((row, index): PricedRow => {
+    const above = rows[index - 1];
+    const notation = notationOf(row);
+    const amounts = amountsOf(row.spellings, notation);
+    const near = rows
+      .slice(Math.max(0, index - 3), index + 4)
+      .filter(({ tail }) => notation === 'whole' || isPrice(tail));
+    const inColumn =
+      amountEndOf(row) >= median(near.map(amountEndOf)) - COLUMN_PLAY &&
+      !isUnitPriceOf(row, above);
+    const asMoney = {
+      decimals:
+        row.kind === 'total' ||
+        (mayHaveLostItsPoint(row) &&
+          (hasWords(row.label) || isPrice(above?.tail ?? null))),
+      whole: true,
+      thousands: row.kind !== 'item' || row.tail.digits.endsWith('00'),
+    };
+    const quantity = quantityIn(row.figures, likeliest({ amounts }));
+    return {
+      ...row,
+      ...quantity,
+      count: quantity.count ?? row.lead?.count ?? null,
+      amounts,
+      regular: inColumn && (isPrice(row.tail) || asMoney[notation]),
+      slight:
+        (!quantity.proven && !(isPrice(row.tail) && hasWords(row.label))) ||
+        (row.name[0]?.from ?? 0) > (above?.name[0]?.from ?? Infinity) + 0.6,
+      precision:
+        notation !== 'decimals' && row.tail.form !== 'decimal' ? 100 : 1,
+    };
+  });
+  return agreeOnVoids(inContext(mergeVatRelief(priced), all));
+}
