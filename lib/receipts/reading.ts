@@ -54,11 +54,25 @@ export function problemWith({ items, total }: ReceiptReading): string | null {
     : 'We found no receipt in that photo. Try again from closer up, or type the lines in.';
 }
 
+const LONGEST_TITLE = 40;
+
+/** A till's capitals would shout as a title. A short name may be initials, as in "KFC". */
+const asTitle = (shop: string) =>
+  (/[a-z]/.test(shop) || shop.length < 4
+    ? shop
+    : shop.replace(
+        /([A-ZÀ-Þ])([A-ZÀ-Þ']+)/g,
+        (_, first, rest) => first + rest.toLowerCase(),
+      )
+  )
+    .slice(0, LONGEST_TITLE)
+    .trim();
+
 /** What the phone hears of a scan. The reading stays on the server until a bill takes it. */
 export const summarize = (scanId: string, reading: ReceiptReading) => ({
   scanId,
   problem: problemWith(reading),
-  shop: reading.shop,
+  shop: reading.shop && asTitle(reading.shop),
   date: reading.date,
   lineCount: reading.items.length,
   total: reading.total,

@@ -3,6 +3,8 @@ import { similarity } from '@/lib/receipts/print';
 
 /** A line is right when its amount is exact and its label at least this alike. */
 const SAME_LABEL = 0.6;
+const CHARGES =
+  'serviceCharge fees tax taxIncluded discount deposit rounding'.split(' ');
 
 /** Compares what was read from one photo with its `truth.json` record. */
 export function judge(read, truth) {
@@ -17,15 +19,19 @@ export function judge(read, truth) {
   }
   const matched = truth.items.length - unmatched.length;
   const total = read.total === truth.total;
+  const whole =
+    total && unmatched.length === 0 && matched === read.items.length;
+  const charges = CHARGES.every(
+    (field) => (read[field] || 0) === (truth[field] || 0),
+  );
   return {
     matched,
     quantities,
     lines: read.items.length + truth.items.length,
     total,
-    whole: total && unmatched.length === 0 && matched === read.items.length,
-    charges: ['serviceCharge', 'tax', 'taxIncluded', 'discount'].every(
-      (field) => (read[field] || 0) === (truth[field] || 0),
-    ),
+    whole,
+    charges,
+    exact: whole && charges && quantities === matched,
     confident: read.confident,
   };
 }
@@ -37,12 +43,13 @@ export function scoresOf(verdicts) {
   const matched = count((verdict) => verdict.matched);
   return {
     wholeRight: right / verdicts.length,
+    exactRight: count(({ exact }) => exact) / verdicts.length,
     lineF1: (2 * matched) / count(({ lines }) => lines) || 0,
     totalRight: count(({ total }) => total) / verdicts.length,
     quantityRight: count(({ quantities }) => quantities) / matched || 0,
     chargesRight: count(({ charges }) => charges) / verdicts.length,
     wrongYetConfident:
-      count(({ whole, confident }) => confident && !whole) / verdicts.length,
+      count(({ exact, confident }) => confident && !exact) / verdicts.length,
     rightAndConfident:
       count(({ whole, confident }) => confident && whole) / right || 0,
   };

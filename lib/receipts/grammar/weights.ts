@@ -129,7 +129,7 @@ export const WEIGHTS = {
     countOnLastRow: 1,
     /** For a row that may be the header, or the title of a section. */
     outsideTable: 2.4,
-    note: 0.4,
+    note: 0.6,
     /** Once, for a till that sets notes flush with its names. */
     flushNotes: 3,
     /** Once, for a till that sets notes and wrapped names alike. */

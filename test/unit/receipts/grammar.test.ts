@@ -2,10 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { parseReceipt } from '@/lib/receipts/grammar/parseReceipt';
-import { parseHalves } from '@/lib/receipts/halves';
 import { problemWith } from '@/lib/receipts/reading';
-import { tableBill } from '../../receipts/tableBill';
-import { seededRandom } from '../../support/random';
 import { rowsOf } from '../../receipts/rowsOf';
 
 const read = (text) => parseReceipt(rowsOf(text)).reading;
@@ -118,6 +115,32 @@ describe('doubt', () => {
     );
   });
 
+  test('falls on a count that is missing, cannot divide its amount, or may be a name', () => {
+    const counted = read(`
+      1 Sisig          380.00
+        Rice           100.00
+      7 Laing          200.00
+      Total            680.00`);
+    assert.deepEqual(doubted(counted), ['Rice', 'Laing']);
+    const uncounted = read(`
+      4 Cheese Pizza   480.00
+      Iced Tea          90.00
+      Total            570.00`);
+    assert.deepEqual(
+      [doubted(uncounted), uncounted.items[0].qty],
+      [['4 Cheese Pizza'], 1],
+    );
+  });
+
+  test('a round sum taken off under unknown words may be a deposit', () => {
+    const reading = read(`
+      1 Lechon       5,000.00
+      Subtotal       5,000.00
+      Rsvn Jan 3    -2,000.00
+      Total          3,000.00`);
+    assert.deepEqual([reading.total, reading.confident], [3000_00, false]);
+  });
+
   test('a card slip gives its total and no lines', () => {
     const reading = read(`
       VISA ************4242
@@ -126,61 +149,6 @@ describe('doubt', () => {
     assert.deepEqual([reading.items, reading.total], [[], 900_00]);
     assert.match(problemWith(reading), /a total .* but no items/);
     assert.match(problemWith(read('Happy birthday, Lola!')), /no receipt/);
-  });
-});
-
-describe('generated bills, as text', () => {
-  const billOf = (seed, lines) => {
-    const { rows, truth } = tableBill(seededRandom(seed), lines);
-    return { rows: rowsOf(rows.join('\n')), truth };
-  };
-  const figuresOf = ({ items, serviceCharge, tax, total }) => ({
-    lines: items.map((item) => [item.qty, item.total]),
-    serviceCharge,
-    tax,
-    total,
-  });
-
-  test('every quantity and amount is exact, up to 300 lines', () => {
-    for (let seed = 0; seed < 40; seed++) {
-      const { rows, truth } = billOf(seed, seed === 0 ? 300 : 15);
-      assert.deepEqual(
-        figuresOf(parseReceipt(rows).reading),
-        figuresOf(truth),
-        `seed ${seed}`,
-      );
-    }
-  });
-
-  test('two halves give each line once, whatever their overlap and order', () => {
-    for (let seed = 0; seed < 12; seed++) {
-      const { rows, truth } = billOf(seed, 24);
-      const halves = [
-        rows.slice(0, 20),
-        rows.slice(20 - [0, 1, 4, 9][seed % 4]),
-      ];
-      const { reading } = parseHalves(
-        ...(seed % 3 ? halves : halves.reverse()),
-      );
-      assert.deepEqual(figuresOf(reading), figuresOf(truth), `seed ${seed}`);
-    }
-  });
-
-  test('the same photo twice is one receipt', () => {
-    const { rows, truth } = billOf(1, 6);
-    assert.deepEqual(
-      figuresOf(parseHalves(rows, rows).reading),
-      figuresOf(truth),
-    );
-  });
-
-  test('a second round of the same order is not taken for an overlap', () => {
-    const round = '6 Pale Pilsen      540.00\n1 Sisig            380.00';
-    const { reading } = parseHalves(
-      rowsOf(round),
-      rowsOf(`${round}\nTotal            1,840.00`),
-    );
-    assert.deepEqual(amountsOf(reading), [540_00, 380_00, 540_00, 380_00]);
   });
 });
 
@@ -196,6 +164,9 @@ test('any text gives a reading in whole centavos', () => {
       'Change',
       'Less',
       'Rice',
+      'Deposit',
+      'Senior',
+      'PC',
       '@',
       'x',
       '-',

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { turnBox } from '@/lib/receipts/layout/boxes';
 import { groupRows } from '@/lib/receipts/layout/rows';
 import { readingSide } from '@/lib/receipts/reading';
-import { printOf } from '@/lib/receipts/print';
+import { boxesOf, boxOf, ROW_HEIGHT } from '../../receipts/rowsOf';
 
 const RECEIPT = [
   'Table 4 02/13/2027 19:30 Guests: 6',
@@ -17,22 +17,7 @@ const RECEIPT = [
   'Service Charge               164.29',
   'Total Due                  2,004.29',
 ];
-const [PITCH, ROW] = [10, 22];
-
-const boxOf = (text, column, row) => ({
-  ...printOf([{ text, chance: 1 }], 0.99),
-  x: (column + text.length / 2) * PITCH,
-  y: row * ROW,
-  width: (text.length + 1) * PITCH,
-  height: 20,
-  angle: 0,
-});
-
-const BOXES = RECEIPT.flatMap((text, row) =>
-  [...text.matchAll(/\S+(?: \S+)*/g)].map(({ 0: phrase, index }) =>
-    boxOf(phrase, index, row),
-  ),
-).reverse();
+const BOXES = boxesOf(RECEIPT).reverse();
 
 const wordsOf = (rows) => rows.map((row) => row.trim().replace(/ +/g, ' '));
 const assertRows = (boxes) =>
@@ -54,7 +39,7 @@ test('the page may be turned any way', () => {
 });
 
 test('prices follow paper that curls by more than a row', () => {
-  const bend = (1.3 * ROW) / 320 ** 2;
+  const bend = (1.3 * ROW_HEIGHT) / 320 ** 2;
   assertRows(
     BOXES.map((box) => ({
       ...box,
@@ -68,7 +53,7 @@ test('a fold may put every price nearer to the wrong label', () => {
   for (const drift of [-0.65, 0.65])
     assertRows(
       BOXES.map((box) =>
-        box.x > 280 ? { ...box, y: box.y + drift * ROW } : box,
+        box.x > 280 ? { ...box, y: box.y + drift * ROW_HEIGHT } : box,
       ),
     );
 });
