@@ -5,13 +5,14 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { formatPesos, type Centavos } from '@/lib/money';
+import { useSession } from '@/hooks/useSession';
+import type { Balance } from '@/lib/ledger/balances';
+import { describeOpenMoney } from '../money/standing';
 
-type Props = { youOwe: Centavos; owedToYou: Centavos };
-
-export function OpenMoneyCard({ youOwe, owedToYou }: Props) {
+export function OpenMoneyCard({ balances }: { balances: Balance[] }) {
   const navigation = useNavigation();
-  if (youOwe === 0 && owedToYou === 0)
+  const facts = describeOpenMoney(balances, useSession().uid);
+  if (facts.length === 0)
     return (
       <Banner tone="mint" message="You owe nothing, and nobody owes you." />
     );
@@ -21,12 +22,9 @@ export function OpenMoneyCard({ youOwe, owedToYou }: Props) {
         Money is still open
       </Text>
       <Row wrap>
-        {youOwe > 0 && (
-          <Pill tone="amber" label={`You owe ${formatPesos(youOwe)}`} />
-        )}
-        {owedToYou > 0 && (
-          <Pill tone="mint" label={`You are owed ${formatPesos(owedToYou)}`} />
-        )}
+        {facts.map((fact) => (
+          <Pill key={fact} tone="amber" label={fact} />
+        ))}
       </Row>
       <Text variant="secondary" color="muted">
         Deleting your account cancels no debt. You will no longer see these

@@ -8,6 +8,8 @@ import { Unloaded } from '@/components/Unloaded';
 import { useSession } from '@/hooks/useSession';
 import { describeGroup, organizesGroup } from '@/lib/groups/group';
 import { BillsSection } from '../bills/BillsSection';
+import { describeOpenMoney } from '../money/standing';
+import { useBalances } from '../money/useBalances';
 import type { ScreenProps } from '../routes';
 import { ActivePlans, PastOutings } from './GroupPlans';
 import { InviteStrip } from './InviteStrip';
@@ -20,6 +22,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
   const { groupId } = route.params;
   const { uid } = useSession();
   const loaded = useGroup(groupId);
+  const balances = useBalances(groupId);
   const { leave, leaving } = useLeaveGroup();
   const [renaming, setRenaming] = useState(false);
   if (leaving)
@@ -57,7 +60,8 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
         label: 'Leave group',
         icon: 'logout',
         destructive: true,
-        onPress: () => leave(group),
+        onPress: () =>
+          leave(group, describeOpenMoney(balances.data ?? [], uid)),
       },
     ]);
   return (

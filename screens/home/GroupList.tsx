@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
-import { List, ListRow } from '@/components/List';
+import { ListRow } from '@/components/List';
+import { PlainList } from '@/components/PlainList';
 import { Section } from '@/components/Section';
 import { describeGroup, type Group } from '@/lib/groups/group';
 import type { WithId } from '@/lib/refs';
@@ -12,7 +13,7 @@ export function GroupList({ groups }: { groups: WithId<Group>[] }) {
   const { navigate } = useNavigation();
   return (
     <Section title="Your groups">
-      <List>
+      <PlainList>
         {groups.map(({ id, name, type, memberIds }) => (
           <ListRow
             key={id}
@@ -22,19 +23,17 @@ export function GroupList({ groups }: { groups: WithId<Group>[] }) {
             onPress={() => navigate('Group', { groupId: id })}
           />
         ))}
-      </List>
+      </PlainList>
       <Row>
         <Button
-          small
           grow
-          kind="quiet"
+          kind="link"
           label="Create group"
           onPress={() => navigate('CreateGroup')}
         />
         <Button
-          small
           grow
-          kind="quiet"
+          kind="link"
           label="Join with code"
           onPress={() => navigate('Join', {})}
         />

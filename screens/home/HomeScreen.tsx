@@ -1,32 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+import { Button } from '@/components/Button';
 import { FailedChanges } from '@/components/FailedChanges';
-import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useFailedChanges } from '@/hooks/useFailedChanges';
+import { useIsSlow } from '@/hooks/useIsSlow';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
+import type { Group } from '@/lib/groups/group';
 import { groupsOf } from '@/lib/groups/refs';
-import { formatPesos, type Centavos } from '@/lib/money';
+import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
-import { DraftBills } from '../bills/DraftBills';
+import { DraftBills, useDraftBills } from '../bills/DraftBills';
+import { ScanReceiptButton } from '../bills/ScanReceiptButton';
+import { chooseGroup } from '../groups/chooseGroup';
+import { BalanceSummary } from '../money/BalanceSummary';
+import { useBalances } from '../money/useBalances';
 import { InboxButton } from '../notices/InboxButton';
-import { DebtSummary } from '../settle/DebtSummary';
-import { useOpenMoney } from '../settle/useOpenMoney';
 import { GroupList } from './GroupList';
-import { NothingPlanned } from './NothingPlanned';
 import { PlanSection } from './PlanSection';
 import { useAgenda, type Agenda } from './useAgenda';
-import { usePlanMeal } from './usePlanMeal';
 import { Welcome } from './Welcome';
 
-function summaryOf({ waitingCount, outingCount }: Agenda, youOwe: Centavos) {
-  const plans =
-    waitingCount > 0
-      ? countOf(waitingCount, 'plan needs you', 'plans need you')
-      : outingCount > 0 && `${countOf(outingCount, 'outing')} ahead`;
-  const debt = youOwe > 0 && `${formatPesos(youOwe)}\u00A0due`;
-  return [plans, debt].filter(Boolean).join(' · ');
+function summaryOf({ waitingCount, outingCount }: Agenda) {
+  if (waitingCount > 0)
+    return countOf(waitingCount, 'plan needs you', 'plans need you');
+  return outingCount > 0 ? `${countOf(outingCount, 'outing')} ahead` : '';
+}
+
+type Groups = { groups: WithId<Group>[] };
+
+function Actions({ groups }: Groups) {
+  const { navigate } = useNavigation();
+  return (
+    <Row>
+      {groups.length > 0 && (
+        <Button
+          small
+          grow
+          kind="quiet"
+          icon="add"
+          label="Plan a meal"
+          onPress={() =>
+            chooseGroup(groups, (groupId) => navigate('NewPlan', { groupId }))
+          }
+        />
+      )}
+      <ScanReceiptButton
+        small
+        grow
+        kind={groups.length > 0 ? 'solid' : 'tinted'}
+      />
+    </Row>
+  );
+}
+
+function Plans({ agenda, groups }: Groups & { agenda: Agenda }) {
+  // Under a card that needs me, the rest is below the fold and can wait a frame.
+  const restDrawn = useDeferredValue(true, agenda.first.length === 0);
+  return (
+    <>
+      <PlanSection
+        urgent
+        title={agenda.waitingCount > 0 ? 'Needs you' : 'Answered'}
+        plans={agenda.first}
+        groups={groups}
+      />
+      {restDrawn && (
+        <>
+          <PlanSection
+            title="Upcoming"
+            plans={agenda.upcoming}
+            groups={groups}
+          />
+          <PlanSection
+            title="Being voted on"
+            plans={agenda.voting}
+            groups={groups}
+          />
+        </>
+      )}
+      {agenda.unloaded && (
+        <Unloaded
+          state={agenda.unloaded}
+          what={agenda.isEmpty ? 'your plans' : 'your other plans'}
+          cards={1}
+        />
+      )}
+      {!agenda.unloaded && agenda.isEmpty && groups.length > 0 && (
+        <Section title="Nothing planned yet">
+          <Text variant="secondary" color="muted">
+            Tap “Plan a meal”, put up a few places and dates, and let everyone
+            vote.
+          </Text>
+        </Section>
+      )}
+    </>
+  );
 }
 
 export function HomeScreen() {
@@ -35,57 +110,46 @@ export function HomeScreen() {
     a.name.localeCompare(b.name),
   );
   const agenda = useAgenda();
+  const balances = useBalances();
+  const drafts = useDraftBills();
   const failures = useFailedChanges();
-  const planMeal = usePlanMeal(groups);
-  const { youOwe = 0, owedToYou = 0 } = useOpenMoney().data ?? {};
-  const hasGroups = groups.length > 0;
+  // What is lower waits a moment for what is above it, and so does not slide under a thumb.
+  const loading = [loaded, balances, drafts.state].some(
+    ({ status }) => status === 'loading',
+  );
+  const held = !useIsSlow(loading) && loading;
+  // Debts outlive the groups that they came from.
+  const hasMoney = groups.length > 0 || !!balances.data?.length;
 
   return (
     <Screen
       tab
       title="Salusalo"
-      subtitle={summaryOf(agenda, youOwe)}
-      actions={
-        <>
-          {!agenda.isEmpty && <IconButton {...planMeal} />}
-          <InboxButton />
-        </>
-      }
+      subtitle={summaryOf(agenda)}
+      actions={<InboxButton />}
+      footer={<Actions groups={groups} />}
     >
       <FailedChanges failures={failures} />
-      <DraftBills />
-      <PlanSection
-        title={agenda.waitingCount > 0 ? 'Needs you' : 'Answered'}
-        plans={agenda.first}
-        groups={groups}
-      />
-      <PlanSection title="Upcoming" plans={agenda.upcoming} groups={groups} />
-      <PlanSection
-        title="Being voted on"
-        plans={agenda.voting}
-        groups={groups}
-      />
-      {agenda.unloaded ? (
-        <Unloaded
-          state={agenda.unloaded}
-          what={agenda.isEmpty ? 'your plans' : 'your other plans'}
-          cards={1}
-        />
+      {held ? (
+        <Skeleton />
       ) : (
-        hasGroups && agenda.isEmpty && <NothingPlanned groups={groups} />
-      )}
-      {/* Debts outlive the groups that they came from. */}
-      {(hasGroups || youOwe > 0 || owedToYou > 0) && (
-        <Section title="Money">
-          <DebtSummary />
-        </Section>
-      )}
-      {loaded.status !== 'ready' ? (
-        <Unloaded state={loaded} what="your groups" />
-      ) : hasGroups ? (
-        <GroupList groups={groups} />
-      ) : (
-        <Welcome />
+        <>
+          {hasMoney &&
+            (balances.status === 'ready' ? (
+              <BalanceSummary balances={balances.data} />
+            ) : (
+              <Unloaded state={balances} what="your balance" cards={1} />
+            ))}
+          <DraftBills {...drafts} />
+          <Plans agenda={agenda} groups={groups} />
+          {loaded.status !== 'ready' ? (
+            <Unloaded state={loaded} what="your groups" />
+          ) : groups.length > 0 ? (
+            <GroupList groups={groups} />
+          ) : (
+            <Welcome />
+          )}
+        </>
       )}
     </Screen>
   );

@@ -1,14 +1,15 @@
 import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { formatPesos } from '@/lib/money';
-import type { StatementRow } from '@/lib/settle/statement';
+import type { StatementRow } from '@/lib/ledger/statement';
 
 /** Labelled amounts in a column, with a rule above each sum. */
 export function StatementRows({ rows }: { rows: StatementRow[] }) {
   return (
     <Column gap="sm" testID="statement">
-      {rows.map(({ label, detail, amount, sum }, index) => (
+      {rows.map(({ label, detail, amount, sum, void: struck }, index) => (
         <Fragment key={index}>
           {sum && index > 0 && <Divider />}
           <Row accessible gap="md">
@@ -20,7 +21,12 @@ export function StatementRows({ rows }: { rows: StatementRow[] }) {
                 </Text>
               )}
             </Column>
-            <Text variant={sum ? 'strong' : 'body'} figures>
+            <Text
+              variant={sum ? 'strong' : 'body'}
+              color={struck ? 'muted' : 'text'}
+              figures
+              style={struck && styles.struck}
+            >
               {formatPesos(amount)}
             </Text>
           </Row>
@@ -29,3 +35,7 @@ export function StatementRows({ rows }: { rows: StatementRow[] }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -3,21 +3,26 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useAnswer } from '@/hooks/useAnswer';
-import type { Share } from '@/lib/settle/share';
-import { guestMessage } from '@/lib/settle/summary';
+import type { Bill, Seat } from '@/lib/bills/bill';
+import type { WithId } from '@/lib/refs';
 import { describeError } from '@/utils/describeError';
 import { shareMessage } from '../sharing/shareMessage';
 
-export function GuestLink({ share }: { share: Share }) {
-  const { billId, dinerId } = share;
+export function GuestLink({
+  bill,
+  guest,
+}: {
+  bill: WithId<Bill>;
+  guest: Seat;
+}) {
   // Fetched ahead, since a browser opens its share sheet only straight after a tap.
-  const link = useAnswer('getGuestLink', { billId, seatId: dinerId });
+  const link = useAnswer('getGuestLink', { billId: bill.id, seatId: guest.id });
 
   const send = () =>
     link.data
       ? shareMessage(
-          guestMessage(share, link.data.url),
-          `Send it to ${share.name} alone.`,
+          `${guest.name}, here is your share of ${bill.title}: ${link.data.url}`,
+          `Send it to ${guest.name} alone.`,
         )
       : link.retry();
 

@@ -5,42 +5,43 @@ import { List, SwitchRow } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/hooks/useProfile';
-import type { Bill } from '@/lib/bills/bill';
-import { mainPayer } from '@/lib/bills/paidBy';
-import { billPath } from '@/lib/paths';
-import type { WithId } from '@/lib/refs';
-import { waysToPay } from '@/lib/settle/payment';
-import { summaryText, type SeatedShare } from '@/lib/settle/summary';
+import { chatMessage } from '@/lib/exports/chatText';
+import { waysToPay } from '@/lib/ledger/paymentDetails';
 import { backend } from '@/services/backend';
 import { shareMessage } from '../sharing/shareMessage';
 
-type Props = { bill: WithId<Bill>; shares: SeatedShare[]; onClose(): void };
+type Props = {
+  title: string;
+  text: string;
+  /** The screen that the message links to. */
+  path: string;
+  /** I am owed here, and so may add my own numbers. A chat never gets anyone else's. */
+  owed: boolean;
+  onClose(): void;
+};
 
-export function SummarySheet({ bill, shares, onClose }: Props) {
+export function ChatSheet({ title, text, path, owed, onClose }: Props) {
   const me = useProfile().profile.data;
   const [withDetails, setWithDetails] = useState(false);
-  // A chat holds more people than the bill does, so only the payer may put their numbers there.
-  const details = me?.id === mainPayer(bill).id ? (me.payment ?? {}) : {};
-  const url = backend().config.publicUrl + billPath(bill.id);
-  const text = summaryText(
-    { ...bill, payerName: mainPayer(bill).name },
-    shares,
-    withDetails ? details : {},
-    url,
+  const details = me?.payment ?? {};
+  const message = chatMessage(
+    text,
+    backend().config.publicUrl + path,
+    withDetails ? { name: me?.displayName ?? 'me', details } : undefined,
   );
   return (
     <Sheet
-      title="Summary for the chat"
+      title={title}
       onClose={onClose}
       footer={
         <Button
           icon="send"
           label="Share"
-          onPress={() => shareMessage(text).then(onClose)}
+          onPress={() => shareMessage(message).then(onClose)}
         />
       }
     >
-      {waysToPay(details).length > 0 && (
+      {owed && waysToPay(details).length > 0 && (
         <List>
           <SwitchRow
             title="Include my payment details"
@@ -51,7 +52,7 @@ export function SummarySheet({ bill, shares, onClose }: Props) {
       )}
       <Card>
         <Text variant="secondary" selectable>
-          {text}
+          {message}
         </Text>
       </Card>
     </Sheet>

@@ -1,0 +1,114 @@
+import { useEffect, useState } from 'react';
+import { z } from 'zod/v3';
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Layout';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { Unloaded } from '@/components/Unloaded';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useSavedState } from '@/hooks/useSavedState';
+import { useSession } from '@/hooks/useSession';
+import type { Balance, Person } from '@/lib/ledger/balances';
+import { offersOn } from '@/lib/ledger/offers';
+import {
+  hasWayToPay,
+  payeeShownTo,
+  paymentDetailsSchema,
+} from '@/lib/ledger/paymentDetails';
+import type { Centavos } from '@/lib/money';
+import { OriginalCode } from '../payqr/OriginalCode';
+import { Numbers, PayQr } from '../payqr/PayQr';
+
+const savedSchema = z.object({
+  details: paymentDetailsSchema,
+  hasPicture: z.boolean(),
+});
+
+/** The amount on "I paid", so that the code, the copy and the button never differ. */
+export function amountToSend(balance: Balance, uid: string): Centavos {
+  const { next } = offersOn(balance, uid);
+  return next?.name === 'markPaid' ? next.input.amount : 0;
+}
+
+type Props = { debtId: string; payee: Person; amount: Centavos };
+
+function Original({ debtId, payee, amount }: Props) {
+  const read = useAnswer('readPaymentDetails', { debtId, withPicture: true });
+  if (read.status !== 'ready')
+    return <Unloaded state={read} what="their picture" cards={1} />;
+  const { picture } = read.data;
+  return <OriginalCode picture={picture} name={payee.name} amount={amount} />;
+}
+
+function NoDetails({ reason }: { reason: string }) {
+  return (
+    <Text variant="secondary" color="muted">
+      {reason} Pay in cash, or ask where to send it.
+    </Text>
+  );
+}
+
+function Details(props: Props) {
+  const { debtId, payee, amount } = props;
+  const [qrOpen, setQrOpen] = useState(false);
+  const read = useAnswer('readPaymentDetails', { debtId, withPicture: false });
+  const [saved, save] = useSavedState(`pay-to:${payee.id}`, savedSchema);
+  useEffect(() => {
+    if (read.data) save(savedSchema.parse(read.data));
+  }, [read.data, save]);
+
+  const shown = read.data ?? saved;
+  if (!shown)
+    return (
+      read.status !== 'ready' && (
+        <Unloaded state={read} what="where to send it" cards={1} />
+      )
+    );
+  if (!hasWayToPay({ ...shown, picture: null }))
+    return <NoDetails reason={`${payee.name} has no payment details here.`} />;
+  return (
+    <Column>
+      <Numbers details={shown.details} />
+      {['offline', 'failed'].includes(read.status) && (
+        <Text variant="secondary" color="muted">
+          As last saved on this phone. Check the name before you send.
+        </Text>
+      )}
+      {shown.hasPicture && (
+        <Button
+          small
+          kind="quiet"
+          icon="qr-code-2"
+          label="Show QR code"
+          onPress={() => setQrOpen(true)}
+        />
+      )}
+      {qrOpen && (
+        <Sheet title={`Pay ${payee.name}`} onClose={() => setQrOpen(false)}>
+          <PayQr
+            payee={shown}
+            name={payee.name}
+            amount={amount}
+            original={<Original {...props} />}
+          />
+        </Sheet>
+      )}
+    </Column>
+  );
+}
+
+/** The other's numbers and QR code, for as long as I have something to send. */
+export function PayTo({ balance }: { balance: Balance }) {
+  const { uid } = useSession();
+  const { other, debts } = balance;
+  const amount = amountToSend(balance, uid);
+  if (amount === 0) return null;
+  if (!other.uid || other.guest)
+    return <NoDetails reason={`${other.name} has no account here.`} />;
+  const debt = debts.find((each) => payeeShownTo(each, uid) === other.uid);
+  return debt ? (
+    <Details debtId={debt.id} payee={other} amount={amount} />
+  ) : (
+    <NoDetails reason={`${other.name} has not shown their payment details.`} />
+  );
+}

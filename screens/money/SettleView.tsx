@@ -1,0 +1,179 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { Fragment, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { FailedChanges } from '@/components/FailedChanges';
+import { Column } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Skeleton } from '@/components/Skeleton';
+import { useFailedChanges } from '@/hooks/useFailedChanges';
+import { useLive } from '@/hooks/useLive';
+import { useSession } from '@/hooks/useSession';
+import type { Bill } from '@/lib/bills/bill';
+import { billDoc } from '@/lib/bills/refs';
+import { runsBill } from '@/lib/bills/seats';
+import { balancesOf } from '@/lib/ledger/balances';
+import type { Debt } from '@/lib/ledger/debt';
+import { offersOn } from '@/lib/ledger/offers';
+import { debtsOfBill } from '@/lib/ledger/refs';
+import { settleLines, type SettleLine } from '@/lib/ledger/statement';
+import { allOf } from '@/lib/loadable';
+import type { WithId } from '@/lib/refs';
+import { space } from '@/theme';
+import { billSubtitle } from '../bills/billSubtitle';
+import { ShareLinkButton } from '../groups/ShareLinkButton';
+import { RemindButton } from '../notices/RemindButton';
+import type { ScreenProps } from '../routes';
+import { BalanceLead } from './BalanceLead';
+import { BillExtras } from './BillExtras';
+import { NextStep } from './Offers';
+import { SettleLead } from './SettleLead';
+import { SettleRow } from './SettleRow';
+import { ShareSheet } from './ShareSheet';
+import { UnloadedBill } from './UnloadedBill';
+import { WholeBalance } from './WholeBalance';
+
+// A usual table is drawn whole, and only a banquet is drawn as it scrolls.
+const DRAW_DISTANCE = 1200;
+
+const isSettled = ({ status, debts }: SettleLine) =>
+  status === 'payer' || !debts.some(({ open }) => open);
+
+/** A bill can turn final a moment before its debts arrive. */
+const lacksDebts = ({ share, paid, debts }: SettleLine) =>
+  share !== paid && debts.length === 0;
+
+type Props = { bill: WithId<Bill> };
+
+function Settle({ bill, debts }: Props & { debts: Debt[] }) {
+  const { navigate } = useNavigation();
+  const { uid } = useSession();
+  const [openedId, setOpenedId] = useState<string>();
+  const failures = useFailedChanges(billDoc(bill.id));
+  const lines = useMemo(() => settleLines(bill, debts), [bill, debts]);
+  const opened = lines.find(({ seat }) => seat.id === openedId);
+  // Nearly always one. A share can be owed to two payers.
+  const mine = balancesOf(
+    lines
+      .filter(({ seat, status }) => seat.uid === uid && status !== 'payer')
+      .flatMap((line) => line.debts.filter(({ open }) => open)),
+    uid,
+  );
+  const only = mine.length === 1 ? mine[0] : undefined;
+  const mayRemind =
+    runsBill(bill, uid) &&
+    lines.some(
+      ({ seat, status }) => status === 'owes' && seat.uid && seat.uid !== uid,
+    );
+
+  function openBalance(pair: string) {
+    setOpenedId(undefined);
+    navigate('Balance', { pair });
+  }
+
+  const top = (
+    <Column>
+      <FailedChanges failures={failures} />
+      {bill.state === 'draft' && (
+        <Banner
+          icon="history"
+          message="This bill is being corrected. These are its last final amounts, and whatever is paid now still counts."
+        />
+      )}
+      {mine.length === 0 && <SettleLead bill={bill} lines={lines} />}
+      {mine.map((balance) => (
+        <Fragment key={balance.pair}>
+          <BalanceLead balance={balance}>
+            {!only && <NextStep balance={balance} />}
+          </BalanceLead>
+          <WholeBalance part={balance} onOpen={openBalance} />
+        </Fragment>
+      ))}
+      <Section
+        title={`${lines.filter(isSettled).length} of ${lines.length} settled`}
+        action={
+          mayRemind && (
+            <RemindButton command="remindDebts" input={{ billId: bill.id }} />
+          )
+        }
+      />
+    </Column>
+  );
+
+  return (
+    <Screen
+      list
+      title={bill.title}
+      subtitle={
+        bill.state === 'final' ? billSubtitle(bill, uid) : 'Being corrected'
+      }
+      actions={
+        <ShareLinkButton
+          groupId={bill.groupId}
+          title={bill.title}
+          planId={bill.planId}
+          billId={bill.id}
+        />
+      }
+      footer={only && offersOn(only, uid).next && <NextStep balance={only} />}
+    >
+      {debts.length === 0 && lines.some(lacksDebts) ? (
+        <Skeleton />
+      ) : (
+        <FlashList
+          data={lines}
+          keyExtractor={({ seat }) => seat.id}
+          drawDistance={DRAW_DISTANCE}
+          maintainVisibleContentPosition={{ disabled: true }}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={top}
+          renderItem={({ item }) => (
+            <SettleRow
+              bill={bill}
+              line={item}
+              onOpen={() => setOpenedId(item.seat.id)}
+            />
+          )}
+          ListFooterComponent={<BillExtras bill={bill} lines={lines} />}
+          ListFooterComponentStyle={styles.extras}
+        />
+      )}
+      {opened && (
+        <ShareSheet
+          bill={bill}
+          line={opened}
+          onOpenBalance={openBalance}
+          onClose={() => setOpenedId(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function SettleView({ bill }: Props) {
+  const debts = useLive(debtsOfBill(bill.id));
+  return debts.status === 'ready' ? (
+    <Settle bill={bill} debts={debts.data} />
+  ) : (
+    <UnloadedBill billId={bill.id} title={bill.title} state={debts} />
+  );
+}
+
+/** A final bill opens on Settle by itself. This is the way there while it is being corrected. */
+export function SettleScreen({ route }: ScreenProps<'Settle'>) {
+  const { billId } = route.params;
+  const loaded = allOf({ bill: useLive(billDoc(billId)) });
+  return loaded.status === 'ready' ? (
+    <SettleView bill={loaded.data.bill} />
+  ) : (
+    <UnloadedBill billId={billId} state={loaded} />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xs, paddingBottom: space.section },
+  extras: { marginTop: space.xxl },
+});
