@@ -12,8 +12,6 @@ import { restaurantSchema } from './places/restaurant';
 import { ballotSchema, planSchema } from './plans/plan';
 import { collectionOf, idOf, type WithId } from './refs';
 import { reviewedSchema, reviewSchema } from './reviews/review';
-import { paymentCopySchema } from './settle/payment';
-import { shareSchema } from './settle/share';
 
 export type Schemas = Record<string, z.ZodType<object, z.ZodTypeDef, unknown>>;
 
@@ -25,7 +23,6 @@ export const COLLECTIONS: Schemas = {
   debts: debtSchema,
   groups: groupSchema,
   inbox: inboxNoticeSchema,
-  payment: paymentCopySchema,
   photos: photoSchema,
   plans: planSchema,
   restaurants: restaurantSchema,
@@ -33,7 +30,6 @@ export const COLLECTIONS: Schemas = {
   reviews: reviewSchema,
   rsvps: rsvpSchema,
   settleUps: settleUpSchema,
-  shares: shareSchema,
   users: userSchema,
 };
 

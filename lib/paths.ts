@@ -34,7 +34,7 @@ export function invitePath(token: string, landing: Landing = {}): string {
 export const APP_SCHEME = 'salusalo';
 
 /** Links under these open the installed app. Any other page stays in the browser. */
-export const APP_LINK_PREFIXES = [INVITES, '/groups/', '/bills/'];
+export const APP_LINK_PREFIXES = [INVITES, '/groups/', '/bills/', '/balances/'];
 
 const ORIGIN = new RegExp(`^(https?://[^/]+/|${APP_SCHEME}:/+)`);
 

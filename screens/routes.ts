@@ -3,12 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { accountScreens, type AccountRoutes } from './account/routes';
 import { billScreens, type BillRoutes } from './bills/routes';
 import { groupScreens, type GroupRoutes } from './groups/routes';
+import { moneyScreens, type MoneyRoutes } from './money/routes';
 import { noticeScreens, type NoticeRoutes } from './notices/routes';
 import { outingScreens, type OutingRoutes } from './outings/routes';
 import { placeScreens, type PlaceRoutes } from './places/routes';
 import { planScreens, type PlanRoutes } from './plans/routes';
 import { reviewScreens, type ReviewRoutes } from './reviews/routes';
-import { settleScreens, type SettleRoutes } from './settle/routes';
 
 export type TabRoutes = {
   Home: undefined;
@@ -22,12 +22,12 @@ export type Routes = {
 } & AccountRoutes &
   BillRoutes &
   GroupRoutes &
+  MoneyRoutes &
   NoticeRoutes &
   OutingRoutes &
   PlaceRoutes &
   PlanRoutes &
-  ReviewRoutes &
-  SettleRoutes;
+  ReviewRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
@@ -39,12 +39,12 @@ export const STACK_SCREENS = {
   ...accountScreens,
   ...billScreens,
   ...groupScreens,
+  ...moneyScreens,
   ...noticeScreens,
   ...outingScreens,
   ...placeScreens,
   ...planScreens,
   ...reviewScreens,
-  ...settleScreens,
 } satisfies Record<
   Exclude<keyof Routes, 'Tabs'>,
   { path: string; component: unknown }

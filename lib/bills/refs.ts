@@ -19,6 +19,16 @@ export const billsOfGroup = (groupId: string, limit: number) =>
     limit,
   });
 
+export const finalBillsOf = (uid: string, limit: number) =>
+  queryRef<Bill>('bills', {
+    where: [
+      ['peopleIds', 'array-contains', uid],
+      ['state', '==', 'final'],
+    ],
+    orderBy: ['createdAt', 'desc'],
+    limit,
+  });
+
 export const draftsOf = (uid: string, limit: number) =>
   queryRef<Bill>('bills', {
     where: [

@@ -125,7 +125,7 @@ export type StatementRow = {
   void?: boolean;
 };
 
-const PAYMENT_STATES = {
+export const PAYMENT_STATES = {
   marked: 'not confirmed yet',
   received: 'confirmed',
   undone: 'taken back',

@@ -8,13 +8,13 @@ import { useCommand } from '@/hooks/useCommand';
 import { useSession } from '@/hooks/useSession';
 import { DELETION } from '@/lib/account/legal/deletion';
 import { leaveDeletedAccount } from '@/services/signOut';
-import { useOpenMoney } from '../settle/useOpenMoney';
+import { useBalances } from '../money/useBalances';
 import { OpenMoneyCard } from './OpenMoneyCard';
 import { Passages } from './Passages';
 
 export function DeleteAccountScreen() {
   const account = useSession();
-  const money = useOpenMoney();
+  const money = useBalances();
   const { run, busy, problem } = useCommand('deleteAccount', { inline: true });
 
   async function deleteAccount() {
@@ -47,7 +47,7 @@ export function DeleteAccountScreen() {
       }
     >
       {money.status === 'ready' ? (
-        <OpenMoneyCard {...money.data} />
+        <OpenMoneyCard balances={money.data} />
       ) : (
         <Unloaded state={money} what="your open bills" cards={1} />
       )}

@@ -1,10 +1,9 @@
-import { Screen } from '@/components/Screen';
-import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { billDoc, claimsOf } from '@/lib/bills/refs';
 import { allOf } from '@/lib/loadable';
+import { SettleView } from '../money/SettleView';
+import { UnloadedBill } from '../money/UnloadedBill';
 import type { ScreenProps } from '../routes';
-import { SettleView } from '../settle/SettleView';
 import { DraftView } from './draft/DraftView';
 
 export function BillScreen({ route }: ScreenProps<'Bill'>) {
@@ -14,11 +13,7 @@ export function BillScreen({ route }: ScreenProps<'Bill'>) {
     claims: useLive(claimsOf(billId)),
   });
   if (loaded.status !== 'ready')
-    return (
-      <Screen title="Bill">
-        <Unloaded state={loaded} what="this bill" cards={5} />
-      </Screen>
-    );
+    return <UnloadedBill billId={billId} state={loaded} />;
   const { bill, claims } = loaded.data;
   return bill.state === 'final' ? (
     <SettleView bill={bill} />

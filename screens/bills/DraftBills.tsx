@@ -4,12 +4,15 @@ import { useSession } from '@/hooks/useSession';
 import { draftsOf } from '@/lib/bills/refs';
 import { BillList } from './BillList';
 
-export function DraftBills() {
+export function useDraftBills() {
   const { uid } = useSession();
-  const drafts = usePaged((limit) => draftsOf(uid, limit), 3);
+  return usePaged((limit) => draftsOf(uid, limit), 3);
+}
+
+export function DraftBills(drafts: ReturnType<typeof useDraftBills>) {
   if (drafts.rows.length === 0) return null;
   return (
-    <Section title="Open bills">
+    <Section title="Being split">
       <BillList {...drafts} />
     </Section>
   );

@@ -22,11 +22,16 @@ export function useLeaveGroup() {
   const { uid } = useSession();
   const command = useCommand('leaveGroup');
 
-  async function leave(group: WithId<Group>) {
+  /** `openMoney` is what the leaver owes and is owed in the group, in words. */
+  async function leave(group: WithId<Group>, openMoney: string[]) {
     const deleteGroup = !successorOf(group, uid);
+    const warning =
+      openMoney.length > 0
+        ? `Money is still open here. ${openMoney.join('. ')}.\n\n`
+        : '';
     const sure = await askFirst({
       title: `Leave ${group.name}?`,
-      message: `${consequence(group, uid)} You keep the bills that you are on.`,
+      message: `${warning}${consequence(group, uid)} You keep the bills that you are on, and leaving cancels no debt.`,
       yes: deleteGroup ? 'Delete group' : 'Leave',
       destructive: true,
     });

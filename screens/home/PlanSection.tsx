@@ -1,30 +1,53 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { PlainList } from '@/components/PlainList';
 import { Section } from '@/components/Section';
 import type { Group } from '@/lib/groups/group';
 import type { Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
-import { PlanCard } from '../plans/PlanCard';
+import { space } from '@/theme';
+import { RsvpControl } from '../outings/RsvpControl';
+import { PlanCard, PlanRow } from '../plans/PlanCard';
 
 const PAGE = 3;
 
-type Props = { title: string; plans: WithId<Plan>[]; groups: WithId<Group>[] };
+type Props = {
+  title: string;
+  plans: WithId<Plan>[];
+  groups: WithId<Group>[];
+  /** What waits for me stands out as cards. The rest are plain rows. */
+  urgent?: boolean;
+};
 
-export function PlanSection({ title, plans, groups }: Props) {
+export function PlanSection({ title, plans, groups, urgent }: Props) {
   const [most, setMost] = useState(PAGE);
   if (plans.length === 0) return null;
+  const rows = plans.slice(0, most).map((plan) => ({
+    plan,
+    groupName: groups.find(({ id }) => id === plan.groupId)?.name,
+  }));
   return (
     <Section title={title}>
-      {plans.slice(0, most).map((plan) => (
-        <PlanCard
-          key={plan.id}
-          plan={plan}
-          groupName={groups.find(({ id }) => id === plan.groupId)?.name}
-        />
-      ))}
+      {urgent ? (
+        rows.map((row) => <PlanCard key={row.plan.id} {...row} />)
+      ) : (
+        <PlainList>
+          {rows.map(({ plan, groupName }) => (
+            <View key={plan.id} testID={`plan-${plan.id}`} style={styles.row}>
+              <PlanRow plan={plan} groupName={groupName} />
+              {plan.decision && (
+                <View style={styles.rsvp}>
+                  <RsvpControl plan={plan} />
+                </View>
+              )}
+            </View>
+          ))}
+        </PlainList>
+      )}
       {plans.length > most && (
         <Button
-          kind="quiet"
+          kind="link"
           label={`Show more (${plans.length - most})`}
           onPress={() => setMost(most + PAGE)}
         />
@@ -32,3 +55,8 @@ export function PlanSection({ title, plans, groups }: Props) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.xs },
+  rsvp: { padding: space.md, paddingTop: 0, marginTop: -space.sm },
+});

@@ -20,7 +20,7 @@ type Props = {
   original: ReactNode;
 };
 
-function Numbers({ details }: { details: PaymentDetails }) {
+export function Numbers({ details }: { details: PaymentDetails }) {
   return (
     <>
       {waysToPay(details).map(({ label, number, shown }, index) => (

@@ -3,7 +3,7 @@ import { Text } from '@/components/Text';
 import { explainShare } from '@/lib/bills/explain';
 import { withoutWideGap } from '@/lib/bills/split';
 import { sumOfAmounts } from '@/lib/bills/totals';
-import { StatementRows } from '../../settle/StatementRows';
+import { StatementRows } from '../../money/StatementRows';
 import { useTable, type DraftSheetProps } from './openDraft';
 
 export function BreakdownSheet({ draft, onClose }: DraftSheetProps) {

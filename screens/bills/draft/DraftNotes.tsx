@@ -1,6 +1,6 @@
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { ReopenedNote } from '../../settle/ReopenedNote';
+import { CorrectionNote } from '../../money/CorrectionNote';
 import { useReceiptEdits } from '../edit/useReceiptEdits';
 import { useOpenDraft } from './openDraft';
 
@@ -18,7 +18,7 @@ export function DraftNotes() {
   );
   return (
     <>
-      <ReopenedNote bill={bill} />
+      <CorrectionNote bill={bill} />
       {runs && unsaved ? (
         <Banner
           tone="amber"

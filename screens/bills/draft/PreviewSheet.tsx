@@ -44,6 +44,8 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
     });
     if (outcome.ok) haptics.success();
     else if (outcome.error) show({ ...shown, refused: true });
+    // A correction that waits for a payer's consent stays a draft.
+    if (outcome.ok && bill.finalizedAt) onClose();
   }
 
   const changedLabels = bill.lines
