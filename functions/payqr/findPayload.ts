@@ -36,7 +36,10 @@ async function codesIn(image: Sharp): Promise<string[]> {
     { formats: ['QRCode'], tryHarder: true, tryInvert: true },
   );
   // Not its `text`: a guessed encoding would not be drawn again byte for byte.
-  return [...new Set(codes.map(({ bytes }) => Buffer.from(bytes).toString()))];
+  const texts = codes
+    .filter(({ isValid }) => isValid)
+    .map(({ bytes }) => Buffer.from(bytes).toString());
+  return [...new Set(texts)];
 }
 
 /** The one QR Ph code in a picture, such as a wallet app's whole screen. */

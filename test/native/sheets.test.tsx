@@ -14,6 +14,7 @@ import { Profiler, useState } from 'react';
 import { BackHandler, View } from 'react-native';
 import { screenLayout } from '@/app/screenLayout';
 import { Stage } from '@/app/Stage';
+import { Button } from '@/components/Button';
 import { askFirst } from '@/components/Dialogs';
 import { Sheet } from '@/components/Sheet';
 import { TapShield } from '@/components/TapShield';
@@ -125,33 +126,32 @@ test('under another screen, a sheet waits and a question ends', async () => {
   expect(noteField()).toHaveDisplayValue('A high chair');
 });
 
-test('a sheet that closes under a thumb leaves a shield there, for a moment', async () => {
-  function Closable() {
-    const [open, setOpen] = useState(true);
-    return (
-      <>
-        {open && (
-          <Sheet title="Form" onClose={() => setOpen(false)}>
-            <Note />
-          </Sheet>
-        )}
-        <TapShield />
-      </>
-    );
-  }
+test('the spot that was tapped is shielded for a moment when its control slides away, and not while it stays', async () => {
   const shield = () =>
     screen.queryByTestId('tap-shield', { includeHiddenElements: true });
-  await onStage(<Closable />);
+  let top = 0;
   // Jest's views have no layout.
   View.prototype.getBoundingClientRect = () => ({
     left: 0,
     right: 44,
-    top: 0,
-    bottom: 44,
+    top,
+    bottom: top + 44,
   });
-  fireEvent.press(screen.getByLabelText('Close'), {
+  const row = () => (
+    <>
+      <Button label="Yes" onPress={() => {}} />
+      <TapShield />
+    </>
+  );
+  render(row());
+  fireEvent.press(screen.getByText('Yes'), {
     nativeEvent: { pageX: 20, pageY: 30 },
   });
+  screen.rerender(row());
+  expect(shield()).toBeNull();
+
+  top = 200;
+  screen.rerender(row());
   expect(shield()).toHaveStyle({ left: 20, top: 30 });
   await waitFor(() => expect(shield()).toBeNull(), { timeout: 60_000 });
 });

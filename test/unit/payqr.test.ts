@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import sharp from 'sharp';
 import { trial } from '@/dev/try/kinds/payqr';
 import { findPayload } from '@/functions/payqr/findPayload';
 import { readPayload, withAmount } from '@/lib/payqr/payload';
@@ -106,6 +107,11 @@ test('an advert’s code is passed over; two accounts, another encoding and no c
     /not a QR Ph/,
   );
   assert.match((await findPayload(await drawPlate())).problem, /no QR code/);
+  const sliver = sharp(await drawPlate()).resize(1, 60_000, { fit: 'fill' });
+  assert.match(
+    (await findPayload(await sliver.toBuffer())).problem,
+    /no QR code/,
+  );
 });
 
 test('try payqr answers once for each code', async () => {
