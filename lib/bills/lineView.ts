@@ -34,7 +34,8 @@ export function viewLine(
   const withTheTable = !!forAll && count === 0 && othersShare;
 
   function shortcut(): Shortcut | null {
-    const onlyMine = { label: 'Only mine', claim: qty };
+    const isMe = diners.some((each) => each.id === dinerId && each.uid === uid);
+    const onlyMine = { label: isMe ? 'Only mine' : 'Only theirs', claim: qty };
     if (withTheTable) return qty === 1 ? onlyMine : JUST_ONE;
     if (count === 0) return units > 1 ? JUST_ONE : null;
     if (!forAll) return null;

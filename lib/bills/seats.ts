@@ -108,6 +108,7 @@ export function withGuest(
     refuse('invalid-argument', 'That guest belongs to another bill.');
   if (findSeat(bill, guest.id)) return withDiner(bill, guest.id, null);
   checkLimit('diners', dinersOf(bill).length + 1);
+  checkLimit('diners', bill.seats.filter((seat) => seat.guest).length + 1);
   const coveredBy = guest.hostId && dinerOn(bill, guest.hostId).id;
   return [...bill.seats, { ...guest, uid: null, guest: true, coveredBy }];
 }
@@ -156,22 +157,14 @@ export function withDistinctNames(seats: Seat[], renamedId?: string): Seat[] {
   });
 }
 
-/** Drops the seats of those who neither ate nor paid, unless debts may name them. */
+/**
+ * An account that neither ate nor paid loses its seat, and so its access, unless debts
+ * may name it. A guest's stays, since nothing else remembers them.
+ */
 export function withTidySeats<B extends Bill>(bill: B): B {
-  const isNeeded = ({ id, absent }: Seat) =>
-    !absent || !!bill.finalizedAt || isPayer(bill, id);
-  const goneGuests = new Set(
-    bill.seats
-      .filter((seat) => seat.guest && !isNeeded(seat))
-      .map(({ id }) => id),
-  );
-  return {
-    ...bill,
-    seats: withDistinctNames(bill.seats.filter(isNeeded)),
-    assignments: bill.assignments.filter(
-      ({ dinerId }) => !goneGuests.has(dinerId),
-    ),
-  };
+  const isNeeded = ({ id, absent, guest, uid }: Seat) =>
+    !absent || (guest && !uid) || !!bill.finalizedAt || isPayer(bill, id);
+  return { ...bill, seats: withDistinctNames(bill.seats.filter(isNeeded)) };
 }
 
 /** Changes seat ids wherever the bill names them. */

@@ -68,7 +68,8 @@ export function describeTable(bill: Bill): string {
       count(({ treated }) => treated, 'treated'),
       count(
         ({ coveredBy }) => coveredBy && findDiner(bill, coveredBy),
-        'paid for',
+        'paid for by another',
+        'paid for by others',
       ),
     ]
       .filter(Boolean)

@@ -58,5 +58,5 @@ export function ClaimingFor() {
 }
 
 const styles = StyleSheet.create({
-  strip: { alignItems: 'flex-start', paddingBottom: space.xs },
+  strip: { alignItems: 'flex-start', paddingBottom: space.sm },
 });

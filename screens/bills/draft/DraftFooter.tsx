@@ -12,6 +12,7 @@ import { runningTotal } from '@/lib/bills/split';
 import { formatPesos } from '@/lib/money';
 import { countOf } from '@/lib/text';
 import { BlockerStrip } from './BlockerStrip';
+import { DoneButton } from './DoneButton';
 import { useOpenDraft, useTable, type OpenDraft } from './openDraft';
 
 function captionOf({ bill, dinerId, other, pendingLines }: OpenDraft): string {
@@ -27,29 +28,6 @@ function captionOf({ bill, dinerId, other, pendingLines }: OpenDraft): string {
   if (!diner) return 'You are not on this bill';
   if (diner.treated) return 'You are treated';
   return coverer ? `${coverer.name} pays for you` : 'Your total, with charges';
-}
-
-function DinerButton() {
-  const { bill, uid, myId, doneIds, setDone, change } = useOpenDraft();
-  if (!findDiner(bill, myId))
-    return (
-      <Button
-        label="I was there"
-        onPress={() => change({ kind: 'addMember', uid })}
-      />
-    );
-  return doneIds.includes(uid) ? (
-    <Button
-      kind="tinted"
-      tone="mint"
-      icon="check"
-      label="All done"
-      accessibilityHint="Says that you are still claiming"
-      onPress={() => setDone(false)}
-    />
-  ) : (
-    <Button label="I’m done" onPress={() => setDone(true)} />
-  );
 }
 
 export function DraftFooter() {
@@ -85,7 +63,7 @@ export function DraftFooter() {
             onPress={() => showSheet('preview')}
           />
         ) : (
-          bill.mode === 'itemized' && <DinerButton />
+          bill.mode === 'itemized' && <DoneButton kind="solid" />
         )}
       </Row>
     </>

@@ -14,6 +14,7 @@ import { BillFacts } from './BillFacts';
 import { BillTotals } from './BillTotals';
 import { ClaimingFor } from './ClaimingFor';
 import { ClaimingHeader } from './ClaimingHeader';
+import { DoneButton } from './DoneButton';
 import { LineRow } from './LineRow';
 import { useOpenDraft } from './openDraft';
 import { EVERYONE } from './useDraft';
@@ -41,6 +42,7 @@ function LiveLine({ line }: { line: BillLine }) {
   return (
     <LineRow
       line={view}
+      tone={other || draft.forEveryone ? 'sky' : 'orange'}
       alert={alert()}
       pointedOut={draft.pointingOut && view.unclaimedUnits > 0}
       onClaim={draft.setClaim}
@@ -49,11 +51,12 @@ function LiveLine({ line }: { line: BillLine }) {
 }
 
 function ListEnd() {
-  const { bill } = useOpenDraft();
+  const { bill, runs } = useOpenDraft();
   return (
     <Column style={styles.end}>
       <BillTotals bill={bill} />
       <BillFacts />
+      {runs && bill.peopleIds.length > 1 && <DoneButton kind="quiet" />}
     </Column>
   );
 }

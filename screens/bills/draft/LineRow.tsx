@@ -9,24 +9,26 @@ import { Touchable } from '@/components/Touchable';
 import type { LineView } from '@/lib/bills/lineView';
 import { describeUnits } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
-import { colors, faded, radius, size, space, tones } from '@/theme';
+import { colors, faded, radius, size, space } from '@/theme';
 import { toastProblem } from '@/utils/toasts';
 import type { Draft } from './useDraft';
 
 type Props = {
   line: LineView;
+  /** Orange for my own claims, and sky for those that I make for others. */
+  tone: 'orange' | 'sky';
   /** Leads the row's second line, in amber. */
   alert?: string;
   pointedOut: boolean;
   onClaim: Draft['setClaim'];
 };
 
-const Tick = memo(function Tick({ ticked }: { ticked: boolean }) {
+const Tick = memo(function Tick({ color }: { color: string | null }) {
   return (
     <Icon
-      name={ticked ? 'check-circle' : 'radio-button-unchecked'}
+      name={color ? 'check-circle' : 'radio-button-unchecked'}
       size={26}
-      color={ticked ? colors.orange : colors.inputEdge}
+      color={color ?? colors.inputEdge}
     />
   );
 });
@@ -45,12 +47,10 @@ const Dish = memo(function Dish(line: Pick<LineView, 'label' | 'total'>) {
 });
 
 function describeClaims(line: LineView): string {
-  const { qty, total, cost, holders, unclaimedUnits } = line;
+  const { qty, cost, holders, unclaimedUnits } = line;
   if (line.overclaimed) return `More than the ${qty} ordered · ${holders}`;
   return [
-    cost === null
-      ? qty > 1 && describeUnits(line)
-      : cost !== total && formatPesos(cost),
+    cost === null && qty > 1 && describeUnits(line),
     holders,
     unclaimedUnits > 0 && unclaimedUnits < qty && `${unclaimedUnits} left`,
   ]
@@ -80,15 +80,19 @@ function Units({ line, onClaim }: Pick<Props, 'line' | 'onClaim'>) {
         value={units}
         max={stepper.most}
         onChange={(next) =>
-          onClaim(id, next > units ? Math.floor(next) : Math.ceil(next) + 0)
+          onClaim(
+            id,
+            next > units ? Math.floor(next) : Math.max(Math.ceil(next), 0),
+          )
         }
       />
     </View>
   );
 }
 
-function Line({ line, alert, pointedOut, onClaim }: Props) {
-  const { id, label, total, ticked, shortcut } = line;
+function Line({ line, tone, alert, pointedOut, onClaim }: Props) {
+  const { id, label, total, ticked, shortcut, cost } = line;
+  const part = cost !== null && cost !== total && formatPesos(cost);
 
   function toggle() {
     if (line.taken)
@@ -100,7 +104,7 @@ function Line({ line, alert, pointedOut, onClaim }: Props) {
 
   const warning = alert || pointedOut ? 'amber' : 'muted';
   return (
-    <View style={[styles.row, ticked && styles.mine]}>
+    <View style={[styles.row, ticked && styles[tone]]}>
       <View style={styles.top}>
         <Touchable
           role="checkbox"
@@ -109,9 +113,16 @@ function Line({ line, alert, pointedOut, onClaim }: Props) {
           style={styles.claim}
           onPress={toggle}
         >
-          <Tick ticked={ticked} />
+          <Tick color={ticked ? colors[tone] : null} />
           <View style={styles.words}>
-            <Dish label={label} total={total} />
+            <Dish
+              label={
+                ticked && line.qty > 1 && !line.stepper
+                  ? `${label} ×${line.qty}`
+                  : label
+              }
+              total={total}
+            />
             {/* One line, or other people's claims would move the rows under my thumb. */}
             <Text
               variant="pill"
@@ -119,7 +130,12 @@ function Line({ line, alert, pointedOut, onClaim }: Props) {
               numberOfLines={1}
               testID={`holders-${id}`}
             >
-              {[alert, describeClaims(line)].filter(Boolean).join(' · ')}
+              {alert
+                ? `${alert} · `
+                : part && (
+                    <Text variant="pill" color={tone}>{`${part} · `}</Text>
+                  )}
+              {describeClaims(line)}
             </Text>
           </View>
         </Touchable>
@@ -148,7 +164,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     backgroundColor: colors.card,
   },
-  mine: { backgroundColor: faded(colors.orange, 0.1) },
+  orange: { backgroundColor: faded(colors.orange, 0.1) },
+  sky: { backgroundColor: faded(colors.sky, 0.1) },
   top: { flexDirection: 'row' },
   claim: {
     flex: 1,
@@ -175,5 +192,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     paddingBottom: 6,
   },
-  count: { flexGrow: 1, color: tones.orange.label },
+  count: { flexGrow: 1 },
 });

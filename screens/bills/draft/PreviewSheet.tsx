@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
@@ -51,6 +52,13 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
   const changedLabels = bill.lines
     .filter(({ id }) => draft.overruled.some(({ lineId }) => lineId === id))
     .map(({ label }) => label);
+  const doubts = [
+    unsaved && 'These shares leave out your unsaved edits.',
+    changedLabels.length > 0 &&
+      `Someone changed what you marked on ${listNames(changedLabels, 4)}.`,
+    ...warnings,
+  ].filter(Boolean);
+
   const backToShares = () => setAddingDetails(false);
   if (addingDetails)
     return <PaymentDetailsSheet onDone={backToShares} onClose={backToShares} />;
@@ -70,9 +78,12 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
               onAdd={() => setAddingDetails(true)}
             />
             <Row spread>
-              <Text variant="label" color="muted">
-                Paid by {describePayers(bill, draft.uid)}
-              </Text>
+              <Button
+                kind="link"
+                label={`Paid by ${describePayers(bill, draft.uid)}`}
+                style={styles.paidBy}
+                onPress={() => draft.showSheet('paidBy')}
+              />
               <Text variant="heading" figures>
                 {formatPesos(billTotal(bill))}
               </Text>
@@ -97,21 +108,13 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
               message="Waiting for your last changes to be sent."
             />
           )}
-          {unsaved && (
+          {doubts.length > 0 && (
             <Banner
               tone="amber"
-              message="These shares leave out your unsaved edits."
+              title="Worth a second look"
+              message={doubts.join('\n')}
             />
           )}
-          {draft.overruled.length > 0 && (
-            <Banner
-              tone="amber"
-              message={`Someone changed what you marked on ${listNames(changedLabels, 4)}.`}
-            />
-          )}
-          {warnings.map((warning) => (
-            <Banner key={warning} tone="amber" message={warning} />
-          ))}
           <ShareList bill={bill} shares={shares} />
         </>
       ) : (
@@ -123,3 +126,5 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ paidBy: { flexShrink: 1, paddingLeft: 0 } });

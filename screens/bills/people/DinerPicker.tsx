@@ -12,11 +12,10 @@ import { Face } from '../Face';
 
 /** Who was there: a tap on a face puts them on the bill, or takes them off. */
 export function DinerPicker({ editable }: { editable: EditableBill }) {
-  const { bill, group, change } = editable;
+  const { bill, change } = editable;
   const people = candidatesFor(editable);
   const dining = new Set(dinersOf(bill).map(({ id }) => id));
-  const memberIds = group?.memberIds ?? [];
-  const absentIds = memberIds.filter((id) => !dining.has(id));
+  const absentIds = people.map(({ id }) => id).filter((id) => !dining.has(id));
   const label = countOf(dining.size, 'diner');
   const toggle = (id: string) =>
     change(
@@ -31,7 +30,7 @@ export function DinerPicker({ editable }: { editable: EditableBill }) {
         <Text variant="label" color="muted">
           {label}
         </Text>
-        {memberIds.length > 2 &&
+        {people.length > 2 &&
           (absentIds.length > 0 ? (
             <Button
               kind="link"

@@ -390,6 +390,21 @@ describe('diners', () => {
     assert.equal(sharesOf(change(unticked, ...addMembers(['D']))).D, 600_00);
   });
 
+  test('a guest who is unticked and ticked again keeps their name and claims', () => {
+    const dinerId = 'new_lola';
+    const bill = change(edited(outing, { lines: [sisig] }), {
+      kind: 'claim',
+      lineId: 'sisig',
+      dinerId,
+      claim: 'share',
+    });
+    const unticked = change(bill, { kind: 'removeDiner', dinerId });
+    assert.deepEqual(onSisig(unticked), []);
+    assert.deepEqual(onSisig(change(unticked, ...addMembers([dinerId]))), [
+      dinerId,
+    ]);
+  });
+
   test('no two seats have one name', () => {
     const namesake = change(
       outing,
