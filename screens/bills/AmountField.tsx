@@ -5,12 +5,18 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import type { TextInput } from 'react-native';
-import { IconButton } from '@/components/IconButton';
+import { StyleSheet, type TextInput } from 'react-native';
+import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
+import { Touchable } from '@/components/Touchable';
 import { isSum, parseAmount } from '@/lib/bills/amount';
 import { formatPesos } from '@/lib/money';
-import { colors } from '@/theme';
+import { colors, radius, space } from '@/theme';
+
+const KEYS = [
+  { sign: '+', name: 'Plus' },
+  { sign: '×', name: 'Times' },
+];
 
 type Props = TextFieldProps & {
   value: string;
@@ -26,8 +32,6 @@ export function AmountField({ ref, hint, selectTextOnFocus, ...rest }: Props) {
     () => input.current,
   );
   const read = parseAmount(value);
-
-  const key = { color: colors.muted, disabled: !/\d$/.test(value) };
 
   function type(sign: string) {
     onChangeText(value + sign);
@@ -46,22 +50,18 @@ export function AmountField({ ref, hint, selectTextOnFocus, ...rest }: Props) {
           ? `That is ${formatPesos(read.centavos)}.`
           : hint
       }
-      trailing={
-        <>
-          <IconButton
-            icon="add"
-            label="Plus"
-            {...key}
-            onPress={() => type('+')}
-          />
-          <IconButton
-            icon="close"
-            label="Times"
-            {...key}
-            onPress={() => type('×')}
-          />
-        </>
-      }
+      trailing={KEYS.map(({ sign, name }) => (
+        <Touchable
+          key={sign}
+          aria-label={name}
+          disabled={!/\d$/.test(value)}
+          onPress={() => type(sign)}
+        >
+          <Text variant="heading" color="sky" centered style={styles.key}>
+            {sign}
+          </Text>
+        </Touchable>
+      ))}
       {...rest}
     />
   );
@@ -90,3 +90,13 @@ export function FormAmountField<Values extends FieldValues, Checked>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  key: {
+    marginRight: space.sm,
+    paddingVertical: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.badge,
+    backgroundColor: colors.wash,
+  },
+});

@@ -1,14 +1,15 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { Avatar, type Person } from '@/components/Avatar';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { shortName } from '@/lib/bills/wording';
-import { colors, radius } from '@/theme';
+import { colors, radius, space } from '@/theme';
 
 const AVATAR = 36;
+const MOST_IN_A_GRID = 15;
 
 type Props = Person & {
   role: 'radio' | 'checkbox';
@@ -76,6 +77,10 @@ export function FaceRow(props: { label: string; children: ReactNode }) {
   );
 }
 
+export const FaceGrid = (props: ViewProps) => (
+  <View style={styles.grid} {...props} />
+);
+
 type PickerProps = {
   label: string;
   people: Person[];
@@ -91,24 +96,29 @@ export function PersonPicker({
   problem,
   onChoose,
 }: PickerProps) {
+  const faces = people.map(({ id, name }) => (
+    <Face
+      key={id}
+      id={id}
+      name={name}
+      role="radio"
+      caption={shortName(name, people)}
+      chosen={id === chosenId}
+      onPress={onChoose}
+    />
+  ));
   return (
     <Column gap="xs">
       <Text variant="label" color="muted" aria-hidden>
         {label}
       </Text>
-      <FaceRow label={label}>
-        {people.map(({ id, name }) => (
-          <Face
-            key={id}
-            id={id}
-            name={name}
-            role="radio"
-            caption={shortName(name, people)}
-            chosen={id === chosenId}
-            onPress={onChoose}
-          />
-        ))}
-      </FaceRow>
+      {people.length > MOST_IN_A_GRID ? (
+        <FaceRow label={label}>{faces}</FaceRow>
+      ) : (
+        <FaceGrid role="radiogroup" aria-label={label}>
+          {faces}
+        </FaceGrid>
+      )}
       {!!problem && (
         <Text role="alert" variant="secondary" color="red">
           {problem}
@@ -120,6 +130,7 @@ export function PersonPicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   face: { width: 59, alignItems: 'center', justifyContent: 'flex-start' },
   ring: {
     padding: 2,

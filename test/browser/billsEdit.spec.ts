@@ -68,7 +68,7 @@ test('R04: VAT that is in the prices is shown and not added', async ({
   await seesShares(ana, people, ['₱732.00', '₱488.00']);
 });
 
-test('R05: a voucher typed as a line is a deduction', async ({
+test('R05: a voucher typed as a line is a deduction, beside a fee and rounding', async ({
   server,
   openPhone,
 }) => {
@@ -77,7 +77,12 @@ test('R05: a voucher typed as a line is a deduction', async ({
   await tap(ana, 'Type the lines');
   await typeLines(ana, ['Platter', '1,200'], ['Voucher', '−₱500.00']);
   await expect(button(ana, /^Voucher.*−₱500.00/)).toBeVisible();
-  await typeCharge(ana, 'Service charge', '120');
+  await tap(ana, 'Corkage or fee');
+  await field(ana, 'Name').fill('Delivery');
+  await field(ana, 'Amount').fill('120.40');
+  await inspect(ana, 'bills-fee');
+  await tap(ana, 'Done');
+  await typeCharge(ana, 'Rounding', '-0.40');
   await typeCharge(ana, 'Amount due', '820');
   await sees(ana, 'Matches the receipt');
   await tap(ana, 'Start claiming');
@@ -214,6 +219,7 @@ test('a draft is renamed, its diners and payer changed, and a change made offlin
   await goOffline(cai);
   await choose(cai, 'Everyone');
   await line(cai, 'Sinigang').click();
+  await cai.reload();
   await sees(cai, 'Change pending');
   await goOnline(cai);
   await expect(line(ana, 'Sinigang')).toBeChecked();

@@ -33,6 +33,7 @@ function LiveLine({ line }: { line: BillLine }) {
 
   function alert() {
     if (!other && pendingLines?.[line.id]) return 'Pending';
+    if (draft.failedLineIds.includes(line.id)) return 'Not saved';
     const by = draft.overruled.find(({ lineId }) => lineId === line.id)?.by;
     return (
       by && `${seatHeldBy(bill, by)?.name ?? 'The organizer'} changed this`

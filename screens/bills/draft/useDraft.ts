@@ -6,6 +6,7 @@ import { useQueuedWrite } from '@/hooks/useQueuedWrite';
 import { useSession } from '@/hooks/useSession';
 import type { Bill, Claim, Claims } from '@/lib/bills/bill';
 import { disagreements, withClaimers, writeClaim } from '@/lib/bills/claims';
+import type { BillChange } from '@/lib/bills/fields';
 import { claimsDoc } from '@/lib/bills/refs';
 import {
   dinersOf,
@@ -22,6 +23,11 @@ import { useBillChanges } from './useBillChanges';
 
 /** Chosen in place of a diner, it makes a tap give a line to all of them. */
 export const EVERYONE = '*';
+
+function linesNamedBy(change: BillChange): string[] {
+  if (change.kind === 'claim') return [change.lineId];
+  return change.kind === 'everyone' ? change.lineIds : [];
+}
 
 /** A draft as this phone shows it, and what its user can do to it. */
 export function useDraft(saved: WithId<Bill>, claims: WithId<Claims>[]) {
@@ -98,6 +104,10 @@ export function useDraft(saved: WithId<Bill>, claims: WithId<Claims>[]) {
     /** The server has yet to hear something that this phone shows. */
     sending: changing || !!own.pending,
     failures: [...own.failures, ...failures],
+    failedLineIds: [
+      ...own.failures.flatMap(({ fields }) => Object.keys(fields.lines ?? {})),
+      ...failures.flatMap(({ input }) => input.changes).flatMap(linesNamedBy),
+    ],
   };
 }
 

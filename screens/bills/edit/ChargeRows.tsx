@@ -1,12 +1,14 @@
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Row } from '@/components/Layout';
 import { List, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
 import { formatRate } from '@/lib/bills/amount';
 import {
   CHARGE_LABELS,
-  CHARGE_NAMES,
   type Bill,
   type BillDiscount,
+  type ChargeName,
   type Rate,
 } from '@/lib/bills/bill';
 import { amountDueGap, followsAmountDue } from '@/lib/bills/receipt';
@@ -15,7 +17,14 @@ import { namesOf } from '@/lib/bills/wording';
 import { formatPesos, type Centavos } from '@/lib/money';
 import type { EditedReceipt, Form } from './EditorForm';
 
-const hintOf = (rate: Rate | null, words: string | false) =>
+type Charge = {
+  title: string;
+  hint?: string;
+  amount?: Centavos | null;
+  form: Form;
+};
+
+const hintOf = (rate: Rate | null, words?: string) =>
   [rate !== null && formatRate(rate), words].filter(Boolean).join(' · ');
 
 function describeSubtotal(bill: Bill): string {
@@ -35,21 +44,61 @@ function describeHolders(bill: Bill, discount: BillDiscount): string {
     : 'Tap to say whose it is';
 }
 
+/** All that can follow the subtotal, in a receipt's order. */
+function chargesOf({ bill, receipt }: EditedReceipt): Charge[] {
+  const charge = (name: ChargeName, words?: string): Charge => ({
+    title: CHARGE_LABELS[name],
+    hint: hintOf(bill.rates[name], words),
+    amount: bill[name],
+    form: { kind: 'charge', name },
+  });
+  return [
+    charge('serviceCharge'),
+    ...bill.fees.map((fee): Charge => ({
+      title: fee.label,
+      amount: fee.amount,
+      form: { kind: 'fee', fee },
+    })),
+    { title: 'Corkage or fee', form: { kind: 'fee' } },
+    charge('tax', bill.taxIncluded ? 'Already in the prices' : 'Added on top'),
+    ...bill.discounts.map((discount, index): Charge => ({
+      title: discount.label,
+      hint: hintOf(discount.rate, describeHolders(bill, discount)),
+      amount: -discount.amount,
+      form: { kind: 'discount', discount: receipt.discounts[index] },
+    })),
+    { title: 'Discount', form: { kind: 'discount' } },
+    { title: 'Rounding', amount: bill.rounding, form: { kind: 'rounding' } },
+    {
+      title: 'Deposit',
+      hint: 'Paid beforehand',
+      amount: receipt.deposit,
+      form: { kind: 'deposit' },
+    },
+    {
+      title: 'Amount due',
+      hint: followsAmountDue(bill)
+        ? 'What was paid. Only a tip or a deposit adds to it'
+        : 'As printed, to check against',
+      amount: bill.amountDue,
+      form: { kind: 'amountDue' },
+    },
+    charge('tip'),
+  ];
+}
+
 type Props = { edits: EditedReceipt; onOpen(form: Form): void };
 
+/** A row for each charge that the bill has, and a chip for each that it could have. */
 export function ChargeRows({ edits, onOpen }: Props) {
-  const { bill, receipt } = edits;
-
-  const opens = (form: Form, amount: Centavos | null) => ({
-    onPress: () => onOpen(form),
-    trailing: amount ? (
-      <Text figures>{formatPesos(amount)}</Text>
-    ) : (
-      <Text variant="label" color="sky">
-        Add
-      </Text>
-    ),
-  });
+  const { bill } = edits;
+  const charges = chargesOf(edits);
+  const subtotal: Charge = {
+    title: 'Subtotal',
+    hint: describeSubtotal(bill),
+    amount: bill.subtotal,
+    form: { kind: 'printedSubtotal' },
+  };
 
   function splitAmountDue() {
     edits.hold?.();
@@ -59,69 +108,16 @@ export function ChargeRows({ edits, onOpen }: Props) {
   return (
     <>
       <List>
-        <ListRow
-          title="Subtotal"
-          hint={describeSubtotal(bill)}
-          {...opens({ kind: 'printedSubtotal' }, bill.subtotal)}
-        />
-        {CHARGE_NAMES.map((name) => (
-          <ListRow
-            key={name}
-            title={CHARGE_LABELS[name]}
-            hint={hintOf(
-              bill.rates[name],
-              name === 'tax' &&
-                (bill.taxIncluded ? 'Already in the prices' : 'Added on top'),
-            )}
-            {...opens({ kind: 'charge', name }, bill[name])}
-          />
-        ))}
-        {bill.fees.map((fee) => (
-          <ListRow
-            key={`fee-${fee.id}`}
-            title={fee.label}
-            {...opens({ kind: 'fee', fee }, fee.amount)}
-          />
-        ))}
-        <ListRow
-          title={bill.fees.length > 0 ? 'Another fee' : 'Fee'}
-          hint="Corkage, room or delivery"
-          {...opens({ kind: 'fee' }, null)}
-        />
-        {bill.discounts.map((discount, index) => (
-          <ListRow
-            key={discount.id}
-            title={discount.label}
-            hint={hintOf(discount.rate, describeHolders(bill, discount))}
-            {...opens(
-              { kind: 'discount', discount: receipt.discounts[index] },
-              -discount.amount,
-            )}
-          />
-        ))}
-        <ListRow
-          title={bill.discounts.length > 0 ? 'Another discount' : 'Discount'}
-          hint="Voucher, senior or PWD"
-          {...opens({ kind: 'discount' }, null)}
-        />
-        <ListRow
-          title="Rounding"
-          {...opens({ kind: 'rounding' }, bill.rounding)}
-        />
-        <ListRow
-          title="Deposit"
-          hint="Paid beforehand"
-          {...opens({ kind: 'deposit' }, receipt.deposit)}
-        />
-        <ListRow
-          title="Amount due"
-          hint={
-            followsAmountDue(bill)
-              ? 'What was paid. Only a tip or a deposit adds to it'
-              : 'As printed, to check against'
-          }
-          {...opens({ kind: 'amountDue' }, bill.amountDue)}
-        />
+        {[subtotal, ...charges.filter(({ amount }) => amount)].map(
+          ({ amount, form, ...words }, index) => (
+            <ListRow
+              key={index}
+              {...words}
+              trailing={<Text figures>{formatPesos(amount ?? 0)}</Text>}
+              onPress={() => onOpen(form)}
+            />
+          ),
+        )}
       </List>
       {bill.mode === 'equal' && amountDueGap(bill) !== 0 && (
         <Button
@@ -130,6 +126,18 @@ export function ChargeRows({ edits, onOpen }: Props) {
           onPress={splitAmountDue}
         />
       )}
+      <Row wrap>
+        {charges
+          .filter(({ amount }) => !amount)
+          .map(({ title, form }, index) => (
+            <Chip
+              key={index}
+              icon="add"
+              label={title}
+              onPress={() => onOpen(form)}
+            />
+          ))}
+      </Row>
     </>
   );
 }

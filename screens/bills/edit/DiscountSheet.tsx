@@ -2,7 +2,6 @@ import { useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
-import { Row } from '@/components/Layout';
 import { List, SwitchRow } from '@/components/List';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { Bill } from '@/lib/bills/bill';
@@ -12,7 +11,7 @@ import { discountForm, typeFigure } from '@/lib/bills/forms';
 import { priceFigure } from '@/lib/bills/receipt';
 import { dinersOf } from '@/lib/bills/seats';
 import { shortName } from '@/lib/bills/wording';
-import { Face } from '../Face';
+import { Face, FaceGrid } from '../Face';
 import { newId } from '../newId';
 import { FigureField } from './FigureField';
 
@@ -93,7 +92,7 @@ export function DiscountSheet({
         />
       </List>
       {personal.value && (
-        <Row wrap gap="none" role="group" aria-label="Whose it is">
+        <FaceGrid role="group" aria-label="Whose it is">
           {dinersOf(bill).map(({ id, name }) => {
             const chosen = holders.value.includes(id);
             return (
@@ -110,7 +109,7 @@ export function DiscountSheet({
               />
             );
           })}
-        </Row>
+        </FaceGrid>
       )}
       <FormField
         control={control}

@@ -46,7 +46,7 @@ export function PrintedSheet({ name, bill, onSave, onClose }: Props) {
   const { control, handleSubmit, formState } = useCheckedForm(
     printedForm({ signed }),
     {
-      amount: printed ? formatAmount(printed) : '',
+      amount: printed ? (printed < 0 ? '-' : '') + formatAmount(printed) : '',
     },
   );
   const save = handleSubmit(({ centavos }) =>

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -6,9 +5,8 @@ import { dinersOf } from '@/lib/bills/seats';
 import { addMembers } from '@/lib/bills/start';
 import { shortName } from '@/lib/bills/wording';
 import { countOf } from '@/lib/text';
-import { space } from '@/theme';
 import { candidatesFor, type EditableBill } from '../editableBill';
-import { Face } from '../Face';
+import { Face, FaceGrid } from '../Face';
 
 /** Who was there: a tap on a face puts them on the bill, or takes them off. */
 export function DinerPicker({ editable }: { editable: EditableBill }) {
@@ -45,7 +43,7 @@ export function DinerPicker({ editable }: { editable: EditableBill }) {
             />
           ))}
       </Row>
-      <Row wrap gap="none" style={styles.faces}>
+      <FaceGrid>
         {people.map(({ id, name }) => (
           <Face
             key={id}
@@ -57,9 +55,7 @@ export function DinerPicker({ editable }: { editable: EditableBill }) {
             onPress={toggle}
           />
         ))}
-      </Row>
+      </FaceGrid>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ faces: { rowGap: space.sm } });

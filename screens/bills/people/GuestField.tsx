@@ -34,7 +34,7 @@ export function GuestField({ names, autoFocus }: Props) {
   return (
     <TextField
       label="Guests without the app"
-      placeholder="Lola, Tito Boy, Jun"
+      placeholder="Names, with commas"
       icon="person-add"
       autoCapitalize="words"
       autoCorrect={false}

@@ -134,7 +134,7 @@ export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
         {!!scan.problem && (
           <Button
             grow
-            kind="quiet"
+            kind={scan.summary?.total ? 'quiet' : 'solid'}
             label="Type the lines"
             disabled={disabled}
             onPress={() => guests.add() && openEditor()}
