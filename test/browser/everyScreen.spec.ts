@@ -10,11 +10,20 @@ import {
   test,
 } from './phones';
 
-const LOOKS = {
-  wide: { viewport: { width: 430, height: 900 } },
-  laptop: { viewport: { width: 1280, height: 720 } },
-  'large-text': { textScale: 1.5 },
+const VIEWPORTS = {
+  wide: { width: 430, height: 900 },
+  laptop: { width: 1280, height: 720 },
 };
+// Each part is a test, so that the workers share the screens.
+const PARTS = 2;
+// Pictures and the answers of functions are never saved. These screens say so, and show the rest.
+const PARTLY_SAVED = {
+  Search: /^Search$/,
+  Guide: /Guide picks/,
+  Join: /Join a group/,
+  PaymentDetails: /GCash number/,
+};
+const NOT_SAVED = /^We will load .* as soon as you are back online/;
 
 // A browser has no system text size, so this scales the text styles as a phone would.
 function scaleText(scale) {
@@ -39,22 +48,48 @@ const hasLoaded = (page) =>
     page.getByRole('progressbar', { name: /Loading|Opening/ }),
   ).toHaveCount(0);
 
-for (const [look, { textScale = 1, ...options }] of Object.entries(LOOKS)) {
-  test(`every screen holds up: ${look}`, async ({ server, openPhone }) => {
+async function inspectEachLook(page, name) {
+  const phone = page.viewportSize();
+  for (const [look, viewport] of Object.entries(VIEWPORTS)) {
+    await page.setViewportSize(viewport);
+    await inspect(page, `${look}/${name}`);
+  }
+  await page.setViewportSize(phone);
+  await page.evaluate(scaleText, 1.5);
+  await inspect(page, `large-text/${name}`);
+}
+
+for (let part = 0; part < PARTS; part++) {
+  test(`every screen holds up wide and in large text, and is there offline: part ${part + 1}`, async ({
+    server,
+    openPhone,
+  }) => {
     test.slow();
     const ids = await setUp(server);
-    const page = await openPhone(ids, '/', options);
-    for (const [name, [path, words]] of Object.entries(everyScreen(ids))) {
+    const screens = Object.entries(everyScreen(ids)).filter(
+      (_, index) => index % PARTS === part,
+    );
+    const page = await openPhone(ids, 'about:blank');
+    for (const [name, [path, words]] of screens) {
       await page.goto(path);
       await sees(page, words);
       await hasLoaded(page);
-      await page.evaluate(scaleText, textScale);
-      await inspect(page, `${look}/${name}`);
+      await inspectEachLook(page, name);
+    }
+
+    await goOffline(page);
+    for (const [name, [path, words]] of screens) {
+      await page.goto(path);
+      const rest = PARTLY_SAVED[name];
+      await expect.soft(shown(page, rest ?? words).first(), name).toBeVisible();
+      await hasLoaded(page);
+      await expect.soft(shown(page, NOT_SAVED), name).toHaveCount(rest ? 1 : 0);
+      await inspect(page, `offline/${name}`);
     }
   });
 }
 
-test('offline, every screen shows what is saved or says that it needs a connection', async ({
+test('offline, a screen that was never opened shows what Home saved, or names what it lacks', async ({
   server,
   openPhone,
 }) => {
@@ -62,21 +97,17 @@ test('offline, every screen shows what is saved or says that it needs a connecti
   const ids = await setUp(server);
   const page = await openPhone(ids);
   await sees(page, 'Birthday salu-salo');
-  await goOffline(page);
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .toContain('Silantro');
+  await goOffline(page);
   for (const [name, [path, words]] of Object.entries(everyScreen(ids))) {
     await page.goto(path);
     await expect
-      .soft(
-        shown(page, words)
-          .or(shown(page, /connection|back online/))
-          .first(),
-        name,
-      )
+      .soft(shown(page, words).or(shown(page, NOT_SAVED)).first(), name)
       .toBeVisible();
     await hasLoaded(page);
-    await inspect(page, `offline/${name}`);
+    if ((await shown(page, NOT_SAVED).count()) > 0)
+      await inspect(page, `not-saved/${name}`);
   }
 });
