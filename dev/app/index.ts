@@ -8,7 +8,7 @@ import { deviceLocator } from '@/services/locator';
 import { deviceNetwork } from '@/services/network';
 import { PROJECT_ID } from '../ports';
 import { firestorePort, host, ports } from './addresses';
-import { createLocalClock, createLocalPush } from './localGateways';
+import { createLocalPush, followLocalClock } from './localGateways';
 import { withStandIns } from './standIns';
 
 const config: AppConfig = {
@@ -29,10 +29,11 @@ startApp({
   config,
   ...firebase,
   ...withStandIns({
-    clock: createLocalClock(),
+    clock: Date,
     push: createLocalPush(),
     network: deviceNetwork,
     locator: deviceLocator,
     biometrics: deviceBiometrics,
   }),
 });
+followLocalClock();

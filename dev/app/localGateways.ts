@@ -1,7 +1,8 @@
 import uuid from 'react-native-uuid';
-import type { Clock, PushMessage } from '@/lib/gateways';
+import type { PushMessage } from '@/lib/gateways';
 import type { AppGateways } from '@/services/backend';
 import { online } from '@/services/connection';
+import { skew } from '@/services/serverClock';
 import { session } from '@/services/session';
 import { storage } from '@/services/storage';
 import { tryOutUrl } from './addresses';
@@ -20,11 +21,13 @@ function poll<T>(path: string, onAnswer: (answer: T) => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** Follows the clock that the try-out page moves. */
-export function createLocalClock(): Clock {
-  let offset = 0;
-  poll<number>('/clock', (answer) => (offset = answer));
-  return { now: () => Date.now() + offset };
+/** A real server's clock never jumps, so the app would not notice when this one is moved. */
+export function followLocalClock(): void {
+  let wasMoved = false;
+  poll<number>('/clock', (offset) => {
+    wasMoved ||= offset !== 0;
+    if (wasMoved && skew.get() !== offset) skew.set(offset);
+  });
 }
 
 const TOKEN_KEY = 'local-push-token';
