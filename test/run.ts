@@ -15,6 +15,17 @@ import { forkStacks } from './support/stacks';
 
 const STAGES_AT_ONCE = Math.floor(availableParallelism() / 2) + 1;
 
+// Optimizing the emulator's code costs more than so short a run gains by it.
+process.env.JAVA_TOOL_OPTIONS ??=
+  '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn200m';
+
+/** What the functions' log must never say. */
+const LOG_CHECKS = {
+  'no outside address':
+    /(External network resource|Google API) requested.*\n.*/g,
+  'no function crashed': /.*raised an unhandled error.*/g,
+};
+
 /** Each browser worker has a stack to itself. The other stages share one more, with a project for each test. */
 async function startStacks(names) {
   const needs = (kind) => names.some((name) => STAGES[name].stack === kind);
@@ -27,13 +38,23 @@ async function startStacks(names) {
   return { browser: stacks.slice(0, browsers), server: stacks.slice(browsers) };
 }
 
-function checkNothingLeftTheMachine(log) {
-  const requests =
-    log.match(/(External network resource|Google API) requested.*\n.*/g) ?? [];
-  requests.forEach((request) => console.error(request));
+async function runOn(stacks, name) {
+  const stage = STAGES[name];
+  await Promise.all([
+    stage.stack === 'browser' && buildLocalApp(),
+    ...stacks.map((stack) => stack.ready()),
+  ]);
+  const logFile = `.local/test-logs/${name}.log`;
+  console.log(`Started ${name}, writing to ${logFile}`);
+  return runStage(stage, logFile, { SALUSALO_PORT: stacks[0]?.port });
+}
+
+function checkAbsent(pattern, log) {
+  const found = log.match(pattern) ?? [];
+  found.forEach((lines) => console.error(lines));
   return {
-    passed: Number(requests.length === 0),
-    failed: Number(requests.length > 0),
+    passed: Number(found.length === 0),
+    failed: Number(found.length > 0),
   };
 }
 
@@ -55,19 +76,15 @@ async function main(asked) {
 
   const results = {};
   async function run(name) {
-    const stage = STAGES[name];
-    const own = stacks[stage.stack] ?? [];
-    await Promise.all([
-      stage.stack === 'browser' && buildLocalApp(),
-      ...own.map((stack) => stack.ready()),
-    ]);
-    const logFile = `.local/test-logs/${name}.log`;
-    console.log(`Started ${name}, writing to ${logFile}`);
-    const { output, ...result } = await runStage(
-      stage,
-      logFile,
-      own[0] && { SALUSALO_PORT: own[0].port },
-    );
+    const { output, ...result } = await runOn(
+      stacks[STAGES[name].stack] ?? [],
+      name,
+    ).catch((error) => ({
+      output: error.message,
+      passed: 0,
+      failed: 1,
+      seconds: 0,
+    }));
     console.log(`\n━━ ${name}: ${result.seconds} s ━━\n${output}`);
     results[name] = result;
   }
@@ -77,9 +94,8 @@ async function main(asked) {
   await Promise.all(all.map((stack) => stack.stop()));
   const readAll = (file) => all.map((stack) => stack.read(file)).join('');
   if (all.length > 0) {
-    results['no outside address'] = checkNothingLeftTheMachine(
-      readAll(emulatorLog),
-    );
+    for (const [name, pattern] of Object.entries(LOG_CHECKS))
+      results[name] = checkAbsent(pattern, readAll(emulatorLog));
     printQuirks(readAll(quirkLog));
   }
 

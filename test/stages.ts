@@ -41,7 +41,10 @@ export const STAGES = {
   release: { ...nodeTests('test/release'), stack: 'server' },
   functions: { ...nodeTests('test/functions'), stack: 'server' },
   faults: { ...nodeTests('test/faults'), stack: 'server' },
-  lint: { command: 'eslint . --max-warnings 0 && prettier --check .' },
+  lint: {
+    command:
+      'eslint . --max-warnings 0 && prettier --check --cache --cache-location .local/prettier-cache .',
+  },
   unit: nodeTests('test/unit'),
   rules: { ...nodeTests('test/rules'), stack: 'server' },
   types: { command: 'tsc --noEmit' },

@@ -8,8 +8,6 @@ const PHONE = {
   permissions: ['clipboard-read', 'clipboard-write'],
 };
 
-export { signedInState };
-
 /** A new phone's browser, signed in as `actor` unless that is null. */
 export async function newPhone(browser, actor, options) {
   const storageState = actor ? await signedInState(actor) : undefined;

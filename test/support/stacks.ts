@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { BLOCK_SIZE } from '@/dev/ports';
 import { buildLocalFunctions } from '@/dev/stack/build';
@@ -21,8 +21,10 @@ function forkStack(port) {
         refuse('unavailable', `The stack at port ${port} did not start.`);
     },
     /** This stack's own copy of a file that `place.ts` names. */
-    read: (file) =>
-      readFileSync(join(emulatorRootAt(port), basename(file)), 'utf8'),
+    read(file) {
+      const own = join(emulatorRootAt(port), basename(file));
+      return existsSync(own) ? readFileSync(own, 'utf8') : '';
+    },
     async stop() {
       if (child.connected) child.disconnect();
       await exited;

@@ -1,1 +1,0 @@
-export { callOverHttp } from '@/dev/logins';
