@@ -2,6 +2,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
+import { claimsOf } from '@/dev/logins';
 import { LOOPBACK, ports } from '@/dev/stack/place';
 import { createSignal } from '@/lib/signal';
 import { openAccountData } from '@/services/data/accountData';
@@ -28,7 +29,7 @@ export function createHeadlessPhone(uid, { server, api }) {
     const [listener, writer] = [full, lite].map((sdk) => {
       const db = sdk.getFirestore(app);
       sdk.connectFirestoreEmulator(db, LOOPBACK, ports.firestore, {
-        mockUserToken: { sub: uid, email: uid, provedEmail: uid },
+        mockUserToken: claimsOf(uid),
       });
       return db;
     });

@@ -46,12 +46,6 @@ test('every command refuses the wrong sender and malformed input, and is safe to
   );
   const tried = new Set();
 
-  // A repeated scan is read again, so it does count against the hourly limit.
-  const everythingButCounters = async () =>
-    Object.entries(await everyDocument(server)).filter(
-      ([path]) => !path.startsWith('counters/'),
-    );
-
   async function assertRefused(why, sending, code) {
     const before = usage.writes;
     const refusal = await sending.then(
@@ -121,9 +115,9 @@ test('every command refuses the wrong sender and malformed input, and is safe to
     const requestId = crypto.randomUUID();
     const reply = await sender.send(name, input, requestId);
     await t.test(`${name} has one effect when repeated`, async () => {
-      const before = await everythingButCounters();
+      const before = await everyDocument(server);
       assert.deepEqual(await sender.send(name, input, requestId), reply);
-      assert.deepEqual(await everythingButCounters(), before);
+      assert.deepEqual(await everyDocument(server), before);
     });
     return reply;
   }
