@@ -5,8 +5,10 @@ import { namesOf } from '../bills/wording';
 import { peopleIn, transfersDue } from '../ledger/balances';
 import { dueFrom, type Debt } from '../ledger/debt';
 import { waysToPay, type PaymentDetails } from '../ledger/paymentDetails';
+import { paymentsIn } from '../ledger/payments';
 import { describeLine, type SettleLine } from '../ledger/statement';
 import { formatPesos, sum } from '../money';
+import { countOf } from '../text';
 
 const paragraphs = (...parts: (string | false | undefined)[]) =>
   parts.filter(Boolean).join('\n\n');
@@ -40,17 +42,26 @@ export function billText(bill: Bill, lines: SettleLine[]): string {
   );
 }
 
-export function balancesText(groupName: string, open: Debt[]): string {
+/** What "who pays whom" does not count, as a sentence. Empty if it counts everything. */
+export function describeLeftOut(open: Debt[]): string {
   const disputed = sum(
     open.map((debt) => (debt.disputedBy ? dueFrom(debt, debt.disputedBy) : 0)),
   );
-  return paragraphs(
+  const marked = paymentsIn(open).filter(({ state }) => state === 'marked');
+  const parts = [
+    disputed > 0 && `${formatPesos(disputed)} that is disputed`,
+    marked.length > 0 &&
+      `${countOf(marked.length, 'payment')} waiting to be confirmed`,
+  ].filter(Boolean);
+  return parts.length > 0 ? `This leaves out ${parts.join(', and ')}.` : '';
+}
+
+export const balancesText = (groupName: string, open: Debt[]) =>
+  paragraphs(
     `${groupName}: who pays whom`,
     whoPaysWhom(open) || 'Nobody has anything to pay.',
-    disputed > 0 &&
-      `This leaves out ${formatPesos(disputed)} that is disputed.`,
+    describeLeftOut(open),
   );
-}
 
 type Payee = { name: string; details: PaymentDetails };
 

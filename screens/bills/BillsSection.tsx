@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useLive } from '@/hooks/useLive';
 import { usePaged } from '@/hooks/usePaged';
 import { billsOfGroup, billsOfPlan } from '@/lib/bills/refs';
 import type { Group } from '@/lib/groups/group';
+import { openDebtsOfGroup } from '@/lib/ledger/refs';
 import type { Plan, PlanKey } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { BillList } from './BillList';
@@ -16,7 +19,11 @@ function OutingBills(key: PlanKey) {
   );
   return (
     <>
-      <BillList state={state} rows={rows} />
+      <BillList
+        state={state}
+        rows={rows}
+        openDebts={openDebtsOfGroup(key.groupId)}
+      />
       {rows.length > 0 && (
         <Text variant="secondary" color="muted">
           Dessert or drinks elsewhere? Add another bill.
@@ -31,7 +38,7 @@ function GroupBills({ groupId }: { groupId: string }) {
   const bills = usePaged((limit) => billsOfGroup(groupId, limit), 5);
   return (
     <>
-      <BillList {...bills} />
+      <BillList {...bills} openDebts={openDebtsOfGroup(groupId)} />
       <NewBillButtons groupId={groupId} />
     </>
   );
@@ -41,8 +48,20 @@ type Props = { group: WithId<Group>; plan?: WithId<Plan> };
 
 /** An outing's bills or, with no plan, the group's recent ones. */
 export function BillsSection({ group, plan }: Props) {
+  const { navigate } = useNavigation();
   return (
-    <Section title="Bills">
+    <Section
+      title="Bills"
+      action={
+        !plan && (
+          <Button
+            kind="link"
+            label="Balances"
+            onPress={() => navigate('GroupBalances', { groupId: group.id })}
+          />
+        )
+      }
+    >
       {plan ? (
         <OutingBills groupId={group.id} planId={plan.id} />
       ) : (

@@ -8,6 +8,7 @@ import { Unloaded } from '@/components/Unloaded';
 import { useSession } from '@/hooks/useSession';
 import { describeGroup, organizesGroup } from '@/lib/groups/group';
 import { BillsSection } from '../bills/BillsSection';
+import { GroupMoney } from '../money/GroupMoney';
 import { describeOpenMoney } from '../money/standing';
 import { useBalances } from '../money/useBalances';
 import type { ScreenProps } from '../routes';
@@ -22,7 +23,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
   const { groupId } = route.params;
   const { uid } = useSession();
   const loaded = useGroup(groupId);
-  const balances = useBalances(groupId);
+  const balances = useBalances(groupId).data ?? [];
   const { leave, leaving } = useLeaveGroup();
   const [renaming, setRenaming] = useState(false);
   if (leaving)
@@ -60,8 +61,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
         label: 'Leave group',
         icon: 'logout',
         destructive: true,
-        onPress: () =>
-          leave(group, describeOpenMoney(balances.data ?? [], uid)),
+        onPress: () => leave(group, describeOpenMoney(balances, uid)),
       },
     ]);
   return (
@@ -80,6 +80,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
       }
     >
       <InviteStrip group={group} />
+      <GroupMoney group={group} balances={balances} />
       <ActivePlans groupId={groupId} />
       <BillsSection group={group} />
       <MembersSection group={group} />

@@ -35,12 +35,13 @@ function summaryOf({ waitingCount, outingCount }: Agenda) {
 
 type Groups = { groups: WithId<Group>[] };
 
-function Actions({ groups }: Groups) {
+function Actions({ groups, newcomer }: Groups & { newcomer: boolean }) {
   const { navigate } = useNavigation();
   return (
     <Row>
-      {groups.length > 0 && (
+      {!newcomer && (
         <Button
+          disabled={groups.length === 0}
           small
           grow
           kind="quiet"
@@ -51,11 +52,7 @@ function Actions({ groups }: Groups) {
           }
         />
       )}
-      <ScanReceiptButton
-        small
-        grow
-        kind={groups.length > 0 ? 'solid' : 'tinted'}
-      />
+      <ScanReceiptButton small grow kind={newcomer ? 'tinted' : 'solid'} />
     </Row>
   );
 }
@@ -127,7 +124,7 @@ export function HomeScreen() {
       title="Salusalo"
       subtitle={summaryOf(agenda)}
       actions={<InboxButton />}
-      footer={<Actions groups={groups} />}
+      footer={<Actions groups={groups} newcomer={loaded.data?.length === 0} />}
     >
       <FailedChanges failures={failures} />
       {held ? (

@@ -5,6 +5,7 @@ import { Unloaded } from '@/components/Unloaded';
 import { usePaged } from '@/hooks/usePaged';
 import { useSession } from '@/hooks/useSession';
 import { finalBillsOf } from '@/lib/bills/refs';
+import { openDebtsOf } from '@/lib/ledger/refs';
 import { BillList } from '../bills/BillList';
 import { DraftBills, useDraftBills } from '../bills/DraftBills';
 import { BalanceSummary } from './BalanceSummary';
@@ -34,7 +35,7 @@ export function MyBillsScreen() {
             message="After a meal, choose “Scan a receipt” on Home."
           />
         )}
-        <BillList {...bills} />
+        <BillList {...bills} openDebts={openDebtsOf(uid)} />
       </Section>
     </Screen>
   );
