@@ -42,6 +42,13 @@ export const draftsOf = (uid: string, limit: number) =>
 export const everyBillOf = (uid: string) =>
   queryRef<Bill>('bills', { where: [['peopleIds', 'array-contains', uid]] });
 
+/** For an export. */
+export const everyBillOfGroup = (groupId: string) =>
+  queryRef<Bill>('bills', {
+    where: [['groupId', '==', groupId]],
+    transient: true,
+  });
+
 export const billsOrganizedBy = (uid: string, groupId: string) =>
   queryRef<Bill>('bills', {
     where: [
