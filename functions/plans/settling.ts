@@ -48,7 +48,7 @@ export const reopenVoting: Handler<'reopenVoting'> = (input, call) =>
   organize(call, input, async ({ plan }, tx) => {
     const reopened = reopen(plan, call.now, input);
     const bills = await tx.list(billsOfPlan(input));
-    if (bills.some(({ state }) => state === 'final'))
+    if (bills.some(({ finalizedAt }) => finalizedAt))
       refuse(
         'failed-precondition',
         'A bill for this meal is final, so voting cannot reopen.',

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -25,53 +25,79 @@ type Props = {
   onInspect(optionId: string): void;
 };
 
-/** The Options tab: a poll, or a grid whose dates stay in view. */
-export function Options({ view, above, below, onInspect }: Props) {
-  const ballot = useBallot(view, onInspect);
-  if (ballot.ballots.status !== 'ready')
-    return <Unloaded state={ballot.ballots} what="the votes" />;
-  const isGrid = needsGrid(view.plan);
-  const Rows = isGrid ? GridRows : Poll;
+const BallotContext = createContext<OpenBallot | null>(null);
 
+/** Listens on behalf of its children, so that a vote does not render the scroll view around the options. */
+function BallotProvider({
+  view,
+  onInspect,
+  children,
+}: Pick<Props, 'view' | 'onInspect'> & { children: ReactNode }) {
+  const ballot = useBallot(view, onInspect);
+  return ballot.ballots.status === 'ready' ? (
+    <BallotContext value={ballot}>{children}</BallotContext>
+  ) : (
+    <Unloaded state={ballot.ballots} what="the votes" />
+  );
+}
+
+function Dates({ view }: Pick<Props, 'view'>) {
+  return <GridDates view={view} ballot={use(BallotContext)!} />;
+}
+
+function Choices({ view }: Pick<Props, 'view'>) {
+  const ballot = use(BallotContext)!;
+  const Rows = needsGrid(view.plan) ? GridRows : Poll;
   // Whatever comes and goes with a tap lies below the options, so they never move under a thumb.
   return (
-    <ScrollView
-      tabIndex={0}
-      stickyHeaderIndices={DATE_ROW}
-      contentContainerStyle={styles.page}
-    >
-      {above}
-      <View>{isGrid && <GridDates view={view} ballot={ballot} />}</View>
-      <View style={styles.rows}>
-        <Rows view={view} ballot={ballot} />
-        <FailedChanges failures={ballot.failures} />
-        {ballot.isOpen && (
-          <NoneChip
-            icon="block"
-            label="None of these work"
-            selected={ballot.saidNone}
-            onPress={ballot.toggleNone}
-          />
-        )}
-        {ballot.isPending && (
-          <Banner
-            tone="amber"
-            icon="schedule"
-            message="Pending. Your answer is saved on this phone, and goes out as soon as it can."
-          />
-        )}
-        {ballot.hasNew && (
-          <Banner
-            icon="auto-awesome"
-            message="What is marked New came after you answered."
-            action={
-              <Button kind="link" label="Got it" onPress={ballot.markSeen} />
-            }
-          />
-        )}
-        {below}
-      </View>
-    </ScrollView>
+    <>
+      <Rows view={view} ballot={ballot} />
+      <FailedChanges failures={ballot.failures} />
+      {ballot.isOpen && (
+        <NoneChip
+          icon="block"
+          label="None of these work"
+          selected={ballot.saidNone}
+          onPress={ballot.toggleNone}
+        />
+      )}
+      {ballot.isPending && (
+        <Banner
+          tone="amber"
+          icon="schedule"
+          message="Pending. Your answer is saved on this phone, and goes out as soon as it can."
+        />
+      )}
+      {ballot.hasNew && (
+        <Banner
+          icon="auto-awesome"
+          message="What is marked New came after you answered."
+          action={
+            <Button kind="link" label="Got it" onPress={ballot.markSeen} />
+          }
+        />
+      )}
+    </>
+  );
+}
+
+/** The Options tab: a poll, or a grid whose dates stay in view. */
+export function Options({ view, above, below, onInspect }: Props) {
+  return (
+    <BallotProvider view={view} onInspect={onInspect}>
+      <ScrollView
+        tabIndex={0}
+        stickyHeaderIndices={DATE_ROW}
+        contentContainerStyle={styles.page}
+      >
+        {above}
+        <View>{needsGrid(view.plan) && <Dates view={view} />}</View>
+        <View style={styles.rows}>
+          <Choices view={view} />
+          {below}
+        </View>
+      </ScrollView>
+    </BallotProvider>
   );
 }
 
