@@ -135,10 +135,7 @@ test('R11: a phone in Los Angeles reads and proposes Manila times', async ({
   const ben = await openPhone(people[1], path, {
     timezoneId: 'America/Los_Angeles',
   });
-  await expect(box(ben, 'Any place on Sat 13 Feb, 12:00 pm')).toHaveText(
-    /Sat13 Feb12 pm/,
-    { timeout: 30_000 },
-  );
+  await sees(ben, 'Sat 13 Feb, 12:00 pm Manila time');
   await sees(ben, 'Times are Manila time');
 
   await tap(ben, 'Add date');
@@ -148,6 +145,9 @@ test('R11: a phone in Los Angeles reads and proposes Manila times', async ({
   await ben.getByLabel('Time', { exact: true }).fill('19:00');
   await tap(ben, 'Add Sun 14 Feb, 7:00 pm');
   await expect(box(ana, 'Any place on Sun 14 Feb, 7:00 pm')).toBeVisible();
+  await expect(box(ben, 'Any place on Sat 13 Feb, 12:00 pm')).toHaveText(
+    /Sat13 Feb12 pm/,
+  );
   expect((await read()).dates[1].startsAt).toBe(
     Date.parse('2027-02-14T11:00:00Z'),
   );

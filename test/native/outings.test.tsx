@@ -23,7 +23,10 @@ const STARTS_AT = fromManila(
   formatManila(Date.now() + 7 * DAY, "yyyy-MM-dd'T19:30'"),
 );
 
+const proposed = { addedBy: 'ana', addedAt: 1 };
+
 const restaurant = {
+  ...proposed,
   id: 'r',
   name: 'Señora Luz',
   listing: {
@@ -42,6 +45,8 @@ const documents = {
     memberIds: ['ana'],
     members: { ana: { name: 'Ana', role: 'organizer', joinedAt: 1 } },
     invite: { code: 'ABC234', token: 'token' },
+    createdBy: 'ana',
+    createdAt: 1,
   },
   'groups/g/plans/p': {
     groupId: 'g',
@@ -50,7 +55,7 @@ const documents = {
     state: 'decided',
     open: true,
     restaurants: [restaurant],
-    dates: [{ id: 'd', startsAt: STARTS_AT }],
+    dates: [{ ...proposed, id: 'd', startsAt: STARTS_AT }],
     decision: {
       optionId: 'r_d',
       restaurant,
@@ -63,6 +68,7 @@ const documents = {
     namedGuests: [],
     attendance: {},
     revision: 1,
+    ...{ voteDeadline: 1, dueAt: null, nudgeAt: null, createdAt: 1 },
   },
 };
 

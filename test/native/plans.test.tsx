@@ -17,6 +17,8 @@ const openPlan = () =>
         memberIds: ['ana'],
         members: { ana: { name: 'Ana', role: 'organizer', joinedAt: now } },
         invite: { code: 'ABC234', token: 'token' },
+        createdBy: 'ana',
+        createdAt: 1,
       },
       'groups/g/plans/p': {
         ...newPlan({ groupId: 'g', title: 'Dinner', organizerId: 'ana' }, now),

@@ -487,6 +487,8 @@ test('however an outing moves, its answers, table, nudges and check-ins follow',
   const opening = [
     ['pick', 0, 0, 0],
     ['rsvp', 1, 0, 0],
+    ['request', 0, 0, 0],
+    ['confirm', 0, 0, 0],
     ['moveTime', 0, 0, 0],
     ['wait', 0, 5, 0],
   ];
