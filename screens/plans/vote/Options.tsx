@@ -9,7 +9,7 @@ import type { Proposals } from '@/lib/plans/voting';
 import { space } from '@/theme';
 import type { PlanView } from '../useVotes';
 import { Poll } from './Poll';
-import { useBallot } from './useBallot';
+import { useBallot, type OpenBallot } from './useBallot';
 import { GridDates, GridRows } from './VotingGrid';
 
 const DATE_ROW = [1];
