@@ -1,6 +1,7 @@
 import type { Group } from '@/lib/groups/group';
 import { groupDoc } from '@/lib/groups/refs';
 import { successorOf, withOrganizer } from '@/lib/groups/roster';
+import { debtDoc, openDebtsOfGroup } from '@/lib/ledger/refs';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { groupOfMember, groupOfOrganizer } from './access';
@@ -19,8 +20,12 @@ export const editGroup: Handler<'editGroup'> = (
   { once, uid },
 ) =>
   once(async (tx) => {
-    await groupOfOrganizer(tx, groupId, uid);
+    const { name } = await groupOfOrganizer(tx, groupId, uid);
+    const debts =
+      name === details.name ? [] : await tx.list(openDebtsOfGroup(groupId));
     tx.update(groupDoc(groupId), details);
+    for (const { id } of debts)
+      tx.update(debtDoc(id), { groupName: details.name });
   });
 
 export const regenerateInvite: Handler<'regenerateInvite'> = (

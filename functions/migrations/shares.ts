@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import type { Bill } from '@/lib/bills/bill';
 import { billDoc } from '@/lib/bills/refs';
+import { groupDoc } from '@/lib/groups/refs';
 import { seatIdOf } from '@/lib/migrations/bills';
 import {
   billWithShares,
@@ -10,6 +11,7 @@ import {
 import type { Fields } from '@/lib/patch';
 import type { WithId } from '@/lib/refs';
 import type { Tx } from '../core/store';
+import { departureDoc } from '../groups/refs';
 import { storeDebts } from '../ledger/debts';
 import { guestLinkDoc, guestLinkSchema } from '../ledger/refs';
 import { deletePhoto } from '../photos/photoStore';
@@ -23,7 +25,9 @@ export async function moveShares(
   oldBill: Fields,
 ) {
   const { path } = billDoc(upgraded.id);
-  const [oldShares, paymentCopies, links] = await Promise.all([
+  const { groupId, organizerId: uid } = upgraded;
+  const [group, oldShares, paymentCopies, links] = await Promise.all([
+    groupId ? tx.get(groupDoc(groupId)) : null,
     raw.list(`${path}/shares`),
     raw.list(`${path}/payment`),
     raw.list(`${path}/guestLinks`),
@@ -41,5 +45,8 @@ export async function moveShares(
       guestLinkDoc(bill.id, seatIdOf(bill.id, id)),
       guestLinkSchema.parse(fields),
     );
+  // A bill used to stay with an organizer who had gone. The sweep passes it on.
+  if (group && !group.memberIds.includes(uid))
+    tx.set(departureDoc(group.id, uid), { groupId: group.id, uid, at: 0 });
   return bill;
 }

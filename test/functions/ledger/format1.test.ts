@@ -1,6 +1,7 @@
 import '@/dev/stack/noMetadata';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sweep } from '@/functions/sweep';
 import { billDoc } from '@/lib/bills/refs';
 import { dueFromPerson, sumOf } from '@/lib/ledger/debt';
 import { paymentsIn } from '@/lib/ledger/payments';
@@ -33,16 +34,16 @@ test('money stored in format 1', async (t) => {
 
   await t.test('each share has the amount and state that it had', async () => {
     for (const [billId, { shares = {} }] of Object.entries(seen.bills)) {
-      const lines = (await linesOn(server, billId)).map(
-        ({ seat, share, toPay, toGet, status }) => [
+      const lines = (await linesOn(server, billId))
+        .filter(({ share, status }) => share > 0 || status !== 'payer')
+        .map(({ seat, share, toPay, toGet, status }) => [
           seat.id,
           {
             amount: share,
             left: status === 'payer' ? 0 : toPay - toGet,
             status,
           },
-        ],
-      );
+        ]);
       const expected = Object.entries(shares).map(([id, { to, ...share }]) => [
         seatOn(billId, id),
         share,
@@ -123,6 +124,20 @@ test('money stored in format 1', async (t) => {
       assert.deepEqual(
         open.map((debt) => dueFromPerson(debt, 'eli')),
         [-180_00, -180_00],
+      );
+    },
+  );
+
+  await t.test(
+    'the sweep passes on the bills of those who had left or been deleted',
+    async () => {
+      await sweep(server);
+      const bills = await store.getAll(
+        ['draftOfLeaver', 'paidByDeleted'].map(billDoc),
+      );
+      assert.deepEqual(
+        bills.map(({ organizerId }) => organizerId),
+        ['ben', 'ana'],
       );
     },
   );

@@ -24,7 +24,8 @@ import { netsIn } from '../../support/ledgerMoves';
 import { GUEST, setUpPeople, setUpTable } from './table';
 
 test('the five steps on a bill, each told with who, how much and which group', async (t) => {
-  const { server, ana, ben, cai, step, settle, told } = await setUpTable(t);
+  const { server, ana, ben, cai, groupId, step, settle, told } =
+    await setUpTable(t);
   const totals = async ({ uid }) =>
     totalsOf(balancesOf(await server.store.list(openDebtsOf(uid)), uid), uid);
   assert.match(
@@ -75,8 +76,9 @@ test('the five steps on a bill, each told with who, how much and which group', a
         notice,
       );
   }
+  await ana.send('editGroup', { groupId, name: 'Crew', type: 'office' });
   await step(cai, 'markPaid');
-  assert.match(await told(ana), /Cai paid ₱500\.00/);
+  assert.match(await told(ana), /Cai paid ₱500\.00 \| Team dinner in Crew/);
 });
 
 test('nobody speaks for another, and a step on amounts that have since changed is refused', async (t) => {
