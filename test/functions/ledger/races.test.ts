@@ -20,7 +20,7 @@ import {
 import { seededRandom } from '../../support/random';
 import { GUEST, setUpPeople } from './table';
 
-const ROUNDS = Number(process.env.LEDGER_ROUNDS ?? 4);
+const ROUNDS = Number(process.env.LEDGER_ROUNDS ?? 10);
 
 test(`${ROUNDS} rounds of steps that race, each sent twice, lose and double nothing`, async (t) => {
   const random = seededRandom(1);

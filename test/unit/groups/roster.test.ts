@@ -11,6 +11,7 @@ import {
   withOrganizer,
   withoutMember,
 } from '@/lib/groups/roster';
+import { debtsOfBill, openDebtsOf, openDebtsOfGroup } from '@/lib/ledger/refs';
 import { ballotsOf, openPlansOf } from '@/lib/plans/refs';
 
 const rosterOf = (...names) =>
@@ -99,12 +100,16 @@ test('losing a group loses its reads, but not other groups or bills that one is 
     billsOfPlan(key),
     billDoc('theirs'),
     claimsOf('theirs'),
+    debtsOfBill('theirs'),
+    openDebtsOfGroup('g1'),
   ];
   const kept = [
     groupsOf('ben'),
     groupDoc('g10'),
     billDoc('mine'),
     claimsOf('mine'),
+    debtsOfBill('mine'),
+    openDebtsOf('ben'),
     billDoc('elsewhere'),
   ];
   assert.deepEqual([...lost, ...kept].filter(isLost), lost);
