@@ -10,13 +10,25 @@ import {
   oldShareSchema,
 } from '@/lib/migrations/shares';
 import type { Ref } from '@/lib/refs';
+import type { DeviceStorage } from '../data/ports';
 import { copySchema, createSavedReads, refKey } from '../data/savedReads';
-import { parseStored, validEntries } from '../data/storedJson';
+import { parseStored, storedKeys, validEntries } from '../data/storedJson';
 import type { DeviceStep } from './migrateDevice';
 
 const SAVED_SHARES = /^([^:]+):read:.*"path":"(?:bills\/([^/]+)\/)?shares"/;
 
 const savedList = copySchema.extend({ data: z.array(z.unknown()) });
+
+/** A phone shows the newest copy of a bill, and those in its lists get no posting. */
+async function afterBillLists(storage: DeviceStorage, uid: string) {
+  const lists = await storage.multiGet(
+    await storedKeys(storage, `${uid}:read:{"kind":"query","path":"bills"`),
+  );
+  const times = lists.map(
+    ([, text]) => parseStored(text ?? 'null', copySchema)?.savedAt ?? 0,
+  );
+  return Math.max(0, ...times) + 1;
+}
 
 /** Home's open shares, and those of each bill that was opened, become the same lists of debts. */
 export const savedShares: DeviceStep = {
@@ -30,10 +42,10 @@ export const savedShares: DeviceStep = {
     await saved.ready;
     const savedBill = (id: string) =>
       saved.load(billDoc(id)) as Bill | undefined;
-    const keep = (ref: Ref, data: unknown) =>
+    const keep = (ref: Ref, data: unknown, savedAt: number) =>
       storage.setItem(
         `${uid}:read:${refKey(ref)}`,
-        JSON.stringify({ savedAt: Date.now(), data }),
+        JSON.stringify({ savedAt, data }),
       );
 
     // A share never named its payer, so without its bill that name comes from a group or another share.
@@ -55,9 +67,18 @@ export const savedShares: DeviceStep = {
     );
 
     const bill = billId && savedBill(billId);
-    if (bill) await keep(billDoc(billId), billWithShares(bill, shares));
+    if (bill)
+      await keep(
+        billDoc(billId),
+        billWithShares(bill, shares),
+        await afterBillLists(storage, uid),
+      );
     if (copy)
-      await keep(billId ? debtsOfBill(billId) : openDebtsOf(uid), debts);
+      await keep(
+        billId ? debtsOfBill(billId) : openDebtsOf(uid),
+        debts,
+        copy.savedAt,
+      );
     await storage.multiRemove([key]);
   },
 };
