@@ -186,22 +186,10 @@ service cloud.firestore {
           && takesClaims(bill());
       }
 
-      match /shares/{dinerId} {
-        allow read: if maySee(bill());
-      }
-
       // A receipt may show ID numbers, so these are for the people on the bill alone.
       match /photos/{photoId} {
         allow get: if isAmong(bill().peopleIds);
       }
-
-      match /payment/{uid} {
-        allow get: if isAmong(bill().peopleIds);
-      }
-    }
-
-    match /{bill=**}/shares/{dinerId} {
-      allow list: if isAmong(resource.data.openFor);
     }
 
     match /debts/{debtId} {

@@ -19,6 +19,9 @@ export function readsLostWith(groupIds: string[], uid: string, copies: Copy[]) {
     roots.some((root) => `${ref.path}/`.startsWith(`${root.path}/`)) ||
     (ref.kind === 'query' &&
       (ref.where ?? []).some(
-        ([field, , value]) => field === 'groupId' && isLost(value),
+        ([field, , value]) =>
+          (field === 'groupId' && isLost(value)) ||
+          (field === 'billId' &&
+            roots.some(({ path }) => path === `bills/${value}`)),
       ));
 }

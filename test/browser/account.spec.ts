@@ -62,7 +62,11 @@ test('a name changed offline reaches the group and its bills', async ({
   await sees(his, LONG_NAME);
   await expect
     .poll(() => server.store.get(billDoc(billId)))
-    .toMatchObject({ payerName: LONG_NAME });
+    .toMatchObject({
+      seats: expect.arrayContaining([
+        expect.objectContaining({ name: LONG_NAME }),
+      ]),
+    });
 });
 
 test('every notification switch is stored', async ({ server, openPhone }) => {

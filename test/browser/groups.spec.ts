@@ -130,12 +130,12 @@ test("a removed member's open screens and saved copies go, on an open phone and 
   };
   const own = await billFor([ana.uid, ben.uid], 900_00);
   const others = await billFor([ana.uid], 770_00);
-  const secrets = [invite.token, 'Secret Garden', `bills/${others}`];
+  const secrets = [invite.token, 'Secret Garden', others];
 
   const phones = [];
   while (phones.length < 2) {
     const page = await openPhone(ben, billPath(others));
-    await saved(page).toContain(`bills/${others}/shares`);
+    await saved(page).toContain(`bills/${others}`);
     await page.goto(planPath(key));
     for (const secret of secrets) await saved(page).toContain(secret);
     phones.push(page);

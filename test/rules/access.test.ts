@@ -53,9 +53,7 @@ const TABLE = {
     ...readBy(MEMBERS_AND_DINERS),
     ...ownDocument({ lines: {} }),
   },
-  'bills/draft/shares/owner': readBy(MEMBERS_AND_DINERS),
   'bills/draft/photos/x': { get: ON_THE_BILL },
-  'bills/draft/payment/owner': { get: ON_THE_BILL },
   'bills/draft/guestLinks/owner': {},
   'debts/on-a-bill': {
     get: MEMBERS_AND_DINERS,
@@ -173,14 +171,6 @@ test("a query across collections finds only what is one's own", async (t) => {
       (db) => db.collection('bills').where('groupId', '==', 'g'),
       MEMBERS,
     ],
-    debts: [
-      (db) =>
-        db
-          .collectionGroup('shares')
-          .where('openFor', 'array-contains', 'owner'),
-      OWNER,
-    ],
-    'all debts': [(db) => db.collectionGroup('shares'), []],
     'my open debts': [(db) => ask(db, openDebtsOf('owner')), OWNER],
     'my debts with one person': [
       (db) => ask(db, debtsOfPair('removed', 'owner~removed', 20)),

@@ -259,7 +259,7 @@ test('a new name replaces the old one everywhere, even if it changes again midwa
   const [review] = await store.list(reviewsBy(ana.uid));
   const bill = await store.get(billDoc(billId));
   assert.deepEqual(
-    [members[ana.uid].name, bill.payerName, review.authorName],
+    [members[ana.uid].name, bill.seats[0].name, review.authorName],
     ['Tasya', 'Tasya', 'Tasya'],
   );
   // Her GCash account name is hers to edit, and a notice keeps the name that she had.

@@ -468,9 +468,9 @@ test('R07: a double tap and a late copy make one set of shares', async (t) => {
     /Claims changed after that preview/,
   );
   assert.deepEqual(await shares('status'), {
-    Ana: 'received',
+    Ana: 'payer',
     Ben: 'marked',
-    Cai: 'owed',
+    Cai: 'owes',
   });
 });
 

@@ -147,7 +147,7 @@ test('a truncated value costs only itself', async (t) => {
   t.mock.method(Math, 'random', () => 0);
   const cut = [
     'ana:payment-details',
-    'ana:read:{"kind":"doc","path":"bills/feast"}',
+    'ana:read:{"kind":"doc","path":"bills/claiming"}',
   ];
   const { items: expected } = await migrated();
   const { items } = await migrated({
