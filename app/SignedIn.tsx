@@ -7,7 +7,6 @@ import { ProfileGate } from '@/screens/account/ProfileGate';
 import { usePushNotices } from '@/screens/notices/usePushNotices';
 import { CalendarSync } from '@/screens/outings/useCalendar';
 import { keepAppOffline } from '@/services/offlineShell';
-import { watchServerClock } from '@/services/serverClock';
 import { toastProblem } from '@/utils/toasts';
 import { Navigator } from './Navigator';
 import { Stage } from './Stage';
@@ -37,7 +36,6 @@ function QueueToasts() {
 
 export function SignedIn() {
   useEffect(() => keepAppOffline(), []);
-  useEffect(() => watchServerClock(), []);
   return (
     <LockGate>
       <Stage>

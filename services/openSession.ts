@@ -6,7 +6,7 @@ import { online } from './connection';
 import { openAccountData, type QueueableCommand } from './data/accountData';
 import { createDatabase } from './data/database';
 import { beginLaunch } from './launch';
-import { serverNow } from './serverClock';
+import { serverNow, watchServerClock } from './serverClock';
 import type { Identity, Session } from './session';
 import { storage } from './storage';
 
@@ -33,5 +33,13 @@ export async function openSession({ uid, email }: Identity): Promise<Session> {
       sendCommand(name as QueueableCommand, input as never, id),
   });
   await data.ready;
-  return { ...data, email };
+  const stopClock = watchServerClock();
+  return {
+    ...data,
+    email,
+    close() {
+      stopClock();
+      data.close();
+    },
+  };
 }

@@ -8,6 +8,8 @@ import { online } from './connection';
 import { savedValue } from './savedValue';
 
 const JUMP_MS = 2000;
+// The first screen is drawn before the question is put.
+const FIRST_SCREEN_MS = 100;
 
 /** Saved, so that deadlines are right after a start with no connection too. */
 export const skew = savedValue('clock-skew', z.number());
@@ -31,8 +33,7 @@ async function measure() {
 }
 
 export function watchServerClock(): () => void {
-  // After the first screen is drawn.
-  const first = setTimeout(measure);
+  const first = setTimeout(measure, FIRST_SCREEN_MS);
   const stopFollowing = online.subscribe(measure);
   const returns = AppState.addEventListener(
     'change',

@@ -167,7 +167,7 @@ export function createQueue(parts: QueueParts) {
     await add(
       validEntries(left, queuedChangeSchema).filter(({ id }) => !held.has(id)),
     );
-    if (!current.inMemoryOnly) await storage.multiRemove([key]);
+    if (!closed && !current.inMemoryOnly) await storage.multiRemove([key]);
   }
 
   // A launch that is still running sends its own changes: two tabs never both do.

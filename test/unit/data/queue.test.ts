@@ -224,6 +224,15 @@ test('a second tab sends the first one’s changes only once that has gone', asy
   assert.equal(second.sent.length, 1);
 });
 
+test('a tab that closes in the middle of a takeover loses nothing', async (t) => {
+  const { open, launch, pass } = scriptedDevice(t);
+  await (await open()).vote({ a: true });
+  const second = launch();
+  second.queue.state.subscribe(second.close);
+  await pass();
+  assert.equal((await open()).sent.length, 1);
+});
+
 test('a malformed change, a truncated queue or a second copy costs only itself', async (t) => {
   const { open, launch, pass, storage } = scriptedDevice(t);
   const before = await open();
