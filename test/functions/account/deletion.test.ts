@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import sharp from 'sharp';
+import { claimsOf } from '@/dev/logins';
 import { deletionDoc } from '@/functions/account/refs';
 import { spreadName } from '@/functions/account/spreadName';
 import { setBookingRequests } from '@/functions/outings/bookingContacts';
@@ -13,6 +16,7 @@ import { restaurantDoc } from '@/lib/places/refs';
 import { planDoc } from '@/lib/plans/refs';
 import { reviewsBy } from '@/lib/reviews/refs';
 import { DAY, HOUR, MINUTE } from '@/lib/time';
+import { isAllowed } from '../../rules/world';
 import { everyDocument, setUpDinner } from '../../support/account';
 import { createActors } from '../../support/actors';
 import { finalize, setUpBill } from '../../support/bills';
@@ -238,6 +242,31 @@ test('a deleted account’s token can repeat the deletion, and do nothing else',
   ])
     await assert.rejects(ana.send(name, input), /has been deleted/);
   assert.deepEqual(await everyDocument(server), before);
+});
+
+test('the rules let a deleted account’s token read only what any account can', async (t) => {
+  const world = await setUp(t);
+  const { server, ana, billId } = world;
+  await liveALittle(world);
+  const rules = await initializeTestEnvironment({
+    projectId: server.projectId,
+    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+  });
+  t.after(() => rules.cleanup());
+  const phone = rules
+    .authenticatedContext(ana.uid, claimsOf(ana.uid))
+    .firestore();
+  const canRead = (path) =>
+    isAllowed(phone.doc(path).get({ source: 'server' }));
+  assert.equal(await canRead(billDoc(billId).path), true);
+
+  await ana.send('deleteAccount', CONFIRMED);
+  const paths = Object.keys(await everyDocument(server)).filter(
+    (path) => !/^(restaurants|reviews)\//.test(path),
+  );
+  await Promise.all(
+    paths.map(async (path) => assert.equal(await canRead(path), false, path)),
+  );
 });
 
 test('a new name replaces the old one everywhere, even if it changes again midway', async (t) => {
