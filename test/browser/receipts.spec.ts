@@ -15,10 +15,11 @@ import {
   goOnline,
   inspect,
   sees,
+  shown,
   tap,
   test,
 } from './phones';
-import { choosePhoto, scanPhoto } from './scan';
+import { choosePhoto, READING_MS, scanPhoto } from './scan';
 
 const SISIG = { items: [{ label: 'Sisig', qty: 1, total: 380_00 }] };
 
@@ -39,7 +40,10 @@ test('a long bill is scanned in halves, and its photo zooms', async ({
   openPhone,
 }) => {
   const random = seededRandom(3);
-  const { rows, truth } = tableBill(random, 14);
+  const { rows, truth } = tableBill(random, 14, {
+    layout: 'count, name',
+    wrapping: { cut: true },
+  });
   const half = (some) => photograph(printRows(some), random, { tilt: 0.03 });
   const { page, stored } = await openScanSheet(server, openPhone);
   await inspect(page, 'receipts-source');
@@ -112,7 +116,61 @@ test('a photo is shrunk before it is sent, and a cancelled scan stays off the bi
   await sees(page, 'Sisig');
 });
 
-test('offline it needs connection, and a cut-off file opens the empty editor', async ({
+test('from Home: the shop titles the bill, a doubted line shows its strip, and a deposit asks who paid', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, ben] = await createActors(server, 'Ana', 'Ben');
+  await setUpGroup(server, [ana, ben]);
+  const page = await openPhone(ana);
+  const printed = printRows([
+    '       BAHAY KUBO GRILL',
+    '',
+    'Crispy Pata               880.00',
+    '4 Cheese Pizza            480.00',
+    'Maya-Maya                 750.00',
+    '--------------------------------',
+    'Subtotal                2,110.00',
+    'Corkage                   500.00',
+    'Less Deposit            1,000.00',
+    'AMOUNT DUE              1,610.00',
+  ]);
+  const buffer = await photograph(printed, seededRandom(1), {
+    tilt: 0.15,
+    fill: 0.8,
+    quarterTurns: 1,
+  });
+  const [camera] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.waitForRequest(
+      (request) => !!request.postData()?.includes('wakeScanner'),
+    ),
+    tap(page, 'Scan a receipt'),
+  ]);
+  await camera.setFiles({
+    name: 'receipt.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
+  await inspect(page, 'receipts-with-whom-reading');
+  await expect(shown(page, '3 lines · ₱1,610.00')).toBeVisible({
+    timeout: READING_MS,
+  });
+  await inspect(page, 'receipts-with-whom');
+  await tap(page, 'Own orders');
+
+  const strip = page.getByRole('img', { name: 'This line on the receipt' });
+  await expect(strip.locator('img')).toHaveCount(1);
+  await sees(page, 'Bahay Kubo Grill');
+  await sees(page, 'Corkage');
+  await inspect(page, 'receipts-strip');
+  await tap(page, 'Start claiming');
+  await tap(page, /who paid the ₱1,000.00 deposit/);
+  await expect(page.getByRole('radiogroup', { name: /deposit/ })).toBeVisible();
+  await inspect(page, 'receipts-deposit');
+});
+
+test('offline it needs connection, a PDF is refused by name, a clear PNG is read, and a cut-off file opens the empty editor', async ({
   server,
   openPhone,
 }) => {
@@ -122,8 +180,28 @@ test('offline it needs connection, and a cut-off file opens the empty editor', a
   await inspect(page, 'receipts-offline');
   await goOnline(page);
 
+  await choosePhoto(page, Buffer.from('%PDF-1.7'), 'application/pdf');
+  await sees(page, 'That file is a PDF');
+  await inspect(page, 'receipts-pdf');
+
   await scanPhoto(page, (await drawReceipt(SISIG)).subarray(0, 100));
   await sees(page, 'That file is damaged');
   await expect(button(page, 'Add a line')).toBeVisible();
   await inspect(page, 'receipts-cut-off');
+
+  const ink = sharp(await drawReceipt(SISIG))
+    .negate()
+    .extractChannel(0);
+  const { data, info } = await ink.png().toBuffer({ resolveWithObject: true });
+  const clear = sharp({
+    create: {
+      width: info.width,
+      height: info.height,
+      channels: 3,
+      background: 'black',
+    },
+  }).joinChannel(data);
+  await page.goto(`${page.url().split('?')[0]}?start=scan`);
+  await scanPhoto(page, await clear.png().toBuffer(), 'image/png');
+  await sees(page, 'Sisig');
 });

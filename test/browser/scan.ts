@@ -1,6 +1,6 @@
 import { button, expect, tap } from './phones';
 
-const READING_MS = 90_000;
+export const READING_MS = 90_000;
 
 /** Gives the open scan sheet a photo from the library. */
 export async function choosePhoto(page, buffer, mimeType = 'image/jpeg') {
@@ -10,8 +10,8 @@ export async function choosePhoto(page, buffer, mimeType = 'image/jpeg') {
 }
 
 /** Works the open scan sheet, and waits until it has closed. */
-export async function scanPhoto(page, buffer) {
-  await choosePhoto(page, buffer);
+export async function scanPhoto(page, buffer, mimeType) {
+  await choosePhoto(page, buffer, mimeType);
   await expect(button(page, 'Choose from library')).toBeHidden();
   await expect(
     page.getByRole('dialog', { name: 'Scan the receipt' }),

@@ -8,18 +8,22 @@ import {
 } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { Refusal } from '@/lib/refusal';
 import { ReceiptPhoto } from '@/screens/receipts/ReceiptPhoto';
 import { ScanReceiptSheet } from '@/screens/receipts/ScanReceiptSheet';
 import { sendCommand } from '@/services/commands';
+import { pickPhotos, recoverPhotos } from '@/services/photoPicker';
 
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 jest.mock('@/services/commands', () => ({
   newRequestId: () => 'request',
@@ -79,6 +83,53 @@ test('with the camera denied, a HEIC photo from the library is sent as a smaller
     ['scanReceipt', { photos: ['jpeg 2309'] }, 'request'],
     ['applyScan', { billId: 'dinner', scanId: 'scan', revision: 4 }],
   ]);
+});
+
+test('a PNG keeps its clear ground, which a JPEG would turn black', async () => {
+  openSheet();
+  const png = {
+    uri: 'file:///a',
+    mimeType: 'image/png',
+    width: 400,
+    height: 900,
+  };
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [png] });
+  ImageManipulator.manipulate.mockReturnValue(decoderOf(png));
+  await press('Choose from library');
+  await waitFor(() =>
+    expect(sendCommand).toHaveBeenCalledWith(
+      'scanReceipt',
+      { photos: ['webp 900'] },
+      'request',
+    ),
+  );
+});
+
+test('a photo that was taken while Android closed the app is still read', async () => {
+  jest.clearAllMocks();
+  ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  void pickPhotos('camera', 1, 'bill:dinner');
+  await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [HEIC] });
+  expect(await recoverPhotos('review')).toEqual([]);
+  if (Platform.OS !== 'android') return;
+
+  ImageManipulator.manipulate.mockReturnValue(decoderOf(HEIC));
+  const onDone = openSheet();
+  await waitFor(() => expect(onDone).toHaveBeenCalledWith(null));
+});
+
+test('an upload that fails is sent again with one tap', async () => {
+  const onDone = openSheet();
+  ImageManipulator.manipulate.mockReturnValue(decoderOf(HEIC));
+  await screen.findByRole('button', { name: 'Take a photo' });
+  sendCommand.mockRejectedValueOnce(
+    new Refusal('unavailable', 'Needs connection.'),
+  );
+  await press('Choose from library');
+  await press('Try again');
+  await waitFor(() => expect(onDone).toHaveBeenCalledWith(null));
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a file that cannot be converted is never sent', async () => {

@@ -70,7 +70,7 @@ function order({ between, chance, pick }, lines, scale) {
         qty: 1,
         total: Math.round(between(3, 12) * 500 * scale),
       });
-    else if (chance(0.02) && lines > 1)
+    else if (chance(0.02) && items.length > 1)
       items.push({ label: `VOID ${label}`, qty, total: -total });
   }
   return items;

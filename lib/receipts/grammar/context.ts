@@ -204,8 +204,10 @@ function kindBelowLines(
   const spelledOut = (isUnknown(row) || row.kind === 'fee') && spellOut(label);
   const kind = spelledOut ? kindOf(spelledOut) : row.kind;
   const lastTotal = earlier.findLast((each) => each.kind === 'total');
-  const lastSum = earlier.findLast((each) =>
-    isOneOf(each, 'total', 'subtotal'),
+  const lastSum = earlier.findLast(
+    (each) =>
+      isOneOf(each, 'total', 'subtotal') ||
+      (each.kind === 'net' && each === earlier[0]),
   );
   const totalFollows = later.some(
     (each) => each.kind === 'total' && likeliest(each) > 0,
@@ -215,7 +217,15 @@ function kindBelowLines(
     if (isOneOf({ kind }, 'tax', 'aside', 'net')) return 'vatRelief';
     return kind;
   }
-  if (kind === 'heading') return 'subtotal';
+  if (kind === 'heading' || (kind === 'detail' && row.recap)) return 'subtotal';
+  // "Total qty 3" may share its row with the total itself.
+  if (
+    kind === 'detail' &&
+    mentions(label, 'total') &&
+    lastSum &&
+    likeliest(row) > likeliest(lastSum) / 2
+  )
+    return 'total';
   if (later[0]?.kind === 'total' && similarity(label, 'tax') > 0.6)
     return 'tax';
   if (BARE_PERCENTAGE.test(row.text)) return lastTotal ? 'aside' : 'service';

@@ -13,8 +13,8 @@ const CURRENCY_SIGNS = {
 };
 export type Currency = keyof typeof CURRENCY_SIGNS | 'IDR';
 
-/** No table's bill comes to this little in pesos, nor to this much. */
-const PESO_BILLS = { least: 200_00, most: 150_000_00 };
+/** With no sign of where it is from, no bill comes to this little in pesos, nor to this much. */
+const PESO_BILLS = { least: 200_00, most: 60_000_00 };
 
 /** Only for what a receipt's habits depend on, such as the order of a date. Amounts are never converted. */
 export function currencyOf(

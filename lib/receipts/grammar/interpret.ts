@@ -128,7 +128,9 @@ function candidatesWith(
     const exact = base + charges.sum;
     const rounded = printedTotals.includes(total) && roundsTo(exact, total);
     const gaps =
-      Number(lines.sum !== base) + Number(exact !== total && !rounded);
+      Number(lines.sum !== base) +
+      Number(exact !== total && !rounded) +
+      Number(total < 0);
     // A room or a corkage fee can be of any size, but a tax or a service charge cannot.
     const proportional = charges.choices.filter(
       ({ row }) => row.kind !== 'fee',
@@ -202,9 +204,7 @@ export function interpretationsOf(rows: PricedRow[]): Interpretation[] {
   );
   const checked = [true, false].flatMap((balanced) =>
     rankBy(
-      candidates.filter(
-        (each) => each.balanced === balanced && each.total >= 0,
-      ),
+      candidates.filter((each) => each.balanced === balanced),
       ({ cost }) => -cost,
     ).slice(0, MOST.checked),
   );

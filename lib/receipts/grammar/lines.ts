@@ -20,7 +20,14 @@ import type { ParsedRow } from './parseRows';
 import type { Choice } from './roles';
 import { tillWordsIn } from './tillWords';
 import { WEIGHTS } from './weights';
-import { FLUSH, NARROW, wrappingsOf, type Name, type Part } from './wrapping';
+import {
+  FLUSH,
+  joinParts,
+  NARROW,
+  wrappingsOf,
+  type Name,
+  type Part,
+} from './wrapping';
 
 /** A row in the table of lines, parted by the table's columns. */
 type TableRow = Part & Cells & { row: ParsedRow };
@@ -360,14 +367,13 @@ export function linesOf(
     const { qty, leadIsName, sure, missing } = counts[at]!;
     const labelOf = (parts: TableRow[]) =>
       tidyLabel(
-        parts
-          .map((part) =>
+        joinParts(
+          parts.map((part) =>
             part === openingOf(parts) && !leadIsName
               ? textOf(part.name.slice(Number(unitsLead)))
               : uncounted(part).text,
-          )
-          .join(' ')
-          .replace(/(?<=[a-z]-) /gi, ''),
+          ),
+        ),
       );
     const parts = wrapped[at]!;
     const label = labelOf(parts);

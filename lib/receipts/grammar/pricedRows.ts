@@ -103,7 +103,7 @@ function mergeVatRelief(rows: PricedRow[]): PricedRow[] {
     !!back &&
     !back.tail.negative &&
     Math.abs(netOfVat(likeliest(off)) - likeliest(back)) <= 1 &&
-    mentions(`${off.label} ${back.label}`, 'senior', 'pwd', 'sc', 'vat');
+    mentions(off.label, 'senior', 'pwd', 'sc', 'vat');
   return rows.flatMap((row, index) => {
     if (putsBack(rows[index - 1], row)) return [];
     const next = rows[index + 1];
@@ -163,7 +163,10 @@ export function pricedRowsOf(
         row.kind === 'total' ||
         (mayHaveLostItsPoint(row) &&
           (hasWords(row.label) || isPrice(above?.tail ?? null))),
-      whole: true,
+      whole:
+        row.kind !== 'item' ||
+        row.tail.digits.length >
+          median(near.map(({ tail }) => tail.digits.length)) - 3,
       thousands: row.kind !== 'item' || row.tail.digits.endsWith('00'),
     };
     const quantity = quantityIn(row.figures, likeliest({ amounts }));

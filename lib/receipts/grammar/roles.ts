@@ -69,7 +69,8 @@ function withUnprintedRelief(
   summary: PricedRow[],
 ): Choice[] {
   const deduction = choices.find(({ amount }) => amount < 0);
-  if (!deduction || !isOneOf(deduction.row, 'discount', 'item')) return choices;
+  if (!deduction?.row.regular || !isOneOf(deduction.row, 'discount', 'item'))
+    return choices;
   const reliefs = [...PERSONAL_RATES, 1].flatMap((rate) =>
     [0, -1, 1].map(
       (step) => Math.round((-deduction.amount / rate) * VAT) + step,
@@ -149,6 +150,7 @@ function costsBelowLines(
   below: PricedRow[],
 ): RoleCosts {
   const costs = costsFor(belowLines, row.kind);
+  if (!row.regular && row.tail.form === 'bare') return {};
   const underTotal = has(above, 'total');
   // A tip under the total was the payer's own choice, and is no part of the amount due.
   if (row.kind === 'tip' && (underTotal || has(above, 'payment'))) return {};

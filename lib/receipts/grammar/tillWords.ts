@@ -51,7 +51,7 @@ const VOCABULARY = {
     'table tbl guest guests covers pax server cashier date time tel phone fax tin invoice receipt trans transaction terminal serial permit auth approval ref station reprint ticket number code points name id details summary',
   order: 'order check chk bill no',
   filler:
-    'grand final new dine eat in take out takeout carry togo to go here for drive thru other of by add plus bag you your please state county food foods liquor beverage beverages bar meals auto added rated php usd rm rp rs peso dinein eatin',
+    'grand final new dine eat in take out takeout carry togo to go here for drive thru other of by add plus bag you your please state county food foods liquor beverage beverages drinks appetizers starters mains desserts bar meals auto added rated php usd rm rp rs peso dinein eatin',
 };
 
 export type TillWord = keyof typeof VOCABULARY;

@@ -146,6 +146,7 @@ export const WEIGHTS = {
     overlong: 2.4,
     markedAsNote: 8,
     ownCount: 4,
+    otherCase: 2.4,
     wordedAsNote: 1.5,
     /** Gained where a name cannot stop or start, as after "with" or at "sa Gata". */
     brokenPhrase: 5,

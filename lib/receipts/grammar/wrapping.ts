@@ -39,6 +39,20 @@ const isFlush = (part: Part, other: Part) =>
   Math.abs(part.margin - other.margin) < FLUSH ||
   Math.abs(part.margin - other.start) < FLUSH;
 
+/** 1 for capitals, -1 for small letters, and 0 for too few of either to tell. */
+const caseOf = ({ text }: Part) =>
+  /[a-z]{3}/.test(text) ? -1 : Number(/[A-Z]{5}/.test(text));
+
+/** A till may break a name at a hyphen, or in the middle of a word. */
+export const joinParts = (texts: string[]) =>
+  texts.reduce((name, next) => {
+    const inWord =
+      /^(?:\S+ )+[A-Z][\w-]*$/.test(name) &&
+      /^[a-z]/.test(next) &&
+      !CONTINUED.test(next);
+    return inWord || /\w-$/.test(name) ? name + next : `${name} ${next}`.trim();
+  }, '');
+
 const firstWordOf = ({ text }: Part) => text.split(' ')[0]!.length;
 
 /** What the words alone gain by being one name. `priced` is whether `next` would otherwise start a line. */
@@ -83,7 +97,8 @@ function wrapAs<P extends Part>(
         PLAY.gutter,
       ) *
         COSTS.columnLeft +
-      Number(NOTE_WORD.test(loose.text)) * COSTS.wordedAsNote -
+      Number(NOTE_WORD.test(loose.text)) * COSTS.wordedAsNote +
+      Number(caseOf(row) * caseOf(next) < 0) * COSTS.otherCase -
       gainInSense(row, next, side === 'above');
     if (cost >= COSTS.dearest) return false;
     // A note falls by any name, and the rest of a name only by a full one.

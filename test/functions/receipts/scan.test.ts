@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { readReceipt } from '@/functions/receipts/readReceipt';
-import { billDoc } from '@/lib/bills/refs';
+import { billDoc, claimsDoc, claimsOf } from '@/lib/bills/refs';
 import { LIMITS } from '@/lib/limits';
+import { inboxOf } from '@/lib/notices/refs';
 import { photoDoc } from '@/lib/photos';
 import { queryRef } from '@/lib/refs';
 import { HOUR } from '@/lib/time';
@@ -126,16 +127,80 @@ test('a late copy of a scan, or one that an edit overtook, replaces nothing', as
   );
 });
 
+test('a rescan keeps the claims on the lines that it finds again, and asks about a new one', async (t) => {
+  const server = createTestServer(t);
+  const [ana, ben] = await createActors(server, 'Ana', 'Ben');
+  const { groupId } = await setUpGroup(server, [ana, ben]);
+  const { billId } = await setUpBill(server, ana, groupId, {
+    mode: 'itemized',
+    dinerIds: [ana.uid, ben.uid],
+    lines: ITEMS.slice(0, 2).map((line) => ({
+      ...line,
+      claims: { [ben.uid]: 'share' },
+    })),
+  });
+  const sayDone = () =>
+    server.store.transact(async (tx) =>
+      tx.update(claimsDoc(billId, ben.uid), { done: true }),
+    );
+  const { scanId, ...summary } = await ana.send('scanReceipt', {
+    photos: [await receipt],
+  });
+  assert.deepEqual(summary, {
+    problem: null,
+    shop: 'Kusina Ni Lola',
+    date: null,
+    lineCount: 3,
+    total: 1188_00,
+  });
+  async function rescan() {
+    await sayDone();
+    await ana.send('applyScan', { billId, scanId });
+    const [{ done, lines }] = await server.store.list(claimsOf(billId));
+    const bill = await server.store.get(billDoc(billId));
+    const claimed = bill.lines
+      .filter(({ id }) => lines[id])
+      .map(({ label }) => label);
+    const inbox = await server.store.list(inboxOf(ben.uid, 10));
+    return {
+      done,
+      claimed,
+      calls: inbox.filter(({ title }) => /bill is ready/.test(title)).length,
+    };
+  }
+
+  const claimed = ['Sisig', 'Sinigang'];
+  assert.deepEqual(await rescan(), { done: false, claimed, calls: 2 });
+  await ana.send('remindClaims', { billId });
+  assert.ok(
+    (await server.store.list(inboxOf(ben.uid, 10))).some(
+      ({ kind }) => kind === 'reminder',
+    ),
+  );
+  assert.deepEqual(await rescan(), { done: true, claimed, calls: 2 });
+});
+
+test('a scan is for the account that made it', async (t) => {
+  const { ana, ben, billId, assertRefused } = await setUp(t);
+  const { scanId } = await ben.send('scanReceipt', {
+    photos: [await greetingCard],
+  });
+  await assertRefused(
+    () => ana.send('applyScan', { billId, scanId }),
+    /expired/,
+  );
+});
+
 test('only those who run a draft may scan', async (t) => {
   const { server, ana, ben, stranger, billId, scan, assertRefused } =
     await setUp(t, { mode: 'equal', total: 500_00 });
   for (const by of [ben, stranger]) {
-    await assertRefused(() => scan(receipt, { by }), {
+    await assertRefused(() => scan(greetingCard, { by }), {
       code: 'permission-denied',
     });
   }
   await finalize(server, ana, billId);
-  await assertRefused(() => scan(receipt), /final/);
+  await assertRefused(() => scan(greetingCard), /final/);
 });
 
 test('a cut-off file, an oversized one and a third photo are refused by name', async (t) => {
@@ -153,10 +218,15 @@ test('a cut-off file, an oversized one and a third photo are refused by name', a
   );
 });
 
-test('the 61st scan in an hour is refused, and failed ones count', async (t) => {
+test('the 61st scan in an hour is refused, and failed ones count but repeats do not', async (t) => {
   const { server, scan, assertRefused } = await setUp(t);
-  for (let count = 0; count < LIMITS.receiptScansPerHour; count++)
+  for (let copy = 0; copy < 3; copy++)
+    await scan(receipt, { requestId: 'resent' });
+  for (let count = 1; count < LIMITS.receiptScansPerHour; count++)
     await assert.rejects(scan(''), /damaged/);
+  assert.deepEqual(await scan(receipt, { requestId: 'resent' }), {
+    problem: null,
+  });
   await assertRefused(() => scan(receipt), /60 receipts an hour/);
   server.advance(HOUR);
   assert.deepEqual(await scan(receipt), { problem: null });
