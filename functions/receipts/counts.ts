@@ -74,7 +74,14 @@ export async function findCounts(
   );
 
   const gaps = dishes.flatMap((dish) => {
-    const room = leftOf(dish) - Math.min(...within(8, dish, found).map(leftOf));
+    // Counts that stand one above another are often found as one tall mark.
+    const mark = within(3, dish, found).find(
+      (box) =>
+        box.x < leftOf(dish) && Math.abs(box.y - dish.y) < box.height / 2,
+    );
+    const room =
+      leftOf(dish) -
+      Math.min(...(mark ? [mark] : within(8, dish, found)).map(leftOf));
     const margin = Math.min(
       room > 0.6 * height ? room : MARGIN.usual * height,
       MARGIN.widest * height,

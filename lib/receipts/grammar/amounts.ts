@@ -139,7 +139,7 @@ export function amountsOf(spellings: Spelling[], notation: Notation): Amounts {
     const whole = chanceOfWhole(tail, notation);
     // Double-width print, or a lost comma, puts a space inside the amount.
     const [, lead] =
-      /(?:^|[^\d.,])(\d{1,5}) $/.exec(text.slice(0, tail.start)) ?? [];
+      /(?:^|[^\d.,])(\d{1,5}) \d$/.exec(text.slice(0, tail.start + 1)) ?? [];
     for (const [digits, share] of [
       [tail.digits, 1],
       [lead + tail.digits, lead ? (tail.digits[0] === '0' ? 2 : 0.2) : 0],

@@ -1,4 +1,3 @@
-import { MOST_UNITS } from '../../bills/limits';
 import type { Centavos } from '../../money';
 import { median } from '../ranking';
 import {
@@ -16,6 +15,9 @@ import { amountEndOf, type PricedRow } from './pricedRows';
 const PLAY = 1.3;
 /** A unit such as "PC" or "JR", or a currency. */
 const LONGEST_CODE = 3;
+
+/** A unit price that would make more units than this is some other figure. */
+const MOST_IMPLIED = 50;
 
 const near = (a: number, b: number) => Math.abs(a - b) < PLAY;
 
@@ -134,7 +136,7 @@ export function countsOf(lines: Counted[], inPesos: boolean): Count[] {
 
     if (proven)
       return { qty: count!, leadIsName: leadIsName(count!), sure: true };
-    if (Number.isInteger(units) && units <= MOST_UNITS) {
+    if (Number.isInteger(units) && units <= MOST_IMPLIED) {
       const printed = count ?? (leads === 'counts' ? lead?.count : null);
       // "2 @" is often read as one number, such as 28.
       const sure =

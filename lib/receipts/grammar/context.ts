@@ -282,7 +282,13 @@ export function inContext(priced: PricedRow[], all: ParsedRow[]): PricedRow[] {
   // An amount that was pushed onto a row of its own is named by the row above it.
   const named = priced.map((row) => {
     const above = all[row.index - 1];
-    if (hasWords(row.label) || !above || above.tail || !hasWords(above.label))
+    if (
+      hasWords(row.label) ||
+      row.apart ||
+      !above ||
+      above.tail ||
+      !hasWords(above.label)
+    )
       return row;
     taken.add(above);
     const isName = !isOneOf(above, 'heading', 'detail', 'section');

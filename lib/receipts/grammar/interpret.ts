@@ -126,7 +126,10 @@ function candidatesWith(
   ): Candidate {
     const lines = linesFor(base);
     const exact = base + charges.sum;
-    const rounded = printedTotals.includes(total) && roundsTo(exact, total);
+    const rounded =
+      printedTotals.includes(total) &&
+      (charges.sum !== 0 || total % 5 === 0) &&
+      roundsTo(exact, total);
     const gaps =
       Number(lines.sum !== base) +
       Number(exact !== total && !rounded) +

@@ -233,9 +233,10 @@ function namesOf(slots: Slot[]): Name<TableRow>[] {
     slots
       .map(opening)
       .flatMap((row) => (row.text ? (numbered ? row.start : row.margin) : [])),
-    0.25,
+    0.4,
   );
-  const isIndented = ({ start }: TableRow) => start > nameColumn + 1.5;
+  const isIndented = (row: TableRow) =>
+    !opensLine(row) && row.start > nameColumn + 1.5;
 
   const names = slots.map((slot) => {
     const { priced } = slot;
@@ -391,7 +392,11 @@ export function linesOf(
       doubtful:
         unclear ||
         !sure ||
-        rivals.some((rival) => similarity(labelOf(rival[at]!), label) < 0.75),
+        rivals.some(
+          (rival) =>
+            similarity(labelOf(rival[at]!), label) <
+            WEIGHTS.confidence.sameName,
+        ),
       unclear,
       rows: [
         row,

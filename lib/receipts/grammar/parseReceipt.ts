@@ -2,6 +2,7 @@ import { sum, type Centavos } from '../../money';
 import type { Row } from '../layout/rows';
 import type { ReceiptReading } from '../reading';
 import { likeliest } from './amounts';
+import { hasWords } from './cells';
 import { chargesOf, printedAs } from './charges';
 import { totalOf } from './checks';
 import { currencyOf, dateOf, shopOf, type Currency } from './header';
@@ -81,7 +82,7 @@ function isProven(
       each,
       inPesos,
     );
-    const sizes = [linesIn(each), fees, discounts].map((some) =>
+    const sizes = [linesIn(each), fees].map((some) =>
       some.map(({ amount }) => amount),
     );
     return JSON.stringify([
@@ -90,12 +91,16 @@ function isProven(
       taxIncluded,
       deposit,
       sizes,
+      discounts.map(({ personal }) => personal),
     ]);
   }
   const outcome = outcomeOf(best);
   return (
     balanced &&
     !unexplainedTotal(best) &&
+    charges.choices.every(
+      ({ role, row }) => role === 'none' || hasWords(row.label),
+    ) &&
     weightForTotal(best) >= proof &&
     lines.runnerUp - lines.cost >= lead &&
     [...lines.choices, ...charges.choices].every(

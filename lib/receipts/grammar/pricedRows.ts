@@ -162,7 +162,9 @@ export function pricedRowsOf(
       decimals:
         row.kind === 'total' ||
         (mayHaveLostItsPoint(row) &&
-          (hasWords(row.label) || isPrice(above?.tail ?? null))),
+          rows
+            .slice(Math.max(0, index - 2), index)
+            .some(({ tail }) => isPrice(tail))),
       whole:
         row.kind !== 'item' ||
         row.tail.digits.length >

@@ -164,5 +164,7 @@ export const WEIGHTS = {
     dearestRole: 4,
     /** The least clarity of a name. */
     legible: 0.8,
+    /** Two ways to read a name that are this alike leave no doubt which dish it is. */
+    sameName: 0.65,
   },
 };

@@ -1,5 +1,5 @@
 import { sum } from '../../money';
-import { rankBy } from '../ranking';
+import { quantile, rankBy } from '../ranking';
 import { WEIGHTS } from './weights';
 
 /** Some or all of a name, on one row. `start` and `end` are columns, and `margin` is that of any count before it. */
@@ -35,9 +35,7 @@ const UNFINISHED = new RegExp(String.raw`(?:${LINKS}|\([^)]*|[a-z]-)$`, 'i');
 const CONTINUED = new RegExp(String.raw`^(?:${LINKS}|[^(]*\))`, 'i');
 
 const isFlush = (part: Part, other: Part) =>
-  Math.abs(part.start - other.start) < FLUSH ||
-  Math.abs(part.margin - other.margin) < FLUSH ||
-  Math.abs(part.margin - other.start) < FLUSH;
+  part.margin < other.start + FLUSH && other.margin < part.start + FLUSH;
 
 /** 1 for capitals, -1 for small letters, and 0 for too few of either to tell. */
 const caseOf = ({ text }: Part) =>
@@ -73,7 +71,10 @@ function wrapAs<P extends Part>(
   free: Set<Part>,
 ) {
   const owned: Part[] = names.flatMap(({ own }) => own);
-  const longest = Math.max(...owned.map(({ text }) => text.length));
+  const longest = Math.min(
+    style?.width ?? 0,
+    Math.max(...owned.map(({ text }) => text.length)),
+  );
   const joins: { row: Part; next: Part; cost: number; rarity: number }[] = [];
 
   function tryJoin(row: Part, next: Part, { side, hanging, width }: Style) {
@@ -91,6 +92,8 @@ function wrapAs<P extends Part>(
       Number(loose.text.length > width + 2) * COSTS.overlong +
       Number(NOTE_MARK.test(loose.text)) * COSTS.markedAsNote +
       Number(loose.counted) * COSTS.ownCount +
+      Number(hanging && owned.includes(row) && isFlush(next, row)) *
+        COSTS.hangingIndent +
       Number(free.has(loose)) * COSTS.outsideTable +
       Math.min(
         Math.max(0, edge - 2 - row.end - firstWordOf(next)),
@@ -155,7 +158,7 @@ function wrapAs<P extends Part>(
     Math.min(
       Math.max(0, edge - PLAY.gutter - reach) * COSTS.unusedColumn,
       COSTS.mostUnused +
-        Math.max(0, NARROW - (style?.width ?? 0)) * COSTS.unusedColumn,
+        Math.max(-2, NARROW - (style?.width ?? 0)) * COSTS.unusedColumn,
     ) +
     sum(joins.map((join) => join.cost - (alike ? 0.3 : 1) * join.rarity));
   return { wrapped, cost };
@@ -173,7 +176,8 @@ export function wrappingsOf<P extends Part>(
   free: P[],
 ): P[][][] {
   const lengthsOf = (parts: Part[]) => parts.map(({ text }) => text.length);
-  const least = Math.max(0, ...lengthsOf(names.flatMap(({ own }) => own)));
+  // On a long bill, a name or two will have been misread as longer than any can be.
+  const least = quantile(lengthsOf(names.flatMap(({ own }) => own)), 0.94);
   const room =
     edge - Math.min(...names.flatMap(({ own }) => own[0]?.start ?? []));
   const loose = lengthsOf(
