@@ -1,7 +1,8 @@
 import type { TextBox } from '@/lib/receipts/layout/boxes';
 import { poolPrints, printOf, type Print } from '@/lib/receipts/print';
+import { quantile } from '@/lib/receipts/ranking';
 import type { Page } from './page';
-import { recognize, type Framing } from './recognize';
+import { framingFor, recognize, type Framing } from './recognize';
 import type { Region } from './regions';
 
 export type Reader = ReturnType<typeof createReader>;
@@ -23,7 +24,18 @@ export function createReader(page: Page) {
     return { ...region, ...(seen ? poolPrints(seen) : UNREAD) };
   }
 
-  async function look(regions: Region[], framing?: Framing) {
+  /** Judged by what has been read so far. */
+  const letterWidth = () =>
+    quantile(
+      [...looks].flatMap(([{ width, height }, [print]]) =>
+        print!.text.length > 4 && print!.clarity > 0.8
+          ? (width / height - 0.5) / print!.text.length
+          : [],
+      ),
+      0.3,
+    );
+
+  async function look(regions: Region[], framing = framingFor(letterWidth())) {
     const prints = await recognize(page, regions, framing);
     regions.forEach((region, index) =>
       looks.set(region, [...(looks.get(region) ?? []), prints[index]!]),

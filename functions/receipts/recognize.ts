@@ -12,10 +12,21 @@ export type Framing = { tall: number; wide: number };
 /** Print that is a little small and narrow is read both better and sooner. */
 const USUAL_FRAMING: Framing = { tall: 1.22, wide: 0.88 };
 
+/** Two slices to a letter. Print that is any wider takes longer to read, and reads no better. */
+const AMPLE_PITCH = 16;
+const NARROWEST = 0.68;
+
 const STRIP = { height: 48, slice: 8, mostSlices: 200 };
 const WIDTH_STEP = 1.15;
 const BATCH_WIDTH = 300;
 const CONTRAST = 0.5;
+
+/** The framing for print whose letters are this share of its height wide. */
+export function framingFor(letterWidth: number): Framing {
+  const { tall, wide } = USUAL_FRAMING;
+  const ample = (AMPLE_PITCH * tall) / (STRIP.height * letterWidth);
+  return { tall, wide: Math.max(NARROWEST, Math.min(wide, ample)) };
+}
 
 /** The same tones for ink and for paper, however dim or faded the print. */
 function evenTones({ pixels }: Page): Float32Array {
@@ -42,7 +53,7 @@ function stripWidth({ width, height }: Region, wide: number) {
 export async function recognize(
   page: Page,
   regions: Region[],
-  { tall, wide } = USUAL_FRAMING,
+  { tall, wide }: Framing,
 ): Promise<Print[]> {
   const strips = regions.map((region, index) => {
     const frame = {

@@ -2,6 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import type { Centavos } from '../../money';
 import type { Spelling } from '../print';
 import { rankBy } from '../ranking';
+import { WEIGHTS } from './weights';
 
 /** The sizes that a printed amount may have, with their chances, likeliest first. */
 export type Amounts = Map<Centavos, number>;
@@ -159,13 +160,14 @@ export function amountsOf(spellings: Spelling[], notation: Notation): Amounts {
 export const likeliest = ({ amounts }: { amounts: Amounts }): Centavos =>
   amounts.keys().next().value ?? 0;
 
-/** The chance that the print says `amount`. Worn print may be one digit off every spelling. */
+/** The chance that the print says `amount`. Worn print may be a digit or two off every spelling. */
 export function chanceOf({ amounts }: { amounts: Amounts }, amount: Centavos) {
   const seen = likeliest({ amounts });
-  const nearMiss =
-    distance(String(seen), String(amount)) === 1
-      ? 0.0002 + 0.02 * (1 - (amounts.get(seen) ?? 1))
-      : 0;
+  const wear = 1 - (amounts.get(seen) ?? 1);
+  const { clear, worn } = WEIGHTS.print.digitsOff[
+    distance(String(seen), String(amount)) - 1
+  ] ?? { clear: 0, worn: 0 };
+  const nearMiss = clear + worn * wear;
   return Math.max(amounts.get(amount) ?? 0, nearMiss);
 }
 

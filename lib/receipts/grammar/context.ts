@@ -207,7 +207,7 @@ function kindBelowLines(
   const lastSum = earlier.findLast(
     (each) =>
       isOneOf(each, 'total', 'subtotal') ||
-      (each.kind === 'net' && each === earlier[0]),
+      (each.kind === 'net' && each === earlier.find(({ recap }) => recap)),
   );
   const totalFollows = later.some(
     (each) => each.kind === 'total' && likeliest(each) > 0,

@@ -1,4 +1,5 @@
-import { format, isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { Row } from '../layout/rows';
 import { bestBy, median } from '../ranking';
 import { tidyLabel } from './cells';
@@ -70,7 +71,8 @@ export function dateIn(text: string, monthFirst = true): string | null {
         Number(monthOfYear) - 1,
         Number(dayOfMonth),
       ] as const;
-      if (isExists(...parts)) return format(new Date(...parts), 'yyyy-MM-dd');
+      if (isExists(...parts))
+        return lightFormat(new Date(...parts), 'yyyy-MM-dd');
     }
   }
   return null;

@@ -57,10 +57,15 @@ function unexplainedTotal({ charges, checks, total }: Interpretation) {
 function amountDueOf(best: Interpretation): Centavos | null {
   const weight = weightForTotal(best);
   if (weight > 2 * proof) return best.total;
-  return (
-    unexplainedTotal(best) ??
-    (weight > 0 ? best.total : printedAs('total', best))
+  const printed = best.charges.choices.findLast(
+    ({ row }) => row.kind === 'total' && row.regular && likeliest(row) > 0,
   );
+  const unproven = printed
+    ? likeliest(printed.row)
+    : weight > 0
+      ? best.total
+      : null;
+  return unexplainedTotal(best) ?? (weight > proof / 2 ? best.total : unproven);
 }
 
 /** The sums hold either way, but who owes what may differ. */

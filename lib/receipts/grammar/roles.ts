@@ -1,7 +1,7 @@
 import type { Centavos } from '../../money';
 import { rankBy } from '../ranking';
 import { likeliest, popularityOf, VAT } from './amounts';
-import { isOneOf, mentions, type Kind } from './kinds';
+import { isOneOf, type Kind } from './kinds';
 import type { PricedRow } from './pricedRows';
 import { tillWordsIn } from './tillWords';
 import { WEIGHTS, type Role, type RoleCosts } from './weights';

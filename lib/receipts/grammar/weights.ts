@@ -116,6 +116,11 @@ export const WEIGHTS = {
     coincidence: 0.001,
     /** The recognizer is surer than it should be, so its odds are softened. */
     trust: 0.8,
+    /** That print is one digit, or two, off its likeliest spelling. */
+    digitsOff: [
+      { clear: 0.0002, worn: 0.02 },
+      { clear: 0, worn: 0.005 },
+    ],
     countTimesUnitPrice: 20,
     /** A few tills print nothing but the unit price. */
     unitPriceOnly: 0.005,
