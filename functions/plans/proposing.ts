@@ -8,6 +8,7 @@ import { refuse } from '@/lib/refusal';
 import type { Call, Handler } from '../core/handler';
 import type { Reader } from '../core/store';
 import { planOfMember } from './access';
+import { openingWeekOf } from './openingWeek';
 import { readOptions, takeStep } from './steps';
 
 // Short, since every ballot repeats it, and it need only be unique within one plan.
@@ -38,9 +39,10 @@ export async function resolvePlace(
           'We no longer list that place. Add it by name instead.',
         );
   const { name, area, address, lat, lng, cuisines, budget, hours } = restaurant;
+  const week = await openingWeekOf(hours);
   return {
     name,
-    listing: { restaurantId, area, address, lat, lng, cuisines, budget, hours },
+    listing: { restaurantId, area, address, lat, lng, cuisines, budget, week },
   };
 }
 

@@ -2,8 +2,15 @@ import { z } from 'zod/v3';
 import { budgetSchema } from '../places/budget';
 import { CUISINE_LABELS } from '../places/cuisines';
 import { keyOf } from '../stored';
+import { DAY, fromManila, MINUTE, type Instant } from '../time';
 
 const point = { lat: z.number(), lng: z.number() };
+
+/** When a place is open, in minutes from the start of Monday. */
+const openingWeekSchema = z.array(
+  z.object({ from: z.number(), to: z.number() }),
+);
+export type OpeningWeek = z.infer<typeof openingWeekSchema>;
 
 /** What was typed beside the name of one of the group's own places. */
 const ownFactsSchema = z.object({
@@ -27,7 +34,7 @@ export const planPlaceSchema = z.object({
       ...point,
       cuisines: z.array(keyOf(CUISINE_LABELS)).optional(),
       budget: budgetSchema.nullish(),
-      hours: z.string().nullish(),
+      week: openingWeekSchema.optional(),
     })
     .nullable(),
   own: ownFactsSchema.optional(),
@@ -86,6 +93,16 @@ export const addressOf = ({ listing, own }: PlanPlace) =>
     .join(', ');
 
 export const takesBookings = ({ own }: PlanPlace) => !own?.home;
+
+const A_MONDAY = fromManila('2024-01-01T00:00');
+
+/** By its listed hours. False when there are none. */
+export function isClosedAt({ listing }: PlanPlace, at: Instant): boolean {
+  const minute = ((at - A_MONDAY) % (7 * DAY)) / MINUTE;
+  return !!listing?.week?.every(
+    ({ from, to }) => minute < from || minute >= to,
+  );
+}
 
 const webAddress = z
   .string()

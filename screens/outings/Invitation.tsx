@@ -21,7 +21,7 @@ import {
 import { space } from '@/theme';
 import { DateLeaf } from '../plans/DateLeaf';
 import { Faces, facesOf, nameSome } from '../plans/People';
-import { PlaceArtwork, PlaceLink } from '../plans/place/PlaceFacts';
+import { ClosedNote, PlaceArtwork, PlaceLink } from '../plans/place/PlaceFacts';
 import { PlanNote } from '../plans/PlanNote';
 import { tellTheChat } from '../plans/TellTheChat';
 import type { PlanView } from '../plans/useVotes';
@@ -126,6 +126,9 @@ export function Invitation(props: Props) {
               <Text variant="secondary" color="muted">
                 {countDown(startsAt, now)}
               </Text>
+            )}
+            {!started && plan.state === 'decided' && (
+              <ClosedNote place={restaurant} at={startsAt} />
             )}
             {decision.moved && plan.open && (
               <Text variant="caption" color="amber">

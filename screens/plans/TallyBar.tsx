@@ -6,6 +6,7 @@ import { formatVotes } from '@/lib/plans/result';
 import type { Tally } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
 import { colors, tones } from '@/theme';
+import { ClosedNote } from './place/PlaceFacts';
 
 type Props = {
   tally: Tally;
@@ -38,6 +39,7 @@ export function TallyBar({
           {formatWhen(date.startsAt)}
           {passed && ' (passed)'}
         </Text>
+        <ClosedNote place={restaurant} at={date.startsAt} />
       </Column>
       <Meter
         value={votes}

@@ -266,6 +266,8 @@ test('the vote shows people, as a list or a grid, among 3 and among 40', async (
       );
     }
     await sees(ben, /^₱+ · /);
+    if (options.length === 25)
+      await expect(box(ben, /Hawker.*, Sun 7 Feb/)).toContainText('Closed');
     await inspect(ben, `plans-vote-${title}-of-3`);
     await tap(ben, 'Back');
   }

@@ -3,7 +3,8 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { pesoSigns } from '@/lib/places/budget';
 import { CUISINE_LABELS } from '@/lib/places/cuisines';
-import { readLink, type PlanPlace } from '@/lib/plans/place';
+import { isClosedAt, readLink, type PlanPlace } from '@/lib/plans/place';
+import type { Instant } from '@/lib/time';
 import { openLink } from '@/services/directions';
 import { radius } from '@/theme';
 import { toastError } from '@/utils/toasts';
@@ -61,6 +62,16 @@ export function PlaceFacts({ place }: { place: PlanPlace }) {
     !!facts && (
       <Text variant="caption" color="muted" numberOfLines={1}>
         {facts}
+      </Text>
+    )
+  );
+}
+
+export function ClosedNote({ place, at }: { place: PlanPlace; at: Instant }) {
+  return (
+    isClosedAt(place, at) && (
+      <Text variant="caption" color="amber">
+        Listed as closed then
       </Text>
     )
   );

@@ -13,7 +13,7 @@ import { formatClock, formatManila, formatWhen } from '@/lib/time';
 import { colors, faded, opacity, space, tones } from '@/theme';
 import { DateLeaf } from '../DateLeaf';
 import { Faces, nameSome } from '../People';
-import { PlaceFacts } from '../place/PlaceFacts';
+import { ClosedNote, PlaceFacts } from '../place/PlaceFacts';
 import type { PlanView } from '../useVotes';
 import { AboutPlace } from './AboutPlace';
 import {
@@ -33,9 +33,6 @@ const PollRow = memo(function PollRow({
 }: RowProps) {
   const { uid } = useSession();
   const { restaurant, startsAt, votes, faces, ticked, leading } = option;
-  const warning = option.passed
-    ? 'Passed'
-    : option.closed && 'Listed as closed then';
   return (
     <View
       style={[
@@ -60,10 +57,10 @@ const PollRow = memo(function PollRow({
                   : restaurant.name}
               </Text>
               {!asksWhen && <PlaceFacts place={restaurant} />}
-              {warning && (
-                <Text variant="caption" color="amber">
-                  {warning}
-                </Text>
+              {option.passed ? (
+                <Text variant="caption">Passed</Text>
+              ) : (
+                <ClosedNote place={restaurant} at={startsAt} />
               )}
             </Column>
             {option.isNew && <NewMark />}

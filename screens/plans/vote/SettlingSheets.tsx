@@ -15,7 +15,7 @@ import { formatWhen } from '@/lib/time';
 import { space } from '@/theme';
 import { haptics } from '@/utils/haptics';
 import { PickButton } from './PickButton';
-import { PlaceThumb } from '../place/PlaceFacts';
+import { ClosedNote, PlaceThumb } from '../place/PlaceFacts';
 import { TallyBar } from '../TallyBar';
 import { useVotes, type PlanView } from '../useVotes';
 
@@ -101,6 +101,7 @@ export function CloseSheet({
             </Text>
             <Text variant="title">{leader.restaurant.name}</Text>
             <Text variant="strong">{formatWhen(leader.date.startsAt)}</Text>
+            <ClosedNote place={leader.restaurant} at={leader.date.startsAt} />
           </Column>
         </Row>
         <Text variant="secondary" color="muted">

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { openingWeekOf } from '@/functions/plans/openingWeek';
 import { ownPlaceFields } from '@/lib/plans/ownPlace';
-import { readLink, wayTo } from '@/lib/plans/place';
+import { isClosedAt, readLink, wayTo } from '@/lib/plans/place';
 import { pastPlacesIn } from '@/lib/plans/proposals';
+import { fromManila } from '@/lib/time';
 
 const SHORT = 'https://maps.app.goo.gl/Ab12?g_st=ic';
 const LONG =
@@ -119,6 +121,36 @@ test('directions use the most exact thing that was given', () => {
     ],
   );
 });
+
+// 7 February 2027 is a Sunday.
+for (const [hours, open, closed] of [
+  [
+    'Mo-Sa 10:00-21:00, Su off',
+    ['06T19:00', '08T10:00'],
+    ['07T12:00', '06T21:00'],
+  ],
+  [
+    'Tu-Su 11:00-14:00,18:00-02:00',
+    ['07T13:59', '08T01:00'],
+    ['07T15:00', '08T19:00'],
+  ],
+  ['Mo-Fr 07:00-22:00; PH 07:00-24:00', ['05T19:00'], ['07T12:00']],
+  ['Mo-Sa 10:00-21:00; Su,PH off', ['06T19:00'], ['07T12:00']],
+  ['24/7', ['07T23:59', '08T00:00'], []],
+  ['Nov-Mar Su 10:00-21:00', ['07T12:00'], []],
+  ['ask the guard', ['07T12:00'], []],
+  [null, ['07T03:00'], []],
+])
+  test(`a place listed as "${hours}" is said to be closed only when that is sure`, async () => {
+    process.env.TZ = 'America/Los_Angeles';
+    const place = { listing: { week: await openingWeekOf(hours) } };
+    assert.deepEqual(
+      [...open, ...closed].filter((time) =>
+        isClosedAt(place, fromManila(`2027-02-${time}`)),
+      ),
+      closed,
+    );
+  });
 
 test('past places are where the group went, latest first, then where it thought of going', () => {
   const planOf = (createdAt, names, went) => {
