@@ -1,11 +1,7 @@
 import type { OpeningWeek } from '@/lib/plans/place';
 import { MINUTE } from '@/lib/time';
 
-// The library works in this machine's zone, so this is a week in which no clocks change.
-const MONDAY = new Date(2024, 5, 17);
-const NEXT_MONDAY = new Date(2024, 5, 24);
-
-// It has no calendar of Philippine holidays.
+// The library has no calendar of Philippine holidays.
 const withoutHolidays = (hours: string) =>
   hours
     .replace(/PH, ?|(?<=\b[A-Z][a-z]), ?PH/g, '')
@@ -18,11 +14,13 @@ export async function openingWeekOf(
   if (!hours) return undefined;
   // Over a megabyte, so not loaded with every cold start.
   const { default: OpeningHours } = await import('opening_hours');
-  const minuteOf = (date: Date) => (date.getTime() - MONDAY.getTime()) / MINUTE;
+  // It works in the server's own zone, so this is a week in which no clocks change.
+  const monday = new Date(2024, 5, 17);
+  const minuteOf = (date: Date) => (date.getTime() - monday.getTime()) / MINUTE;
   try {
     const parsed = new OpeningHours(withoutHolidays(hours));
     const week = parsed
-      .getOpenIntervals(MONDAY, NEXT_MONDAY)
+      .getOpenIntervals(monday, new Date(2024, 5, 24))
       .map(([from, to]) => ({ from: minuteOf(from), to: minuteOf(to) }));
     return parsed.isWeekStable() && week.length > 0 ? week : undefined;
   } catch {
