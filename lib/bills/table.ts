@@ -24,16 +24,12 @@ export type Table = Charges & {
 export const weightOf = ({ portion = 1 }: Seat) => portion * 2;
 
 /** Gives a function that works out who has one line, so a screen pays only for those that it shows. */
-export function claimsByLine(bill: Bill, claims: WithId<Claims>[]) {
-  const documents = new Map(claims.map(({ id, lines }) => [id, lines]));
+export function claimsByLine(bill: Bill) {
   const diners = dinersOf(bill).map((diner) => ({
     id: diner.id,
     weight: weightOf(diner),
     // A deleted account holds its seat no longer, but what it claimed stays.
-    written:
-      diner.guest && !diner.uid
-        ? undefined
-        : documents.get(diner.uid ?? diner.id),
+    uid: diner.guest ? diner.uid : diner.id,
   }));
   const assignments = new Map<string, Map<string, Assignment>>();
   for (const each of bill.assignments)
@@ -42,7 +38,10 @@ export function claimsByLine(bill: Bill, claims: WithId<Claims>[]) {
       (assignments.get(each.lineId) ?? new Map()).set(each.dinerId, each),
     );
 
-  return (line: BillLine): ClaimedLine => {
+  return (
+    line: BillLine,
+    writtenBy: (uid: string) => string | undefined,
+  ): ClaimedLine => {
     const assigned = assignments.get(line.id);
     const sharedAt =
       bill.sharedAt[line.id] ?? (bill.style === 'shared' ? 0 : null);
@@ -52,10 +51,10 @@ export function claimsByLine(bill: Bill, claims: WithId<Claims>[]) {
       sharers: new Map<string, number>(),
       forAll: sharedAt !== null,
     };
-    for (const { id, weight, written } of diners) {
+    for (const { id, weight, uid } of diners) {
+      const own = uid ? readClaim(writtenBy(uid), bill) : undefined;
       const { claim = 0, revision = -1 } =
-        standingClaim(readClaim(written?.[line.id], bill), assigned?.get(id)) ??
-        {};
+        standingClaim(own, assigned?.get(id)) ?? {};
       if (claim !== 'share' && claim > 0) claimed.counts.set(id, claim);
       if (claim === 'share' || (sharedAt !== null && revision < sharedAt))
         claimed.sharers.set(id, weight);
@@ -66,11 +65,14 @@ export function claimsByLine(bill: Bill, claims: WithId<Claims>[]) {
   };
 }
 
-export const applyClaims = (bill: Bill, claims: WithId<Claims>[]): Table => ({
-  ...bill,
-  diners: dinersOf(bill),
-  items: bill.lines.map(claimsByLine(bill, claims)),
-});
+export function applyClaims(bill: Bill, claims: WithId<Claims>[]): Table {
+  const withClaims = claimsByLine(bill);
+  const documents = new Map(claims.map(({ id, lines }) => [id, lines]));
+  const items = bill.lines.map((line) =>
+    withClaims(line, (uid) => documents.get(uid)?.[line.id]),
+  );
+  return { ...bill, diners: dinersOf(bill), items };
+}
 
 /** These go to the sharers. Negative when more are counted than were ordered. */
 export function uncountedUnits({ qty, counts }: ClaimedLine): number {

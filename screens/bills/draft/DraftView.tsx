@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useRef, useState, type Ref } from 'react';
+import { memo, useDeferredValue, useRef, useState, type Ref } from 'react';
 import { Screen } from '@/components/Screen';
 import { useSession } from '@/hooks/useSession';
 import type { Bill, BillLine, Claims } from '@/lib/bills/bill';
@@ -49,7 +49,7 @@ const Frame = memo(function Frame({ bill, listRef }: FrameProps) {
 
 type Props = { saved: WithId<Bill>; claims: WithId<Claims>[] };
 
-export function DraftView({ saved, claims }: Props) {
+const DraftScreen = memo(function DraftScreen({ saved, claims }: Props) {
   const { navigate } = useNavigation();
   const draft = useDraft(saved, claims);
   const [sheet, showSheet] = useState<SheetName | null>(null);
@@ -77,4 +77,9 @@ export function DraftView({ saved, claims }: Props) {
       {OpenSheet && <OpenSheet draft={open} onClose={() => showSheet(null)} />}
     </OpenDraftProvider>
   );
+});
+
+/** Each row shows a new claim by itself, and the rest of the screen follows. */
+export function DraftView({ saved, claims }: Props) {
+  return <DraftScreen saved={saved} claims={useDeferredValue(claims)} />;
 }

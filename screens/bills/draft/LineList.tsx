@@ -17,12 +17,14 @@ import { ClaimingHeader } from './ClaimingHeader';
 import { DoneButton } from './DoneButton';
 import { LineRow } from './LineRow';
 import { useOpenDraft } from './openDraft';
+import { useClaimsOnLine } from './useClaimsOnLine';
 import { EVERYONE } from './useDraft';
 
 function LiveLine({ line }: { line: BillLine }) {
   const draft = useOpenDraft({ urgent: true });
   const { bill, diners, dinerId, uid, other, pendingLines } = draft;
-  const claimed = draft.withClaims(line);
+  const written = useClaimsOnLine(bill.id, line.id);
+  const claimed = draft.withClaims(line, (id) => written.get(id));
   const view = draft.forEveryone
     ? {
         ...viewLine(claimed, diners, EVERYONE, uid),

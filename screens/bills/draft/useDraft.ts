@@ -83,7 +83,7 @@ export function useDraft(saved: WithId<Bill>, claims: WithId<Claims>[]) {
     claims,
     runs,
     diners: useMemo(() => dinersOf(bill), [bill]),
-    withClaims: useMemo(() => claimsByLine(bill, claims), [bill, claims]),
+    withClaims: useMemo(() => claimsByLine(bill), [bill]),
     /** The lines on which someone else's word has replaced mine. */
     overruled: disagreements(bill, claims).filter(
       ({ overruled }) => overruled === uid,
