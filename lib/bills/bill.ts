@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { postedFields } from '../ledger/posting';
 import { stripSchema } from '../receipts/reading';
+import { soundEntries } from '../stored';
 
 const whole = z.number().int();
 const ids = z.array(z.string());
@@ -155,7 +156,7 @@ export type Bill = z.infer<typeof billSchema>;
 
 export const claimsSchema = z.object({
   /** By line, as `writeClaim` puts them. */
-  lines: z.record(z.string()).optional(),
+  lines: soundEntries(z.string()).optional(),
   done: z.boolean().optional(),
   at: whole,
 });

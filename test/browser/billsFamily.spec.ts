@@ -1,6 +1,7 @@
 import { formatAmount, sum } from '@/lib/money';
 import { groupPath } from '@/lib/paths';
 import { printRows, spread } from '../receipts/print';
+import { takeStepWith } from '../support/ledger';
 import {
   choose,
   claim,
@@ -66,7 +67,9 @@ test('a family of 14, from photo to settled: two seniors, children, a deposit an
     'Fe',
   ]);
   const [ana, dee] = await Promise.all([
-    openPhone(people[0], groupPath(groupId)),
+    openPhone(people[0], groupPath(groupId), {
+      viewport: { width: 390, height: 844 },
+    }),
     openPhone(people[3]),
   ]);
   await photograph(ana, 'Scan a receipt', await familyReceipt());
@@ -141,4 +144,16 @@ test('a family of 14, from photo to settled: two seniors, children, a deposit an
     '₱1,950.00',
     '₱1,100.00',
   ]);
+  await inspect(ana, 'bills-family-9-settle');
+
+  await test.step('all three who paid are paid back', async () => {
+    for (const amount of ['₱1,900.00', '₱270.00'])
+      await tap(dee, new RegExp(`^I paid .*${amount}`));
+    await takeStepWith(server, people[2], 'markReceived', people[3]);
+    await takeStepWith(server, people[1], 'markReceived', people[4]);
+    for (const amount of ['₱270.00', '₱150.00', '₱1,100.00', '₱2,860.00'])
+      await tap(ana, `Received ${amount}`);
+    await sees(ana, 'Everyone is settled');
+    await inspect(ana, 'bills-family-10-settled');
+  });
 });

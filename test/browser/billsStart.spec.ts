@@ -2,7 +2,8 @@ import sharp from 'sharp';
 import { everyBillOf } from '@/lib/bills/refs';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { groupPath, planPath } from '@/lib/paths';
-import { DAY } from '@/lib/time';
+import { planDoc } from '@/lib/plans/refs';
+import { DAY, HOUR } from '@/lib/time';
 import { createActors } from '../support/actors';
 import { setUpOuting } from '../support/plans';
 import { drawReceipt } from '../support/receipts';
@@ -47,7 +48,7 @@ async function goOut(server, names, guests) {
       guests: count,
       optionId,
     });
-  return { people, path: planPath(key) };
+  return { people, key, path: planPath(key) };
 }
 
 test('acceptance 5: ₱1,000.00 among 3 is ₱333.34, ₱333.33 and ₱333.33, in 2 taps and the total', async ({
@@ -216,8 +217,10 @@ test('R01: an equal split is announced if left, fresh days later, and made once 
   await tap(ana, 'Split equally');
   await sees(ana, 'started earlier');
   await sees(ana, '3 treated');
+  await tap(ana, 'Back');
   await advanceClock(6 * DAY);
   await ana.reload();
+  await tap(ana, 'Split equally');
   await sees(ana, 'Each pays their own');
   await expect(shown(ana, 'started earlier')).toHaveCount(0);
 
@@ -260,14 +263,18 @@ test('a failed scan leads to the empty editor, switching mode loses nothing, and
   server,
   openPhone,
 }) => {
-  const { people, path } = await goOut(server, ['Ana', 'Ben'], [0, 0]);
+  const { people, key } = await goOut(server, ['Ana', 'Ben', 'Cai'], [0, 0]);
+  const { decision } = await server.store.get(planDoc(key));
+  await advanceClock(decision.startsAt + HOUR - Date.now());
   const tablecloth = await sharp({
     create: { width: 600, height: 800, channels: 3, background: 'tan' },
   })
     .jpeg()
     .toBuffer();
-  const ana = await openPhone(people[0], path);
+  const ana = await openPhone(people[0]);
   await photograph(ana, 'Scan a receipt', tablecloth);
+  await expect(ana.getByRole('radio', { name: 'Team dinner' })).toBeChecked();
+  await sees(ana, '2 diners');
   await expect(button(ana, 'Type the lines')).toBeVisible(WHILE_READING);
   await inspect(ana, 'bills-scan-failed');
   await tap(ana, 'Type the lines');
@@ -277,6 +284,7 @@ test('a failed scan leads to the empty editor, switching mode loses nothing, and
   await sees(ana, 'With whom?');
   await tap(ana, 'Back');
 
+  await tap(ana, /Team dinner/);
   await tap(ana, 'Split equally');
   await tap(ana, 'Scan total');
   await choosePhoto(ana, await tenDishes());
