@@ -25,6 +25,11 @@ export function everyScreen(ids) {
     EditReview: [`/reviews/${ids.reviewId}/edit`, /^Save$/],
     BlockedAuthors: ['/blocked', /Nobody is blocked/],
     NewBill: [`${group}/new-bill`, /Scan total/],
+    NewBillEditor: [
+      `/new-bill/edit?groupId=${ids.groupId}&mode=itemized`,
+      /Add a line/,
+    ],
+    WithWhom: ['/new-bill', /Start with the receipt/],
     Bill: [`/bills/${ids.draftBillId}`, /Tap what you had/],
     EditBill: [`/bills/${ids.draftBillId}/edit`, /Crispy pata/],
     BillFinal: [`/bills/${ids.finalBillId}`, /Benjamin Santos/],

@@ -51,10 +51,10 @@ test('whatever is stored, parsing gives a document or a problem', () => {
 
 test('a bad claim costs only itself', () => {
   const lines = {
-    a: { claim: 2, seen: 1 },
+    a: '2@1',
     b: { claim: -1 },
     c: null,
-    d: 'share',
+    d: 7,
   };
   const { document } = parseDocument('bills/b/claims/ana', { lines, at: 1 });
   assert.deepEqual(Object.keys(document.lines), ['a']);
