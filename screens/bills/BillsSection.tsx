@@ -38,8 +38,8 @@ function GroupBills({ groupId }: { groupId: string }) {
   const bills = usePaged((limit) => billsOfGroup(groupId, limit), 5);
   return (
     <>
-      <BillList {...bills} openDebts={openDebtsOfGroup(groupId)} />
       <NewBillButtons groupId={groupId} />
+      <BillList {...bills} openDebts={openDebtsOfGroup(groupId)} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { List, ListRow } from '@/components/List';
 import { PageEnd } from '@/components/PageEnd';
 import { Screen } from '@/components/Screen';
@@ -11,7 +11,7 @@ import { useLive } from '@/hooks/useLive';
 import { usePaged } from '@/hooks/usePaged';
 import { useSession } from '@/hooks/useSession';
 import { balancesOf, type Balance } from '@/lib/ledger/balances';
-import { dueFromPerson, type Debt } from '@/lib/ledger/debt';
+import { billedOn, dueFromPerson, sumOf, type Debt } from '@/lib/ledger/debt';
 import { offersOn } from '@/lib/ledger/offers';
 import { paymentsIn, type Payment } from '@/lib/ledger/payments';
 import { debtsOfPair, openDebtsOf } from '@/lib/ledger/refs';
@@ -48,7 +48,14 @@ function usePairDebts(pair: string) {
 function figureOf(debt: Debt, { me }: Balance, uid: string) {
   const due = dueFromPerson(debt, me.id);
   const amount = Math.abs(due);
-  if (due === 0) return { caption: debt.open ? 'marked paid' : undefined };
+  if (due === 0)
+    return {
+      amount: Math.abs(
+        debt.billId ? billedOn(debt) : sumOf(debt.entries.slice(0, 1)),
+      ),
+      tone: 'neutral',
+      caption: debt.open ? 'marked paid' : 'closed',
+    } as const;
   if (debt.disputedBy) return { amount, tone: 'neutral' } as const;
   const own = me.uid === uid;
   return due > 0
@@ -74,9 +81,14 @@ function describeNetting(balance: Balance) {
   );
 }
 
-type LedgerProps = { balance: Balance; payments: Payment[] };
+type LedgerProps = {
+  balance: Balance;
+  payments: Payment[];
+  /** Goes under the open bills. */
+  children: ReactNode;
+};
 
-function BillsAndPayments({ balance, payments }: LedgerProps) {
+function BillsAndPayments({ balance, payments, children }: LedgerProps) {
   const { navigate } = useNavigation();
   const { uid } = useSession();
   const [openedId, setOpenedId] = useState<string>();
@@ -113,6 +125,7 @@ function BillsAndPayments({ balance, payments }: LedgerProps) {
   return (
     <>
       {section('Open bills', countedDebts(balance), describeNetting(balance))}
+      {children}
       {section('Disputed', balance.disputed)}
       {payments.length > 0 && (
         <Section title="Payments">
@@ -183,7 +196,9 @@ export function BalanceScreen({ navigation, route }: ScreenProps<'Balance'>) {
   }
 
   const { next, more } = offersOn(balance, uid);
-  // One that the page cuts in two would show a wrong amount.
+  const offers = <OfferList offers={more} balance={balance} />;
+  const confirming = balance.incoming.length > 0;
+  // A payment that the page cuts in two would show a wrong amount.
   const cutIds = paymentsIn(debts).flatMap(({ id, whole }) =>
     whole ? [] : id,
   );
@@ -207,13 +222,15 @@ export function BalanceScreen({ navigation, route }: ScreenProps<'Balance'>) {
           onOpen={() => navigation.push('Balance', { pair })}
         />
       )}
-      <OfferList offers={more} balance={balance} />
+      {confirming && offers}
       <BillsAndPayments
         balance={balance}
         payments={paymentsIn(balance.debts).filter(
           ({ id }) => !cutIds.includes(id),
         )}
-      />
+      >
+        {!confirming && offers}
+      </BillsAndPayments>
       <PageEnd paged={history} what="earlier bills" />
     </Screen>
   );

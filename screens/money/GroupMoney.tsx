@@ -21,7 +21,7 @@ export function GroupMoney({ group, balances }: Props) {
   if (balances.length === 0) return null;
   return (
     <>
-      <BalanceSummary balances={balances} groupId={groupId}>
+      <BalanceSummary balances={balances} groupId={groupId} most={4}>
         <Button
           kind="link"
           icon="call-merge"

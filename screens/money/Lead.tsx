@@ -6,14 +6,15 @@ import { formatPesos } from '@/lib/money';
 import { colors, faded, radius, space, tones, type Tone } from '@/theme';
 import type { Standing } from './standing';
 
-const WASH = 0.11;
+// Amber over the page turns olive, so what I owe is washed in orange.
+const washOf = (tone: Tone) =>
+  faded(tones[tone === 'amber' ? 'orange' : tone].solid, 0.12);
 
 type PanelProps = { tone: Tone; flush?: boolean; children: ReactNode };
 
 /** The one filled shape on a screen of outlined cards and plain rows. */
 export function LeadPanel({ tone, flush, children }: PanelProps) {
-  const backgroundColor =
-    tone === 'neutral' ? colors.raised : faded(tones[tone].solid, WASH);
+  const backgroundColor = tone === 'neutral' ? colors.raised : washOf(tone);
   return (
     <View style={[styles.panel, !flush && styles.padded, { backgroundColor }]}>
       {children}

@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
+import { useLive } from '@/hooks/useLive';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { listNames } from '@/lib/bills/wording';
 import { isOwedTo, sideOf, type Debt } from '@/lib/ledger/debt';
 import { awaitingAgreement, waysToPay } from '@/lib/ledger/paymentDetails';
 import { LIMITS } from '@/lib/limits';
+import { paymentQrOf } from '@/lib/payqr/picture';
+import { photoDoc } from '@/lib/photos';
+import { space } from '@/theme';
 
 function Agree({ debts }: { debts: Debt[] }) {
   const { run, busy } = useCommand('agreeToBeOwed');
@@ -33,12 +38,13 @@ function Agree({ debts }: { debts: Debt[] }) {
 function Shown() {
   const { navigate } = useNavigation();
   const me = useProfile().profile.data;
-  if (!me) return null;
+  const qr = useLive(photoDoc(paymentQrOf(useSession().uid), 'thumb'));
+  if (!me || qr.status === 'loading') return null;
   const ways = waysToPay(me.payment ?? {}).map(({ label }) => label);
-  if (me.payment?.qr) ways.push('QR code');
+  if (me.payment?.qr || qr.data) ways.push('QR code');
   const edit = () => navigate('PaymentDetails');
   return ways.length > 0 ? (
-    <Row>
+    <Row style={styles.shown}>
       <Text variant="secondary" color="muted" grow>
         They see your {listNames(ways)}.
       </Text>
@@ -70,3 +76,8 @@ export function MyDetails({ debts }: { debts: Debt[] }) {
   if (owed.length === 0) return null;
   return hidden.length > 0 ? <Agree debts={hidden} /> : <Shown />;
 }
+
+// The link's target is taller and wider than its words.
+const styles = StyleSheet.create({
+  shown: { marginVertical: -space.md, marginRight: -space.md },
+});

@@ -1,8 +1,9 @@
 import { useState, type ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { askFirst } from '@/components/Dialogs';
 import type { IconName } from '@/components/Icon';
-import { Column } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { List, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
@@ -143,13 +144,19 @@ function PayButtons(props: Props) {
   const { take, askAmount, busy, sheet } = useOffer(props);
   const { label, anyAmount } = props.offer;
   return (
-    <Column gap="xs">
+    <Row>
       {anyAmount && (
-        <Button kind="link" label="A different amount" onPress={askAmount} />
+        <Button
+          small
+          kind="quiet"
+          label="Other amount"
+          onPress={askAmount}
+          style={styles.other}
+        />
       )}
-      <Button label={label} busy={busy} onPress={take} />
+      <Button grow label={label} busy={busy} onPress={take} />
       {sheet}
-    </Column>
+    </Row>
   );
 }
 
@@ -189,3 +196,7 @@ export function NextStep({ balance, named }: NextProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  other: { alignSelf: 'stretch', maxWidth: '38%' },
+});

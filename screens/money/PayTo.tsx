@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { z } from 'zod/v3';
 import { Button } from '@/components/Button';
-import { Column } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
@@ -65,7 +65,12 @@ function Details(props: Props) {
       )
     );
   if (!hasWayToPay({ ...shown, picture: null }))
-    return <NoDetails reason={`${payee.name} has no payment details here.`} />;
+    return (
+      <Row>
+        <NoDetails reason={`${payee.name} has no payment details here.`} />
+        <Button kind="link" label="Check again" onPress={read.retry} />
+      </Row>
+    );
   return (
     <Column>
       <Numbers details={shown.details} />

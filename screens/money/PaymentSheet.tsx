@@ -10,17 +10,20 @@ import { PAYMENT_STATES } from '@/lib/ledger/statement';
 import { formatDay } from '@/lib/time';
 import { whenAndWhere } from './DebtSheet';
 import { OfferList } from './Offers';
+import { describeOffset } from './standing';
 import { StatementRows } from './StatementRows';
 
 export function describePayment(
-  { senderId, amount, at, state }: Payment,
+  payment: Payment,
   { me, other }: Balance,
   uid: string,
 ) {
+  const { senderId, amount, at, state } = payment;
   const [sender, receiver] = senderId === me.id ? [me, other] : [other, me];
   const nameOf = (person: Person, mine: string) =>
     person.uid === uid ? mine : person.name;
-  const did = amount > 0 ? `paid ${nameOf(receiver, 'you')}` : 'called it even';
+  const did =
+    amount > 0 ? `paid ${nameOf(receiver, 'you')}` : describeOffset([payment]);
   return {
     title: `${nameOf(sender, 'You')} ${did}`,
     hint: `${formatDay(at)} · ${PAYMENT_STATES[state]}`,

@@ -97,6 +97,7 @@ export function SettleRow({ bill, line, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   line: {
+    justifyContent: 'flex-end',
     paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

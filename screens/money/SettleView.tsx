@@ -28,6 +28,7 @@ import { RemindButton } from '../notices/RemindButton';
 import type { ScreenProps } from '../routes';
 import { BalanceLead } from './BalanceLead';
 import { BillExtras } from './BillExtras';
+import { MyDetails } from './MyDetails';
 import { NextStep } from './Offers';
 import { SettleLead } from './SettleLead';
 import { SettleRow } from './SettleRow';
@@ -86,6 +87,7 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
       {mine.map((balance) => (
         <Fragment key={balance.pair}>
           <BalanceLead balance={balance}>
+            <MyDetails debts={balance.debts} />
             {!only && <NextStep balance={balance} />}
           </BalanceLead>
           <WholeBalance part={balance} onOpen={openBalance} />

@@ -1,5 +1,6 @@
 import { totalsOf, type Balance } from '@/lib/ledger/balances';
 import { dueFromPerson, sideOf, sumOf, type Debt } from '@/lib/ledger/debt';
+import type { Payment } from '@/lib/ledger/payments';
 import { formatPesos, sum, type Centavos } from '@/lib/money';
 import { countOf } from '@/lib/text';
 import type { Tone } from '@/theme';
@@ -35,6 +36,12 @@ export const disputedAmount = ({ disputed, me }: Balance) =>
 /** Seen from one bill or group, a payment's part may be nothing, or less. */
 const aboveZero = (amount: Centavos) => (amount > 0 ? amount : undefined);
 
+/** What was done by payments that put no money on these debts. */
+export const describeOffset = (payments: Payment[]) =>
+  payments.every(({ whole }) => whole)
+    ? 'called it even'
+    : 'set this against other bills';
+
 /** Where two people stand, in words for the viewer. What waits for the viewer comes first. */
 export function standingOf(balance: Balance, uid: string): Standing {
   const { me, other, net, incoming, outgoing } = balance;
@@ -55,8 +62,8 @@ export function standingOf(balance: Balance, uid: string): Standing {
           tone: 'sky',
         }
       : {
-          headline: `${other.name} calls it even`,
-          note: 'Confirm that your bills cancel out',
+          headline: `${other.name} ${describeOffset(incoming)}`,
+          note: 'Waiting for you to confirm',
           tone: 'sky',
         };
   }
@@ -79,7 +86,7 @@ export function standingOf(balance: Balance, uid: string): Standing {
     };
   if (outgoing.length > 0)
     return {
-      headline: `${subject} ${sent ? 'paid' : 'called it even with'} ${other.name}`,
+      headline: `${subject} ${sent ? 'paid' : `${describeOffset(outgoing)} with`} ${other.name}`,
       amount: sent,
       note: 'Waiting for them to confirm',
       tone: 'sky',

@@ -90,7 +90,7 @@ test('a diner sees where to pay, pays in two parts, and the payer confirms', asy
 
   await tap(diner, 'I paid ₱1,430.00');
   await tap(diner, 'Undo “I paid”');
-  await tap(diner, 'A different amount');
+  await tap(diner, 'Other amount');
   await field(diner, 'Amount').fill('1000');
   await sees(diner, 'That leaves ₱430.00 to pay');
   await inspect(diner, 'settle-part');
