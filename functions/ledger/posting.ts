@@ -116,9 +116,12 @@ export async function postBill(
   ]);
 
   const postings = [...(bill.postings ?? [])];
-  const last = amountsOf(bill);
-  if (!isDeepStrictEqual({ ...last, ...amounts }, last))
-    postings.push({ ...amounts, by: uid, at: now });
+  const isSame = (other: Amounts) =>
+    isDeepStrictEqual({ ...other, ...amounts }, other);
+  // A correction belongs to whoever asked for it, not to the payer who agrees.
+  const authorId = bill.consent && isSame(bill.consent) ? bill.consent.by : uid;
+  if (!isSame(amountsOf(bill)))
+    postings.push({ ...amounts, by: authorId, at: now });
   if (postings.length > LIMITS.correctionsPerBill + 1)
     refuse(
       'resource-exhausted',

@@ -1,6 +1,6 @@
 import { PageEnd } from '@/components/PageEnd';
 import { Section } from '@/components/Section';
-import { StatePanel } from '@/components/StatePanel';
+import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useOpenPlans } from '@/hooks/useOpenPlans';
 import { usePaged } from '@/hooks/usePaged';
@@ -21,11 +21,10 @@ export function ActivePlans({ groupId }: { groupId: string }) {
         <Unloaded state={plans} what="the plans" cards={1} />
       )}
       {plans.data?.length === 0 && (
-        <StatePanel
-          icon="restaurant"
-          title="Where do we eat?"
-          message="Tap New plan, add a few places and dates, and let everyone vote."
-        />
+        <Text variant="secondary" color="muted">
+          Where do we eat? Tap “New plan”, add a few places and dates, and let
+          everyone vote.
+        </Text>
       )}
       {soonestFirst.map((plan) => (
         <PlanCard key={plan.id} plan={plan} />

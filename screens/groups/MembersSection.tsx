@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { List, ListRow } from '@/components/List';
+import { ListRow } from '@/components/List';
+import { PlainList } from '@/components/PlainList';
 import { Section } from '@/components/Section';
 import { organizerFirst, type Group } from '@/lib/groups/group';
 import type { WithId } from '@/lib/refs';
@@ -12,7 +13,7 @@ export function MembersSection({ group }: { group: WithId<Group> }) {
   const members = organizerFirst(group);
   return (
     <Section title="Members">
-      <List>
+      <PlainList>
         {members.slice(0, MOST_SHOWN).map((member) => (
           <MemberRow key={member.id} group={group} member={member} />
         ))}
@@ -23,7 +24,7 @@ export function MembersSection({ group }: { group: WithId<Group> }) {
             onPress={() => navigate('Members', { groupId: group.id })}
           />
         )}
-      </List>
+      </PlainList>
     </Section>
   );
 }

@@ -170,7 +170,7 @@ test('the payer deletes their account from the web page, and the others can stil
     'former member',
   );
   await inspect(his, 'account-former-member');
-  await tap(his, 'I paid');
+  await tap(his, /^I paid/);
   await expect
     .poll(() => lineOn(server, billId, ben.uid))
     .toMatchObject({ status: 'settled' });

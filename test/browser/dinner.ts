@@ -5,9 +5,8 @@ import {
   HOUR,
   startOfManilaDay,
 } from '@/lib/time';
-import { confirmShares } from './bills';
+import { confirmShares, photograph, WHILE_READING } from './bills';
 import { button, expect, field, sees, tap } from './phones';
-import { scanPhoto } from './scan';
 import { signUp } from './signIn';
 
 const PLACES = ['Locavore', 'Sarsa'];
@@ -100,10 +99,9 @@ async function decide(phones) {
 /** The lines are dealt round the table. */
 async function split(phones, photo) {
   const [ana, ...others] = phones;
-  await tap(ana, 'Split by item');
-  await tap(ana, 'Scan receipt');
-  await scanPhoto(ana, photo);
-  await tap(ana, 'Start claiming');
+  await photograph(ana, 'Scan a receipt', photo);
+  await tap(ana, 'Own orders');
+  await expect(button(ana, 'Finalize')).toBeVisible(WHILE_READING);
   for (const page of others) await tap(page, /Payday dinner.*Claiming/);
   for (const [seat, page] of phones.entries()) {
     const lines = page.getByRole('checkbox', { name: /, ₱/ });
@@ -121,7 +119,7 @@ async function split(phones, photo) {
 async function settle(phones) {
   const [ana, ...others] = phones;
   for (const [index, page] of others.entries()) {
-    await tap(page, 'I paid');
+    await tap(page, /^I paid/);
     await sees(ana, /marked paid/i);
     await button(ana, /^Received/)
       .first()

@@ -35,8 +35,8 @@ test('Home welcomes a newcomer, then offers a first plan', async ({
   const { groupId } = await setUpGroup(server, [ana], 'Lunch crew');
   await expectInOrder(
     page,
-    'Nothing planned yet',
     'You owe',
+    'Nothing planned yet',
     LONG_GROUP,
     'Lunch crew',
   );
@@ -81,11 +81,13 @@ test('Home puts what needs me first, and opens the same with no connection', asy
     'You are going',
     'Being voted on',
     'Year-end party',
-    'You owe₱1,234.50',
     'Your groups',
   ];
   await expectInOrder(page, '2 plans need you', ...whole);
-  await sees(page, '₱1,234.50 due');
+  const yes = page.getByRole('radio', { name: 'Yes' });
+  for (const name of [/^Pay Ana.*₱1,234\.50/, 'Plan a meal', 'Scan a receipt'])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await expect(yes.first()).toBeInViewport({ ratio: 1 });
   await inspect(page, 'home-busy');
   await button(page, 'Create group').scrollIntoViewIfNeeded();
   await inspect(page, 'home-busy-end');
@@ -94,7 +96,6 @@ test('Home puts what needs me first, and opens the same with no connection', asy
   await page.reload();
   await expectInOrder(page, '2 plans need you', ...whole);
 
-  const yes = page.getByRole('radio', { name: 'Yes' });
   await yes.first().click();
   await expectInOrder(page, '1 plan needs you', ...whole);
   await sees(page, /^Pending$/);

@@ -1,5 +1,6 @@
 import { setBookingRequests } from '@/functions/outings/bookingContacts';
 import { userDoc } from '@/lib/account/refs';
+import { pairOf } from '@/lib/ledger/debt';
 import { debtsOfBill } from '@/lib/ledger/refs';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { ballotDoc } from '@/lib/plans/refs';
@@ -167,5 +168,6 @@ export async function setUpBusyGroup(server, { members, lines, pastDinners }) {
     reviewId,
     draftBillId,
     finalBillId,
+    pair: pairOf(uid, ben.uid),
   };
 }
