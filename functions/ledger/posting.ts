@@ -54,9 +54,12 @@ async function repost(
     id === uid ? id : [],
   );
   const [stored, accounts] = await Promise.all([
-    bill.postings ? tx.list(debtsOfBill(bill.id)) : [],
+    tx.list(debtsOfBill(bill.id)),
     tx.getAll(accountIds.map(userDoc)),
   ]);
+  // A form that is sent again makes the same id, and a deleted bill's debts live on under it.
+  if (stored.some(({ billState }) => billState === 'deleted'))
+    refuse('already-exists', 'That bill was deleted. Start a new one.');
   // The bill may not know yet that an account is being deleted.
   const goneIds = accountIds.filter((_, index) => !accounts[index]);
   const runnerIds = runnersOf(bill);

@@ -40,7 +40,7 @@ export const counterpartOn = (debt: Debt, personId: string) =>
   debt[otherSide(sideOf(debt, personId))];
 
 /** Nobody acts for the other side, or the same person does. */
-export const myWordSettles = (debts: Debt[], { uid, personId }: Actor) =>
+const myWordSettles = (debts: Debt[], { uid, personId }: Actor) =>
   debts.every((debt) => {
     const others = actorsOf(counterpartOn(debt, personId));
     return others.length === 0 || others.includes(uid);

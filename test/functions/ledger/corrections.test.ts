@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sweep } from '@/functions/sweep';
+import { addMembers } from '@/lib/bills/start';
 import { historyOf } from '@/lib/ledger/statement';
 import { editReceipt, finalize, paidBy } from '../../support/bills';
 import {
@@ -82,6 +83,25 @@ test('a bill that is being corrected stays in the balances and can be paid, and 
   assert.match(await told(ben), /Ana deleted a bill .* You get ₱500\.00 back/);
   await takeStepWith(server, ben, 'markReceived', ana);
   assert.deepEqual(await home(ana), {});
+});
+
+test('sending a deleted bill’s form again cannot overwrite what is owed back', async (t) => {
+  const { server, ana, ben, groupId, refused } = await setUpPeople(t);
+  const form = {
+    formId: 'form',
+    groupId,
+    planId: null,
+    title: 'Lunch',
+    mode: 'equal',
+    total: 200_00,
+    final: true,
+    changes: addMembers([ben.uid]),
+  };
+  const { billId } = await ana.send('createBill', form);
+  await takeStep(server, ana, 'markReceived', billId, ben.uid);
+  await reopen(server, ana, billId);
+  await ana.send('deleteBill', { billId });
+  await refused(ana.send('createBill', form), /was deleted/);
 });
 
 test('an organizer who owes the payer cannot delete the bill, or shed the debt, without the payer', async (t) => {

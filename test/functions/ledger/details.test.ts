@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { findPayload } from '@/functions/payqr/findPayload';
 import { site } from '@/functions/web/site';
 import { userDoc } from '@/lib/account/refs';
 import { addMembers } from '@/lib/bills/start';
+import { withAmount } from '@/lib/payqr/payload';
 import { seatOn } from '../../support/bills';
 import { lineOn, reopen } from '../../support/ledger';
 import { GUEST, setUpTable } from './table';
@@ -159,4 +161,19 @@ test('a wrong link shows nothing, and only those who answer for a guest get the 
     '/share/a%2Fb/__x__',
   ])
     assert.equal((await visit(wrong)).status, 404, wrong);
+});
+
+test('a guest’s page draws the payer’s code with what is left to pay in it', async (t) => {
+  const { ana, step, save, addQr, linkFor, visit } = await setUp(t);
+  const qr =
+    '00020101021127640012com.p2pqrpay0111GXCHPHM2XXX0208999644030417EXAMPLE00000000015204601653036085802PH5905ANA R6005Pasig6304D5E7';
+  await addQr(ana);
+  await save(ana, { qr });
+  await step(ana, 'markReceived', GUEST, 10_73);
+  const { text } = await visit((await linkFor(ana)).url);
+  const [, png] = text.match(/image\/png;base64,([^"]+)/);
+  assert.deepEqual(
+    await findPayload(Buffer.from(png, 'base64')),
+    withAmount(qr, 489_27),
+  );
 });
