@@ -12,7 +12,7 @@ export const privacy = (contactEmail: string): Passage[] => [
   },
   {
     heading: 'What you add',
-    text: 'A group’s members see its plans, votes, RSVPs, bills and claims. A receipt photo is shown only to the people on that bill, which a member joins by claiming a line. Your payment details appear on a bill only once you have finalized it as its payer or chosen to show them there. The people on that bill then see them, as does anyone sent a link to a guest’s share. Receipts are read on our own server. Reviews and their photos are shown to everyone signed in. We remove location and camera data from every photo.',
+    text: 'A group’s members see its plans, votes, RSVPs, bills and claims. A receipt photo is shown only to the people on that bill, which a member joins by claiming a line. Your payment details are shown only to people who owe you, and only once you have finalized the bill as its payer, settled the group or chosen to show them. For a guest, that includes whoever acts for them and anyone sent their link. Receipts are read on our own server. Reviews and their photos are shown to everyone signed in. We remove location and camera data from every photo.',
   },
   {
     heading: 'Location',
