@@ -1,10 +1,12 @@
 import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { locate } from '@/functions/places/bundled';
 import { importPlaces } from '@/functions/places/importPlaces';
 import { loadCatalogue } from '@/functions/places/loadCatalogue';
 import { readOverpass } from '@/lib/places/catalogue/overpass';
 import { refuse } from '@/lib/refusal';
 import { countOf } from '@/lib/text';
+import { exitOnFailure } from './exitOnFailure';
 import { operate, type Operator } from './operate';
 
 const USAGE = `Usage:
@@ -60,11 +62,15 @@ async function preview(file: string) {
     console.log(JSON.stringify(place));
 }
 
-void operate(async (operator, [action, file, ...extra]) => {
-  if (action === 'load' && !file) return load(operator);
+async function main([action, file, ...extra]: string[]) {
+  if (action === 'load' && !file) return operate(load);
   if (!file || extra.length > 0) return refuse('invalid-argument', USAGE);
-  if (action === 'import') return importFile(operator, file);
+  if (action === 'import')
+    return operate((operator) => importFile(operator, file));
+  // npm moves to the project's root, but the path was typed elsewhere.
   return action === 'preview'
-    ? preview(file)
+    ? preview(resolve(process.env.INIT_CWD ?? '.', file))
     : refuse('invalid-argument', USAGE);
-});
+}
+
+main(process.argv.slice(2)).catch(exitOnFailure);

@@ -1,35 +1,42 @@
 import areaMap from '@/data/areas.json';
+import chainRows from '@/data/chains.json';
+import landmarks from '@/data/landmarks.json';
 import rows from '@/data/restaurants.json';
-import { AREA_LABELS, type Area } from '@/lib/places/areas';
+import { AREA_LABELS } from '@/lib/places/areas';
 import type { BudgetTier } from '@/lib/places/budget';
 import { createLocator, type AreaMap } from '@/lib/places/catalogue/locate';
+import type { Landmark } from '@/lib/places/landmarks';
 import type { PlaceFacts } from '@/lib/places/restaurant';
 import type { WithId } from '@/lib/refs';
 
-/** A line of `data/restaurants.json`, which leaves out what is not known. */
-type Row = WithId<Pick<PlaceFacts, 'name' | 'lat' | 'lng'>> &
-  Partial<Omit<PlaceFacts, 'budget'>> & {
-    areas: [Area, ...Area[]];
-    budget?: BudgetTier;
-  };
+/** A line of `data/restaurants.json` or `data/chains.json`, which leave out what is not known. */
+type Row = WithId<Pick<PlaceFacts, 'name'>> &
+  Partial<Omit<PlaceFacts, 'budget'>> & { budget?: BudgetTier };
 
-export const BUNDLED_PLACES = (rows as Row[]).map(
-  ({ budget, ...row }): WithId<PlaceFacts> => ({
-    area: AREA_LABELS[row.areas[0]],
-    address: null,
-    venue: 'restaurant',
-    cuisines: [],
-    serves: [],
-    budget: budget ? { tier: budget, estimated: !row.guide } : null,
-    diets: {},
-    hours: null,
-    seats: null,
-    phone: null,
-    website: null,
-    guide: null,
-    osmIds: [],
-    ...row,
-  }),
+const placeOf = ({ budget, areas = [], ...row }: Row): WithId<PlaceFacts> => ({
+  area: areas[0] ? AREA_LABELS[areas[0]] : 'Chain',
+  areas,
+  address: null,
+  venue: 'restaurant',
+  cuisines: [],
+  serves: [],
+  budget: budget ? { tier: budget, estimated: !row.guide } : null,
+  diets: {},
+  hours: null,
+  seats: null,
+  phone: null,
+  website: null,
+  guide: null,
+  osmIds: [],
+  ...row,
+});
+
+const CHAINS = (chainRows as Row[]).map((row) =>
+  placeOf({ ...row, id: `chain-${row.id}`, isChain: true }),
 );
+
+export const BUNDLED_PLACES = [...(rows as Row[]).map(placeOf), ...CHAINS];
+
+export const LANDMARKS = landmarks as Landmark[];
 
 export const locate = createLocator(areaMap as unknown as AreaMap);

@@ -1,15 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { LIMITS } from '@/lib/limits';
+import { linkBranches } from '@/lib/places/catalogue/chains';
 import { mergePlaces } from '@/lib/places/catalogue/merge';
 import { restaurantDoc } from '@/lib/places/refs';
 import type { PlaceFacts, Restaurant } from '@/lib/places/restaurant';
-import { searchableOf } from '@/lib/places/search/entry';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
 import { NO_REVIEWS } from '@/lib/reviews/summary';
 import type { Server } from '../core/server';
 import type { Store } from '../core/store';
-import { writePack } from './pack';
+import { searchablesOf, writePack } from './pack';
 import { allRestaurants } from './refs';
 
 type Place = WithId<PlaceFacts>;
@@ -38,7 +38,12 @@ const writeBatch = (store: Store, batch: Place[]) =>
   store.transact(async (tx) => {
     const held = await tx.getAll(batch.map(({ id }) => restaurantDoc(id)));
     batch.forEach((place, at) =>
-      tx.set(restaurantDoc(place.id), { ...UNVISITED, ...held[at], ...place }),
+      tx.set(restaurantDoc(place.id), {
+        ...UNVISITED,
+        ...held[at],
+        chainId: undefined,
+        ...place,
+      }),
     );
   });
 
@@ -62,12 +67,13 @@ export async function importPlaces(
       `The catalogue can hold at most ${LIMITS.placesInCatalogue.toLocaleString('en')} places.`,
     );
 
-  const changed = merged.filter(
-    (place) =>
-      !isDeepStrictEqual(held.get(place.id), {
-        ...held.get(place.id),
-        ...place,
-      }),
+  // Those already held too, since a new chain may have its branches among them.
+  const all = new Map([
+    ...held,
+    ...merged.map((each) => [each.id, each] as const),
+  ]);
+  const changed = linkBranches([...all.values()]).filter(
+    (place) => !isDeepStrictEqual(held.get(place.id), place),
   );
   for (let start = 0; start < changed.length; start += BATCH_SIZE) {
     const batch = changed.slice(start, start + BATCH_SIZE);
@@ -77,15 +83,16 @@ export async function importPlaces(
 
   // Even when nothing changed: an earlier run may have stopped short of this.
   const packedAt = clock.now();
-  const places = (await store.list(allRestaurants())).map(searchableOf);
+  const places = await searchablesOf(await store.list(allRestaurants()));
   await store.transact((tx) =>
     writePack(tx, { edition: store.newId(), packedAt, places }),
   );
 
+  const changedIds = new Set(changed.map(({ id }) => id));
   return {
     added,
     updated: changed.length - added,
-    unchanged: merged.length - changed.length,
+    unchanged: merged.filter(({ id }) => !changedIds.has(id)).length,
     duplicates: incoming.length - merged.length,
     total: places.length,
   };

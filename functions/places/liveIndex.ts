@@ -4,6 +4,7 @@ import {
 } from '@/lib/places/search/searchIndex';
 import type { Instant } from '@/lib/time';
 import type { Store } from '../core/store';
+import { LANDMARKS } from './bundled';
 import { changesSince, readPack } from './pack';
 import { catalogueStateDoc } from './refs';
 
@@ -15,7 +16,7 @@ type Snapshot = { index: SearchIndex; edition?: string; asOf: Instant };
 async function load(store: Store, now: Instant): Promise<Snapshot> {
   const pack = await readPack(store);
   return {
-    index: createSearchIndex(pack?.places ?? []),
+    index: createSearchIndex(pack?.places ?? [], LANDMARKS),
     edition: pack?.edition,
     asOf: pack?.packedAt ?? now,
   };

@@ -1,12 +1,17 @@
 // All that search needs of every place, gzipped into a few documents, so that
 // a cold instance does not read one document per place.
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { searchableOf, type Searchable } from '@/lib/places/search/entry';
+import { z } from 'zod/v3';
+import type { Restaurant } from '@/lib/places/restaurant';
+import { searchableSchema, type Searchable } from '@/lib/places/search/listing';
+import type { WithId } from '@/lib/refs';
 import { MINUTE, type Instant } from '@/lib/time';
 import type { Server } from '../core/server';
 import type { Reader, Tx } from '../core/store';
+import { openingWeekOf } from './openingWeek';
 import {
   catalogueStateDoc,
+  catalogueStateSchema,
   packPartDoc,
   packParts,
   restaurantsChangedSince,
@@ -14,6 +19,14 @@ import {
 } from './refs';
 
 type Pack = CatalogueState & { places: Searchable[] };
+
+const packSchema = catalogueStateSchema.extend({
+  places: z
+    .array(z.unknown())
+    .transform((all) =>
+      all.flatMap((each) => searchableSchema.safeParse(each).data ?? []),
+    ),
+});
 
 const PART_BYTES = 900_000;
 
@@ -26,15 +39,29 @@ export const REPACK_AFTER_CHANGES = 20;
 export const changesSince = (instant: Instant) =>
   restaurantsChangedSince(instant - COMMIT_LAG);
 
+export const searchablesOf = (
+  places: WithId<Omit<Restaurant, 'bookingMode' | 'updatedAt'>>[],
+) =>
+  Promise.all(
+    places.map(async (place) =>
+      searchableSchema.parse({
+        ...place,
+        // It tells a chain's branches apart.
+        address: place.chainId && place.address,
+        tier: place.guide?.tier ?? null,
+        week: await openingWeekOf(place.hours),
+      }),
+    ),
+  );
+
 /** One query, so the parts are all of one pack. Null before the catalogue is loaded. */
 export async function readPack(reader: Reader): Promise<Pack | null> {
   const parts = (await reader.list(packParts())).sort(
     (a, b) => Number(a.id) - Number(b.id),
   );
   if (parts.length === 0) return null;
-  return JSON.parse(
-    gunzipSync(Buffer.concat(parts.map(({ gzip }) => gzip))).toString(),
-  );
+  const json = gunzipSync(Buffer.concat(parts.map(({ gzip }) => gzip)));
+  return packSchema.parse(JSON.parse(json.toString()));
 }
 
 /** Reads, then writes. */
@@ -64,7 +91,10 @@ export async function repackChanges(
   if ((await store.count(changes)) < REPACK_AFTER_CHANGES) return;
 
   const changed = new Map(
-    (await store.list(changes)).map((place) => [place.id, searchableOf(place)]),
+    (await searchablesOf(await store.list(changes))).map((place) => [
+      place.id,
+      place,
+    ]),
   );
   await store.transact(async (tx) => {
     const pack = await readPack(tx);

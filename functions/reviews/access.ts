@@ -1,6 +1,8 @@
 import type { Plan, PlanKey } from '@/lib/plans/plan';
+import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
-import { reviewDoc } from '@/lib/reviews/refs';
+import { reviewDoc, reviewedDoc } from '@/lib/reviews/refs';
+import { isOfAnotherPlace } from '@/lib/reviews/review';
 import type { Call } from '../core/handler';
 import { inTurn } from '../core/inTurn';
 import type { Reader, Tx } from '../core/store';
@@ -12,9 +14,12 @@ export const onceInTurn = <R>(
   work: (tx: Tx) => Promise<R>,
 ) => inTurn(`meal:${planId}`, () => once(work));
 
-/** The listed place and the time of a plan that is going ahead, or did. */
-export function outingOf({ state, decision }: Plan) {
-  if (state === 'cancelled')
+/** The listed place and the time of a plan that is going ahead, or that someone came to. */
+export function outingOf({ state, decision, attendance }: Plan) {
+  if (
+    state === 'cancelled' &&
+    !Object.values(attendance).some(({ verifiedBy }) => verifiedBy)
+  )
     refuse('failed-precondition', 'This plan was cancelled.');
   if (state === 'voting' || !decision)
     refuse('failed-precondition', 'This plan is not decided yet.');
@@ -25,6 +30,19 @@ export function outingOf({ state, decision }: Plan) {
       'This place is not in our catalogue, so it takes no check-ins or reviews.',
     );
   return { place, startsAt: decision.startsAt };
+}
+
+/** A review of where the plan was before it moved does not count. One that a moderator removed does. */
+export async function hasReviewed(
+  reader: Reader,
+  plan: WithId<Plan>,
+  uid: string,
+) {
+  const tie = await reader.get(reviewedDoc(uid, plan.id));
+  return (
+    !!tie &&
+    !isOfAnotherPlace(await reader.get(reviewDoc(tie.reviewId)), plan.decision)
+  );
 }
 
 export const existingReview = async (reader: Reader, reviewId: string) =>

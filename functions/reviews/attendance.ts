@@ -9,13 +9,12 @@ import {
   type Attendance,
 } from '@/lib/reviews/attendance';
 import { checkInProblem } from '@/lib/reviews/checkIn';
-import { reviewedDoc } from '@/lib/reviews/refs';
 import type { Instant } from '@/lib/time';
 import type { Handler } from '../core/handler';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
 import { planOfMember, planOfOrganizer } from '../plans/access';
-import { onceInTurn, outingOf } from './access';
+import { hasReviewed, onceInTurn, outingOf } from './access';
 
 function setAttendance(
   tx: Tx,
@@ -77,7 +76,7 @@ export const markAttendance: Handler<'markAttendance'> = (
     if (!attended) {
       if (plan.attendance[memberId]?.verifiedBy === 'checkin')
         refuse('failed-precondition', 'They checked in at the restaurant.');
-      if (await tx.get(reviewedDoc(memberId, plan.id)))
+      if (await hasReviewed(tx, plan, memberId))
         refuse('failed-precondition', 'They have already reviewed this meal.');
       return setAttendance(tx, plan, memberId, null);
     }

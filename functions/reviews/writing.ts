@@ -12,7 +12,7 @@ import type { Handler } from '../core/handler';
 import { encodePhoto } from '../photos/encodePhoto';
 import { savePhoto } from '../photos/photoStore';
 import { planOfMember } from '../plans/access';
-import { onceInTurn, outingOf, reviewOfAuthor } from './access';
+import { hasReviewed, onceInTurn, outingOf, reviewOfAuthor } from './access';
 import { replaceReview } from './replaceReview';
 
 const DRAFT_PHOTOS_KEPT_FOR = 30 * DAY;
@@ -58,7 +58,7 @@ export const postReview: Handler<'postReview'> = (
       refuse('permission-denied', 'Only verified diners can review a meal.');
     if (!mayReview(plan, uid, now))
       refuse('failed-precondition', 'Reviews open once the meal has started.');
-    if (await tx.get(reviewedDoc(uid, plan.id)))
+    if (await hasReviewed(tx, plan, uid))
       refuse('already-exists', 'You have already reviewed this meal.');
     const spend = await checkAllowance(tx, now, {
       key: `reviews:${uid}`,

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { formatPesos } from '../money';
 
 export const BUDGET_TIERS = [1, 2, 3, 4] as const;
 
@@ -10,24 +11,25 @@ export const budgetSchema = z.object({
 });
 export type Budget = z.infer<typeof budgetSchema>;
 
-/** For one diner. */
-export const BUDGET_RANGES: Record<BudgetTier, string> = {
-  1: 'up to ₱500',
-  2: '₱501 to ₱1,000',
-  3: '₱1,001 to ₱2,500',
-  4: 'over ₱2,500',
-};
+/** The most that one diner pays in each tier but the last. */
+const CEILINGS = [500, 1000, 2500];
 
-export function tierOfPesos(perHead: number): BudgetTier {
-  if (perHead <= 500) return 1;
-  if (perHead <= 1000) return 2;
-  return perHead <= 2500 ? 3 : 4;
+const ceilingOf = (tier: number) =>
+  formatPesos((CEILINGS[tier - 1] ?? 0) * 100).replace('.00', '');
+
+export const tierOfPesos = (perHead: number) =>
+  (CEILINGS.filter((most) => perHead > most).length + 1) as BudgetTier;
+
+/** "₱500–₱1,000" */
+export function describeTiers(lowest: BudgetTier, highest = lowest): string {
+  if (lowest === 1)
+    return highest === 4 ? 'Any listed price' : `Up to ${ceilingOf(highest)}`;
+  const floor = ceilingOf(lowest - 1);
+  return highest === 4 ? `Over ${floor}` : `${floor}–${ceilingOf(highest)}`;
 }
 
-export const pesoSigns = (tier: BudgetTier) => '₱'.repeat(tier);
+/** Always an estimate, since even the guide's four bands name no amounts. */
+export const estimateOf = ({ tier }: Budget) => `${describeTiers(tier)} est.`;
 
-/** The guide's four bands name no amounts, so neither do we. */
 export const describeBudget = ({ tier, estimated }: Budget) =>
-  estimated
-    ? `Estimated: ${BUDGET_RANGES[tier]} a head`
-    : `${pesoSigns(tier)} on the guide’s scale of ₱ to ₱₱₱₱`;
+  `${describeTiers(tier)} a head. ${estimated ? 'Our estimate.' : `Our estimate, from the guide’s price band ${tier} of 4.`}`;

@@ -1,9 +1,10 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
+import { idField } from '../fields';
 import { LIMITS } from '../limits';
 import { CUISINES } from './cuisines';
 import { DIETS } from './diets';
-import type { SearchReply } from './search/reply';
+import type { Locations, SearchReply } from './search/reply';
 
 const TOO_MANY_CHIPS = `A search can have at most ${LIMITS.filtersPerSearch} filters.`;
 
@@ -16,13 +17,15 @@ const filterField = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('diet'), value: z.enum(DIETS) }),
 ]);
 
+const textField = z
+  .string()
+  .max(
+    LIMITS.searchCharacters,
+    `A search can be at most ${LIMITS.searchCharacters} characters.`,
+  );
+
 const searchFields = z.object({
-  text: z
-    .string()
-    .max(
-      LIMITS.searchCharacters,
-      `A search can be at most ${LIMITS.searchCharacters} characters.`,
-    ),
+  text: textField,
   filters: z
     .array(filterField)
     .max(LIMITS.filtersPerSearch, TOO_MANY_CHIPS)
@@ -39,6 +42,14 @@ const searchFields = z.object({
 
 export type SearchRequest = z.output<typeof searchFields>;
 
+const locationsFields = z.object({
+  text: textField,
+  chainId: idField.optional(),
+});
+
+export type LocationsRequest = z.output<typeof locationsFields>;
+
 export const placeCommands = {
+  findLocations: command<Locations>()(locationsFields, { callable: 'search' }),
   searchPlaces: command<SearchReply>()(searchFields, { callable: 'search' }),
 };

@@ -1,9 +1,10 @@
 import { countOf } from '../text';
 import { AREA_LABELS, type Area } from './areas';
-import { pesoSigns, type BudgetTier } from './budget';
+import { describeTiers, type BudgetTier } from './budget';
 import { CUISINE_LABELS, type Cuisine } from './cuisines';
 import { DIET_LABELS, type Diet } from './diets';
 import { GUIDE_TIER_LABELS, type GuideTier } from './guide';
+import { describeHoursWish, type HoursWish } from './hours';
 import { VENUE_LABELS, type Venue } from './restaurant';
 
 export type GuideWish = GuideTier | 'starred' | 'any';
@@ -23,7 +24,29 @@ export type Criterion =
   | { kind: 'maxBudget' | 'minBudget'; value: BudgetTier }
   | { kind: 'party'; value: number }
   | { kind: 'guide'; value: GuideWish }
-  | { kind: 'name'; value: string };
+  | { kind: 'hours'; value: HoursWish }
+  | { kind: 'buffet'; value: boolean }
+  /** By a landmark's name. */
+  | { kind: 'near' | 'notNear'; value: string }
+  /** `first` leaves nothing out, and `guess` is a name that no place quite has. */
+  | { kind: 'name' | 'notName' | 'guess' | 'first'; value: string };
+
+type ValueOf<Kind, Each = Criterion> = Each extends Criterion
+  ? Kind extends Each['kind']
+    ? Each['value']
+    : never
+  : never;
+
+export const valuesOf = <Kind extends Criterion['kind']>(
+  criteria: Criterion[],
+  wanted: Kind,
+) =>
+  criteria
+    .filter(({ kind }) => kind === wanted)
+    .map(({ value }) => value as ValueOf<Kind>);
+
+export const saysWhere = ({ kind }: Criterion) =>
+  kind === 'area' || kind === 'near';
 
 export const keyOf = ({ kind, value }: Criterion) => `${kind}:${value}`;
 
@@ -33,7 +56,7 @@ export const withoutRepeats = (criteria: Criterion[]) => [
 
 const GUIDE_WISH_LABELS = {
   ...GUIDE_TIER_LABELS,
-  starred: 'Starred',
+  starred: 'Michelin-starred',
   any: 'Guide picks',
 };
 
@@ -51,12 +74,20 @@ export function describeCriterion({ kind, value }: Criterion): string {
       return VENUE_LABELS[value];
     case 'notVenue':
       return `No ${VENUE_LABELS[value].toLowerCase()}`;
+    case 'near':
+      return `Near ${value}`;
+    case 'notNear':
+      return `Away from ${value}`;
+    case 'buffet':
+      return value ? 'Buffet' : 'No buffet';
+    case 'hours':
+      return describeHoursWish(value);
     case 'budget':
-      return pesoSigns(value);
+      return describeTiers(value);
     case 'maxBudget':
-      return value === 1 ? 'Up to ₱500' : `${pesoSigns(value)} or less`;
+      return describeTiers(1, value);
     case 'minBudget':
-      return `${pesoSigns(value)} and up`;
+      return describeTiers(value, 4);
     case 'party':
       return countOf(value, 'person', 'people');
     case 'diet':
@@ -65,5 +96,11 @@ export function describeCriterion({ kind, value }: Criterion): string {
       return GUIDE_WISH_LABELS[value];
     case 'name':
       return `“${value}”`;
+    case 'notName':
+      return `Not “${value}”`;
+    case 'guess':
+      return `Names like “${value}”`;
+    case 'first':
+      return `“${value}” first`;
   }
 }

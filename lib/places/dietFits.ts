@@ -56,7 +56,8 @@ function basisOf({ diets, cuisines, reviews }: Place, diet: Diet) {
   return likely ? 'likely' : null;
 }
 
-const doubtOf = ({ basis }: DietFit) => Number(basis === 'likely');
+const doubtOf = ({ basis }: DietFit) =>
+  ['source', 'diners', 'likely'].indexOf(basis);
 
 /** The sure ones first. */
 export const dietFitsOf = (place: Place): DietFit[] =>

@@ -16,9 +16,10 @@ export const GUIDE_TIERS = [
 export type GuideTier = (typeof GUIDE_TIERS)[number];
 
 export const GUIDE_TIER_LABELS: Record<GuideTier, string> = {
-  star3: '3 stars',
-  star2: '2 stars',
-  star1: '1 star',
+  // A bare "1 star" reads as a poor rating.
+  star3: 'Three Michelin stars',
+  star2: 'Two Michelin stars',
+  star1: 'One Michelin star',
   value: 'Value pick',
   // On a badge, the guide's own "Selected" reads as if one had ticked the place.
   selected: 'Guide pick',

@@ -6,6 +6,7 @@ import { budgetSchema } from './budget';
 import { CUISINE_LABELS } from './cuisines';
 import { DIETS } from './diets';
 import { guidePickSchema } from './guide';
+import type { Position } from './landmarks';
 
 export const VENUE_LABELS = {
   restaurant: 'Restaurant',
@@ -19,13 +20,15 @@ export type Venue = keyof typeof VENUE_LABELS;
 /** What the sources say of a place. Null is "not listed". */
 const placeFactsSchema = z.object({
   name: z.string(),
+  otherNames: z.array(z.string()).optional(),
   /** The district, or else the city, as people read it. */
   area: z.string(),
   /** Every district that holds it, smallest first, then its city. */
   areas: z.array(keyOf(AREA_LABELS)),
   address: z.string().nullable(),
-  lat: z.number(),
-  lng: z.number(),
+  /** A chain has no position. */
+  lat: z.number().optional(),
+  lng: z.number().optional(),
   venue: keyOf(VENUE_LABELS),
   cuisines: z.array(keyOf(CUISINE_LABELS)),
   /** A source's own words for the food, such as "ramen". */
@@ -41,6 +44,11 @@ const placeFactsSchema = z.object({
   guide: guidePickSchema.nullable(),
   /** Its OpenStreetMap records, such as `node/123`. */
   osmIds: z.array(z.string()),
+  isChain: z.literal(true).optional(),
+  /** How widely a chain is known, from 1 to 3. */
+  fame: z.number().optional(),
+  /** The chain that this is a branch of. */
+  chainId: z.string().optional(),
 });
 export type PlaceFacts = z.infer<typeof placeFactsSchema>;
 
@@ -54,6 +62,12 @@ export const restaurantSchema = placeFactsSchema.extend({
   updatedAt: instant,
 });
 export type Restaurant = z.infer<typeof restaurantSchema>;
+
+export const positionOf = ({
+  lat,
+  lng,
+}: Pick<PlaceFacts, 'lat' | 'lng'>): Position | null =>
+  lat === undefined || lng === undefined ? null : { lat, lng };
 
 /** "Japanese · BGC" */
 export function describePlace({

@@ -1,16 +1,12 @@
 import { getDistance } from 'geolib';
+import { formatDistance, type Position } from '../places/landmarks';
 import { formatDayAndClock, type Instant } from '../time';
 import { CHECK_IN_METRES, checkInOpensAt, checkInWindow } from './attendance';
 
-type Point = { lat: number; lng: number };
-
-const formatDistance = (metres: number) =>
-  metres < 1000 ? `${metres} m` : `${(metres / 1000).toFixed(1)} km`;
-
 /** Why a check-in from here and now does not count, or null when it does. */
 export function checkInProblem(
-  outing: { place: Point; startsAt: Instant },
-  position: Point,
+  outing: { place: Position & { radius?: number }; startsAt: Instant },
+  position: Position,
   now: Instant,
 ): string | null {
   const window = checkInWindow(outing.startsAt, now);
@@ -18,7 +14,9 @@ export function checkInProblem(
     return `Check-in opens ${formatDayAndClock(checkInOpensAt(outing.startsAt))}.`;
   if (window === 'closed')
     return 'Check-in closed 3 hours after the start. The organizer can still verify you.';
-  const metres = getDistance(outing.place, position);
+  // A chain's branch may be anywhere in the mall that was picked for it.
+  const metres =
+    getDistance(outing.place, position) - (outing.place.radius ?? 0);
   return metres > CHECK_IN_METRES
     ? `You seem to be ${formatDistance(metres)} from the restaurant. Check in within ${CHECK_IN_METRES} m of it.`
     : null;

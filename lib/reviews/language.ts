@@ -30,8 +30,9 @@ const FILIPINO = [
   'pokpok',
 ];
 
-// At a table these are ash, a kanal, arroz negro, a café cum bar, food porn and a cocktail.
-const HARMLESS = ['abo', 'anal', 'negro', 'cum', 'porn', 'sex'];
+// At a table these are ash, a kanal, arroz negro, a café cum bar, food porn, a cocktail, what one
+// does to a yolk, a jazz singer and an orgy of lechon.
+const HARMLESS = 'abo anal negro cum porn sex prick scat orgy'.split(' ');
 
 const words = new DataSet<{ originalWord: string }>()
   .addAll(englishDataset)

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import { idField, textField } from '../fields';
 import { LIMITS } from '../limits';
 import { DIETS } from '../places/diets';
+import type { Decision } from '../plans/plan';
 import { instant } from '../stored';
 import { tidyParagraphs } from '../text';
 import type { Instant } from '../time';
@@ -55,6 +56,13 @@ export type Reviewed = z.infer<typeof reviewedSchema>;
 
 export const isEditable = (review: Review, now: Instant) =>
   now <= review.editableUntil;
+
+export const isOfAnotherPlace = (
+  review: Review | null | undefined,
+  decision: Decision | null,
+) =>
+  !!review &&
+  review.restaurantId !== decision?.restaurant.listing?.restaurantId;
 
 export const REPORT_REASONS = ['offensive', 'spam', 'private'] as const;
 

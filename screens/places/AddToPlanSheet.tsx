@@ -10,8 +10,8 @@ import { useNow } from '@/hooks/useNow';
 import { useOpenPlans } from '@/hooks/useOpenPlans';
 import { useSession } from '@/hooks/useSession';
 import type { Group } from '@/lib/groups/group';
-import { isProposedIn } from '@/lib/places/proposed';
 import { canMove } from '@/lib/plans/moves';
+import type { ListedPlace } from '@/lib/plans/place';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import { mayPropose, whyFull } from '@/lib/plans/proposals';
 import type { WithId } from '@/lib/refs';
@@ -20,16 +20,19 @@ import { AddMark } from './AddMark';
 type RowProps = {
   plan: WithId<Plan>;
   groupName?: string;
-  restaurantId: string;
+  place: ListedPlace;
   onOpen(): void;
 };
 
-function PlanRow({ plan, groupName, restaurantId, onOpen }: RowProps) {
+function PlanRow({ plan, groupName, place, onOpen }: RowProps) {
   const propose = useCommand('proposePlace');
-  const isAdded = isProposedIn(plan, restaurantId);
+  const isAdded = plan.restaurants.some(
+    ({ listing }) =>
+      listing?.restaurantId === place.restaurantId &&
+      listing.landmarkId === place.landmarkId,
+  );
 
   async function add() {
-    const place = { restaurantId };
     if (isAdded || (await propose.run({ ...keyOfPlan(plan), place })).ok)
       onOpen();
   }
@@ -51,18 +54,13 @@ function PlanRow({ plan, groupName, restaurantId, onOpen }: RowProps) {
 }
 
 type Props = {
-  restaurantId: string;
+  place: ListedPlace;
   groups: WithId<Group>[];
   onStartPlan(): void;
   onClose(): void;
 };
 
-export function AddToPlanSheet({
-  restaurantId,
-  groups,
-  onStartPlan,
-  onClose,
-}: Props) {
+export function AddToPlanSheet({ place, groups, onStartPlan, onClose }: Props) {
   const navigation = useNavigation();
   const { uid } = useSession();
   const now = useNow();
@@ -86,7 +84,7 @@ export function AddToPlanSheet({
               key={plan.id}
               plan={plan}
               groupName={groups.find(({ id }) => id === plan.groupId)?.name}
-              restaurantId={restaurantId}
+              place={place}
               onOpen={() => open(plan)}
             />
           ))}

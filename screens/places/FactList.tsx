@@ -11,8 +11,6 @@ import { openWebPage } from '@/services/browser';
 import { callNumber } from '@/services/dialer';
 import { toastError } from '@/utils/toasts';
 
-const NOT_LISTED = 'Not listed';
-
 const linkTo = (url: string) => ({
   trailing: <Icon name="open-in-new" size={18} />,
   onPress: () => openWebPage(url).catch(toastError),
@@ -25,23 +23,24 @@ const dial = (phone: string) => ({
 
 export function FactList({ place }: { place: PlaceFacts }) {
   const { hours, budget, phone, seats, website, guide, osmIds } = place;
+  const unlisted = place.isChain ? 'Varies by branch' : 'Not listed';
   return (
     <Section title="Good to know">
       <List>
         <ListRow
           icon="schedule"
           title="Hours"
-          hint={hours ? describeHours(hours).join('\n') : NOT_LISTED}
+          hint={hours ? describeHours(hours).join('\n') : unlisted}
         />
         <ListRow
           icon="payments"
           title="Price"
-          hint={budget ? describeBudget(budget) : NOT_LISTED}
+          hint={budget ? describeBudget(budget) : unlisted}
         />
         <ListRow
           icon="call"
           title="Phone"
-          hint={NOT_LISTED}
+          hint={unlisted}
           {...(phone && dial(phone))}
         />
         {seats !== null && (
@@ -57,7 +56,7 @@ export function FactList({ place }: { place: PlaceFacts }) {
         )}
         {guide && (
           <ListRow
-            icon="workspace-premium"
+            icon="menu-book"
             title={`${GUIDE_NAME} ${guide.year}`}
             hint={`${GUIDE_TIER_LABELS[guide.tier]} · Read its review`}
             {...linkTo(guide.url)}

@@ -3,7 +3,7 @@ import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { BUDGET_RANGES, BUDGET_TIERS } from '@/lib/places/budget';
+import { BUDGET_TIERS } from '@/lib/places/budget';
 import { describeCriterion, keyOf, type Filter } from '@/lib/places/criteria';
 import { CUISINES } from '@/lib/places/cuisines';
 import { DIETS } from '@/lib/places/diets';
@@ -30,14 +30,11 @@ export const FILTER_MENUS: FilterMenu[] = [
   },
 ];
 
-const labelOf = (choice: Filter) =>
-  describeCriterion(choice) +
-  (choice.kind === 'budget' ? ` · ${BUDGET_RANGES[choice.value]}` : '');
-
 type Props = { menu: FilterMenu; search: PlaceSearch; onClose(): void };
 
 export function FilterSheet({ menu, search, onClose }: Props) {
   const { filters } = search.asked;
+  const chosen = [...search.understood, ...filters].map(keyOf);
   const total = search.outdated ? undefined : search.found.data?.total;
   return (
     <Sheet
@@ -55,17 +52,16 @@ export function FilterSheet({ menu, search, onClose }: Props) {
       </Text>
       <Row wrap>
         {menu.choices.map((choice) => {
-          const others = filters.filter(
-            (filter) => keyOf(filter) !== keyOf(choice),
-          );
-          const selected = others.length < filters.length;
+          const selected = chosen.includes(keyOf(choice));
           return (
             <Chip
               key={choice.value}
-              label={labelOf(choice)}
+              label={describeCriterion(choice)}
               selected={selected}
               onPress={() =>
-                search.setFilters(selected ? others : [...filters, choice])
+                selected
+                  ? search.drop([choice])
+                  : search.setFilters([...filters, choice])
               }
             />
           );

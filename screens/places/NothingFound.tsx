@@ -12,7 +12,7 @@ export function NothingFound({ reply: { loosenings }, onDrop }: Props) {
       <StatePanel
         icon="search-off"
         title="No places found"
-        message="Check the spelling, or try a dish, a cuisine or an area."
+        message="We do not list every place. Try a dish, a cuisine or an area, or use the name as it is."
       />
     );
   return (

@@ -3,15 +3,33 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { formatDistance } from '@/lib/places/landmarks';
 import { describePlace } from '@/lib/places/restaurant';
 import type { PlaceSummary } from '@/lib/places/search/reply';
+import { countOf } from '@/lib/text';
 import { space } from '@/theme';
 import { PlacePicture } from './PlacePicture';
 import { BudgetPill, DietPill, GuideBadge, RatingPill } from './PlacePills';
 
-type Props = { place: PlaceSummary; onPress(): void; mark?: ReactNode };
+type Props = {
+  place: PlaceSummary;
+  /** The search said where. */
+  isLocated?: boolean;
+  onPress(): void;
+  mark?: ReactNode;
+};
 
-export function PlaceCard({ place, onPress, mark }: Props) {
+function describeBranches({ branchCount }: PlaceSummary, isLocated: boolean) {
+  if (branchCount)
+    return countOf(branchCount, 'known branch', 'known branches');
+  return branchCount === 0 && isLocated && 'No known branch there';
+}
+
+export function PlaceCard({ place, isLocated = false, onPress, mark }: Props) {
+  const whereabouts = [
+    place.metres && `Within ${formatDistance(place.metres)}`,
+    describeBranches(place, isLocated),
+  ].filter(Boolean);
   return (
     <Card flush testID="place" onPress={onPress} style={styles.card}>
       <PlacePicture
@@ -20,14 +38,19 @@ export function PlaceCard({ place, onPress, mark }: Props) {
         cover={place.cover}
         cuisines={place.cuisines}
       />
-      <Column grow gap="sm" style={styles.body}>
+      <Column grow gap="sm">
         <Column gap="none">
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={2}>
             {place.name}
           </Text>
           <Text variant="secondary" color="muted">
             {describePlace(place)}
           </Text>
+          {whereabouts.length > 0 && (
+            <Text variant="secondary" color="muted">
+              {whereabouts.join(' · ')}
+            </Text>
+          )}
         </Column>
         <Row gap="xs">
           <Row grow wrap gap="xs">
@@ -46,6 +69,5 @@ export function PlaceCard({ place, onPress, mark }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
-  body: { padding: space.md, justifyContent: 'center' },
+  card: { flexDirection: 'row', gap: space.md, padding: space.md },
 });

@@ -7,7 +7,7 @@ import { StoredPhoto } from '../photos/StoredPhoto';
 import { useBlocks } from '../reviews/useBlocks';
 import { CuisineArtwork } from './artwork/CuisineArtwork';
 
-const ARTWORK_SIZES = { thumb: 84, full: 144 };
+const ARTWORK_SIZES = { thumb: 48, full: 144 };
 
 type Props = {
   placeId: string;
@@ -16,7 +16,7 @@ type Props = {
   size: PhotoSize;
 };
 
-/** A diner's photo, or else our drawing of the cuisine. */
+/** A diner's photo, or else, in a list, our drawing of the cuisine. */
 export function PlacePicture({ placeId, cover, cuisines, size }: Props) {
   const { blockedIds } = useBlocks();
   const artwork = (
@@ -35,11 +35,16 @@ export function PlacePicture({ placeId, cover, cuisines, size }: Props) {
       style={styles[size]}
     />
   ) : (
-    <View style={styles[size]}>{artwork}</View>
+    size === 'thumb' && <View style={styles.thumb}>{artwork}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  thumb: { width: 100, minHeight: 108 },
+  thumb: {
+    width: 56,
+    height: 56,
+    borderRadius: radius.input,
+    overflow: 'hidden',
+  },
   full: { aspectRatio: 16 / 9, borderRadius: radius.card, overflow: 'hidden' },
 });

@@ -1,23 +1,16 @@
 import { Pill } from '@/components/Pill';
-import { pesoSigns, type Budget } from '@/lib/places/budget';
+import { estimateOf, type Budget } from '@/lib/places/budget';
 import { describeDietFit, type DietFit } from '@/lib/places/dietFits';
 import { GUIDE_TIER_LABELS, type GuideTier } from '@/lib/places/guide';
 
 export function GuideBadge({ tier }: { tier: GuideTier }) {
   return (
-    <Pill
-      tone="orange"
-      icon="workspace-premium"
-      label={GUIDE_TIER_LABELS[tier]}
-    />
+    <Pill tone="orange" icon="menu-book" label={GUIDE_TIER_LABELS[tier]} />
   );
 }
 
 export function BudgetPill({ budget }: { budget: Budget | null }) {
-  if (!budget) return <Pill label="Price not listed" />;
-  return (
-    <Pill label={pesoSigns(budget.tier) + (budget.estimated ? ' est.' : '')} />
-  );
+  return <Pill label={budget ? estimateOf(budget) : 'Price not listed'} />;
 }
 
 export function RatingPill({

@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
+import { valuesOf } from '@/lib/places/criteria';
 import type { PlaceSummary, SearchReply } from '@/lib/places/search/reply';
 import { countOf } from '@/lib/text';
 import { space } from '@/theme';
@@ -15,24 +17,38 @@ import type { PlaceSearch } from './usePlaceSearch';
 // A new search is a new list, so no row is held in place across it.
 const NO_ANCHOR = { disabled: true };
 
-const describeReply = ({ total, unmatched }: SearchReply) =>
-  countOf(total, 'place') + (unmatched ? ` · no name has “${unmatched}”` : '');
+const describeReply = ({ total, understood }: SearchReply) =>
+  valuesOf(understood, 'guess').length > 0
+    ? `No place has that name. Did you mean ${total === 1 ? 'this' : 'one of these'}?`
+    : countOf(total, 'place');
 
 type Props = {
   search: PlaceSearch;
   renderPlace(place: PlaceSummary, previous?: PlaceSummary): ReactElement;
   /** Follows the last result. */
   footnote: string;
+  /** Scrolls with the list, above the filters. */
+  top?: ReactNode;
+  /** Shown when what was typed may be a place that we lack. */
+  unlisted?: ReactNode;
 };
 
-export function PlaceResults({ search, renderPlace, footnote }: Props) {
-  const { found, asked, loadMore } = search;
+export function PlaceResults({
+  search,
+  renderPlace,
+  footnote,
+  top,
+  unlisted,
+}: Props) {
+  const { found, asked, loadMore, moreFailed } = search;
+  const unused = found.data?.unused ?? [];
   const places = found.data?.results ?? [];
   const list = useRef<FlashListRef<PlaceSummary>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [asked]);
 
   const header = (
     <Column style={styles.header}>
+      {top}
       <SearchChips search={search} />
       {found.status === 'ready' ? (
         <Text role="status" variant="pill" color="muted">
@@ -41,14 +57,23 @@ export function PlaceResults({ search, renderPlace, footnote }: Props) {
       ) : (
         <Unloaded state={found} what="restaurants" />
       )}
+      {unused.length > 0 && (
+        <Text variant="secondary" color="amber">
+          {`Not used: ${unused.map((words) => `“${words}”`).join(', ')}`}
+        </Text>
+      )}
       {found.data?.total === 0 && (
         <NothingFound reply={found.data} onDrop={search.drop} />
       )}
+      {found.data?.mayBeUnlisted && unlisted}
     </Column>
   );
 
   const footer = places.length > 0 && (
     <Column style={styles.footer}>
+      {moreFailed && (
+        <Banner tone="red" message="The next places did not load. Try again." />
+      )}
       {loadMore ? (
         <Button
           kind="quiet"
@@ -77,7 +102,7 @@ export function PlaceResults({ search, renderPlace, footnote }: Props) {
       )}
       ListHeaderComponent={header}
       ListFooterComponent={footer || null}
-      onEndReached={loadMore}
+      onEndReached={moreFailed ? null : loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
@@ -89,6 +114,6 @@ export function PlaceResults({ search, renderPlace, footnote }: Props) {
 
 const styles = StyleSheet.create({
   header: { paddingVertical: space.sm },
-  row: { paddingBottom: space.md },
+  row: { paddingBottom: space.sm },
   footer: { paddingBottom: space.xxl },
 });

@@ -4,12 +4,13 @@ import { Row } from '@/components/Layout';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { groupsOf } from '@/lib/groups/refs';
+import type { ListedPlace } from '@/lib/plans/place';
 import { AddToPlanSheet } from './AddToPlanSheet';
 import { useStartPlan } from './useStartPlan';
 
-export function PlanButtons({ restaurantId }: { restaurantId: string }) {
+export function PlanButtons(place: ListedPlace) {
   const { data: groups, status, retry } = useLive(groupsOf(useSession().uid));
-  const startPlan = useStartPlan(restaurantId);
+  const startPlan = useStartPlan(place);
   const [adding, setAdding] = useState(false);
 
   function start() {
@@ -37,7 +38,7 @@ export function PlanButtons({ restaurantId }: { restaurantId: string }) {
       <Button grow label="Start plan" disabled={!groups} onPress={start} />
       {adding && groups && (
         <AddToPlanSheet
-          restaurantId={restaurantId}
+          place={place}
           groups={groups}
           onStartPlan={start}
           onClose={() => setAdding(false)}

@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
-import { MapPin } from '@/components/MapPin';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { StatePanel } from '@/components/StatePanel';
@@ -8,10 +8,10 @@ import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { describeAreas } from '@/lib/places/areas';
 import { restaurantDoc } from '@/lib/places/refs';
-import { describePlace } from '@/lib/places/restaurant';
+import { describePlace, positionOf } from '@/lib/places/restaurant';
+import type { LandmarkSummary } from '@/lib/places/search/reply';
 import { averageRating } from '@/lib/reviews/summary';
-import { backend } from '@/services/backend';
-import { openDirections } from '@/services/maps';
+import { lookUpPlace } from '@/services/maps';
 import { toastError } from '@/utils/toasts';
 import { DinerPhotos } from '../reviews/DinerPhotos';
 import { ReviewList } from '../reviews/ReviewList';
@@ -19,12 +19,18 @@ import type { ScreenProps } from '../routes';
 import { AverageRatings } from './AverageRatings';
 import { DietSection } from './DietSection';
 import { FactList } from './FactList';
+import { LocationPicker } from './LocationPicker';
 import { PlacePicture } from './PlacePicture';
 import { BudgetPill, GuideBadge, RatingPill } from './PlacePills';
 import { PlanButtons } from './PlanButtons';
+import { Whereabouts } from './Whereabouts';
 
-export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
-  const { restaurantId } = route.params;
+export function RestaurantScreen({
+  route,
+  navigation,
+}: ScreenProps<'Restaurant'>) {
+  const { restaurantId, near } = route.params;
+  const [mall, setMall] = useState<LandmarkSummary>();
   const read = useLive(restaurantDoc(restaurantId));
   if (!read.data)
     return (
@@ -42,12 +48,22 @@ export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
     );
 
   const place = read.data;
-  const { name, address, lat, lng, reviews } = place;
+  const { name, address, reviews } = place;
+  const position = positionOf(place);
+  const district = describeAreas(place.areas);
+  const where = mall?.name ?? [address, district].filter(Boolean).join(', ');
   return (
     <Screen
       title={name}
       subtitle={describePlace(place)}
-      footer={<PlanButtons restaurantId={restaurantId} />}
+      footer={
+        (position ?? mall) && (
+          <PlanButtons
+            restaurantId={restaurantId}
+            {...(mall && { landmarkId: mall.id })}
+          />
+        )
+      }
     >
       <PlacePicture
         placeId={place.id}
@@ -60,18 +76,51 @@ export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
         <BudgetPill budget={place.budget} />
         <RatingPill rating={averageRating(reviews)} count={reviews.count} />
       </Row>
-      <MapPin
-        {...{ name, address, lat, lng }}
-        district={describeAreas(place.areas)}
-        hasMapsKey={backend().config.hasMapsKey}
-      />
+      {position ? (
+        <Whereabouts {...{ name, address, district }} {...position} />
+      ) : mall ? (
+        <>
+          <Whereabouts
+            name={mall.name}
+            address={mall.name}
+            district={mall.area}
+            lat={mall.lat}
+            lng={mall.lng}
+          />
+          <Row>
+            <Text grow variant="secondary" color="muted">
+              You picked this. We have not checked that it has a branch.
+            </Text>
+            <Button
+              kind="link"
+              label="Change"
+              onPress={() => setMall(undefined)}
+            />
+          </Row>
+        </>
+      ) : (
+        <Section title="Which branch?">
+          <LocationPicker
+            near={near}
+            chain={{
+              id: restaurantId,
+              onBranch: ({ id }) =>
+                navigation.push('Restaurant', { restaurantId: id }),
+            }}
+            onLandmark={setMall}
+          />
+        </Section>
+      )}
       <Button
         small
-        kind="tinted"
-        tone="sky"
-        icon="directions"
-        label="Directions"
-        onPress={() => openDirections(place).catch(toastError)}
+        kind="quiet"
+        icon="open-in-new"
+        label="Photos, menu and hours in Maps"
+        onPress={() =>
+          lookUpPlace([name, where].filter(Boolean).join(', ')).catch(
+            toastError,
+          )
+        }
       />
       <DinerPhotos restaurantId={restaurantId} />
       <FactList place={place} />

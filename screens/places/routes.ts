@@ -1,7 +1,8 @@
 import { RestaurantScreen } from './RestaurantScreen';
 
 export type PlaceRoutes = {
-  Restaurant: { restaurantId: string };
+  /** `near` is where to look for a chain's branches. */
+  Restaurant: { restaurantId: string; near?: string };
 };
 
 export const placeScreens = {

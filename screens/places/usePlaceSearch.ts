@@ -3,11 +3,25 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { useOnline } from '@/hooks/useOnline';
 import type { Loadable } from '@/lib/loadable';
-import { keyOf, type Criterion, type Filter } from '@/lib/places/criteria';
+import { AREA_LABELS } from '@/lib/places/areas';
+import {
+  keyOf,
+  valuesOf,
+  type Criterion,
+  type Filter,
+} from '@/lib/places/criteria';
 import type { SearchReply } from '@/lib/places/search/reply';
 import { sendCommand } from '@/services/commands';
 
 const TYPING_PAUSE_MS = 250;
+
+/** Reports a text once it has stopped changing. */
+export function useTypingPause(text: string, report: (text: string) => void) {
+  useEffect(() => {
+    const timer = setTimeout(() => report(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text, report]);
+}
 
 type Asked = { text: string; filters: Filter[]; dropped: string[] };
 
@@ -56,6 +70,7 @@ function useReplies(asked: Asked, byTier: boolean) {
     /** What is shown answers an earlier question. */
     outdated: query.isPlaceholderData,
     loadingMore: query.isFetchingNextPage,
+    moreFailed: query.isFetchNextPageError && !query.isFetching,
     loadMore: query.hasNextPage
       ? () => void query.fetchNextPage({ cancelRefetch: false })
       : undefined,
@@ -80,10 +95,7 @@ export function usePlaceSearch({ byTier = false } = {}) {
     });
   }, []);
 
-  useEffect(() => {
-    const timer = setTimeout(() => ask(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text, ask]);
+  useTypingPause(text, ask);
 
   const replies = useReplies(asked, byTier);
   const understood = (replies.found.data?.understood ?? []).filter(
@@ -112,6 +124,11 @@ export function usePlaceSearch({ byTier = false } = {}) {
     },
     asked,
     understood,
+    /** The first landmark or area that was typed. */
+    near: [
+      ...valuesOf(understood, 'near'),
+      ...valuesOf(understood, 'area').map((area) => AREA_LABELS[area]),
+    ][0],
     drop,
     setFilters: (filters: Filter[]) => setAsked((old) => ({ ...old, filters })),
   };

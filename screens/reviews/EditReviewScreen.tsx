@@ -64,6 +64,7 @@ export function EditReviewScreen({
     <ReviewForm
       placeName={place.data?.name}
       posted={review}
+      subjectId={reviewId}
       draft={draft}
       onDraft={setDraft}
       onSubmit={(_whole, changes) => submit(changes)}

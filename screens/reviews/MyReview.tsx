@@ -6,30 +6,25 @@ import { Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
-import { useLive } from '@/hooks/useLive';
-import { useSession } from '@/hooks/useSession';
 import type { Decision, PlanKey } from '@/lib/plans/plan';
-import { reviewDoc, reviewedDoc } from '@/lib/reviews/refs';
 import { formatWhen } from '@/lib/time';
 import { ReviewCard } from './ReviewCard';
+import { useMyReview } from './useMyReview';
 
 type Props = { planKey: PlanKey; decision: Decision; open: boolean };
 
 /** A verified diner's review of this meal, or the way to write it. */
 export function MyReview({ planKey, decision, open }: Props) {
   const navigation = useNavigation();
-  const { uid } = useSession();
-  const reviewed = useLive(reviewedDoc(uid, planKey.planId));
-  const reviewId = reviewed.data?.reviewId;
-  const review = useLive(reviewId ? reviewDoc(reviewId) : null);
+  const { tie, review, isTied } = useMyReview(planKey.planId, decision);
 
-  if (reviewId || reviewed.status === 'loading') {
+  if (isTied || tie.status === 'loading') {
     if (review.status !== 'ready')
       return <Unloaded state={review} what="your review" cards={1} />;
     if (review.data) return <ReviewCard review={review.data} />;
     // A saved copy of the tie can outlast a review that its author deleted.
     return (
-      reviewed.fresh && (
+      tie.fresh && (
         <Banner message="Your review was removed for breaking our terms." />
       )
     );

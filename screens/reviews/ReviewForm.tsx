@@ -34,6 +34,8 @@ const BLANK: Opinion = {
 
 type Props = {
   placeName?: string;
+  /** The plan or the review that the draft is for. */
+  subjectId: string;
   /** The review that is being edited, if any. */
   posted?: WithId<Review>;
   draft: FormDraft | null;
@@ -44,6 +46,7 @@ type Props = {
 
 export function ReviewForm({
   placeName,
+  subjectId,
   posted,
   draft,
   onDraft,
@@ -58,8 +61,8 @@ export function ReviewForm({
     control,
     name: ['text', 'diets', 'photoIds'],
   });
-  const uploads = usePhotoUploads((photoId) =>
-    setValue('photoIds', [...getValues('photoIds'), photoId]),
+  const uploads = usePhotoUploads(subjectId, (added) =>
+    setValue('photoIds', [...new Set([...getValues('photoIds'), ...added])]),
   );
 
   const showStars = () => scroller.current?.scrollTo({ y: 0 });

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
@@ -11,10 +12,10 @@ import { useSession } from '@/hooks/useSession';
 import { allOf } from '@/lib/loadable';
 import { planDoc } from '@/lib/plans/refs';
 import { mayReview } from '@/lib/reviews/attendance';
-import type { Opinion } from '@/lib/reviews/review';
 import { toastDone } from '@/utils/toasts';
 import type { ScreenProps } from '../routes';
 import { ReviewForm } from './ReviewForm';
+import { useMyReview } from './useMyReview';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const key = route.params;
@@ -25,12 +26,21 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const post = useCommand('postReview', { inline: true });
   const openPlan = () => navigation.popTo('Plan', key);
 
-  async function submit(opinion: Opinion) {
-    if (!(await post.run({ ...key, opinion })).ok) return;
+  const { review, isTied } = useMyReview(
+    key.planId,
+    loaded.data?.plan.decision ?? null,
+  );
+
+  // By the review itself, which arrives even when the reply to Post is lost.
+  const isPosted = isTied && !!review.data;
+  const finish = useEffectEvent(() => {
     setDraft(null);
     toastDone('Your review is posted.');
     if (navigation.isFocused()) openPlan();
-  }
+  });
+  useEffect(() => {
+    if (isPosted) finish();
+  }, [isPosted]);
 
   if (loaded.status !== 'ready' || draft === undefined)
     return (
@@ -60,9 +70,10 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   return (
     <ReviewForm
       placeName={plan.decision?.restaurant.name}
+      subjectId={key.planId}
       draft={draft}
       onDraft={setDraft}
-      onSubmit={submit}
+      onSubmit={(opinion) => post.run({ ...key, opinion })}
       sending={post}
     />
   );

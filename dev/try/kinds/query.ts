@@ -1,31 +1,54 @@
-import { BUNDLED_PLACES } from '@/functions/places/bundled';
+import { BUNDLED_PLACES, LANDMARKS } from '@/functions/places/bundled';
+import { searchablesOf } from '@/functions/places/pack';
+import { linkBranches } from '@/lib/places/catalogue/chains';
 import { placeCommands } from '@/lib/places/commands';
-import type { Criterion } from '@/lib/places/criteria';
-import { createQueryReader } from '@/lib/places/query/readQuery';
+import { describeCriterion, valuesOf } from '@/lib/places/criteria';
+import { search } from '@/lib/places/search/search';
+import {
+  createSearchIndex,
+  type SearchIndex,
+} from '@/lib/places/search/searchIndex';
+import { NO_REVIEWS } from '@/lib/reviews/summary';
 import type { Trial } from '..';
 
-export const readQuery = createQueryReader(
-  BUNDLED_PLACES.map(({ name }) => name),
-);
+export async function indexOf(places = BUNDLED_PLACES) {
+  const unreviewed = linkBranches(places).map((place) => ({
+    ...place,
+    reviews: NO_REVIEWS,
+  }));
+  return createSearchIndex(await searchablesOf(unreviewed), LANDMARKS);
+}
 
-export function labelQuery(q: string) {
-  const { error } = placeCommands.searchPlaces.input.safeParse({ text: q });
+export function labelQuery(index: SearchIndex, q: string) {
+  const { data, error } = placeCommands.searchPlaces.input.safeParse({
+    text: q,
+  });
   if (error) return { q, problem: error.issues[0]?.message };
 
-  const { criteria } = readQuery(q);
-  const all = (wanted: Criterion['kind']) =>
-    criteria.filter(({ kind }) => kind === wanted).map(({ value }) => value);
+  const { understood, unused, results } = search(data, {
+    index,
+    now: Date.now(),
+  });
+  const landmarkAreas = valuesOf(understood, 'near').flatMap(
+    (near) => LANDMARKS.find(({ name }) => name === near)?.areas[0] ?? [],
+  );
   return {
     q,
-    areas: all('area'),
-    cuisines: all('cuisine'),
-    notCuisines: all('notCuisine'),
-    partySize: all('party')[0] ?? null,
-    maxBudgetTier: all('maxBudget')[0] ?? null,
-    minBudgetTier: all('minBudget')[0] ?? null,
-    dietary: all('diet'),
-    guideOnly: all('guide').length > 0,
+    areas: [...new Set([...valuesOf(understood, 'area'), ...landmarkAreas])],
+    cuisines: valuesOf(understood, 'cuisine'),
+    notCuisines: valuesOf(understood, 'notCuisine'),
+    partySize: valuesOf(understood, 'party')[0] ?? null,
+    maxBudgetTier: valuesOf(understood, 'maxBudget')[0] ?? null,
+    minBudgetTier: valuesOf(understood, 'minBudget')[0] ?? null,
+    dietary: valuesOf(understood, 'diet'),
+    guideOnly: valuesOf(understood, 'guide').length > 0,
+    chips: understood.map(describeCriterion),
+    unused: unused.flatMap((phrase) => phrase.split(' ')),
+    results: results.slice(0, 10).map(({ name }) => name),
   };
 }
 
-export const trial: Trial = (queries) => queries.map(labelQuery);
+export const trial: Trial = async function* (queries) {
+  const index = await indexOf();
+  for (const q of queries) yield labelQuery(index, q);
+};

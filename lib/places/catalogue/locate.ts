@@ -1,8 +1,8 @@
 import { sum } from '../../money';
 import { AREA_LABELS, type Area } from '../areas';
+import { metresBetween, type Position } from '../landmarks';
 import type { PlaceFacts } from '../restaurant';
 
-type Position = Pick<PlaceFacts, 'lat' | 'lng'>;
 type Anchor = [lat: number, lng: number];
 type Circle = [...Anchor, metres: number];
 
@@ -19,12 +19,6 @@ const FURTHEST_METRES = 4000;
 
 /** At the border, taking in a neighbour does less harm than leaving out one of ours. */
 const BENEFIT_OF_DOUBT_METRES = 400;
-
-/** On a flat map, which at Manila's latitude and the metro's size errs by under 1%. */
-export const metresBetween = (a: Position, b: Position) =>
-  Math.sqrt(
-    ((a.lat - b.lat) * 110_600) ** 2 + ((a.lng - b.lng) * 107_700) ** 2,
-  );
 
 const entriesOf = <T>(table: Partial<Record<Area, T>>) =>
   Object.entries(table) as [Area, T][];

@@ -1,8 +1,8 @@
 import type { WithId } from '../../refs';
+import { metresBetween } from '../landmarks';
 import { pushUnder } from '../pushUnder';
-import { nameWords } from '../query/words';
-import type { PlaceFacts } from '../restaurant';
-import { metresBetween } from './locate';
+import { ownWords } from '../query/words';
+import { positionOf, type PlaceFacts } from '../restaurant';
 import { IMPORTED_ID_PREFIX } from './overpass';
 
 type Place = WithId<PlaceFacts>;
@@ -12,20 +12,22 @@ const SAME_PIN_METRES = 30;
 /** The guide often pins the hotel or mall rather than the door. */
 const SAME_BUILDING_METRES = 150;
 
-const GENERIC_WORDS = new Set(['the', 'restaurant', 'resto', 'cafe', 'and']);
+const wordsOf = ({ name }: Place) => {
+  const words = ownWords(name.replace(/\(.*\)/, ''));
+  return words.length > 0 ? words : [name];
+};
 
-function ownWords(name: string): string[] {
-  const words = nameWords(name.replace(/\(.*\)/, ''));
-  const own = words.filter((word) => !GENERIC_WORDS.has(word));
-  return own.length > 0 ? own : [name];
+function metresApart(...places: [Place, Place]): number {
+  const [a, b] = places.map(positionOf);
+  return a && b ? metresBetween(a, b) : Infinity;
 }
 
 function isSamePlace(a: Place, b: Place): boolean {
   if (a.guide && b.guide) return false;
   const isPick = !!(a.guide ?? b.guide);
-  if (metresBetween(a, b) > (isPick ? SAME_BUILDING_METRES : SAME_PIN_METRES))
+  if (metresApart(a, b) > (isPick ? SAME_BUILDING_METRES : SAME_PIN_METRES))
     return false;
-  const [first, second] = [ownWords(a.name), ownWords(b.name)];
+  const [first, second] = [wordsOf(a), wordsOf(b)];
   // The guide's "Manam at the Triangle" is the map's "Manam".
   const beginAlike = first.every((word, at) => word === (second[at] ?? word));
   return first.join('') === second.join('') || (isPick && beginAlike);
@@ -36,6 +38,9 @@ const union = <T>(a: T[], b: T[]) => [...new Set([...a, ...b])];
 /** The first one's facts, with its gaps filled from the second. */
 const fillIn = (main: Place, other: Place): Place => ({
   ...main,
+  ...(other.otherNames && {
+    otherNames: union(main.otherNames ?? [], other.otherNames),
+  }),
   address: main.address ?? other.address,
   cuisines: main.cuisines.length > 0 ? main.cuisines : other.cuisines,
   serves: union(main.serves, other.serves),
@@ -60,7 +65,7 @@ function revise(held: Place, fresh: Place): Place {
   const { cuisines } = hasNewFood ? fresh : fillIn(held, fresh);
   // The bundled places have exact areas and considered budgets, which beat an import's guesses.
   const { area, areas } =
-    metresBetween(held, fresh) <= SAME_PIN_METRES ? held : fresh;
+    metresApart(held, fresh) <= SAME_PIN_METRES ? held : fresh;
   return {
     ...fresh,
     id: held.id,
@@ -75,7 +80,7 @@ function revise(held: Place, fresh: Place): Place {
 /** One real place: what we hold of it, and the incoming records that describe it. */
 type Match = { held?: Place; records: Place[] };
 
-const initialsOf = ({ name }: Place) => ownWords(name).join('').slice(0, 3);
+const initialsOf = (place: Place) => wordsOf(place).join('').slice(0, 3);
 
 /** Works out each incoming place's id and facts. It never removes a place. */
 export function mergePlaces(catalogue: Place[], incoming: Place[]): Place[] {

@@ -96,11 +96,29 @@ const readPhone = (tags: Tags) =>
 
 /** Anyone can edit the map, and the app opens this, so only a web address is kept. */
 function readWebsite(tags: Tags): string | null {
-  const address = (tags.website ?? tags['contact:website'] ?? '').replace(
-    /^www\./,
-    'https://$&',
+  const [first = ''] = (tags.website ?? tags['contact:website'] ?? '').split(
+    ';',
   );
-  return /^https?:\/\/[^\s;]+$/.test(address) ? address : null;
+  const address = first
+    .trim()
+    .replace(/^([\w-]+\.)+[a-z]{2,}(\/|$)/i, 'https://$&');
+  return /^https?:\/\/\S+$/i.test(address) ? address : null;
+}
+
+const OTHER_NAMES = [
+  'name:en',
+  'alt_name',
+  'short_name',
+  'official_name',
+  'brand',
+];
+
+function readOtherNames(tags: Tags, name: string) {
+  const names = OTHER_NAMES.flatMap((tag) => tags[tag]?.split(/ ?; ?/) ?? []);
+  const otherNames = [...new Set(names)].filter(
+    (each) => each && each !== name,
+  );
+  return otherNames.length > 0 ? { otherNames } : {};
 }
 
 /** The map has no prices. We estimate one only where the kind of place gives it away. */
@@ -113,6 +131,7 @@ export function readTags(tags: Tags, name: string, venue: Venue) {
   const seats = Number(tags.capacity);
   return {
     name,
+    ...readOtherNames(tags, name),
     venue,
     ...readFood(tags, name, venue),
     address: readAddress(tags),

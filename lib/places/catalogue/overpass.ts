@@ -47,6 +47,8 @@ function readElement(
     return `its name is over ${LONGEST_NAME} characters`;
   if (tags.disused === 'yes' || /^(closed|off)$/.test(tags.opening_hours ?? ''))
     return 'it has closed';
+  if (/^(private|no)$/.test(tags.access ?? ''))
+    return 'it is not open to the public';
   if (lat === undefined || lng === undefined)
     return 'it has no position (end the query with "out center tags;")';
   const where = locate({ lat, lng });

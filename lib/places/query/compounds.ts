@@ -1,4 +1,4 @@
-import { liesIn } from '../areas';
+import { liesIn, type Area } from '../areas';
 import { plays, type Term } from './term';
 
 const isPlainFood = ({ role, value, text }: Term) =>
@@ -37,17 +37,27 @@ export function joinDishes(terms: Term[]): Term[] {
             .findLast((each) => !plays(each, 'me', 'we', 'to')),
           'not',
           'refused',
+          'allergy',
         )) ||
-      (plays(term, 'ingredient') && plays(terms[at + 1], 'refused'));
+      (plays(term, 'ingredient') && plays(terms[at + 1], 'refused', 'allergy'));
     // So is "ayoko ng korean ramen na lang".
     const startsAlternative =
       plays(joined.at(-2), 'not', 'refused') &&
       terms[at + 1]?.text === 'na lang';
     const head = last && !isAvoided && !startsAlternative && headOf(last, term);
-    if (head) joined[joined.length - 1] = head;
+    if (head)
+      joined[joined.length - 1] = {
+        ...head,
+        words: [...last.words, ...term.words],
+      };
     else joined.push(term);
   });
   return joined;
+}
+
+function liesWithin(part: Term | undefined, area: Area): boolean {
+  if (part?.role === 'landmark') return part.value.areas.includes(area);
+  return part?.role === 'area' && liesIn(part.value, area);
 }
 
 /** "Poblacion, Makati" is an address, and would otherwise widen to the whole city. */
@@ -56,8 +66,8 @@ export function dropAddressCities(terms: Term[]): Term[] {
   const cities = close.filter(
     (term, at) =>
       term.role === 'area' &&
-      [close[at - 1], close[at + 1]].some(
-        (beside) => beside?.role === 'area' && liesIn(beside.value, term.value),
+      [close[at - 1], close[at + 1]].some((part) =>
+        liesWithin(part, term.value),
       ),
   );
   return terms.filter((term) => !cities.includes(term));
@@ -72,8 +82,8 @@ export function markPossessedNames(
     const owner = terms[at - 1];
     return owner?.role === 'unknown' &&
       possessives.includes(owner.text) &&
-      plays(term, 'cuisine', 'dish')
-      ? { role: 'hint', text: term.text }
+      plays(term, 'cuisine', 'dish', 'hint', 'venue')
+      ? { ...term, role: 'unknown', value: undefined }
       : term;
   });
 }

@@ -1,27 +1,31 @@
 import { AREA_LABELS } from '../areas';
 import { CUISINE_LABELS } from '../cuisines';
-import type { Meaning, Term } from './term';
+import { isEverydayWord } from './dictionary';
+import type { Meaning, Phrase } from './term';
 import { AREA_WORDS } from './vocabulary/areas';
-import { FILLER } from './vocabulary/filler';
+import { DATES, FILLER, WISHES } from './vocabulary/filler';
 import {
+  BUFFET_WORDS,
   CUISINE_WORDS,
   DIET_WORDS,
   DISHES,
   HINTS,
   INGREDIENTS,
+  PLAIN_HINTS,
   VENUE_WORDS,
 } from './vocabulary/food';
 import {
   GRAMMAR,
   GUIDE_WORDS,
+  HOURS_WORDS,
   MULTIPLIERS,
   NUMBER_WORDS,
   RELATIVES,
 } from './vocabulary/grammar';
 import { nameWords } from './words';
 
-/** Terms by their words, joined with single spaces. */
-export type Lexicon = { get(phrase: string): Term | undefined };
+/** Phrases by their words, joined with single spaces. */
+export type Lexicon = { get(words: string): Phrase | undefined };
 
 export const phrasesOf = (list: string) =>
   list
@@ -30,7 +34,7 @@ export const phrasesOf = (list: string) =>
     .filter(Boolean);
 
 const termsOf = (list: string, meaning: object) =>
-  phrasesOf(list).map((text) => ({ ...meaning, text }) as Term);
+  phrasesOf(list).map((text) => ({ ...meaning, text }) as Phrase);
 
 const termsByValue = (
   role: Meaning['role'],
@@ -44,13 +48,20 @@ const termsByValue = (
 // Where two tables hold a phrase, the later one wins.
 const TERMS = [
   ...termsOf(FILLER, { role: 'filler' }),
+  ...termsOf(WISHES, { role: 'wish' }),
+  ...termsOf(DATES, { role: 'date' }),
   ...Object.entries(GRAMMAR).flatMap(([role, list]) => termsOf(list, { role })),
   ...termsByValue('area', AREA_LABELS),
   ...termsByValue('area', AREA_WORDS),
   ...termsByValue('cuisine', CUISINE_LABELS),
   ...termsByValue('cuisine', CUISINE_WORDS),
   ...termsByValue('dish', DISHES),
-  ...termsOf(HINTS, { role: 'hint' }),
+  ...termsByValue('hint', HINTS),
+  ...[...Object.keys(HINTS), ...phrasesOf(PLAIN_HINTS)].flatMap((value) =>
+    termsOf(value, { role: 'hint', value }),
+  ),
+  ...termsOf(BUFFET_WORDS, { role: 'buffet' }),
+  ...termsByValue('hours', HOURS_WORDS),
   ...termsByValue('diet', DIET_WORDS),
   ...termsByValue('ingredient', INGREDIENTS),
   ...termsByValue('venue', VENUE_WORDS),
@@ -61,15 +72,17 @@ const TERMS = [
 ];
 
 /** Each phrase is also known run together: "dimsum", "sanjuan". */
-export const VOCABULARY = new Map<string, Term>([
+export const VOCABULARY = new Map<string, Phrase>([
   ...TERMS.map((term) => [term.text.replaceAll(' ', ''), term] as const),
   ...TERMS.map((term) => [term.text, term] as const),
   [',', { role: 'pause', text: ',' }],
 ]);
 
-// English plurals, and Tagalog linkers and affixes: "murang", "magkape", "paresan".
+const PLURAL = /s$/;
+
+// With Tagalog linkers and affixes: "murang", "magkape", "paresan".
 const AFFIXES = [
-  /s$/,
+  PLURAL,
   /ng$/,
   /(?<=n)g$/,
   /(?<=.{4})h?an$/,
@@ -77,10 +90,11 @@ const AFFIXES = [
 ];
 const SHORTEST_STEM = 3;
 
-export function lookUp(lexicon: Lexicon, phrase: string): Term | undefined {
+export function lookUp(lexicon: Lexicon, phrase: string): Phrase | undefined {
   const known = lexicon.get(phrase);
   if (known) return known;
-  for (const affix of AFFIXES) {
+  // "Being" is not "bein" with a linker.
+  for (const affix of isEverydayWord(phrase) ? [PLURAL] : AFFIXES) {
     const stem = phrase.replace(affix, '');
     const term =
       stem !== phrase && stem.length >= SHORTEST_STEM && lexicon.get(stem);

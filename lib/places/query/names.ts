@@ -1,21 +1,94 @@
-import { phrasesOf, VOCABULARY, type Lexicon } from './lexicon';
+/** Telling a restaurant's name from the words around it. */
+import type { Landmark } from '../landmarks';
+import { markPossessedNames } from './compounds';
+import { VOCABULARY } from './lexicon';
+import { isFood } from './negation';
 import { scan } from './scan';
-import { plays } from './term';
-import { WELL_KNOWN_NAMES } from './vocabulary/names';
-import { nameWords } from './words';
+import { plays, typedText, type Phrase, type Term } from './term';
+import { createSpeller } from './typos';
+import { nameWords, ownWords, possessivesIn, queryWords } from './words';
 
-/** A name made only of words that we know, as "Some Thai" is, keeps their meaning. */
-const isDistinctive = (name: string) =>
-  scan(name.split(' '), VOCABULARY).some((term) => plays(term, 'unknown'));
+const LONGEST_NAME = 8;
 
-/** The vocabulary, with each of these restaurants as a single term. */
-export function withNames(names: string[]): Lexicon {
-  const wellKnown = new Set(phrasesOf(WELL_KNOWN_NAMES));
-  const listed = new Set(names.map((name) => nameWords(name).join(' ')));
-  return {
-    get: (text) =>
-      wellKnown.has(text) || (listed.has(text) && isDistinctive(text))
-        ? { role: 'name', text }
-        : VOCABULARY.get(text),
-  };
+type Named = { name: string; otherNames?: string[] };
+
+const spellingsOf = ({ name, otherNames = [] }: Named) =>
+  [name, ...otherNames].map((each) => nameWords(each).join(' '));
+
+/** One everyday word, as "Mesa" or "Helm" is, is a name only where nothing else is asked. */
+function isUnmistakable(text: string, isChain: boolean): boolean {
+  const terms = scan(text.split(' '), VOCABULARY);
+  return (
+    terms.some((term) => plays(term, 'unknown')) ||
+    (isChain && terms.length > 1)
+  );
 }
+
+/** Splits searches into terms. The words of a landmark or a well-known name set no other filter. */
+export function createScanner(
+  wellKnown: (Named & { isChain?: boolean })[],
+  landmarks: Landmark[],
+) {
+  const phrases = new Map<string, Phrase>(VOCABULARY);
+  for (const value of landmarks)
+    for (const text of spellingsOf(value))
+      for (const words of [text, text.replaceAll(' ', '')])
+        phrases.set(words, { role: 'landmark', value, text });
+  // Before the names go in, since a guess at a name must say that it is one.
+  const respell = createSpeller(phrases);
+  for (const place of wellKnown)
+    for (const text of spellingsOf(place))
+      if (!phrases.has(text) && isUnmistakable(text, !!place.isChain))
+        phrases.set(text, { role: 'name', value: place.name, text });
+
+  return (text: string) =>
+    markPossessedNames(
+      scan(queryWords(text), phrases, respell),
+      possessivesIn(text),
+    );
+}
+
+export type Span = { start: number; end: number; text: string };
+
+const isStray = (term: Term) => plays(term, 'everyday', 'unknown');
+
+/**
+ * The runs of terms that could be a name, longest first. Each holds every word
+ * that we do not know, so a name is never picked out of a longer story.
+ */
+export function spansOf(terms: Term[]): Span[] {
+  const spans: Span[] = [];
+  for (let length = Math.min(LONGEST_NAME, terms.length); length > 0; length--)
+    for (let start = 0, end = length; end <= terms.length; start++, end++) {
+      const inside = terms.slice(start, end);
+      const before = terms.slice(0, start);
+      const outside = [...before, ...terms.slice(end)];
+      const isStrange = inside.some((term) => plays(term, 'unknown'));
+      const lead = before.findLast((term) => !plays(term, 'glue', 'filler'));
+      const text = typedText(inside);
+      if (
+        !outside.some((term) => isStray(term) || plays(term, 'name')) &&
+        (isStrange || !outside.some(isFood)) &&
+        !plays(lead, 'with', 'for', 'we', 'not', 'refused', 'allergy') &&
+        // Some place is called "Japanese Restaurant", and nobody who types that means it.
+        (inside.some(isStray) || !VOCABULARY.has(ownWords(text).join(' ')))
+      )
+        spans.push({ start, end, text: nameWords(text).join(' ') });
+    }
+  return spans;
+}
+
+export const replaceSpan = (
+  terms: Term[],
+  { start, end, text }: Span,
+  role: 'name' | 'guess' | 'hint',
+): Term[] => [
+  ...terms.slice(0, start),
+  {
+    role,
+    value: text,
+    text,
+    words: terms.slice(start, end).flatMap(({ words }) => words),
+  },
+  ...terms.slice(end),
+];

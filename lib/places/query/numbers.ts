@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits';
-import { plays, type Term } from './term';
+import { asUnused, plays, type Term } from './term';
 
 /** Nobody books for this many, and no meal costs less. */
 const PESOS_FROM = 100;
@@ -9,19 +9,23 @@ const isYear = (value: number) => value > 2020 && value < 2040;
 /** Makes one number of "twenty five", "limang daan" and "6 to 8" (the upper end). */
 export function joinNumbers(terms: Term[]): Term[] {
   const joined: Term[] = [];
-  const replace = (count: number, value: number) =>
-    joined.splice(joined.length - count, count, {
+  const replace = (count: number, value: number, { words }: Term) => {
+    const parts = joined.splice(joined.length - count, count);
+    joined.push({
       role: 'number',
       value,
       text: String(value),
+      words: [...parts.flatMap((part) => part.words), ...words],
     });
+  };
 
   for (const term of terms) {
     const [earlier, last] = [joined.at(-2), joined.at(-1)];
     if (term.role === 'multiplier') {
-      if (last?.role === 'number') replace(1, last.value * term.value);
+      if (last?.role === 'number') replace(1, last.value * term.value, term);
       // Alone, "daan" is a road.
-      else if (term.value !== 100) replace(0, term.value);
+      else if (term.value !== 100) replace(0, term.value, term);
+      else joined.push(asUnused(term));
     } else if (term.role !== 'number') {
       joined.push(term);
     } else if (
@@ -29,9 +33,9 @@ export function joinNumbers(terms: Term[]): Term[] {
       last.text.endsWith('ty') &&
       /^\D/.test(term.text)
     ) {
-      replace(1, last.value + term.value);
+      replace(1, last.value + term.value, term);
     } else if (earlier?.role === 'number' && plays(last, 'to', 'or')) {
-      replace(2, term.value);
+      replace(2, term.value, term);
     } else {
       joined.push(term);
     }
@@ -62,10 +66,16 @@ function countedAt(terms: Term[], at: number, value: number): Counted {
   if (mayBeHeads && plays(after, 'people', 'we')) return 'everyone';
   if (value >= PESOS_FROM / 2 && plays(after, 'peso', 'each')) return 'pesos';
   if (value >= PESOS_FROM) return isYear(value) ? 'other' : 'pesos';
-  if (!mayBeHeads || plays(before, 'label') || before?.text === 'at')
+  if (
+    !mayBeHeads ||
+    plays(before, 'label', 'date', 'hours') ||
+    before?.text === 'at'
+  )
     return 'other';
   if (plays(before, 'for', 'we')) return 'everyone';
-  return plays(after, 'diet', 'dish', 'unknown') ? 'other' : 'unsaid';
+  return plays(after, 'diet', 'dish', 'everyday', 'unknown')
+    ? 'other'
+    : 'unsaid';
 }
 
 export type Count = { at: number; value: number; of: Counted };

@@ -1,29 +1,27 @@
 import { withoutRepeats, type Criterion, type GuideWish } from '../criteria';
 import { GUIDE_TIERS } from '../guide';
-import { dropAddressCities, joinDishes, markPossessedNames } from './compounds';
-import { VOCABULARY } from './lexicon';
-import { withNames } from './names';
-import { findRefused } from './negation';
+import { findAsides } from './asides';
+import { dropAddressCities, joinDishes } from './compounds';
+import { findNegations } from './negation';
 import { countsIn, joinNumbers, type Count } from './numbers';
 import { readPartySize } from './party';
-import { scan } from './scan';
 import { readBudget } from './spending';
-import { plays, type Role, type Term } from './term';
-import { createSpeller } from './typos';
-import { nameWords, possessivesIn, queryWords } from './words';
+import { asUnused, plays, type Term, type Word } from './term';
 
 export type Reading = {
   criteria: Criterion[];
-  /** What is left over, to be looked for in names. */
-  nameWords: string[];
-  /** Dishes and the like. A place known for one comes first. */
-  cravings: string[];
+  /** A place known for one of these comes before the rest of its cuisine. */
+  dishes: string[];
+  /** The words that are not plain filler, and that set no criterion. */
+  unused: Word[];
 };
 
 function wishOf({ role, value }: Term, isRefused: boolean): Criterion | null {
   switch (role) {
     case 'area':
       return { kind: isRefused ? 'notArea' : 'area', value };
+    case 'landmark':
+      return { kind: isRefused ? 'notNear' : 'near', value: value.name };
     case 'cuisine':
     case 'dish':
       return isRefused
@@ -31,31 +29,40 @@ function wishOf({ role, value }: Term, isRefused: boolean): Criterion | null {
         : { kind: 'cuisine', value };
     case 'venue':
       return { kind: isRefused ? 'notVenue' : 'venue', value };
-    case 'diet':
-      return isRefused ? null : { kind: 'diet', value };
+    case 'buffet':
+      return { kind: 'buffet', value: !isRefused };
+    case 'name':
+      return { kind: isRefused ? 'notName' : 'name', value };
     case 'ingredient':
       if (isRefused) return { kind: 'diet', value };
       return value === 'no-seafood'
         ? { kind: 'cuisine', value: 'seafood' }
         : null;
+    case 'diet':
+      return isRefused ? null : { kind: 'diet', value };
+    case 'hours':
+      return isRefused ? null : { kind: 'hours', value };
+    case 'hint':
+      return isRefused ? null : { kind: 'first', value };
+    case 'guess':
+      return { kind: 'guess', value };
     default:
       return null;
   }
 }
 
-function readWishes(terms: Term[], refused: Set<Term>): Criterion[] {
-  // "Japanese, no sushi" and "ramen, not sushi" want Japanese. "Had sushi, so not japanese" does not.
+/** "Japanese, no sushi" and "ramen, not sushi" want Japanese. "Sushi again? Not japanese" does not. */
+function findOverruled(terms: Term[], refused: Set<Term>): Term[] {
   const weightOf = (term: Term) =>
     (plays(term, 'cuisine') ? 2 : 0) + (refused.has(term) ? 0 : 1);
-  const isOverruled = (term: Term) =>
-    plays(term, 'cuisine', 'dish') &&
-    terms.some(
-      (other) => other.value === term.value && weightOf(other) > weightOf(term),
-    );
-  const wishes = terms
-    .filter((term) => !isOverruled(term))
-    .flatMap((term) => wishOf(term, refused.has(term)) ?? []);
-  return withoutRepeats(wishes);
+  return terms.filter(
+    (term) =>
+      plays(term, 'cuisine', 'dish') &&
+      terms.some(
+        (other) =>
+          other.value === term.value && weightOf(other) > weightOf(term),
+      ),
+  );
 }
 
 /** The most exact wish wins: "2 star michelin" is not every pick. */
@@ -72,36 +79,78 @@ function readGuide(wanted: Term[], counts: Count[]): Criterion[] {
   return [...wishes].map((value) => ({ kind: 'guide', value }));
 }
 
-/** Reads searches in English and Taglish. The words of these restaurants' names set no filter. */
-export function createQueryReader(restaurantNames: string[]) {
-  const lexicon = withNames(restaurantNames);
-  const respell = createSpeller(VOCABULARY);
+/** Joins what belongs together, finds what is refused, and disarms what is unclear. */
+function parse(scanned: Term[]) {
+  const aside = new Set(findAsides(scanned).flatMap(({ words }) => words));
+  const joined = dropAddressCities(
+    joinDishes(joinNumbers(scanned.filter((term) => !plays(term, 'glue')))),
+  );
+  const negations = findNegations(joined);
+  const unclear = new Set(negations.flatMap((each) => each.unclear));
+  const refused = new Set(
+    negations
+      .flatMap((each) => each.refused)
+      .filter((term) => !unclear.has(term)),
+  );
+  const isUnclear = (term: Term) =>
+    unclear.has(term) ||
+    (!refused.has(term) && term.words.some((word) => aside.has(word)));
+  const terms = joined.map((term) => (isUnclear(term) ? asUnused(term) : term));
+  return { terms, refused, negations };
+}
 
-  return (text: string): Reading => {
-    const scanned = markPossessedNames(
-      scan(queryWords(text), lexicon, respell).filter(
-        (term) => !plays(term, 'glue'),
-      ),
-      possessivesIn(text),
-    );
-    const terms = dropAddressCities(joinDishes(joinNumbers(scanned)));
-    const refused = findRefused(terms);
-    const wanted = scanned.filter((term) => !refused.has(term));
-    const counts = countsIn(terms);
-    const partySize = readPartySize(terms, counts);
-    const textsOf = (...roles: Role[]) =>
-      wanted.filter((term) => plays(term, ...roles)).map((term) => term.text);
+/** What a search in English or Taglish asks for, and which of its words that leaves over. */
+export function readTerms(scanned: Term[]): Reading {
+  const { terms, refused, negations } = parse(scanned);
+  const overruled = findOverruled(terms, refused);
+  const wanted = terms.filter((term) => !refused.has(term));
+  const counts = countsIn(terms);
+  const partySize = readPartySize(terms, counts);
+  const budget = readBudget(terms, counts, refused, partySize);
+  const guide = readGuide(wanted, counts);
+  const criteria = withoutRepeats([
+    ...terms
+      .filter((term) => !overruled.includes(term))
+      .flatMap((term) => wishOf(term, refused.has(term)) ?? []),
+    ...budget,
+    ...guide,
+    ...(partySize ? [{ kind: 'party', value: partySize } as const] : []),
+  ]);
 
-    const criteria = [
-      ...readWishes(terms, refused),
-      ...readBudget(terms, counts, refused, partySize),
-      ...readGuide(wanted, counts),
-    ];
-    if (partySize) criteria.push({ kind: 'party', value: partySize });
-    return {
-      criteria,
-      nameWords: textsOf('name', 'unknown').flatMap(nameWords),
-      cravings: textsOf('dish', 'hint'),
-    };
+  function isUnused(term: Term, at: number): boolean {
+    const counted = counts.find((count) => count.at === at)?.of;
+    if (counted === 'stars' || plays(term, 'star')) return guide.length === 0;
+    if (counted === 'unsaid') return term.value !== partySize;
+    if (counted) return counted === 'other';
+    if (plays(term, 'companions', 'relative')) return !partySize;
+    if (plays(term, 'cheap', 'fancy', 'guide') && refused.has(term))
+      return true;
+    if (plays(term, 'cheap', 'costly', 'fancy', 'budget'))
+      return budget.length === 0;
+    if (plays(term, 'unit')) return /^\d/.test(terms[at - 1]?.text ?? '');
+    if (plays(term, 'cuisine', 'dish', 'ingredient', 'diet', 'hours', 'hint')) {
+      const wish = wishOf(term, refused.has(term));
+      return !criteria.some(
+        ({ kind, value }) => kind === wish?.kind && value === wish.value,
+      );
+    }
+    return plays(term, 'wish', 'date', 'here', 'everyday', 'unknown');
+  }
+
+  const unused = new Set(terms.filter(isUnused).flatMap(({ words }) => words));
+  const isLeftOver = ({ words }: Term) =>
+    words.some((word) => unused.has(word));
+  // "No peanuts" is left out whole, or it would read as if peanuts had been asked for.
+  const idleCues = negations
+    .filter((each) => [...each.refused, ...each.unclear].some(isLeftOver))
+    .flatMap(({ cue }) => cue.words);
+  const wantedWords = new Set(wanted.flatMap(({ words }) => words));
+  return {
+    criteria,
+    dishes: scanned
+      .filter((term) => plays(term, 'dish') && !isLeftOver(term))
+      .filter(({ words }) => words.every((word) => wantedWords.has(word)))
+      .map(({ text }) => text),
+    unused: [...unused, ...idleCues],
   };
 }

@@ -1,25 +1,31 @@
+import { isEverydayWord } from './dictionary';
 import { lookUp, type Lexicon } from './lexicon';
-import type { Term } from './term';
+import type { Meaning, Phrase, Term } from './term';
 
-const LONGEST_PHRASE = 6;
+const LONGEST_PHRASE = 7;
 const LONGEST_MISSPELT_PHRASE = 3;
 
-type Speller = (phrase: string) => Term | undefined;
+type Speller = (words: string) => Phrase | undefined;
 
-const isNumeral = (word: string) => /^\d/.test(word);
+function meaningOfStray(word: string): Meaning {
+  if (/^[\d.]+$/.test(word)) return { role: 'number', value: Number(word) };
+  if (/^\d/.test(word)) return { role: 'wish' };
+  return { role: isEverydayWord(word) ? 'everyday' : 'unknown' };
+}
 
 /** Groups words into terms, the longest phrase first. */
 export function scan(
-  words: string[],
+  texts: string[],
   lexicon: Lexicon,
   respell?: Speller,
 ): Term[] {
-  const isStrange = words.map(
-    (word) => !isNumeral(word) && !lookUp(lexicon, word),
+  const words = texts.map((text, at) => ({ text, at }));
+  const isStrange = texts.map(
+    (word) => meaningOfStray(word).role === 'unknown' && !lookUp(lexicon, word),
   );
 
-  function termOf(start: number, end: number): Term | undefined {
-    const phrase = words.slice(start, end).join(' ');
+  function phraseOf(start: number, end: number): Phrase | undefined {
+    const phrase = texts.slice(start, end).join(' ');
     const mayBeTypo =
       end - start <= LONGEST_MISSPELT_PHRASE &&
       isStrange.slice(start, end).includes(true) &&
@@ -30,16 +36,15 @@ export function scan(
   }
 
   const terms: Term[] = [];
-  for (let start = 0; start < words.length;) {
-    const text = words[start] ?? '';
-    let end = Math.min(start + LONGEST_PHRASE, words.length);
-    let term = termOf(start, end);
-    while (!term && end > start + 1) term = termOf(start, --end);
-    // A copy, since one word may be refused in one place and wanted in another.
-    if (term) terms.push({ ...term });
-    else if (isNumeral(text))
-      terms.push({ role: 'number', value: Number(text), text });
-    else terms.push({ role: 'unknown', text });
+  for (let start = 0; start < texts.length;) {
+    const text = texts[start] ?? '';
+    let end = Math.min(start + LONGEST_PHRASE, texts.length);
+    let phrase = phraseOf(start, end);
+    while (!phrase && end > start + 1) phrase = phraseOf(start, --end);
+    terms.push({
+      ...(phrase ?? { ...meaningOfStray(text), text }),
+      words: words.slice(start, end),
+    });
     start = end;
   }
   return terms;

@@ -45,9 +45,16 @@ export function readBudget(
       : [amount];
   }
   if (says('moderate')) return [{ kind: 'maxBudget', value: 2 }];
+  // Alone, "budget" means cheap. "Big budget" and "budget is no problem" do not.
+  const saysBudget = terms.some(
+    (term, at) =>
+      plays(term, 'budget') &&
+      !plays(terms[at - 1], 'not', 'wish', 'everyday', 'hint') &&
+      !plays(terms[at + 1], 'not', 'optional', 'everyday'),
+  );
   const isThrifty =
     says('cheap') ||
-    (says('budget') && fancy.length === 0) ||
+    (saysBudget && fancy.length === 0) ||
     [...refused].some((term) => plays(term, 'costly'));
   return isThrifty ? [{ kind: 'maxBudget', value: 1 }] : fancy;
 }

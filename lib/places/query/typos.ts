@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { pushUnder } from '../pushUnder';
 import { phrasesOf } from './lexicon';
-import { plays, type Term } from './term';
+import { plays, type Phrase } from './term';
 
 const SHORTEST_TYPO = 4;
 
@@ -45,7 +45,7 @@ function spellingOf(phrase: string): Spelling {
 function slipsBetween(
   { letters: typed, sound }: Spelling,
   meant: Spelling,
-  term: Term,
+  term: Phrase,
 ): number {
   if (sound === meant.sound) return 0;
   const { letters } = meant;
@@ -70,18 +70,18 @@ function slipsBetween(
 }
 
 /** Finds the term that a misspelling is nearest to. Its first letter must sound right. */
-export function createSpeller(vocabulary: Map<string, Term>) {
-  const byInitial = new Map<string | undefined, [Spelling, Term][]>();
+export function createSpeller(vocabulary: Map<string, Phrase>) {
+  const byInitial = new Map<string | undefined, [Spelling, Phrase][]>();
   for (const [phrase, term] of vocabulary) {
     const spelling = spellingOf(phrase);
     pushUnder(byInitial, spelling.sound[0], [spelling, term]);
   }
 
-  return (phrase: string): Term | undefined => {
+  return (phrase: string): Phrase | undefined => {
     if (phrase.length < SHORTEST_TYPO) return undefined;
     const typed = spellingOf(phrase);
     const wordCount = phrase.split(' ').length;
-    let nearest: Term | undefined;
+    let nearest: Phrase | undefined;
     let fewest = Infinity;
     for (const [meant, term] of byInitial.get(typed.sound[0]) ?? []) {
       const slips = slipsBetween(typed, meant, term);

@@ -1,10 +1,6 @@
-/** Lower case, with no accents or apostrophes. */
-const fold = (text: string) =>
-  text
-    .replace(/['’‘`´]/g, '')
-    .normalize('NFKD')
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .toLowerCase();
+import { foldText } from '../../text';
+
+const fold = (text: string) => foldText(text.replace(/['’‘`´]/g, ''));
 
 /** The words of a name, however it is punctuated. */
 export const nameWords = (name: string): string[] =>
@@ -12,9 +8,29 @@ export const nameWords = (name: string): string[] =>
     .replace(/&/g, ' and ')
     .match(/\p{L}+|\d+/gu) ?? [];
 
+const GENERIC = new Set([
+  'the',
+  'and',
+  'restaurant',
+  'resto',
+  'eatery',
+  'cafe',
+]);
+
+/** Without the words that any restaurant's name may have or lack, unless it has no others. */
+export function ownWords(name: string): string[] {
+  const words = nameWords(name);
+  const own = words.filter((word) => !GENERIC.has(word));
+  return own.length > 0 ? own : words;
+}
+
+/** Equal for "Wild Flour" and "the Wildflour restaurant". */
+export const nameKeyOf = (name: string) => ownWords(name).join('');
+
 /** Shorthand, written out. In order: later rules rely on earlier ones. */
 const SHORTHAND: [RegExp, string][] = [
-  [/\b\d\d?[:.]\d\d(?!\d|\s?k\b)/g, ' '],
+  [/\b24 ?[/x-] ?7\b/g, ' 24 hours '],
+  [/\b(\d\d?)\.(\d\d)(?!\d|\s?k\b)/g, '$1:$2'],
   [/(\d),(?=\d{3}(?!\d))/g, '$1'],
   [/(\d)k(\d)\b/g, '$1.$2k'],
   [/(\d) ?k\b/g, '$1 thousand '],
@@ -22,9 +38,8 @@ const SHORTHAND: [RegExp, string][] = [
   [/\bw\/o(ut)?\b/g, ' without '],
   [/\bw\//g, ' with '],
   [/\/ ?(?=head|pax|person|tao|ulo|each|pp?\b)/g, ' per '],
-  [/\b(\d\d?)\/(\d\d?)(\/\d+)?\b/g, ' '],
   [/(\d)[-–~](?= php|\d)/g, '$1 to '],
-  [/\//g, ' or '],
+  [/(?<!\b\d\d?)\/|\/(?!\d)/g, ' or '],
   [/[&+]/g, ' and '],
   [/[<≤]/g, ' under '],
   [/[>≥]/g, ' above '],
@@ -32,13 +47,13 @@ const SHORTHAND: [RegExp, string][] = [
   [/\.(?!\d)|[;!?()\n]| [-–—] /g, ','],
 ];
 
-/** The words and numbers of a search. A comma stands for any pause. */
+/** The words, numbers, times and dates of a search. A comma stands for any pause. */
 export function queryWords(text: string): string[] {
   const written = SHORTHAND.reduce(
     (soFar, [pattern, words]) => soFar.replace(pattern, words),
     fold(text),
   );
-  return written.match(/\p{L}+|\d+(\.\d+)?|,/gu) ?? [];
+  return written.match(/\p{L}+|\d\d?([:/]\d+)+|\d+(\.\d+)?|,/gu) ?? [];
 }
 
 /** The words that were typed with an apostrophe and an s. */

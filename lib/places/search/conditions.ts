@@ -1,33 +1,68 @@
+import type { Instant } from '../../time';
 import { keyOf, type Criterion } from '../criteria';
 import { isStarred } from '../guide';
+import { fitsHours } from '../hours';
+import { metresFrom } from '../landmarks';
 import { pushUnder } from '../pushUnder';
-import { both, either, sizeOf, type Bits } from './bits';
-import type { Entry } from './entry';
+import type { Listing } from './listing';
 import type { Loosening } from './reply';
-import type { Ranking } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
 
-type Test = (entry: Entry) => boolean;
+export type Test = (listing: Listing) => boolean;
+
+export type Context = { index: SearchIndex; now: Instant };
 
 /** Met by a place that meets any of its criteria. A result meets every condition. */
-type Condition = { criteria: Criterion[]; metBy: Bits };
+type Condition = { criteria: Criterion[]; isMet: Test };
 
-/** Two of one of these kinds are alternatives. Two diets are both needed. */
-const ALTERNATIVES: Criterion['kind'][] = [
-  'area',
-  'cuisine',
-  'venue',
-  'budget',
-  'guide',
-];
+/** Two criteria under one heading are alternatives. Two diets are both needed. */
+const HEADINGS: Partial<Record<Criterion['kind'], string>> = {
+  area: 'where',
+  near: 'where',
+  // "Jollibee or pizza" is rarer than "Conti's cake", so a name stands apart from the food.
+  name: 'name',
+  cuisine: 'cuisine',
+  venue: 'venue',
+  budget: 'budget',
+  guide: 'guide',
+};
 
+const NEAR_METRES = 3000;
+const AWAY_METRES = 1000;
 const MOST_LOOSENINGS = 3;
 
-function testOf({ kind, value }: Exclude<Criterion, { kind: 'name' }>): Test {
+/** How far a place is from the nearest of the landmarks so named. */
+export function distanceFrom({ landmarks }: SearchIndex, names: string[]) {
+  const named = landmarks.filter(({ name }) => names.includes(name));
+  return ({ position }: Listing) => {
+    let least = Infinity;
+    if (position)
+      for (const each of named)
+        least = Math.min(least, metresFrom(each, position));
+    return least;
+  };
+}
+
+export function isAmong(found: Iterable<string>): Test {
+  const ids = new Set(found);
+  return ({ place }) => ids.has(place.id) || ids.has(place.chainId ?? '');
+}
+
+export function testOf({ kind, value }: Criterion, context: Context): Test {
+  const { index, now } = context;
+  const { names } = index;
   switch (kind) {
     case 'area':
       return ({ place }) => place.areas.includes(value);
     case 'notArea':
       return ({ place }) => !place.areas.includes(value);
+    case 'near':
+    case 'notNear': {
+      const metresTo = distanceFrom(index, [value]);
+      return kind === 'near'
+        ? (listing) => metresTo(listing) <= NEAR_METRES
+        : (listing) => metresTo(listing) > AWAY_METRES;
+    }
     case 'cuisine':
       return ({ foundUnder }) => foundUnder.includes(value);
     case 'notCuisine':
@@ -36,6 +71,8 @@ function testOf({ kind, value }: Exclude<Criterion, { kind: 'name' }>): Test {
       return ({ place }) => place.venue === value;
     case 'notVenue':
       return ({ place }) => place.venue !== value;
+    case 'buffet':
+      return ({ isBuffet }) => isBuffet === value;
     case 'budget':
       return ({ place }) => place.budget?.tier === value;
     case 'maxBudget':
@@ -46,71 +83,93 @@ function testOf({ kind, value }: Exclude<Criterion, { kind: 'name' }>): Test {
       return ({ place }) => place.seats === null || place.seats >= value;
     case 'diet':
       return ({ fits }) => fits.some(({ diet }) => diet === value);
+    case 'hours': {
+      const fits = fitsHours(value, now);
+      return ({ place }) => fits(place.week);
+    }
     case 'guide':
       return ({ place: { tier } }) =>
         !!tier &&
         (value === 'any' ||
           value === tier ||
           (value === 'starred' && isStarred(tier)));
+    case 'name':
+      return isAmong([...names.called(value), ...names.holding(value)]);
+    case 'notName': {
+      const isCalled = isAmong(names.called(value));
+      return (listing) => !isCalled(listing);
+    }
+    case 'guess':
+      return isAmong(names.resembling(value));
+    case 'first':
+      return isAmong([...names.called(value), ...names.knownFor(value)]);
   }
 }
 
-type SetOf = (criterion: Criterion) => Bits;
-
-export const holdersOf =
-  (ranking: Ranking, named: Bits): SetOf =>
-  (criterion) =>
-    criterion.kind === 'name'
-      ? named
-      : ranking.where(keyOf(criterion), testOf(criterion));
-
-export function conditionsOf(criteria: Criterion[], setOf: SetOf): Condition[] {
+export function conditionsOf(criteria: Criterion[], context: Context) {
   const groups = new Map<string, Criterion[]>();
   for (const each of criteria)
-    pushUnder(
-      groups,
-      ALTERNATIVES.includes(each.kind) ? each.kind : keyOf(each),
-      each,
-    );
-  return [...groups.values()].map((group) => ({
-    criteria: group,
-    metBy: group.map(setOf).reduce(either),
-  }));
+    if (each.kind !== 'first')
+      pushUnder(groups, HEADINGS[each.kind] ?? keyOf(each), each);
+  const isByName = criteria.some(({ kind }) => /^(name|guess)$/.test(kind));
+
+  return [...groups].map(([heading, group]): Condition => {
+    const tests = group.map((each) => testOf(each, context));
+    // Whoever asks for a chain at a mall may know of a branch that we do not.
+    if (isByName && heading === 'where')
+      tests.push(({ place }) => !!place.isChain);
+    return {
+      criteria: group,
+      isMet: (listing) => tests.some((test) => test(listing)),
+    };
+  });
 }
 
-export const meeting = (conditions: Condition[], pool: Bits) =>
-  conditions.reduce((left, { metBy }) => both(left, metBy), pool);
+export const meeting = (conditions: Condition[], pool: Listing[]) =>
+  conditions.reduce((left, { isMet }) => left.filter(isMet), pool);
+
+/** One for each result: of a chain's branches, the first. */
+export function onePerResult(listings: Listing[]): Listing[] {
+  const seen = new Set<object>();
+  return listings.filter(
+    ({ shownAs }) =>
+      !shownAs.isChain || (!seen.has(shownAs) && seen.add(shownAs)),
+  );
+}
 
 const hasDiet = (criteria: Criterion[]) =>
   Number(criteria.some(({ kind }) => kind === 'diet'));
 
 /** Keeps each condition in turn, unless it would leave nothing. */
-function loosen(conditions: Condition[], pool: Bits): Loosening {
-  const drop: Criterion[] = [];
-  for (const { criteria, metBy } of conditions) {
-    const left = both(pool, metBy);
-    if (left.some(Boolean)) pool = left;
-    else drop.push(...criteria);
-  }
-  return { drop, count: sizeOf(pool) };
+function loosen(conditions: Condition[], pool: Listing[]): Criterion[] {
+  return conditions.flatMap(({ criteria, isMet }) => {
+    const left = pool.filter(isMet);
+    if (left.length === 0) return criteria;
+    pool = left;
+    return [];
+  });
 }
 
 /** Ways to find something by removing a few chips. A diet is the last thing to give up. */
 export function findLoosenings(
-  conditions: Condition[],
-  pool: Bits,
+  criteria: Criterion[],
+  pool: Listing[],
+  context: Context,
 ): Loosening[] {
-  const dietsFirst = [...conditions].sort(
+  const conditions = conditionsOf(criteria, context).sort(
     (a, b) => hasDiet(b.criteria) - hasDiet(a.criteria),
   );
   const ways = conditions.map((last) =>
-    loosen([...dietsFirst.filter((each) => each !== last), last], pool),
+    loosen([...conditions.filter((each) => each !== last), last], pool),
   );
+  const countWithout = (drop: Criterion[]) => {
+    const kept = criteria.filter((each) => !drop.includes(each));
+    return onePerResult(meeting(conditionsOf(kept, context), pool)).length;
+  };
   return [
-    ...new Map(
-      ways.map((way) => [way.drop.map(keyOf).sort().join(), way]),
-    ).values(),
+    ...new Map(ways.map((way) => [way.map(keyOf).sort().join(), way])).values(),
   ]
+    .map((drop) => ({ drop, count: countWithout(drop) }))
     .filter(({ count }) => count > 0)
     .sort(
       (a, b) =>

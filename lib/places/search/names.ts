@@ -1,54 +1,76 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
-import { nameWords } from '../query/words';
-import type { Searchable } from './entry';
+import { pushUnder } from '../pushUnder';
+import { VOCABULARY } from '../query/lexicon';
+import { nameKeyOf, nameWords, ownWords } from '../query/words';
 
 const SHORTEST_PREFIX = 3;
 const SHORTEST_MISSPELLING = 5;
 
+type Named = {
+  id: string;
+  name: string;
+  otherNames?: string[];
+  serves?: string[];
+};
+
 /** Each pair of words is also indexed as one, so that "bonchon" finds "Bon Chon". */
-function withPairs(text: string): string[] {
-  const words = nameWords(text);
-  return [...words, ...words.slice(1).map((word, at) => words[at] + word)];
-}
-
-export function createNameIndex(places: Searchable[]) {
-  const index = new MiniSearch<Searchable>({
-    fields: ['name', 'serves'],
-    tokenize: withPairs,
-    searchOptions: { tokenize: nameWords, combineWith: 'AND' },
+const withPairs = (names: string) =>
+  names.split('\n').flatMap((name) => {
+    const words = nameWords(name);
+    return [...words, ...words.slice(1).map((word, at) => words[at] + word)];
   });
-  index.addAll(places);
 
-  const idsOf = (words: string, options?: SearchOptions): string[] =>
-    index.search(words, { fields: ['name'], ...options }).map(({ id }) => id);
+const namesOf = ({ name, otherNames = [] }: Named) => [name, ...otherNames];
 
-  function idsWith(word: string): string[] {
-    const ids = idsOf(word, { prefix: word.length >= SHORTEST_PREFIX });
-    return ids.length > 0 || word.length < SHORTEST_MISSPELLING
-      ? ids
-      : idsOf(word, { fuzzy: 0.2, maxFuzzy: 2 });
+/** Finds ids by name. */
+export function createNameIndex(places: Named[]) {
+  const index = new MiniSearch({
+    fields: ['names', 'serves'],
+    tokenize: withPairs,
+    searchOptions: { tokenize: ownWords, combineWith: 'AND' },
+  });
+  const idsByKey = new Map<string, string[]>();
+  const idsByDish = new Map<string, Set<string>>();
+  for (const place of places) {
+    const { id, serves = [] } = place;
+    const names = namesOf(place);
+    index.add({ id, names: names.join('\n'), serves: serves.join('\n') });
+    for (const key of names.map(nameKeyOf).filter(Boolean))
+      pushUnder(idsByKey, key, id);
   }
 
-  return {
-    /** Sets aside the words that are in no name, and finds the places with all the rest. */
-    named(words: string[]): { ids: string[]; words: string[] } {
-      const hits = words
-        .map((word) => ({ word, ids: new Set(idsWith(word)) }))
-        .filter(({ ids }) => ids.size > 0);
-      const inAll = [...(hits[0]?.ids ?? [])].filter((id) =>
-        hits.every(({ ids }) => ids.has(id)),
-      );
-      const runTogether = words.length > 1 ? idsOf(words.join('')) : [];
-      if (runTogether.length > 0 && hits.length < words.length)
-        return { ids: runTogether, words };
-      const ids = inAll.concat(runTogether);
-      return { ids, words: ids.length > 0 ? hits.map(({ word }) => word) : [] };
-    },
+  const idsOf = (words: string, options: SearchOptions): string[] =>
+    index.search(words, { fields: ['names'], ...options }).map(({ id }) => id);
 
-    knownFor: (dish: string) =>
-      idsOf(dish.replace(/s$/, ''), {
-        fields: ['name', 'serves'],
-        prefix: dish.length > SHORTEST_PREFIX,
+  return {
+    called: (name: string) => idsByKey.get(nameKeyOf(name)) ?? [],
+
+    /** Every word is in the name, the last perhaps half typed. */
+    holding: (words: string) =>
+      idsOf(words, {
+        prefix: (word, at, all) =>
+          at === all.length - 1 && (at > 0 || word.length >= SHORTEST_PREFIX),
       }),
+
+    resembling: (words: string) =>
+      words.length < SHORTEST_MISSPELLING
+        ? []
+        : [words, nameKeyOf(words)].flatMap((each) =>
+            idsOf(each, { fuzzy: 0.22, maxFuzzy: 2 }),
+          ),
+
+    knownFor(dish: string): Set<string> {
+      const ids =
+        idsByDish.get(dish) ??
+        new Set(
+          idsOf(dish.replace(/s$/, ''), {
+            fields: ['names', 'serves'],
+            prefix: dish.length > SHORTEST_PREFIX,
+          }),
+        );
+      // Typed text must not be able to fill the memory.
+      if (VOCABULARY.has(dish)) idsByDish.set(dish, ids);
+      return ids;
+    },
   };
 }

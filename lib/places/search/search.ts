@@ -1,104 +1,212 @@
+import { sum } from '../../money';
+import { averageRating } from '../../reviews/summary';
 import type { SearchRequest } from '../commands';
-import { keyOf } from '../criteria';
-import type { Diet } from '../diets';
+import {
+  keyOf,
+  saysWhere,
+  valuesOf,
+  withoutRepeats,
+  type Criterion,
+} from '../criteria';
 import { GUIDE_TIERS } from '../guide';
-import { both, either, firstOf, sizeOf, without, type Bits } from './bits';
-import { conditionsOf, findLoosenings, holdersOf, meeting } from './conditions';
-import { summaryOf } from './entry';
-import type { SearchReply } from './reply';
-import type { Ranking, SearchIndex } from './searchIndex';
+import { pushUnder } from '../pushUnder';
+import { plays, type Term, type Word } from '../query/term';
+import { nameWords } from '../query/words';
+import {
+  conditionsOf,
+  distanceFrom,
+  findLoosenings,
+  isAmong,
+  meeting,
+  onePerResult,
+  testOf,
+  type Context,
+  type Test,
+} from './conditions';
+import type { Listing } from './listing';
+import type { PlaceSummary, SearchReply } from './reply';
+import { understand } from './understand';
 
 const PAGE_SIZE = 20;
+const LONGEST_UNLISTED_NAME = 5;
 
-/** The first places in the ranking, once each preference in turn has moved its own to the front. */
-function bestOf(
-  found: Bits,
-  [preferred, ...rest]: Bits[],
-  count: number,
-): number[] {
-  if (count === 0 || !found.some(Boolean)) return [];
-  if (!preferred) return firstOf(found, count);
-  const front = bestOf(both(found, preferred), rest, count);
-  return front.concat(
-    bestOf(without(found, preferred), rest, count - front.length),
+/** Lower comes first. Each decides only between places that the earlier ones tie. */
+type Order = (listing: Listing) => number;
+
+const preferring =
+  (test: Test): Order =>
+  (listing) =>
+    Number(!test(listing));
+
+/** Each order has few values, so the places are dealt into piles, which keeps their ranking. */
+function sortBy(listings: Listing[], [order, ...rest]: Order[]): Listing[] {
+  if (!order || listings.length < 2) return listings;
+  const piles = new Map<number, Listing[]>();
+  for (const listing of listings) pushUnder(piles, order(listing), listing);
+  return ([] as Listing[]).concat(
+    ...[...piles]
+      .sort(([a], [b]) => a - b)
+      .map(([, pile]) => sortBy(pile, rest)),
   );
 }
 
-const sureOf = (ranking: Ranking, wanted: Diet) =>
-  ranking.where(`sure:${wanted}`, ({ fits }) =>
-    fits.some(({ diet, basis }) => diet === wanted && basis !== 'likely'),
+function ordersFor(criteria: Criterion[], dishes: string[], context: Context) {
+  const { names } = context.index;
+  const landmarks = valuesOf(criteria, 'near');
+  const isOccasion = criteria.some(({ kind }) =>
+    /^(guide|minBudget)$/.test(kind),
   );
-
-function understand(
-  { readQuery, names, ranking }: SearchIndex,
-  { text, dropped }: SearchRequest,
-) {
-  const { criteria, nameWords, cravings } = readQuery(text);
-  const { ids, words } = names.named(nameWords);
-  if (words.length > 0)
-    criteria.unshift({ kind: 'name', value: words.join(' ') });
-  const unmatched = nameWords.filter((word) => !words.includes(word)).join(' ');
-  return {
-    understood: criteria.filter((each) => !dropped.includes(keyOf(each))),
-    unmatched,
-    named: ranking.withIds(ids),
-    craved: cravings.map((dish) =>
-      ranking.remembered(`dish:${dish}`, () =>
-        ranking.withIds(names.knownFor(dish)),
+  const tests: Test[] = [
+    ...valuesOf(criteria, 'name').map((name) => isAmong(names.called(name))),
+    ...valuesOf(criteria, 'diet').flatMap((wanted) =>
+      ['source', 'diners'].map(
+        (sure): Test =>
+          ({ fits }) =>
+            fits.some(({ diet, basis }) => diet === wanted && basis === sure),
       ),
     ),
-    isGibberish: unmatched !== '' && criteria.length + cravings.length === 0,
+    ...dishes.map((dish) => isAmong(names.knownFor(dish))),
+    ...criteria
+      .filter(({ kind }) => kind === 'first')
+      .map((each) => testOf(each, context)),
+  ];
+  if (valuesOf(criteria, 'hours').includes('now'))
+    tests.push(({ place }) => !!place.week);
+  if (valuesOf(criteria, 'guess').length > 0)
+    tests.push(({ shownAs }) => !!(shownAs.isChain ?? shownAs.tier));
+  return [
+    ...tests.map(preferring),
+    ...(landmarks.length > 0 ? [distanceFrom(context.index, landmarks)] : []),
+    ...(isOccasion ? [byGuideTier] : []),
+  ];
+}
+
+const byGuideTier: Order = ({ place: { tier } }) =>
+  tier ? GUIDE_TIERS.indexOf(tier) : GUIDE_TIERS.length;
+
+function summarize(
+  best: Listing,
+  found: Listing[],
+  criteria: Criterion[],
+  { index }: Context,
+): PlaceSummary {
+  const { id, name, venue, cuisines, budget, tier, isChain } = best.shownAs;
+  const reviewed = [
+    best.shownAs,
+    ...(index.branches.get(id) ?? []).map(({ place }) => place),
+  ]
+    .map(({ reviews }) => reviews)
+    .filter(({ count }) => count > 0);
+  const reviewCount = sum(reviewed.map(({ count }) => count));
+  const stars = sum(
+    reviewed.map((each) => (averageRating(each) ?? 0) * each.count),
+  );
+  const metres = distanceFrom(index, valuesOf(criteria, 'near'))(best);
+  const diets = valuesOf(criteria, 'diet');
+  return {
+    ...{ id, name, venue, cuisines, budget, tier, reviewCount },
+    area: (criteria.some(saysWhere) ? best.place : best.shownAs).area,
+    rating: reviewCount > 0 ? stars / reviewCount : null,
+    cover: reviewed.find(({ cover }) => cover)?.cover ?? null,
+    fits: best.fits.filter(({ diet }) => diets.includes(diet)),
+    metres: metres < Infinity ? metres : null,
+    branchCount: isChain
+      ? found.filter(({ place }) => place.chainId === id).length
+      : null,
   };
 }
 
-export function search(
-  index: SearchIndex,
-  request: SearchRequest,
-): SearchReply {
-  const { ranking } = index;
-  const { text, filters, byTier, offset } = request;
-  const { understood, unmatched, named, craved, isGibberish } = understand(
+/** Neighbours are told as one: "pet friendly". */
+function asPhrases(words: Word[]): string[] {
+  const inOrder = [...new Set(words)].sort((a, b) => a.at - b.at);
+  const phrases: string[] = [];
+  inOrder.forEach(({ text, at }, position) =>
+    phrases.push(
+      inOrder[position - 1]?.at === at - 1 ? `${phrases.pop()} ${text}` : text,
+    ),
+  );
+  return phrases;
+}
+
+/** Strange words and little else are a name that we lack, and no other place would do. */
+const isUnlistedName = (terms: Term[], criteria: Criterion[]) =>
+  criteria.length === 0 &&
+  terms.some((term) => plays(term, 'unknown')) &&
+  terms.length <= LONGEST_UNLISTED_NAME &&
+  !terms.some((term) => plays(term, 'wish', 'for', 'with'));
+
+export function search(request: SearchRequest, context: Context): SearchReply {
+  const { text, filters, dropped, byTier, offset } = request;
+  const { index } = context;
+  const scope = byTier
+    ? index.listings.filter(({ place }) => place.tier)
+    : index.listings;
+  const kept = (typed: Criterion[]) =>
+    typed.filter((each) => !dropped.includes(keyOf(each)));
+  const find = (typed: Criterion[], pool = scope) =>
+    meeting(conditionsOf([...kept(typed), ...filters], context), pool);
+
+  const { terms, dishes, namesake, ...reading } = understand(
     index,
-    request,
+    text,
+    (typed) => meeting(conditionsOf(typed, context), scope).length > 0,
   );
-  const setOf = holdersOf(ranking, named);
-  const dietary = [...understood, ...filters].filter(
-    (each) => each.kind === 'diet',
-  );
-  const diets = [...new Set(dietary.map(({ value }) => value))];
+  const typed = kept(reading.criteria);
+  const criteria = withoutRepeats([...typed, ...filters]);
+  const pool = isUnlistedName(terms, reading.criteria) ? [] : scope;
 
-  const scope = byTier ? setOf({ kind: 'guide', value: 'any' }) : ranking.all;
-  const pool = isGibberish ? ranking.withIds([]) : scope;
-  // Kept apart, so that a filter can only narrow what was typed.
-  const conditions = [understood, filters].flatMap((each) =>
-    conditionsOf(each, setOf),
-  );
   // "Manila House" is in Taguig, so a place with the very name is found, however that was read.
-  const namesakes = meeting(
-    conditionsOf([...dietary, ...filters], setOf),
-    both(scope, ranking.withIds(index.namesakesOf(text))),
+  const nameTerms = terms.slice(namesake?.start ?? 0, namesake?.end ?? 0);
+  const namesakes = namesake
+    ? find(
+        nameTerms.length === terms.length
+          ? typed.filter(({ kind }) => kind === 'diet')
+          : typed,
+        scope.filter(isAmong(index.names.called(namesake.text))),
+      )
+    : [];
+  const isAsTyped: Test = ({ shownAs }) =>
+    nameWords(shownAs.name).join('') === nameWords(text).join('');
+  const found = sortBy(namesakes, [preferring(isAsTyped)]).concat(
+    sortBy(
+      find(typed, pool).filter((each) => !namesakes.includes(each)),
+      [
+        ...(byTier ? [byGuideTier] : []),
+        ...ordersFor(criteria, dishes, context),
+      ],
+    ),
   );
-  const found = either(meeting(conditions, pool), namesakes);
 
-  const preferences = [
-    ...(byTier
-      ? GUIDE_TIERS.map((value) => setOf({ kind: 'guide', value }))
-      : []),
-    namesakes,
-    ...diets.map((diet) => sureOf(ranking, diet)),
-    ...craved,
-  ];
-  const total = sizeOf(found);
+  const idle = typed.filter(
+    (each) => each.kind === 'first' && !found.some(testOf(each, context)),
+  );
+  const usedAsName = namesakes.length > 0 ? nameTerms : [];
+  const unused = [
+    ...reading.unused,
+    ...terms
+      .filter((term) => idle.some(({ value }) => value === term.value))
+      .flatMap(({ words }) => words),
+  ].filter((word) => !usedAsName.some(({ words }) => words.includes(word)));
+
+  const results = onePerResult(found);
   const end = offset + PAGE_SIZE;
+  const page = results.slice(offset, end);
+  const chainIds = new Set(page.map(({ shownAs }) => shownAs.id));
+  const branches = found.filter(({ place }) =>
+    chainIds.has(place.chainId ?? ''),
+  );
   return {
-    results: bestOf(found, preferences, end)
-      .slice(offset)
-      .flatMap((position) => ranking.entries[position] ?? [])
-      .map((entry) => summaryOf(entry, diets)),
-    total,
-    nextOffset: end < total ? end : null,
-    understood,
-    unmatched,
-    loosenings: total > 0 ? [] : findLoosenings(conditions, pool),
+    results: page.map((best) => summarize(best, branches, criteria, context)),
+    total: results.length,
+    nextOffset: end < results.length ? end : null,
+    understood: typed.filter((each) => !idle.includes(each)),
+    unused: asPhrases(unused),
+    asksWhere:
+      terms.some((term) => plays(term, 'here')) && !typed.some(saysWhere),
+    mayBeUnlisted:
+      terms.length <= LONGEST_UNLISTED_NAME &&
+      terms.some((term) => plays(term, 'unknown', 'everyday', 'guess')),
+    loosenings:
+      results.length > 0 ? [] : findLoosenings(criteria, pool, context),
   };
 }

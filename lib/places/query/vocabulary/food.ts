@@ -29,7 +29,7 @@ export const CUISINE_WORDS: Partial<Record<Cuisine, string>> = {
   'latin-american':
     'latin, south american, peruvian, brazilian, argentinian, cuban',
   asian: 'oriental, pan asian, southeast asian',
-  european: 'german, swiss, british, portuguese',
+  european: 'german, swiss, british, portuguese, continental',
 };
 
 export const DISHES: Partial<Record<Cuisine, string>> = {
@@ -79,11 +79,22 @@ export const DISHES: Partial<Record<Cuisine, string>> = {
   greek: 'gyro, souvlaki, moussaka',
 };
 
-/** These filter nothing out, but a place known for one comes first. */
-export const HINTS = `buffet, breakfast, almusal, brunch, noodle, noodles, soup, sabaw, salad,
-  sandwich, pancake, waffle, crepe, french fries, french toast, grill, beef, baka, lamb,
-  kambing, wagyu, duck, tea, beer, wine, bakery, bistro, diner, fusion, healthy, rooftop,
-  contemporary, international`;
+/** These filter nothing out, but a place known for one comes first. Each has its other names. */
+export const HINTS = {
+  unli: 'unlimited',
+  breakfast: 'almusal, agahan',
+  noodles: 'noodle',
+  soup: 'sabaw',
+  beef: 'baka',
+  grill: 'grilled',
+  'french fries': 'fries',
+  bakery: 'bakeshop',
+};
+
+export const PLAIN_HINTS = `brunch, salad, sandwich, pancake, waffle, crepe, french toast, lamb, kambing,
+  wagyu, duck, tea, beer, wine, bistro, diner, fusion`;
+
+export const BUFFET_WORDS = 'buffet, eat all you can, all you can eat, ayce';
 
 export const DIET_WORDS: Partial<Record<Diet, string>> = {
   vegetarian:
