@@ -38,6 +38,9 @@ export type Cuisine = keyof typeof CUISINE_LABELS;
 
 export const CUISINES = Object.keys(CUISINE_LABELS) as [Cuisine, ...Cuisine[]];
 
+export const cuisineCalled = (word: string) =>
+  CUISINES.find((cuisine) => [cuisine, `${cuisine}s`].includes(word));
+
 const FAMILIES: Partial<Record<Cuisine, Cuisine[]>> = {
   american: ['burger'],
   asian: [

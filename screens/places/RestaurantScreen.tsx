@@ -4,6 +4,7 @@ import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { StatePanel } from '@/components/StatePanel';
+import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { describeAreas } from '@/lib/places/areas';

@@ -1,4 +1,5 @@
 import { userDoc } from '@/lib/account/refs';
+import { addressOf } from '@/lib/plans/place';
 import { planDoc } from '@/lib/plans/refs';
 import { HOUR } from '@/lib/time';
 import { createActors } from '../support/actors';
@@ -53,11 +54,11 @@ test('acceptance 8: a search in plain language finds Japanese places in BGC, and
   ).toHaveCount(0);
   await inspect(page, 'places-search-results');
 
-  await choose(page, 'Budget', '₱501 to ₱1,000');
+  await choose(page, 'Budget', '₱500–₱1,000');
   await sees(page, /^4 places$/);
   await choose(page, 'Dietary', 'Vegetarian');
   await expect(cards(page)).toHaveText([
-    /Izakaya Geronimo.*₱₱ est\..*Vegetarian · listed/,
+    /Izakaya Geronimo.*₱500–₱1,000 est\..*Vegetarian · listed/,
   ]);
   await inspect(page, 'places-search-filtered');
 
@@ -83,7 +84,7 @@ test('a search with no results says which chip to drop', async ({
   await expect(cards(page).first()).toContainText('No pork · likely');
 
   await searchFor(page, 'zxqvw');
-  await sees(page, 'no name has “zxqvw”');
+  await sees(page, 'Not used: “zxqvw”');
   await inspect(page, 'places-search-gibberish');
 });
 
@@ -214,26 +215,35 @@ test('a plan takes a listed place, or any other by its name', async ({
   const { key } = await setUpVote(server, ana, groupId, {});
   const page = await openPhone(ana, `/groups/${groupId}/plans/${key.planId}`);
   await tap(page, 'Add place');
-  await searchFor(page, 'red crab');
-  await tap(page, /Talaba House/);
+  await searchFor(page, 'maisen');
+  await tap(page, /Maisen/);
   await tap(page, 'Add place');
-  await searchFor(page, 'red crab');
-  await expect(button(page, /Talaba House.*Added/)).toBeVisible();
+  await searchFor(page, 'mang inasal sa trinoma');
+  await tap(page, /Mang Inasal.*No known branch there/);
+  await sees(page, 'We know of no branch around there');
+  await inspect(page, 'places-pick-branch');
+  await tap(page, /^TriNoma/);
+  await tap(page, 'Add place');
+  await searchFor(page, 'maisen');
+  await expect(button(page, /Maisen.*Added/)).toBeVisible();
   await inspect(page, 'places-pick');
   await searchFor(page, 'Kay Aling Puring');
   await sees(page, 'No places found');
   await inspect(page, 'places-pick-unlisted');
   await tap(page, 'Add our own place');
+  await tap(page, 'In a mall or campus');
+  await field(page, 'Mall, campus or area').fill('uste');
+  await tap(page, /^UST/);
   await tap(page, 'Use this place');
   await expect(heading(page, 'Team dinner')).toBeVisible();
 
+  await sees(page, 'Kay Aling Puring');
   const { restaurants } = await server.store.get(planDoc(key));
-  expect(restaurants.map(({ name, listing }) => [name, listing?.area])).toEqual(
-    [
-      ['The Red Crab Alimango & Talaba House', 'BGC'],
-      ['Kay Aling Puring', undefined],
-    ],
-  );
+  expect(restaurants.map((place) => [place.name, addressOf(place)])).toEqual([
+    ['Maisen', expect.stringMatching(/BGC$/)],
+    ['Mang Inasal', 'TriNoma, North EDSA'],
+    ['Kay Aling Puring', 'UST'],
+  ]);
 
   await page.goto('/restaurants/kay-aling-puring');
   await sees(page, 'We do not list this place');
@@ -283,4 +293,56 @@ test('a review gives a card its rating, diet and photo, unless its author is blo
   await expect(photo).toBeVisible();
   await ben.write(userDoc(ben.uid), { blocked: { [ana.uid]: true } });
   await expect(photo).toBeHidden();
+});
+
+test('from Search: near me asks where, a chain opens on its branches, and any name can be planned', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana] = await createActors(server, 'Ana');
+  await setUpGroup(server, [ana]);
+  const page = await openPhone(ana, '/search');
+  await cards(page).first().hover();
+  await page.context().route(/\/search$/, (route) => route.abort());
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(shown(page, 'The next places did not load')).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass({ intervals: [0] });
+  await page.context().unrouteAll();
+
+  await searchFor(page, 'pet friendly buffet near me');
+  await sees(page, 'Not used: “pet friendly”, “near me”');
+  await sees(page, 'Where are you?');
+  await inspect(page, 'places-near-me');
+  await tap(page, 'Ortigas');
+  await expect(shown(page, 'Where are you?')).toBeHidden();
+
+  await searchFor(page, 'vikngs');
+  await sees(page, 'No place has that name. Did you mean');
+  await inspect(page, 'places-guess');
+  await tap(page, /^Vikings.*known branches/);
+  await expect(button(page, /In or by SM Megamall/)).toBeVisible();
+  await inspect(page, 'places-chain');
+  await field(page, 'Mall, campus or area').fill('sm fairv');
+  await tap(page, /^SM Fairview/);
+  await sees(page, 'We have not checked that it has a branch');
+  await inspect(page, 'places-chain-at-mall');
+  await page.evaluate(() => (window.open = (url) => (window.opened = url)));
+  await tap(page, 'Photos, menu and hours in Maps');
+  await expect
+    .poll(() => page.evaluate(() => window.opened))
+    .toContain('query=Vikings%2C%20SM%20Fairview');
+  await tap(page, 'Start plan');
+  await tap(page, 'Dinner');
+  await tap(page, 'Create plan');
+  await tap(page, 'Not now');
+  await sees(page, /International · SM Fairview/);
+
+  await page.goto('/search');
+  await searchFor(page, 'Kay Aling Puring');
+  await tap(page, 'Plan a meal at “Kay Aling Puring”');
+  await expect(heading(page, 'New plan')).toBeVisible();
+  await sees(page, /^Kay Aling Puring$/);
 });

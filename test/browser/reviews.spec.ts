@@ -261,3 +261,46 @@ test('a reader pages through reviews, reports one and blocks its author', async 
     older.forEach(({ id }) => tx.delete(reviewDoc(id))),
   );
 });
+
+test('a photo that is sent after leaving is kept, and a review whose reply is lost is shown', async ({
+  server,
+  openPhone,
+}) => {
+  const { diners, key } = await setUpMeal(server, 'Ana');
+  await advanceClock(2 * HOUR);
+  await verify(diners[0], key, diners[0]);
+  const ana = await openPhone(diners[0], planPath(key));
+  let letPhotoGo;
+  const left = new Promise((resolve) => (letPhotoGo = resolve));
+  await ana.context().route(/\/api$/, async (route) => {
+    const name = route.request().postDataJSON()?.data.name;
+    if (name === 'addReviewPhoto') await left;
+    if (name !== 'postReview') return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+
+  await tap(ana, 'Review');
+  for (const aspect of ['Food', 'Ambience', 'Service'])
+    await rate(ana, aspect, 4);
+  await field(ana, 'Your review (optional)').fill('Prick the yolk first.');
+  await tap(ana, 'Add photos');
+  const choosing = ana.waitForEvent('filechooser');
+  await tap(ana, 'Choose from library');
+  await (
+    await choosing
+  ).setFiles({
+    name: 'plate.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await drawPlate(),
+  });
+  await expect(ana.getByLabel('Sending a photo')).toBeVisible();
+  await tap(ana, 'Back');
+  await expect(button(ana, 'Post')).toBeHidden();
+  letPhotoGo();
+  await tap(ana, 'Review');
+  await sees(ana, 'Photos (1 of 6)');
+  await tap(ana, 'Post');
+  await expect(ana).toHaveURL(planPath(key));
+  await sees(ana, 'Prick the yolk first.');
+});

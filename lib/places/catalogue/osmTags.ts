@@ -1,6 +1,6 @@
 import { optionalPhoneField } from '../../account/phone';
 import type { Budget } from '../budget';
-import { CUISINES, type Cuisine } from '../cuisines';
+import { cuisineCalled, type Cuisine } from '../cuisines';
 import { DIETS } from '../diets';
 import { joinDishes } from '../query/compounds';
 import { VOCABULARY } from '../query/lexicon';
@@ -27,9 +27,7 @@ const HUMBLE =
 const cuisinesIn = (words: string): Cuisine[] =>
   joinDishes(scan(nameWords(words), VOCABULARY)).flatMap(
     ({ role, value, text }) => {
-      const exact = CUISINES.find((cuisine) =>
-        [cuisine, `${cuisine}s`].includes(text),
-      );
+      const exact = cuisineCalled(text);
       // A curry house here may as well be Japanese as Indian.
       if (text === 'curry') return [];
       if (role === 'cuisine' || role === 'dish') return exact ?? value;

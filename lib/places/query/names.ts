@@ -1,6 +1,7 @@
 /** Telling a restaurant's name from the words around it. */
 import type { Landmark } from '../landmarks';
 import { markPossessedNames } from './compounds';
+import { isEverydayWord } from './dictionary';
 import { VOCABULARY } from './lexicon';
 import { isFood } from './negation';
 import { scan } from './scan';
@@ -17,6 +18,7 @@ const spellingsOf = ({ name, otherNames = [] }: Named) =>
 
 /** One everyday word, as "Mesa" or "Helm" is, is a name only where nothing else is asked. */
 function isUnmistakable(text: string, isChain: boolean): boolean {
+  if (!text.includes(' ')) return !isEverydayWord(text);
   const terms = scan(text.split(' '), VOCABULARY);
   return (
     terms.some((term) => plays(term, 'unknown')) ||
@@ -56,7 +58,10 @@ const isStray = (term: Term) => plays(term, 'everyday', 'unknown');
  * The runs of terms that could be a name, longest first. Each holds every word
  * that we do not know, so a name is never picked out of a longer story.
  */
-export function spansOf(terms: Term[]): Span[] {
+export function spansOf(
+  terms: Term[],
+  isWholeName: (word: string) => boolean,
+): Span[] {
   const spans: Span[] = [];
   for (let length = Math.min(LONGEST_NAME, terms.length); length > 0; length--)
     for (let start = 0, end = length; end <= terms.length; start++, end++) {
@@ -71,7 +76,9 @@ export function spansOf(terms: Term[]): Span[] {
         (isStrange || !outside.some(isFood)) &&
         !plays(lead, 'with', 'for', 'we', 'not', 'refused', 'allergy') &&
         // Some place is called "Japanese Restaurant", and nobody who types that means it.
-        (inside.some(isStray) || !VOCABULARY.has(ownWords(text).join(' ')))
+        (inside.some(isStray) ||
+          (terms.length === 1 && isWholeName(text)) ||
+          !VOCABULARY.has(ownWords(text).join(' ')))
       )
         spans.push({ start, end, text: nameWords(text).join(' ') });
     }

@@ -1,4 +1,5 @@
 import { withoutRepeats, type Criterion, type GuideWish } from '../criteria';
+import { cuisineCalled } from '../cuisines';
 import { GUIDE_TIERS } from '../guide';
 import { findAsides } from './asides';
 import { dropAddressCities, joinDishes } from './compounds';
@@ -16,7 +17,10 @@ export type Reading = {
   unused: Word[];
 };
 
-function wishOf({ role, value }: Term, isRefused: boolean): Criterion | null {
+function wishOf(
+  { role, value, text }: Term,
+  isRefused: boolean,
+): Criterion | null {
   switch (role) {
     case 'area':
       return { kind: isRefused ? 'notArea' : 'area', value };
@@ -24,8 +28,9 @@ function wishOf({ role, value }: Term, isRefused: boolean): Criterion | null {
       return { kind: isRefused ? 'notNear' : 'near', value: value.name };
     case 'cuisine':
     case 'dish':
+      // "No pizza" leaves the rest of Italy.
       return isRefused
-        ? { kind: 'notCuisine', value }
+        ? { kind: 'notCuisine', value: cuisineCalled(text) ?? value }
         : { kind: 'cuisine', value };
     case 'venue':
       return { kind: isRefused ? 'notVenue' : 'venue', value };

@@ -30,9 +30,12 @@ export function scan(
       end - start <= LONGEST_MISSPELT_PHRASE &&
       isStrange.slice(start, end).includes(true) &&
       !phrase.includes(',');
-    return (
-      lookUp(lexicon, phrase) ?? (mayBeTypo ? respell?.(phrase) : undefined)
-    );
+    const known = lookUp(lexicon, phrase);
+    const meant = !known && mayBeTypo ? respell?.(phrase) : undefined;
+    // Only a strange word can be the slip: "sa Las Piñas" is not SM Las Piñas.
+    const isKept = (word: string, at: number) =>
+      isStrange[start + at] || meant?.text.includes(word);
+    return known ?? (texts.slice(start, end).every(isKept) ? meant : undefined);
   }
 
   const terms: Term[] = [];

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { foldText } from '../../text';
 import type { Landmark } from '../landmarks';
 import { pushUnder } from '../pushUnder';
 import { createScanner } from '../query/names';
@@ -26,17 +27,17 @@ function rank(places: Map<string, Searchable>) {
 
 export function createSearchIndex(places: Searchable[], landmarks: Landmark[]) {
   const byId = new Map(places.map((place) => [place.id, place]));
-  const wellKnown = [
-    ...places.filter(({ isChain }) => isChain),
-    ...places.filter(({ tier }) => tier),
-  ];
+  const chains = places.filter(({ isChain }) => isChain);
+  const picks = places.filter(({ tier }) => tier);
+  const wholeNames = new Set(places.map(({ name }) => foldText(name)));
 
   const index = {
     ...rank(byId),
     names: createNameIndex(places),
     landmarks,
     landmarkNames: createNameIndex(landmarks),
-    scan: createScanner(wellKnown, landmarks),
+    scan: createScanner([...chains, ...picks], landmarks),
+    isWholeName: (word: string) => wholeNames.has(word),
 
     /** All else about a place changes only with a new index. */
     takeReviews(changed: Pick<Searchable, 'id' | 'reviews'>[]): void {

@@ -2,19 +2,21 @@ import type { Criterion } from '../criteria';
 import { replaceSpan, spansOf, type Span } from '../query/names';
 import { isFood } from '../query/negation';
 import { readTerms } from '../query/readQuery';
-import { plays, type Term } from '../query/term';
+import { plays, type Role, type Term } from '../query/term';
 import type { SearchIndex } from './searchIndex';
 
 /** The ways to take part of a search as a name, the likeliest first. */
-function* nameReadings({ names }: SearchIndex, terms: Term[]) {
+function* nameReadings({ names, isWholeName }: SearchIndex, terms: Term[]) {
   const inside = ({ start, end }: Span) => terms.slice(start, end);
-  const has = (span: Span, role: 'unknown' | 'everyday') =>
+  const has = (span: Span, role: Role) =>
     inside(span).some((term) => plays(term, role));
-  const spans = spansOf(terms).filter(
-    (span) =>
-      !inside(span).every((term) =>
-        plays(term, 'name', 'filler', 'glue', 'pause'),
-      ) || !inside(span).some((term) => plays(term, 'name')),
+  const isNamedAlready = (span: Span) =>
+    has(span, 'name') &&
+    inside(span).every((term) =>
+      plays(term, 'name', 'filler', 'glue', 'pause'),
+    );
+  const spans = spansOf(terms, isWholeName).filter(
+    (span) => !isNamedAlready(span),
   );
 
   const whole = spans.find(({ text }) => names.called(text).length > 0);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { createTestServer } from '../../support/testServer';
+import { openFormat1 } from '../../support/format1';
 import { senderFor } from '../../support/actors';
 import {
   osmNode,
@@ -20,6 +21,7 @@ import {
   writePack,
 } from '@/functions/places/pack';
 import { allRestaurants } from '@/functions/places/refs';
+import { linkBranches } from '@/lib/places/catalogue/chains';
 import { restaurantDoc } from '@/lib/places/refs';
 import { MINUTE } from '@/lib/time';
 
@@ -66,7 +68,12 @@ test('search', async (t) => {
       ]);
       assert.deepEqual(
         [all.total, all.results.length],
-        [BUNDLED_PLACES.length, 20],
+        [
+          linkBranches(BUNDLED_PLACES).filter(
+            ({ chainId, guide }) => guide || !chainId,
+          ).length,
+          20,
+        ],
       );
       await instance.search('sisig');
       assert.equal(instance.reads, 1);
@@ -197,5 +204,18 @@ test('a pack too big for one document is read back whole, and can shrink again',
     };
     await store.transact((tx) => writePack(tx, pack));
     assert.deepEqual(await readPack(store), pack);
+  }
+});
+
+test('a format 1 catalogue is searched as it is, and gains the chains when loaded again', async (t) => {
+  const { server } = await openFormat1(t);
+  const held = await server.store.list(allRestaurants());
+  assert.equal((await startInstance(server).search('')).total, held.length);
+  await loadCatalogue(server);
+  const { results } = await startInstance(server).search('mcdo');
+  assert.equal(results[0].name, "McDonald's");
+  for (const { id, reviews, bookingMode } of held) {
+    const now = await server.store.get(restaurantDoc(id));
+    assert.deepEqual([now.reviews, now.bookingMode], [reviews, bookingMode]);
   }
 });

@@ -1,12 +1,14 @@
 import '@/dev/stack/noMetadata';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { BUNDLED_PLACES } from '@/functions/places/bundled';
+import { importPlaces } from '@/functions/places/importPlaces';
 import { sweep } from '@/functions/sweep';
 import { DAY, HOUR, MINUTE } from '@/lib/time';
 import { createActors } from '../../support/actors';
 import { noticesTo, setUpVote } from '../../support/plans';
 import { verify } from '../../support/reviews';
-import { setUpMeal } from './meal';
+import { setUpEatenMeal, setUpMeal } from './meal';
 
 test('check-in is judged by place and time, and stores no position', async (t) => {
   const { server, ben, cai, stranger, atTheDoor, attendance, post } =
@@ -128,4 +130,29 @@ test('a table of twelve checks in at once, and reviews at once', async (t) => {
     [count, stars],
     [12, { food: 60, ambience: 48, service: 36 }],
   );
+});
+
+test('moved to a chain at a mall, a meal takes check-ins across that mall, and a review of its own', async (t) => {
+  const { server, ana, ben, key, post } = await setUpEatenMeal(t);
+  await post(ben);
+  const restaurantId = 'chain-mesa';
+  await importPlaces(
+    server,
+    BUNDLED_PLACES.filter(({ id }) => id === restaurantId),
+  );
+  const moveTo = (place) =>
+    ana.send('changeOuting', { ...key, revision: 1, place });
+  await assert.rejects(moveTo({ restaurantId }), /which branch of Mesa/);
+  await moveTo({ restaurantId, landmarkId: 'sm-megamall' });
+
+  const northOfMegamall = (metres) => ({
+    ...key,
+    lat: 14.5847 + metres / 110_600,
+    lng: 121.0567,
+  });
+  await assert.rejects(ben.send('checkIn', northOfMegamall(600)), /m from/);
+  await ben.send('checkIn', northOfMegamall(280));
+  await ana.send('cancelPlan', key);
+  assert.ok(await post(ben));
+  await assert.rejects(post(ben), /already reviewed/);
 });

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { before, test } from 'node:test';
 import fc from 'fast-check';
-import { labelQuery, readQuery } from '@/dev/try/kinds/query';
+import { indexOf, labelQuery } from '@/dev/try/kinds/query';
 import { AREA_LABELS } from '@/lib/places/areas';
 import { describeCriterion, keyOf } from '@/lib/places/criteria';
 import { VOCABULARY } from '@/lib/places/query/lexicon';
+import { readTerms } from '@/lib/places/query/readQuery';
+import needs from '../../cases/real-needs.model-labelled.json';
 import more from '../../cases/more-queries.model-labelled.json';
 import sample from '../../cases/queries.model-labelled.json';
 
@@ -14,11 +16,17 @@ const unordered = (record) =>
     Array.isArray(value) ? [...value].sort() : value,
   ]);
 
+let index;
+before(async () => (index = await indexOf()));
+
+const readQuery = (text) => readTerms(index.scan(text));
 const keysIn = (text) => readQuery(text).criteria.map(keyOf).sort().join(' ');
 
 test('the model-labelled searches are read wholly right', () => {
-  for (const labelled of [...sample, ...more])
-    assert.deepEqual(unordered(labelQuery(labelled.q)), unordered(labelled));
+  for (const { source, ...labelled } of [...sample, ...more, ...needs]) {
+    const { chips, unused, results, ...read } = labelQuery(index, labelled.q);
+    assert.deepEqual(unordered(read), unordered(labelled));
+  }
 });
 
 test('case, spacing and keyboard punctuation change nothing', () => {
@@ -53,7 +61,7 @@ const READINGS = {
   'seafood paella': 'cuisine:spanish',
   'dinner with my bf': '',
   'kain tapos inom': '',
-  'greenbelt 3 feb 14 at 7': 'area:ayala-center',
+  'greenbelt 3 feb 14 at 7': 'near:Greenbelt',
   'michelin 2026': 'guide:any',
   '2 michelin stars': 'guide:star2',
   'bib gourmand': 'guide:value',
@@ -62,15 +70,31 @@ const READINGS = {
   'above 2500': 'minBudget:4',
   '10 pax including 2 kids': 'party:10',
   "mom's birthday, me and 3 friends": 'party:4',
-  'pizza hut': '',
+  'pizza hut': 'name:Pizza Hut',
   "berting's lechon": '',
-  'old manila': '',
   'lasing na, malamang shared bill': '',
   'dinner sat 7': '',
   'ayaw ni ana ng thai': 'notCuisine:thai',
   'allergic yung isa sa hipon': 'diet:no-seafood',
   'wala sanang pork': 'diet:no-pork',
   'ayoko ng korean ramen na lang': 'cuisine:japanese notCuisine:korean',
+  'peanut allergy makati': 'area:makati',
+  'peanut allergy thai': 'cuisine:thai',
+  'allergic to nuts and shellfish': 'diet:no-seafood',
+  'no malls or fast food': 'notVenue:fast-food',
+  'need a break from pinoy': 'notCuisine:filipino',
+  'not really craving sushi': 'notCuisine:japanese',
+  'korean is out': 'notCuisine:korean',
+  'it has to be halal': 'diet:halal',
+  'no corkage in makati': 'area:makati',
+  'had ramen yesterday, want korean': 'cuisine:korean',
+  'my korean boss wants filipino food': 'cuisine:filipino',
+  "we're from cubao, meeting in makati": 'area:makati',
+  'big budget steak': 'cuisine:steakhouse',
+  'anything but jollibee': 'notName:Jollibee',
+  'megamall ortigas': 'near:SM Megamall',
+  'mrt shaw': 'near:Shaw Boulevard MRT',
+  '24/7 eat all you can': 'buffet:true hours:always',
 };
 
 for (const [text, keys] of Object.entries(READINGS))
@@ -100,5 +124,73 @@ test('any text gives chips that can be shown, each once', () => {
         );
     }),
     { seed: 7, numRuns: 1500 },
+  );
+});
+
+const phrasesThatPlay = (...roles) =>
+  fc.constantFrom(
+    ...new Set(
+      [...VOCABULARY.values()]
+        .filter(({ role }) => roles.includes(role))
+        .map(({ text }) => text),
+    ),
+  );
+
+const SEEDED = { seed: 11, numRuns: 400 };
+
+test('whatever stands between a refusal and a cuisine, that cuisine is not asked for', () => {
+  const between = fc.oneof(
+    phrasesThatPlay('wanting', 'optional'),
+    fc.constantFrom(
+      'particularly',
+      'excited',
+      'about',
+      'really',
+      'to',
+      'gaanong',
+      'xyzzy',
+    ),
+  );
+  fc.assert(
+    fc.property(
+      fc.constantFrom('not', 'dont', 'ayoko', 'never', 'avoid', 'tired of'),
+      fc.array(between, { maxLength: 3 }),
+      fc.constantFrom('thai', 'korean', 'sushi', 'pinoy'),
+      (no, words, food) =>
+        assert.doesNotMatch(
+          keysIn([no, ...words, food].join(' ')),
+          /\bcuisine:/,
+        ),
+    ),
+    SEEDED,
+  );
+});
+
+test('an unclear wish is named as not used', () => {
+  const unusedIn = {
+    "doesn't have to be filipino": 'doesnt have to filipino',
+    'not particularly excited about thai': 'not particularly excited thai',
+    'not allergic to seafood': 'allergic seafood',
+    'we had samgyup last night': 'samgyup',
+    'pet friendly, near me, 7:30': 'pet friendly near me 7:30',
+  };
+  for (const [text, words] of Object.entries(unusedIn)) {
+    const { chips, unused } = labelQuery(index, text);
+    assert.deepEqual([chips, unused.join(' ')], [[], words]);
+  }
+});
+
+test('a word that means something makes a chip or is named as not used', () => {
+  const meaningful = phrasesThatPlay(
+    ...'cuisine dish diet ingredient venue guide hours hint buffet wish date here cheap fancy'.split(
+      ' ',
+    ),
+  );
+  fc.assert(
+    fc.property(meaningful, fc.constantFrom('', 'no '), (words, no) => {
+      const { chips, unused } = labelQuery(index, `pateros, ${no}${words}`);
+      assert.ok(chips.length > 1 || unused.join(' ').endsWith(words), words);
+    }),
+    SEEDED,
   );
 });

@@ -88,7 +88,7 @@ test('text keeps its paragraphs, and is measured in characters', () => {
 
 test('dishes, places, prices and everyday Filipino raise no alarm', () => {
   const innocent =
-    'puto, puto bumbong, putahe, mga putahe, puttanesca, putanesca, shiitake, shitake, putok batok, cumin, cumulative, cocktail, cockles, rapeseed, grapes, assorted, Assam laksa, sea bass, artisanal, panalo, nanalo, kanal, banal, abo, Negros, negroni, arroz negro, pissaladière, fagioli, egg fu yung, Fukien, Fukuoka ramen, leche flan, tanigue, tanging ina, gagawin, magbago, burrata, buratta, burata, tita, titas, titik, suso, kikiam, petit fours, prickly pear, penne, Sussex, Scunthorpe, Dickens, food porn, café cum bar, sex on the beach, ₱455, P455, 4.55, table A55, 8008, as soon as, kupas, ulo-ulo, pakwan, paksiw, kinilaw, tartare, Tarantino, spotted, shish kebab, Phuket, pho, tittle, arsenal';
+    'puto, puto bumbong, putahe, mga putahe, puttanesca, putanesca, shiitake, shitake, putok batok, cumin, cumulative, cocktail, cockles, rapeseed, grapes, assorted, Assam laksa, sea bass, artisanal, panalo, nanalo, kanal, banal, abo, Negros, negroni, arroz negro, pissaladière, fagioli, egg fu yung, Fukien, Fukuoka ramen, leche flan, tanigue, tanging ina, gagawin, magbago, burrata, buratta, burata, tita, titas, titik, suso, kikiam, petit fours, prickly pear, to prick the yolk, scat singing, an orgy of lechon, penne, Sussex, Scunthorpe, Dickens, food porn, café cum bar, sex on the beach, ₱455, P455, 4.55, table A55, 8008, as soon as, kupas, ulo-ulo, pakwan, paksiw, kinilaw, tartare, Tarantino, spotted, shish kebab, Phuket, pho, tittle, arsenal';
   assert.deepEqual(
     innocent.split(', ').filter((words) => findFoulWord(`We had ${words}.`)),
     [],

@@ -4,7 +4,7 @@ import type { Venue } from '../../restaurant';
 
 /** Other names for a cuisine, besides its label. */
 export const CUISINE_WORDS: Partial<Record<Cuisine, string>> = {
-  filipino: `pinoy, pilipino, filipina, philippine, lutong bahay, kapampangan, ilocano,
+  filipino: `pinoy, pilipino, filipina, philippine, lutong bahay, local food, kapampangan, ilocano,
     ilonggo, bicolano, cebuano, bisaya`,
   japanese: 'jap, japan, jpn, hapon food, pagkaing hapon, lutong hapon',
   korean: 'korea, koreano, k food',
