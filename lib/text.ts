@@ -19,3 +19,10 @@ export const tidyParagraphs = (text: string) =>
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
+
+/** Lower case, with no accents or hidden characters, for comparing what people type. */
+export const foldText = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F\p{Cf}]/gu, '')
+    .toLowerCase();

@@ -5,19 +5,19 @@ import { keyOfPlan, type Plan, type PlanKey } from '@/lib/plans/plan';
 import { planDoc } from '@/lib/plans/refs';
 import type { WithId } from '@/lib/refs';
 import { isVerified } from '@/lib/reviews/attendance';
-import { reviewedDoc } from '@/lib/reviews/refs';
 import type { Instant } from '@/lib/time';
 import { finishEach } from '../core/attemptEach';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
+import { hasReviewed } from '../reviews/access';
 import { plansDue } from './refs';
 import { readOptions, takeStep } from './steps';
 
 async function yetToReview(tx: Tx, plan: WithId<Plan>, memberIds: string[]) {
   const diners = memberIds.filter((uid) => isVerified(plan, uid));
-  const reviews = await tx.getAll(
-    diners.map((uid) => reviewedDoc(uid, plan.id)),
+  const reviews = await Promise.all(
+    diners.map((uid) => hasReviewed(tx, plan, uid)),
   );
   return diners.filter((_, index) => !reviews[index]);
 }

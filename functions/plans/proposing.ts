@@ -1,4 +1,6 @@
+import { AREA_LABELS } from '@/lib/places/areas';
 import { restaurantDoc } from '@/lib/places/refs';
+import { positionOf } from '@/lib/places/restaurant';
 import type { CheckedPlace } from '@/lib/plans/commands';
 import type { PlanPlace } from '@/lib/plans/place';
 import type { Proposal } from '@/lib/plans/plan';
@@ -7,8 +9,9 @@ import { planDoc } from '@/lib/plans/refs';
 import { refuse } from '@/lib/refusal';
 import type { Call, Handler } from '../core/handler';
 import type { Reader } from '../core/store';
+import { LANDMARKS } from '../places/bundled';
+import { openingWeekOf } from '../places/openingWeek';
 import { planOfMember } from './access';
-import { openingWeekOf } from './openingWeek';
 import { readOptions, takeStep } from './steps';
 
 // Short, since every ballot repeats it, and it need only be unique within one plan.
@@ -38,11 +41,28 @@ export async function resolvePlace(
           'not-found',
           'We no longer list that place. Add it by name instead.',
         );
-  const { name, area, address, lat, lng, cuisines, budget, hours } = restaurant;
-  const week = await openingWeekOf(hours);
+  const { name, area, address, cuisines, budget, hours } = restaurant;
+  const facts = { restaurantId, cuisines, budget };
+  const position = positionOf(restaurant);
+  if (position) {
+    const week = await openingWeekOf(hours);
+    return { name, listing: { ...facts, ...position, area, address, week } };
+  }
+  const mall =
+    LANDMARKS.find(({ id }) => id === choice.landmarkId) ??
+    refuse('invalid-argument', `Choose which branch of ${name} you mean.`);
+  const { id: landmarkId, lat, lng, radius } = mall;
   return {
     name,
-    listing: { restaurantId, area, address, lat, lng, cuisines, budget, week },
+    listing: {
+      ...facts,
+      landmarkId,
+      lat,
+      lng,
+      radius,
+      area: AREA_LABELS[mall.areas[0]],
+      address: mall.name,
+    },
   };
 }
 

@@ -1,8 +1,7 @@
-const ACCENTS_AND_BLANKS = /[\u0300-\u036F\s\p{Cf}]/gu;
+import { foldText } from '../text';
 
 /** Equal for names that read alike, such as "José" and "jose". */
-export const plainName = (name: string) =>
-  name.normalize('NFKD').replace(ACCENTS_AND_BLANKS, '').toLowerCase();
+export const plainName = (name: string) => foldText(name).replace(/\s/g, '');
 
 /** Names by id. The first Ana stays "Ana", and the next becomes "Ana (2)". */
 export function tellApart(people: { id: string; name: string }[]) {

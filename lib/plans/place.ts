@@ -1,16 +1,11 @@
 import { z } from 'zod/v3';
 import { budgetSchema } from '../places/budget';
 import { CUISINE_LABELS } from '../places/cuisines';
+import { openingWeekSchema } from '../places/hours';
 import { keyOf } from '../stored';
-import { DAY, fromManila, MINUTE, type Instant } from '../time';
+import { foldText } from '../text';
 
 const point = { lat: z.number(), lng: z.number() };
-
-/** When a place is open, in minutes from the start of Monday. */
-const openingWeekSchema = z.array(
-  z.object({ from: z.number(), to: z.number() }),
-);
-export type OpeningWeek = z.infer<typeof openingWeekSchema>;
 
 /** What was typed beside the name of one of the group's own places. */
 const ownFactsSchema = z.object({
@@ -29,6 +24,8 @@ export const planPlaceSchema = z.object({
       restaurantId: z.string(),
       /** The mall or campus that makes a chain one branch, and gives it its position. */
       landmarkId: z.string().optional(),
+      /** How far that reaches, in metres. */
+      radius: z.number().optional(),
       area: z.string(),
       address: z.string().nullable(),
       ...point,
@@ -55,6 +52,11 @@ export const placeChoiceSchema = z.union([
 ]);
 export type PlaceChoice = z.infer<typeof placeChoiceSchema>;
 
+export type ListedPlace = { restaurantId: string; landmarkId?: string };
+
+/** The place that a new plan starts with, as a route carries it. */
+export type PlaceParams = Partial<ListedPlace> & { placeName?: string };
+
 export const choiceOf = ({ name, listing, own }: PlanPlace): PlaceChoice =>
   listing
     ? {
@@ -65,11 +67,9 @@ export const choiceOf = ({ name, listing, own }: PlanPlace): PlaceChoice =>
     : { name, ...own };
 
 const spellingOf = (name: string) =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
+  foldText(name)
     .replace(/&/g, 'and')
-    .replace(/[\s\p{M}\p{P}]/gu, '');
+    .replace(/[\s\p{P}]/gu, '');
 
 /** Equal for one place. Two branches of a chain differ by their listing or their mall. */
 export const identityOf = (choice: PlaceChoice) =>
@@ -93,16 +93,6 @@ export const addressOf = ({ listing, own }: PlanPlace) =>
     .join(', ');
 
 export const takesBookings = ({ own }: PlanPlace) => !own?.home;
-
-const A_MONDAY = fromManila('2024-01-01T00:00');
-
-/** By its listed hours. False when there are none. */
-export function isClosedAt({ listing }: PlanPlace, at: Instant): boolean {
-  const minute = ((at - A_MONDAY) % (7 * DAY)) / MINUTE;
-  return !!listing?.week?.every(
-    ({ from, to }) => minute < from || minute >= to,
-  );
-}
 
 const webAddress = z
   .string()

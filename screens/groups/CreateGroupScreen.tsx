@@ -12,7 +12,7 @@ export function CreateGroupScreen({
   navigation,
   route,
 }: ScreenProps<'CreateGroup'>) {
-  const restaurantId = route.params?.restaurantId;
+  const place = route.params;
   const create = useCommand('createGroup', { inline: true });
   const { control, handleSubmit } = useCheckedForm(groupDetails, {
     name: '',
@@ -21,8 +21,8 @@ export function CreateGroupScreen({
   const submit = handleSubmit(async (details) => {
     const outcome = await create.run(details);
     if (!outcome.ok) return;
-    if (restaurantId)
-      navigation.replace('NewPlan', { ...outcome.reply, restaurantId });
+    if (place?.restaurantId ?? place?.placeName)
+      navigation.replace('NewPlan', { ...outcome.reply, ...place });
     else navigation.replace('Group', outcome.reply);
   });
   return (

@@ -1,3 +1,4 @@
+import type { PlaceParams } from '@/lib/plans/place';
 import type { Landing } from '@/lib/paths';
 import { CreateGroupScreen } from './CreateGroupScreen';
 import { GroupScreen } from './GroupScreen';
@@ -7,7 +8,7 @@ import { MembersScreen } from './MembersScreen';
 
 export type GroupRoutes = {
   /** With a restaurant, it goes on to a new plan for that place. */
-  CreateGroup: { restaurantId?: string } | undefined;
+  CreateGroup: PlaceParams | undefined;
   Join: ({ token?: string } & Landing) | undefined;
   Group: { groupId: string };
   Invite: { groupId: string };

@@ -1,9 +1,10 @@
+import type { PlaceParams } from '@/lib/plans/place';
 import type { PlanKey } from '@/lib/plans/plan';
 import { NewPlanScreen } from './create/NewPlanScreen';
 import { PlanScreen } from './PlanScreen';
 
 export type PlanRoutes = {
-  NewPlan: { groupId: string; restaurantId?: string; againFromPlanId?: string };
+  NewPlan: PlaceParams & { groupId: string; againFromPlanId?: string };
   /** `created` when New plan has just made it. */
   Plan: PlanKey & { created?: boolean };
 };

@@ -49,6 +49,12 @@ async function decide({ server, step, people }, groupId) {
   const [ana, ben, cai] = people;
   const soon = (minutes) => server.clock.now() + minutes * MINUTE;
   await step(ben, 'searchPlaces', { text: 'filipino in bgc' }, FOR_ANYONE);
+  await step(
+    ben,
+    'findLocations',
+    { text: 'moa', chainId: 'chain-vikings' },
+    FOR_ANYONE,
+  );
   const key = {
     groupId,
     ...(await step(ben, 'createPlan', { groupId, title: 'Dinner' })),

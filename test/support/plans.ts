@@ -1,4 +1,5 @@
-import { loadCatalogue } from '@/functions/places/loadCatalogue';
+import { BUNDLED_PLACES } from '@/functions/places/bundled';
+import { importPlaces } from '@/functions/places/importPlaces';
 import { inboxOf } from '@/lib/notices/refs';
 import { restaurantDoc } from '@/lib/places/refs';
 import { ballotDoc, planDoc } from '@/lib/plans/refs';
@@ -71,7 +72,10 @@ export async function setUpOuting(
   } = {},
 ) {
   if (!(await server.store.get(restaurantDoc(restaurantId))))
-    await loadCatalogue(server);
+    await importPlaces(
+      server,
+      BUNDLED_PLACES.filter(({ id }) => id === restaurantId),
+    );
   const { key, options } = await setUpVote(server, organizer, groupId, {
     title,
     restaurantId,

@@ -4,7 +4,7 @@ import type { Passage } from './passage';
 export const credits = (): Passage[] => [
   {
     heading: 'Restaurants',
-    text: `${OSM_CREDIT}, under the Open Database License 1.0. See ${OSM_COPYRIGHT_URL}`,
+    text: `${OSM_CREDIT}, under the Open Database License 1.0. See ${OSM_COPYRIGHT_URL}\nThe positions of a few malls are © Overture Maps Foundation.`,
   },
   {
     heading: 'Guide picks',

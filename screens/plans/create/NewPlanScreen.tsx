@@ -171,10 +171,14 @@ export function NewPlanScreen(screen: ScreenProps<'NewPlan'>) {
   const {
     groupId,
     restaurantId,
+    landmarkId,
+    placeName,
     againFromPlanId: planId,
   } = screen.route.params;
   const [draft, setDraft] = useFormDraft(
-    ['new-plan', groupId, restaurantId, planId].filter(Boolean).join(':'),
+    ['new-plan', groupId, restaurantId, landmarkId, placeName, planId]
+      .filter(Boolean)
+      .join(':'),
   );
   const listed = useLive(restaurantId ? restaurantDoc(restaurantId) : null);
   const earlier = useLive(planId ? planDoc({ groupId, planId }) : null);
@@ -186,8 +190,16 @@ export function NewPlanScreen(screen: ScreenProps<'NewPlan'>) {
       </Screen>
     );
   const startingPlaces = listed.data
-    ? [{ name: listed.data.name, restaurantId: listed.data.id }]
-    : (earlier.data?.restaurants.map(choiceOf) ?? []);
+    ? [
+        {
+          name: listed.data.name,
+          restaurantId: listed.data.id,
+          ...(landmarkId && { landmarkId }),
+        },
+      ]
+    : placeName
+      ? [{ name: placeName }]
+      : (earlier.data?.restaurants.map(choiceOf) ?? []);
   return (
     draft !== undefined && (
       <PlanForm

@@ -1,10 +1,14 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
-import { List, SwitchRow } from '@/components/List';
+import { List, ListRow, SwitchRow } from '@/components/List';
+import { Sheet } from '@/components/Sheet';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { ownPlaceFields, sortPasted } from '@/lib/plans/ownPlace';
 import { readLink, type OwnPlace } from '@/lib/plans/place';
+import { LocationPicker } from '../../places/LocationPicker';
 
 type Props = {
   start: OwnPlace;
@@ -22,6 +26,32 @@ export function OwnPlaceSheet({ start, onDone, ...sheet }: Props) {
   );
   const typed = useWatch({ control });
   const host = readLink(typed.link)?.host;
+  const [locating, setLocating] = useState(false);
+  function setLandmark(landmark: OwnPlace['landmark']) {
+    setValue('landmark', landmark, { shouldDirty: true });
+    setLocating(false);
+  }
+
+  if (locating)
+    return (
+      <Sheet
+        title="Mall or campus"
+        onClose={() => setLocating(false)}
+        footer={
+          typed.landmark && (
+            <Button
+              kind="quiet"
+              label="None"
+              onPress={() => setLandmark(undefined)}
+            />
+          )
+        }
+      >
+        <LocationPicker
+          onLandmark={({ name, lat, lng }) => setLandmark({ name, lat, lng })}
+        />
+      </Sheet>
+    );
   return (
     <FormSheet
       {...sheet}
@@ -44,6 +74,12 @@ export function OwnPlaceSheet({ start, onDone, ...sheet }: Props) {
           title="Someone’s home"
           value={!!typed.home}
           onChange={(home) => setValue('home', home, { shouldDirty: true })}
+        />
+        <ListRow
+          icon="local-mall"
+          title="In a mall or campus"
+          hint={typed.landmark?.name}
+          onPress={() => setLocating(true)}
         />
       </List>
       <FormField

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { pesoSigns } from '@/lib/places/budget';
+import { estimateOf } from '@/lib/places/budget';
 import { CUISINE_LABELS } from '@/lib/places/cuisines';
-import { isClosedAt, readLink, type PlanPlace } from '@/lib/plans/place';
+import { isClosedAt } from '@/lib/places/hours';
+import { readLink, type PlanPlace } from '@/lib/plans/place';
 import type { Instant } from '@/lib/time';
 import { openLink } from '@/services/directions';
 import { radius } from '@/theme';
@@ -41,14 +42,14 @@ export function PlaceThumb({
   );
 }
 
-/** "₱₱ · Filipino · BGC". Blank for a bare name. */
+/** "Up to ₱500 est. · Filipino · BGC". Blank for a bare name. */
 function factsOf({ listing, own }: PlanPlace): string {
   const [cuisine] = listing?.cuisines ?? [];
   const budget = listing?.budget;
   return [
-    budget && pesoSigns(budget.tier) + (budget.estimated ? ' est.' : ''),
+    budget && estimateOf(budget),
     cuisine && CUISINE_LABELS[cuisine],
-    listing?.area,
+    listing?.landmarkId ? listing.address : listing?.area,
     own?.home && 'Someone’s home',
     own?.landmark?.name ?? own?.address ?? readLink(own?.link)?.host,
   ]
@@ -69,7 +70,7 @@ export function PlaceFacts({ place }: { place: PlanPlace }) {
 
 export function ClosedNote({ place, at }: { place: PlanPlace; at: Instant }) {
   return (
-    isClosedAt(place, at) && (
+    isClosedAt(place.listing?.week, at) && (
       <Text variant="caption" color="amber">
         Listed as closed then
       </Text>

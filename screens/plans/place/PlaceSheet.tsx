@@ -8,11 +8,14 @@ import { Chip } from '@/components/Chip';
 import { Header } from '@/components/Header';
 import { Column } from '@/components/Layout';
 import { Overlay } from '@/components/Overlay';
+import { Sheet } from '@/components/Sheet';
 import { OSM_CREDIT } from '@/lib/places/credits';
+import type { PlaceSummary } from '@/lib/places/search/reply';
 import { splitAtLink } from '@/lib/plans/ownPlace';
 import { choiceOf, identityOf, type PlaceChoice } from '@/lib/plans/place';
 import { colors, size, space } from '@/theme';
 import { AddMark } from '../../places/AddMark';
+import { LocationPicker } from '../../places/LocationPicker';
 import { PlaceCard } from '../../places/PlaceCard';
 import { PlaceResults } from '../../places/PlaceResults';
 import { SearchBox } from '../../places/SearchBox';
@@ -37,6 +40,7 @@ export function PlaceSheet(props: Props) {
   const search = usePlaceSearch();
   const [latest, setLatest] = useState<string>();
   const [typing, setTyping] = useState(false);
+  const [chain, setChain] = useState<PlaceSummary>();
   const isChosen = (choice: PlaceChoice) =>
     chosen.some((each) => identityOf(each) === identityOf(choice));
   const past = usePastPlaces(groupId)
@@ -51,6 +55,24 @@ export function PlaceSheet(props: Props) {
     props.onChoose(choice);
   }
 
+  if (chain) {
+    const { id, name } = chain;
+    return (
+      <Sheet title={`Which ${name}?`} onClose={() => setChain(undefined)}>
+        {!!problem && <Banner tone="red" message={problem} />}
+        <LocationPicker
+          near={search.near}
+          chain={{
+            id,
+            onBranch: (branch) => choose({ name, restaurantId: branch.id }),
+          }}
+          onLandmark={(mall) =>
+            choose({ name, restaurantId: id, landmarkId: mall.id })
+          }
+        />
+      </Sheet>
+    );
+  }
   if (typing)
     return (
       <OwnPlaceSheet
@@ -102,7 +124,12 @@ export function PlaceSheet(props: Props) {
                           busy={busy && latest === identityOf(choice)}
                         />
                       }
-                      onPress={() => choose(choice)}
+                      isLocated={!!search.near}
+                      onPress={() =>
+                        place.branchCount === null
+                          ? choose(choice)
+                          : setChain(place)
+                      }
                     />
                   );
                 }}

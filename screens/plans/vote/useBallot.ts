@@ -9,7 +9,7 @@ import {
   toggleNone,
   toggleOptions,
 } from '@/lib/plans/ballot';
-import { isClosedAt } from '@/lib/plans/place';
+import { isClosedAt } from '@/lib/places/hours';
 import { keyOfPlan } from '@/lib/plans/plan';
 import { ballotDoc } from '@/lib/plans/refs';
 import {
@@ -83,7 +83,7 @@ export function useBallot(view: PlanView, onInspect: (id: string) => void) {
         newIds.includes(id),
       ),
       passed: !isAhead(option, now),
-      closed: isClosedAt(option.restaurant, option.date.startsAt),
+      closed: isClosedAt(option.restaurant.listing?.week, option.date.startsAt),
       disabled: !votable.includes(option),
       onToggle,
       onInspect,

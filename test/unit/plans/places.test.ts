@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { openingWeekOf } from '@/functions/plans/openingWeek';
+import { openingWeekOf } from '@/functions/places/openingWeek';
 import { ownPlaceFields } from '@/lib/plans/ownPlace';
-import { isClosedAt, readLink, wayTo } from '@/lib/plans/place';
+import { isClosedAt } from '@/lib/places/hours';
+import { readLink, wayTo } from '@/lib/plans/place';
 import { pastPlacesIn } from '@/lib/plans/proposals';
 import { fromManila } from '@/lib/time';
 
@@ -143,10 +144,10 @@ for (const [hours, open, closed] of [
 ])
   test(`a place listed as "${hours}" is said to be closed only when that is sure`, async () => {
     process.env.TZ = 'America/Los_Angeles';
-    const place = { listing: { week: await openingWeekOf(hours) } };
+    const week = await openingWeekOf(hours);
     assert.deepEqual(
       [...open, ...closed].filter((time) =>
-        isClosedAt(place, fromManila(`2027-02-${time}`)),
+        isClosedAt(week, fromManila(`2027-02-${time}`)),
       ),
       closed,
     );
