@@ -106,7 +106,7 @@ function relayListen(
       onward.end();
       return closed;
     });
-  call.once('end', hangUp).once('aborted', hangUp);
+  call.once('end', hangUp).once('close', hangUp);
 }
 
 export const grpcRelay = createServer(ROOMY).on('session', (session) => {
@@ -120,6 +120,8 @@ export const grpcRelay = createServer(ROOMY).on('session', (session) => {
     async function relay() {
       const onward = call.pipe(mirror(emulator, call, headers));
       onward.on('data', (chunk) => call.writable && call.write(chunk));
+      // A caller that dies midway must not hold its turn for good.
+      call.once('close', () => onward.end());
       await closing(onward);
     }
     if (method.endsWith('/Listen'))

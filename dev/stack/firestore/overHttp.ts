@@ -28,9 +28,8 @@ function endWhenAbandoned(channel: URL, response: ServerResponse) {
     setTimeout(() => {
       if (latestGet.get(session) !== response) return;
       latestGet.delete(session);
-      takeTurn(goodbye.href, 'listener', () => fetch(goodbye)).catch(
-        console.error,
-      );
+      // This fails only when the emulator has stopped.
+      takeTurn(goodbye.href, 'listener', () => fetch(goodbye)).catch(() => {});
     }, ABANDONED_AFTER_MS),
   );
 }
