@@ -41,9 +41,9 @@ function greetingOf(
   { view: { group, plan }, turnout, started }: Props,
   uid: string,
 ) {
-  const anyoneGoes = hasVerifiedDiner(plan) || (!!turnout && turnout.going > 0);
-  if (started && !anyoneGoes) return 'The plan was';
-  if (started) return plan.open ? 'We are at' : 'We went to';
+  const anyoneWent = hasVerifiedDiner(plan) || (!!turnout && turnout.going > 0);
+  if (!plan.open) return anyoneWent ? 'We went to' : 'The plan was';
+  if (started) return 'Happening now at';
   return plan.organizerId === uid
     ? 'You are inviting everyone to'
     : `${memberName(group, plan.organizerId)} invites you to`;
