@@ -235,7 +235,7 @@ test('a plan takes a listed place, or any other by its name', async ({
   await field(page, 'Mall, campus or area').fill('uste');
   await tap(page, /^UST/);
   await tap(page, 'Use this place');
-  await expect(heading(page, 'Team dinner')).toBeVisible();
+  await expect(button(page, 'Remove Kay Aling Puring')).toBeVisible();
 
   await sees(page, 'Kay Aling Puring');
   const { restaurants } = await server.store.get(planDoc(key));
