@@ -75,7 +75,7 @@ type Proposal = Amounts &
 /** Asks whoever has yet to agree, and returns the request. Null once nobody is left to ask. */
 function askConsent(
   tx: Tx,
-  { now }: Caller,
+  { uid: callerId, now }: Caller,
   by: { uid: string; name: string },
   bill: WithId<Bill>,
   { stored, debts, ...asked }: Proposal,
@@ -85,7 +85,7 @@ function askConsent(
     earlier && isDeepStrictEqual({ ...earlier, ...asked }, earlier)
       ? earlier
       : null;
-  const agreedIds = [...new Set([...(same?.agreedIds ?? []), by.uid])];
+  const agreedIds = [...new Set([...(same?.agreedIds ?? []), callerId])];
   const waitingFor = whoMustConsent(stored, debts).filter(
     (uid) => !agreedIds.includes(uid),
   );
@@ -113,16 +113,16 @@ export async function postBill(
 ): Promise<WithId<Bill>> {
   const { uid, now } = caller;
   const amounts = { shares, paid: paidAmounts(bill) };
-  const [{ stored, debts }, by] = await Promise.all([
-    repost(tx, caller, bill, amounts),
-    nameOn(tx, bill, uid),
-  ]);
-
-  const postings = [...(bill.postings ?? [])];
   const isSame = (other: Amounts) =>
     isDeepStrictEqual({ ...other, ...amounts }, other);
   // A correction belongs to whoever asked for it, not to the payer who agrees.
   const authorId = bill.consent && isSame(bill.consent) ? bill.consent.by : uid;
+  const [{ stored, debts }, by] = await Promise.all([
+    repost(tx, caller, bill, amounts),
+    nameOn(tx, bill, authorId),
+  ]);
+
+  const postings = [...(bill.postings ?? [])];
   if (!isSame(amountsOf(bill)))
     postings.push({ ...amounts, by: authorId, at: now });
   if (postings.length > LIMITS.correctionsPerBill + 1)
@@ -165,9 +165,11 @@ export async function voidBill(
   bill: WithId<Bill>,
 ): Promise<boolean> {
   if (!bill.postings) return true;
+  const authorId =
+    bill.consent?.action === 'delete' ? bill.consent.by : caller.uid;
   const [{ stored, debts }, by] = await Promise.all([
     repost(tx, caller, bill, NO_AMOUNTS),
-    nameOn(tx, bill, caller.uid),
+    nameOn(tx, bill, authorId),
   ]);
   const consent = askConsent(tx, caller, by, bill, {
     action: 'delete',

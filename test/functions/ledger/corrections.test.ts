@@ -162,6 +162,7 @@ test('an organizer who owes the payer cannot delete the bill, or shed the debt, 
   }
   await finalize(server, ben, billId);
   assert.deepEqual(await home(ana), { Cai: 1000_00, Ben: 500_00 });
+  assert.match(await told(cai), /You owe Ana ₱1,000\.00 .* Ana corrected/);
   await assert.rejects(reopen(server, ben, billId), {
     code: 'permission-denied',
   });

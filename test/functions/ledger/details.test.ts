@@ -8,6 +8,7 @@ import { addMembers } from '@/lib/bills/start';
 import { withAmount } from '@/lib/payqr/payload';
 import { seatOn } from '../../support/bills';
 import { lineOn, reopen } from '../../support/ledger';
+import { ANAS_CODE } from '../../support/payqr';
 import { GUEST, setUpTable } from './table';
 
 const DENIED = { code: 'permission-denied' };
@@ -165,15 +166,13 @@ test('a wrong link shows nothing, and only those who answer for a guest get the 
 
 test('a guest’s page draws the payer’s code with what is left to pay in it', async (t) => {
   const { ana, step, save, addQr, linkFor, visit } = await setUp(t);
-  const qr =
-    '00020101021127640012com.p2pqrpay0111GXCHPHM2XXX0208999644030417EXAMPLE00000000015204601653036085802PH5905ANA R6005Pasig6304D5E7';
   await addQr(ana);
-  await save(ana, { qr });
+  await save(ana, { qr: ANAS_CODE });
   await step(ana, 'markReceived', GUEST, 10_73);
   const { text } = await visit((await linkFor(ana)).url);
   const [, png] = text.match(/image\/png;base64,([^"]+)/);
   assert.deepEqual(
     await findPayload(Buffer.from(png, 'base64')),
-    withAmount(qr, 489_27),
+    withAmount(ANAS_CODE, 489_27),
   );
 });
