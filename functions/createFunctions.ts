@@ -8,7 +8,7 @@ import {
 } from 'firebase-functions/https';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { holdsAccount } from '@/lib/account/claims';
+import { callerOf } from '@/lib/account/claims';
 import { REGION, type Callable } from '@/lib/command';
 import { Refusal } from '@/lib/refusal';
 import { accountTriggers } from './account';
@@ -46,7 +46,7 @@ export function createFunctions(server: () => Server, secrets: string[] = []) {
   const callable = (name: Callable, options: CallableOptions) =>
     sizeFirst(
       onCall(options, async ({ auth, data, rawRequest }) => {
-        const uid = auth && holdsAccount(auth.token) ? auth.uid : null;
+        const uid = auth ? callerOf(auth.uid, auth.token) : null;
         const address = networkOf(rawRequest.get('x-forwarded-for'));
         try {
           return await dispatch(server(), name, { uid, address }, data);

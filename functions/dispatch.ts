@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import type { Callable, CommandSpec } from '@/lib/command';
 import { COMMANDS, type CommandName } from '@/lib/commands';
 import { idField } from '@/lib/fields';
+import { isPass, NEEDS_ACCOUNT } from '@/lib/guests/pass';
 import { refuse } from '@/lib/refusal';
 import { accountHandlers } from './account';
 import { billHandlers } from './bills';
@@ -10,6 +11,7 @@ import { oncePerRequest, refuseIfDeleted } from './core/once';
 import type { Server } from './core/server';
 import { sizeProblem } from './core/sizeProblem';
 import { groupHandlers } from './groups';
+import { guestHandlers } from './guests';
 import { ledgerHandlers } from './ledger';
 import { outingHandlers } from './outings';
 import { payQrHandlers } from './payqr';
@@ -22,6 +24,7 @@ const HANDLERS: Handlers = {
   ...accountHandlers,
   ...billHandlers,
   ...groupHandlers,
+  ...guestHandlers,
   ...ledgerHandlers,
   ...outingHandlers,
   ...placeHandlers,
@@ -36,6 +39,7 @@ const HANDLERS: Handlers = {
 const OPEN_TO_DELETED: CommandName[] = [
   'deleteAccount',
   'discardSignIn',
+  'erasePass',
   'searchPlaces',
 ];
 
@@ -48,7 +52,7 @@ const envelopeSchema = z.object({
   input: z.unknown(),
 });
 
-/** `uid` is null unless the caller holds an account. */
+/** `uid` is null unless the caller holds an account or a pass. */
 type Caller = { uid: string | null; address: string };
 
 function check<Schema extends z.ZodTypeAny>(
@@ -95,6 +99,7 @@ export async function dispatch(
   if (spec.open) return handler(check(spec.input, input), call);
 
   const uid = caller.uid ?? refuse('unauthenticated', 'Sign in to do that.');
+  if (isPass(uid) && !spec.pass) refuse('permission-denied', NEEDS_ACCOUNT);
   const once = oncePerRequest(server, uid, `${name}-${requestId}`);
   // `once` refuses a deleted account. A command that does without it is asked here.
   let isCleared = OPEN_TO_DELETED.includes(name);

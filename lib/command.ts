@@ -9,6 +9,8 @@ type CommandOptions = {
   callable?: Callable;
   /** May be sent before sign-in. */
   open?: true;
+  /** A guest's pass may send it. Any other command needs an account. */
+  pass?: true;
 };
 
 export type CommandSpec = CommandOptions & {

@@ -1,13 +1,17 @@
 import { userDoc } from '@/lib/account/refs';
 import { everyBillOf } from '@/lib/bills/refs';
 import { groupsOf } from '@/lib/groups/refs';
+import { isPass } from '@/lib/guests/pass';
+import { seatRequestDoc, seatRequestsBy } from '@/lib/guests/refs';
 import { refuse } from '@/lib/refusal';
 import { DAY, MINUTE, type Instant } from '@/lib/time';
 import { passOnBills } from '../bills/passOnBills';
 import { attemptEach } from '../core/attemptEach';
+import { drain } from '../core/drain';
 import type { Handler } from '../core/handler';
 import type { Server } from '../core/server';
 import { BILLS_WHILE_WAITING, departFromGroup } from '../groups/depart';
+import { eraseGuest } from '../guests/passes';
 import { forgetOnDebts } from '../ledger/holders';
 import { forgetMentions } from '../notices/forgetMentions';
 import { deleteReviewsOf } from '../reviews/author';
@@ -30,7 +34,11 @@ async function erase(server: Server, uid: string) {
     await departFromGroup(server, group.id, uid);
   // Before the bills, so that one finalized meanwhile finds the account gone.
   await store.deleteTree(userDoc(uid));
+  if (isPass(uid)) await eraseGuest(server, uid);
   await passOnBills(server, uid);
+  await drain(store, seatRequestsBy(uid), (tx, { id }) =>
+    tx.delete(seatRequestDoc(id)),
+  );
   await forgetOnDebts(server, uid);
   await forgetMentions(server, uid);
   await deleteReviewsOf(server, uid);
@@ -64,6 +72,12 @@ export const deleteAccount: Handler<'deleteAccount'> = async (_input, call) => {
 export const discardSignIn: Handler<'discardSignIn'> = async (input, call) => {
   if (await call.store.get(userDoc(call.uid)))
     refuse('failed-precondition', 'This address does have an account.');
+  await deleteAccount(input, call);
+};
+
+export const erasePass: Handler<'erasePass'> = async (input, call) => {
+  if (!isPass(call.uid))
+    refuse('permission-denied', 'Only a guest can do that.');
   await deleteAccount(input, call);
 };
 

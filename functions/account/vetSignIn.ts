@@ -3,6 +3,7 @@ import {
   type AuthBlockingEvent,
 } from 'firebase-functions/identity';
 import { UNPROVED_ADDRESS } from '@/lib/account/claims';
+import { isPass } from '@/lib/guests/pass';
 
 const PROVIDERS = ['apple.com', 'google.com'];
 
@@ -33,6 +34,8 @@ export function vetSignIn(event: AuthBlockingEvent): string {
   const owner = event.data?.customClaims?.ownerEmail ?? email;
   if (
     !email ||
+    // A pass never becomes an account. Its seats move to one.
+    isPass(event.data?.uid ?? '') ||
     email !== owner ||
     provedBy(event)?.toLowerCase() !== email.toLowerCase()
   )

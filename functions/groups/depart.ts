@@ -1,22 +1,33 @@
 import { organizesGroup, type Group } from '@/lib/groups/group';
+import { guestsWithout } from '@/lib/groups/guests';
 import { groupDoc } from '@/lib/groups/refs';
 import { successorOf, withoutMember } from '@/lib/groups/roster';
+import { inboxDoc } from '@/lib/notices/refs';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { groupPath } from '@/lib/paths';
 import { handOver } from '@/lib/plans/lifecycle';
 import { keyOfPlan, type PlanKey } from '@/lib/plans/plan';
 import { ballotDoc, openPlansOf, planDoc } from '@/lib/plans/refs';
+import { voterIdsOf } from '@/lib/plans/voting';
 import type { WithId } from '@/lib/refs';
 import { MINUTE, type Instant } from '@/lib/time';
 import { passOnGroupBills } from '../bills/passOnBills';
 import { finishEach } from '../core/attemptEach';
+import { drain } from '../core/drain';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
+import { writeLast } from '../core/writeLast';
 import { notify } from '../notices/notify';
 import { releaseBooking } from '../outings/releaseBooking';
 import { takeStep } from '../plans/steps';
 import { revokeInvite } from './invites';
-import { closedPlansOf, departureDoc, departuresBefore } from './refs';
+import {
+  closedPlansOf,
+  departureDoc,
+  departuresBefore,
+  noticesAbout,
+} from './refs';
+import { storeRoster } from './roster';
 
 /** How many of a person's bills are rewritten while they wait. The sweep does the rest. */
 export const BILLS_WHILE_WAITING = 25;
@@ -41,7 +52,7 @@ export function tellNewOrganizer(
   });
 }
 
-/** All that must happen at the moment a member goes. Reads, then writes. Follow it with `tidyAfter`. */
+/** All that must happen at the moment a member or guest goes. Run it inside `writeLast`, and follow it with `tidyAfter`. */
 export async function takeOut(
   tx: Tx,
   server: Server,
@@ -55,19 +66,20 @@ export async function takeOut(
 
   if (!successor) {
     for (const plan of plans) await releaseBooking(tx, server, plan);
-    revokeInvite(tx, group.invite);
+    await revokeInvite(tx, group.id);
     tx.delete(groupDoc(group.id));
     // At once, so that the sweep never meets a due plan that has no group.
     for (const plan of plans) tx.delete(planDoc(keyOfPlan(plan)));
     return;
   }
 
-  const rest = withoutMember(group, uid);
-  tx.update(groupDoc(group.id), rest);
+  const rest = await storeRoster(tx, group, {
+    ...withoutMember(group, uid),
+    guests: guestsWithout(group, uid),
+  });
   if (organizesGroup(group, uid)) tellNewOrganizer(tx, now, group, successor);
   for (const plan of plans) {
     deleteAnswers(tx, keyOfPlan(plan), uid);
-    tx.update(planDoc(keyOfPlan(plan)), { memberIds: rest.memberIds });
     if (plan.organizerId !== uid) continue;
     const step = handOver(plan, rest.memberIds, successor);
     takeStep(tx, { now }, { group: rest, plan }, step);
@@ -90,6 +102,11 @@ export async function tidyAfter(
   if (!group) await store.deleteTree(groupDoc(groupId));
   const billsLeft =
     group && (await passOnGroupBills(server, uid, groupId, mostBills));
+  // They would ask for a vote on a plan that this person can no longer open.
+  if (!group?.memberIds.includes(uid))
+    await drain(store, noticesAbout(uid, groupId), (tx, { id }) =>
+      tx.delete(inboxDoc(uid, id)),
+    );
   const plans = await store.list(closedPlansOf(groupId));
   await store.transact(async (tx) => {
     const roster = await tx.get(groupDoc(groupId));
@@ -113,7 +130,8 @@ export async function departFromGroup(
 ): Promise<void> {
   await server.store.transact(async (tx) => {
     const group = await tx.get(groupDoc(groupId));
-    if (group?.memberIds.includes(uid)) await takeOut(tx, server, group, uid);
+    if (group && voterIdsOf(group).includes(uid))
+      await writeLast(tx, (late) => takeOut(late, server, group, uid));
   });
   await tidyAfter(server, groupId, uid);
 }

@@ -1,7 +1,12 @@
 import { finishDepartures } from './depart';
-import * as joining from './joining';
+import { createGroup, joinGroup, previewCode } from './joining';
 import * as running from './running';
 
-export const groupHandlers = { ...joining, ...running };
+export const groupHandlers = {
+  createGroup,
+  previewCode,
+  joinGroup,
+  ...running,
+};
 export const groupChores = [finishDepartures];
 export { groupPages } from './pages';

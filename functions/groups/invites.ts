@@ -1,46 +1,59 @@
 import { randomInt } from 'node:crypto';
-import type { Group } from '@/lib/groups/group';
-import { drawInvite, isCode } from '@/lib/groups/invite';
-import { groupDoc } from '@/lib/groups/refs';
+import {
+  drawInvite,
+  isCode,
+  NOT_VALID,
+  type InviteSecrets,
+} from '@/lib/groups/invite';
+import { groupDoc, inviteOf } from '@/lib/groups/refs';
 import { LIMITS } from '@/lib/limits';
-import type { WithId } from '@/lib/refs';
+import { refuse } from '@/lib/refusal';
 import { checkAllowance } from '../core/allowance';
 import type { Call } from '../core/handler';
 import type { Reader, Tx } from '../core/store';
 import { inviteDoc } from './refs';
 
-type Secrets = Group['invite'];
+export const notValid = () => refuse('not-found', NOT_VALID);
 
 /** Reading the code in the transaction stops another from taking it meanwhile. */
 export async function unusedInvite(
   tx: Tx,
   randomBelow: (bound: number) => number = randomInt,
-): Promise<Secrets> {
+): Promise<InviteSecrets> {
   const invite = drawInvite(randomBelow);
   return (await tx.get(inviteDoc(invite.code)))
     ? unusedInvite(tx, randomBelow)
     : invite;
 }
 
-export function issueInvite(tx: Tx, groupId: string, invite: Secrets): void {
+export function issueInvite(
+  tx: Tx,
+  groupId: string,
+  invite: InviteSecrets,
+): void {
   tx.set(inviteDoc(invite.code), { groupId });
   tx.set(inviteDoc(invite.token), { groupId });
+  tx.set(inviteOf(groupId), invite);
 }
 
-export function revokeInvite(tx: Tx, invite: Secrets): void {
+/** Reads, then writes. */
+export async function revokeInvite(tx: Tx, groupId: string): Promise<void> {
+  const invite = await tx.get(inviteOf(groupId));
+  if (!invite) return;
   tx.delete(inviteDoc(invite.code));
   tx.delete(inviteDoc(invite.token));
 }
 
-export function replaceInvite(tx: Tx, group: WithId<Group>, invite: Secrets) {
-  revokeInvite(tx, group.invite);
-  issueInvite(tx, group.id, invite);
-  tx.update(groupDoc(group.id), { invite });
+/** Reads, then writes. */
+export async function replaceInvite(tx: Tx, groupId: string): Promise<void> {
+  const invite = await unusedInvite(tx);
+  await revokeInvite(tx, groupId);
+  issueInvite(tx, groupId, invite);
 }
 
 export async function invitingGroup(reader: Reader, codeOrToken: string) {
   const found = await reader.get(inviteDoc(codeOrToken));
-  return found && reader.get(groupDoc(found.groupId));
+  return found?.groupId ? reader.get(groupDoc(found.groupId)) : null;
 }
 
 /**

@@ -1,18 +1,22 @@
 import { userDoc } from '@/lib/account/refs';
-import { NOT_VALID, previewOf } from '@/lib/groups/invite';
+import { organizerOf, type Group } from '@/lib/groups/group';
 import { groupDoc, groupsOf } from '@/lib/groups/refs';
 import { NOBODY, withMember } from '@/lib/groups/roster';
+import { isPass } from '@/lib/guests/pass';
+import { previewGroup } from '@/lib/guests/preview';
 import { LIMITS } from '@/lib/limits';
-import { keyOfPlan } from '@/lib/plans/plan';
-import { openPlansOf, planDoc } from '@/lib/plans/refs';
+import { mention } from '@/lib/notices/notice';
+import { groupPath } from '@/lib/paths';
+import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
+import type { Instant } from '@/lib/time';
 import type { Handler } from '../core/handler';
 import { inTurn } from '../core/inTurn';
 import type { Tx } from '../core/store';
-import { invitingGroup, issueInvite, tryInvite, unusedInvite } from './invites';
+import { putInInbox } from '../notices/notify';
+import { issueInvite, notValid, tryInvite, unusedInvite } from './invites';
 import { inviteDoc } from './refs';
-
-const notValid = () => refuse('not-found', NOT_VALID);
+import { storeRoster } from './roster';
 
 /** The name of someone who may be in one more group. */
 async function nameOfNewcomer(tx: Tx, uid: string): Promise<string> {
@@ -44,23 +48,53 @@ export const createGroup: Handler<'createGroup'> = (
     tx.set(groupDoc(groupId), {
       ...details,
       ...withMember(NOBODY, uid, name, now),
-      invite,
+      guests: [],
+      guestIds: [],
       createdBy: uid,
       createdAt: now,
     });
     return { groupId };
   });
 
-export const previewLink: Handler<'previewLink'> = async (
-  { invite },
-  { store },
-) => previewOf((await invitingGroup(store, invite)) ?? notValid());
+/** In the inbox alone, since a link in a large chat brings many at once. */
+export function tellOfJoin(
+  tx: Tx,
+  now: Instant,
+  group: WithId<Group>,
+  uid: string,
+  name: string,
+) {
+  putInInbox(tx, now, organizerOf(group), {
+    kind: 'planActivity',
+    title: `${mention(uid, name)} joined ${group.name}`,
+    body: isPass(uid) ? 'As a guest, with no account.' : 'As a member.',
+    path: groupPath(group.id),
+  });
+}
+
+/** The group with this account in it, as it may be already. Reads, then writes. */
+export async function addMember(
+  tx: Tx,
+  now: Instant,
+  group: WithId<Group>,
+  uid: string,
+) {
+  if (group.memberIds.includes(uid)) return group;
+  const name = await nameOfNewcomer(tx, uid);
+  const joined = await storeRoster(
+    tx,
+    group,
+    withMember(group, uid, name, now),
+  );
+  tellOfJoin(tx, now, group, uid, name);
+  return joined;
+}
 
 export const previewCode: Handler<'previewCode'> = async ({ invite }, call) => {
   const group = await inTurn(call.uid, () =>
     call.store.transact((tx) => tryInvite(tx, call, invite)),
   );
-  return previewOf(group ?? notValid());
+  return previewGroup(group ?? notValid());
 };
 
 export const joinGroup: Handler<'joinGroup'> = async ({ invite }, call) => {
@@ -70,16 +104,7 @@ export const joinGroup: Handler<'joinGroup'> = async ({ invite }, call) => {
   const groupId = await inTurn(line, () =>
     once(async (tx) => {
       const group = await tryInvite(tx, call, invite);
-      if (group && !group.memberIds.includes(uid)) {
-        const [name, plans] = await Promise.all([
-          nameOfNewcomer(tx, uid),
-          tx.list(openPlansOf(group.id)),
-        ]);
-        const roster = withMember(group, uid, name, now);
-        tx.update(groupDoc(group.id), roster);
-        for (const plan of plans)
-          tx.update(planDoc(keyOfPlan(plan)), { memberIds: roster.memberIds });
-      }
+      if (group) await addMember(tx, now, group, uid);
       return group?.id;
     }),
   );

@@ -4,9 +4,11 @@ import { successorOf, withOrganizer } from '@/lib/groups/roster';
 import { debtDoc, openDebtsOfGroup } from '@/lib/ledger/refs';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
-import { groupOfMember, groupOfOrganizer } from './access';
+import { writeLast } from '../core/writeLast';
+import { notify } from '../notices/notify';
+import { groupOfOrganizer, groupOfVoter } from './access';
 import { takeOut, tellNewOrganizer, tidyAfter } from './depart';
-import { replaceInvite, unusedInvite } from './invites';
+import { replaceInvite } from './invites';
 
 function checkOtherMember(group: Group, memberId: string, uid: string) {
   if (memberId === uid)
@@ -33,8 +35,8 @@ export const regenerateInvite: Handler<'regenerateInvite'> = (
   { once, uid },
 ) =>
   once(async (tx) => {
-    const group = await groupOfOrganizer(tx, groupId, uid);
-    replaceInvite(tx, group, await unusedInvite(tx));
+    await groupOfOrganizer(tx, groupId, uid);
+    await replaceInvite(tx, groupId);
   });
 
 export const handOverGroup: Handler<'handOverGroup'> = (
@@ -52,14 +54,21 @@ export const removeMember: Handler<'removeMember'> = async (
   { groupId, memberId },
   call,
 ) => {
-  await call.once(async (tx) => {
-    const group = await groupOfOrganizer(tx, groupId, call.uid);
-    checkOtherMember(group, memberId, call.uid);
-    // They hold the old code and link, and could otherwise walk back in.
-    const invite = await unusedInvite(tx);
-    await takeOut(tx, call, group, memberId);
-    replaceInvite(tx, group, invite);
-  });
+  await call.once((whole) =>
+    writeLast(whole, async (tx) => {
+      const group = await groupOfOrganizer(tx, groupId, call.uid);
+      checkOtherMember(group, memberId, call.uid);
+      // They hold the old code and link, and could otherwise walk back in.
+      await replaceInvite(tx, groupId);
+      await takeOut(tx, call, group, memberId);
+      notify(tx, call.now, [memberId], {
+        kind: 'planActivity',
+        title: `You are no longer in ${group.name}`,
+        body: 'Its organizer removed you. Your bills, and whatever you owe or are owed, stay on Home.',
+        path: '/',
+      });
+    }),
+  );
   await tidyAfter(call, groupId, memberId);
 };
 
@@ -69,13 +78,13 @@ export const leaveGroup: Handler<'leaveGroup'> = async (
 ) => {
   const { once, uid } = call;
   await once(async (tx) => {
-    const group = await groupOfMember(tx, groupId, uid);
+    const group = await groupOfVoter(tx, groupId, uid);
     if (!deleteGroup && !successorOf(group, uid))
       refuse(
         'failed-precondition',
         'You are now the last member, so leaving would delete this group for good. Choose Leave again if you want that.',
       );
-    await takeOut(tx, call, group, uid);
+    await writeLast(tx, (late) => takeOut(late, call, group, uid));
   });
   await tidyAfter(call, groupId, uid);
 };

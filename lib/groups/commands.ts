@@ -1,10 +1,13 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
 import { idField, lineField } from '../fields';
+import type { GroupPreview } from '../guests/preview';
 import { GROUP_TYPES } from './group';
-import { NOT_VALID, TOKEN_SHAPE, type Preview } from './invite';
+import { NOT_VALID, TOKEN_SHAPE } from './invite';
 
 const secretField = (pattern: RegExp) => z.string().regex(pattern, NOT_VALID);
+
+export const tokenField = secretField(TOKEN_SHAPE);
 
 const groupKey = z.object({ groupId: idField });
 const memberKey = groupKey.extend({ memberId: idField });
@@ -16,12 +19,7 @@ export const groupDetails = z.object({
 
 export const groupCommands = {
   createGroup: command<{ groupId: string }>()(groupDetails),
-  // Never takes a code, which is guessable and so needs an account.
-  previewLink: command<Preview>()(
-    z.object({ invite: secretField(TOKEN_SHAPE) }),
-    { open: true },
-  ),
-  previewCode: command<Preview>()(
+  previewCode: command<GroupPreview>()(
     z.object({ invite: secretField(/^[A-Z\d]{6}$/) }),
   ),
   joinGroup: command<{ groupId: string }>()(
@@ -34,5 +32,6 @@ export const groupCommands = {
   /** `deleteGroup` says that the person was warned that they are its last member. */
   leaveGroup: command()(
     groupKey.extend({ deleteGroup: z.boolean().default(false) }),
+    { pass: true },
   ),
 };

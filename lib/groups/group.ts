@@ -1,4 +1,6 @@
 import { z } from 'zod/v3';
+import { portionSchema } from '../bills/bill';
+import { markAsGuest } from '../guests/pass';
 import { instant } from '../stored';
 import { countOf } from '../text';
 import { tellApart } from './names';
@@ -24,46 +26,72 @@ const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+/** Someone with no account, whom the group remembers. */
+export const guestSchema = z.object({
+  /** Also the id of their seat on the group's plans and bills. */
+  id: z.string(),
+  name: z.string(),
+  /** The pass that holds the seat, if any. */
+  uid: z.string().nullable(),
+  /** The member who typed them in. */
+  hostId: z.string().nullable(),
+  /** The member who usually pays for them. */
+  coveredBy: z.string().nullable(),
+  portion: portionSchema,
+});
+export type Guest = z.infer<typeof guestSchema>;
+
 export const groupSchema = z.object({
   name: z.string(),
   type: z.enum(GROUP_TYPES),
   /** In join order. The rules and queries read this list. */
   memberIds: z.array(z.string()),
   members: z.record(memberSchema),
-  invite: z.object({ code: z.string(), token: z.string() }),
+  guests: z.array(guestSchema).default([]),
+  /** The passes among them. The rules and queries read this list. */
+  guestIds: z.array(z.string()).default([]),
+  /** The invite admits only accounts. */
+  guestsOff: z.boolean().optional(),
   createdBy: z.string(),
   createdAt: instant,
 });
 export type Group = z.infer<typeof groupSchema>;
 
-export type Roster = Pick<Group, 'memberIds' | 'members'>;
+export type Roster = Pick<Group, 'memberIds' | 'members'> &
+  Partial<Pick<Group, 'guests'>>;
 
 const shownNames = new WeakMap<Roster, Map<string, string>>();
 
 function namesIn(group: Roster): Map<string, string> {
   const names =
     shownNames.get(group) ??
-    tellApart(
-      group.memberIds.map((id) => ({
+    tellApart([
+      ...group.memberIds.map((id) => ({
         id,
         name: group.members[id]?.name ?? FORMER_MEMBER,
       })),
-    );
+      ...(group.guests ?? []).flatMap(({ uid, name }) =>
+        uid ? { id: uid, name: markAsGuest(name) } : [],
+      ),
+    ]);
   shownNames.set(group, names);
   return names;
 }
 
-/** The name to show, which no other member of the group shares. */
+/** The name to show, which nobody else in the group shares. A guest's says that they are one. */
 export function memberName(group: Roster, uid: string): string {
   return namesIn(group).get(uid) ?? FORMER_MEMBER;
 }
 
 /** In join order. */
 export const membersOf = (group: Roster) =>
-  [...namesIn(group)].map(([id, name]) => ({ id, name }));
+  group.memberIds.map((id) => ({ id, name: memberName(group, id) }));
 
 export const organizesGroup = (group: Roster, uid: string) =>
   group.members[uid]?.role === 'organizer';
+
+export const organizerOf = (group: Roster) =>
+  group.memberIds.find((uid) => organizesGroup(group, uid)) ?? '';
 
 export function organizerFirst(group: Roster) {
   const members = membersOf(group);

@@ -1,6 +1,5 @@
+import { z } from 'zod/v3';
 import type { Landing } from '../paths';
-import type { WithId } from '../refs';
-import { membersOf, organizesGroup, type Group, type GroupType } from './group';
 
 /** Douglas Crockford's base 32: without I, L, O and U. */
 export const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -13,6 +12,11 @@ export const TOKEN_SHAPE = /^[a-z\d][\w-]{21,63}$/i;
 export const NOT_VALID = 'Code not valid';
 export const ASK_AGAIN =
   'The invite may have been replaced. Ask someone in the group for a new one.';
+
+export const inviteSchema = z.object({ code: z.string(), token: z.string() });
+
+/** A group's one invite, in both forms. */
+export type InviteSecrets = z.infer<typeof inviteSchema>;
 
 export type Invite = { code: string } | ({ token: string } & Landing);
 
@@ -29,7 +33,7 @@ export const mixesLettersAndDigits = (text: string) =>
 /** `randomBelow` must be cryptographically strong. */
 export function drawInvite(
   randomBelow: (bound: number) => number,
-): Group['invite'] {
+): InviteSecrets {
   function draw(length: number): string {
     const text = Array.from(
       { length },
@@ -40,25 +44,6 @@ export function drawInvite(
   return { code: draw(CODE_LENGTH), token: draw(TOKEN_LENGTH).toLowerCase() };
 }
 
-/** All that someone outside a group may learn of it. */
-export type Preview = {
-  name: string;
-  type: GroupType;
-  memberCount: number;
-  organizerName: string;
-};
-
-export const previewOf = (group: Group): Preview => ({
-  name: group.name,
-  type: group.type,
-  memberCount: group.memberIds.length,
-  organizerName:
-    membersOf(group).find(({ id }) => organizesGroup(group, id))?.name ?? '',
-});
-
-/** For a member. A plan's link names its group, so it outlives the invite that it carries. */
-export function leadsInto(invite: Invite, group: WithId<Group>): boolean {
-  return 'code' in invite
-    ? invite.code === group.invite.code
-    : invite.token === group.invite.token || invite.group === group.id;
-}
+/** For someone in the group. A link names its group, so it outlives the invite that it carries. */
+export const leadsInto = (invite: Invite, group: { id: string }) =>
+  'token' in invite && invite.group === group.id;

@@ -9,10 +9,13 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useCommand } from '@/hooks/useCommand';
+import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { organizesGroup } from '@/lib/groups/group';
 import { inviteMessage } from '@/lib/groups/messages';
+import { groupDoc } from '@/lib/groups/refs';
 import { GROUP_FULL, isFull } from '@/lib/groups/roster';
+import { allOf } from '@/lib/loadable';
 import { invitePath } from '@/lib/paths';
 import { backend } from '@/services/backend';
 import { colors, radius, space } from '@/theme';
@@ -21,7 +24,7 @@ import type { ScreenProps } from '../routes';
 import { CopyButton } from '../sharing/CopyButton';
 import { shareMessage } from '../sharing/shareMessage';
 import { InviteCode } from './InviteCode';
-import { useGroup } from './useGroup';
+import { useInvite } from './useInvite';
 
 const QR_SIZE = 176;
 
@@ -51,16 +54,20 @@ function RegenerateButton({ groupId }: { groupId: string }) {
 
 export function InviteScreen({ route }: ScreenProps<'Invite'>) {
   const { uid } = useSession();
-  const loaded = useGroup(route.params.groupId);
+  const { groupId } = route.params;
+  const loaded = allOf({
+    group: useLive(groupDoc(groupId)),
+    invite: useInvite(groupId),
+  });
   if (loaded.status !== 'ready')
     return (
       <Screen title="Invite">
         <Unloaded state={loaded} what="this invite" />
       </Screen>
     );
-  const { group } = loaded.data;
+  const { group, invite } = loaded.data;
   const { publicUrl } = backend().config;
-  const link = publicUrl + invitePath(group.invite.token);
+  const link = publicUrl + invitePath(invite.token);
   return (
     <Screen
       title="Invite"
@@ -69,7 +76,9 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
         <Button
           label="Share invite"
           icon="share"
-          onPress={() => shareMessage(inviteMessage(publicUrl, group))}
+          onPress={() =>
+            shareMessage(inviteMessage(publicUrl, { ...group, invite }))
+          }
         />
       }
     >
@@ -77,9 +86,9 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
         <Banner tone="amber" message={GROUP_FULL} />
       )}
       <Card>
-        <InviteCode code={group.invite.code} />
+        <InviteCode code={invite.code} />
         <Row>
-          <CopyButton apart what="code" text={group.invite.code} />
+          <CopyButton apart what="code" text={invite.code} />
           <CopyButton apart what="link" text={link} />
         </Row>
       </Card>

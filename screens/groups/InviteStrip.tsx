@@ -7,16 +7,21 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { organizerFirst, type Group } from '@/lib/groups/group';
 import { inviteMessage } from '@/lib/groups/messages';
+import { voterIdsOf } from '@/lib/plans/voting';
 import type { WithId } from '@/lib/refs';
 import { backend } from '@/services/backend';
 import { shareMessage } from '../sharing/shareMessage';
 import { InviteCode } from './InviteCode';
+import { useInvite } from './useInvite';
 
 /** Who is here, and the way to bring more. Someone still alone gets the invite itself. */
 export function InviteStrip({ group }: { group: WithId<Group> }) {
   const { navigate } = useNavigation();
   const key = { groupId: group.id };
-  if (group.memberIds.length > 1)
+  const isAlone = voterIdsOf(group).length === 1;
+  // Read in any case, so that it is there offline.
+  const invite = useInvite(group.id).data;
+  if (!isAlone || !invite)
     return (
       <Row spread>
         <Touchable
@@ -36,7 +41,7 @@ export function InviteStrip({ group }: { group: WithId<Group> }) {
     );
   return (
     <Card tone="orange">
-      <InviteCode code={group.invite.code} />
+      <InviteCode code={invite.code} />
       <Text variant="secondary" color="muted" centered>
         It is just you so far. Send the invite to your group chat: nobody has to
         install anything.
@@ -49,7 +54,9 @@ export function InviteStrip({ group }: { group: WithId<Group> }) {
           icon="share"
           label="Share invite"
           onPress={() =>
-            shareMessage(inviteMessage(backend().config.publicUrl, group))
+            shareMessage(
+              inviteMessage(backend().config.publicUrl, { ...group, invite }),
+            )
           }
         />
         <Button

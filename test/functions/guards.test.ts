@@ -6,15 +6,22 @@ import { functionUrl } from '@/dev/stack/place';
 import { deletionDoc } from '@/functions/account/refs';
 import { dispatch } from '@/functions/dispatch';
 import { COMMANDS } from '@/lib/commands';
+import { isPass } from '@/lib/guests/pass';
 import { Refusal } from '@/lib/refusal';
 import { everyDocument } from '../support/account';
 import { createActors, senderFor } from '../support/actors';
 import { sendEveryCommand } from '../support/everyCommand';
 import { COMBINING_MARKS, fuzzCommand, nested } from '../support/fuzzCommand';
+import { setUpOutsiders } from '../support/guests';
 import { createTestServer } from '../support/testServer';
 
 const TOO_LONG = 'x'.repeat(12_000_000);
-const OPEN_TO_DELETED = ['deleteAccount', 'discardSignIn', 'searchPlaces'];
+const OPEN_TO_DELETED = [
+  'deleteAccount',
+  'discardSignIn',
+  'erasePass',
+  'searchPlaces',
+];
 const JUNK = {
   string: [7, TOO_LONG, COMBINING_MARKS],
   number: ['7', 1e18],
@@ -45,6 +52,7 @@ test('every command refuses the wrong sender and malformed input, and is safe to
     'Dan',
   );
   const tried = new Set();
+  let outsiders = {};
 
   async function assertRefused(why, sending, code) {
     const before = usage.writes;
@@ -58,7 +66,12 @@ test('every command refuses the wrong sender and malformed input, and is safe to
     assert.equal(usage.writes, before, `${why}: something changed`);
   }
 
-  async function guard(sender, name, input, { not, forAnyone } = {}) {
+  async function guard(
+    sender,
+    name,
+    input,
+    { not, forAnyone, also = [] } = {},
+  ) {
     tried.add(name);
     await t.test(`${name} is guarded`, async () => {
       if (!COMMANDS[name].open)
@@ -73,6 +86,12 @@ test('every command refuses the wrong sender and malformed input, and is safe to
           stranger.send(name, input),
           /permission-denied/,
         );
+      const { open, pass } = COMMANDS[name];
+      for (const [who, { uid, send }] of Object.entries(outsiders)) {
+        const needsAccount = isPass(uid) && !open && !pass;
+        if (needsAccount || !(forAnyone || also.includes(who)))
+          await assertRefused(who, send(name, input), /permission-denied/);
+      }
       if (not)
         await assertRefused(
           'the wrong role',
@@ -116,9 +135,16 @@ test('every command refuses the wrong sender and malformed input, and is safe to
     const reply = await sender.send(name, input, requestId);
     await t.test(`${name} has one effect when repeated`, async () => {
       const before = await everyDocument(server);
-      assert.deepEqual(await sender.send(name, input, requestId), reply);
+      const again = await sender.send(name, input, requestId);
+      // A pass's token bears the time.
+      assert.deepEqual(
+        name === 'joinAsGuest' ? { ...again, token: reply.token } : again,
+        reply,
+      );
       assert.deepEqual(await everyDocument(server), before);
     });
+    if (name === 'createGroup')
+      outsiders = await setUpOutsiders(server, sender, reply.groupId);
     return reply;
   }
 

@@ -1,5 +1,13 @@
-import { groupDoc } from '@/lib/groups/refs';
+import { drain } from '@/functions/core/drain';
+import { noticesAbout } from '@/functions/groups/refs';
+import { groupDoc, inviteOf } from '@/lib/groups/refs';
 import { withMember } from '@/lib/groups/roster';
+import { inboxDoc } from '@/lib/notices/refs';
+
+export async function readInviteOf({ store }, groupId) {
+  const { code, token } = await store.get(inviteOf(groupId));
+  return { code, token };
+}
 
 /** The first actor creates the group, and the rest join in order. */
 export async function setUpGroup(
@@ -11,9 +19,15 @@ export async function setUpGroup(
     name,
     type: 'office',
   });
-  const { invite } = await server.store.get(groupDoc(groupId));
+  const invite = await readInviteOf(server, groupId);
   for (const member of members)
     await member.send('joinGroup', { invite: invite.token });
+  // A test's inboxes start empty.
+  await drain(
+    server.store,
+    noticesAbout(organizer.uid, groupId),
+    (tx, { id }) => tx.delete(inboxDoc(organizer.uid, id)),
+  );
   return { groupId, invite };
 }
 

@@ -20,7 +20,7 @@ import { isAllowed } from '../../rules/world';
 import { everyDocument, setUpDinner } from '../../support/account';
 import { createActors } from '../../support/actors';
 import { finalize, setUpBill } from '../../support/bills';
-import { setUpGroup } from '../../support/groups';
+import { readInviteOf, setUpGroup } from '../../support/groups';
 import { lineOn, linesOn, takeStep } from '../../support/ledger';
 import { setUpOuting } from '../../support/plans';
 import { createTestServer } from '../../support/testServer';
@@ -228,7 +228,7 @@ test('a bill finalized in the middle of a deletion keeps no name', async (t) => 
 
 test('a deleted account’s token can repeat the deletion, and do nothing else', async (t) => {
   const { server, ana, groupId } = await setUp(t);
-  const { invite } = await server.store.get(groupDoc(groupId));
+  const invite = await readInviteOf(server, groupId);
   await assert.rejects(ana.send('deleteAccount', {}), /did not understand/);
   await Promise.all([1, 2].map(() => ana.send('deleteAccount', CONFIRMED)));
   const before = await everyDocument(server);

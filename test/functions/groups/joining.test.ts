@@ -6,7 +6,7 @@ import { site } from '@/functions/web/site';
 import { groupDoc, groupsOf } from '@/lib/groups/refs';
 import { HOUR } from '@/lib/time';
 import { createActors, senderFor } from '../../support/actors';
-import { fillGroup, setUpGroup } from '../../support/groups';
+import { fillGroup, readInviteOf, setUpGroup } from '../../support/groups';
 import { createTestServer } from '../../support/testServer';
 
 const NOT_VALID = { code: 'not-found', message: 'Code not valid' };
@@ -29,7 +29,7 @@ const outcomes = async (attempts) =>
 const times = (count, make) => Array.from({ length: count }, (_, i) => make(i));
 
 test('a preview holds four facts; a link gives it signed out, a code only signed in', async (t) => {
-  const { server, others, code, token, read } = await office(t, 'Ben');
+  const { server, others, groupId, code, token, read } = await office(t, 'Ben');
   const before = await read();
   const signedOut = senderFor(server, null);
   const preview = {
@@ -37,6 +37,7 @@ test('a preview holds four facts; a link gives it signed out, a code only signed
     type: 'office',
     memberCount: 1,
     organizerName: 'Ana',
+    ...{ kind: 'group', groupId, takesGuests: true, plan: null },
   };
   assert.deepEqual(await signedOut('previewLink', { invite: token }), preview);
   assert.deepEqual(
@@ -157,7 +158,7 @@ test("a wrong, a regenerated and a deleted group's invite get the same answer", 
   await isDead({ code: WRONG.invite, token: 'z'.repeat(26) });
   await ana.send('regenerateInvite', { groupId });
   await isDead({ code, token });
-  const { invite } = await read();
+  const invite = await readInviteOf(server, groupId);
   await ana.send('leaveGroup', { groupId, deleteGroup: true });
   await isDead(invite);
 });

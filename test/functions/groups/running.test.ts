@@ -13,7 +13,7 @@ import { queryRef } from '@/lib/refs';
 import { DAY, MINUTE } from '@/lib/time';
 import { createActors } from '../../support/actors';
 import { finalize, setUpBill } from '../../support/bills';
-import { setUpGroup } from '../../support/groups';
+import { readInviteOf, setUpGroup } from '../../support/groups';
 import { noticesTo, setUpOuting } from '../../support/plans';
 import { createTestServer } from '../../support/testServer';
 
@@ -21,7 +21,10 @@ async function office(t) {
   const server = createTestServer(t);
   const [ana, ben, cai] = await createActors(server, 'Ana', 'Ben', 'Cai');
   const { groupId, invite } = await setUpGroup(server, [ana, ben, cai]);
-  const read = () => server.store.get(groupDoc(groupId));
+  async function read() {
+    const group = await server.store.get(groupDoc(groupId));
+    return group && { ...group, invite: await readInviteOf(server, groupId) };
+  }
   async function roles() {
     const { memberIds, members } = await read();
     return memberIds.map((id) => `${members[id].name} ${members[id].role}`);

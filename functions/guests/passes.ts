@@ -1,0 +1,91 @@
+import { userDoc } from '@/lib/account/refs';
+import { everyBillOf } from '@/lib/bills/refs';
+import { groupsOf } from '@/lib/groups/refs';
+import type { Move } from '@/lib/guests/moves';
+import { FORMER_GUEST } from '@/lib/guests/pass';
+import { seatRequestDoc, seatRequestsBy } from '@/lib/guests/refs';
+import type { Scope } from '@/lib/guests/seats';
+import { withHolder } from '@/lib/ledger/holders';
+import { refuse } from '@/lib/refusal';
+import { DAY } from '@/lib/time';
+import { deletionDoc } from '../account/refs';
+import { drain } from '../core/drain';
+import type { Handler } from '../core/handler';
+import type { Server } from '../core/server';
+import { writeLast } from '../core/writeLast';
+import { addMember } from '../groups/joining';
+import { storeDebts } from '../ledger/debts';
+import { everyDebtOf } from '../ledger/refs';
+import { passIdOf } from './joining';
+import { moveSeat, readVenue } from './moveSeat';
+
+type Heir = Omit<Move, 'seatId'>;
+
+/** Passes on the one seat that a pass holds in a group or on a bill. */
+const passOnSeat = (
+  { store, clock }: Server,
+  scope: Scope,
+  passId: string,
+  heir: Heir,
+) =>
+  store.transact((whole) =>
+    writeLast(whole, async (tx) => {
+      const venue = await readVenue(tx, scope);
+      const seat = venue?.seats.find(({ uid }) => uid === passId);
+      if (!venue || !seat) return;
+      const joined =
+        venue.bill || !heir.uid
+          ? venue
+          : {
+              ...venue,
+              group: await addMember(tx, clock.now(), venue.group, heir.uid),
+            };
+      const bills = venue.bill ? [{ bill: venue.bill, seat }] : [];
+      await moveSeat(
+        tx,
+        joined,
+        { bills, debts: [] },
+        { ...heir, seatId: seat.mergedInto ?? seat.id },
+      );
+    }),
+  );
+
+/** A transaction to a bill, each safe to repeat. Debts go last, as a bill may be finalized meanwhile. */
+async function passOnMoney(server: Server, passId: string, heir: Heir) {
+  const { store } = server;
+  for (const { id } of await store.list(everyBillOf(passId)))
+    await passOnSeat(server, { kind: 'bill', id }, passId, heir);
+  const { name, uid, intoId: mergedInto } = heir;
+  await drain(store, everyDebtOf(passId), (tx, debt) =>
+    storeDebts(tx, [withHolder(debt, passId, { name, uid, mergedInto })]),
+  );
+}
+
+export const keepPass: Handler<'keepPass'> = async ({ key }, call) => {
+  const { store, auth, uid, now } = call;
+  const passId = passIdOf(key);
+  const name = (await store.get(userDoc(uid)))?.displayName;
+  // Refuses a deleted account, before anything is given to it.
+  await call.once(async () => {});
+  if (!name) refuse('failed-precondition', 'Enter your name first.');
+
+  const heir = { name, uid, intoId: uid };
+  for (const { id } of await store.list(groupsOf(passId)))
+    await passOnSeat(call, { kind: 'group', id }, passId, heir);
+  await passOnMoney(call, passId, heir);
+  await drain(store, seatRequestsBy(passId), (tx, { id }) =>
+    tx.update(seatRequestDoc(id), { uid, name }),
+  );
+  // Its token would otherwise stay good for up to an hour.
+  await store.transact(async (tx) =>
+    tx.set(deletionDoc(passId), {
+      dueAt: null,
+      expiresAt: new Date(now + DAY),
+    }),
+  );
+  await auth.deleteUsers([passId]);
+};
+
+/** An erased pass's seats stay on their bills, with their amounts and no name. */
+export const eraseGuest = (server: Server, passId: string) =>
+  passOnMoney(server, passId, { name: FORMER_GUEST, uid: null });

@@ -1,0 +1,318 @@
+import { userDoc } from '@/lib/account/refs';
+import { billDoc, claimsDoc } from '@/lib/bills/refs';
+import { isPayer, seatHeldBy } from '@/lib/bills/seats';
+import { findGuest, withGuest } from '@/lib/groups/guests';
+import { formerSeat, withSeatBack } from '@/lib/guests/moves';
+import type { Seated } from '@/lib/guests/commands';
+import { hasOwnName, isPass } from '@/lib/guests/pass';
+import { seatRequestDoc } from '@/lib/guests/refs';
+import type { FirstTap, SeatRequest } from '@/lib/guests/request';
+import { pathOfScope, type AnySeat } from '@/lib/guests/seats';
+import { mention } from '@/lib/notices/notice';
+import { keyOfPlan } from '@/lib/plans/plan';
+import { openPlansOf, planDoc } from '@/lib/plans/refs';
+import { refuse } from '@/lib/refusal';
+import { DAY, type Instant } from '@/lib/time';
+import { storeBill } from '../bills/storeBill';
+import type { Handler } from '../core/handler';
+import { sha256 } from '../core/sha256';
+import type { Tx } from '../core/store';
+import { writeLast } from '../core/writeLast';
+import { addMember } from '../groups/joining';
+import { storeRoster } from '../groups/roster';
+import { notify } from '../notices/notify';
+import { keepFirstTap } from './firstTap';
+import {
+  decidersOf,
+  guestSeatAt,
+  moveSeat,
+  readHoldings,
+  readVenue,
+  type Holdings,
+  type Venue,
+} from './moveSeat';
+
+const REQUEST_LASTS = 7 * DAY;
+
+export type Taker = { uid: string; name: string; first?: FirstTap };
+
+export const isAt = ({ seats, group }: Venue, uid: string) =>
+  seats.some((seat) => seat.uid === uid) || !!group?.memberIds.includes(uid);
+
+/** Another device holds it, or there is money on it that is not the taker's already. */
+function needsConsent(seat: AnySeat, { bills, debts }: Holdings, uid: string) {
+  const others = bills.filter((each) => each.seat.uid !== uid);
+  return (
+    !!seat.uid ||
+    !!seat.absent ||
+    others.some(
+      (each) =>
+        each.seat.uid ||
+        each.bill.finalizedAt ||
+        isPayer(each.bill, each.seat.id),
+    ) ||
+    debts.some(({ billId }) => !bills.some(({ bill }) => bill.id === billId))
+  );
+}
+
+/** An account takes a seat by merging it, and so does a pass that has one here already. */
+async function giveSeat(
+  tx: Tx,
+  now: Instant,
+  venue: Venue,
+  seat: AnySeat,
+  { uid, name }: Taker,
+  heldBack: boolean,
+) {
+  const own = venue.seats.find((each) => each.uid === uid);
+  const joined =
+    venue.bill || isPass(uid)
+      ? venue
+      : { ...venue, group: await addMember(tx, now, venue.group, uid) };
+  const move = isPass(uid)
+    ? {
+        intoId: own && (own.mergedInto ?? own.id),
+        name: own?.name ?? (hasOwnName(seat.name) ? seat.name : name),
+      }
+    : { intoId: uid, name };
+  const holdings = await readHoldings(tx, joined, seat.id);
+  await moveSeat(
+    tx,
+    joined,
+    holdings,
+    { ...move, seatId: seat.id, uid },
+    heldBack,
+  );
+}
+
+async function whatToRestore(
+  tx: Tx,
+  venue: Venue,
+  seatId: string,
+  { bills }: Holdings,
+  uid: string,
+) {
+  const plans = venue.bill ? [] : await tx.list(openPlansOf(venue.group.id));
+  return {
+    guest: venue.bill ? undefined : findGuest(venue.group, seatId),
+    planIds: plans
+      .filter(({ namedGuests }) => namedGuests.some(({ id }) => id === seatId))
+      .map(({ id }) => id),
+    bills: bills
+      .filter(({ seat }) => !seat.uid)
+      .map(({ bill, seat }) => formerSeat(bill, seat, uid)),
+  };
+}
+
+/** "That guest is me." The seat moves now if it safely can, and otherwise once someone agrees. */
+export async function askForSeat(
+  tx: Tx,
+  now: Instant,
+  venue: Venue,
+  seatId: string,
+  taker: Taker,
+): Promise<Seated> {
+  const { scope, title } = venue;
+  const { uid, name, first } = taker;
+  const seat = guestSeatAt(venue, seatId);
+  const deciderIds = decidersOf(venue, seat);
+  const seated = async (): Promise<Seated> => ({
+    status: 'in',
+    scope,
+    kept: await keepFirstTap(tx, now, scope, uid, first),
+  });
+  if (seat.uid === uid) return seated();
+  if (deciderIds.includes(uid)) {
+    await giveSeat(tx, now, venue, seat, taker, false);
+    return seated();
+  }
+
+  const requestId = sha256(`${scope.id}:${seatId}:${uid}`).slice(0, 24);
+  const [holdings, earlier] = await Promise.all([
+    readHoldings(tx, venue, seatId),
+    tx.get(seatRequestDoc(requestId)),
+  ]);
+  const request = {
+    scope,
+    title,
+    seatId,
+    seatName: seat.name,
+    uid,
+    name,
+    deciderIds,
+    at: now,
+    expiresAt: new Date(now + REQUEST_LASTS),
+  };
+  const [who, guest] = [
+    mention(uid, name),
+    mention(seat.uid ?? uid, seat.name),
+  ];
+  if (needsConsent(seat, holdings, uid)) {
+    tx.set(seatRequestDoc(requestId), { ...request, state: 'asked', first });
+    if (earlier?.state !== 'asked')
+      notify(tx, now, deciderIds, {
+        kind: 'seatRequest',
+        title: `Is this ${guest}?`,
+        body: `${who} asks for ${guest}’s seat in ${title}, and is waiting for you to agree.`,
+        path: pathOfScope(scope),
+      });
+    return { status: 'asked', scope, requestId };
+  }
+
+  const before = await whatToRestore(tx, venue, seatId, holdings, uid);
+  const isMember =
+    !!venue.group?.memberIds.includes(uid) || (!venue.bill && !isPass(uid));
+  await giveSeat(tx, now, venue, seat, taker, !isMember);
+  tx.set(seatRequestDoc(requestId), { ...request, state: 'taken', before });
+  notify(tx, now, deciderIds, {
+    kind: 'planActivity',
+    title: `${who} took ${guest}’s seat`,
+    body: `In ${title}. If that is someone else, you can undo it.`,
+    path: pathOfScope(scope),
+  });
+  return seated();
+}
+
+export const takeSeat: Handler<'takeSeat'> = (
+  { scope, seatId },
+  { once, uid, now },
+) =>
+  once((whole) =>
+    writeLast(whole, async (tx) => {
+      const [venue, user] = await Promise.all([
+        readVenue(tx, scope),
+        tx.get(userDoc(uid)),
+      ]);
+      const name =
+        user?.displayName ??
+        venue?.seats.find((seat) => seat.uid === uid)?.name;
+      if (!venue || !name || !isAt(venue, uid))
+        refuse('permission-denied', `You are not in this ${scope.kind}.`);
+      return askForSeat(tx, now, venue, seatId, { uid, name });
+    }),
+  );
+
+/** Puts a seat back as it was before someone took it unasked. */
+async function undoTaking(
+  tx: Tx,
+  venue: Venue,
+  { uid, seatId, seatName, before }: SeatRequest,
+) {
+  const isMerged = !venue.seats.some(({ id }) => id === seatId);
+  if (
+    !venue.seats.some(
+      (seat) => seat.uid === uid && (isMerged || seat.id === seatId),
+    )
+  )
+    refuse(
+      'failed-precondition',
+      'That seat has changed hands since, so this cannot be undone.',
+    );
+
+  for (const former of before?.bills ?? []) {
+    const bill = await tx.get(billDoc(former.billId));
+    if (bill?.finalizedAt && seatHeldBy(bill, uid)?.id !== seatId)
+      refuse(
+        'failed-precondition',
+        `“${bill.title}” has been finalized since. Correct that bill instead.`,
+      );
+    if (!bill || bill.finalizedAt) continue;
+    storeBill(tx, withSeatBack(bill, former, uid));
+    if (!former.shared) tx.delete(claimsDoc(bill.id, uid));
+  }
+  const current = (await readVenue(tx, venue.scope)) ?? venue;
+  if (!isMerged) {
+    const { bills, debts } = await readHoldings(tx, current, seatId);
+    const theirs = {
+      bills: bills.filter(({ seat }) => seat.uid === uid),
+      debts: debts.filter(({ actorIds }) => actorIds.includes(uid)),
+    };
+    await moveSeat(tx, current, theirs, { seatId, name: seatName, uid: null });
+  } else if (!current.bill && before?.guest)
+    await storeRoster(tx, current.group, {
+      guests: withGuest(current.group, before.guest),
+    });
+
+  const plans = current.bill
+    ? []
+    : await tx.list(openPlansOf(current.group.id));
+  for (const plan of plans.filter(({ id }) => before?.planIds.includes(id)))
+    tx.update(planDoc(keyOfPlan(plan)), {
+      namedGuests: [...plan.namedGuests, { id: seatId, name: seatName }],
+    });
+}
+
+const NOT_YOURS =
+  'Only the guest’s host or whoever organizes this can do that.';
+
+export const answerSeatRequest: Handler<'answerSeatRequest'> = (
+  { seatRequestId, agree },
+  { once, uid, now },
+) =>
+  once((whole) =>
+    writeLast(whole, async (tx) => {
+      const ref = seatRequestDoc(seatRequestId);
+      const request = await tx.get(ref);
+      if (!request?.deciderIds.includes(uid))
+        refuse(
+          'permission-denied',
+          'Nothing about that seat is waiting for your answer.',
+        );
+      const wasTaken = request.state === 'taken';
+      if (wasTaken) tx.delete(ref);
+      else
+        tx.update(ref, {
+          state: agree ? 'agreed' : 'declined',
+          deciderIds: [],
+        });
+      // Either way, things stay as they are.
+      if (agree === wasTaken) return;
+
+      const venue = await readVenue(tx, request.scope);
+      const hostId =
+        request.before?.guest?.hostId ?? request.before?.bills[0]?.seat.hostId;
+      const seat =
+        venue && (wasTaken ? { hostId } : guestSeatAt(venue, request.seatId));
+      // Roles may have changed since they were asked.
+      if (!venue || !seat || !decidersOf(venue, seat).includes(uid))
+        refuse('permission-denied', NOT_YOURS);
+      if (wasTaken) return undoTaking(tx, venue, request);
+      const wanted = guestSeatAt(venue, request.seatId);
+      if (wanted.uid !== request.uid)
+        await giveSeat(tx, now, venue, wanted, request, false);
+      await keepFirstTap(tx, now, venue.scope, request.uid, request.first);
+    }),
+  );
+
+/** Two guests who are one person. An account is merged only by its own `takeSeat`. */
+export const mergeGuests: Handler<'mergeGuests'> = (
+  { scope, seatId, intoId },
+  { once, uid },
+) =>
+  once((whole) =>
+    writeLast(whole, async (tx) => {
+      const venue = await readVenue(tx, scope);
+      if (!venue || !(isAt(venue, uid) || venue.bill?.organizerId === uid))
+        refuse('permission-denied', NOT_YOURS);
+      const [first, second] = [
+        guestSeatAt(venue, seatId),
+        guestSeatAt(venue, intoId),
+      ];
+      if (
+        ![first, second].every((seat) => decidersOf(venue, seat).includes(uid))
+      )
+        refuse('permission-denied', NOT_YOURS);
+      if (first === second)
+        refuse('invalid-argument', 'Choose two different guests.');
+      // The seat that someone holds is the one that stays.
+      const [from, into] =
+        first.uid && !second.uid ? [second, first] : [first, second];
+      const move = {
+        seatId: from.id,
+        intoId: into.id,
+        name: into.name,
+        uid: into.uid,
+      };
+      await moveSeat(tx, venue, await readHoldings(tx, venue, from.id), move);
+    }),
+  );

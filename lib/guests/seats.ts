@@ -1,0 +1,67 @@
+import { z } from 'zod/v3';
+import type { Bill, Seat } from '../bills/bill';
+import { runsBill } from '../bills/seats';
+import { membersOf, type Roster } from '../groups/group';
+import { plainName } from '../groups/names';
+import { billPath, groupPath } from '../paths';
+import { FORMER_GUEST, hasOwnName } from './pass';
+
+export const scopeSchema = z.object({
+  kind: z.enum(['group', 'bill']),
+  id: z.string(),
+});
+
+/** How far a seat reaches: a group, with its plans and the bills that name the seat, or one bill alone. */
+export type Scope = z.infer<typeof scopeSchema>;
+
+export const pathOfScope = ({ kind, id }: Scope) =>
+  kind === 'group' ? groupPath(id) : billPath(id);
+
+/** What a group's guest and a bill's seat have in common. */
+export type AnySeat = Pick<
+  Seat,
+  'id' | 'name' | 'uid' | 'guest' | 'hostId' | 'absent' | 'mergedInto'
+>;
+
+/** Members first, then guests. */
+export const seatsOfGroup = (group: Roster): AnySeat[] => [
+  ...membersOf(group).map((member) => ({ ...member, uid: member.id })),
+  ...(group.guests ?? []).map((guest) => ({ ...guest, guest: true })),
+];
+
+export type OfferedSeat = Pick<Seat, 'id' | 'name'>;
+
+const firstName = (name: string) =>
+  (hasOwnName(name) && name.split(' ')[0]) || name;
+
+/** As someone outside may see it. */
+export const offerOf = ({ id, name }: AnySeat): OfferedSeat => ({
+  id,
+  name: firstName(name),
+});
+
+/** The seats that can change hands. An account's never does. */
+export const guestSeats = <S extends AnySeat>(seats: S[]) =>
+  seats.filter(
+    ({ guest, mergedInto, name }) =>
+      guest && !mergedInto && !name.startsWith(FORMER_GUEST),
+  );
+
+export const freeSeats = <S extends AnySeat>(seats: S[]) =>
+  guestSeats(seats).filter(({ uid, absent }) => !uid && !absent);
+
+/** The guest whom someone of this name may well be. */
+export function namesakeAmong(seats: AnySeat[], name: string) {
+  const matching = (read: (name: string) => string) =>
+    guestSeats(seats).find(
+      (seat) => plainName(read(seat.name)) === plainName(read(name)),
+    );
+  return matching((whole) => whole) ?? matching(firstName);
+}
+
+/** Those who came by a link are not given the next one. */
+export const maySendLink = (
+  bill: Bill,
+  group: Roster | null | undefined,
+  uid: string,
+) => runsBill(bill, uid) || !!group?.memberIds.includes(uid);
