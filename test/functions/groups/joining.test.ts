@@ -144,7 +144,7 @@ test('a join racing a regenerate is wholly in or told "Code not valid"', async (
 });
 
 test("a wrong, a regenerated and a deleted group's invite get the same answer", async (t) => {
-  const { ana, others, groupId, code, token, read } = await office(t, 'Ben');
+  const { server, ana, others, groupId, code, token } = await office(t, 'Ben');
   const [ben] = others;
   async function isDead(invite) {
     for (const [name, secret] of [
