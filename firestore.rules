@@ -9,8 +9,22 @@ service cloud.firestore {
       return request.auth != null && request.auth.token.get('provedEmail', false) == request.auth.token.get('email', '');
     }
 
+    // A guest's device: see lib/guests/pass.ts. It is refused wherever it is not named.
+    function holdsPass() {
+      return request.auth != null && request.auth.uid.matches('pass-.+');
+    }
+
     function isOwner(uid) {
       return signedIn() && request.auth.uid == uid;
+    }
+
+    // An account or a pass. The server writes these lists, so a seat that moves takes its access along.
+    function holdsSeat(ids) {
+      return (signedIn() || holdsPass()) && request.auth.uid in ids;
+    }
+
+    function isVoter(group) {
+      return isAmong(group.memberIds) || holdsSeat(group.get('guestIds', []));
     }
 
     function isAmong(ids) {
@@ -27,7 +41,7 @@ service cloud.firestore {
 
     // `at` orders one person's changes, so a late copy cannot undo a newer one.
     function isOwnChange(uid, fields) {
-      return isOwner(uid)
+      return holdsSeat([uid])
         && incoming().keys().hasOnly(fields.concat(['v', 'at']))
         && incoming().v == 2
         && incoming().get('ownerId', uid) == uid
@@ -74,7 +88,8 @@ service cloud.firestore {
       }
 
       allow get: if isOwner(uid);
-      allow create, update: if isOwnChange(uid, ['displayName', 'phone', 'notices', 'mailNotices', 'inboxSeenAt', 'payment', 'pushTokens', 'blocked', 'createdAt'])
+      allow create, update: if signedIn()
+        && isOwnChange(uid, ['displayName', 'phone', 'notices', 'mailNotices', 'inboxSeenAt', 'payment', 'pushTokens', 'blocked', 'createdAt'])
         && (isName(incoming().displayName) || incoming().displayName == resource.data.displayName)
         && isOptionalText(incoming(), 'phone', 20)
         && isPushTokens(incoming().get('pushTokens', {}))
@@ -102,25 +117,34 @@ service cloud.firestore {
 
     match /groups/{groupId} {
       allow read: if isAmong(resource.data.memberIds);
+      allow read: if holdsSeat(resource.data.guestIds);
+
+      match /invite/current {
+        allow get: if isMember(groupId);
+      }
 
       match /plans/{planId} {
+        function votesHere() {
+          return isVoter(get(/databases/$(database)/documents/groups/$(groupId)).data);
+        }
+
         function plan() {
           return get(/databases/$(database)/documents/groups/$(groupId)/plans/$(planId)).data;
         }
 
-        allow read: if isMember(groupId);
+        allow read: if votesHere();
 
         match /ballots/{uid} {
           function takesBallots(plan) {
             return plan.state == 'voting' && request.time.toMillis() < plan.voteDeadline;
           }
 
-          allow read: if isMember(groupId);
+          allow read: if votesHere();
           allow create, update: if isOwnChange(uid, ['ownerId', 'votes', 'none', 'seenAt'])
             && isFlags(incoming().get('votes', {}), 500)
             && incoming().get('none', false) is bool
             && incoming().get('seenAt', 0) is int
-            && isMember(groupId)
+            && votesHere()
             && takesBallots(plan());
         }
 
@@ -129,11 +153,11 @@ service cloud.firestore {
             return plan.state in ['decided', 'booked'] && incoming().optionId == plan.decision.optionId;
           }
 
-          allow read: if isMember(groupId);
+          allow read: if votesHere();
           allow create, update: if isOwnChange(uid, ['ownerId', 'status', 'guests', 'optionId'])
             && incoming().status in ['yes', 'maybe', 'no']
             && incoming().guests in [0, 1, 2, 3]
-            && isMember(groupId)
+            && votesHere()
             && takesRsvp(plan());
         }
       }
@@ -141,15 +165,15 @@ service cloud.firestore {
 
     // Home's three lists. Only an open plan's `memberIds` are kept up.
     match /{group=**}/plans/{planId} {
-      allow list: if isAmong(resource.data.memberIds) && resource.data.open == true;
+      allow list: if holdsSeat(resource.data.memberIds) && resource.data.open == true;
     }
 
     match /{plan=**}/ballots/{uid} {
-      allow list: if isOwner(resource.data.ownerId);
+      allow list: if (signedIn() || holdsPass()) && request.auth.uid == resource.data.ownerId;
     }
 
     match /{plan=**}/rsvps/{uid} {
-      allow list: if isOwner(resource.data.ownerId);
+      allow list: if (signedIn() || holdsPass()) && request.auth.uid == resource.data.ownerId;
     }
 
     match /bills/{billId} {
@@ -158,10 +182,10 @@ service cloud.firestore {
       }
 
       function maySee(bill) {
-        return isAmong(bill.peopleIds) || isMember(bill.groupId);
+        return holdsSeat(bill.peopleIds) || isMember(bill.groupId);
       }
 
-      allow read: if isAmong(resource.data.peopleIds);
+      allow read: if holdsSeat(resource.data.peopleIds);
       allow read: if isMember(resource.data.groupId);
 
       match /claims/{uid} {
@@ -187,21 +211,27 @@ service cloud.firestore {
       }
 
       // A receipt may show ID numbers, so these are for the people on the bill alone.
+      // Whoever came by its link waits until someone has vouched for them.
       match /photos/{photoId} {
-        allow get: if isAmong(bill().peopleIds);
+        allow get: if holdsSeat(bill().peopleIds) && !(request.auth.uid in bill().get('heldBackIds', []));
       }
     }
 
     match /debts/{debtId} {
-      allow read: if isAmong(resource.data.openFor);
-      allow read: if isAmong(resource.data.actorIds);
+      allow read: if holdsSeat(resource.data.openFor);
+      allow read: if holdsSeat(resource.data.actorIds);
       allow read: if isMember(resource.data.groupId);
       allow read: if maySeeBill(resource.data.billId);
 
       function maySeeBill(billId) {
         let bill = get(/databases/$(database)/documents/bills/$(billId)).data;
-        return isAmong(bill.peopleIds) || isMember(bill.groupId);
+        return holdsSeat(bill.peopleIds) || isMember(bill.groupId);
       }
+    }
+
+    match /seatRequests/{requestId} {
+      allow read: if isAmong(resource.data.deciderIds);
+      allow read: if (signedIn() || holdsPass()) && request.auth.uid == resource.data.uid;
     }
 
     match /settleUps/{settleUpId} {

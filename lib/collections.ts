@@ -2,6 +2,8 @@ import { ZodError, type z } from 'zod/v3';
 import { userSchema } from './account/user';
 import { billSchema, claimsSchema } from './bills/bill';
 import { groupSchema } from './groups/group';
+import { inviteSchema } from './groups/invite';
+import { seatRequestSchema } from './guests/request';
 import { debtSchema } from './ledger/debt';
 import { settleUpSchema } from './ledger/settleUp';
 import { upgradeDocument } from './migrations';
@@ -23,12 +25,14 @@ export const COLLECTIONS: Schemas = {
   debts: debtSchema,
   groups: groupSchema,
   inbox: inboxNoticeSchema,
+  invite: inviteSchema,
   photos: photoSchema,
   plans: planSchema,
   restaurants: restaurantSchema,
   reviewed: reviewedSchema,
   reviews: reviewSchema,
   rsvps: rsvpSchema,
+  seatRequests: seatRequestSchema,
   settleUps: settleUpSchema,
   users: userSchema,
 };

@@ -3,6 +3,7 @@ import { accountCommands } from './account/commands';
 import { billCommands } from './bills/commands';
 import { clockCommands } from './clock';
 import { groupCommands } from './groups/commands';
+import { guestCommands } from './guests/commands';
 import { ledgerCommands } from './ledger/commands';
 import { outingCommands } from './outings/commands';
 import { payQrCommands } from './payqr/commands';
@@ -16,6 +17,7 @@ export const COMMANDS = {
   ...billCommands,
   ...clockCommands,
   ...groupCommands,
+  ...guestCommands,
   ...ledgerCommands,
   ...outingCommands,
   ...placeCommands,

@@ -14,6 +14,8 @@ export const LIMITS = {
   signInCodesPerNetworkPerHour: 600,
 
   membersPerGroup: 200,
+  guestsPerGroup: 50,
+  passesPerLinkPerHour: 200,
   groupsPerPerson: 100,
   wrongInviteCodesPerHour: 10,
 

@@ -1,6 +1,7 @@
 import { onIdTokenChanged, signOut, type User } from 'firebase/auth';
 import { z } from 'zod/v3';
-import { holdsAccount } from '@/lib/account/claims';
+import { callerOf } from '@/lib/account/claims';
+import { isPass } from '@/lib/guests/pass';
 import { logError } from '@/lib/log';
 import { createSignal } from '@/lib/signal';
 import { accountIsGone } from './authAnswers';
@@ -9,7 +10,7 @@ import type { AccountData } from './data/accountData';
 import { readStored, storedKeys, writeStored } from './data/storedJson';
 import { storage } from './storage';
 
-/** `email` is empty for someone who signed in without one. */
+/** `email` is empty for a guest. */
 export type Identity = { uid: string; email: string };
 
 export type Session = AccountData & Identity;
@@ -34,13 +35,16 @@ let leaving = false;
 async function eraseAccountsExcept(uid?: string) {
   const keys = (await storedKeys(storage, '')).filter((key) => {
     const owner = /^([^:]+):/.exec(key)?.[1];
-    return owner && owner !== uid && owner !== 'firebase';
+    if (!owner || owner === uid || owner === 'firebase') return false;
+    if (!uid || isPass(owner) === isPass(uid)) return true;
+    // A guest erases no account that has lapsed, and an account takes over what its guest had yet to send.
+    return isPass(owner) && !key.startsWith(`${owner}:queue:`);
   });
   if (keys.length > 0) await storage.multiRemove(keys);
 }
 
 async function identityOf(user: User | null): Promise<Identity | null> {
-  return user && holdsAccount((await user.getIdTokenResult()).claims)
+  return user && callerOf(user.uid, (await user.getIdTokenResult()).claims)
     ? { uid: user.uid, email: user.email ?? '' }
     : null;
 }

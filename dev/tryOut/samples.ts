@@ -3,7 +3,7 @@ import { setBookingRequests } from '@/functions/outings/bookingContacts';
 import { userDoc } from '@/lib/account/refs';
 import { addMembers } from '@/lib/bills/start';
 import type { GroupType } from '@/lib/groups/group';
-import { groupDoc } from '@/lib/groups/refs';
+import { inviteOf } from '@/lib/groups/refs';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { ballotDoc, planDoc } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';
@@ -34,7 +34,7 @@ export async function loadSamples(server: Server): Promise<string[]> {
 
   const startGroup = async (name: string, type: GroupType) => {
     const { groupId } = await ana.send('createGroup', { name, type });
-    const { invite } = (await server.store.get(groupDoc(groupId)))!;
+    const invite = (await server.store.get(inviteOf(groupId)))!;
     for (const member of others)
       await member.send('joinGroup', { invite: invite.token });
     return groupId;

@@ -79,7 +79,8 @@ export const createBill: Handler<'createBill'> = (input, call) =>
     if (bill.subtotal <= 0)
       refuse('invalid-argument', 'A bill needs a total or a priced line.');
 
-    if (input.final) await makeFinal(tx, call, bill, sharesOrRefusal(bill, []));
+    if (input.final)
+      await makeFinal(tx, call, bill, sharesOrRefusal(bill, []), group);
     else storeBill(tx, callToClaim(tx, call, bill));
     return { billId, ...(bill.unchecked && { unchecked: true }) };
   });

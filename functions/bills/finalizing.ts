@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { Bill, Claims } from '@/lib/bills/bill';
 import { withClaimers } from '@/lib/bills/claims';
 import { isSame } from '@/lib/bills/merge';
@@ -5,6 +6,9 @@ import { previewBill } from '@/lib/bills/preview';
 import { claimsOf } from '@/lib/bills/refs';
 import type { Shares } from '@/lib/bills/split';
 import { applyClaims } from '@/lib/bills/table';
+import type { Group } from '@/lib/groups/group';
+import { guestsAfter } from '@/lib/groups/guests';
+import { groupDoc } from '@/lib/groups/refs';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
 import type { Call, Handler } from '../core/handler';
@@ -23,9 +27,18 @@ export async function makeFinal(
   { uid, now }: Pick<Call, 'uid' | 'now'>,
   bill: WithId<Bill>,
   shares: Shares,
+  group: WithId<Group> | null,
 ) {
   // The revision stays, so that the claims are read ever after as they were just now.
-  storeBill(tx, await postBill(tx, { uid, now }, bill, shares));
+  const posted = await postBill(tx, { uid, now }, bill, shares);
+  // Finalizing vouches for everyone who holds a seat.
+  storeBill(
+    tx,
+    posted.state === 'final' ? { ...posted, heldBackIds: undefined } : posted,
+  );
+  const guests = group && !bill.finalizedAt && guestsAfter(group, bill);
+  if (guests && !isEqual(guests, group.guests))
+    tx.update(groupDoc(group.id), { guests });
 }
 
 export const finalizeBill: Handler<'finalizeBill'> = (
@@ -55,5 +68,5 @@ export const finalizeBill: Handler<'finalizeBill'> = (
     // A second tap on the same preview changes nothing.
     if (!isDraft) return;
     const groupName = group?.name ?? bill.groupName;
-    await makeFinal(tx, { uid, now }, { ...bill, groupName }, current);
+    await makeFinal(tx, { uid, now }, { ...bill, groupName }, current, group);
   });

@@ -21,7 +21,7 @@ const heirsOf = (bill: Bill, group: Group | null, uid: string) =>
   [
     ...new Set([
       ...bill.peopleIds.filter((other) => runsBill(bill, other)),
-      ...bill.peopleIds,
+      ...bill.peopleIds.filter((other) => !bill.heldBackIds?.includes(other)),
       ...(group?.memberIds ?? []),
     ]),
   ].filter((other) => other !== uid);

@@ -8,5 +8,12 @@ import type { Tx } from '../core/store';
 /** Every write of a whole bill goes through here, which keeps its limits and who may read it. */
 export function storeBill(tx: Tx, bill: WithId<Bill>): void {
   checkReceiptLimits(bill);
-  tx.set(billDoc(bill.id), { ...bill, peopleIds: peopleOn(bill) });
+  const guestSeatIds = bill.seats.flatMap(({ id, guest, mergedInto }) =>
+    guest ? (mergedInto ?? id) : [],
+  );
+  tx.set(billDoc(bill.id), {
+    ...bill,
+    peopleIds: peopleOn(bill),
+    guestSeatIds,
+  });
 }

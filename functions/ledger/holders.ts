@@ -1,26 +1,11 @@
 import { groupDoc } from '@/lib/groups/refs';
-import {
-  moveSeat,
-  withName,
-  withoutAccount,
-  type SeatMove,
-} from '@/lib/ledger/holders';
+import { withName, withoutAccount } from '@/lib/ledger/holders';
 import { debtDoc, settleUpDoc } from '@/lib/ledger/refs';
 import { finishEach } from '../core/attemptEach';
 import { drain } from '../core/drain';
 import type { Server } from '../core/server';
-import type { Tx } from '../core/store';
 import { storeDebts } from './debts';
-import { debtsOfSeat, everyDebtOf, settleUpsAffecting } from './refs';
-
-/**
- * The money's part in giving a guest's seat a new holder, or merging it into another.
- * Reads, and returns the write, for the command that has checked who may do that.
- */
-export async function prepareSeatMove(tx: Tx, seatId: string, move: SeatMove) {
-  const debts = moveSeat(await tx.list(debtsOfSeat(seatId)), seatId, move);
-  return () => storeDebts(tx, debts);
-}
+import { everyDebtOf, settleUpsAffecting } from './refs';
 
 export async function renameOnDebts(
   { store }: Server,

@@ -5,6 +5,7 @@ import { paidAmounts } from '@/lib/bills/paidBy';
 import { billDoc } from '@/lib/bills/refs';
 import { peopleOn, runsBill } from '@/lib/bills/seats';
 import { FORMER_MEMBER } from '@/lib/groups/group';
+import { withoutDoubleSeats } from '@/lib/guests/moves';
 import { restate, type Debt } from '@/lib/ledger/debt';
 import {
   withAgents,
@@ -25,6 +26,7 @@ import { LIMITS } from '@/lib/limits';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
 import { billRunBy } from '../bills/access';
+import { storeBill } from '../bills/storeBill';
 import type { Handler } from '../core/handler';
 import type { Reader, Tx } from '../core/store';
 import { notify } from '../notices/notify';
@@ -215,7 +217,10 @@ export const reopenBill: Handler<'reopenBill'> = ({ billId, revision }, call) =>
       nameOn(tx, bill, call.uid),
     ]);
 
-    tx.update(billDoc(billId), { state: 'draft', revision: revision + 1 });
+    storeBill(
+      tx,
+      withoutDoubleSeats({ ...bill, state: 'draft', revision: revision + 1 }),
+    );
     storeDebts(
       tx,
       debts.map((debt) => restate({ ...debt, billState: 'correcting' })),

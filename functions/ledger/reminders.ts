@@ -1,3 +1,4 @@
+import { isPass } from '@/lib/guests/pass';
 import { byPair } from '@/lib/ledger/balances';
 import { billReminder, personReminder } from '@/lib/ledger/notices';
 import { debtsOfBill } from '@/lib/ledger/refs';
@@ -43,7 +44,9 @@ export const remindDebts: Handler<'remindDebts'> = (
     const debts = await tx.list(debtsOfBill(billId));
     const news = holdersOf(debts).flatMap((other) => {
       const notice =
-        other !== uid && billReminder(bill, other, heldBy(other, debts));
+        other !== uid &&
+        !isPass(other) &&
+        billReminder(bill, other, heldBy(other, debts));
       return notice ? [[other, notice] as const] : [];
     });
     if (news.length > 0) await spendReminder(tx, now, `debts:${billId}`);

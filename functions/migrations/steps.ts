@@ -1,5 +1,6 @@
 import { billsStep } from './bills';
 import { accountOwners, qrPayloads } from './accounts';
+import { invitesApart } from './invites';
 import { planMembers } from './planMembers';
 import type { MigrationStep } from './step';
 
@@ -9,4 +10,5 @@ export const STEPS: MigrationStep[] = [
   planMembers,
   accountOwners,
   qrPayloads,
+  invitesApart,
 ];

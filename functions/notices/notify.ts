@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Mail } from '@/lib/gateways';
+import { isPass } from '@/lib/guests/pass';
 import { targetsOf, type Delivery, type Target } from '@/lib/notices/delivery';
 import {
   mentionedIn,
@@ -35,7 +36,12 @@ function queueNotice(tx: Tx, now: Instant, notice: Notice, targets: Target[]) {
   });
 }
 
-function putInInbox(tx: Tx, now: Instant, readerId: string, notice: Notice) {
+export function putInInbox(
+  tx: Tx,
+  now: Instant,
+  readerId: string,
+  notice: Notice,
+) {
   const { title, body } = notice;
   const namedIds = mentionedIn(notice);
   tx.set(inboxDoc(readerId, randomUUID()), {
@@ -46,6 +52,10 @@ function putInInbox(tx: Tx, now: Instant, readerId: string, notice: Notice) {
   });
 }
 
+/** A guest has no inbox, and gets no mail or push. */
+export const reachable = (userIds: string[]) =>
+  [...new Set(userIds)].filter((uid) => !isPass(uid));
+
 /** Written with the change that it tells of, so there is one notice or none. */
 export function notify(
   tx: Tx,
@@ -53,7 +63,7 @@ export function notify(
   userIds: string[],
   notice: Notice,
 ): void {
-  const readers = [...new Set(userIds)];
+  const readers = reachable(userIds);
   if (readers.length === 0) return;
   for (const uid of readers) putInInbox(tx, now, uid, notice);
   queueNotice(tx, now, notice, targetsOf(notice, readers));
@@ -63,8 +73,9 @@ export function notify(
 export function notifyEach(
   tx: Tx,
   now: Instant,
-  news: (readonly [uid: string, notice: Notice])[],
+  allNews: (readonly [uid: string, notice: Notice])[],
 ): void {
+  const news = allNews.filter(([uid]) => !isPass(uid));
   for (const [uid, notice] of news) putInInbox(tx, now, uid, notice);
   const oneOfEachKind = new Map(news.map(([, each]) => [each.kind, each]));
   for (const [kind, sample] of oneOfEachKind) {

@@ -2,7 +2,7 @@ import type { Notice } from '@/lib/notices/notice';
 import type { Instant } from '@/lib/time';
 import { checkAllowance } from '../core/allowance';
 import type { Tx } from '../core/store';
-import { notify } from './notify';
+import { notify, reachable } from './notify';
 
 type Reminder = {
   /** What is waited for, such as one plan's votes. Whoever asks, it is sent at most once an hour. */
@@ -26,8 +26,9 @@ export async function sendReminder(
   now: Instant,
   { subject, userIds, notice }: Reminder,
 ): Promise<{ reminded: number }> {
-  if (userIds.length === 0) return { reminded: 0 };
+  const readers = reachable(userIds);
+  if (readers.length === 0) return { reminded: 0 };
   await spendReminder(tx, now, subject);
-  notify(tx, now, userIds, notice);
-  return { reminded: new Set(userIds).size };
+  notify(tx, now, readers, notice);
+  return { reminded: readers.length };
 }

@@ -3,6 +3,7 @@ import { newPlan, skipVote } from '@/lib/plans/lifecycle';
 import { addDate, addRestaurant } from '@/lib/plans/proposals';
 import { openPlansOf, planDoc } from '@/lib/plans/refs';
 import { nextDueAt } from '@/lib/plans/schedule';
+import { voterIdsOf } from '@/lib/plans/voting';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { groupOfMember } from '../groups/access';
@@ -24,7 +25,7 @@ export const createPlan: Handler<'createPlan'> = (input, call) =>
     const plan = {
       ...newPlan({ groupId, title, note, organizerId: uid }, now, input),
       id: store.newId(),
-      memberIds: group.memberIds,
+      memberIds: voterIdsOf(group),
     };
     const places = await Promise.all(
       input.places.map((choice) => resolvePlace(store, choice)),

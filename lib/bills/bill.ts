@@ -29,7 +29,7 @@ export type BillLine = z.infer<typeof lineSchema>;
 
 export const portionSchema = z.union([z.literal(1), z.literal(0.5)]);
 
-const seatSchema = z.object({
+export const seatSchema = z.object({
   /** An account's seat has its uid. A guest's has an id that no other seat shares. */
   id: z.string(),
   name: z.string(),
@@ -38,6 +38,8 @@ const seatSchema = z.object({
   guest: z.boolean().optional(),
   /** The account that brought this guest, and may claim for them. */
   hostId: z.string().nullish(),
+  /** The seat that this one counts as, if they were merged once the bill had been final. */
+  mergedInto: z.string().optional(),
   /** Has no part in the split: they only paid, or a correction took them off. */
   absent: z.boolean().optional(),
   /** Became a diner by claiming a line, and is one only while they claim any. */
@@ -82,7 +84,7 @@ const discountSchema = feeSchema.extend({
 
 export type BillDiscount = z.infer<typeof discountSchema>;
 
-const assignmentSchema = z.object({
+export const assignmentSchema = z.object({
   lineId: z.string(),
   dinerId: z.string(),
   claim: claimSchema,
@@ -119,6 +121,10 @@ export const billSchema = z.object({
   paidBy: z.array(payerSchema),
   /** The organizer and every seat's holder. The rules and queries read this list. */
   peopleIds: ids,
+  /** Those of them who came by a link, and whom nobody has vouched for yet. They cannot see the photo. */
+  heldBackIds: ids.optional(),
+  /** So that one query finds a guest's bills. */
+  guestSeatIds: ids.optional(),
   /** The revision at which each account was last taken off the bill. */
   removedAt: z.record(whole),
   /** Those who have been told that there are lines to claim. */

@@ -42,6 +42,11 @@ export const draftsOf = (uid: string, limit: number) =>
 export const everyBillOf = (uid: string) =>
   queryRef<Bill>('bills', { where: [['peopleIds', 'array-contains', uid]] });
 
+export const billsWithGuest = (seatId: string) =>
+  queryRef<Bill>('bills', {
+    where: [['guestSeatIds', 'array-contains', seatId]],
+  });
+
 /** For an export. */
 export const everyBillOfGroup = (groupId: string) =>
   queryRef<Bill>('bills', {

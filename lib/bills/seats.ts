@@ -1,4 +1,5 @@
 import { memberName, type Roster } from '../groups/group';
+import { findGuest } from '../groups/guests';
 import { tellApart } from '../groups/names';
 import type { WithId } from '../refs';
 import { refuse } from '../refusal';
@@ -19,6 +20,14 @@ export const findDiner = ({ seats }: Seated, id?: string | null) =>
 
 export const seatHeldBy = ({ seats }: Seated, uid: string) =>
   seats.find((seat) => seat.uid === uid);
+
+/** Of the seats that count as this one, that which their holder claims with. */
+export function seatOfPerson({ seats }: Seated, id?: string) {
+  const own = seats.filter((seat) => (seat.mergedInto ?? seat.id) === id);
+  return (
+    own.find(({ uid }) => uid) ?? own.find((seat) => seat.id === id) ?? own[0]
+  );
+}
 
 export const dinerOn = (bill: Seated, id: string) =>
   findDiner(bill, id) ??
@@ -41,7 +50,9 @@ export const mayActFor = (bill: Bill, uid: string, seat?: Seat) =>
   runsBill(bill, uid) || seat?.hostId === uid;
 
 export const maySeePhoto = (bill: Bill, uid: string) =>
-  bill.photoIds.length > 0 && bill.peopleIds.includes(uid);
+  bill.photoIds.length > 0 &&
+  bill.peopleIds.includes(uid) &&
+  !bill.heldBackIds?.includes(uid);
 
 /** Once a bill has been final nobody drops out, since they may be due a refund. */
 export const peopleOn = (bill: Bill) => [
@@ -62,7 +73,7 @@ export const withSeatFields = (
 ) =>
   seats.map((seat) => (ids.includes(seat.id) ? { ...seat, ...fields } : seat));
 
-/** Gives a member a seat by join order, ahead of the guests. They are absent until made a diner. */
+/** Gives a member a seat by join order, or one of the group's guests a seat at the end. They are absent until made a diner. */
 export function withMemberSeat(
   { seats }: Seated,
   uid: string,
@@ -74,6 +85,17 @@ export function withMemberSeat(
       'permission-denied',
       'Only a member of the bill’s group can add another.',
     );
+  const remembered = findGuest(group, uid);
+  if (remembered) {
+    // One device claims for one seat.
+    const holder = seats.some((seat) => seat.uid === remembered.uid)
+      ? null
+      : remembered.uid;
+    return [
+      ...seats,
+      { ...remembered, uid: holder, guest: true, absent: true },
+    ];
+  }
   if (!group.memberIds.includes(uid))
     refuse('failed-precondition', 'That person is not in this group.');
   const joinedLater = new Set(
@@ -88,10 +110,11 @@ export function withMemberSeat(
 /** Makes a diner of a member, or of anyone who has a seat. */
 export function withDiner(
   bill: Seated,
-  id: string,
+  personId: string,
   group: Roster | null,
   { selfAdded }: Pick<Seat, 'selfAdded'> = {},
 ): Seat[] {
+  const id = seatOfPerson(bill, personId)?.id ?? personId;
   if (!findDiner(bill, id)) checkLimit('diners', dinersOf(bill).length + 1);
   return withSeatFields({ seats: withMemberSeat(bill, id, group) }, [id], {
     absent: undefined,

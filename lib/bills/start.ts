@@ -1,7 +1,9 @@
 import type { Group } from '../groups/group';
+import { findGuest, seatIdIn } from '../groups/guests';
 import type { Centavos } from '../money';
 import { currentRsvps, guestsGoing, type Rsvp } from '../outings/outing';
 import type { Plan } from '../plans/plan';
+import { voterIdsOf } from '../plans/voting';
 import type { WithId } from '../refs';
 import { formatDay, type Instant } from '../time';
 import type { Bill } from './bill';
@@ -97,8 +99,10 @@ export function expectedDiners(
   plan: Plan | null,
   rsvps: WithId<Rsvp>[],
 ): BillChange[] {
-  const answers = plan ? currentRsvps(plan, rsvps, group.memberIds) : [];
-  const going = answers.filter(({ status }) => status === 'yes');
+  const answers = plan ? currentRsvps(plan, rsvps, voterIdsOf(group)) : [];
+  const going = answers
+    .filter(({ status }) => status === 'yes')
+    .map((rsvp) => ({ ...rsvp, id: seatIdIn(group, rsvp.id) }));
   // Numbered, not named after the host, whose name must go when their account does.
   const brought = going
     .flatMap(({ id: hostId, guests }) =>
@@ -116,12 +120,16 @@ export function expectedDiners(
     ...addMembers(
       going.length > 0 ? going.map(({ id }) => id) : group.memberIds,
     ),
-    ...[...brought, ...named].map(({ id, name, hostId }): BillChange => ({
-      kind: 'addGuest',
-      dinerId: guestSeatId(NEW_BILL_ID, id),
-      name,
-      hostId,
-    })),
+    ...[...brought, ...named].map(({ id, name, hostId }): BillChange =>
+      findGuest(group, id)
+        ? { kind: 'addMember', uid: id }
+        : {
+            kind: 'addGuest',
+            dinerId: guestSeatId(NEW_BILL_ID, id),
+            name,
+            hostId,
+          },
+    ),
   ];
 }
 

@@ -1,5 +1,7 @@
 import { invitePath, type Landing } from '../paths';
-import type { Group } from './group';
+import type { InviteSecrets } from './invite';
+
+type Group = { name: string; invite: InviteSecrets };
 
 // One line with the link last, so that a paste cannot run other words into it.
 

@@ -31,16 +31,17 @@ const stepInput = z.object({
 export type StepInput = z.infer<typeof stepInput>;
 
 const step = command()(stepInput);
+const guestsStep = command()(stepInput, { pass: true });
 
 export const ledgerCommands = {
-  markPaid: step,
-  undoPaid: step,
-  markReceived: step,
-  undoReceived: step,
-  markNotReceived: step,
+  markPaid: guestsStep,
+  undoPaid: guestsStep,
+  markReceived: guestsStep,
+  undoReceived: guestsStep,
+  markNotReceived: guestsStep,
   forgiveDebt: step,
-  disputeDebt: step,
-  withdrawDispute: step,
+  disputeDebt: guestsStep,
+  withdrawDispute: guestsStep,
   stopReminders: step,
   resumeReminders: step,
   settleGroup: command<{ settleUpId: string }>()(
@@ -61,5 +62,6 @@ export const ledgerCommands = {
   /** The details of whoever I owe on this debt, as they are now. */
   readPaymentDetails: command<PayeeDetails>()(
     z.object({ debtId: idField, withPicture: z.boolean() }),
+    { pass: true },
   ),
 };

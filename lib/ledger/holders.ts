@@ -69,6 +69,19 @@ export function withoutAccount(debt: Debt, uid: string): Debt {
 /** A seat's new holder, if it has one, and the seat that it is merged into, if any. */
 export type SeatMove = Pick<DebtSeat, 'name' | 'uid' | 'mergedInto'>;
 
+function movedSeat(seat: DebtSeat, move: SeatMove): DebtSeat {
+  const { name, uid, mergedInto = seat.mergedInto } = move;
+  // An account's seat has its uid.
+  const guest = mergedInto !== uid;
+  return { ...seat, name, uid, mergedInto, guest, agreed: false };
+}
+
+/** A debt once a pass has signed in or been erased. All of its debts go together, so no waiting payment is parted. */
+export const withHolder = (debt: Debt, passId: string, move: SeatMove) =>
+  withSeats(debt, (seat) =>
+    seat.uid === passId ? movedSeat(seat, move) : seat,
+  );
+
 /** All of a guest seat's debts after it has moved. Seats that were merged into it go along. */
 export function moveSeat(debts: Debt[], seatId: string, move: SeatMove) {
   const follows = (seat: DebtSeat) => (seat.mergedInto ?? seat.id) === seatId;
@@ -83,8 +96,7 @@ export function moveSeat(debts: Debt[], seatId: string, move: SeatMove) {
       if (!follows(seat)) return seat;
       if (!seat.guest)
         refuse('failed-precondition', 'An account’s seat never moves.');
-      const { name, uid, mergedInto = seat.mergedInto } = move;
-      return { ...seat, name, uid, mergedInto, agreed: false };
+      return movedSeat(seat, move);
     }),
   );
 }

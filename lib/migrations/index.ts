@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import type { Fields } from '../patch';
 import { FORMAT_VERSION } from '../refs';
 import { answerOwners } from './answerOwners';
+import { groupsWithGuests } from './groups';
 import { watchOpenPlans } from './plans';
 import { pushTokensByDevice } from './pushTokens';
 import { billUpgrade, claimsUpgrade } from './bills';
@@ -14,6 +15,7 @@ export const UPGRADES: Upgrade[] = [
   ...answerOwners,
   pushTokensByDevice,
   watchOpenPlans,
+  groupsWithGuests,
 ];
 
 // Whatever has been parsed has lost its `v`, and is in today's format.

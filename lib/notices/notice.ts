@@ -22,6 +22,7 @@ const KINDS = {
   reminder: { label: 'Reminders from my group', mailed: true, waits: true },
   booking: { label: 'Bookings and attendance', mailed: true },
   billNeedsYou: { label: 'A bill needs my answer', mailed: true },
+  seatRequest: { label: 'A guest asks for their seat', mailed: true },
   youOwe: { label: 'I owe on a bill', mailed: true },
   billActivity: { label: 'Payments and corrections', mailed: false },
   reviewPrompt: { label: 'Reviews after a meal', mailed: true, waits: true },

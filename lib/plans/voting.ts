@@ -11,8 +11,12 @@ export type Tally = Pairing & { votes: number };
 
 export type Option = Tally & { voterIds: string[] };
 
-/** Everyone who votes on a group's plans and RSVPs to them, in join order. */
-export const voterIdsOf = (group: Pick<Group, 'memberIds'>) => group.memberIds;
+/** Everyone who votes on a group's plans and RSVPs to them, in join order: members, then guests who hold their seats. */
+export const voterIdsOf = ({
+  memberIds,
+  guestIds = [],
+}: Pick<Group, 'memberIds'> & { guestIds?: string[] }) =>
+  guestIds.length > 0 ? [...memberIds, ...guestIds] : memberIds;
 
 export const votedFor = (ballot: Ballot | null | undefined, optionId: string) =>
   !ballot?.none && ballot?.votes?.[optionId] === true;

@@ -6,12 +6,12 @@ import { Icon } from '@/components/Icon';
 import { Column, Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { describeGroup } from '@/lib/groups/group';
-import type { Preview } from '@/lib/groups/invite';
+import type { GroupPreview } from '@/lib/guests/preview';
 import { GROUP_FULL, isFull } from '@/lib/groups/roster';
 import { colors, radius, tones } from '@/theme';
 import { GROUP_ICONS } from './groupIcons';
 
-export function InviteCard({ preview }: { preview: Preview }) {
+export function InviteCard({ preview }: { preview: GroupPreview }) {
   const { name, type, memberCount, organizerName } = preview;
   return (
     <Card tone="orange" testID="invite-preview">

@@ -36,7 +36,8 @@ function Join({ link }: { link?: string }) {
 
   const byLink = !!link && typed === undefined;
   const linkIsDead = byLink && (!invite || !!refusal);
-  const canJoin = !!preview.data && !isFull(preview.data.memberCount);
+  const canJoin =
+    preview.data?.kind === 'group' && !isFull(preview.data.memberCount);
 
   useEffect(() => {
     if (linkIsDead || refusal) dropOpenedLink();
@@ -80,7 +81,7 @@ function Join({ link }: { link?: string }) {
       {invite && !refusal && preview.status !== 'ready' && (
         <Unloaded state={preview} what="your invite" cards={1} />
       )}
-      {preview.data && <InviteCard preview={preview.data} />}
+      {preview.data?.kind === 'group' && <InviteCard preview={preview.data} />}
       {canJoin && (
         <>
           {problem && <Banner tone="red" message={problem} />}

@@ -29,7 +29,8 @@ function InviteIntro({ path }: { path: string }) {
         }
       />
     );
-  if (preview.data) return <InviteCard preview={preview.data} />;
+  if (preview.data?.kind === 'group')
+    return <InviteCard preview={preview.data} />;
   if (preview.status === 'offline')
     return (
       <Banner

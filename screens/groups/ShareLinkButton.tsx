@@ -5,6 +5,7 @@ import { landingMessage } from '@/lib/groups/messages';
 import { groupsOf } from '@/lib/groups/refs';
 import { backend } from '@/services/backend';
 import { shareMessage } from '../sharing/shareMessage';
+import { useInvite } from './useInvite';
 
 type Props = {
   groupId: string | null;
@@ -17,7 +18,8 @@ type Props = {
 export function ShareLinkButton({ groupId, title, planId, billId }: Props) {
   const groups = useLive(groupsOf(useSession().uid));
   const group = groups.data?.find(({ id }) => id === groupId);
-  if (!group) return null;
+  const invite = useInvite(group?.id).data;
+  if (!group || !invite) return null;
   const landing = billId
     ? { bill: billId }
     : { group: group.id, plan: planId ?? undefined };
@@ -27,7 +29,9 @@ export function ShareLinkButton({ groupId, title, planId, billId }: Props) {
       icon="share"
       label="Share link"
       onPress={() =>
-        shareMessage(landingMessage(publicUrl, group, title, landing))
+        shareMessage(
+          landingMessage(publicUrl, { ...group, invite }, title, landing),
+        )
       }
     />
   );

@@ -18,11 +18,15 @@ function arrival(groupId: string, { plan, bill }: Landing) {
 }
 
 /** The group that this person needs no invite to reach. Undefined until that is known. */
-function useWayIn(invite: Invite | null, billId?: string) {
+function useWayIn(invite: Invite | null, groupId?: string, billId?: string) {
   const online = useOnline();
   const groups = useLive(groupsOf(useSession().uid));
   const bill = useLive(billId ? billDoc(billId) : null);
-  const own = invite && groups.data?.find((group) => leadsInto(invite, group));
+  const own =
+    invite &&
+    groups.data?.find(
+      (group) => group.id === groupId || leadsInto(invite, group),
+    );
   // The saved list may be from before a removal.
   if (own) return groups.fresh || !online ? own.id : undefined;
   if (billId && bill.status === 'loading') return undefined;
@@ -39,7 +43,11 @@ export function useJoining(invite: Invite | null) {
   const [tried, setTried] = useState<string | null>(null);
   const [joinedId, setJoinedId] = useState<string>();
   // A bill's link outlives its invite for those who can open the bill anyway.
-  const wayIn = useWayIn(invite, refusal ? bill : undefined);
+  const wayIn = useWayIn(
+    invite,
+    preview.data?.kind === 'group' ? preview.data.groupId : undefined,
+    refusal ? bill : undefined,
+  );
   const groupId = joinedId ?? wayIn;
 
   useEffect(() => {

@@ -25,6 +25,7 @@ const LOOKS: Record<
   reminder: { icon: 'notifications-active', tone: 'amber', asksRsvp: true },
   booking: { icon: 'restaurant', tone: 'mint' },
   billNeedsYou: { icon: 'receipt-long', tone: 'orange' },
+  seatRequest: { icon: 'person-add', tone: 'orange' },
   youOwe: { icon: 'payments', tone: 'amber' },
   billActivity: { icon: 'receipt-long', tone: 'sky' },
   reviewPrompt: { icon: 'star-outline', tone: 'amber' },

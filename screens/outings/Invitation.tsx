@@ -23,7 +23,7 @@ import { DateLeaf } from '../plans/DateLeaf';
 import { Faces, facesOf, nameSome } from '../plans/People';
 import { ClosedNote, PlaceArtwork, PlaceLink } from '../plans/place/PlaceFacts';
 import { PlanNote } from '../plans/PlanNote';
-import { tellTheChat } from '../plans/TellTheChat';
+import { useTellTheChat } from '../plans/TellTheChat';
 import type { PlanView } from '../plans/useVotes';
 import { ChangeOutingSheet } from './ChangeOutingSheet';
 
@@ -94,6 +94,7 @@ export function Invitation(props: Props) {
   const { plan, now } = view;
   const { restaurant, startsAt } = decision;
   const { uid } = useSession();
+  const tellTheChat = useTellTheChat(view);
   const [changing, setChanging] = useState(false);
   const address = addressOf(restaurant);
   return (
@@ -141,14 +142,16 @@ export function Invitation(props: Props) {
         <PlanNote {...view} />
         {plan.open && (
           <Row wrap>
-            <Button
-              small
-              kind="tinted"
-              icon="share"
-              label="Tell the chat"
-              style={styles.action}
-              onPress={() => tellTheChat(view)}
-            />
+            {tellTheChat && (
+              <Button
+                small
+                kind="tinted"
+                icon="share"
+                label="Tell the chat"
+                style={styles.action}
+                onPress={tellTheChat}
+              />
+            )}
             {plan.organizerId === uid && (
               <Button
                 small

@@ -3,7 +3,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { PlanMenu } from './PlanMenu';
 import { stageOf } from './stage';
-import { tellTheChat } from './TellTheChat';
+import { useTellTheChat } from './TellTheChat';
 import type { PlanView } from './useVotes';
 
 type Props = {
@@ -15,18 +15,15 @@ type Props = {
 
 export function PlanFrame({ view, ...screen }: Props) {
   const { group, plan, now } = view;
+  const tellTheChat = useTellTheChat(view);
   return (
     <Screen
       title={plan.title}
       subtitle={`${stageOf(plan, now).label} · ${group.name}`}
       actions={
         <>
-          {plan.open && (
-            <IconButton
-              icon="share"
-              label="Share link"
-              onPress={() => tellTheChat(view)}
-            />
+          {plan.open && tellTheChat && (
+            <IconButton icon="share" label="Share link" onPress={tellTheChat} />
           )}
           <PlanMenu {...view} />
         </>

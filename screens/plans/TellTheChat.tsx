@@ -7,16 +7,24 @@ import { chatWordsOf } from '@/lib/plans/news';
 import { voterIdsOf } from '@/lib/plans/voting';
 import { backend } from '@/services/backend';
 import { colors, radius, space } from '@/theme';
+import { useInvite } from '../groups/useInvite';
 import { shareMessage } from '../sharing/shareMessage';
 import type { PlanView } from './useVotes';
 
-/** The plan in words that need no tap, then the link that joins the group and opens it. */
-export function tellTheChat({ group, plan }: PlanView) {
-  const link = landingMessage(backend().config.publicUrl, group, plan.title, {
-    group: group.id,
-    plan: plan.id,
-  });
-  return shareMessage(`${chatWordsOf(plan)}\n${link}`);
+/** The plan in words that need no tap, then the link that joins the group and opens it. Null for a guest, who has no link to give. */
+export function useTellTheChat({ group, plan }: PlanView) {
+  const invite = useInvite(group.id).data;
+  if (!invite) return null;
+  const link = landingMessage(
+    backend().config.publicUrl,
+    { ...group, invite },
+    plan.title,
+    {
+      group: group.id,
+      plan: plan.id,
+    },
+  );
+  return () => shareMessage(`${chatWordsOf(plan)}\n${link}`);
 }
 
 /** Where New plan ends. */
@@ -28,6 +36,7 @@ export function ShareSheet({
   onClose(): void;
 }) {
   const { group, plan } = view;
+  const tellTheChat = useTellTheChat(view);
   return (
     <Sheet
       title={plan.decision ? 'Your invitation is ready' : 'Your vote is open'}
@@ -37,7 +46,8 @@ export function ShareSheet({
           <Button
             icon="share"
             label="Tell the chat"
-            onPress={() => tellTheChat(view).then(onClose)}
+            busy={!tellTheChat}
+            onPress={() => tellTheChat?.().then(onClose)}
           />
           <Button kind="link" label="Not now" onPress={onClose} />
         </>

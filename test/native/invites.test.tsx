@@ -31,6 +31,7 @@ beforeEach(() => {
   openedLink.set(null);
   readLockSetting.mockReturnValue(false);
   sendCommand.mockImplementation(async (_name, { invite }) => ({
+    kind: 'group',
     name: NAMES[invite],
     type: 'office',
     memberCount: 3,

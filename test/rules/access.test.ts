@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { groupsOf } from '@/lib/groups/refs';
 import {
   debtsOfBill,
   debtsOfPair,
@@ -14,15 +15,21 @@ import { ACTORS, isAllowed, openWorld, WORLD } from './world';
 
 const OWNER = ['owner'];
 const MEMBERS = ['member', 'owner', 'organizer'];
-const ON_THE_BILL = ['owner', 'organizer', 'removed'];
-const MEMBERS_AND_DINERS = [...MEMBERS, 'removed'];
-const SIGNED_IN = ['stranger', ...MEMBERS_AND_DINERS];
+const ON_THE_BILL = ['owner', 'organizer', 'removed', 'pass-letIn'];
+const VOTERS = [...MEMBERS, 'pass-groupGuest'];
+const MEMBERS_AND_DINERS = [
+  ...MEMBERS,
+  'removed',
+  'pass-billGuest',
+  'pass-letIn',
+  'visitor',
+];
+const SIGNED_IN = ['stranger', ...MEMBERS, 'removed', 'visitor'];
 
 const readBy = (actors) => ({ get: actors, list: actors });
-const ownDocument = (fields) => ({
+const ownDocument = (fields, owner = OWNER) => ({
   data: { v: 2, at: 1, ...fields },
-  create: OWNER,
-  update: OWNER,
+  ...(owner && { create: owner, update: owner }),
 });
 
 /** One document of each collection, and who may do what to it. Whatever is not listed is refused. */
@@ -37,18 +44,44 @@ const TABLE = {
   'users/owner/requests/x': {},
   'users/owner/scans/x': {},
   'users/owner/mailCounts/x': {},
-  'groups/g': { get: MEMBERS },
-  'groups/g/plans/voting': readBy(MEMBERS),
+  'users/pass-groupGuest': ownDocument(
+    { displayName: 'Jun', createdAt: 1 },
+    null,
+  ),
+  'groups/g': { get: VOTERS },
+  'groups/g/invite/current': { get: MEMBERS },
+  'groups/g/plans/voting': readBy(VOTERS),
+  ...Object.fromEntries(
+    ACTORS.filter((actor) => /pass|visitor/.test(actor)).flatMap((actor) =>
+      [
+        ['groups/g/plans/voting/ballots', VOTERS, {}],
+        [
+          'groups/g/plans/decided/rsvps',
+          VOTERS,
+          { status: 'no', guests: 0, optionId: 'won' },
+        ],
+        ['bills/draft/claims', MEMBERS_AND_DINERS, {}],
+      ].map(([collection, readers, fields]) => [
+        `${collection}/${actor}`,
+        {
+          ...readBy(readers),
+          ...ownDocument(fields, readers.includes(actor) && [actor]),
+          only: [actor],
+        },
+      ]),
+    ),
+  ),
   'groups/g/plans/voting/ballots/owner': {
-    ...readBy(MEMBERS),
+    ...readBy(VOTERS),
     ...ownDocument({ votes: { a: true } }),
   },
   'groups/g/plans/decided/rsvps/owner': {
-    ...readBy(MEMBERS),
+    ...readBy(VOTERS),
     ...ownDocument({ status: 'yes', guests: 0, optionId: 'won' }),
   },
   'groups/g/plans/decided/nudges/owner': {},
   'bills/draft': { get: MEMBERS_AND_DINERS },
+  'bills/another': { get: [...MEMBERS, 'pass-replacedLink'] },
   'bills/draft/claims/owner': {
     ...readBy(MEMBERS_AND_DINERS),
     ...ownDocument({ lines: {} }),
@@ -68,8 +101,21 @@ const TABLE = {
       openFor: [],
     },
   },
+  'debts/of-a-guest': {
+    get: [...MEMBERS, 'pass-groupGuest'],
+    data: {
+      billId: 'gone',
+      groupId: 'g',
+      actorIds: ['owner', 'pass-groupGuest'],
+      openFor: [],
+    },
+  },
+  'seatRequests/x': {
+    get: ['organizer', 'pass-moved'],
+    data: { uid: 'pass-moved', deciderIds: ['organizer'] },
+  },
   'settleUps/x': {
-    get: MEMBERS_AND_DINERS,
+    get: [...MEMBERS, 'removed'],
     data: { groupId: 'g', affectedIds: ['removed'] },
   },
   'restaurants/x': { get: SIGNED_IN },
@@ -100,7 +146,7 @@ test('every collection × actor × operation', async (t) => {
   const { as, store } = await openWorld(t);
   for (const [
     path,
-    { data = WORLD[path] ?? { v: 2 }, ...expected },
+    { data = WORLD[path] ?? { v: 2 }, only = ACTORS, ...rights },
   ] of Object.entries(TABLE)) {
     await t.test(path, async () => {
       const operations = {
@@ -115,13 +161,19 @@ test('every collection × actor × operation', async (t) => {
         const reset = () =>
           store({ [path]: operation === 'create' ? null : data });
         await reset();
-        for (const actor of ACTORS) {
+        for (const actor of only) {
           if (!(await isAllowed(attempt(as[actor].doc(path))))) continue;
           (allowed[operation] ??= []).push(actor);
           if (operation === 'create') await reset();
         }
       }
-      assert.deepEqual(allowed, expected);
+      const expected = Object.entries(rights)
+        .map(([operation, actors]) => [
+          operation,
+          actors.filter((actor) => only.includes(actor)),
+        ])
+        .filter(([, actors]) => actors.length > 0);
+      assert.deepEqual(allowed, Object.fromEntries(expected));
     });
   }
 });
@@ -170,6 +222,14 @@ test("a query across collections finds only what is one's own", async (t) => {
     "a group's bills": [
       (db) => db.collection('bills').where('groupId', '==', 'g'),
       MEMBERS,
+    ],
+    "a guest's groups": [
+      (db) => ask(db, groupsOf('pass-groupGuest')),
+      ['pass-groupGuest'],
+    ],
+    "a guest's debts": [
+      (db) => ask(db, openDebtsOf('pass-billGuest')),
+      ['pass-billGuest'],
     ],
     'my open debts': [(db) => ask(db, openDebtsOf('owner')), OWNER],
     'my debts with one person': [

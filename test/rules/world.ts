@@ -14,15 +14,28 @@ export const ACTORS = [
   'owner',
   'organizer',
   'removed',
+  'pass-groupGuest',
+  'pass-billGuest',
+  'pass-letIn',
+  'visitor',
+  'pass-moved',
+  'pass-replacedLink',
 ];
 
-const group = { memberIds: ['organizer', 'owner', 'member'] };
+const group = {
+  memberIds: ['organizer', 'owner', 'member'],
+  guestIds: ['pass-groupGuest'],
+};
 const openPlan = {
   organizerId: 'organizer',
   voteDeadline: Date.now() + 86_400_000,
 };
 
-/** `owner` and `removed` dined, and `member` did not. `removed` has since left the group. */
+/**
+ * `owner` and `removed` dined, and `member` did not. `removed` has since left the group.
+ * Three came by the bill's link, and one of them has been let in. `pass-moved` has lost its
+ * seat but left documents behind, and `pass-replacedLink` holds one on another bill.
+ */
 export const WORLD = {
   'groups/g': group,
   'groups/g/plans/voting': { ...openPlan, state: 'voting', decision: null },
@@ -34,7 +47,22 @@ export const WORLD = {
   'bills/draft': {
     groupId: 'g',
     state: 'draft',
-    peopleIds: ['organizer', 'owner', 'removed'],
+    peopleIds: [
+      'organizer',
+      'owner',
+      'removed',
+      'pass-billGuest',
+      'pass-letIn',
+      'visitor',
+    ],
+    heldBackIds: ['pass-billGuest', 'visitor'],
+  },
+  'bills/draft/claims/pass-moved': { v: 2, at: 1 },
+  'groups/g/plans/voting/ballots/pass-moved': { v: 2, at: 1 },
+  'bills/another': {
+    groupId: 'g',
+    state: 'draft',
+    peopleIds: ['organizer', 'pass-replacedLink'],
   },
 };
 
@@ -52,6 +80,8 @@ export async function openWorld(t) {
 
   const contextOf = (actor) => {
     if (actor === 'signedOut') return environment.unauthenticatedContext();
+    if (actor.startsWith('pass-'))
+      return environment.authenticatedContext(actor);
     const token = { email: 'ana@example.com', email_verified: true };
     // The hardest cases have the owner's own uid: a password's session, and one that proved another address.
     if (actor === 'unvetted')

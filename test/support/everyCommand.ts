@@ -3,11 +3,12 @@ import { loadCatalogue } from '@/functions/places/loadCatalogue';
 import { receiptOf } from '@/lib/bills/receipt';
 import { billDoc } from '@/lib/bills/refs';
 import { addMembers } from '@/lib/bills/start';
-import { groupDoc } from '@/lib/groups/refs';
 import { ballotDoc, planDoc } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';
 import { MINUTE } from '@/lib/time';
-import { previewOf } from './bills';
+import { previewOf, setUpBill } from './bills';
+import { readInviteOf } from './groups';
+import { newDevice } from './guests';
 import {
   lineOn,
   reopen,
@@ -29,7 +30,7 @@ async function gather({ server, step, people }) {
     { name: 'Office', type: 'office' },
     FOR_ANYONE,
   );
-  const { invite } = await server.store.get(groupDoc(groupId));
+  const invite = await readInviteOf(server, groupId);
   await step(ben, 'previewLink', { invite: invite.token }, FOR_ANYONE);
   await step(ben, 'previewCode', { invite: invite.code }, FOR_ANYONE);
   for (const person of people.slice(2))
@@ -247,6 +248,72 @@ async function settle(
   );
 }
 
+async function host({ server, step, people: [ana, ben, cai] }, { groupId }) {
+  const scope = { kind: 'group', id: groupId };
+  const details = (name) => ({ groupId, name, coveredBy: null, portion: 1 });
+  const lola = await step(ana, 'saveGuest', details('Lola'));
+  const others = [];
+  for (const name of ['Lola Remy', 'Benjie', 'Kuya'])
+    others.push((await ana.send('saveGuest', details(name))).guestId);
+  const [remy, benjie, kuya] = others;
+  await step(
+    ana,
+    'mergeGuests',
+    { scope, seatId: remy, intoId: lola.guestId },
+    { not: ben },
+  );
+  await step(
+    ben,
+    'takeSeat',
+    { scope, seatId: benjie },
+    { also: ['a group’s guest'] },
+  );
+  await step(ana, 'removeGuest', { groupId, guestId: kuya }, { not: ben });
+  await step(ana, 'allowGuests', { groupId, on: true }, { not: ben });
+
+  const { token: invite } = await readInviteOf(server, groupId);
+  const [phone, laptop] = [
+    newDevice(server, 'Lola'),
+    newDevice(server, 'Lola'),
+  ];
+  const arrival = { invite, seatId: lola.guestId };
+  await step(
+    phone,
+    'joinAsGuest',
+    { ...arrival, key: phone.key, name: 'Lola' },
+    FOR_ANYONE,
+  );
+  const { requestId } = await laptop.join(arrival);
+  await step(
+    ana,
+    'answerSeatRequest',
+    { seatRequestId: requestId, agree: true },
+    { not: ben },
+  );
+  await step(
+    phone,
+    'erasePass',
+    { confirmed: true },
+    { not: ben, forAnyone: true },
+  );
+  await step(cai, 'keepPass', { key: laptop.key }, FOR_ANYONE);
+
+  const { billId } = await setUpBill(server, ana, null, {
+    mode: 'equal',
+    dinerIds: [ana.uid],
+    total: 90_00,
+  });
+  await step(ana, 'getBillLink', { billId }, { not: ben });
+  const { token } = await step(
+    ana,
+    'replaceBillLink',
+    { billId },
+    { not: ben },
+  );
+  await step(ben, 'joinByLink', { invite: token }, FOR_ANYONE);
+  await step(ana, 'letIn', { billId, seatId: ben.uid }, { not: ben });
+}
+
 async function review({ server, step, people: [ana, ben, cai], photo }, key) {
   const { lat, lng } = (await server.store.get(planDoc(key))).decision
     .restaurant.listing;
@@ -298,13 +365,13 @@ async function disperse(
     { groupId, memberId: ben.uid },
     { not: ben },
   );
-  await step(ana, 'leaveGroup', { groupId });
+  await step(ana, 'leaveGroup', { groupId }, { also: ['a group’s guest'] });
   await step(ben, 'deleteAccount', { confirmed: true }, FOR_ANYONE);
 }
 
 /**
  * One group's life, which sends each command at a moment when it should work.
- * `step(sender, name, input, {not, forAnyone})` sends it; `not` is a member in the wrong role.
+ * `step(sender, name, input, {not, forAnyone})` sends it; `not` is a member in the wrong role, and `also` lists the guests who may.
  */
 export async function sendEveryCommand(server, people, lineCount, step) {
   await loadCatalogue(server);
@@ -321,6 +388,7 @@ export async function sendEveryCommand(server, people, lineCount, step) {
   const key = await decide(story, await gather(story));
   await book(story, key);
   await settle(story, await split(story, key));
+  await host(story, key);
   await review(story, key);
   await disperse(story, key);
 }

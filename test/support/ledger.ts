@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { storeDebts } from '@/functions/ledger/debts';
+import { debtsOfSeat } from '@/functions/ledger/refs';
 import { billDoc } from '@/lib/bills/refs';
 import { groupDoc } from '@/lib/groups/refs';
 import { balancesOf } from '@/lib/ledger/balances';
+import { moveSeat } from '@/lib/ledger/holders';
 import { asSeen } from '@/lib/ledger/offers';
 import {
   debtsOfBill,
@@ -113,4 +116,10 @@ export async function correctBill(server, actor, billId, { total, changes }) {
     });
   if (changes) await actor.send('changeBill', { billId, changes });
   await finalize(server, actor, billId);
+}
+
+/** The money's part alone of a seat's move. Reads, and returns the write. */
+export async function prepareSeatMove(tx, seatId, move) {
+  const debts = moveSeat(await tx.list(debtsOfSeat(seatId)), seatId, move);
+  return () => storeDebts(tx, debts);
 }

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { meterStore } from '@/dev/stack/meter';
 import { spreadName } from '@/functions/account/spreadName';
-import { prepareSeatMove } from '@/functions/ledger/holders';
 import { everyDebtOf } from '@/functions/ledger/refs';
 import { sweep } from '@/functions/sweep';
 import { userDoc } from '@/lib/account/refs';
@@ -11,7 +10,13 @@ import { debtDoc } from '@/lib/ledger/refs';
 import { MINUTE } from '@/lib/time';
 import { senderFor } from '../../support/actors';
 import { seatOn, setUpBill } from '../../support/bills';
-import { homeOf, reopen, takeStep, takeStepWith } from '../../support/ledger';
+import {
+  homeOf,
+  reopen,
+  takeStep,
+  takeStepWith,
+  prepareSeatMove,
+} from '../../support/ledger';
 import { GUEST, setUpPeople, setUpTable } from './table';
 
 const WITH_TITO = () => ({ guests: [{ name: 'Tito' }] });

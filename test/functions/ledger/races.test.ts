@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { prepareSeatMove } from '@/functions/ledger/holders';
 import { billsOfGroup } from '@/lib/bills/refs';
 import { groupDoc } from '@/lib/groups/refs';
 import { balancesOf } from '@/lib/ledger/balances';
@@ -10,7 +9,7 @@ import { latestSettleUpOf, openDebtsOf } from '@/lib/ledger/refs';
 import { previewSettleUp } from '@/lib/ledger/settleUp';
 import { Refusal } from '@/lib/refusal';
 import { editReceipt, finalize, seatOn } from '../../support/bills';
-import { reopen } from '../../support/ledger';
+import { reopen, prepareSeatMove } from '../../support/ledger';
 import {
   addUp,
   gainsOfBill,
