@@ -135,7 +135,8 @@ test("a removed member's open screens and saved copies go, on an open phone and 
   const phones = [];
   while (phones.length < 2) {
     const page = await openPhone(ben, billPath(others));
-    await saved(page).toContain(`bills/${others}`);
+    // The query for its debts, which is the last to be read.
+    await saved(page).toMatch(/billId\W+==/);
     await page.goto(planPath(key));
     for (const secret of secrets) await saved(page).toContain(secret);
     phones.push(page);
