@@ -29,7 +29,7 @@ export function SearchScreen() {
           groups && (
             <Button
               small
-              kind="tinted"
+              kind={search.found.data?.total === 0 ? 'tinted' : 'link'}
               icon="add-location-alt"
               label={`Plan a meal at “${name}”`}
               onPress={() => startPlan(groups)}

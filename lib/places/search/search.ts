@@ -153,7 +153,8 @@ export function search(request: SearchRequest, context: Context): SearchReply {
   );
   const typed = kept(reading.criteria);
   const criteria = withoutRepeats([...typed, ...filters]);
-  const pool = isUnlistedName(terms, reading.criteria) ? [] : scope;
+  const isUnlisted = isUnlistedName(terms, reading.criteria);
+  const pool = isUnlisted ? [] : scope;
 
   // "Manila House" is in Taguig, so a place with the very name is found, however that was read.
   const nameTerms = terms.slice(namesake?.start ?? 0, namesake?.end ?? 0);
@@ -184,7 +185,9 @@ export function search(request: SearchRequest, context: Context): SearchReply {
   const unused = [
     ...reading.unused,
     ...terms
-      .filter((term) => idle.some(({ value }) => value === term.value))
+      .filter(
+        (term) => isUnlisted || idle.some(({ value }) => value === term.value),
+      )
       .flatMap(({ words }) => words),
   ].filter((word) => !usedAsName.some(({ words }) => words.includes(word)));
 

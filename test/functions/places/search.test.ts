@@ -18,6 +18,7 @@ import {
   readPack,
   REPACK_AFTER_CHANGES,
   repackChanges,
+  searchablesOf,
   writePack,
 } from '@/functions/places/pack';
 import { allRestaurants } from '@/functions/places/refs';
@@ -196,14 +197,17 @@ test('an import past 50,000 places is refused before it writes', async (t) => {
 
 test('a pack too big for one document is read back whole, and can shrink again', async (t) => {
   const { store } = createTestServer(t);
+  const [place] = await searchablesOf([
+    { ...BUNDLED_PLACES[1], reviews: reviewsOf(1, 5) },
+  ]);
   for (const bytes of [2_000_000, 10]) {
     const pack = {
       edition: 'e',
       packedAt: 1,
-      places: [{ name: randomBytes(bytes).toString('base64') }],
+      places: [{ ...place, name: randomBytes(bytes).toString('base64') }],
     };
     await store.transact((tx) => writePack(tx, pack));
-    assert.deepEqual(await readPack(store), pack);
+    assert.deepEqual(await readPack(store), JSON.parse(JSON.stringify(pack)));
   }
 });
 

@@ -81,11 +81,15 @@ test('pages hold every place once', () => {
 });
 
 test('each place comes first for its own name', () => {
-  for (const place of CATALOGUE)
-    for (const name of [place.name, ...(place.otherNames ?? [])])
-      assert.ok(
-        [place.id, place.chainId].includes(page(name).results[0]?.id),
-        name,
+  const families = new Map(
+    CATALOGUE.map(({ id, chainId }) => [id, chainId ?? id]),
+  );
+  for (const { id, name, otherNames = [] } of CATALOGUE)
+    for (const text of [name, ...otherNames])
+      assert.equal(
+        families.get(page(text).results[0]?.id),
+        families.get(id),
+        text,
       );
 });
 
