@@ -24,7 +24,13 @@ export function BalanceLead({ balance, children }: Props) {
     >
       <PayTo balance={balance} />
       {undo && (
-        <OfferButton small kind="quiet" offer={undo} balance={balance} />
+        <OfferButton
+          small
+          kind="tinted"
+          tone="sky"
+          offer={undo}
+          balance={balance}
+        />
       )}
       {children}
     </Lead>

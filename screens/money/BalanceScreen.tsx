@@ -231,7 +231,13 @@ export function BalanceScreen({ navigation, route }: ScreenProps<'Balance'>) {
       >
         {!confirming && offers}
       </BillsAndPayments>
-      <PageEnd paged={history} what="earlier bills" />
+      {history.state.status === 'offline' ? (
+        <Text variant="secondary" color="muted" centered>
+          Any earlier bills show once you are back online.
+        </Text>
+      ) : (
+        <PageEnd paged={history} what="earlier bills" />
+      )}
     </Screen>
   );
 }

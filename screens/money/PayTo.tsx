@@ -58,6 +58,12 @@ function Details(props: Props) {
   }, [read.data, save]);
 
   const shown = read.data ?? saved;
+  if (!shown && read.status === 'offline')
+    return (
+      <Text variant="secondary" color="muted">
+        Where to send it shows once you are back online.
+      </Text>
+    );
   if (!shown)
     return (
       read.status !== 'ready' && (

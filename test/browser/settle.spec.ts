@@ -274,6 +274,7 @@ test('a debt opens offline, and outlives the group with a warning', async ({
   await diner.reload();
   await tap(diner, /^Pay Ana/);
   await stands(diner, 'You owe Ana₱500.00');
+  await expect(shown(diner, 'Needs connection')).toHaveCount(0);
   await inspect(diner, 'balance-offline');
   await tap(diner, /^Team dinner/);
   await inspect(diner, 'balance-debt');
