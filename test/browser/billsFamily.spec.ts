@@ -103,9 +103,9 @@ test('a family of 14, from photo to settled: two seniors, children, a deposit an
     await tap(ana, 'Say who paid the ₱3,000.00 deposit');
     await pick(ana, /deposit/, 'Cai');
     await tap(ana, 'Another payer');
-    await pick(ana, 'Who else paid?', 'Ben');
+    await pick(ana, 'Who paid a part?', 'Ben');
     await field(ana, 'How much').fill('4000');
-    await sees(ana, 'Who paid the rest, ₱6,580.00?');
+    await sees(ana, 'Paid the rest, ₱6,580.00');
     await inspect(ana, 'bills-family-5-paid-by');
     await tap(ana, 'Done');
   });
@@ -151,8 +151,15 @@ test('a family of 14, from photo to settled: two seniors, children, a deposit an
       await tap(dee, new RegExp(`^I paid .*${amount}`));
     await takeStepWith(server, people[2], 'markReceived', people[3]);
     await takeStepWith(server, people[1], 'markReceived', people[4]);
-    for (const amount of ['₱270.00', '₱150.00', '₱1,100.00', '₱2,860.00'])
+    for (const payer of people.slice(4))
+      await takeStepWith(server, payer, 'markPaid', people[0]);
+    for (const amount of ['₱270.00', '₱150.00', '₱1,100.00'])
       await tap(ana, `Received ${amount}`);
+    await tap(ana, /^Tito Boy/);
+    await tap(ana, 'Received ₱2,860.00');
+    await sees(ana, 'What did Tito Boy pay?');
+    await tap(sheet(ana), 'Received ₱2,860.00');
+    await tap(ana, 'Done');
     await sees(ana, 'Everyone is settled');
     await inspect(ana, 'bills-family-10-settled');
   });

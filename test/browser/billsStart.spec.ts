@@ -4,6 +4,7 @@ import { rsvpDoc } from '@/lib/outings/refs';
 import { groupPath, planPath } from '@/lib/paths';
 import { planDoc } from '@/lib/plans/refs';
 import { DAY, HOUR } from '@/lib/time';
+import { printRows, spread } from '../receipts/print';
 import { createActors } from '../support/actors';
 import { setUpOuting } from '../support/plans';
 import { drawReceipt } from '../support/receipts';
@@ -193,6 +194,29 @@ test('with no group, one phone claims for the table and sees 8 lines at once', a
   await confirmShares(ana);
   await seesShares(ana, people, ['₱990.00']);
   expect(await server.store.count(everyBillOf(people[0].uid))).toBe(1);
+
+  await test.step('a receipt that does not add up is checked first', async () => {
+    const rows = [
+      ['1 Sisig', '380.00'],
+      ['1 Laing', '240.00'],
+      ['2 Rice', '120.00'],
+      ['SUBTOTAL', '1,195.00'],
+      ['TOTAL DUE', '1,195.00'],
+    ];
+    await tap(ana, 'Back');
+    await photograph(
+      ana,
+      'Scan a receipt',
+      await printRows(rows.map((row) => spread(...row, 38)))
+        .jpeg()
+        .toBuffer(),
+    );
+    await tap(ana, 'Own orders');
+    await expect(button(ana, 'Zoom in')).toBeVisible(WHILE_READING);
+    await inspect(ana, 'bills-editor-photo');
+    await tap(ana, 'Start claiming');
+    await sees(ana, '3 items unclaimed');
+  });
 });
 
 test('R01: an equal split is announced if left, fresh days later, and made once though its reply is lost', async ({

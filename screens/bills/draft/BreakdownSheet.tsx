@@ -12,8 +12,12 @@ export function BreakdownSheet({ draft, onClose }: DraftSheetProps) {
   const rows = explainShare(withoutWideGap(table), dinerId);
   const total = { label: 'So far', amount: sumOfAmounts(rows), sum: true };
   return (
-    <Sheet title={other?.name ?? 'Your share'} onClose={onClose}>
-      {rows.length > 0 && <StatementRows rows={[...rows, total]} />}
+    <Sheet
+      title={other?.name ?? 'Your share'}
+      onClose={onClose}
+      footer={rows.length > 0 && <StatementRows rows={[total]} />}
+    >
+      {rows.length > 0 && <StatementRows rows={rows} />}
       <Text variant="secondary" color="muted">
         {rows.length > 0
           ? 'This can still change until the bill is finalized.'

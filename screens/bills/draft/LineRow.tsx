@@ -47,12 +47,12 @@ const Dish = memo(function Dish(line: Pick<LineView, 'label' | 'total'>) {
 });
 
 function describeClaims(line: LineView): string {
-  const { qty, cost, holders, unclaimedUnits } = line;
+  const { qty, holders, unclaimedUnits } = line;
   if (line.overclaimed) return `More than the ${qty} ordered · ${holders}`;
   return [
-    cost === null && qty > 1 && describeUnits(line),
     holders,
     unclaimedUnits > 0 && unclaimedUnits < qty && `${unclaimedUnits} left`,
+    qty > 1 && !line.stepper && describeUnits(line),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -115,14 +115,7 @@ function Line({ line, tone, alert, pointedOut, onClaim }: Props) {
         >
           <Tick color={ticked ? colors[tone] : null} />
           <View style={styles.words}>
-            <Dish
-              label={
-                ticked && line.qty > 1 && !line.stepper
-                  ? `${label} ×${line.qty}`
-                  : label
-              }
-              total={total}
-            />
+            <Dish label={label} total={total} />
             {/* One line, or other people's claims would move the rows under my thumb. */}
             <Text
               variant="pill"

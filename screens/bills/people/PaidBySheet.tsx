@@ -1,7 +1,10 @@
+import { useState, type ComponentProps } from 'react';
 import { Controller, useFieldArray, useWatch } from 'react-hook-form';
+import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { FormSheet } from '@/components/FormSheet';
-import { Column, Divider, Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
+import { List, ListRow } from '@/components/List';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { parseAmount } from '@/lib/bills/amount';
 import type { BillChange } from '@/lib/bills/fields';
@@ -20,6 +23,35 @@ type Props = { editable: EditableBill; onAddDeposit(): void; onClose(): void };
 function centavosIn({ amount = '' }) {
   const read = parseAmount(amount);
   return 'centavos' in read ? read.centavos : 0;
+}
+
+type PickerProps = Omit<ComponentProps<typeof PersonPicker>, 'label'> & {
+  folds: boolean;
+  /** What they paid, as in "the rest". */ what: string;
+};
+
+/** Among several questions, one that is answered folds into a row. */
+function PayerPicker({ folds, what, onChoose, ...picker }: PickerProps) {
+  const [changing, setChanging] = useState(false);
+  const chosen = picker.people.find(({ id }) => id === picker.chosenId);
+
+  function choose(id: string) {
+    setChanging(false);
+    onChoose(id);
+  }
+
+  return chosen && folds && !changing ? (
+    <List>
+      <ListRow
+        leading={<Avatar person={chosen} size={32} />}
+        title={chosen.name}
+        hint={`Paid ${what}`}
+        onPress={() => setChanging(true)}
+      />
+    </List>
+  ) : (
+    <PersonPicker {...picker} label={`Who paid ${what}?`} onChoose={choose} />
+  );
 }
 
 /** Who paid the restaurant: one person, or several with one of them paying the rest. */
@@ -54,14 +86,15 @@ export function PaidBySheet({ editable, onAddDeposit, onClose }: Props) {
 
   const picker = (
     name: 'restId' | 'depositId' | `others.${number}.seatId`,
-    label: string,
+    what: string,
   ) => (
     <Controller
       control={control}
       name={name}
       render={({ field, fieldState }) => (
-        <PersonPicker
-          label={label}
+        <PayerPicker
+          folds={!!deposit || others.length > 0}
+          what={what}
           people={people.filter(
             ({ id }) =>
               name === 'depositId' ||
@@ -85,20 +118,16 @@ export function PaidBySheet({ editable, onAddDeposit, onClose }: Props) {
       onClose={onClose}
     >
       {deposit &&
-        picker(
-          'depositId',
-          `Who paid the ${formatPesos(depositAmount(bill))} deposit?`,
-        )}
+        picker('depositId', `the ${formatPesos(depositAmount(bill))} deposit`)}
       {picker(
         'restId',
         deposit || others.length > 0
-          ? `Who paid the rest, ${formatPesos(Math.max(rest, 0))}?`
-          : 'Who paid the restaurant?',
+          ? `the rest, ${formatPesos(Math.max(rest, 0))}`
+          : 'the restaurant',
       )}
       {fields.map(({ id }, index) => (
         <Column key={id}>
-          <Divider />
-          {picker(`others.${index}.seatId`, 'Who else paid?')}
+          {picker(`others.${index}.seatId`, 'a part')}
           <FormAmountField
             control={control}
             name={`others.${index}.amount`}
