@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { Bill, Claims } from '@/lib/bills/bill';
 import { withClaimers } from '@/lib/bills/claims';
-import { isSame } from '@/lib/bills/merge';
 import { previewBill } from '@/lib/bills/preview';
 import { claimsOf } from '@/lib/bills/refs';
 import type { Shares } from '@/lib/bills/split';
@@ -60,7 +59,7 @@ export const finalizeBill: Handler<'finalizeBill'> = (
     const isDraft = stored.state === 'draft';
     const bill = isDraft ? withClaimers(stored, claims, group) : stored;
     const current = sharesOrRefusal(bill, claims);
-    if (!isSame(current, shares))
+    if (!isEqual(current, shares))
       refuse(
         'aborted',
         'Claims changed after that preview. Check the new shares.',

@@ -1,5 +1,5 @@
+import isEqual from 'fast-deep-equal';
 import { formatPesos, type Centavos } from '../money';
-import { holdsPatch } from '../patch';
 import { formatRate } from './amount';
 import { CHARGE_LABELS, type ChargeName } from './bill';
 import type { Figure, Receipt } from './fields';
@@ -7,22 +7,6 @@ import { describeUnits } from './wording';
 
 /** One person's edits: the receipt as they found it, and as they left it. */
 export type Edits = { base: Receipt; mine: Receipt };
-
-export const isSame = (a: unknown, b: unknown) =>
-  a === b ||
-  (holdsPatch({ value: a }, { value: b }) &&
-    holdsPatch({ value: b }, { value: a }));
-
-// As maps, since lists are compared as text, in which the order of keys would count.
-const keyed = (receipt: Receipt) => ({
-  ...receipt,
-  lines: { ...receipt.lines },
-  fees: { ...receipt.fees },
-  discounts: { ...receipt.discounts },
-});
-
-export const isSameReceipt = (a: Receipt, b: Receipt) =>
-  a === b || isSame(keyed(a), keyed(b));
 
 const describeFigure = (figure: Figure) =>
   'rate' in figure ? formatRate(figure.rate) : formatPesos(figure.amount);
@@ -42,8 +26,8 @@ export function mergeEdits({ base, mine }: Edits, theirs: Receipt) {
     describe: (their: T) => string,
   ): T {
     const [was, my, their] = [read(base), read(mine), read(theirs)];
-    if (isSame(my, was)) return their;
-    if (!isSame(their, was) && !isSame(their, my))
+    if (isEqual(my, was)) return their;
+    if (!isEqual(their, was) && !isEqual(their, my))
       clashes.push(describe(their));
     return my;
   }

@@ -146,7 +146,8 @@ test('from Home to a final bill in 6 taps, with a group to choose and three gues
   openPhone,
 }) => {
   const { people } = await setUpTable(server, ['Ana', 'Ben', 'Cai']);
-  await people[0].send('createGroup', { name: 'Titas', type: 'family' });
+  for (const name of ['Titas', 'Cousins', 'In-laws'])
+    await people[0].send('createGroup', { name, type: 'family' });
   const ana = await openPhone(people[0]);
   const taps = await countTaps(ana);
   await photograph(ana, 'Scan a receipt', await tenDishes());
@@ -234,8 +235,13 @@ test('R01: an equal split is announced if left, fresh days later, and made once 
   await field(ana, 'Total').fill('5000');
   await tap(ana, /^At the table/);
   await tap(ana, 'Treat all but a few');
+  await tap(ana, 'Done');
+  await tap(ana, 'Split ₱5,000.00 among 0');
+  await sees(ana, 'Nobody is left to pay');
+  await tap(ana, /^At the table/);
   await markDiner(ana, 'Ben', ['Treated', 'Only their own part']);
   await sees(sheet(ana), 'Pays only their own part');
+  await expect(shown(ana, 'Nobody is left to pay')).toHaveCount(0);
   await tap(ana, 'Done');
   await tap(ana, 'Back');
   await tap(ana, 'Split equally');

@@ -1,6 +1,7 @@
-import equal from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Beside } from '@/components/Beside';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Stepper } from '@/components/Stepper';
@@ -35,14 +36,15 @@ const Tick = memo(function Tick({ color }: { color: string | null }) {
 
 const Dish = memo(function Dish(line: Pick<LineView, 'label' | 'total'>) {
   return (
-    <View style={styles.dish}>
-      <Text variant="strong" grow numberOfLines={2}>
-        {line.label}
-      </Text>
-      <Text variant="label" figures>
-        {formatPesos(line.total)}
-      </Text>
-    </View>
+    <Beside
+      trailing={
+        <Text variant="label" figures>
+          {formatPesos(line.total)}
+        </Text>
+      }
+    >
+      <Text variant="strong">{line.label}</Text>
+    </Beside>
   );
 });
 
@@ -138,7 +140,12 @@ function Line({ line, tone, alert, pointedOut, onClaim }: Props) {
             style={styles.shortcut}
             onPress={() => onClaim(id, shortcut.claim)}
           >
-            <Text variant="caption" color="sky" centered>
+            <Text
+              variant="caption"
+              color="sky"
+              centered
+              maxFontSizeMultiplier={1.2}
+            >
               {shortcut.label}
             </Text>
           </Touchable>
@@ -149,7 +156,7 @@ function Line({ line, tone, alert, pointedOut, onClaim }: Props) {
   );
 }
 
-export const LineRow = memo(Line, equal);
+export const LineRow = memo(Line, isEqual);
 
 const styles = StyleSheet.create({
   row: {
@@ -169,7 +176,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   words: { flex: 1, minWidth: 0 },
-  dish: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   shortcut: {
     width: size.button,
     paddingHorizontal: 6,

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -6,7 +7,6 @@ import { Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
-import { isSame } from '@/lib/bills/merge';
 import { previewBill } from '@/lib/bills/preview';
 import { billTotal } from '@/lib/bills/totals';
 import { describePayers, listNames } from '@/lib/bills/wording';
@@ -32,7 +32,7 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
   });
   const { bill, shares, blockers, warnings, landing, refused } = shown;
   const outdated =
-    bill.revision !== live.bill.revision || !isSame(shares, live.shares);
+    bill.revision !== live.bill.revision || !isEqual(shares, live.shares);
   if ((landing && !draft.sending) || (refused && outdated))
     show({ ...live, landing: false, refused: !live.shares });
 

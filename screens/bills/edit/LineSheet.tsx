@@ -45,7 +45,13 @@ export function LineSheet({ bill, line, onSave, onDelete, onClose }: Props) {
   const total = lineForm.safeParse({ ...typed, label: 'Line' }).data?.total;
 
   const save = handleSubmit((entered) => {
-    if (onSave({ ...entered, id: line?.id ?? newId(), strip: line?.strip }))
+    if (
+      onSave({
+        ...entered,
+        id: line?.id ?? newId(),
+        ...(line?.strip && { strip: line.strip }),
+      })
+    )
       onClose();
   });
   const addAnother = handleSubmit((entered) => {

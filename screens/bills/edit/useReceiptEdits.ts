@@ -1,10 +1,11 @@
+import isEqual from 'fast-deep-equal';
 import { useMemo, useRef } from 'react';
 import { z } from 'zod/v3';
 import { useCommand } from '@/hooks/useCommand';
 import { useSavedState } from '@/hooks/useSavedState';
 import type { Bill } from '@/lib/bills/bill';
 import { receiptField, type Receipt } from '@/lib/bills/fields';
-import { isSameReceipt, mergeEdits, type Edits } from '@/lib/bills/merge';
+import { mergeEdits, type Edits } from '@/lib/bills/merge';
 import { receiptOf, withReceipt } from '@/lib/bills/receipt';
 import type { WithId } from '@/lib/refs';
 
@@ -33,13 +34,13 @@ export function useReceiptEdits(saved: WithId<Bill>) {
       receipt: merged,
       bill: withReceipt(saved, merged),
       clashes,
-      unsaved: !isSameReceipt(merged, theirs),
+      unsaved: !isEqual(merged, theirs),
     };
   }, [saved, kept]);
 
   function keep(next: Edits) {
     held.current = next;
-    store(isSameReceipt(next.base, next.mine) ? null : next);
+    store(isEqual(next.base, next.mine) ? null : next);
   }
 
   return {

@@ -1,17 +1,13 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DraftNote } from '@/components/DraftNote';
-import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Layout';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { StatePanel } from '@/components/StatePanel';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { Unloaded } from '@/components/Unloaded';
 import type { Bill } from '@/lib/bills/bill';
-import { colors, radius, space, tones } from '@/theme';
 import { toastProblem } from '@/utils/toasts';
 import { dropScan, finishedScan, useScan } from '../../receipts/scan';
 import { ScanStatus } from '../../receipts/ScanStatus';
@@ -19,43 +15,18 @@ import type { ScreenProps } from '../../routes';
 import { DinerPicker } from '../people/DinerPicker';
 import { GuestField, useGuestNames } from '../people/GuestField';
 import type { Company } from '../routeParams';
-import { ScanReceiptButton } from '../ScanReceiptButton';
+import { ScanReceiptButton, useScanReceipt } from '../ScanReceiptButton';
+import { CompanyPicker } from './CompanyPicker';
 import { StyleButtons } from './StyleButtons';
-import { useCompanies, type CompanyChoice } from './useCompanies';
+import { useCompanies } from './useCompanies';
 import { useNewBill } from './useNewBill';
 import { useOpenNewBill } from './useOpenNewBill';
-
-type RowProps = { choice: CompanyChoice; chosen: boolean; onPress(): void };
-
-function CompanyRow({ choice, chosen, onPress }: RowProps) {
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={chosen}
-      aria-label={choice.title}
-      style={[styles.company, chosen && styles.chosen]}
-      onPress={onPress}
-    >
-      <Icon name={choice.icon} size={22} />
-      <Column gap="none" grow>
-        <Text variant="strong">{choice.title}</Text>
-        <Text variant="pill" color="muted">
-          {choice.hint}
-        </Text>
-      </Column>
-      <Icon
-        name={chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
-        size={24}
-        color={chosen ? colors.orange : colors.inputEdge}
-      />
-    </Touchable>
-  );
-}
 
 /** Asked while the receipt is being read. Nothing exists for anyone else until it is answered. */
 export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
   const { mode = 'itemized', ...from } = route.params ?? {};
   const scan = useScan();
+  const camera = useScanReceipt(route.params);
   const { choices, suggested } = useCompanies(from);
   const [picked, pick] = useState<Company>();
   const company = picked ?? suggested;
@@ -156,6 +127,13 @@ export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
     <Screen
       title="With whom?"
       subtitle={choices.length < 2 ? (bill.groupName ?? undefined) : undefined}
+      actions={
+        <IconButton
+          icon="add-a-photo"
+          label="Use another photo"
+          onPress={camera.choose}
+        />
+      }
       footer={
         <>
           {form.problem && <Banner tone="red" message={form.problem} />}
@@ -165,20 +143,7 @@ export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
     >
       <ScanStatus />
       {choices.length > 1 && (
-        <Column gap="xs" role="radiogroup" aria-label="With whom?">
-          {choices.map((choice) => (
-            <CompanyRow
-              key={`${choice.groupId}/${choice.planId}`}
-              choice={choice}
-              chosen={
-                !!company &&
-                choice.groupId === groupId &&
-                choice.planId === planId
-              }
-              onPress={() => pick(choice)}
-            />
-          ))}
-        </Column>
+        <CompanyPicker choices={choices} company={company} onPick={pick} />
       )}
       {company && form.state.status !== 'ready' && (
         <Unloaded state={form.state} what="this group" />
@@ -195,19 +160,7 @@ export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
           <GuestField key={groupId} names={guests} autoFocus={!groupId} />
         </>
       )}
+      {camera.sheet}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  company: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: 6,
-    borderRadius: radius.input,
-    backgroundColor: colors.card,
-  },
-  chosen: { backgroundColor: tones.orange.fill },
-});

@@ -81,12 +81,16 @@ export function useNewBill(params: NewBillParams) {
   );
   const [opened] = useState(() => ({ now: serverNow(), formId: newId() }));
   const { run, busy, problem } = useCommand('createBill', { inline: true });
+  const [isAsSent, setSent] = useState(false);
 
   const { now, formId } = opened;
   const saved = kept && now - (kept.editedAt ?? now) < FORM_LASTS ? kept : null;
   const form: Form = saved ?? { formId, total: '', changes: [] };
-  const enter = (some: Partial<Form>) =>
+
+  function enter(some: Partial<Form>) {
+    setSent(false);
     keep({ ...form, ...some, editedAt: serverNow() });
+  }
 
   const read = parseTotal(form.total);
   const typed = {
@@ -134,6 +138,7 @@ export function useNewBill(params: NewBillParams) {
   ) {
     // Should the reply be lost, the kept form makes the next try the same bill.
     enter({ changes: [...form.changes, ...added] });
+    setSent(true);
     const outcome = await run({
       ...typed,
       formId: form.formId,
@@ -165,7 +170,7 @@ export function useNewBill(params: NewBillParams) {
     // The latest, since a scan waits for its reading while the form goes on changing.
     create: useLatestCallback(create),
     busy,
-    problem,
+    problem: isAsSent ? problem : null,
   };
 }
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
+import isEqual from 'fast-deep-equal';
 import { dropEntry, putLine } from '@/lib/bills/edits';
-import { isSameReceipt, mergeEdits } from '@/lib/bills/merge';
+import { mergeEdits } from '@/lib/bills/merge';
 import { paidAmounts } from '@/lib/bills/paidBy';
 import { checkAgainstPrint } from '@/lib/bills/preview';
 import { receiptOf } from '@/lib/bills/receipt';
@@ -224,7 +225,7 @@ describe('editing', () => {
       id: 'sisig',
     });
     assert.deepEqual(clashes(alike), []);
-    assert.ok(isSameReceipt(alike, mine) && !isSameReceipt(base, mine));
+    assert.ok(isEqual(alike, mine) && !isEqual(base, mine));
   });
 
   test('a bill holds at most 4000 claims made for others', () => {
