@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { sum, type Centavos } from '../money';
 import { similarity } from '../receipts/print';
 import { bestBy, rankBy } from '../receipts/ranking';
@@ -87,7 +88,7 @@ function pairUp<Found, Earlier>(
   const pairs = found.map((): Earlier | undefined => undefined);
   for (const isSame of tests)
     found.forEach((thing, at) => {
-      pairs[at] ??= [...unpaired].find((other) => isSame(thing, other));
+      pairs[at] ??= [...unpaired].find((other) => isEqual(thing, other));
       unpaired.delete(pairs[at]!);
     });
   return pairs;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
-import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import type { Bill } from '@/lib/bills/bill';
 import { isReadyToClaim } from '@/lib/bills/claims';
@@ -49,10 +49,13 @@ type Props = {
 
 export function BillRow({ bill, debts }: Props) {
   const { navigate } = useNavigation();
-  const { uid } = useSession();
+  const { uid, reads } = useSession();
   const isDraft = bill.state === 'draft';
-  // Saves a copy, so that a draft seen only as a row can be claimed offline.
-  useLive(isDraft ? claimsOf(bill.id) : null);
+  // Saves a copy, so that a draft seen only as a row can be claimed offline. A claim redraws nothing here.
+  useEffect(
+    () => (isDraft ? reads.watch(claimsOf(bill.id), () => {}) : undefined),
+    [reads, isDraft, bill.id],
+  );
   const open = debts?.filter(({ billId }) => billId === bill.id);
   const state = isDraft
     ? stateOfDraft(bill, uid)
