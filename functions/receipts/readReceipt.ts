@@ -9,9 +9,10 @@ import {
   turnBox,
   usualHeight,
   type Box,
+  type Row,
   type TextBox,
 } from '@/lib/receipts/layout/boxes';
-import { groupRows, type Row } from '@/lib/receipts/layout/rows';
+import { groupRows } from '@/lib/receipts/layout/rows';
 import type { Strip } from '@/lib/receipts/reading';
 import { looksAt } from './looks';
 import { openPage, type Page } from './page';
@@ -21,7 +22,7 @@ export { warmUp } from './models';
 /** A later look has the better labels, so it wins unless its figures agree this much less. */
 const SCORE_TOLERANCE = 1;
 /** In heights of print. */
-const STRIP_MARGIN = { across: 1.5, down: 0.5 };
+const STRIP_MARGIN = { across: 1, down: 0.2 };
 
 function parse(photos: TextBox[][]): ParsedReceipt {
   const [one = [], other] = photos.map(groupRows);

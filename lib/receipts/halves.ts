@@ -1,6 +1,6 @@
 import { sum } from '../money';
 import { parseReceipt, type ParsedReceipt } from './grammar/parseReceipt';
-import type { Row } from './layout/rows';
+import type { Row } from './layout/boxes';
 import { similarity } from './print';
 import { bestBy, rankBy } from './ranking';
 

@@ -39,7 +39,7 @@ test('a long bill is scanned in halves, and its photo zooms', async ({
   server,
   openPhone,
 }) => {
-  const random = seededRandom(3);
+  const random = seededRandom(4);
   const { rows, truth } = tableBill(random, 14, {
     layout: 'count, name',
     wrapping: { cut: true },

@@ -1,6 +1,6 @@
 import { MOST_UNITS } from '../../bills/limits';
 import type { Centavos } from '../../money';
-import type { Row } from '../layout/rows';
+import type { Row } from '../layout/boxes';
 import { CURRENCY, withDigits } from './amounts';
 
 /** `at` is its place in the row's text. `from`, `to` and the `gap` before it are in columns of the paper. */
@@ -30,7 +30,7 @@ const WORD =
 const COUNT = /^[x(]?(\d{1,3})(?:[.,]0{1,3})?[xX×)]?[.:]?$/;
 const MISREAD_ONE = /^(?:[Iil|!]x?|\D\.00)$/;
 const MEASURE =
-  /^\(?(?:pcs?|pieces?|ea|each|nos?|units?|ord|orders?|srv|servings?|gls|glass|btls?|bottles?|cans?|cups?|plates?|sets?|pax|pitcher|bucket|kgs?|kilo|gr?m?s?|oz|lbs?|ml|inch|dzn?|dozen|ct|porsi)[.)x]?$/i;
+  /^\(?(?:pcs?|pieces?|ea|each|nos?|units?|ord|orders?|srv|servings?|gls|glass|btls?|bottles?|cans?|cups?|plates?|bowls?|slices?|sets?|pax|pitcher|bucket|kgs?|kilo|gr?m?s?|oz|lbs?|ml|inch|dzn?|dozen|ct|porsi)[.)x]?$/i;
 const FIGURE = new RegExp(
   String.raw`^[(@xX×*=-]*(?:${CURRENCY})?\.?\d[\d,.]*(?:[xX×*](?:${CURRENCY})?[\d,.]*|/\w+|[Kk][Gg]|[Pp][Cc][Ss]?|[Ee][Aa])?[)=]?$`,
 );
@@ -186,6 +186,23 @@ export function quantityIn(figures: Word[], amount: Centavos): Quantity {
       return Number.isInteger(count)
         ? { count, unitPrice: unit.size, proven: true }
         : { count: 1, unitPrice: amount, proven: true };
+  }
+
+  // "4 150.00" and "4 @150.00" may be read as one number.
+  for (const { size } of numbers) {
+    const digits = String(size);
+    for (const [countEnd, unitStart] of [
+      [1, 1],
+      [1, 2],
+      [2, 2],
+    ]) {
+      const [count, unitPrice] = [
+        Number(digits.slice(0, countEnd)),
+        Number(digits.slice(unitStart)),
+      ];
+      if (count * unitPrice === amount)
+        return { count, unitPrice, proven: true };
+    }
   }
 
   // Alone, "2.00" is a count if that is fewer units than it would give as a price.

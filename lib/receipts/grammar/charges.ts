@@ -5,7 +5,7 @@ import { likeliest, netOfVat, VAT } from './amounts';
 import { percentageIn, totalOf } from './checks';
 import type { Interpretation } from './interpret';
 import { isOneOf, mentions, spellOut, type Kind } from './kinds';
-import type { PricedRow } from './pricedRows';
+import type { PricedRow } from './parseRows';
 import { PERSONAL_RATES, type Choice } from './roles';
 
 type Purpose =
@@ -98,7 +98,18 @@ function purposesOf(counted: Choice[], base: Centavos, inPesos: boolean) {
       return 'rounding';
     if (amount < 0) {
       if (isOneOf(row, 'deposit', 'payment')) return 'deposit';
-      return isOneOf(row, 'vatRelief', 'tax', 'aside') ? 'relief' : 'discount';
+      // Whatever it is called, VAT relief is 12 parts to its discount's 20.
+      const earned =
+        relief === 0 &&
+        counted.some(
+          (other) =>
+            other !== choice &&
+            Math.abs((other.amount / PERSONAL_RATES[0]!) * VAT - amount) <= 1 &&
+            holderOf(other.row),
+        );
+      return earned || isOneOf(row, 'vatRelief', 'tax', 'aside')
+        ? 'relief'
+        : 'discount';
     }
     if (isOneOf(row, 'service', 'tip')) return 'service';
     // A bill has one tax. In the Philippines that is VAT, and a city's own is a fee.

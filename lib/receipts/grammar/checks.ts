@@ -1,6 +1,6 @@
 import { sum, type Centavos } from '../../money';
 import { chanceOf, likeliest, netOfVat, vatIn } from './amounts';
-import type { PricedRow } from './pricedRows';
+import type { PricedRow } from './parseRows';
 import type { Choice, Combination } from './roles';
 import { WEIGHTS } from './weights';
 

@@ -9,12 +9,13 @@ import {
   type Cells,
   type Word,
 } from './cells';
-import { amountEndOf, type PricedRow } from './pricedRows';
+import type { PricedRow } from './parseRows';
+import { amountEndOf } from './pricedRows';
 
 /** In columns of the paper. */
 const PLAY = 1.3;
-/** A unit such as "PC" or "JR", or a currency. */
-const LONGEST_CODE = 3;
+/** A unit such as "PC" or "BILAO", or a currency. */
+const LONGEST_CODE = 7;
 
 /** A unit price that would make more units than this is some other figure. */
 const MOST_IMPLIED = 50;
@@ -36,12 +37,13 @@ export function columnTestFor(lines: PricedRow[]) {
   const agree = (a: Place, b: Place) =>
     a.figure === b.figure && (near(a.from, b.from) || near(a.to, b.to));
   const isCell = (word: Word) =>
-    isFigure(word) || isMeasure(word) || word.text.length <= LONGEST_CODE;
+    isFigure(word) || word.text.length <= LONGEST_CODE;
 
   const named = lines.filter(({ name }) => name.length > 0);
   const apart = named.flatMap((row) => {
     const words = wordsOf(row, row.tail.start).filter(
-      ({ at }) => at > row.name[0]!.at,
+      ({ at }) =>
+        at > (row.name.find(({ text }) => !/\d/.test(text)) ?? row.name[0]!).at,
     );
     return words
       .slice(words.findLastIndex((word) => !isCell(word)) + 1)

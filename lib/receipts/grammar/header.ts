@@ -1,6 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { Row } from '../layout/rows';
+import type { Row } from '../layout/boxes';
 import { bestBy, median } from '../ranking';
 import { tidyLabel } from './cells';
 import { tillWordsIn } from './tillWords';

@@ -2,9 +2,9 @@ import { sum, type Centavos } from '../../money';
 import { bestBy, rankBy } from '../ranking';
 import { chanceOf, likeliest, roundsTo } from './amounts';
 import { checksOf, type Check, type Sums } from './checks';
-import { faceValueOf } from './context';
 import { isOneOf, standsAmongLines, type Kind } from './kinds';
-import type { PricedRow } from './pricedRows';
+import type { PricedRow } from './parseRows';
+import { faceValueOf } from './recaps';
 import {
   choicesAmongLines,
   choicesBelowLines,

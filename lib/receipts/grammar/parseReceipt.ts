@@ -1,5 +1,5 @@
 import { sum, type Centavos } from '../../money';
-import type { Row } from '../layout/rows';
+import type { Row } from '../layout/boxes';
 import type { ReceiptReading } from '../reading';
 import { likeliest } from './amounts';
 import { hasWords } from './cells';

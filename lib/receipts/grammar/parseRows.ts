@@ -1,12 +1,42 @@
-import type { Row } from '../layout/rows';
+import type { Centavos } from '../../money';
+import type { Row } from '../layout/boxes';
 import { printOf, type Spelling } from '../print';
-import { isPrice, tailOf, type Notation, type Tail } from './amounts';
-import { cellsOf, textOf, tidyLabel, wordsOf, type Cells } from './cells';
+import {
+  isPrice,
+  tailOf,
+  type Amounts,
+  type Notation,
+  type Tail,
+} from './amounts';
+import {
+  cellsOf,
+  textOf,
+  tidyLabel,
+  wordsOf,
+  type Cells,
+  type Quantity,
+} from './cells';
 import { isOneOf, kindOf, type Kind } from './kinds';
 
 /** One row taken apart by itself, before the rest of the receipt has had its say. */
 export type ParsedRow = Row &
   Cells & { index: number; label: string; kind: Kind; tail: Tail | null };
+
+export type WithTail = ParsedRow & { tail: Tail };
+
+/** A row that ends in an amount. */
+export type PricedRow = WithTail &
+  Quantity & {
+    amounts: Amounts;
+    /** Printed as this till prints its amounts, and in their column. */
+    regular: boolean;
+    /** The smallest step that the till prints: a centavo, or a whole peso. */
+    precision: Centavos;
+    /** These three are positions in `WEIGHTS`. */
+    slight: boolean;
+    recap?: boolean;
+    amongDishes?: boolean;
+  };
 
 const MOST_ROWS = 1000;
 const WIDEST_ROW = 240;

@@ -10,28 +10,16 @@ import {
   popularityOf,
   type Amounts,
   type Notation,
-  type Tail,
 } from './amounts';
-import { columnOf, hasWords, quantityIn, type Quantity } from './cells';
+import { columnOf, hasWords, quantityIn } from './cells';
 import { inContext } from './context';
 import { isOneOf, mentions } from './kinds';
-import { isSum, type ParsedRow } from './parseRows';
-
-type WithTail = ParsedRow & { tail: Tail };
-
-/** A row that ends in an amount. */
-export type PricedRow = WithTail &
-  Quantity & {
-    amounts: Amounts;
-    /** Printed as this till prints its amounts, and in their column. */
-    regular: boolean;
-    /** The smallest step that the till prints: a centavo, or a whole peso. */
-    precision: Centavos;
-    /** These three are positions in `WEIGHTS`. */
-    slight: boolean;
-    recap?: boolean;
-    amongDishes?: boolean;
-  };
+import {
+  isSum,
+  type ParsedRow,
+  type PricedRow,
+  type WithTail,
+} from './parseRows';
 
 const COLUMN_PLAY = 5;
 
@@ -44,7 +32,13 @@ function withAmounts(rows: ParsedRow[]): WithTail[] {
     ({ kind, index, tail }) =>
       kind === 'heading' &&
       !isPrice(tail) &&
-      (firstPrice < 0 || index < firstPrice),
+      rows
+        .slice(0, index)
+        .every(
+          (row) =>
+            row.index !== firstPrice &&
+            !(row.tail && isOneOf(row, 'subtotal', 'total')),
+        ),
   );
   const firstTotal = rows.findIndex(
     ({ kind, index, tail }) => kind === 'total' && tail && index > firstPrice,

@@ -1,8 +1,8 @@
 import type { Centavos } from '../../money';
 import { rankBy } from '../ranking';
 import { likeliest, popularityOf, VAT } from './amounts';
-import { isOneOf, type Kind } from './kinds';
-import type { PricedRow } from './pricedRows';
+import { isOneOf, mentions, type Kind } from './kinds';
+import type { PricedRow } from './parseRows';
 import { tillWordsIn } from './tillWords';
 import { WEIGHTS, type Role, type RoleCosts } from './weights';
 
@@ -184,7 +184,7 @@ function costsBelowLines(
 
   if (
     isOneOf(row, 'discount', 'service', 'fee', 'tax') &&
-    /total/i.test(row.label)
+    mentions(row.label, 'total')
   )
     return {
       ...plus(costs, { add: extra.namedAsSum, deduct: extra.namedAsSum }),

@@ -18,6 +18,16 @@ export type TextBox = Box &
     found?: Box;
   };
 
+/** A row of the receipt, as text. */
+export type Row = Print & {
+  /** The column of the paper at which each character starts, and the last one ends. */
+  columns: number[];
+  /** A blank or a rule parts it from the row above. */
+  apart: boolean;
+  /** Where its print lies on the photo. */
+  boxes: Box[];
+};
+
 export const leftOf = (box: Box) => box.x - box.width / 2;
 
 export const rightOf = (box: Box) => box.x + box.width / 2;

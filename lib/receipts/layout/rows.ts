@@ -9,7 +9,7 @@ import {
   leftOf,
   rightOf,
   usualHeight,
-  type Box,
+  type Row,
   type TextBox,
 } from './boxes';
 import { withoutClutter } from './clutter';
@@ -22,16 +22,6 @@ const WIDEST_ROW = 200;
 const STEEPEST_LEAN = 0.15;
 /** Rows that are this many times the usual spacing apart have a blank or a rule between them. */
 const APART = 1.45;
-
-/** A row of the receipt, as text. */
-export type Row = Print & {
-  /** The column of the paper at which each character starts, and the last one ends. */
-  columns: number[];
-  /** A blank or a rule parts it from the row above. */
-  apart: boolean;
-  /** Where its print lies on the photo. */
-  boxes: Box[];
-};
 
 function runOf(boxes: TextBox[]): Run {
   const y =
