@@ -1,7 +1,7 @@
 import { similarity } from '../print';
 import type { ReceiptLine } from '../reading';
 import { chanceOf } from './amounts';
-import { hasWords, textOf, tidyLabel, wordsOf } from './cells';
+import { hasWords, isMeasure, textOf, tidyLabel, wordsOf } from './cells';
 import { countsOf, type Counted } from './columns';
 import { nameRowsOf } from './names';
 import type { ParsedRow } from './parseRows';

@@ -121,6 +121,7 @@ function costsAmongLines(row: PricedRow): RoleCosts {
   // No dish is called just "Subtotal", though one is called "Maya-Maya".
   if (
     isOneOf(row, 'subtotal', 'total', 'net', 'change') &&
+    !row.proven &&
     tillWordsIn(row.label).exactly
   )
     return { none: row.recap || !row.regular ? 0 : costs.none };

@@ -59,7 +59,9 @@ const isWording = ({ text, row }: TableRow) =>
   !isPrice(row.tail) &&
   !(
     isOneOf(row, 'heading', 'detail', 'subtotal', 'total') &&
-    (row.kind === 'heading' || /[:#\d]/.test(text) || tillWordsIn(text).exactly)
+    (row.kind === 'heading' ||
+      /[:#\d]/.test(row.text) ||
+      (row.kind !== 'detail' && tillWordsIn(text).exactly))
   );
 
 const isFiguresOnly = ({ text, figures }: TableRow) =>
@@ -139,7 +141,7 @@ export function unitRowsOf(slots: Slot[]): (TableRow | undefined)[] {
     rows.find((row) => {
       const { proven, unitPrice } = quantityIn(wordsOf(row.row), amount);
       return (
-        row.name.length <= 1 &&
+        (!hasWords(row.text) || (!!row.lead && row.name.length === 1)) &&
         (proven ||
           (!hasWords(row.text) &&
             !!unitPrice &&

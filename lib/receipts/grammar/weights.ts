@@ -134,9 +134,10 @@ export const WEIGHTS = {
     countOnLastRow: 1,
     /** For a row that may be the header, or the title of a section. */
     outsideTable: 2.4,
-    note: 0.6,
+    /** For each note, and twice for the first. */
+    note: 0.3,
     /** Once, for a till that sets notes flush with its names. */
-    flushNotes: 3,
+    flushNotes: 3.3,
     /** Once, for a till that sets notes and wrapped names alike. */
     notesLikeNames: 2,
     /** For each letter of room that a row had for the next word. */

@@ -147,7 +147,7 @@ function wrapAs<P extends Part>(
     ...joins.map(({ row, next }) => row.end + 1 + firstWordOf(next)),
   );
   const cost =
-    notes.length * COSTS.note +
+    (notes.length && notes.length + 1) * COSTS.note +
     Number(notes.some(({ flush }) => flush)) * COSTS.flushNotes +
     Number(alike) * COSTS.notesLikeNames +
     Number(!!style) * COSTS.tillWraps +

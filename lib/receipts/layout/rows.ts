@@ -1,6 +1,6 @@
 import { sum } from '../../money';
 import { isFigures, tailOf } from '../grammar/amounts';
-import { printOf, type Print } from '../print';
+import { printOf } from '../print';
 import { median, quantile } from '../ranking';
 import {
   boxAround,
