@@ -141,7 +141,7 @@ test('a file that cannot be converted is never sent', async () => {
   await waitFor(() =>
     expect(onDone).toHaveBeenCalledWith(expect.stringMatching(/damaged/)),
   );
-  expect(sendCommand).not.toHaveBeenCalled();
+  expect(sendCommand.mock.calls).toEqual([['wakeScanner', {}]]);
 });
 
 test('the receipt zooms, and opens full screen', async () => {

@@ -38,7 +38,8 @@ const LOOKALIKES: Record<string, string> = {
 };
 
 export const CURRENCY = String.raw`S?\$|[₱₹]|\b(?:P[Hh][Pp]|USD|SGD|MYR|IDR|INR|RM|R[PpSs]\.?|P)`;
-const SIGN = String.raw`(?<sign>(?:(?:\(-\)|[-(~]) ?)?(?:(?:${CURRENCY}|\bS(?! )) {0,8})?[-(]?)`;
+/** A currency sign that the recognizer does not know comes out as a letter. */
+const SIGN = String.raw`(?<sign>(?:(?:\(-\)|[-(~]) ?)?(?:(?:${CURRENCY}|(?<!\S)[SFR?#£¥](?! )) {0,8})?[-(]?)`;
 /** A tax code such as V, VA, T1 or ZRL. */
 const FLAG = String.raw`(?:[/,.]-|(?<close> ?[-)]))?(?: {0,3}(?![AaPp][Mm])[A-Za-z*#]{1,2}\d?| \d[A-Z]\d?|(?<=\.\d\d) {1,3}[A-Z]{3})?[ .,:'*|]*$`;
 const WHOLE = String.raw`(?:\d{1,3}(?:(?:, ?|\.)\d{3}){1,2}|\d{1,8})`;
@@ -64,7 +65,7 @@ const UNCLEAR = [
   ),
   formOf(
     'bare',
-    String.raw`(?<=^|[ :$₱PpM(]|[ :]-|R[ps]\.)(?<digits>\d{1,3},\d{5}|\d{1,7})`,
+    String.raw`(?<=^|[ :$₱PpMF?(]|[ :]-|R[ps]\.)(?<digits>\d{1,3},\d{5}|\d{1,7})`,
   ),
 ];
 

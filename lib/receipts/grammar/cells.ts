@@ -35,7 +35,7 @@ const FIGURE = new RegExp(
   String.raw`^[(@xX×*=-]*(?:${CURRENCY})?\.?\d[\d,.]*(?:[xX×*](?:${CURRENCY})?[\d,.]*|/\w+|[Kk][Gg]|[Pp][Cc][Ss]?|[Ee][Aa])?[)=]?$`,
 );
 const SIGN = new RegExp(
-  String.raw`^(?:\(?[@xX×*=]|[Qq][Tt][Yy]:?|${CURRENCY})$`,
+  String.raw`^(?:\(?[@xX×*=.]|[Qq][Tt][Yy]:?|${CURRENCY})$`,
 );
 /** Figures that no name holds: 60.00, @60, $5, x2, 2 @. */
 const PLAINLY_FIGURES = new RegExp(
@@ -45,7 +45,8 @@ const PLAINLY_FIGURES = new RegExp(
 export const hasWords = (label: string) =>
   /[a-z].*[a-z]|[a-z#] ?\d|\d[a-z%]/i.test(label);
 
-export const isMeasure = (word?: Word) => !!word && MEASURE.test(word.text);
+export const isMeasure = (word?: Word) =>
+  !!word && MEASURE.test(word.text.replace(/0(?=[A-Z]{2})/, 'O'));
 
 export const isFigure = ({ text, gap }: Word) =>
   FIGURE.test(text) || (gap >= COLUMN_GAP && MISREAD_ONE.test(text));
@@ -146,9 +147,9 @@ function numbersIn(figures: Word[]) {
     ),
   );
   return [
-    ...text.matchAll(/([@$₱] ?)?(\d+(?:, ?\d+)*(?:\. ?\d+)*|\.\d+)/g),
+    ...text.matchAll(/([@$₱] ?)?(\d+(?:, ?\d+)*(?: ?\. ?\d+)*|\.\d+)/g),
   ].map(([, sign, printed = '']) => {
-    const [, whole = '', cents = ''] = /^(.*?)(?:[.,] ?(\d\d?))?$/.exec(
+    const [, whole = '', cents = ''] = /^(.*?)(?: ?[.,] ?(\d\d?))?$/.exec(
       printed,
     )!;
     const count = sign ? NaN : Number(printed.replace(',', '.'));

@@ -20,6 +20,7 @@ import {
   type PricedRow,
   type WithTail,
 } from './parseRows';
+import { WEIGHTS } from './weights';
 
 const COLUMN_PLAY = 5;
 
@@ -146,6 +147,14 @@ export function pricedRowsOf(
     const above = rows[index - 1];
     const notation = notationOf(row);
     const amounts = amountsOf(row.spellings, notation);
+    // The currency sign before a sum may have been read as its first digit.
+    const unsigned = Number(String(likeliest({ amounts })).slice(1));
+    if (
+      isSum(row) &&
+      /^[23789][1-9]/.test(row.text.slice(row.tail.start)) &&
+      !amounts.has(unsigned)
+    )
+      amounts.set(unsigned, WEIGHTS.print.signAsDigit);
     const near = rows
       .slice(Math.max(0, index - 3), index + 4)
       .filter(({ tail }) => notation === 'whole' || isPrice(tail));

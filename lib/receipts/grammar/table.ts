@@ -119,7 +119,7 @@ export function slotsOf(chosen: Choice[], rows: ParsedRow[]): Slot[] {
       hasUnitForName(slot) ||
       hasCodeForName(slot),
   );
-  if (twoRows.length < 0.8 * slots.length) return slots;
+  if (twoRows.length < 0.6 * slots.length) return slots;
   return slots.map((slot) => {
     const { row, lead, figures } = slot.priced;
     return hasUnitForName(slot) || hasCodeForName(slot)

@@ -121,6 +121,7 @@ export const WEIGHTS = {
       { clear: 0.0002, worn: 0.02 },
       { clear: 0, worn: 0.005 },
     ],
+    signAsDigit: 0.025,
     countTimesUnitPrice: 20,
     /** A few tills print nothing but the unit price. */
     unitPriceOnly: 0.005,
@@ -137,7 +138,7 @@ export const WEIGHTS = {
     /** For each note, and twice for the first. */
     note: 0.3,
     /** Once, for a till that sets notes flush with its names. */
-    flushNotes: 3.3,
+    flushNotes: 2.4,
     /** Once, for a till that sets notes and wrapped names alike. */
     notesLikeNames: 2,
     /** For each letter of room that a row had for the next word. */
@@ -146,7 +147,7 @@ export const WEIGHTS = {
     columnLeft: 0.1,
     /** For each column that the names leave unused before the figures. */
     unusedColumn: 0.4,
-    mostUnused: 2.5,
+    mostUnused: 2,
     /** The most that one name gains by wrapping just where it had to. */
     mostRarity: 2,
     overlong: 2.4,

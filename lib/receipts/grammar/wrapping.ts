@@ -102,7 +102,7 @@ function wrapAs<P extends Part>(
         COSTS.columnLeft +
       Number(NOTE_WORD.test(loose.text)) * COSTS.wordedAsNote +
       Number(caseOf(row) * caseOf(next) < 0) * COSTS.otherCase -
-      gainInSense(row, next, side === 'above');
+      gainInSense(row, next, owned.includes(next));
     if (cost >= COSTS.dearest) return false;
     // A note falls by any name, and the rest of a name only by a full one.
     const full = owned.filter((part) => roomIn(part) <= width - longest);
