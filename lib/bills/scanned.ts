@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import { sum, type Centavos } from '../money';
 import { similarity } from '../receipts/print';
 import { bestBy, rankBy } from '../receipts/ranking';
@@ -86,9 +85,9 @@ function pairUp<Found, Earlier>(
 ): (Earlier | undefined)[] {
   const unpaired = new Set(earlier);
   const pairs = found.map((): Earlier | undefined => undefined);
-  for (const isSame of tests)
+  for (const matches of tests)
     found.forEach((thing, at) => {
-      pairs[at] ??= [...unpaired].find((other) => isEqual(thing, other));
+      pairs[at] ??= [...unpaired].find((other) => matches(thing, other));
       unpaired.delete(pairs[at]!);
     });
   return pairs;

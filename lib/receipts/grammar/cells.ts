@@ -171,7 +171,14 @@ export type Quantity = {
 
 /** Tills print the count and the unit price in either order, so the line's amount tells them apart. */
 export function quantityIn(figures: Word[], amount: Centavos): Quantity {
-  const numbers = numbersIn(figures).filter(({ size }) => size > 0);
+  const numbers = numbersIn(figures)
+    .filter(({ size }) => size > 0)
+    // "9.000" is no nine thousand beside an amount of 9.00.
+    .map((number) =>
+      number.count && number.size > amount
+        ? { ...number, size: Math.round(100 * number.count) }
+        : number,
+    );
   const counts = numbers
     .filter(({ count }) => count)
     .sort((a, b) => Number(b.bare) - Number(a.bare) || a.count! - b.count!);

@@ -19,7 +19,7 @@ import { tillWordsIn } from './tillWords';
 import { FLUSH, type Part } from './wrapping';
 
 /** A row in the table of lines, parted by the table's columns. */
-export type TableRow = Part & Cells & { row: ParsedRow };
+export type TableRow = Part & Cells & { row: ParsedRow; hasAmount?: boolean };
 
 /** A line's priced row, and the rows up to the lines above and below it. */
 export type Slot = {
@@ -53,10 +53,10 @@ function tableRow(row: ParsedRow, cells: Cells): TableRow {
 export const uncounted = ({ row, lead, name, figures }: TableRow) =>
   tableRow(row, { lead: null, name: lead ? [lead, ...name] : name, figures });
 
-const isWording = ({ text, row }: TableRow) =>
+const isWording = ({ text, row, hasAmount }: TableRow) =>
   /[a-z]/i.test(text) &&
   row.clarity > LEAST_CLARITY &&
-  !isPrice(row.tail) &&
+  !hasAmount &&
   !(
     isOneOf(row, 'heading', 'detail', 'subtotal', 'total') &&
     (row.kind === 'heading' ||
@@ -85,12 +85,22 @@ export function slotsOf(chosen: Choice[], rows: ParsedRow[]): Slot[] {
     ...indexes,
     indexes.at(-1)! + MOST_PARTS + 1,
   ];
+  // A figure that ends a name, as in "Beer 0.33", stops short of the amounts.
+  const amountsStart = Math.min(
+    ...chosen.map(({ row }) => columnOf(row, row.tail.start)),
+  );
+  const hasAmount = (row: ParsedRow) =>
+    isPrice(row.tail) &&
+    (row.kind !== 'item' || columnOf(row, row.tail!.end) > amountsStart);
   const gaps = bounds
     .slice(1)
     .map((end, at) =>
       rows
         .slice(Math.max(0, bounds[at]! + 1), end)
-        .map((row) => tableRow(row, cellsOf(wordsOf(row)))),
+        .map((row) => ({
+          ...tableRow(row, cellsOf(wordsOf(row))),
+          hasAmount: hasAmount(row),
+        })),
     );
   const slots = chosen.map(({ row, amount }, at) => ({
     amount: Math.abs(amount),
@@ -111,7 +121,7 @@ export function slotsOf(chosen: Choice[], rows: ParsedRow[]): Slot[] {
   };
   const hasCodeForName = ({ priced: { name }, above, below }: Slot) =>
     name.length === 1 &&
-    /\d{3}/.test(name[0]!.text) &&
+    /\d{3}|^[A-Z]{1,2}\d\d$/.test(name[0]!.text) &&
     [...above, ...below].some(isWording);
   const twoRows = slots.filter(
     (slot) =>
