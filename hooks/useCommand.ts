@@ -8,6 +8,7 @@ import isEqual from 'fast-deep-equal';
 import { useId } from 'react';
 import type { CommandInput, CommandName, CommandOutput } from '@/lib/commands';
 import { newRequestId, sendCommand } from '@/services/commands';
+import { askToSignIn, needsSignIn } from '@/services/pass';
 import { describeError } from '@/utils/describeError';
 import { toastError } from '@/utils/toasts';
 
@@ -37,6 +38,10 @@ export function useCommand<N extends CommandName>(
   async function run(
     input: CommandInput<N>,
   ): Promise<Outcome<CommandOutput<N>>> {
+    if (needsSignIn(name)) {
+      askToSignIn();
+      return { ok: false };
+    }
     const earlier = mutations
       .findAll({ mutationKey: [name] })
       .map(({ state }) => state as MutationState<unknown, Error, Request>);

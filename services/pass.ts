@@ -1,14 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { signInWithCustomToken } from 'firebase/auth';
 import { z } from 'zod/v3';
-import type { CommandInput } from '@/lib/commands';
+import type { CommandSpec } from '@/lib/command';
+import { COMMANDS, type CommandInput, type CommandName } from '@/lib/commands';
 import type { Joined } from '@/lib/guests/commands';
+import { isPass } from '@/lib/guests/pass';
 import { Refusal } from '@/lib/refusal';
 import { createSignal } from '@/lib/signal';
 import { backend } from './backend';
 import { sendCommand } from './commands';
 import { readStored } from './data/storedJson';
 import { savedValue } from './savedValue';
+import { session } from './session';
 import { storage } from './storage';
 
 const PASS = 'pass';
@@ -21,6 +24,12 @@ export const heldPass = savedValue(PASS, passSchema);
 export const signInReason = createSignal<string | null>(null);
 
 export const askToSignIn = (reason = 'to do that') => signInReason.set(reason);
+
+/** Whether the server would refuse this command to whoever is using the device, for want of an account. */
+export function needsSignIn(name: CommandName): boolean {
+  const { open, pass }: CommandSpec = COMMANDS[name];
+  return isPass(session.get()?.uid ?? '') && !open && !pass;
+}
 
 /** Takes a seat by a link, and opens the pass's session. Safe to repeat. */
 export async function joinAsGuest(

@@ -1,4 +1,5 @@
 import { isUnexpired, OUT_OF_TRIES, tryCode } from '@/lib/account/signInCode';
+import { isPass } from '@/lib/guests/pass';
 import { refuse } from '@/lib/refusal';
 import type { Handler, OpenCall } from '../core/handler';
 import { sha256 } from '../core/sha256';
@@ -12,7 +13,7 @@ import { deletionDoc, signInCodesDoc, type CodeAnswer } from './refs';
  */
 async function secureAddress(tx: Tx, { auth, now }: OpenCall, email: string) {
   const [holder] = (await auth.getUsers([{ email }])).users;
-  if (holder?.emailVerified) return;
+  if (holder?.emailVerified && !isPass(holder.uid)) return;
   if (holder) {
     await auth.deleteUser(holder.uid);
     tx.set(deletionDoc(holder.uid), { dueAt: now });

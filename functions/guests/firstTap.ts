@@ -2,14 +2,13 @@ import { writeClaim } from '@/lib/bills/claims';
 import { billDoc, claimsDoc } from '@/lib/bills/refs';
 import type { FirstTap } from '@/lib/guests/request';
 import type { Scope } from '@/lib/guests/seats';
+import { stampOnBehalf } from '@/lib/outings/agenda';
 import { isCurrent, isUpcoming, rsvpTo } from '@/lib/outings/outing';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { ballotDoc, planDoc } from '@/lib/plans/refs';
 import { pairingsOf, takesBallots } from '@/lib/plans/voting';
 import type { Instant } from '@/lib/time';
 import type { Tx } from '../core/store';
-
-// `at` stays as it was, since only the owner's phone orders its changes.
 
 type Tap<Kind> = Extract<FirstTap, { kind: Kind }>;
 
@@ -49,7 +48,7 @@ async function keepAnswer(
     if (!plan || !isUpcoming(plan) || !isCurrent(plan, tap)) return false;
     tx.set(rsvpDoc(key, uid), {
       ...rsvpTo(plan.decision, tap.status, own?.guests ?? 0),
-      at: own?.at ?? 0,
+      at: stampOnBehalf(plan, own),
     });
     return true;
   }
@@ -64,7 +63,11 @@ async function keepAnswer(
   )
     return false;
   const votes = { ...(!own?.none && own?.votes), [tap.optionId]: true };
-  tx.set(ballotDoc(key, uid), { at: own?.at ?? 0, seenAt: now, votes });
+  tx.set(ballotDoc(key, uid), {
+    at: stampOnBehalf(plan, own),
+    seenAt: now,
+    votes,
+  });
   return true;
 }
 

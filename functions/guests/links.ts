@@ -16,6 +16,7 @@ import { refuse } from '@/lib/refusal';
 import type { Instant } from '@/lib/time';
 import { billAndGroup, billRunBy } from '../bills/access';
 import type { Handler } from '../core/handler';
+import { refuseIfDeleted } from '../core/once';
 import type { Reader, Tx } from '../core/store';
 import { notValid } from '../groups/invites';
 import { inviteDoc, linksOfBill } from '../groups/refs';
@@ -79,7 +80,10 @@ export const getBillLink: Handler<'getBillLink'> = async (
   if (!bill || !maySendLink(bill, group, uid))
     refuse('permission-denied', 'Ask whoever runs this bill for its link.');
   return store.transact(async (tx) => {
-    const [link] = await tx.list(linksOfBill(billId));
+    const [[link]] = await Promise.all([
+      tx.list(linksOfBill(billId)),
+      refuseIfDeleted(tx, uid),
+    ]);
     return link ? { token: link.id } : issueBillLink(tx, billId);
   });
 };

@@ -18,6 +18,7 @@ import {
 } from '@/lib/guests/seats';
 import type { Debt } from '@/lib/ledger/debt';
 import { moveSeat as moveOnDebts, type SeatMove } from '@/lib/ledger/holders';
+import { stampOnBehalf } from '@/lib/outings/agenda';
 import { guestsGoing, isCurrent, rsvpTo } from '@/lib/outings/outing';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
@@ -152,7 +153,10 @@ async function carryAnswers(
   }
   if (!uid) return;
   if (ballot && from !== uid)
-    tx.set(ballotDoc(key, uid), combineBallots(ballot, ownBallot));
+    tx.set(ballotDoc(key, uid), {
+      ...combineBallots(ballot, ownBallot),
+      at: stampOnBehalf(plan, ownBallot),
+    });
   // Whom the organizer listed as going now says so themselves.
   const listed =
     plan.decision &&
@@ -160,7 +164,7 @@ async function carryAnswers(
     rsvpTo(plan.decision, 'yes', 0);
   const answer = isCurrent(plan, rsvp) ? rsvp : listed;
   if (answer && !isCurrent(plan, ownRsvp))
-    tx.set(rsvpDoc(key, uid), { ...answer, at: ownRsvp?.at ?? 0 });
+    tx.set(rsvpDoc(key, uid), { ...answer, at: stampOnBehalf(plan, ownRsvp) });
 }
 
 async function moveInGroup(tx: Tx, group: WithId<Group>, move: Move) {

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { portionSchema } from '../bills/bill';
-import { markAsGuest } from '../guests/pass';
+import { shownName } from '../guests/pass';
 import { instant } from '../stored';
 import { countOf } from '../text';
 import { tellApart } from './names';
@@ -71,7 +71,7 @@ function namesIn(group: Roster): Map<string, string> {
         name: group.members[id]?.name ?? FORMER_MEMBER,
       })),
       ...(group.guests ?? []).flatMap(({ uid, name }) =>
-        uid ? { id: uid, name: markAsGuest(name) } : [],
+        uid ? { id: uid, name: shownName(name, uid) } : [],
       ),
     ]);
   shownNames.set(group, names);

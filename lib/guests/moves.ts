@@ -277,7 +277,7 @@ export const combineClaims = (from: Claims, into: Claims | null): Claims => ({
 
 /** One person's ballots from two devices. Whatever worked on either still does. */
 export function combineBallots(from: Ballot, into: Ballot | null): Ballot {
-  if (!into) return { ...from, at: 0 };
+  if (!into) return from;
   const working = [from, into].flatMap(({ votes = {}, none }) =>
     none ? [] : Object.entries(votes).filter(([, works]) => works),
   );

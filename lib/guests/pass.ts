@@ -10,7 +10,9 @@ export const NEEDS_ACCOUNT =
 /** What a seat is called once its guest has erased their name. */
 export const FORMER_GUEST = 'former guest';
 
-export const markAsGuest = (name: string) => `${name} (guest)`;
+/** Anyone can give any name for a pass, so it is marked wherever it shows. */
+export const shownName = (name: string, uid: string | null) =>
+  uid && isPass(uid) ? `${name} (guest)` : name;
 
 /** False for an erased guest, and for "Guest 2", whom someone only counted in their RSVP. */
 export const hasOwnName = (name: string) =>

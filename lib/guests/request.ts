@@ -4,8 +4,9 @@ import { MOST_UNITS } from '../bills/limits';
 import { idField, revisionField } from '../fields';
 import { guestSchema } from '../groups/group';
 import { rsvpSchema } from '../outings/outing';
+import { planPath } from '../paths';
 import { expiry, instant } from '../stored';
-import { scopeSchema } from './seats';
+import { pathOfScope, scopeSchema } from './seats';
 
 export const firstTapSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('vote'), planId: idField, optionId: idField }),
@@ -68,3 +69,8 @@ export const seatRequestSchema = z.object({
 
 /** Someone's word that a guest's seat is theirs. */
 export type SeatRequest = z.infer<typeof seatRequestSchema>;
+/** What its asker came for. */
+export const landingOf = ({ scope, first }: SeatRequest) =>
+  first && first.kind !== 'claim'
+    ? planPath({ groupId: scope.id, planId: first.planId })
+    : pathOfScope(scope);

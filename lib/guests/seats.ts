@@ -1,9 +1,11 @@
 import { z } from 'zod/v3';
 import type { Bill, Seat } from '../bills/bill';
-import { runsBill } from '../bills/seats';
-import { membersOf, type Roster } from '../groups/group';
+import { runsBill, seatHeldBy } from '../bills/seats';
+import { membersOf, type Group, type Roster } from '../groups/group';
+import { guestHeldBy } from '../groups/guests';
 import { plainName } from '../groups/names';
 import { billPath, groupPath } from '../paths';
+import { DAY, type Instant } from '../time';
 import { FORMER_GUEST, hasOwnName } from './pass';
 
 export const scopeSchema = z.object({
@@ -65,3 +67,29 @@ export const maySendLink = (
   group: Roster | null | undefined,
   uid: string,
 ) => runsBill(bill, uid) || !!group?.memberIds.includes(uid);
+
+/** Every free seat for someone who has just arrived, and for anyone else only one that has their name. */
+function seatsOffered(seats: AnySeat[], uid: string, hasJustArrived: boolean) {
+  const own = seats.find((seat) => seat.uid === uid);
+  const free = freeSeats(seats).filter(({ hostId }) => hostId !== uid);
+  if (hasJustArrived) return free;
+  const namesake = own && namesakeAmong(free, own.name);
+  return namesake ? [namesake] : [];
+}
+
+export function seatsOfferedOnBill(bill: Bill, uid: string) {
+  const own = seatHeldBy(bill, uid);
+  // Whoever came by the bill's link was asked on the way in.
+  return runsBill(bill, uid) || own?.guest
+    ? []
+    : seatsOffered(bill.seats, uid, !own || !!own.selfAdded);
+}
+
+export function seatsOfferedInGroup(group: Group, uid: string, now: Instant) {
+  const joinedAt = group.members[uid]?.joinedAt;
+  // A guest with a host has taken a seat already.
+  const hasJustArrived = joinedAt
+    ? uid !== group.createdBy && now < joinedAt + DAY
+    : !guestHeldBy(group, uid)?.hostId;
+  return seatsOffered(seatsOfGroup(group), uid, hasJustArrived);
+}

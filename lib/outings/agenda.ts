@@ -26,6 +26,10 @@ export function answersTo(
   return (isUpcoming(plans[0]) ? rsvpsBy : ballotsBy)(uid, since);
 }
 
+/** The `at` of an answer that the server stores for someone: one that `answersTo` finds, and that their next change outdates. */
+export const stampOnBehalf = (plan: Plan, own: { at: Instant } | null) =>
+  Math.max(plan.createdAt - DAY, own?.at ?? 0);
+
 /** Whether an open plan is waiting for this person to vote, pick, RSVP or find a table. */
 export function needsMe(
   plan: Plan,

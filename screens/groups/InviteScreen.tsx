@@ -1,27 +1,27 @@
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { askFirst } from '@/components/Dialogs';
 import { Row } from '@/components/Layout';
+import { List, SwitchRow } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useCommand } from '@/hooks/useCommand';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
-import { organizesGroup } from '@/lib/groups/group';
+import { organizesGroup, type Group } from '@/lib/groups/group';
 import { inviteMessage } from '@/lib/groups/messages';
 import { groupDoc } from '@/lib/groups/refs';
 import { GROUP_FULL, isFull } from '@/lib/groups/roster';
 import { allOf } from '@/lib/loadable';
 import { invitePath } from '@/lib/paths';
+import type { WithId } from '@/lib/refs';
 import { backend } from '@/services/backend';
-import { colors, radius, space } from '@/theme';
 import { toastDone } from '@/utils/toasts';
 import type { ScreenProps } from '../routes';
 import { CopyButton } from '../sharing/CopyButton';
+import { LinkQr } from '../sharing/LinkQr';
 import { shareMessage } from '../sharing/shareMessage';
 import { InviteCode } from './InviteCode';
 import { useInvite } from './useInvite';
@@ -49,6 +49,20 @@ function RegenerateButton({ groupId }: { groupId: string }) {
       busy={command.busy}
       onPress={regenerate}
     />
+  );
+}
+
+function GuestsSwitch({ group }: { group: WithId<Group> }) {
+  const command = useCommand('allowGuests');
+  return (
+    <List>
+      <SwitchRow
+        title="Let guests in"
+        hint="By the link, with a name and no account"
+        value={!group.guestsOff}
+        onChange={(on) => command.run({ groupId: group.id, on })}
+      />
+    </List>
   );
 }
 
@@ -93,29 +107,18 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
         </Row>
       </Card>
       <Card>
-        <View
-          accessible
-          role="img"
-          aria-label="QR code of the invite link"
-          style={styles.paper}
-        >
-          <QRCode value={link} size={QR_SIZE} />
-        </View>
+        <LinkQr link={link} label="QR code of the invite link" size={QR_SIZE} />
         <Text variant="secondary" color="muted" centered>
           At the same table? Point a camera at this. Anyone who has the code or
           the link can join.
         </Text>
       </Card>
-      {organizesGroup(group, uid) && <RegenerateButton groupId={group.id} />}
+      {organizesGroup(group, uid) && (
+        <>
+          <GuestsSwitch group={group} />
+          <RegenerateButton groupId={group.id} />
+        </>
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  paper: {
-    alignSelf: 'center',
-    padding: space.xl,
-    borderRadius: radius.dialog,
-    backgroundColor: colors.paper,
-  },
-});

@@ -4,10 +4,12 @@ import { useCommand } from '@/hooks/useCommand';
 import { useSession } from '@/hooks/useSession';
 import { memberName, organizesGroup, type Group } from '@/lib/groups/group';
 import { successorOf } from '@/lib/groups/roster';
+import { isPass } from '@/lib/guests/pass';
 import type { WithId } from '@/lib/refs';
 import { toastDone } from '@/utils/toasts';
 
 function consequence(group: Group, uid: string): string {
+  if (isPass(uid)) return 'Your name, votes and RSVPs go with you.';
   const successor = successorOf(group, uid);
   if (!successor)
     return 'You are its last member, so the group and its plans will be deleted for good.';

@@ -1,11 +1,14 @@
 import { askFirst, showMenu } from '@/components/Dialogs';
 import { useCommand } from '@/hooks/useCommand';
+import { useSession } from '@/hooks/useSession';
 import { memberName, type Group } from '@/lib/groups/group';
+import { successorOf } from '@/lib/groups/roster';
 import type { WithId } from '@/lib/refs';
 import { toastDone } from '@/utils/toasts';
 
 /** What the organizer can do about another member. */
 export function useMemberMenu(group: WithId<Group>, memberId: string) {
+  const { uid } = useSession();
   const handOverGroup = useCommand('handOverGroup');
   const removeMember = useCommand('removeMember');
   const name = memberName(group, memberId);
@@ -23,10 +26,11 @@ export function useMemberMenu(group: WithId<Group>, memberId: string) {
   }
 
   async function remove() {
+    const successor = successorOf(group, memberId) ?? uid;
+    const heir = successor === uid ? 'You' : memberName(group, successor);
     const sure = await askFirst({
       title: `Remove ${name}?`,
-      message:
-        'They lose the group, their votes and their RSVPs, and stay on their bills. The invite code and link change, so the old ones stop working for everyone.',
+      message: `They are told, lose the group, their votes and their RSVPs, and stay on their bills. ${heir} will organize any open plans of theirs. The invite code and link change, so the old ones stop working for everyone.`,
       yes: 'Remove',
       destructive: true,
     });

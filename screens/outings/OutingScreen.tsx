@@ -6,6 +6,7 @@ import { FailedChanges } from '@/components/FailedChanges';
 import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
 import { useFailedChanges } from '@/hooks/useFailedChanges';
+import { useIsGuest } from '@/hooks/useIsGuest';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { liveBookingOf } from '@/lib/outings/booking';
@@ -19,6 +20,7 @@ import { isVerified } from '@/lib/reviews/attendance';
 import { formatWhen } from '@/lib/time';
 import { space } from '@/theme';
 import { BillsSection } from '../bills/BillsSection';
+import { SignInHint } from '../guests/SignInOffer';
 import { HowDecided } from '../plans/HowDecided';
 import { PlanFrame } from '../plans/PlanFrame';
 import { usePlanAgain } from '../plans/usePlanAgain';
@@ -46,6 +48,7 @@ type Props = { view: PlanView; decision: Decision; created: boolean };
 /** A plan once it is decided. */
 export function OutingScreen({ view, decision, created }: Props) {
   const { group, plan, now } = view;
+  const isGuest = useIsGuest();
   const planAgain = usePlanAgain(plan);
   const rsvps = useLive(rsvpsOf(keyOfPlan(plan)));
   const turnout = turnoutOf(plan, rsvps.data ?? [], voterIdsOf(group));
@@ -61,7 +64,15 @@ export function OutingScreen({ view, decision, created }: Props) {
   const showsBooking =
     takesBookings(decision.restaurant) &&
     (!started || (plan.open && liveBookingOf(plan)));
-  const attendance = (
+  const attendance = isGuest ? (
+    !started && (
+      <SignInHint
+        key="attendance"
+        reason="to get reminders"
+        message="Guests get no word if the time or place changes."
+      />
+    )
+  ) : (
     <AttendancePanel
       key="attendance"
       group={group}

@@ -8,6 +8,7 @@ import { Pill } from '@/components/Pill';
 import { Section } from '@/components/Section';
 import { useSession } from '@/hooks/useSession';
 import { memberName, type Group } from '@/lib/groups/group';
+import { remindOfPlan } from '@/lib/guests/reminders';
 import { guestsGoing, isUpcoming, type Turnout } from '@/lib/outings/outing';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
@@ -104,12 +105,23 @@ export function RsvpList({ group, plan, turnout, started }: Props) {
             onPress={() => setAdding(true)}
           />
           {!started && pendingIds.some((id) => id !== uid) && (
-            <RemindButton command="remindRsvps" input={planKey} />
+            <RemindButton
+              command="remindRsvps"
+              input={planKey}
+              forChat={remindOfPlan(group, plan, pendingIds)}
+            />
           )}
         </Row>
       )}
       {adding && (
-        <AddGuestSheet planKey={planKey} onClose={() => setAdding(false)} />
+        <AddGuestSheet
+          planKey={planKey}
+          remembered={group.guests.filter(
+            (guest) =>
+              !guest.uid && !plan.namedGuests.some(({ id }) => id === guest.id),
+          )}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Section>
   );

@@ -87,11 +87,13 @@ test('every command refuses the wrong sender and malformed input, and is safe to
           /permission-denied/,
         );
       const { open, pass } = COMMANDS[name];
-      for (const [who, { uid, send }] of Object.entries(outsiders)) {
-        const needsAccount = isPass(uid) && !open && !pass;
-        if (needsAccount || !(forAnyone || also.includes(who)))
-          await assertRefused(who, send(name, input), /permission-denied/);
-      }
+      await Promise.all(
+        Object.entries(outsiders).map(async ([who, { uid, send }]) => {
+          const needsAccount = isPass(uid) && !open && !pass;
+          if (needsAccount || !(forAnyone || also.includes(who)))
+            await assertRefused(who, send(name, input), /permission-denied/);
+        }),
+      );
       if (not)
         await assertRefused(
           'the wrong role',

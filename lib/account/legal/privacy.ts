@@ -15,6 +15,14 @@ export const privacy = (contactEmail: string): Passage[] => [
     text: 'A group’s members see its plans, votes, RSVPs, bills and claims. A receipt photo is shown only to the people on that bill, which a member joins by claiming a line. Your payment details are shown only to people who owe you, and only once you have finalized the bill as its payer, settled the group or chosen to show them. For a guest, that includes whoever acts for them and anyone sent their link. Receipts are read on our own server. Reviews and their photos are shown to everyone signed in. We remove location and camera data from every photo.',
   },
   {
+    heading: 'Links',
+    text: 'Anyone who holds a group’s link sees its name, size and organizer and, for a plan, its title, places, dates and counts. A bill’s link shows its title, total, lines and the first names of guests whose seats are free. Someone who joins by a bill’s link sees its photo, or how to pay, only once the bill is finalized with them on it or they are let in.',
+  },
+  {
+    heading: 'Guests',
+    text: 'You can take part by a link with only a name. We keep that name, your votes, RSVPs, claims and payments, and a random ID that your device holds. The people in that group or on that bill see them, and we send you no mail. “Leave and erase my name”, in Home’s menu, removes your name, votes and RSVPs everywhere; amounts stay under “former guest”. A member can also type in a guest’s name, which the group remembers until its organizer removes it. If that is you, or your device has forgotten you, ask them or write to us.',
+  },
+  {
     heading: 'Location',
     text: 'When you check in, we compare your position with the restaurant’s. We keep the fact that you attended, and not the position.',
   },

@@ -1,12 +1,16 @@
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useIsGuest } from '@/hooks/useIsGuest';
 import { useSession } from '@/hooks/useSession';
 import { memberName } from '@/lib/groups/group';
+import { isPass } from '@/lib/guests/pass';
 import { mayPropose, whyFull } from '@/lib/plans/proposals';
 import { takesBallots, type Proposals } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
+import { askToSignIn } from '@/services/pass';
 import { toastProblem } from '@/utils/toasts';
+import { SignInHint } from '../../guests/SignInOffer';
 import type { PlanView } from '../useVotes';
 
 export type OnAdd = (kind: keyof Proposals) => void;
@@ -18,14 +22,17 @@ type AddProps = Pick<PlanView, 'plan'> & {
 
 export function AddButton({ plan, kind, onAdd }: AddProps) {
   const full = whyFull(plan, kind);
+  const isGuest = useIsGuest();
+  const what = kind === 'dates' ? 'date' : 'place';
+  const add = () => (isGuest ? askToSignIn(`to add a ${what}`) : onAdd(kind));
   return (
     <Button
       small
       grow
       kind="tinted"
       icon="add"
-      label={kind === 'dates' ? 'Add date' : 'Add place'}
-      onPress={() => (full ? toastProblem(full) : onAdd(kind))}
+      label={`Add ${what}`}
+      onPress={() => (full ? toastProblem(full) : add())}
     />
   );
 }
@@ -48,9 +55,15 @@ export function ProposeButtons({
             <AddButton plan={plan} kind="restaurants" onAdd={onAdd} />
             <AddButton plan={plan} kind="dates" onAdd={onAdd} />
           </Row>
-          <Button kind="link" label="Remove a proposal" onPress={onEdit} />
+          {!isPass(uid) && (
+            <Button kind="link" label="Remove a proposal" onPress={onEdit} />
+          )}
         </>
       )}
+      <SignInHint
+        reason="to hear the result"
+        message="Want to hear what wins? Guests get no mail."
+      />
       <Text variant="secondary" color="muted" centered>
         Voting {takesBallots(plan, now) ? 'closes' : 'closed'}{' '}
         {formatWhen(plan.voteDeadline)}.{`\nOrganized by ${organizer}.`}

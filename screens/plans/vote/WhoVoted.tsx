@@ -10,6 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { Unloaded } from '@/components/Unloaded';
 import { useSession } from '@/hooks/useSession';
 import type { Group } from '@/lib/groups/group';
+import { remindOfPlan } from '@/lib/guests/reminders';
 import { keyOfPlan } from '@/lib/plans/plan';
 import {
   isAhead,
@@ -60,7 +61,11 @@ export function WhoVoted({
               {waiting.length} yet to answer
             </Text>
             {takesBallots(plan, now) && (
-              <RemindButton command="remindVoters" input={keyOfPlan(plan)} />
+              <RemindButton
+                command="remindVoters"
+                input={keyOfPlan(plan)}
+                forChat={remindOfPlan(group, plan, waiting)}
+              />
             )}
           </Row>
           <People group={group} ids={waiting} />

@@ -112,7 +112,7 @@ test('joins that race on different function instances lose nobody', async (t) =>
 });
 
 test('a join racing a regenerate is wholly in or told "Code not valid"', async (t) => {
-  const { ana, others, groupId, code, token, read } = await office(
+  const { server, ana, others, groupId, code, token, read } = await office(
     t,
     ...times(6, (i) => `Person ${i}`),
   );
@@ -125,7 +125,8 @@ test('a join racing a regenerate is wholly in or told "Code not valid"', async (
   await Promise.race(joins);
   await ana.send('regenerateInvite', { groupId });
   const told = await Promise.all(joins);
-  const { memberIds, invite } = await read();
+  const { memberIds } = await read();
+  const invite = await readInviteOf(server, groupId);
   assert.deepEqual(
     told,
     others.map(({ uid }) =>
@@ -280,7 +281,12 @@ test('the app-link files follow the settings', async () => {
   assert.deepEqual((await apple.json()).applinks.details, [
     {
       appIDs: ['TEAM123456.ph.salusalo'],
-      components: [{ '/': '/j/*' }, { '/': '/groups/*' }, { '/': '/bills/*' }],
+      components: [
+        { '/': '/j/*' },
+        { '/': '/groups/*' },
+        { '/': '/bills/*' },
+        { '/': '/balances/*' },
+      ],
     },
   ]);
   const [{ target }] = await (await get('assetlinks.json', settings)).json();

@@ -214,7 +214,10 @@ test('a bill’s link admits to that bill alone, holds back the photo, and seats
   assert.equal((await bill.read()).heldBackIds, undefined);
   const { memberIds, guests } = await group();
   assert.deepEqual([memberIds.length, guests], [2, []]);
-  assert.deepEqual(await homeOf(server, ana), { Mia: 500_00, Vic: 120_00 });
+  assert.deepEqual(await homeOf(server, ana), {
+    'Mia (guest)': 500_00,
+    Vic: 120_00,
+  });
   await assert.rejects(
     device('Leo').join({ invite: bill.link }),
     /seats nobody new/,
@@ -447,7 +450,7 @@ test('two guests who are one person are merged into the seat that is held', asyn
     (await group()).guests.map(({ id }) => id),
     [seatId],
   );
-  assert.deepEqual(await homeOf(server, ana), { Jun: 1550_00 });
+  assert.deepEqual(await homeOf(server, ana), { 'Jun (guest)': 1550_00 });
   assert.deepEqual(await homeOf(server, jun), { Ana: -1550_00 });
 });
 
