@@ -2,11 +2,15 @@ import {
   DarkTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ComponentType } from 'react';
+import { useIsGuest } from '@/hooks/useIsGuest';
 import { useSignal } from '@/hooks/useSignal';
+import { createSignal } from '@/lib/signal';
 import { useForgetLostGroups } from '@/screens/groups/useForgetLostGroups';
+import { NeedsAccountScreen } from '@/screens/guests/SignInOffer';
 import { STACK_SCREENS, type Routes } from '@/screens/routes';
 import { openedLink } from '@/services/openedLink';
 import { colors } from '@/theme';
@@ -27,7 +31,23 @@ const THEME = {
   },
 };
 
+const OPEN_TO_GUESTS: string[] = [
+  'Balance',
+  'Bill',
+  'Group',
+  'Join',
+  'Members',
+  'MyBills',
+  'Plan',
+  'Settle',
+] satisfies (keyof Routes)[];
+
+/** Where a guest is, so that signing in goes on from there. */
+const guestsPlace = createSignal<InitialState | undefined>(undefined);
+
 export function Navigator() {
+  const isGuest = useIsGuest();
+  const [resumed] = useState(() => (isGuest ? undefined : guestsPlace.get()));
   const navigation = useNavigationContainerRef<Routes>();
   const [linking] = useState(createLinking);
   const [ready, setReady] = useState(false);
@@ -36,11 +56,18 @@ export function Navigator() {
     if (ready && link) followLink(navigation, link);
   }, [navigation, ready, link]);
   useForgetLostGroups();
+  const notePlace = () =>
+    guestsPlace.set(isGuest ? navigation.getRootState() : undefined);
 
   return (
     <NavigationContainer
       ref={navigation}
-      onReady={() => setReady(true)}
+      initialState={resumed}
+      onReady={() => {
+        setReady(true);
+        notePlace();
+      }}
+      onStateChange={notePlace}
       theme={THEME}
       linking={linking}
       documentTitle={{ enabled: false }}
@@ -54,7 +81,11 @@ export function Navigator() {
           <Stack.Screen
             key={name}
             name={name as keyof Routes}
-            component={component as ComponentType}
+            component={
+              isGuest && !OPEN_TO_GUESTS.includes(name)
+                ? NeedsAccountScreen
+                : (component as ComponentType)
+            }
           />
         ))}
       </Stack.Navigator>

@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
+import { useIsGuest } from '@/hooks/useIsGuest';
 import { useIsSlow } from '@/hooks/useIsSlow';
 import { useSession } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
 import { LockGate } from '@/screens/account/LockGate';
 import { ProfileGate } from '@/screens/account/ProfileGate';
+import { PassGate } from '@/screens/guests/PassGate';
+import { SignInOverlay } from '@/screens/guests/SignInOffer';
 import { usePushNotices } from '@/screens/notices/usePushNotices';
 import { CalendarSync } from '@/screens/outings/useCalendar';
 import { keepAppOffline } from '@/services/offlineShell';
@@ -35,15 +38,26 @@ function QueueToasts() {
 }
 
 export function SignedIn() {
+  const isGuest = useIsGuest();
   useEffect(() => keepAppOffline(), []);
   return (
     <LockGate>
       <Stage>
         <QueueToasts />
-        <ProfileGate>
-          <WithProfile />
-          <CalendarSync />
-        </ProfileGate>
+        {isGuest ? (
+          <>
+            <Navigator />
+            <SignInOverlay />
+            <CalendarSync />
+          </>
+        ) : (
+          <ProfileGate>
+            <PassGate>
+              <WithProfile />
+              <CalendarSync />
+            </PassGate>
+          </ProfileGate>
+        )}
       </Stage>
     </LockGate>
   );

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsGuest } from '@/hooks/useIsGuest';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { GuestHomeScreen } from '@/screens/guests/GuestHomeScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { GuideScreen } from '@/screens/places/GuideScreen';
 import { SearchScreen } from '@/screens/places/SearchScreen';
@@ -24,6 +26,16 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function Tabs() {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  if (useIsGuest())
+    return (
+      <Tab.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false }}
+        tabBar={() => <View style={{ height: insets.bottom }} />}
+      >
+        <Tab.Screen name="Home" component={GuestHomeScreen} />
+      </Tab.Navigator>
+    );
   return (
     <Tab.Navigator
       screenLayout={screenLayout}

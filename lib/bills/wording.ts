@@ -1,3 +1,4 @@
+import { shownName } from '../guests/pass';
 import { formatPesos, type Centavos } from '../money';
 import { countOf } from '../text';
 import type { Bill, BillLine, Seat } from './bill';
@@ -111,7 +112,10 @@ export function describeHolders(
 ): string {
   const { counts, sharers, qty } = line;
   function nameOf(diner: Seat) {
-    const name = diner.uid === uid ? 'You' : shortName(diner.name, diners);
+    const name =
+      diner.uid === uid
+        ? 'You'
+        : shownName(shortName(diner.name, diners), diner.uid);
     const count = counts.get(diner.id);
     return count && count !== qty ? `${name}\u00A0×${count}` : name;
   }

@@ -1,4 +1,5 @@
 import { tellApart } from '../groups/names';
+import { shownName } from '../guests/pass';
 import { sum, type Centavos } from '../money';
 import {
   actorsOf,
@@ -28,7 +29,12 @@ export function peopleIn(debts: Debt[]): Map<string, Person> {
       .map((seat) => [personIdOf(seat), seat]),
   );
   const people = [...latest]
-    .map(([id, { name, uid, guest }]) => ({ id, name, uid, guest }))
+    .map(([id, { name, uid, guest }]) => ({
+      id,
+      name: shownName(name, uid),
+      uid,
+      guest,
+    }))
     .sort((a, b) => (a.id < b.id ? -1 : 1));
   const names = tellApart(people);
   return new Map(

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useIsGuest } from '@/hooks/useIsGuest';
 import { useLive } from '@/hooks/useLive';
 import { usePaged } from '@/hooks/usePaged';
 import { billsOfGroup, billsOfPlan } from '@/lib/bills/refs';
@@ -9,6 +10,7 @@ import type { Group } from '@/lib/groups/group';
 import { openDebtsOfGroup } from '@/lib/ledger/refs';
 import type { Plan, PlanKey } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
+import { GuestBills } from '../guests/GuestBills';
 import { BillList } from './BillList';
 import { NewBillButtons } from './ScanReceiptButton';
 
@@ -49,6 +51,7 @@ type Props = { group: WithId<Group>; plan?: WithId<Plan> };
 /** An outing's bills or, with no plan, the group's recent ones. */
 export function BillsSection({ group, plan }: Props) {
   const { navigate } = useNavigation();
+  if (useIsGuest()) return <GuestBills groupId={group.id} planId={plan?.id} />;
   return (
     <Section
       title="Bills"

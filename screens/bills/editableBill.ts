@@ -1,7 +1,8 @@
 import type { Bill } from '@/lib/bills/bill';
 import { applyChanges, type Actor } from '@/lib/bills/changes';
 import type { BillChange } from '@/lib/bills/fields';
-import { membersOf } from '@/lib/groups/group';
+import { seatOfPerson } from '@/lib/bills/seats';
+import { seatsOfGroup } from '@/lib/guests/seats';
 import type { WithId } from '@/lib/refs';
 import { toastError } from '@/utils/toasts';
 
@@ -22,8 +23,16 @@ export function tryChanges(...change: Parameters<typeof applyChanges>) {
   }
 }
 
-/** Everyone who is on the bill or could be: the group's members, then the other seats. */
+/** Everyone who is on the bill or could be: the group's members and guests, then the other seats. Merged seats show once. */
 export function candidatesFor({ bill, group }: EditableBill) {
-  const people = [...(group ? membersOf(group) : []), ...bill.seats];
+  const people = [
+    ...(group ? seatsOfGroup(group) : []).filter(
+      ({ id }) => (seatOfPerson(bill, id)?.id ?? id) === id,
+    ),
+    ...bill.seats.filter(
+      (seat) =>
+        !seat.mergedInto || seatOfPerson(bill, seat.mergedInto) === seat,
+    ),
+  ];
   return [...new Map(people.map((person) => [person.id, person])).values()];
 }

@@ -5,9 +5,15 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Unloaded } from '@/components/Unloaded';
+import { useIsGuest } from '@/hooks/useIsGuest';
+import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { describeGroup, organizesGroup } from '@/lib/groups/group';
+import { seatsOfferedInGroup } from '@/lib/guests/seats';
 import { BillsSection } from '../bills/BillsSection';
+import { GuestsSection } from '../guests/GuestsSection';
+import { OneOfThese } from '../guests/OneOfThese';
+import { SeatRequests } from '../guests/SeatRequests';
 import { GroupMoney } from '../money/GroupMoney';
 import { describeOpenMoney } from '../money/standing';
 import { useBalances } from '../money/useBalances';
@@ -22,6 +28,8 @@ import { useLeaveGroup } from './useLeaveGroup';
 export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
   const { groupId } = route.params;
   const { uid } = useSession();
+  const isGuest = useIsGuest();
+  const now = useNow();
   const loaded = useGroup(groupId);
   const balances = useBalances(groupId).data ?? [];
   const { leave, leaving } = useLeaveGroup();
@@ -47,7 +55,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
         icon: 'edit',
         onPress: () => setRenaming(true),
       },
-      {
+      !isGuest && {
         label: 'Invite people',
         icon: 'person-add',
         onPress: () => navigation.navigate('Invite', { groupId }),
@@ -79,11 +87,17 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
         />
       }
     >
-      <InviteStrip group={group} />
+      {!isGuest && <InviteStrip group={group} />}
+      <SeatRequests scopeId={groupId} />
+      <OneOfThese
+        scope={{ kind: 'group', id: groupId }}
+        seats={seatsOfferedInGroup(group, uid, now)}
+      />
       <GroupMoney group={group} balances={balances} />
       <ActivePlans groupId={groupId} />
       <BillsSection group={group} />
       <MembersSection group={group} />
+      <GuestsSection group={group} />
       <PastOutings groupId={groupId} />
       {renaming && (
         <RenameGroupSheet group={group} onClose={() => setRenaming(false)} />

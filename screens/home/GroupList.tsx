@@ -4,13 +4,16 @@ import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/List';
 import { PlainList } from '@/components/PlainList';
 import { Section } from '@/components/Section';
+import { useIsGuest } from '@/hooks/useIsGuest';
 import { describeGroup, type Group } from '@/lib/groups/group';
 import type { WithId } from '@/lib/refs';
+import { askToSignIn } from '@/services/pass';
 import { GROUP_ICONS } from '../groups/groupIcons';
 import { Emblem } from './Emblem';
 
 export function GroupList({ groups }: { groups: WithId<Group>[] }) {
   const { navigate } = useNavigation();
+  const isGuest = useIsGuest();
   return (
     <Section title="Your groups">
       <PlainList>
@@ -35,7 +38,9 @@ export function GroupList({ groups }: { groups: WithId<Group>[] }) {
           grow
           kind="link"
           label="Join with code"
-          onPress={() => navigate('Join', {})}
+          onPress={() =>
+            isGuest ? askToSignIn('to join with a code') : navigate('Join', {})
+          }
         />
       </Row>
     </Section>

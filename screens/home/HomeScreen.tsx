@@ -19,6 +19,7 @@ import { countOf } from '@/lib/text';
 import { DraftBills, useDraftBills } from '../bills/DraftBills';
 import { ScanReceiptButton } from '../bills/ScanReceiptButton';
 import { chooseGroup } from '../groups/chooseGroup';
+import { SeatRequests } from '../guests/SeatRequests';
 import { BalanceSummary } from '../money/BalanceSummary';
 import { useBalances } from '../money/useBalances';
 import { InboxButton } from '../notices/InboxButton';
@@ -127,6 +128,7 @@ export function HomeScreen() {
       footer={<Actions groups={groups} newcomer={loaded.data?.length === 0} />}
     >
       <FailedChanges failures={failures} />
+      <SeatRequests />
       {held ? (
         <Skeleton />
       ) : (

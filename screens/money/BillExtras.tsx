@@ -12,6 +12,7 @@ import type { SettleLine } from '@/lib/ledger/statement';
 import { billPath } from '@/lib/paths';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
+import { BillGuestsSheet } from '../guests/BillGuestsSheet';
 import { ReceiptPhoto } from '../receipts/ReceiptPhoto';
 import { ChatSheet } from './ChatSheet';
 import { HistorySheet } from './HistorySheet';
@@ -21,7 +22,7 @@ type Props = { bill: WithId<Bill>; lines: SettleLine[] };
 /** The summary, the history, the reopening and the receipt, which is downloaded only when asked for. */
 export function BillExtras({ bill, lines }: Props) {
   const { uid } = useSession();
-  const [sheet, setSheet] = useState<'summary' | 'history'>();
+  const [sheet, setSheet] = useState<'summary' | 'history' | 'guests'>();
   const [receiptOpen, setReceiptOpen] = useState(false);
   const reopening = useCommand('reopenBill');
   const corrections = (bill.postings?.length ?? 1) - 1;
@@ -56,6 +57,14 @@ export function BillExtras({ bill, lines }: Props) {
           }
           onPress={() => setSheet('history')}
         />
+        {(runsBill(bill, uid) ||
+          bill.seats.some((seat) => seat.guest && seat.uid !== uid)) && (
+          <ListRow
+            icon="qr-code"
+            title={runsBill(bill, uid) ? 'Link and guests' : 'Guests'}
+            onPress={() => setSheet('guests')}
+          />
+        )}
         {bill.state === 'final' && runsBill(bill, uid) && (
           <ListRow
             icon="edit-note"
@@ -87,6 +96,7 @@ export function BillExtras({ bill, lines }: Props) {
           onClose={close}
         />
       )}
+      {sheet === 'guests' && <BillGuestsSheet bill={bill} onClose={close} />}
       {sheet === 'history' && <HistorySheet bill={bill} onClose={close} />}
     </Column>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
+import { useIsGuest } from '@/hooks/useIsGuest';
 import { useLive } from '@/hooks/useLive';
 import type { Group } from '@/lib/groups/group';
 import type { Balance } from '@/lib/ledger/balances';
@@ -14,6 +15,8 @@ type Props = { group: WithId<Group>; balances: Balance[] };
 export function GroupMoney({ group, balances }: Props) {
   const { navigate } = useNavigation();
   const groupId = group.id;
+  // A guest sees only their own balance.
+  const isGuest = useIsGuest();
   const settledUp = balances.some(({ debts }) =>
     debts.some(({ settleUpId }) => settleUpId),
   );
@@ -22,12 +25,14 @@ export function GroupMoney({ group, balances }: Props) {
   return (
     <>
       <BalanceSummary balances={balances} groupId={groupId} most={4}>
-        <Button
-          kind="link"
-          icon="call-merge"
-          label="See everyone and settle up"
-          onPress={() => navigate('GroupBalances', { groupId })}
-        />
+        {!isGuest && (
+          <Button
+            kind="link"
+            icon="call-merge"
+            label="See everyone and settle up"
+            onPress={() => navigate('GroupBalances', { groupId })}
+          />
+        )}
       </BalanceSummary>
       {open && <SettleUpNote group={group} debts={open} />}
     </>

@@ -14,6 +14,7 @@ import { useSession } from '@/hooks/useSession';
 import type { Bill } from '@/lib/bills/bill';
 import { billDoc } from '@/lib/bills/refs';
 import { runsBill } from '@/lib/bills/seats';
+import { remindToPay } from '@/lib/guests/reminders';
 import { balancesOf } from '@/lib/ledger/balances';
 import type { Debt } from '@/lib/ledger/debt';
 import { offersOn } from '@/lib/ledger/offers';
@@ -24,6 +25,7 @@ import type { WithId } from '@/lib/refs';
 import { space } from '@/theme';
 import { billSubtitle } from '../bills/billSubtitle';
 import { ShareLinkButton } from '../groups/ShareLinkButton';
+import { BillSeatNotes } from '../guests/BillSeatNotes';
 import { RemindButton } from '../notices/RemindButton';
 import type { ScreenProps } from '../routes';
 import { BalanceLead } from './BalanceLead';
@@ -77,6 +79,7 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
   const top = (
     <Column>
       <FailedChanges failures={failures} />
+      <BillSeatNotes bill={bill} />
       {bill.state === 'draft' && (
         <Banner
           icon="history"
@@ -97,7 +100,11 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
         title={`${lines.filter(isSettled).length} of ${lines.length} settled`}
         action={
           mayRemind && (
-            <RemindButton command="remindDebts" input={{ billId: bill.id }} />
+            <RemindButton
+              command="remindDebts"
+              input={{ billId: bill.id }}
+              forChat={remindToPay(bill, lines)}
+            />
           )
         }
       />

@@ -40,6 +40,12 @@ export function DraftMenu() {
       onPress: () => showSheet('table'),
     },
     {
+      label: 'Link and guests',
+      hint: 'A QR code for the table',
+      icon: 'qr-code',
+      onPress: () => showSheet('guests'),
+    },
+    {
       label: 'Paid by',
       hint: 'Two cards, or a deposit',
       icon: 'credit-card',
@@ -69,6 +75,12 @@ export function DraftMenu() {
       label: 'See the receipt',
       icon: 'receipt-long',
       onPress: () => showSheet('photo'),
+    },
+    bill.seats.some((seat) => seat.guest && seat.uid !== uid) && {
+      label: 'Guests',
+      hint: 'Say so if one of them is you',
+      icon: 'person',
+      onPress: () => showSheet('guests'),
     },
     !equal &&
       !!findDiner(bill, uid) && {

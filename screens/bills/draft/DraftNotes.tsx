@@ -1,5 +1,6 @@
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { BillSeatNotes } from '../../guests/BillSeatNotes';
 import { CorrectionNote } from '../../money/CorrectionNote';
 import { useReceiptEdits } from '../edit/useReceiptEdits';
 import { useOpenDraft } from './openDraft';
@@ -19,6 +20,7 @@ export function DraftNotes() {
   return (
     <>
       <CorrectionNote bill={bill} />
+      <BillSeatNotes bill={bill} />
       {runs && unsaved ? (
         <Banner
           tone="amber"

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { isReadyToClaim, stillClaiming } from '@/lib/bills/claims';
+import { remindToClaim } from '@/lib/guests/reminders';
+import { BillGuestsSheet } from '../../guests/BillGuestsSheet';
 import { RemindButton } from '../../notices/RemindButton';
 import { ReceiptPhoto } from '../../receipts/ReceiptPhoto';
 import { DetailsSheet } from '../DetailsSheet';
@@ -44,6 +46,7 @@ function DraftTableSheet({ draft, onClose }: DraftSheetProps) {
             command="remindClaims"
             input={{ billId: bill.id }}
             label="Remind those not done"
+            forChat={remindToClaim(bill, claims)}
           />
         )
       }
@@ -61,6 +64,9 @@ export const DRAFT_SHEETS: Record<SheetName, ComponentType<DraftSheetProps>> = {
     <DetailsSheet editable={draft} onClose={onClose} />
   ),
   diners: DinersSheet,
+  guests: ({ draft, onClose }) => (
+    <BillGuestsSheet bill={draft.bill} onClose={onClose} />
+  ),
   paidBy: ({ draft, onClose }) => (
     <PaidBySheet
       editable={draft}

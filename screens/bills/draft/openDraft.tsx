@@ -10,7 +10,14 @@ import type { EditorStart } from '../routeParams';
 import type { Draft } from './useDraft';
 
 export type SheetName =
-  'breakdown' | 'details' | 'diners' | 'paidBy' | 'photo' | 'preview' | 'table';
+  | 'breakdown'
+  | 'details'
+  | 'diners'
+  | 'guests'
+  | 'paidBy'
+  | 'photo'
+  | 'preview'
+  | 'table';
 
 /** The draft on screen, and the ways around that screen. */
 export type OpenDraft = Draft & {

@@ -3,23 +3,29 @@ import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
 import type { BillChange } from '@/lib/bills/fields';
 import { guestNamesField } from '@/lib/bills/forms';
-import { guestSeatId } from '@/lib/bills/seats';
+import { findDiner, guestSeatId } from '@/lib/bills/seats';
+import { guestNamed } from '@/lib/groups/guests';
 import type { EditableBill } from '../editableBill';
 import { newId } from '../newId';
 
 /** Guests' names as they are typed. Whatever leaves the field calls `add`, so that none is lost. */
-export function useGuestNames({ bill, change }: EditableBill) {
+export function useGuestNames({ bill, group, change }: EditableBill) {
   const [typed, setTyped] = useState('');
   const names = guestNamesField.safeParse(typed);
 
   /** The changes that it made, or null if the names cannot be added. */
   function add(): BillChange[] | null {
-    const guests = names.data?.map((name): BillChange => ({
-      kind: 'addGuest',
-      dinerId: guestSeatId(bill.id, newId()),
-      name,
-      hostId: null,
-    }));
+    const guests = names.data?.map((name): BillChange => {
+      const known = group && guestNamed(group, name);
+      return known && !findDiner(bill, known.id)
+        ? { kind: 'addMember', uid: known.id }
+        : {
+            kind: 'addGuest',
+            dinerId: guestSeatId(bill.id, newId()),
+            name,
+            hostId: null,
+          };
+    });
     if (!guests || (guests.length > 0 && !change(...guests))) return null;
     setTyped('');
     return guests;
