@@ -34,6 +34,7 @@ const adjustmentSchema = z.object({
     'bill',
     'correction',
     'forgiven',
+    'forgivenLess',
     'settleUp',
     'settleUpUndone',
   ]),
@@ -215,6 +216,31 @@ export function revise(debt: Debt, now: Instant, change: Partial<Facts>): Debt {
 
 export const withEntry = (debt: Debt, entry: LedgerEntry) =>
   revise(debt, entry.at, { entries: [...debt.entries, entry] });
+
+const forgivenOn = (debt: Facts) =>
+  sumOf(
+    debt.entries.filter(
+      ({ kind }) => kind === 'forgiven' || kind === 'forgivenLess',
+    ),
+  );
+
+/** Forgiving is no payment. It shrinks where the change from `before` would otherwise have it paid back. */
+export function withoutSpareForgiving(before: Debt, after: Debt): Debt {
+  const due = dueFrom(after, 'debtor');
+  const way = Math.sign(due);
+  const spare = Math.min(
+    way * due,
+    way * forgivenOn(after),
+    way * (due - dueFrom(before, 'debtor')),
+  );
+  if (spare <= 0) return after;
+  const entry: LedgerEntry = {
+    kind: 'forgivenLess',
+    amount: -way * spare,
+    at: after.updatedAt,
+  };
+  return restate({ ...after, entries: [...after.entries, entry] });
+}
 
 type Opening = Pick<Facts, 'id' | 'title' | 'date' | Side> & Partial<Facts>;
 

@@ -9,6 +9,7 @@ import {
   seenFrom,
   SIDES,
   withEntry,
+  withoutSpareForgiving,
   type Debt,
   type DebtSeat,
 } from './debt';
@@ -102,12 +103,17 @@ export function postAmounts({ bill, amounts, debts, now }: Post) {
     return { id, name, uid, guest, mergedInto, agentIds: [], agreed };
   }
 
+  // Not their count, since a debt between two deleted accounts is erased.
+  const firstFree = Math.max(
+    0,
+    ...debts.map(({ id }) => Number(id.split(`${billId}-`)[1] ?? -1) + 1),
+  );
   const added = transfers
     .filter((transfer) => !debts.some((debt) => joins(debt, transfer)))
     .map(({ from, to }, index) =>
       blankDebt({
         ...heading,
-        id: `${billId}-${debts.length + index}`,
+        id: `${billId}-${firstFree + index}`,
         debtor: seatFor(from),
         creditor: seatFor(to),
       }),
@@ -121,7 +127,10 @@ export function postAmounts({ bill, amounts, debts, now }: Post) {
     const amount = seenFrom(side, transfer?.amount ?? 0) - billedOn(debt);
     return amount === 0
       ? debt
-      : withEntry({ ...debt, disputedBy: null }, { kind, amount, at: now });
+      : withoutSpareForgiving(
+          debt,
+          withEntry({ ...debt, disputedBy: null }, { kind, amount, at: now }),
+        );
   });
 }
 

@@ -69,7 +69,9 @@ function statusOf(line: Omit<SettleLine, 'status'>): LineStatus {
   if (any((debt) => hasEntries(debt, ['settleUp', 'settleUpUndone'])))
     return 'moved';
   if (any(hasPayments)) return 'settled';
-  return any((debt) => hasEntries(debt, ['forgiven'])) ? 'forgiven' : 'nothing';
+  return any((debt) => hasEntries(debt, ['forgiven', 'forgivenLess']))
+    ? 'forgiven'
+    : 'nothing';
 }
 
 /** In the bill's order, as last finalized. Someone whom another covers has a line only if they have paid. */
@@ -140,6 +142,8 @@ function labelOf(debt: Debt, entry: LedgerEntry): string {
       return 'Correction';
     case 'forgiven':
       return 'Forgiven';
+    case 'forgivenLess':
+      return 'Less to forgive';
     case 'settleUp':
       return 'Group settle-up';
     case 'settleUpUndone':

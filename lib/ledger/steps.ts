@@ -16,7 +16,9 @@ import {
   sideOf,
   unconfirmedOn,
   withEntry,
+  withoutSpareForgiving,
   type Debt,
+  type LedgerEntry,
 } from './debt';
 import { paymentsIn, postPayment, type Payment } from './payments';
 
@@ -78,17 +80,23 @@ function movePayment(step: PaymentStep, request: StepRequest): StepResult {
   const payment = paymentsIn(debts).find(({ id }) => id === paymentId);
   const state = payment?.whole && step(payment, request);
   if (!state) return notNow('You cannot do that to this payment now.');
+  const isPart = (entry: LedgerEntry) =>
+    entry.kind === 'payment' && entry.paymentId === paymentId;
   return {
     amount: payment.amount,
-    debts: payment.debts.map((debt) =>
-      revise(debt, now, {
-        entries: debt.entries.map((entry) =>
-          entry.kind === 'payment' && entry.paymentId === paymentId
-            ? { ...entry, state }
-            : entry,
+    debts: payment.debts.map((debt) => {
+      const { entries } = debt;
+      const moved = revise(debt, now, {
+        entries: entries.map((entry) =>
+          isPart(entry) ? { ...entry, state } : entry,
         ),
-      }),
-    ),
+      });
+      // Only what was forgiven since can have counted on this payment.
+      const since = entries.slice(entries.findIndex(isPart));
+      return since.some(({ kind }) => kind === 'forgiven')
+        ? withoutSpareForgiving(debt, moved)
+        : moved;
+    }),
   };
 }
 

@@ -8,7 +8,13 @@ import {
   openDebtsOfGroup,
 } from '@/lib/ledger/refs';
 import { isUndoable, previewSettleUp } from '@/lib/ledger/settleUp';
-import { addUp, gainsOfBill, netsIn, pickButton } from '../support/ledgerMoves';
+import {
+  addUp,
+  gainsOfBill,
+  gainsOfForgivingLess,
+  netsIn,
+  pickButton,
+} from '../support/ledgerMoves';
 
 /** Every step on a debt that a phone tried, whether or not it heard back. */
 const attempts = [];
@@ -58,6 +64,10 @@ export async function assertMoneyKept({ store }, { bills, debts }, replies) {
   const billed = Object.values(bills).map(amountsOf).flatMap(gainsOfBill);
   assert.deepEqual(
     netsIn(debts),
-    addUp([...billed, ...taken.map(({ gains }) => gains)]),
+    addUp([
+      ...billed,
+      ...taken.map(({ gains }) => gains),
+      ...gainsOfForgivingLess(debts),
+    ]),
   );
 }

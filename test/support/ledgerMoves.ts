@@ -84,6 +84,17 @@ export const gainsOfBill = ({ shares, paid }) => [
   Object.fromEntries(Object.entries(shares).map(([id, share]) => [id, -share])),
 ];
 
+/** What those who forgave got back, when there turned out to be less to forgive. */
+export const gainsOfForgivingLess = (debts) =>
+  debts.flatMap(({ debtor, creditor, entries }) =>
+    entries
+      .filter(({ kind }) => kind === 'forgivenLess')
+      .flatMap(({ amount }) => [
+        { [personIdOf(debtor)]: -amount },
+        { [personIdOf(creditor)]: amount },
+      ]),
+  );
+
 /** Each person's net, as the ledger has it. */
 export const netsIn = (debts) =>
   addUp(

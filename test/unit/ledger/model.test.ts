@@ -17,6 +17,7 @@ import { Refusal } from '@/lib/refusal';
 import {
   addUp,
   gainsOfBill,
+  gainsOfForgivingLess,
   netsIn,
   pickButton,
 } from '../../support/ledgerMoves';
@@ -240,7 +241,10 @@ function createWorld(random, taken) {
       const billed = bills.flatMap(({ postings }) =>
         gainsOfBill(postings.at(-1)),
       );
-      const expected = addUp([...billed, ...gains], personOf);
+      const expected = addUp(
+        [...billed, ...gains, ...gainsOfForgivingLess(all())],
+        personOf,
+      );
       assert.equal(sum(Object.values(expected)), 0);
       assert.deepEqual(netsIn(all()), expected);
       for (const uid of living())
