@@ -41,7 +41,7 @@ export const runsBill = (bill: Bill, uid: string) =>
   uid === bill.organizerId ||
   // A correction may have taken off the very payer whose consent it needs.
   !!bill.consent?.waitingFor.includes(uid) ||
-  (isPayer(bill, uid) &&
+  (isPayer(bill, seatOfPerson(bill, uid)?.id ?? uid) &&
     (!!bill.finalizedAt || !findSeat(bill, uid)?.leftGroup));
 
 export const RUNNERS_ONLY = 'Only the bill’s organizer or payer can do that.';

@@ -29,7 +29,7 @@ export function claimsByLine(bill: Bill) {
     id: diner.id,
     weight: weightOf(diner),
     // A deleted account holds its seat no longer, but what it claimed stays.
-    uid: diner.guest ? diner.uid : diner.id,
+    uid: diner.guest ? diner.uid : (diner.mergedInto ?? diner.id),
   }));
   const assignments = new Map<string, Map<string, Assignment>>();
   for (const each of bill.assignments)

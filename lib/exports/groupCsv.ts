@@ -82,16 +82,18 @@ function paymentRows(debts: Debt[], nameOf: NameOf): Row[] {
 
 function forgivenRows(debt: Debt, nameOf: NameOf): Row[] {
   return debt.entries
-    .filter(({ kind }) => kind === 'forgiven')
-    .map(({ at, amount }) => {
-      const letOff = amount < 0 ? 'debtor' : 'creditor';
+    .filter(({ kind }) => kind === 'forgiven' || kind === 'forgivenLess')
+    .map(({ kind, at, amount }) => {
+      const sign = kind === 'forgiven' ? 1 : -1;
+      const letOff = sign * amount < 0 ? 'debtor' : 'creditor';
       return {
         at,
         type: 'Forgiven',
         bill: debt.title,
         from: nameOf(personIdOf(debt[letOff])),
         to: nameOf(personIdOf(debt[otherSide(letOff)])),
-        amount: Math.abs(amount),
+        amount: sign * Math.abs(amount),
+        note: sign < 0 ? 'Less to forgive' : undefined,
       };
     });
 }
@@ -106,7 +108,7 @@ export function groupCsv(bills: WithId<Bill>[], debts: Debt[]): string {
     ...bill,
     seats: bill.seats.map((seat) => ({
       ...seat,
-      name: nameOf(seat.uid ?? seat.id) ?? seat.name,
+      name: nameOf(seat.uid ?? seat.mergedInto ?? seat.id) ?? seat.name,
     })),
   });
   const data = [

@@ -3,7 +3,7 @@ import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { Bill } from '@/lib/bills/bill';
-import { findSeat } from '@/lib/bills/seats';
+import { seatOfPerson } from '@/lib/bills/seats';
 import { historyOf } from '@/lib/ledger/statement';
 import { formatPesos, type Centavos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
@@ -13,7 +13,7 @@ type Revision = ReturnType<typeof historyOf>[number];
 
 /** Whoever runs a bill need not have a seat on it. */
 export const nameOn = (bill: Bill, uid: string) =>
-  findSeat(bill, uid)?.name ?? 'The organizer';
+  seatOfPerson(bill, uid)?.name ?? 'The organizer';
 
 /** The amounts that one Finalize set or changed. */
 export function ChangedAmounts({ revision }: { revision: Revision }) {
