@@ -42,14 +42,15 @@ export const remindDebts: Handler<'remindDebts'> = (
   once(async (tx) => {
     const bill = await billRunBy(tx, billId, uid);
     const debts = await tx.list(debtsOfBill(billId));
+    const awaited = { what: 'debts', billId } as const;
     const news = holdersOf(debts).flatMap((other) => {
       const notice =
         other !== uid &&
         !isPass(other) &&
         billReminder(bill, other, heldBy(other, debts));
-      return notice ? [[other, notice] as const] : [];
+      return notice ? [[other, { ...notice, awaited }] as const] : [];
     });
-    if (news.length > 0) await spendReminder(tx, now, `debts:${billId}`);
+    if (news.length > 0) await spendReminder(tx, now, awaited);
     notifyEach(tx, now, news);
     return { reminded: news.length };
   });

@@ -10,6 +10,7 @@ import { inTurn } from '../core/inTurn';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
 import { reportUndelivered } from '../outings/saveBooking';
+import { refreshReminder } from './refreshReminder';
 import { deliveriesDue, deliveryDoc, mailCountsDoc } from './refs';
 import { sendParcel } from './sendParcel';
 
@@ -37,12 +38,18 @@ const takeLease = ({ store, clock }: Server, deliveryId: string) =>
     const at = sendableAt(delivery.parcel, now);
     if (at === now) {
       const tries = delivery.tries + 1;
-      const parcel = await countMails(tx, now, delivery);
+      const current = delivery.held
+        ? await refreshReminder(tx, now, delivery.parcel)
+        : delivery.parcel;
+      const parcel = await countMails(tx, now, {
+        ...delivery,
+        parcel: current,
+      });
       tx.update(ref, { parcel, dueAt: now + LEASE, tries });
       return { ...delivery, parcel, tries };
     }
     if (at === null) tx.delete(ref);
-    else tx.update(ref, { dueAt: at });
+    else tx.update(ref, { dueAt: at, held: true });
     return null;
   });
 

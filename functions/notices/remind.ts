@@ -1,19 +1,20 @@
-import type { Notice } from '@/lib/notices/notice';
+import type { Awaited, Notice } from '@/lib/notices/notice';
 import type { Instant } from '@/lib/time';
 import { checkAllowance } from '../core/allowance';
 import type { Tx } from '../core/store';
 import { notify, reachable } from './notify';
 
 type Reminder = {
-  /** What is waited for, such as one plan's votes. Whoever asks, it is sent at most once an hour. */
-  subject: string;
+  awaited: Awaited;
   userIds: string[];
   notice: Notice;
 };
 
-export async function spendReminder(tx: Tx, now: Instant, subject: string) {
+/** Whoever asks, a reminder of one thing is sent at most once an hour. */
+export async function spendReminder(tx: Tx, now: Instant, awaited: Awaited) {
+  const id = 'billId' in awaited ? awaited.billId : awaited.planId;
   const spend = await checkAllowance(tx, now, {
-    key: `reminder:${subject}`,
+    key: `reminder:${awaited.what}:${id}`,
     perHour: 1,
     refusal: 'A reminder went out less than an hour ago. Give them a moment.',
   });
@@ -24,11 +25,11 @@ export async function spendReminder(tx: Tx, now: Instant, subject: string) {
 export async function sendReminder(
   tx: Tx,
   now: Instant,
-  { subject, userIds, notice }: Reminder,
+  { awaited, userIds, notice }: Reminder,
 ): Promise<{ reminded: number }> {
   const readers = reachable(userIds);
   if (readers.length === 0) return { reminded: 0 };
-  await spendReminder(tx, now, subject);
-  notify(tx, now, readers, notice);
+  await spendReminder(tx, now, awaited);
+  notify(tx, now, readers, { ...notice, awaited });
   return { reminded: readers.length };
 }

@@ -28,6 +28,8 @@ export const deliverySchema = z.object({
   /** Nobody sends before this. Whoever starts sending moves it on, as a lease. */
   dueAt: instant,
   tries: z.number(),
+  /** It has waited out the quiet hours. */
+  held: z.boolean().optional(),
   /** Whose command it came from, if it holds mail for an account. */
   causedBy: z.string().optional(),
   namedIds: z.array(z.string()).optional(),

@@ -34,6 +34,16 @@ export const NOTICE_KINDS: Record<NoticeKind, Kind> = KINDS;
 const wordingSchema = z.object({ title: z.string(), body: z.string() });
 type Wording = z.infer<typeof wordingSchema>;
 
+const awaitedSchema = z.union([
+  z.object({
+    what: z.enum(['votes', 'rsvps']),
+    groupId: z.string(),
+    planId: z.string(),
+  }),
+  z.object({ what: z.enum(['claims', 'debts']), billId: z.string() }),
+]);
+export type Awaited = z.infer<typeof awaitedSchema>;
+
 /** A notice outlives accounts, so its words name a person only through `mention`. */
 export const noticeSchema = wordingSchema.extend({
   kind: keyOf(NOTICE_KINDS),
@@ -41,6 +51,8 @@ export const noticeSchema = wordingSchema.extend({
   path: z.string(),
   /** A push or mail that has not gone out by then is dropped. */
   staleAt: instant.optional(),
+  /** What a reminder asks for, which may change while it waits out the quiet hours. */
+  awaited: awaitedSchema.optional(),
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
