@@ -112,7 +112,7 @@ export const remindClaims: Handler<'remindClaims'> = (
       refuse('failed-precondition', 'This bill has no lines to claim.');
     const waiting = stillClaiming(bill, await tx.list(claimsOf(billId)));
     return sendReminder(tx, now, {
-      subject: `claims:${billId}`,
+      awaited: { what: 'claims', billId },
       userIds: waiting.filter((id) => id !== uid),
       notice: {
         kind: 'reminder',

@@ -56,7 +56,7 @@ export const remindRsvps: Handler<'remindRsvps'> = (key, { once, uid, now }) =>
       voterIdsOf(outing.group),
     );
     return sendReminder(tx, now, {
-      subject: `rsvps:${key.planId}`,
+      awaited: { what: 'rsvps', ...key },
       userIds: pendingIds.filter((id) => id !== uid),
       notice: noticeOf('rsvpReminder', outing.plan),
     });

@@ -23,7 +23,7 @@ export const remindVoters: Handler<'remindVoters'> = (
     const ballots = await store.list(ballotsOf(key));
     const { waiting } = membersByAnswer(plan, ballots, voterIdsOf(group));
     return sendReminder(tx, now, {
-      subject: `votes:${plan.id}`,
+      awaited: { what: 'votes', ...key },
       userIds: waiting.filter((each) => each !== uid),
       notice: noticeOf('voteReminder', plan),
     });
