@@ -65,7 +65,7 @@ const UNCLEAR = [
   ),
   formOf(
     'bare',
-    String.raw`(?<=^|[ :$₱PpMF?(]|[ :]-|R[ps]\.)(?<digits>\d{1,3},\d{5}|\d{1,7})`,
+    String.raw`(?<=^|[ :$₱PpMF?(]|[ :]-|R[PpSs]\.?)(?<digits>\d{1,3},\d{5}|\d{1,7})`,
   ),
 ];
 

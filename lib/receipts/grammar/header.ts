@@ -87,7 +87,7 @@ export const SHOP_ROWS = 3;
 const GREETING = /^\W*(?:welcome(?: to)?|mabuhay|thank you.*)\W*/i;
 /** An address, an owner, or what kind of paper this is. */
 const NOT_A_NAME =
-  /\d{3}|[:#@]|^\d+ .*,|\b(?:st|ave|rd|road|blvd|floor|brgy|by|official|receipt|invoice|copy|www)\b|\b[gl2-5]\/f\b/i;
+  /\d{3}| \d+$|[:#@]|^\d+ .*,|\b(?:st|ave|rd|road|blvd|floor|brgy|by|official|receipt|invoice|copy|www)\b|\b[gl2-5]\/f\b/i;
 
 /** The shop's name: the first of the top rows that could be one, unless another is much larger. */
 export function shopOf(header: Row[]): string | null {

@@ -10,13 +10,14 @@ import {
 } from './amounts';
 import {
   cellsOf,
+  COLUMN_GAP,
   textOf,
   tidyLabel,
   wordsOf,
   type Cells,
   type Quantity,
 } from './cells';
-import { isOneOf, kindOf, type Kind } from './kinds';
+import { isOneOf, kindOf, mentions, type Kind } from './kinds';
 
 /** One row taken apart by itself, before the rest of the receipt has had its say. */
 export type ParsedRow = Row &
@@ -89,12 +90,20 @@ function parseRow(printed: Row, index: number, notation?: Notation): ParsedRow {
   const row = { ...printed, text, spellings };
   const tail = amountIn(text, notation);
   const cells = cellsOf(wordsOf(row, tail?.start));
+  const kind =
+    cells.name.length > 0 ? kindOf(text.slice(0, tail?.start)) : 'item';
+  // Worn headings are still words that stand in columns.
+  const isHeading =
+    !tail &&
+    kind === 'item' &&
+    cells.name.slice(1).filter(({ gap }) => gap >= COLUMN_GAP).length > 1 &&
+    mentions(text, 'column', 'amount', 'items');
   return {
     ...row,
     ...cells,
     index,
     label: tidyLabel(textOf(cells.name)),
-    kind: cells.name.length > 0 ? kindOf(text.slice(0, tail?.start)) : 'item',
+    kind: isHeading ? 'heading' : kind,
     tail,
   };
 }
