@@ -1,14 +1,11 @@
 import { backend } from './backend';
-import { heldPass } from './pass';
 
 /** By Apple's user id. Apple gives a name only once, and the name step opens before Auth has stored it. */
 export const namesFromApple = new Map<string, string>();
 
-/** What Apple or Google calls the person who has just signed in, or else the name that they gave as a guest. */
+/** What Apple or Google calls the person who has just signed in. */
 export function suggestedName(): string {
   const user = backend().auth.currentUser;
   const offered = user?.providerData.map(({ uid }) => namesFromApple.get(uid));
-  return (
-    user?.displayName ?? offered?.find(Boolean) ?? heldPass.get()?.name ?? ''
-  );
+  return user?.displayName ?? offered?.find(Boolean) ?? '';
 }

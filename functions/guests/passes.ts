@@ -70,11 +70,19 @@ export const keepPass: Handler<'keepPass'> = async ({ key }, call) => {
   if (!name) refuse('failed-precondition', 'Enter your name first.');
 
   const heir = { name, uid, intoId: uid };
-  for (const { id } of await store.list(groupsOf(passId)))
-    await passOnSeat(call, { kind: 'group', id }, passId, heir);
-  await passOnMoney(call, passId, heir);
-  await drain(store, seatRequestsBy(passId), (tx, { id }) =>
-    tx.update(seatRequestDoc(id), { uid, name }),
+  try {
+    for (const { id } of await store.list(groupsOf(passId)))
+      await passOnSeat(call, { kind: 'group', id }, passId, heir);
+  } finally {
+    // A group that is full must not keep their money from them.
+    await passOnMoney(call, passId, heir);
+  }
+  await drain(store, seatRequestsBy(passId), (tx, { id, deciderIds }) =>
+    tx.update(seatRequestDoc(id), {
+      uid,
+      name,
+      deciderIds: deciderIds.filter((other) => other !== uid),
+    }),
   );
   // Its token would otherwise stay good for up to an hour.
   await store.transact(async (tx) =>

@@ -7,7 +7,8 @@ import type { Seated } from '@/lib/guests/commands';
 import { hasOwnName, isPass } from '@/lib/guests/pass';
 import { seatRequestDoc } from '@/lib/guests/refs';
 import type { FirstTap, SeatRequest } from '@/lib/guests/request';
-import { pathOfScope, type AnySeat } from '@/lib/guests/seats';
+import { offerOf, pathOfScope, type AnySeat } from '@/lib/guests/seats';
+import { dueFrom, SIDES } from '@/lib/ledger/debt';
 import { mention } from '@/lib/notices/notice';
 import { keyOfPlan } from '@/lib/plans/plan';
 import { openPlansOf, planDoc } from '@/lib/plans/refs';
@@ -39,21 +40,28 @@ export type Taker = { uid: string; name: string; first?: FirstTap };
 export const isAt = ({ seats, group }: Venue, uid: string) =>
   seats.some((seat) => seat.uid === uid) || !!group?.memberIds.includes(uid);
 
-/** Another device holds it, or there is money on it that is not the taker's already. */
-function needsConsent(seat: AnySeat, { bills, debts }: Holdings, uid: string) {
-  const others = bills.filter((each) => each.seat.uid !== uid);
-  return (
-    !!seat.uid ||
-    !!seat.absent ||
-    others.some(
-      (each) =>
-        each.seat.uid ||
-        each.bill.finalizedAt ||
-        isPayer(each.bill, each.seat.id),
-    ) ||
-    debts.some(({ billId }) => !bills.some(({ bill }) => bill.id === billId))
+const isHeldByAnother = (seat: AnySeat, { bills }: Holdings, uid: string) =>
+  [seat, ...bills.map((each) => each.seat)].some(
+    (each) => each.uid && each.uid !== uid,
   );
-}
+
+const isOwed = ({ id }: AnySeat, { bills, debts }: Holdings) =>
+  bills.some(({ bill, seat }) => isPayer(bill, seat.id)) ||
+  debts.some((debt) =>
+    SIDES.some(
+      (side) =>
+        (debt[side].mergedInto ?? debt[side].id) === id &&
+        dueFrom(debt, side) < 0,
+    ),
+  );
+
+/** Whether there is money on it that is not the taker's already. */
+const hasMoney = ({ bills, debts }: Holdings, uid: string) =>
+  bills.some(
+    ({ bill, seat }) =>
+      seat.uid !== uid && (bill.finalizedAt || isPayer(bill, seat.id)),
+  ) ||
+  debts.some(({ billId }) => !bills.some(({ bill }) => bill.id === billId));
 
 /** An account takes a seat by merging it, and so does a pass that has one here already. */
 async function giveSeat(
@@ -115,23 +123,35 @@ export async function askForSeat(
   const { scope, title } = venue;
   const { uid, name, first } = taker;
   const seat = guestSeatAt(venue, seatId);
-  const deciderIds = decidersOf(venue, seat);
   const seated = async (): Promise<Seated> => ({
     status: 'in',
     scope,
     kept: await keepFirstTap(tx, now, scope, uid, first),
   });
   if (seat.uid === uid) return seated();
-  if (deciderIds.includes(uid)) {
-    await giveSeat(tx, now, venue, seat, taker, false);
-    return seated();
-  }
 
   const requestId = sha256(`${scope.id}:${seatId}:${uid}`).slice(0, 24);
   const [holdings, earlier] = await Promise.all([
     readHoldings(tx, venue, seatId),
     tx.get(seatRequestDoc(requestId)),
   ]);
+  const everyDecider = decidersOf(venue, seat);
+  const deciderIds = everyDecider.filter((other) => other !== uid);
+  const isHeld = isHeldByAnother(seat, holdings, uid);
+  if (deciderIds.length === 0 && isHeld)
+    refuse(
+      'failed-precondition',
+      'Another phone holds that seat. If it is yours, sign in on that phone.',
+    );
+  // Nobody agrees with themselves to take another's phone's seat, or what a guest is owed.
+  if (
+    everyDecider.includes(uid) &&
+    (deciderIds.length === 0 || !(isHeld || isOwed(seat, holdings)))
+  ) {
+    await giveSeat(tx, now, venue, seat, taker, false);
+    return seated();
+  }
+
   const request = {
     scope,
     title,
@@ -147,8 +167,13 @@ export async function askForSeat(
     mention(uid, name),
     mention(seat.uid ?? uid, seat.name),
   ];
-  if (needsConsent(seat, holdings, uid)) {
-    tx.set(seatRequestDoc(requestId), { ...request, state: 'asked', first });
+  if (isHeld || seat.absent || hasMoney(holdings, uid)) {
+    tx.set(seatRequestDoc(requestId), {
+      ...request,
+      seatName: offerOf(seat).name,
+      state: 'asked',
+      first,
+    });
     if (earlier?.state !== 'asked')
       notify(tx, now, deciderIds, {
         kind: 'seatRequest',

@@ -118,17 +118,33 @@ function withClaimsKept<B extends Bill>(
 }
 
 function reseat<B extends Bill>(
-  bill: B,
+  before: B,
   seat: Seat,
   own: Claims | null,
   move: Move,
 ) {
-  const held = move.uid ? seatHeldBy(bill, move.uid) : undefined;
-  const other = held && held !== seat ? held : seatOfPerson(bill, move.intoId);
+  const held = move.uid ? seatHeldBy(before, move.uid) : undefined;
+  const other =
+    held && held !== seat ? held : seatOfPerson(before, move.intoId);
   const uid = move.uid ?? (move.intoId ? (other?.uid ?? seat.uid) : null);
   const intoId = other ? personOf(other) : move.intoId;
   const onto = { name: move.name, uid, mergedInto: intoId };
   const asAccount = intoId === uid && { guest: undefined, hostId: undefined };
+  // Seats that were merged into this one go along.
+  const bill = {
+    ...before,
+    seats: withDistinctNames(
+      before.seats.map((each) =>
+        each !== seat && personOf(each) === personOf(seat)
+          ? {
+              ...each,
+              name: uid || intoId ? each.name : move.name,
+              mergedInto: intoId ?? each.mergedInto,
+            }
+          : each,
+      ),
+    ),
+  };
 
   if (other && bill.finalizedAt) {
     const kept = withClaimsKept(bill, seat.id, own);

@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useProfile } from '@/hooks/useProfile';
 import { profileForm } from '@/lib/account/profileForm';
+import { heldPass } from '@/services/pass';
 import { serverNow } from '@/services/serverClock';
 import { suggestedName } from '@/services/suggestedName';
 import { ProfileFields } from './ProfileFields';
@@ -13,7 +14,7 @@ import { ProfileFields } from './ProfileFields';
 export function NameStep() {
   const { write, pending } = useProfile();
   const form = useCheckedForm(profileForm, {
-    displayName: suggestedName(),
+    displayName: heldPass.get()?.name ?? suggestedName(),
     phone: '',
   });
   const submit = form.handleSubmit((details) => {

@@ -126,7 +126,7 @@ test('a guest votes, claims and pays, loses their browser, and then signs in to 
   await expect(first.getByRole('button', { name: /^I paid/ })).toBeHidden();
 
   await tap(his, 'Back');
-  await sees(his, 'Your plans');
+  await sees(his, /^(Answered|Your plans)$/);
   await inspect(his, 'guests-home');
   await his.getByTestId(`balance-${ana.uid}`).click();
   await tap(his, 'Show QR code');

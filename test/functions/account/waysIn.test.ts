@@ -7,6 +7,7 @@ import {
   createUserWithEmailAndPassword,
   getAuth,
   GoogleAuthProvider,
+  linkWithCredential,
   signInWithCredential,
   signInWithCustomToken,
   signInWithEmailAndPassword,
@@ -261,4 +262,30 @@ test('an unverified account loses its address when the owner signs in', async (t
     password: PASSWORD,
   });
   assert.notEqual((await byCode(email)).uid, early.uid);
+});
+
+test('a pass opens no account, and cannot be made into one', async (t) => {
+  const { email, byCode } = setUp(t);
+  const { auth } = localServer();
+  const uid = `pass-${randomUUID()}`;
+  const { user } = await signInWithCustomToken(
+    newAuth(t),
+    await auth.createCustomToken(uid),
+  );
+  const input = { name: 'Mine', type: 'friends' };
+  const claims = {
+    ...decodeJwt(await user.getIdToken()),
+    email,
+    provedEmail: email,
+  };
+  assert.equal(
+    (await callOverHttp('api', claims, 'createGroup', input)).status,
+    403,
+  );
+  const google = GoogleAuthProvider.credential(idToken(uid, `other-${email}`));
+  await assert.rejects(linkWithCredential(user, google));
+
+  // Nor can it shut someone out by taking their address.
+  await auth.updateUser(uid, { email, emailVerified: true });
+  assert.notEqual((await byCode(email)).uid, uid);
 });

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { counterDoc } from '@/functions/core/refs';
 import { sha256 } from '@/functions/core/sha256';
 import { billDoc } from '@/lib/bills/refs';
+import { dinersOf } from '@/lib/bills/seats';
 import { expectedDiners } from '@/lib/bills/start';
 import { groupDoc } from '@/lib/groups/refs';
 import { doubleSeats } from '@/lib/guests/moves';
@@ -452,6 +453,57 @@ test('two guests who are one person are merged into the seat that is held', asyn
   );
   assert.deepEqual(await homeOf(server, ana), { 'Jun (guest)': 1550_00 });
   assert.deepEqual(await homeOf(server, jun), { Ana: -1550_00 });
+});
+
+test('nobody agrees with themselves to take a seat that another phone holds', async (t) => {
+  const { server, ana, ben, scope, invite, device, typeIn, group } =
+    await setUp(t);
+  const [jun, seatId] = [device('Jun'), await typeIn('Jun', ben)];
+  await jun.join({ invite, seatId });
+  const { status, requestId } = await ben.send('takeSeat', { scope, seatId });
+  assert.equal(status, 'asked');
+  await assert.rejects(
+    ben.send('answerSeatRequest', { seatRequestId: requestId, agree: true }),
+    /Nothing about that seat/,
+  );
+  assert.deepEqual(await noticesTo(server, ana, 'Is this'), ['Is this Jun?']);
+  await ben.send('leaveGroup', { groupId: scope.id });
+  await assert.rejects(
+    ana.send('takeSeat', { scope, seatId }),
+    /Another phone holds/,
+  );
+  assert.deepEqual((await group()).guestIds, [jun.uid]);
+});
+
+test('a seat that was merged on a final bill follows its guest into an account, or out of sight', async (t) => {
+  const { server, ana, ben, device, dinner } = await setUp(t);
+  for (const [end, diners] of [
+    [(jun) => ben.send('keepPass', { key: jun.key }), ['Ana', 'Ben']],
+    [
+      (jun) => jun.send('erasePass', { confirmed: true }),
+      ['Ana', 'former guest (2)'],
+    ],
+  ]) {
+    const bill = await dinner({
+      guests: [{ name: 'Junjun' }],
+      claims: [{ 'guest-0': 1 }, {}],
+    });
+    const jun = device('Jun');
+    await jun.join({ invite: bill.link, first: claim(2) });
+    await bill.finalize();
+    const [, typed, held] = (await bill.read()).seats;
+    await ana.send('mergeGuests', {
+      scope: bill.scope,
+      seatId: typed.id,
+      intoId: held.id,
+    });
+    await end(jun);
+    await reopen(server, ana, bill.billId);
+    assert.deepEqual(
+      dinersOf(await bill.read()).map(({ name }) => name),
+      diners,
+    );
+  }
 });
 
 test('a group remembers a bill’s guest, and the next plan and bill offer them', async (t) => {
