@@ -115,6 +115,7 @@ test('what expires has a TTL, and photos are not indexed', () => {
       'inbox',
       'photos',
       'requests',
+      'seatRequests',
       'signInCodes',
     ].filter((name) => !expiring.includes(name)),
     [],
