@@ -84,6 +84,7 @@ export function linesOf(
     const unclear =
       !!missing ||
       !hasWords(label) ||
+      parts.every(({ name }) => name.every(isMeasure)) ||
       parts.some((part) => part.row.clarity < WEIGHTS.confidence.legible) ||
       // A void cancels its line whatever the two say, so the sums cannot vouch for it.
       ((!proven || amount < 0) &&

@@ -131,6 +131,12 @@ function namesOf(printed: Slot[]): Name<TableRow>[] {
       named('above').filter(({ priced }) => !priced.apart).length;
   const names = slots.map((slot) => {
     if (!nameless.includes(slot)) return nameBeside(slot, margins);
+    // Where names stand beside prices, this one was lost, and the note above is no stand-in.
+    if (
+      nameless.length < slots.length / 2 &&
+      slot.above.every(margins.isIndented)
+    )
+      return { ...slot, own: [] };
     return namesFollow
       ? { above: [], own: slot.below.slice(0, 1), below: slot.below.slice(1) }
       : nameAbove(slot, margins);

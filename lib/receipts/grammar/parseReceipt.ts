@@ -75,6 +75,16 @@ const isAmbiguous = ({ row, amount }: Choice) =>
   // A round sum taken off under unknown words: a voucher, or someone's deposit.
   (row.kind === 'item' && amount < 0 && amount % 500_00 === 0);
 
+/** The photo stops at a charge, so the total that includes it is missing. */
+function endsInCharge({ charges: { choices } }: Interpretation) {
+  const last = choices.findLast(({ row }) => row.regular && likeliest(row) > 0);
+  return (
+    last?.role === 'none' &&
+    isOneOf(last.row, 'service', 'fee') &&
+    !choices.some(({ row }) => row.kind === 'payment')
+  );
+}
+
 /** The sums hold, a printed total says so, and no interpretation with another outcome comes close. */
 function isProven(
   best: Interpretation,
@@ -103,6 +113,7 @@ function isProven(
   return (
     balanced &&
     !unexplainedTotal(best) &&
+    !endsInCharge(best) &&
     charges.choices.every(
       ({ role, row }) => role === 'none' || hasWords(row.label),
     ) &&

@@ -147,9 +147,10 @@ export const WEIGHTS = {
     columnLeft: 0.1,
     /** For each column that the names leave unused before the figures. */
     unusedColumn: 0.4,
-    mostUnused: 2,
     /** The most that one name gains by wrapping just where it had to. */
     mostRarity: 2,
+    /** The share of that gain which is kept where notes look the same. */
+    rarityAmongNotes: 0.3,
     overlong: 2.4,
     markedAsNote: 8,
     ownCount: 4,

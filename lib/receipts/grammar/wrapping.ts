@@ -23,7 +23,7 @@ type Style = { side: 'above' | 'below'; hanging: boolean; width: number };
 const COSTS = WEIGHTS.wrapping;
 /** In columns. */
 export const FLUSH = 0.8;
-const PLAY = { hanging: 5, gutter: 5 };
+const PLAY = { letters: 2, hanging: 5, gutter: 5 };
 
 /** In letters. A till wraps at less than this only for want of room. */
 export const NARROW = 16;
@@ -52,6 +52,18 @@ export const joinParts = (texts: string[]) =>
   }, '');
 
 const firstWordOf = ({ text }: Part) => text.split(' ')[0]!.length;
+
+/** Where `row` would end if the first word of `next` were on it too. */
+const reachOf = (row: Part, next: Part) => row.end + 1 + firstWordOf(next);
+
+/** Adds up the costs, each as many times as it applies. */
+const costOf = (times: { [Name in keyof typeof COSTS]?: number | boolean }) =>
+  sum(
+    Object.entries(times).map(
+      ([name, count]) =>
+        COSTS[name as keyof typeof COSTS] * Math.max(0, Number(count)),
+    ),
+  );
 
 /** What the words alone gain by being one name. `priced` is whether `next` would otherwise start a line. */
 function gainInSense(row: Part, next: Part, priced: boolean): number {
@@ -86,23 +98,19 @@ function wrapAs<P extends Part>(
     )
       return false;
     const roomIn = ({ text }: Part) => width - text.length - firstWordOf(next);
+    const hangs = hanging && !owned.includes(row);
     const cost =
-      Math.max(0, roomIn(row) - (hanging && !owned.includes(row) ? 2 : 0)) *
-        COSTS.roomLeft +
-      Number(loose.text.length > width + 2) * COSTS.overlong +
-      Number(NOTE_MARK.test(loose.text)) * COSTS.markedAsNote +
-      Number(loose.counted) * COSTS.ownCount +
-      Number(hanging && owned.includes(row) && isFlush(next, row)) *
-        COSTS.hangingIndent +
-      Number(free.has(loose)) * COSTS.outsideTable +
-      Math.min(
-        Math.max(0, edge - 2 - row.end - firstWordOf(next)),
-        PLAY.gutter,
-      ) *
-        COSTS.columnLeft +
-      Number(NOTE_WORD.test(loose.text)) * COSTS.wordedAsNote +
-      Number(caseOf(row) * caseOf(next) < 0) * COSTS.otherCase -
-      gainInSense(row, next, owned.includes(next));
+      costOf({
+        roomLeft: roomIn(row) - (hangs ? PLAY.letters : 0),
+        columnLeft: Math.min(edge - 1 - reachOf(row, next), PLAY.gutter),
+        overlong: loose.text.length > width + PLAY.letters,
+        markedAsNote: NOTE_MARK.test(loose.text),
+        wordedAsNote: NOTE_WORD.test(loose.text),
+        otherCase: caseOf(row) * caseOf(next) < 0,
+        ownCount: loose.counted,
+        hangingIndent: hanging && !hangs && isFlush(next, row),
+        outsideTable: free.has(loose),
+      }) - gainInSense(row, next, owned.includes(next));
     if (cost >= COSTS.dearest) return false;
     // A note falls by any name, and the rest of a name only by a full one.
     const full = owned.filter((part) => roomIn(part) <= width - longest);
@@ -143,24 +151,23 @@ function wrapAs<P extends Part>(
   const alike = joins.some(({ row, next }) =>
     notes.some(({ flush }) => flush === isFlush(next, row)),
   );
-  const reach = Math.min(
-    ...joins.map(({ row, next }) => row.end + 1 + firstWordOf(next)),
-  );
+  const reach = Math.min(...joins.map(({ row, next }) => reachOf(row, next)));
+  const narrowness = Math.max(NARROW - (style?.width ?? 0), -PLAY.letters);
+  const trust = alike ? COSTS.rarityAmongNotes : 1;
   const cost =
-    (notes.length && notes.length + 1) * COSTS.note +
-    Number(notes.some(({ flush }) => flush)) * COSTS.flushNotes +
-    Number(alike) * COSTS.notesLikeNames +
-    Number(!!style) * COSTS.tillWraps +
-    Number(style?.side === 'above') * COSTS.priceOnLastRow +
-    Number(joins.some(({ next }) => next.margin < next.start)) *
-      COSTS.countOnLastRow +
-    Number(!!style?.hanging) * COSTS.hangingIndent +
-    Math.min(
-      Math.max(0, edge - PLAY.gutter - reach) * COSTS.unusedColumn,
-      COSTS.mostUnused +
-        Math.max(-2, NARROW - (style?.width ?? 0)) * COSTS.unusedColumn,
-    ) +
-    sum(joins.map((join) => join.cost - (alike ? 0.3 : 1) * join.rarity));
+    costOf({
+      note: notes.length && notes.length + 1,
+      flushNotes: notes.some(({ flush }) => flush),
+      notesLikeNames: alike,
+      tillWraps: !!style,
+      priceOnLastRow: style?.side === 'above',
+      countOnLastRow: joins.some(({ next }) => next.margin < next.start),
+      hangingIndent: !!style?.hanging,
+      unusedColumn: Math.min(
+        edge - PLAY.gutter - reach,
+        PLAY.gutter + narrowness,
+      ),
+    }) + sum(joins.map((join) => join.cost - trust * join.rarity));
   return { wrapped, cost };
 }
 

@@ -141,6 +141,21 @@ describe('doubt', () => {
     assert.deepEqual([reading.total, reading.confident], [3000_00, false]);
   });
 
+  test('stays when a name is lost under a note, or the photo stops before the last total', () => {
+    const nameless = read(`
+      Sisig            380.00
+        No onions
+                       140.00
+      Rice              50.00
+      Total            570.00`);
+    assert.deepEqual(doubted(nameless), ['Unreadable item']);
+    const cutOff = read(`
+      Sisig            380.00
+      Total            380.00
+      Service Charge    38.00`);
+    assert.equal(cutOff.confident, false);
+  });
+
   test('a card slip gives its total and no lines', () => {
     const reading = read(`
       VISA ************4242
