@@ -81,7 +81,8 @@ function endsInCharge({ charges: { choices } }: Interpretation) {
   return (
     last?.role === 'none' &&
     isOneOf(last.row, 'service', 'fee') &&
-    !choices.some(({ row }) => row.kind === 'payment')
+    !choices.some(({ row }) => row.kind === 'payment') &&
+    !last.row.tail.negative
   );
 }
 
