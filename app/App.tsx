@@ -9,9 +9,10 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { TapShield } from '@/components/TapShield';
 import { SessionContext } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
+import { takeOver } from '@/services/firstView';
 import { watchLinks } from '@/services/openedLink';
 import { session, type Session } from '@/services/session';
-import { accountCode } from './accountCode';
+import { accountCode, startFailed } from './accountCode';
 import { SignedOut } from './SignedOut';
 import { Starting } from './Starting';
 
@@ -29,7 +30,11 @@ function Visit({ account }: { account: Session | null }) {
 
 export function App() {
   const account = useSignal(session);
+  const hasScreen = useSignal(startFailed) || account !== undefined;
   useEffect(() => watchLinks(), []);
+  useEffect(() => {
+    if (hasScreen) void takeOver();
+  }, [hasScreen]);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />

@@ -11,6 +11,7 @@ import { useSignal } from '@/hooks/useSignal';
 import { createSignal } from '@/lib/signal';
 import { useForgetLostGroups } from '@/screens/groups/useForgetLostGroups';
 import { NeedsAccountScreen } from '@/screens/guests/SignInOffer';
+import { useEndArrival } from '@/screens/links/Arrived';
 import { STACK_SCREENS, type Routes } from '@/screens/routes';
 import { openedLink } from '@/services/openedLink';
 import { colors } from '@/theme';
@@ -56,6 +57,7 @@ export function Navigator() {
     if (ready && link) followLink(navigation, link);
   }, [navigation, ready, link]);
   useForgetLostGroups();
+  useEndArrival();
   const notePlace = () =>
     guestsPlace.set(isGuest ? navigation.getRootState() : undefined);
 

@@ -4,11 +4,14 @@ import { CenteredScreen } from '@/components/CenteredScreen';
 import { Splash } from '@/components/Splash';
 import { StatePanel } from '@/components/StatePanel';
 import { useSignal } from '@/hooks/useSignal';
+import { arrival, Arrived } from '@/screens/links/Arrived';
 import { startFailed } from './accountCode';
 
 /** The splash, or why the app cannot get past it. */
 export function Starting() {
-  if (!useSignal(startFailed)) return <Splash />;
+  const arrived = useSignal(arrival);
+  if (!useSignal(startFailed))
+    return arrived ? <Arrived {...arrived} /> : <Splash />;
   return (
     <CenteredScreen>
       <StatePanel

@@ -8,6 +8,13 @@ import { storage } from '@/services/storage';
 import { loadAccountCode, startFailed } from './accountCode';
 import { App } from './App';
 
+/** The rest of the app downloads while someone fetches their mailed code. A guest's name must not wait behind it. */
+function loadForSignIn({ target }: Event) {
+  if ((target as HTMLInputElement).autocomplete === 'given-name') return;
+  window.removeEventListener('input', loadForSignIn);
+  void loadAccountCode();
+}
+
 /** The composition root: an entry point hands it Firebase and the gateways. */
 export function startApp(backend: Backend): void {
   installBackend(backend);
@@ -20,8 +27,6 @@ export function startApp(backend: Backend): void {
     open: async (identity) => (await loadAccountCode()).openSession(identity),
     onFailure: () => startFailed.set(true),
   });
-  // The rest of the app downloads while a newcomer types and fetches their code.
-  if (Platform.OS === 'web')
-    window.addEventListener('input', loadAccountCode, { once: true });
+  if (Platform.OS === 'web') window.addEventListener('input', loadForSignIn);
   registerRootComponent(App);
 }

@@ -3,7 +3,7 @@
 // Keeps the app's own files, so that it opens in a browser with no connection.
 const CACHE = 'salusalo';
 const SHELL = '/';
-const APP_PAGES = /^\/($|groups\/|bills\/)/;
+const APP_PAGES = /^\/($|(j|groups|bills|balances)\/)/;
 const PATIENCE_MS = 1500;
 
 self.addEventListener('install', (event) => {

@@ -15,6 +15,12 @@ function keep(url: string | null) {
   if (path) openedLink.set(path);
 }
 
+/** Goes on to `path` once there is a navigator, which in a browser starts at the address. Null is Home. */
+export function continueAt(path: string | null): void {
+  openedLink.set(path);
+  if (Platform.OS === 'web') history.replaceState(null, '', path ?? '/');
+}
+
 export function watchLinks() {
   void Linking.getInitialURL().then(keep);
   // In a browser every link loads the page afresh.

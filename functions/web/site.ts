@@ -7,6 +7,7 @@ import { groupPages } from '../groups';
 import { outingPages } from '../outings';
 import { ledgerPages } from '../ledger';
 import { appShell } from './appShell';
+import { linkPages } from './linkPage';
 import { createPages, page } from './page';
 
 // The build names these files by their contents.
@@ -27,6 +28,7 @@ export const site = createPages()
   })
   .route('/', accountPages)
   .route('/', groupPages)
+  .route('/', linkPages)
   .route('/', outingPages)
   .route('/', ledgerPages)
   .on(

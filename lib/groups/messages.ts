@@ -1,22 +1,39 @@
-import { invitePath, type Landing } from '../paths';
+import type { Bill } from '../bills/bill';
+import { billTotal } from '../bills/totals';
+import { previewBillLink } from '../guests/preview';
+import { askOfBill } from '../links/wording';
+import { formatPesos } from '../money';
+import { invitePath } from '../paths';
+import { chatWordsOf } from '../plans/news';
+import type { Plan } from '../plans/plan';
+import type { WithId } from '../refs';
+import { formatDay } from '../time';
 import type { InviteSecrets } from './invite';
 
-type Group = { name: string; invite: InviteSecrets };
+type Group = { id: string; name: string; invite: InviteSecrets };
 
-// One line with the link last, so that a paste cannot run other words into it.
+// The link comes last, so that a paste cannot run other words into it.
+// `readInvite` skips a name that is quoted before "on Salusalo".
 
-export const inviteMessage = (publicUrl: string, { name, invite }: Group) =>
-  `Join “${name}” on Salusalo with code ${invite.code}, or tap ${publicUrl}${invitePath(invite.token)}`;
+export const inviteMessage = (publicUrl: string, { id, name, invite }: Group) =>
+  `Join the group “${name}” on Salusalo with code ${invite.code}, or tap ${publicUrl}${invitePath(invite.token, { group: id })}`;
 
-/** Shares a plan or a bill, with members and newcomers alike. */
-export const landingMessage = (
+/** A plan's message up to its link. */
+export const planWords = (groupName: string, plan: Plan) =>
+  `${plan.title}\n${chatWordsOf(plan)}\nTap to answer and join the group “${groupName}” on Salusalo:`;
+
+export const planMessage = (
   publicUrl: string,
-  { invite }: Group,
-  title: string,
-  landing: Landing,
+  { id, name, invite }: Group,
+  plan: WithId<Plan>,
 ) =>
-  `Open “${title}” on Salusalo: ${publicUrl}${invitePath(invite.token, landing)}`;
+  `${planWords(name, plan)} ${publicUrl}${invitePath(invite.token, { group: id, plan: plan.id })}`;
 
-/** Whatever a group or plan is called, its name is never the invite. */
-export const withoutSharedNames = (text: string) =>
-  text.replace(/[“"].{0,80}[”"] on Salusalo/gu, ' ');
+export function billMessage(
+  publicUrl: string,
+  token: string,
+  bill: WithId<Bill>,
+) {
+  const ask = askOfBill(previewBillLink(bill));
+  return `The bill for “${bill.title}” on Salusalo: ${formatPesos(billTotal(bill))}, ${formatDay(bill.date)}. ${ask}, no account needed: ${publicUrl}${invitePath(token, { bill: bill.id })}`;
+}

@@ -6,15 +6,17 @@ import {
   mixesLettersAndDigits,
   NOT_VALID,
   secretOf,
-  TOKEN_SHAPE,
+  TOKEN_LENGTH,
   type Invite,
 } from './invite';
-import { withoutSharedNames } from './messages';
 
 type InviteReading = Invite | { problem: string };
 
 const LONGEST_PASTE = 10_000;
 
+// Whatever a group or bill is called, its name is never the invite.
+const SHARED_NAME = /[“"].{0,80}[”"] on Salusalo/giu;
+const TOKEN = new RegExp(`^[${ALPHABET}]{${TOKEN_LENGTH}}`, 'i');
 const INVISIBLE = /\p{Cf}/gu;
 const DASHES = /[\p{Pd}−ー]/gu;
 const LINK = /(?:^|\/)j\/([\w-]*[a-z0-9])(?:\/?(\?\S*))?/gi;
@@ -54,21 +56,30 @@ function landingIn(query: string): Landing {
   return Object.fromEntries(found);
 }
 
-function links(text: string): InviteReading[] {
-  return [...text.matchAll(LINK)].map(([, secret = '', query = '']) => {
-    if (TOKEN_SHAPE.test(secret)) return { token: secret, ...landingIn(query) };
-    return isCode(secret)
-      ? asCode(secret)
-      : { problem: 'That link is not complete. Copy all of it and try again.' };
-  });
+/** The token that these characters start with, as it was drawn. */
+const tokenIn = (text: string) => TOKEN.exec(text)?.[0].toLowerCase();
+
+function readLink([, secret = '', query = '']: string[]): InviteReading {
+  const token = tokenIn(secret);
+  if (token) return { token, ...landingIn(query) };
+  return isCode(secret)
+    ? asCode(secret)
+    : { problem: 'That link is not complete. Copy all of it and try again.' };
 }
+
+const wholeLinks = (text: string) =>
+  [...text.matchAll(LINK)]
+    .filter(([, secret = '']) => isCode(secret) || tokenIn(secret) === secret)
+    .map(readLink);
+
+/** Also those in capitals, or run on into the next word. */
+const anyLinks = (text: string) => [...text.matchAll(LINK)].map(readLink);
 
 function wholeText(text: string): InviteReading[] {
   const [, code] = ALONE.exec(text) ?? [];
   if (code) return [asCode(code)];
-  return TOKEN_SHAPE.test(text) && mixesLettersAndDigits(text)
-    ? [{ token: text }]
-    : [];
+  const token = text.length === TOKEN_LENGTH && tokenIn(text);
+  return token && mixesLettersAndDigits(token) ? [{ token }] : [];
 }
 
 /** After the word "code", if it stands out from prose as "code please" does not. */
@@ -90,7 +101,13 @@ const looseCodes = (text: string) =>
     .filter((word) => mixesLettersAndDigits(word) && !EVERYDAY.test(word))
     .map(asCode);
 
-const SUREST_FIRST = [links, wholeText, labelledCodes, looseCodes];
+const SUREST_FIRST = [
+  wholeLinks,
+  wholeText,
+  labelledCodes,
+  anyLinks,
+  looseCodes,
+];
 
 /** Too short yet to be told that it is wrong. */
 export const isHalfTyped = (typed: string) =>
@@ -99,11 +116,11 @@ export const isHalfTyped = (typed: string) =>
 export const isInvite = (reading: InviteReading): reading is Invite =>
   !('problem' in reading);
 
-/** Finds the one invite in whatever was typed, pasted or opened. */
-export function readInvite(pasted: string): InviteReading {
+function read(pasted: string, finders: typeof SUREST_FIRST): InviteReading {
   if (pasted.length > LONGEST_PASTE)
     return { problem: 'That is too long. Paste only the code or the link.' };
-  const text = withoutSharedNames(pasted)
+  const text = pasted
+    .replace(SHARED_NAME, ' ')
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .replace(DASHES, '-')
@@ -111,7 +128,7 @@ export function readInvite(pasted: string): InviteReading {
     .replace(/%(2F|3F|3D|26)/gi, decodeURIComponent)
     .trim();
 
-  const readings = SUREST_FIRST.map((find) => find(text));
+  const readings = finders.map((find) => find(text));
   for (const invites of readings.map((found) => found.filter(isInvite))) {
     if (new Set(invites.map(secretOf)).size > 1)
       return { problem: 'That holds more than one invite. Paste just one.' };
@@ -123,3 +140,10 @@ export function readInvite(pasted: string): InviteReading {
     }
   );
 }
+
+/** Finds the one invite in whatever was typed, pasted or opened. */
+export const readInvite = (pasted: string) => read(pasted, SUREST_FIRST);
+
+/** The code in a message, for when the server says that its link has been replaced. */
+export const readCode = (pasted: string) =>
+  read(pasted, [labelledCodes, looseCodes]);

@@ -1,11 +1,20 @@
 import { execFile } from 'node:child_process';
-import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import {
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import { basename, join, resolve, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { bundleFirstView } from './bundleFirstView';
+import { addIcons } from './icons';
 
-const COMPRESSIBLE = /\.(js|css|ttf)$/;
-const SERVED_FOREVER = /^(_expo|assets)\/.*\.(js|css|ttf|png)$/;
+const COMPRESSIBLE = /\.(js|css)$/;
+const SERVED_FOREVER = /^(_expo|assets)\/.*\.(js|css|png)$/;
 
 export async function expo(
   project: string,
@@ -64,6 +73,12 @@ export async function exportWeb(
     resolve(folder),
     ...(sourceMaps ? ['--source-maps'] : []),
   ]);
+  // `firebase deploy` leaves out any folder named node_modules. These hold only the
+  // pictures of React Navigation's own header, which the app never shows.
+  for (const name of await readdir(join(folder, 'assets')))
+    if (name.endsWith('node_modules'))
+      await rm(join(folder, 'assets', name), { recursive: true });
+  await Promise.all([addIcons(folder), bundleFirstView(folder)]);
   const files = (await readdir(folder, { recursive: true })).map((file) =>
     file.replaceAll(sep, '/'),
   );

@@ -2,16 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { ALPHABET, drawInvite } from '@/lib/groups/invite';
-import { inviteMessage, landingMessage } from '@/lib/groups/messages';
-import { isHalfTyped, readInvite } from '@/lib/groups/readInvite';
-import { appLinkPath } from '@/lib/paths';
+import { inviteMessage } from '@/lib/groups/messages';
+import { isHalfTyped, readCode, readInvite } from '@/lib/groups/readInvite';
+import { appLinkPath, invitePath } from '@/lib/paths';
 
 const SEEDED = { seed: 3, numRuns: 500 };
 const SITE = 'https://salusalo.example';
 const code = 'K70M1P';
 const token = '5tq8x0c4m2hzr7vbn3e9gkw1ad';
 const link = `${SITE}/j/${token}`;
-const group = (name) => ({ name, invite: { code, token } });
+const group = (name) => ({ id: 'G1', name, invite: { code, token } });
 
 const fullWidth = (text) =>
   text.replace(/[!-~]/g, (each) =>
@@ -78,13 +78,30 @@ test('a link is read with whatever clings to it', () =>
 test('a link may carry a code, or lead on to a plan or a bill', () => {
   readsAs({ code }, [`${SITE}/j/k7om1p.`]);
   for (const landing of [{ group: 'G1', plan: 'P1' }, { bill: 'B1' }]) {
-    const message = landingMessage(SITE, group('Office'), 'Lunch', landing);
+    const message = `Open “Lunch” on Salusalo: ${SITE}${invitePath(token, landing)}`;
     readsAs({ token, ...landing }, [
       message,
       `${message}.`,
       `${message}&fbclid=IwAR0`,
     ]);
   }
+});
+
+test('a damaged link yields to the code beside it, and alone is mended if it can be', () => {
+  const mendable = [`${link}see you`, `${link}-thanks`, link.toUpperCase()];
+  const cut = [1, 3, 10].map((lost) => link.slice(0, -lost));
+  readsAs(
+    { code },
+    [...mendable, ...cut].map((damaged) => `code ${code}, or tap ${damaged}`),
+  );
+  readsAs({ code }, [
+    inviteMessage(SITE, group('Batch 22')).toUpperCase(),
+    ...cut.map((damaged) => `${damaged} ${code}`),
+  ]);
+  readsAs({ token }, mendable);
+  for (const text of cut)
+    assert.match(readInvite(text).problem, /not complete/);
+  assert.deepEqual(readCode(inviteMessage(SITE, group('BATCH9'))), { code });
 });
 
 test("a group's name is never taken for the invite", () => {
@@ -103,7 +120,7 @@ test("a group's name is never taken for the invite", () => {
   fc.assert(
     fc.property(names, (name) => {
       const message = inviteMessage(SITE, group(name));
-      readsAs({ token }, [message]);
+      readsAs({ token, group: 'G1' }, [message]);
       readsAs({ code }, [message.slice(0, -10), message.split(', or tap')[0]]);
       assert.ok('problem' in readInvite(`Join “${name}” on Salusalo`));
     }),

@@ -9,7 +9,7 @@ import { describeGroup } from '@/lib/groups/group';
 import type { GroupPreview } from '@/lib/guests/preview';
 import { GROUP_FULL, isFull } from '@/lib/groups/roster';
 import { colors, radius, tones } from '@/theme';
-import { GROUP_ICONS } from './groupIcons';
+import { GROUP_ICONS } from '../groups/groupIcons';
 
 export function InviteCard({ preview }: { preview: GroupPreview }) {
   const { name, type, memberCount, organizerName } = preview;

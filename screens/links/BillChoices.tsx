@@ -1,0 +1,74 @@
+import { Beside } from '@/components/Beside';
+import { List } from '@/components/List';
+import { StatePanel } from '@/components/StatePanel';
+import { Text } from '@/components/Text';
+import type { BillPreview } from '@/lib/guests/preview';
+import { claimChoices } from '@/lib/links/choices';
+import { askOfBill } from '@/lib/links/wording';
+import { formatPesos } from '@/lib/money';
+import { ChoiceRow, type Choosing } from './ChoiceRow';
+
+function Ask({ bill }: { bill: BillPreview }) {
+  if (bill.takesDiners && bill.lines.length > 0)
+    return (
+      <Text role="heading" aria-level={2} variant="heading">
+        {askOfBill(bill)}
+      </Text>
+    );
+  return bill.takesDiners ? (
+    <StatePanel
+      icon="receipt-long"
+      title="Were you at the table?"
+      message="Join this bill to see your share, and how to pay it."
+    />
+  ) : (
+    <StatePanel
+      icon="receipt-long"
+      title="The shares are ready"
+      message="If you are on this bill, you can see yours and how to pay it."
+    />
+  );
+}
+
+export function BillChoices({
+  bill,
+  ...choosing
+}: Choosing & { bill: BillPreview }) {
+  return (
+    <>
+      <Ask bill={bill} />
+      {bill.lines.length > 0 && (
+        <List>
+          {claimChoices(bill).map(({ id, label, total, hint, forAll }) => (
+            <ChoiceRow
+              key={id}
+              id={id}
+              label={`${label}, ${formatPesos(total)}`}
+              startsTicked={forAll}
+              disabled={!bill.takesDiners}
+              {...choosing}
+            >
+              <Beside
+                grow
+                trailing={
+                  <Text variant="label" figures>
+                    {formatPesos(total)}
+                  </Text>
+                }
+              >
+                <Text variant="strong" numberOfLines={2}>
+                  {label}
+                </Text>
+                {!!hint && (
+                  <Text variant="pill" color="muted">
+                    {hint}
+                  </Text>
+                )}
+              </Beside>
+            </ChoiceRow>
+          ))}
+        </List>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,168 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { StatePanel } from '@/components/StatePanel';
+import { Text } from '@/components/Text';
+import { Unloaded } from '@/components/Unloaded';
+import { useCommand } from '@/hooks/useCommand';
+import { useProfile } from '@/hooks/useProfile';
+import { useSession } from '@/hooks/useSession';
+import { useSignal } from '@/hooks/useSignal';
+import { ASK_AGAIN, secretOf } from '@/lib/groups/invite';
+import { isInvite, readCode, readInvite } from '@/lib/groups/readInvite';
+import { isFull } from '@/lib/groups/roster';
+import { SIGN_IN } from '@/lib/links/choices';
+import { DEAD_LINK } from '@/lib/links/wording';
+import { invitePath } from '@/lib/paths';
+import { choiceOn, keptChoice } from '@/services/keptChoice';
+import { openedLink } from '@/services/openedLink';
+import { haptics } from '@/utils/haptics';
+import type { ScreenProps } from '../routes';
+import { CodeField } from './CodeField';
+import { InviteCard } from './InviteCard';
+import { SignedInLink } from './SignedInLink';
+import { useInvitePreview } from './useInvitePreview';
+import { arriveAt, landingOf, useWayIn } from './useWayIn';
+
+const TITLE = 'Join a group';
+
+function dropOpenedLink() {
+  openedLink.set(null);
+  keptChoice.set(null);
+}
+
+/** The invite in a text. If that is a link which has been replaced, the code beside it. */
+function useInviteIn(text: string) {
+  const reading = readInvite(text);
+  const invite = isInvite(reading) ? reading : null;
+  const first = useInvitePreview(invite);
+  const beside = 'token' in reading && first.refusal && readCode(text);
+  const code = beside && isInvite(beside) ? beside : null;
+  const second = useInvitePreview(code);
+  return code ? { invite: code, ...second } : { invite, ...first };
+}
+
+function Join({ path }: { path?: string }) {
+  const navigation = useNavigation();
+  const { uid } = useSession();
+  const { profile } = useProfile();
+  const [typed, setTyped] = useState(() => {
+    const opened = readInvite(path ?? '');
+    return 'code' in opened ? opened.code : undefined;
+  });
+  const { invite, preview, refusal } = useInviteIn(typed ?? path ?? '');
+  const link = invite && 'token' in invite ? invite : null;
+  const secret = invite && secretOf(invite);
+  const landing = landingOf(link ?? {}, preview.data, uid);
+  const { isIn, recheck } = useWayIn(landing);
+  const command = useCommand('joinGroup', { inline: true });
+  const [tried, setTried] = useState<string | null>(null);
+  const [joined, setJoined] = useState(false);
+
+  const byLink = !!path && typed === undefined;
+  const linkIsDead = byLink && (!invite || !!refusal);
+  const page =
+    link && (byLink || preview.data?.kind === 'bill') && preview.data;
+  const chosenId = choiceOn(secret ?? '', useSignal(keptChoice));
+  const hasTapToStore = !!page && !!chosenId && chosenId !== SIGN_IN;
+  const isThrough = joined || (!!isIn && !hasTapToStore);
+
+  const goOn = useEffectEvent(() => {
+    // A bill was refused a moment ago, and its screen shares that read.
+    recheck();
+    navigation.dispatch(arriveAt(landing));
+  });
+  useEffect(() => {
+    if (isThrough) goOn();
+  }, [isThrough]);
+  useEffect(() => {
+    if (linkIsDead || refusal) dropOpenedLink();
+  }, [linkIsDead, refusal]);
+  useEffect(() => {
+    if (preview.data) Keyboard.dismiss();
+  }, [preview.data]);
+
+  async function join() {
+    if (!secret) return;
+    setTried(secret);
+    // The invite may have died, or the group filled, since the preview.
+    if (!(await command.run({ invite: secret })).ok) return preview.retry();
+    haptics.success();
+    setJoined(true);
+  }
+
+  if (page && (isIn === false || hasTapToStore || joined))
+    return (
+      <SignedInLink
+        token={link.token}
+        preview={page}
+        isIn={!!isIn}
+        onJoined={() => setJoined(true)}
+        onNotFound={preview.retry}
+      />
+    );
+  // A member is shown nothing on their way through.
+  if (isIn !== false && typed === undefined && path)
+    return (
+      <Screen title="Opening your link">
+        <Skeleton cards={1} />
+      </Screen>
+    );
+
+  const group = preview.data?.kind === 'group' ? preview.data : null;
+  const canJoin = !!group && !isFull(group.memberCount);
+  const problem = tried === secret && command.problem;
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label="Join group"
+          disabled={!canJoin}
+          busy={command.busy}
+          onPress={join}
+        />
+      }
+    >
+      {linkIsDead && <StatePanel icon="link-off" {...DEAD_LINK} />}
+      {(!byLink || linkIsDead) && (
+        <CodeField
+          value={typed ?? ''}
+          onChange={setTyped}
+          refusal={byLink ? undefined : refusal?.message}
+          autoFocus={!path}
+        />
+      )}
+      {!byLink && refusal?.code === 'not-found' && (
+        <Banner message={ASK_AGAIN} />
+      )}
+      {invite && !refusal && preview.status !== 'ready' && (
+        <Unloaded state={preview} what="your invite" cards={1} />
+      )}
+      {group && <InviteCard preview={group} />}
+      {canJoin && (
+        <>
+          {!!problem && <Banner tone="red" message={problem} />}
+          <Text variant="secondary" color="muted" centered>
+            You join as {profile.data?.displayName}, and can leave at any time.
+          </Text>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
+  const { token, ...landing } = route.params ?? {};
+  const path = token && invitePath(token, landing);
+  // Joining and backing out both answer the invite. A restart does neither.
+  useEffect(
+    () => navigation.addListener('beforeRemove', dropOpenedLink),
+    [navigation],
+  );
+  return <Join key={path} path={path} />;
+}
