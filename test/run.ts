@@ -38,10 +38,12 @@ async function startStacks(names) {
   return { browser: stacks.slice(0, browsers), server: stacks.slice(browsers) };
 }
 
+let appBuilt;
+
 async function runOn(stacks, name) {
   const stage = STAGES[name];
   await Promise.all([
-    stage.stack === 'browser' && buildLocalApp(),
+    stage.needsApp && (appBuilt ??= buildLocalApp()),
     ...stacks.map((stack) => stack.ready()),
   ]);
   const logFile = `.local/test-logs/${name}.log`;

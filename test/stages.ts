@@ -32,6 +32,7 @@ export const STAGES = {
     total: /^Running (\d+) test/m,
     passed: /^ +(\d+) passed/m,
     stack: 'browser',
+    needsApp: true,
   },
   native: {
     command: 'jest --runInBand',
@@ -39,7 +40,11 @@ export const STAGES = {
     passed: /^Tests:.* (\d+) passed/m,
   },
   release: { ...nodeTests('test/release'), stack: 'server' },
-  functions: { ...nodeTests('test/functions'), stack: 'server' },
+  functions: {
+    ...nodeTests('test/functions'),
+    stack: 'server',
+    needsApp: true,
+  },
   faults: { ...nodeTests('test/faults'), stack: 'server' },
   lint: {
     command:

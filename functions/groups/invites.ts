@@ -51,7 +51,7 @@ export async function replaceInvite(tx: Tx, groupId: string): Promise<void> {
   issueInvite(tx, groupId, invite);
 }
 
-export async function invitingGroup(reader: Reader, codeOrToken: string) {
+async function invitingGroup(reader: Reader, codeOrToken: string) {
   const found = await reader.get(inviteDoc(codeOrToken));
   return found?.groupId ? reader.get(groupDoc(found.groupId)) : null;
 }

@@ -5,7 +5,7 @@ import type { Landing } from '../paths';
 export const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const CODE_LENGTH = 6;
 /** 130 bits. */
-const TOKEN_LENGTH = 26;
+export const TOKEN_LENGTH = 26;
 /** Long enough to hold 128 bits, and safe as a document's id. */
 export const TOKEN_SHAPE = /^[a-z\d][\w-]{21,63}$/i;
 
@@ -43,7 +43,3 @@ export function drawInvite(
   }
   return { code: draw(CODE_LENGTH), token: draw(TOKEN_LENGTH).toLowerCase() };
 }
-
-/** For someone in the group. A link names its group, so it outlives the invite that it carries. */
-export const leadsInto = (invite: Invite, group: { id: string }) =>
-  'token' in invite && invite.group === group.id;

@@ -8,7 +8,8 @@ import {
   type GroupType,
 } from '../groups/group';
 import type { Centavos } from '../money';
-import { turnoutOf, type Rsvp } from '../outings/outing';
+import { isUpcoming, turnoutOf, type Rsvp } from '../outings/outing';
+import type { Cuisine } from '../places/cuisines';
 import type { PlanPlace } from '../plans/place';
 import type { Ballot, Plan } from '../plans/plan';
 import {
@@ -23,10 +24,13 @@ import { freeSeats, offerOf, type OfferedSeat } from './seats';
 
 // All that a link tells whoever holds it. Each field is named here, so that a new stored one stays private.
 
-type PlacePreview = {
+export type PlacePreview = {
   name: string;
   /** Null for a typed place, whose address may be someone's home. */
   area: string | null;
+  /** From the catalogue, to draw it as the plan does. */
+  restaurantId: string | null;
+  cuisine: Cuisine | null;
 };
 
 export type PlanPreview = Pick<
@@ -42,6 +46,7 @@ export type PlanPreview = Pick<
     | (PlacePreview & {
         optionId: string;
         startsAt: Instant;
+        takesRsvps: boolean;
         going: number;
         maybe: number;
       })
@@ -59,7 +64,7 @@ export type GroupPreview = {
   plan: PlanPreview | null;
 };
 
-export type BillPreview = Pick<Bill, 'title' | 'revision'> & {
+export type BillPreview = Pick<Bill, 'title' | 'revision' | 'date'> & {
   kind: 'bill';
   billId: string;
   total: Centavos;
@@ -77,6 +82,8 @@ export type LinkPreview = GroupPreview | BillPreview;
 const previewPlace = ({ name, listing }: PlanPlace): PlacePreview => ({
   name,
   area: listing?.area ?? null,
+  restaurantId: listing?.restaurantId ?? null,
+  cuisine: listing?.cuisines?.[0] ?? null,
 });
 
 type Answers = { ballots: WithId<Ballot>[]; rsvps: WithId<Rsvp>[] };
@@ -100,10 +107,12 @@ export function previewPlan(
       id: place.id,
       ...previewPlace(place),
     })),
-    dates: datesInOrder(plan.dates).map((date) => ({
-      id: date.id,
-      startsAt: date.startsAt,
-    })),
+    dates: datesInOrder(plan.dates)
+      .filter(({ startsAt }) => startsAt > now)
+      .map((date) => ({
+        id: date.id,
+        startsAt: date.startsAt,
+      })),
     tallies: Object.fromEntries(
       tallyOptions(plan, ballots, voterIds).map((option) => [
         option.id,
@@ -114,6 +123,7 @@ export function previewPlan(
       ...previewPlace(decision.restaurant),
       optionId: decision.optionId,
       startsAt: decision.startsAt,
+      takesRsvps: isUpcoming(plan),
       going,
       maybe,
     },
@@ -139,6 +149,7 @@ export const previewBillLink = (bill: WithId<Bill>): BillPreview => ({
   billId: bill.id,
   title: bill.title,
   revision: bill.revision,
+  date: bill.date,
   total: billTotal(bill),
   takesDiners: !bill.finalizedAt,
   lines: (isReadyToClaim(bill) ? bill.lines : []).map(

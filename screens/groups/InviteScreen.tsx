@@ -81,7 +81,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
     );
   const { group, invite } = loaded.data;
   const { publicUrl } = backend().config;
-  const link = publicUrl + invitePath(invite.token);
+  const link = publicUrl + invitePath(invite.token, { group: groupId });
   return (
     <Screen
       title="Invite"

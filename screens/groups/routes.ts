@@ -1,9 +1,9 @@
 import type { PlaceParams } from '@/lib/plans/place';
 import type { Landing } from '@/lib/paths';
+import { JoinScreen } from '../links/JoinScreen';
 import { CreateGroupScreen } from './CreateGroupScreen';
 import { GroupScreen } from './GroupScreen';
 import { InviteScreen } from './InviteScreen';
-import { JoinScreen } from './JoinScreen';
 import { MembersScreen } from './MembersScreen';
 
 export type GroupRoutes = {

@@ -9,10 +9,11 @@ import type { Bill } from '@/lib/bills/bill';
 import { isPayer, maySeePhoto, runsBill } from '@/lib/bills/seats';
 import { billText } from '@/lib/exports/chatText';
 import type { SettleLine } from '@/lib/ledger/statement';
-import { billPath } from '@/lib/paths';
+import { billPath, invitePath } from '@/lib/paths';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
 import { BillGuestsSheet } from '../guests/BillGuestsSheet';
+import { useBillLink } from '../guests/useBillLink';
 import { ReceiptPhoto } from '../receipts/ReceiptPhoto';
 import { ChatSheet } from './ChatSheet';
 import { HistorySheet } from './HistorySheet';
@@ -25,6 +26,7 @@ export function BillExtras({ bill, lines }: Props) {
   const [sheet, setSheet] = useState<'summary' | 'history' | 'guests'>();
   const [receiptOpen, setReceiptOpen] = useState(false);
   const reopening = useCommand('reopenBill');
+  const token = useBillLink(bill);
   const corrections = (bill.postings?.length ?? 1) - 1;
   const close = () => setSheet(undefined);
 
@@ -91,7 +93,9 @@ export function BillExtras({ bill, lines }: Props) {
         <ChatSheet
           title="Summary for the chat"
           text={billText(bill, lines)}
-          path={billPath(bill.id)}
+          path={
+            token ? invitePath(token, { bill: bill.id }) : billPath(bill.id)
+          }
           owed={isPayer(bill, uid)}
           onClose={close}
         />

@@ -118,14 +118,7 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
       subtitle={
         bill.state === 'final' ? billSubtitle(bill, uid) : 'Being corrected'
       }
-      actions={
-        <ShareLinkButton
-          groupId={bill.groupId}
-          title={bill.title}
-          planId={bill.planId}
-          billId={bill.id}
-        />
-      }
+      actions={<ShareLinkButton bill={bill} />}
       footer={only && offersOn(only, uid).next && <NextStep balance={only} />}
     >
       {debts.length === 0 && lines.some(lacksDebts) ? (

@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { landingMessage } from '@/lib/groups/messages';
-import { chatWordsOf } from '@/lib/plans/news';
+import { planMessage, planWords } from '@/lib/groups/messages';
 import { voterIdsOf } from '@/lib/plans/voting';
 import { backend } from '@/services/backend';
 import { colors, radius, space } from '@/theme';
@@ -15,16 +14,10 @@ import type { PlanView } from './useVotes';
 export function useTellTheChat({ group, plan }: PlanView) {
   const invite = useInvite(group.id).data;
   if (!invite) return null;
-  const link = landingMessage(
-    backend().config.publicUrl,
-    { ...group, invite },
-    plan.title,
-    {
-      group: group.id,
-      plan: plan.id,
-    },
-  );
-  return () => shareMessage(`${chatWordsOf(plan)}\n${link}`);
+  return () =>
+    shareMessage(
+      planMessage(backend().config.publicUrl, { ...group, invite }, plan),
+    );
 }
 
 /** Where New plan ends. */
@@ -54,9 +47,8 @@ export function ShareSheet({
       }
     >
       <Text style={styles.bubble}>
-        {chatWordsOf(plan)}
-        {'\n'}
-        <Text color="sky">Open “{plan.title}” on Salusalo</Text>
+        {planWords(group.name, plan)}{' '}
+        <Text color="sky">{backend().config.publicUrl}/…</Text>
       </Text>
       <Text variant="secondary" color="muted">
         {voterIdsOf(group).length > 1 && `We have told ${group.name}. `}

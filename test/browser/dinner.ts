@@ -41,6 +41,7 @@ async function gather(openPhone, [organizer, byCode, ...byLink]) {
   for (const name of byLink) {
     await sees(ana, `${phones.length} members`);
     const page = await openPhone(null, link);
+    await tap(page, 'Sign in');
     await signUp(page, name);
     await tap(page, 'Join group');
     phones.push(page);

@@ -87,6 +87,14 @@ export async function inspect(page, name) {
   });
   await page.screenshot({ path: `.local/screens/${name}.png` });
   expect.soft(serious, `axe on ${name}`).toEqual([]);
+  const undrawn = await page
+    .locator('[data-icon]')
+    .evaluateAll((icons) =>
+      icons
+        .filter((icon) => getComputedStyle(icon, '::before').content === 'none')
+        .map((icon) => icon.dataset.icon),
+    );
+  expect.soft(undrawn, `icons left out of the build on ${name}`).toEqual([]);
   const misfits = await page.locator(CONTROLS).evaluateAll((controls) =>
     controls
       .filter((control) => {

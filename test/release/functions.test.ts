@@ -1,7 +1,14 @@
 import '@/dev/stack/noMetadata';
 import assert from 'node:assert/strict';
 import { exec } from 'node:child_process';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import {
+  cp,
+  mkdtemp,
+  readdir,
+  readFile,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -9,6 +16,7 @@ import { promisify } from 'node:util';
 import { claimsOf } from '@/dev/logins';
 import { LOOPBACK, ports } from '@/dev/stack/place';
 import { billDoc } from '@/lib/bills/refs';
+import { FIRST_VIEW_FILE } from '@/lib/links/firstView';
 import { createActor } from '../support/actors';
 import { setUpBill } from '../support/bills';
 import { setUpGroup } from '../support/groups';
@@ -32,6 +40,18 @@ test('the built functions package', async (t) => {
   await t.test(
     'has a web app with nothing from dev/, test/ or the server',
     () => assertHoldsOnlyTheApp('dist/source-maps', 'web'),
+  );
+
+  await t.test(
+    'keeps nothing where `firebase deploy` would leave it out, and no whole font',
+    async () => {
+      const files = await readdir(join(folder, 'web'), { recursive: true });
+      assert.deepEqual(
+        files.filter((file) => /node_modules|\.ttf$/.test(file)),
+        [],
+      );
+      assert.ok(files.includes(FIRST_VIEW_FILE));
+    },
   );
 
   await t.test('holds nothing from dev/, test/ or the app', async () => {

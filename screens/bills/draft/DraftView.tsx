@@ -28,11 +28,7 @@ const Frame = memo(function Frame({ bill, listRef }: FrameProps) {
       subtitle={billSubtitle(bill, uid)}
       actions={
         <>
-          <ShareLinkButton
-            groupId={bill.groupId}
-            billId={bill.id}
-            title={bill.title}
-          />
+          <ShareLinkButton bill={bill} />
           <DraftMenu />
         </>
       }
