@@ -154,8 +154,8 @@ test('the payer deletes their account from the web page, and the others can stil
   await inspect(page, 'account-web-delete');
   await page.getByRole('link', { name: 'Continue to delete' }).click();
   await enterCode(page, await askForCode(page, ana.email));
-  await sees(page, 'You are owed ₱1,200.00');
-  await sees(page, 'You owe ₱900.00');
+  await sees(page, 'You are owed ₱600.00');
+  await sees(page, 'You owe ₱300.00');
   await inspect(page, 'account-delete');
   await tap(page, 'Delete my account');
   await inspect(page, 'account-delete-confirm');

@@ -52,7 +52,7 @@ export async function setUpBusyGroup(server, { members, lines, pastDinners }) {
   const everyoneWrites = (refOf, fieldsOf) =>
     server.store.transact(async (tx) =>
       dinerIds.forEach((uid, seat) =>
-        tx.set(refOf(uid), { ...fieldsOf(seat), at: 1 }),
+        tx.set(refOf(uid), { ...fieldsOf(seat), at: Date.now() }),
       ),
     );
   await ben.write(userDoc(ben.uid), {
