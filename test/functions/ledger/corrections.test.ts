@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sweep } from '@/functions/sweep';
 import { addMembers } from '@/lib/bills/start';
+import { hasPayments } from '@/lib/ledger/debt';
 import { historyOf } from '@/lib/ledger/statement';
+import { DAY } from '@/lib/time';
 import { editReceipt, finalize, paidBy } from '../../support/bills';
 import {
   correctBill,
@@ -205,4 +207,21 @@ test('someone who bills another over and over causes 10 mails, and can be disput
 
   await takeStep(server, cai, 'disputeDebt', billId);
   assert.deepEqual(await home(cai), { Ben: 0 });
+});
+
+test('a bill’s own date decides which is paid first', async (t) => {
+  const { server, ana, ben, lunch, ledger } = await setUpTable(t);
+  const billId = await lunch([ana, ben], 200_00);
+  const date = server.clock.now() - 7 * DAY;
+  await reopen(server, ana, billId);
+  await ana.send('changeBill', { billId, changes: [{ kind: 'date', date }] });
+  await finalize(server, ana, billId);
+
+  await takeStepWith(server, ben, 'markPaid', ana, 100_00);
+  assert.deepEqual(
+    (await ledger())
+      .filter(hasPayments)
+      .map((debt) => [debt.billId, debt.date]),
+    [[billId, date]],
+  );
 });
