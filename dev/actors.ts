@@ -29,6 +29,13 @@ export function senderFor(server: Server, uid: string | null) {
   };
 }
 
+/** A verified account with no profile. */
+export const createAccount = (
+  { auth }: Pick<Server, 'auth'>,
+  email: string,
+  uid?: string,
+) => auth.createUser({ uid, email, emailVerified: true });
+
 export type Actor = Awaited<ReturnType<typeof createActor>>;
 
 /** A person with a verified account and a profile. */
@@ -37,7 +44,7 @@ export async function createActor(
   name: string,
   email = `${randomUUID()}@example.com`,
 ) {
-  const { uid } = await server.auth.createUser({ email, emailVerified: true });
+  const { uid } = await createAccount(server, email);
 
   /** Stores what this person's phone would: a ballot, an RSVP, claims, their profile. */
   const write = <T extends object>(ref: DocRef<T>, patch: Patch<T>) =>

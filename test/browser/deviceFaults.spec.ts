@@ -1,3 +1,4 @@
+import { createAccount } from '@/dev/actors';
 import { userDoc } from '@/lib/account/refs';
 import { writeClaim } from '@/lib/bills/claims';
 import { billDoc, claimsDoc } from '@/lib/bills/refs';
@@ -294,7 +295,7 @@ test('what a phone of the first release had not sent arrives once its owner sign
   openPhone,
 }) => {
   const email = 'ana@example.com';
-  await auth.createUser({ uid: 'ana', email, emailVerified: true });
+  await createAccount({ auth }, email, 'ana');
   await store.transact(async (tx) => {
     for (const path of [
       'users/ana',

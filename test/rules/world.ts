@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
+import { claimsOf } from '@/dev/logins';
 import { LOOPBACK, ports } from '@/dev/stack/place';
 
 setLogLevel('silent');
@@ -82,7 +83,7 @@ export async function openWorld(t) {
     if (actor === 'signedOut') return environment.unauthenticatedContext();
     if (actor.startsWith('pass-'))
       return environment.authenticatedContext(actor);
-    const token = { email: 'ana@example.com', email_verified: true };
+    const { provedEmail, ...token } = claimsOf('owner');
     // The hardest cases have the owner's own uid: a password's session, and one that proved another address.
     if (actor === 'unvetted')
       return environment.authenticatedContext('owner', token);
@@ -91,10 +92,7 @@ export async function openWorld(t) {
         ...token,
         provedEmail: 'eve@example.com',
       });
-    return environment.authenticatedContext(actor, {
-      ...token,
-      provedEmail: token.email,
-    });
+    return environment.authenticatedContext(actor, claimsOf(actor));
   };
 
   /** Null deletes. */

@@ -1,4 +1,5 @@
 import { getFirestore } from 'firebase-admin/firestore';
+import { createAccount } from '@/dev/actors';
 import { migrate } from '@/functions/migrations/migrate';
 import { formatDoc } from '@/functions/migrations/refs';
 import documents from '../fixtures/format-1/documents.json';
@@ -35,7 +36,7 @@ export async function loadFormat1(t, gateways) {
   await writeFormat1(db);
   const people = {};
   for (const [uid, { name, email }] of Object.entries(seen.people)) {
-    await server.auth.createUser({ uid, email, emailVerified: true });
+    await createAccount(server, email, uid);
     people[uid] = { uid, name, email, send: senderFor(server, uid) };
   }
   return { server, db, people };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pRetry from 'p-retry';
+import { createAccount } from '@/dev/actors';
 import { sha256 } from '@/functions/core/sha256';
 import { docRef } from '@/lib/refs';
 import { Refusal } from '@/lib/refusal';
@@ -142,7 +143,7 @@ test('a stranger who asks and guesses all hour cannot lock the owner out, or flo
 
 test('the overall cap on sign-in mail stops new addresses, and nobody who has an account', async (t) => {
   const { server, ask } = setUp(t);
-  await server.auth.createUser({ email, emailVerified: true });
+  await createAccount(server, email);
   const full = {
     uses: Array(300).fill(server.clock.now()),
     expiresAt: new Date(),

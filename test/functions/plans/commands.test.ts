@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { claimsOf } from '@/dev/logins';
 import { sweep } from '@/functions/sweep';
 import { restaurantDoc } from '@/lib/places/refs';
 import { choiceOf } from '@/lib/plans/place';
@@ -576,10 +577,7 @@ test('close, pick, two sweeps and a last vote give one result and one notice eac
   });
   t.after(() => rules.cleanup());
   const phone = rules
-    .authenticatedContext(carla.uid, {
-      email: carla.email,
-      provedEmail: carla.email,
-    })
+    .authenticatedContext(carla.uid, claimsOf(carla.uid))
     .firestore();
   const cast = (votes) =>
     setDoc(doc(phone, ballotDoc(key, carla.uid).path), {
