@@ -58,7 +58,7 @@ function Join({ path }: { path?: string }) {
   const link = invite && 'token' in invite ? invite : null;
   const secret = invite && secretOf(invite);
   const landing = landingOf(link ?? {}, preview.data, uid);
-  const { isIn, recheck } = useWayIn(landing);
+  const { isIn, seemsIn, recheck } = useWayIn(landing);
   const command = useCommand('joinGroup', { inline: true });
   const [tried, setTried] = useState<string | null>(null);
   const [joined, setJoined] = useState(false);
@@ -95,7 +95,7 @@ function Join({ path }: { path?: string }) {
     setJoined(true);
   }
 
-  if (page && (isIn === false || hasTapToStore || joined))
+  if (page && (!seemsIn || hasTapToStore || joined))
     return (
       <SignedInLink
         token={link.token}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '@/components/Banner';
@@ -20,6 +20,7 @@ import {
   NOT_KEPT,
 } from '@/lib/links/wording';
 import { billPath, groupPath, isInvitePath, planPath } from '@/lib/paths';
+import { sendCommand } from '@/services/commands';
 import { continueAt, mayHaveApp, openInApp } from '@/services/openedLink';
 import { heldPass, joinAsGuest } from '@/services/pass';
 import { awaitedCode } from '@/services/signIn';
@@ -91,6 +92,9 @@ function Newcomer({ path, ...link }: Props) {
   if (useSignal(awaitedCode) && chosenId && !wantsAccount)
     setWantsAccount(true);
   const lastName = useSignal(heldPass)?.name;
+
+  // The connection opens, and a cold server starts, while they read and type.
+  useEffect(() => void sendCommand('readClock', {}).catch(() => {}), []);
 
   function onSeated({ status }: Seated, lost: boolean) {
     const waits = status === 'asked';

@@ -39,5 +39,5 @@ export function useWayIn(landing: Landing) {
   const waitedEnough = useIsSlow(seemsIn && !fresh);
   const isAsking = status === 'loading' && !!(landing.bill ?? landing.group);
   const isKnown = seemsIn ? fresh || waitedEnough : !isAsking;
-  return { isIn: isKnown ? seemsIn : undefined, recheck: retry };
+  return { isIn: isKnown ? seemsIn : undefined, seemsIn, recheck: retry };
 }

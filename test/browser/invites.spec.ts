@@ -128,6 +128,7 @@ test('signed in, a link is one tap from membership; a member needs none, even of
   const taps = await recordTaps(page);
   await page.goto(`${link}.`);
   await expect(preview(page)).toContainText('Lunch crew 🍜');
+  await sees(page, 'You join as Ben');
   await inspect(page, 'invites-link');
   const { memberIds } = await server.store.get(groupDoc(groupId));
   expect(memberIds).toEqual([ana.uid]);

@@ -80,6 +80,7 @@ test('from a plan’s link to a stored vote: two taps and a name, the first befo
   await jun.goto(`${link}&fbclid=IwAR0x-y_z`, { waitUntil: 'commit' });
   await sees(jun, 'adds you to the group “Barkada”');
   await row(jun, 'Mesa').click();
+  await expect(row(jun, 'Mesa')).toHaveAttribute('data-tapped');
   sendApp();
   await sees(jun, 'Who are you?');
   await expect(field(jun, 'Your name')).toBeFocused();

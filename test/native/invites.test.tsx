@@ -3,11 +3,16 @@ import { Linking } from 'react-native';
 import { sendCommand } from '@/services/commands';
 import { readLockSetting } from '@/services/lockSetting';
 import { openedLink } from '@/services/openedLink';
+import { joinAsGuest } from '@/services/pass';
 import { session } from '@/services/session';
 import { renderApp } from './renderApp';
 
 jest.mock('@/services/commands');
 jest.mock('@/services/lockSetting');
+jest.mock('@/services/pass', () => ({
+  ...jest.requireActual('@/services/pass'),
+  joinAsGuest: jest.fn(),
+}));
 
 const FIRST = 'a1'.repeat(13);
 const SECOND = 'b2'.repeat(13);
@@ -19,7 +24,9 @@ const FAMILY = {
     type: 'family',
     memberIds: ['ana'],
     members: { ana: { name: 'Ana', role: 'organizer', joinedAt: 1 } },
-    invite: { code: 'K70M1P', token: 'c3'.repeat(13) },
+    createdBy: 'ana',
+    createdAt: 1,
+    guests: [],
   },
 };
 
@@ -36,6 +43,9 @@ beforeEach(() => {
     type: 'office',
     memberCount: 3,
     organizerName: 'Ben',
+    groupId: invite,
+    takesGuests: true,
+    plan: null,
   }));
   jest.spyOn(Linking, 'addEventListener').mockImplementation((_, listener) => {
     listeners.add(listener);
@@ -82,4 +92,36 @@ test('an invite opened while the app is locked shows once it is unlocked', async
   expect(screen.queryByText('First crew')).toBeNull();
   await act(async () => recognize(true));
   expect(await screen.findByText('First crew')).toBeOnTheScreen();
+});
+
+test('signed out, a bill’s link takes a tap and a name, and leads on to the bill', async () => {
+  sendCommand.mockResolvedValue({
+    kind: 'bill',
+    billId: 'b',
+    title: 'Merienda',
+    date: 0,
+    total: 120_00,
+    revision: 3,
+    takesDiners: true,
+    lines: [
+      { id: 'turon', label: 'Turon', qty: 1, total: 120_00, forAll: false },
+    ],
+    freeSeats: [{ id: 'seat', name: 'Guest 2' }],
+  });
+  joinAsGuest.mockResolvedValue({ status: 'in', kept: true });
+  renderApp({ uid: null, path: `/j/${FIRST}?bill=b` });
+  fireEvent.press(await screen.findByText('Turon'));
+  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Jun');
+  await act(async () => fireEvent.press(screen.getByLabelText('Guest 2')));
+  expect(joinAsGuest.mock.calls).toEqual([
+    [
+      {
+        invite: FIRST,
+        name: 'Jun',
+        seatId: 'seat',
+        first: { kind: 'claim', lineId: 'turon', claim: 'share', revision: 3 },
+      },
+    ],
+  ]);
+  expect(openedLink.get()).toBe('/bills/b');
 });
