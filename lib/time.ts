@@ -1,5 +1,6 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { format } from 'date-fns/format';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { countOf } from './text';
 
 /** Milliseconds since 1970, which survive JSON and compare in the rules. */
@@ -17,7 +18,8 @@ export const startOfManilaDay = (instant: Instant): Instant =>
   Math.floor((instant + MANILA_OFFSET) / DAY) * DAY - MANILA_OFFSET;
 
 export function formatManila(instant: Instant, pattern: string): string {
-  return formatInTimeZone(instant, MANILA, pattern);
+  // Not `formatInTimeZone`, which brings all of date-fns into the bundle.
+  return format(toZonedTime(instant, MANILA), pattern);
 }
 
 /** Reads a wall-clock time such as `2027-02-13T19:00` as Manila time. */
