@@ -27,7 +27,9 @@ const FAMILY = {
     createdBy: 'ana',
     createdAt: 1,
     guests: [],
+    guestIds: [],
   },
+  'groups/family/invite/current': { code: 'K70M1P', token: 'c3'.repeat(13) },
 };
 
 const listeners = new Set();
