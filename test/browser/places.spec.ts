@@ -76,7 +76,7 @@ test('a search with no results says which chip to drop', async ({
   await sees(page, 'No places found');
   await inspect(page, 'places-search-none');
   await tap(page, /^Drop Intramuros/);
-  await expect(cards(page).first()).toContainText(/Samgyup.*Korean/);
+  await expect(cards(page).first()).toContainText(/Romantic Baboy.*Korean/);
   await expect(button(page, 'Remove Intramuros')).toBeHidden();
 
   await searchFor(page, 'bawal baboy, intramuros');
@@ -338,7 +338,7 @@ test('from Search: near me asks where, a chain opens on its branches, and any na
   await tap(page, 'Dinner');
   await tap(page, 'Create plan');
   await tap(page, 'Not now');
-  await sees(page, /International · SM Fairview/);
+  await sees(page, /^SM Fairview, Quezon City/);
 
   await page.goto('/search');
   await searchFor(page, 'Kay Aling Puring');

@@ -75,7 +75,7 @@ test('a birthday at home is already decided, and moves in three taps', async ({
   await sees(ana, 'Copied.');
   const message = await ana.evaluate(() => navigator.clipboard.readText());
   expect(message).toMatch(
-    /^Tita Baby’s, Fri 5 Feb, 7:00 pm\n12 Mabini.*\nTower 2/,
+    /^Lola truns 80\nTita Baby’s, Fri 5 Feb, 7:00 pm\n12 Mabini.*\nTower 2/,
   );
 
   const ben = await openPhone(people[1], message.match(/http\S+$/)[0]);
@@ -265,7 +265,7 @@ test('the vote shows people, as a list or a grid, among 3 and among 40', async (
         6,
       );
     }
-    await sees(ben, /^₱+ · /);
+    await sees(ben, /^Over ₱2,500 est\. · /);
     if (options.length === 25)
       await expect(box(ben, /Hawker.*, Sun 7 Feb/)).toContainText('Closed');
     await inspect(ben, `plans-vote-${title}-of-3`);

@@ -7,6 +7,7 @@ import { Section } from '@/components/Section';
 import { useCommand } from '@/hooks/useCommand';
 import { useSession } from '@/hooks/useSession';
 import { memberName } from '@/lib/groups/group';
+import { addressOf } from '@/lib/plans/place';
 import { keyOfPlan, type Proposal } from '@/lib/plans/plan';
 import { mayPropose, whyNotRemovable } from '@/lib/plans/proposals';
 import { datesInOrder, lineOf } from '@/lib/plans/voting';
@@ -41,14 +42,14 @@ export function ProposalLists({ view, onAdd }: Props) {
     if (sure) await removal.run({ ...keyOfPlan(plan), proposalId });
   }
 
-  function row(proposal: Proposal, title: string, icon: IconName) {
+  function row(proposal: Proposal, title: string, icon: IconName, where = '') {
     const problem = whyNotRemovable(plan, options, proposal, uid);
     return (
       <ListRow
         key={proposal.id}
         icon={icon}
         title={title}
-        hint={`Added by ${proposal.addedBy === uid ? 'you' : memberName(group, proposal.addedBy)}`}
+        hint={`${where && `${where}\n`}Added by ${proposal.addedBy === uid ? 'you' : memberName(group, proposal.addedBy)}`}
         trailing={
           <IconButton
             icon={problem ? 'lock-outline' : 'delete-outline'}
@@ -70,7 +71,9 @@ export function ProposalLists({ view, onAdd }: Props) {
       <Section title="Where?">
         {plan.restaurants.length > 0 && (
           <List>
-            {plan.restaurants.map((each) => row(each, each.name, 'restaurant'))}
+            {plan.restaurants.map((each) =>
+              row(each, each.name, 'restaurant', addressOf(each)),
+            )}
           </List>
         )}
         {adding && (
