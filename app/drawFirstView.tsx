@@ -19,7 +19,7 @@ const STYLE = `
 #${FIRST_VIEW_ID}{position:fixed;inset:0;z-index:1;display:flex;background:${colors.page};padding:env(safe-area-inset-top) env(safe-area-inset-right) env(safe-area-inset-bottom) env(safe-area-inset-left)}
 #${FIRST_VIEW_ID}~#root{visibility:hidden}
 #${FIRST_VIEW_ID} [data-tapped]{box-shadow:inset 0 0 0 99px ${tones.orange.fill}}
-#${FIRST_VIEW_ID}[data-choice]::after{content:'Got it. One moment…';position:absolute;left:50%;bottom:128px;transform:translateX(-50%);padding:12px 20px;border-radius:${radius.round}px;background:${colors.orange};color:${colors.onAccent};box-shadow:${shadows.toast};font-weight:700;white-space:nowrap;pointer-events:none;animation:stalled 0s 30s forwards}
+#${FIRST_VIEW_ID}[data-choice]::after{content:'One more step. Loading…';position:absolute;left:50%;bottom:128px;transform:translateX(-50%);padding:12px 20px;border-radius:${radius.round}px;background:${colors.orange};color:${colors.onAccent};box-shadow:${shadows.toast};font-weight:700;white-space:nowrap;pointer-events:none;animation:stalled 0s 30s forwards}
 @keyframes stalled{to{content:'Not sent yet. Check your connection.'}}`;
 
 // Notes the last tap, and whether a finger is down, for `takeOver`.
