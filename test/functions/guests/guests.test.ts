@@ -8,6 +8,7 @@ import { expectedDiners } from '@/lib/bills/start';
 import { groupDoc } from '@/lib/groups/refs';
 import { doubleSeats } from '@/lib/guests/moves';
 import { seatRequestsFor } from '@/lib/guests/refs';
+import { answersTo } from '@/lib/outings/agenda';
 import { rsvpsOf } from '@/lib/outings/refs';
 import { ballotsOf, planDoc } from '@/lib/plans/refs';
 import { DAY, HOUR } from '@/lib/time';
@@ -357,6 +358,8 @@ test('a guest whose browser forgot them gets everything back with one tap, and t
   await answer(true);
 
   const [ballot, ...others] = await store.list(ballotsOf(plan.key));
+  const onHome = answersTo([await plan.read()], again.uid);
+  assert.deepEqual(await store.list(onHome), [ballot]);
   assert.deepEqual(
     [ballot.id, Object.keys(ballot.votes).length, others],
     [again.uid, 2, []],
