@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
@@ -12,6 +13,7 @@ import { namesOf } from '@/lib/bills/wording';
 import { doubleSeats } from '@/lib/guests/moves';
 import { seatsOfferedOnBill } from '@/lib/guests/seats';
 import type { WithId } from '@/lib/refs';
+import { space } from '@/theme';
 import { TableQr } from './BillGuestsSheet';
 import { OneOfThese } from './OneOfThese';
 import { SeatRequests } from './SeatRequests';
@@ -46,7 +48,7 @@ export function BillSeatNotes({ bill }: { bill: WithId<Bill> }) {
         />
       )}
       {showsQr && (
-        <Card tone="orange">
+        <Card tone="orange" style={styles.card}>
           <Row>
             <Text role="heading" aria-level={2} variant="strong" grow>
               {others.length > 0
@@ -65,3 +67,7 @@ export function BillSeatNotes({ bill }: { bill: WithId<Bill> }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.xs, gap: space.xs },
+});

@@ -1,3 +1,9 @@
+import {
+  ScrollView,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { z } from 'zod/v3';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,6 +14,7 @@ import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { useSavedState } from '@/hooks/useSavedState';
 import type { OfferedSeat, Scope } from '@/lib/guests/seats';
+import { space } from '@/theme';
 import { toastDone } from '@/utils/toasts';
 
 const MOST_REMEMBERED = 100;
@@ -34,14 +41,14 @@ export function useTakeSeat(scope: Scope) {
   return { take, taking: command.busy };
 }
 
-/** Asks once in each group or bill. */
-export function OneOfThese({
-  scope,
-  seats,
-}: {
+type Props = {
   scope: Scope;
   seats: OfferedSeat[];
-}) {
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Asks once in each group or bill. */
+export function OneOfThese({ scope, seats, style }: Props) {
   const [answeredIds, setAnsweredIds] = useSavedState(
     'seatOffersAnswered',
     idsSchema,
@@ -56,14 +63,14 @@ export function OneOfThese({
   const dismiss = () =>
     setAnsweredIds([...(answeredIds ?? []), scope.id].slice(-MOST_REMEMBERED));
   return (
-    <Card tone="sky">
+    <Card tone="sky" style={[styles.card, style]}>
       <Row>
         <Text role="heading" aria-level={2} variant="strong" grow>
           Are you one of these?
         </Text>
         <Button kind="link" label="No" onPress={dismiss} />
       </Row>
-      <Row wrap>
+      <ScrollView horizontal contentContainerStyle={styles.seats}>
         {seats.map((seat) => (
           <Chip
             key={seat.id}
@@ -73,7 +80,12 @@ export function OneOfThese({
             onPress={async () => (await take(seat)) && dismiss()}
           />
         ))}
-      </Row>
+      </ScrollView>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.xs, gap: space.xs },
+  seats: { gap: space.sm },
+});

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { useSession } from '@/hooks/useSession';
+import { seatsOfferedInGroup } from '@/lib/guests/seats';
+import { space } from '@/theme';
+import { OneOfThese } from '../guests/OneOfThese';
 import { PlanMenu } from './PlanMenu';
 import { stageOf } from './stage';
 import { useTellTheChat } from './TellTheChat';
@@ -13,8 +18,9 @@ type Props = {
   list?: boolean;
 };
 
-export function PlanFrame({ view, ...screen }: Props) {
+export function PlanFrame({ view, children, ...screen }: Props) {
   const { group, plan, now } = view;
+  const { uid } = useSession();
   const tellTheChat = useTellTheChat(view);
   return (
     <Screen
@@ -29,6 +35,15 @@ export function PlanFrame({ view, ...screen }: Props) {
         </>
       }
       {...screen}
-    />
+    >
+      <OneOfThese
+        scope={{ kind: 'group', id: group.id }}
+        seats={seatsOfferedInGroup(group, uid, now)}
+        style={screen.list && styles.offer}
+      />
+      {children}
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({ offer: { marginBottom: space.sm } });
