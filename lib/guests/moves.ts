@@ -255,10 +255,12 @@ export function withSeatBack<B extends Bill>(
     : withSeatFields(rest, [taker.id], { absent: true });
   return {
     ...rest,
-    seats: withDistinctNames([
-      ...seats.filter(({ id }) => id !== seat.id),
-      seat,
-    ]),
+    // In its old place where it still has one, since the order decides who gets a leftover centavo.
+    seats: withDistinctNames(
+      findSeat({ seats }, seat.id)
+        ? seats.map((each) => (each.id === seat.id ? seat : each))
+        : [...seats, seat],
+    ),
     assignments: [
       ...rest.assignments.filter((each) => !cameAlong(each)),
       ...assignments.filter(isOnBill),

@@ -33,8 +33,12 @@ export const seatsOfGroup = (group: Roster): AnySeat[] => [
 
 export type OfferedSeat = Pick<Seat, 'id' | 'name'>;
 
+// "Tito Boy" and "Tito Jun" are two people.
+const FIRST_NAME =
+  /^((tit[oa]|lol[oa]|ate|kuya|nin[oa]ng|man[oa]ng|mang|aling|sir|ma['’]?am|mrs?|ms|dr|ma)\.? )?\S+/i;
+
 const firstName = (name: string) =>
-  (hasOwnName(name) && name.split(' ')[0]) || name;
+  (hasOwnName(name) && FIRST_NAME.exec(name)?.[0]) || name;
 
 /** As someone outside may see it. */
 export const offerOf = ({ id, name }: AnySeat): OfferedSeat => ({
