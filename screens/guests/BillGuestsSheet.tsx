@@ -103,7 +103,7 @@ export function BillGuestsSheet({
   );
 
   function describe(seat: Seat) {
-    if (waits(seat)) return 'Came by link, and cannot see the photo yet';
+    if (waits(seat)) return 'Cannot see the photo yet';
     if (seat.uid === uid) return 'You';
     return `${describeGuest(bill, seat)}${seat.uid ? ' · On their own phone' : ''}`;
   }
