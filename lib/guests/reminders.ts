@@ -42,7 +42,9 @@ export function remindToClaim(bill: WithId<Bill>, claims: WithId<Claims>[]) {
   const names = stillClaiming(bill, claims)
     .filter(isPass)
     .flatMap((uid) => seatHeldBy(bill, uid)?.name ?? []);
-  return remind(names, `please tap what you had on “${bill.title}”.`, {
+  const ask =
+    bill.style === 'shared' ? 'untick what you skipped' : 'tap what you had';
+  return remind(names, `please ${ask} on “${bill.title}”.`, {
     bill: bill.id,
   });
 }
