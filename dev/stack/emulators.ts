@@ -100,6 +100,7 @@ export async function startEmulators(importFrom: string | undefined) {
         XDG_CONFIG_HOME: writeCliSettings(),
         npm_config_prefer_offline: 'true',
         NO_UPDATE_NOTIFIER: '1',
+        NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require ${JSON.stringify(require.resolve('./keepConnections.cjs'))}`,
       },
     },
   );

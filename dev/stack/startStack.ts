@@ -1,4 +1,5 @@
 import './noMetadata';
+import './keepConnections.cjs';
 import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { describeMigration, migrate } from '@/functions/migrations/migrate';
 import { loadCatalogue } from '@/functions/places/loadCatalogue';

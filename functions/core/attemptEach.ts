@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import { logError } from '@/lib/log';
 
 const AT_ONCE = 10;
@@ -9,18 +10,12 @@ export async function attemptEach<Item>(
   work: (item: Item) => Promise<unknown>,
 ): Promise<Item[]> {
   const failed: Item[] = [];
-  const waiting = items.values();
-  async function takeTurns() {
-    for (const item of waiting) {
-      try {
-        await work(item);
-      } catch (error) {
-        logError(`Could not ${what}`, error);
-        failed.push(item);
-      }
-    }
-  }
-  await Promise.all(Array.from({ length: AT_ONCE }, takeTurns));
+  const attempt = (item: Item) =>
+    work(item).catch((error: unknown) => {
+      logError(`Could not ${what}`, error);
+      failed.push(item);
+    });
+  await pMap(items, attempt, { concurrency: AT_ONCE });
   return failed;
 }
 
