@@ -92,16 +92,12 @@ export function slotsOf(chosen: Choice[], rows: ParsedRow[]): Slot[] {
   const hasAmount = (row: ParsedRow) =>
     isPrice(row.tail) &&
     (row.kind !== 'item' || columnOf(row, row.tail!.end) > amountsStart);
-  const gaps = bounds
-    .slice(1)
-    .map((end, at) =>
-      rows
-        .slice(Math.max(0, bounds[at]! + 1), end)
-        .map((row) => ({
-          ...tableRow(row, cellsOf(wordsOf(row))),
-          hasAmount: hasAmount(row),
-        })),
-    );
+  const gaps = bounds.slice(1).map((end, at) =>
+    rows.slice(Math.max(0, bounds[at]! + 1), end).map((row) => ({
+      ...tableRow(row, cellsOf(wordsOf(row))),
+      hasAmount: hasAmount(row),
+    })),
+  );
   const slots = chosen.map(({ row, amount }, at) => ({
     amount: Math.abs(amount),
     priced: tableRow(row, cellsOf(wordsOf(row, row.tail.start), inColumn(row))),
