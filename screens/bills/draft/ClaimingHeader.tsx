@@ -40,7 +40,7 @@ export function ClaimingHeader() {
   const done = claimers - stillClaiming(bill, claims).length;
   const words = (
     <>
-      <Text variant="heading" numberOfLines={1}>
+      <Text variant="heading" numberOfLines={2}>
         {instruction(draft)}
       </Text>
       <Row gap="none">

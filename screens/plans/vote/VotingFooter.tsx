@@ -62,7 +62,7 @@ const Leader = memo(function Leader({ plan, name, startsAt }: LeaderProps) {
         name={what ? 'star' : 'star-border'}
         color={what ? colors.star : colors.muted}
       />
-      <Text variant="label" grow numberOfLines={1}>
+      <Text variant="label" grow numberOfLines={2}>
         {what ? `Leading: ${what}` : 'Nothing leads yet'}
       </Text>
       <Text variant="caption" color="muted">
