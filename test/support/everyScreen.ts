@@ -16,7 +16,7 @@ export function everyScreen(ids) {
     Invite: [`${group}/invite`, /Copy code/],
     Members: [`${group}/members`, /Señora Iñiga/],
     NewPlan: [`${group}/new-plan`, /Create plan/],
-    Plan: [voting, /Silantro/],
+    Plan: [voting, /^Who voted$/],
     PlanDecided: [outing, /RSVPs/],
     PlanDone: [past, /Helm/],
     Booking: [`${outing}/booking`, /A high chair/],
