@@ -1,3 +1,4 @@
+import { sum } from '../../money';
 import type { Instant } from '../../time';
 import { keyOf, type Criterion } from '../criteria';
 import { isStarred } from '../guide';
@@ -6,14 +7,33 @@ import { metresFrom } from '../landmarks';
 import { pushUnder } from '../pushUnder';
 import type { Listing } from './listing';
 import type { Loosening } from './reply';
-import type { SearchIndex } from './searchIndex';
+import { bestFirst, type SearchIndex } from './searchIndex';
 
 export type Test = (listing: Listing) => boolean;
 
 export type Context = { index: SearchIndex; now: Instant };
 
 /** Met by a place that meets any of its criteria. A result meets every condition. */
-type Condition = { criteria: Criterion[]; isMet: Test };
+type Condition = {
+  criteria: Criterion[];
+  /** The most places that can meet it. */
+  size: number;
+  within(pool: Listing[]): Listing[];
+};
+
+/** Kinds with few values, whose places the index keeps lists of. */
+const LISTED = new Set<Criterion['kind']>([
+  'area',
+  'near',
+  'cuisine',
+  'venue',
+  'buffet',
+  'diet',
+  'guide',
+  'budget',
+  'minBudget',
+  'maxBudget',
+]);
 
 /** Two criteria under one heading are alternatives. Two diets are both needed. */
 const HEADINGS: Partial<Record<Criterion['kind'], string>> = {
@@ -107,6 +127,7 @@ export function testOf({ kind, value }: Criterion, context: Context): Test {
 }
 
 export function conditionsOf(criteria: Criterion[], context: Context) {
+  const { index } = context;
   const groups = new Map<string, Criterion[]>();
   for (const each of criteria)
     if (each.kind !== 'first')
@@ -116,17 +137,30 @@ export function conditionsOf(criteria: Criterion[], context: Context) {
   return [...groups].map(([heading, group]): Condition => {
     const tests = group.map((each) => testOf(each, context));
     // Whoever asks for a chain at a mall may know of a branch that we do not.
-    if (isByName && heading === 'where')
-      tests.push(({ place }) => !!place.isChain);
+    const admitsChains = isByName && heading === 'where';
+    if (admitsChains) tests.push(({ place }) => !!place.isChain);
+    const lists =
+      !admitsChains &&
+      group.every(({ kind }) => LISTED.has(kind)) &&
+      group.map((each) => index.where(keyOf(each), testOf(each, context)));
     return {
       criteria: group,
-      isMet: (listing) => tests.some((test) => test(listing)),
+      size: lists
+        ? sum(lists.map(({ length }) => length))
+        : index.listings.length,
+      within: (pool) =>
+        lists && pool === index.listings
+          ? lists.reduce((a, b) => [...new Set([...a, ...b])].sort(bestFirst))
+          : pool.filter((listing) => tests.some((test) => test(listing))),
     };
   });
 }
 
+/** The narrowest goes first, so that the others have few places to look at. */
 export const meeting = (conditions: Condition[], pool: Listing[]) =>
-  conditions.reduce((left, { isMet }) => left.filter(isMet), pool);
+  [...conditions]
+    .sort((a, b) => a.size - b.size)
+    .reduce((left, { within }) => within(left), pool);
 
 /** One for each result: of a chain's branches, the first. */
 export function onePerResult(listings: Listing[]): Listing[] {
@@ -142,8 +176,8 @@ const hasDiet = (criteria: Criterion[]) =>
 
 /** Keeps each condition in turn, unless it would leave nothing. */
 function loosen(conditions: Condition[], pool: Listing[]): Criterion[] {
-  return conditions.flatMap(({ criteria, isMet }) => {
-    const left = pool.filter(isMet);
+  return conditions.flatMap(({ criteria, within }) => {
+    const left = within(pool);
     if (left.length === 0) return criteria;
     pool = left;
     return [];

@@ -9,7 +9,7 @@ import { createNameIndex } from './names';
 const alphabetically = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 // A total order, so that pages from different instances fit together.
-const bestFirst = (a: Listing, b: Listing) =>
+export const bestFirst = (a: Listing, b: Listing) =>
   b.score - a.score ||
   alphabetically(a.nameKey, b.nameKey) ||
   alphabetically(a.place.id, b.place.id);
@@ -22,7 +22,17 @@ function rank(places: Map<string, Searchable>) {
   for (const listing of listings)
     if (listing.place.chainId)
       pushUnder(branches, listing.place.chainId, listing);
-  return { listings, branches };
+  const remembered = new Map<string, Listing[]>();
+  return {
+    listings,
+    branches,
+    /** Works a list out once. Keys must come from a fixed set, never from typed text. */
+    where(key: string, test: (listing: Listing) => boolean): Listing[] {
+      const found = remembered.get(key) ?? listings.filter(test);
+      remembered.set(key, found);
+      return found;
+    },
+  };
 }
 
 export function createSearchIndex(places: Searchable[], landmarks: Landmark[]) {
