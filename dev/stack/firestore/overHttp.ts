@@ -14,7 +14,8 @@ import { takeTurn } from './turnstile';
 
 const ABANDONED_AFTER_MS = 3000;
 
-const agent = new Agent({ keepAlive: true });
+// Only listeners reuse connections, as they recover when the emulator has just closed one.
+const listeners = new Agent({ keepAlive: true });
 const latestGet = new Map<string, ServerResponse>();
 
 /** The emulator would go on serving a closed page's listeners, which slows every later write. */
@@ -38,6 +39,8 @@ async function relay(request: IncomingMessage, response: ServerResponse) {
   const { method, headers } = request;
   const url = new URL(firestoreEmulatorUrl + request.url);
   const body = await buffer(request);
+  const listens = url.pathname.includes('/Listen/');
+  const agent = listens && listeners;
   async function ask() {
     const [answer] = (await once(
       forward(url, { method, headers, agent }).end(body),
@@ -47,7 +50,6 @@ async function relay(request: IncomingMessage, response: ServerResponse) {
     return answer;
   }
 
-  const listens = url.pathname.includes('/Listen/');
   const ends = url.searchParams.get('TYPE') === 'terminate';
   if (ends) latestGet.delete(url.searchParams.get('SID') ?? '');
   if (method === 'OPTIONS' || (method === 'GET' && !ends)) {
