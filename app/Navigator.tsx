@@ -12,11 +12,12 @@ import { createSignal } from '@/lib/signal';
 import { useForgetLostGroups } from '@/screens/groups/useForgetLostGroups';
 import { NeedsAccountScreen } from '@/screens/guests/SignInOffer';
 import { useEndArrival } from '@/screens/links/Arrived';
-import { STACK_SCREENS, type Routes } from '@/screens/routes';
+import type { Routes } from '@/screens/routes';
 import { openedLink } from '@/services/openedLink';
 import { colors } from '@/theme';
 import { createLinking, followLink } from './linking';
 import { screenLayout } from './screenLayout';
+import { STACK_SCREENS } from './stackScreens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -31,17 +32,6 @@ const THEME = {
     border: colors.border,
   },
 };
-
-const OPEN_TO_GUESTS: string[] = [
-  'Balance',
-  'Bill',
-  'Group',
-  'Join',
-  'Members',
-  'MyBills',
-  'Plan',
-  'Settle',
-] satisfies (keyof Routes)[];
 
 /** Where a guest is, so that signing in goes on from there. */
 const guestsPlace = createSignal<InitialState | undefined>(undefined);
@@ -79,12 +69,12 @@ export function Navigator() {
         screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        {Object.entries(STACK_SCREENS).map(([name, { component }]) => (
+        {Object.entries(STACK_SCREENS).map(([name, { component, guests }]) => (
           <Stack.Screen
             key={name}
             name={name as keyof Routes}
             component={
-              isGuest && !OPEN_TO_GUESTS.includes(name)
+              isGuest && !guests
                 ? NeedsAccountScreen
                 : (component as ComponentType)
             }

@@ -6,9 +6,10 @@ import {
   type NavigationContainerRef,
 } from '@react-navigation/native';
 import { APP_SCHEME, appLinkPath } from '@/lib/paths';
-import { STACK_SCREENS, type Routes } from '@/screens/routes';
+import type { Routes } from '@/screens/routes';
 import { backend } from '@/services/backend';
 import { openedLink } from '@/services/openedLink';
+import { STACK_SCREENS } from './stackScreens';
 
 const CONFIG: LinkingOptions<Routes>['config'] = {
   initialRouteName: 'Tabs',

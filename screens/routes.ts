@@ -1,14 +1,20 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { accountScreens, type AccountRoutes } from './account/routes';
-import { billScreens, type BillRoutes } from './bills/routes';
-import { groupScreens, type GroupRoutes } from './groups/routes';
-import { moneyScreens, type MoneyRoutes } from './money/routes';
-import { noticeScreens, type NoticeRoutes } from './notices/routes';
-import { outingScreens, type OutingRoutes } from './outings/routes';
-import { placeScreens, type PlaceRoutes } from './places/routes';
-import { planScreens, type PlanRoutes } from './plans/routes';
-import { reviewScreens, type ReviewRoutes } from './reviews/routes';
+import type { Bill } from '@/lib/bills/bill';
+import type { Landing } from '@/lib/paths';
+import type { PlaceParams } from '@/lib/plans/place';
+import type { PlanKey } from '@/lib/plans/plan';
+
+/** A sheet for the editor to open with. A discount is then this diner's. */
+export type EditorStart = {
+  start?: 'scan' | 'line' | 'discount' | 'deposit';
+  dinerId?: string;
+};
+
+/** Whom a bill is with: an outing, a group, or with neither just those at the table. */
+export type Company = { groupId?: string; planId?: string };
+
+export type NewBillParams = Company & { mode?: Bill['mode'] };
 
 export type TabRoutes = {
   Home: undefined;
@@ -17,37 +23,47 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
+/** What each screen is opened with. `app/stackScreens.ts` has their links and components. */
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-} & AccountRoutes &
-  BillRoutes &
-  GroupRoutes &
-  MoneyRoutes &
-  NoticeRoutes &
-  OutingRoutes &
-  PlaceRoutes &
-  PlanRoutes &
-  ReviewRoutes;
+  Inbox: undefined;
+  NoticeSettings: undefined;
+  DeleteAccount: undefined;
+
+  /** With a restaurant, it goes on to a new plan for that place. */
+  CreateGroup: PlaceParams | undefined;
+  Join: ({ token?: string } & Landing) | undefined;
+  Group: { groupId: string };
+  Invite: { groupId: string };
+  Members: { groupId: string };
+
+  NewPlan: PlaceParams & { groupId: string; againFromPlanId?: string };
+  /** `created` when New plan has just made it. */
+  Plan: PlanKey & { created?: boolean };
+  Booking: PlanKey;
+
+  /** `near` is where to look for a chain's branches. */
+  Restaurant: { restaurantId: string; near?: string };
+  Review: PlanKey;
+  EditReview: { reviewId: string };
+  BlockedAuthors: undefined;
+
+  NewBill: NewBillParams;
+  NewBillEditor: NewBillParams & EditorStart;
+  WithWhom: NewBillParams;
+  Bill: { billId: string };
+  EditBill: { billId: string } & EditorStart;
+
+  Balance: { pair: string; groupId?: string };
+  GroupBalances: { groupId: string };
+  Settle: { billId: string };
+  MyBills: undefined;
+  PaymentDetails: undefined;
+};
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name
->;
-
-/** Each screen above the tabs, with its link path. */
-export const STACK_SCREENS = {
-  ...accountScreens,
-  ...billScreens,
-  ...groupScreens,
-  ...moneyScreens,
-  ...noticeScreens,
-  ...outingScreens,
-  ...placeScreens,
-  ...planScreens,
-  ...reviewScreens,
-} satisfies Record<
-  Exclude<keyof Routes, 'Tabs'>,
-  { path: string; component: unknown }
 >;
 
 declare global {

@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { useReceiptCamera } from '../receipts/useReceiptCamera';
-import type { Company, NewBillParams } from './routeParams';
+import type { Company, NewBillParams } from '../routes';
 
 /** `scan` opens the camera at once, and asks "With whom?" while the photo is read. Render `sheet`. */
 export function useScanReceipt(params: NewBillParams = {}) {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { STACK_SCREENS } from '@/screens/routes';
+import { STACK_SCREENS } from '@/app/stackScreens';
 import { documents, ids, now } from '../fixtures/screens.json';
 import { everyScreen } from '../support/everyScreen';
 import { renderApp } from './renderApp';

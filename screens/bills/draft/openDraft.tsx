@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { applyClaims } from '@/lib/bills/table';
-import type { EditorStart } from '../routeParams';
+import type { EditorStart } from '../../routes';
 import type { Draft } from './useDraft';
 
 export type SheetName =

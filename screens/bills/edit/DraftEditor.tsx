@@ -7,7 +7,7 @@ import { isReadyToClaim } from '@/lib/bills/claims';
 import type { WithId } from '@/lib/refs';
 import { ReceiptPhoto } from '../../receipts/ReceiptPhoto';
 import { ScanReceiptSheet } from '../../receipts/ScanReceiptSheet';
-import type { EditorStart } from '../routeParams';
+import type { EditorStart } from '../../routes';
 import { Editor } from './Editor';
 import { EditorActions } from './EditorActions';
 import { ClashNote, ScanNote } from './EditorNotes';

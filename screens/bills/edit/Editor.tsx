@@ -7,7 +7,7 @@ import { Column } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import type { BillLine } from '@/lib/bills/bill';
 import { space } from '@/theme';
-import type { EditorStart } from '../routeParams';
+import type { EditorStart } from '../../routes';
 import { ChargeRows } from './ChargeRows';
 import { EditorForm, type EditedReceipt, type Form } from './EditorForm';
 import { EditorRow } from './EditorRow';

@@ -6,7 +6,7 @@ import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, space, tones } from '@/theme';
-import type { Company } from '../routeParams';
+import type { Company } from '../../routes';
 import type { CompanyChoice } from './useCompanies';
 
 /** With more, the list folds once it is answered, or the diners would be out of sight below it. */

@@ -6,7 +6,7 @@ import { DetailsSheet } from '../DetailsSheet';
 import type { EditableBill } from '../editableBill';
 import { PaidBySheet } from '../people/PaidBySheet';
 import { TableSheet } from '../people/TableSheet';
-import type { EditorStart } from '../routeParams';
+import type { EditorStart } from '../../routes';
 
 type Props = {
   editable: EditableBill;

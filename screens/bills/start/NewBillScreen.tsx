@@ -19,7 +19,7 @@ import { AskHowToPay } from '../AskHowToPay';
 import { ModeSwitch } from '../ModeSwitch';
 import { DinerPicker } from '../people/DinerPicker';
 import { GuestField, useGuestNames } from '../people/GuestField';
-import type { EditorStart } from '../routeParams';
+import type { EditorStart } from '../../routes';
 import { useScanReceipt } from '../ScanReceiptButton';
 import { NewBillOptions } from './NewBillOptions';
 import { useNewBill } from './useNewBill';

@@ -14,7 +14,7 @@ import { ScanStatus } from '../../receipts/ScanStatus';
 import type { ScreenProps } from '../../routes';
 import { DinerPicker } from '../people/DinerPicker';
 import { GuestField, useGuestNames } from '../people/GuestField';
-import type { Company } from '../routeParams';
+import type { Company } from '../../routes';
 import { ScanReceiptButton, useScanReceipt } from '../ScanReceiptButton';
 import { CompanyPicker } from './CompanyPicker';
 import { StyleButtons } from './StyleButtons';

@@ -6,7 +6,7 @@ import { useSession } from '@/hooks/useSession';
 import { groupsOf } from '@/lib/groups/refs';
 import { countOf } from '@/lib/text';
 import { formatClock, HOUR } from '@/lib/time';
-import type { Company } from '../routeParams';
+import type { Company } from '../../routes';
 
 export type CompanyChoice = Company & {
   title: string;

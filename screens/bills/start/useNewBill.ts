@@ -33,7 +33,7 @@ import { serverNow } from '@/services/serverClock';
 import { toastDone } from '@/utils/toasts';
 import { tryChanges, type EditableBill } from '../editableBill';
 import { newId } from '../newId';
-import type { Company, NewBillParams } from '../routeParams';
+import type { Company, NewBillParams } from '../../routes';
 
 const formSchema = z.object({
   formId: z.string(),
