@@ -5,6 +5,7 @@ import {
   expect,
   goOffline,
   inspect,
+  scaleText,
   sees,
   shown,
   test,
@@ -24,18 +25,6 @@ const PARTLY_SAVED = {
   PaymentDetails: /GCash number/,
 };
 const NOT_SAVED = /^We will load .* as soon as you are back online/;
-
-// A browser has no system text size, so this scales the text styles as a phone would.
-function scaleText(scale) {
-  for (const { style } of [...document.styleSheets].flatMap((sheet) => [
-    ...sheet.cssRules,
-  ])) {
-    for (const property of ['fontSize', 'lineHeight']) {
-      if (style?.[property].endsWith('px'))
-        style[property] = `${parseFloat(style[property]) * scale}px`;
-    }
-  }
-}
 
 const setUp = (server) =>
   setUpBusyGroup(

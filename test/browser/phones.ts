@@ -72,6 +72,29 @@ const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const CONTROLS =
   'button, a, input:not([type=file]), textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
 
+// A browser has no system text size, so this scales the text styles as a phone would.
+export function scaleText(scale) {
+  for (const { style } of [...document.styleSheets].flatMap((sheet) => [
+    ...sheet.cssRules,
+  ])) {
+    for (const property of ['fontSize', 'lineHeight']) {
+      if (style?.[property].endsWith('px'))
+        style[property] = `${parseFloat(style[property]) * scale}px`;
+    }
+  }
+}
+
+/** For a design review: `EVERY_LOOK=1` adds each picture at 430 wide and in large text. */
+async function saveOtherLooks(page, name) {
+  const phone = page.viewportSize();
+  await page.setViewportSize({ width: 430, height: 900 });
+  await page.screenshot({ path: `.local/screens/wide/${name}.png` });
+  await page.setViewportSize(phone);
+  await page.evaluate(scaleText, 1.5);
+  await page.screenshot({ path: `.local/screens/large-text/${name}.png` });
+  await page.evaluate(scaleText, 1 / 1.5);
+}
+
 /** Saves a picture to `.local/screens/`, and checks access, target sizes and overflow. */
 export async function inspect(page, name) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
@@ -86,6 +109,7 @@ export async function inspect(page, name) {
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   });
   await page.screenshot({ path: `.local/screens/${name}.png` });
+  if (process.env.EVERY_LOOK) await saveOtherLooks(page, name);
   expect.soft(serious, `axe on ${name}`).toEqual([]);
   const undrawn = await page
     .locator('[data-icon]')
