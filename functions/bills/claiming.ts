@@ -1,4 +1,4 @@
-import type { Bill } from '@/lib/bills/bill';
+import { billTotal, type Bill } from '@/lib/bills/bill';
 import {
   disagreements,
   isReadyToClaim,
@@ -7,7 +7,6 @@ import {
 } from '@/lib/bills/claims';
 import { claimsDoc, claimsOf } from '@/lib/bills/refs';
 import { findSeat, seatHeldBy } from '@/lib/bills/seats';
-import { billTotal } from '@/lib/bills/totals';
 import { listNames } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
 import { mention } from '@/lib/notices/notice';
@@ -38,7 +37,11 @@ const titleInGroup = ({ title, groupName }: Bill) =>
   groupName ? `${title} in ${groupName}` : title;
 
 /** Tells each diner, once, that there are lines to claim. Returns the bill to store. */
-export function callToClaim(tx: Tx, { uid, now }: Call, bill: WithId<Bill>) {
+export function askDinersToClaim(
+  tx: Tx,
+  { uid, now }: Call,
+  bill: WithId<Bill>,
+) {
   if (!isReadyToClaim(bill) || bill.unchecked) return bill;
   const unaware = stillClaiming(bill, []).filter(
     (id) => id !== uid && !bill.notifiedIds.includes(id),

@@ -10,8 +10,8 @@ import type { Handler } from '../core/handler';
 import { sha256 } from '../core/sha256';
 import type { Reader } from '../core/store';
 import { groupOfMember } from '../groups/access';
-import { applyReading, readScan } from './applyReading';
-import { callToClaim } from './claiming';
+import { applyReading, readScan } from './applyScan';
+import { askDinersToClaim } from './claiming';
 import { makeFinal, sharesOrRefusal } from './finalizing';
 import { storeBill } from './storeBill';
 
@@ -81,6 +81,6 @@ export const createBill: Handler<'createBill'> = (input, call) =>
 
     if (input.final)
       await makeFinal(tx, call, bill, sharesOrRefusal(bill, []), group);
-    else storeBill(tx, callToClaim(tx, call, bill));
+    else storeBill(tx, askDinersToClaim(tx, call, bill));
     return { billId, ...(bill.unchecked && { unchecked: true }) };
   });

@@ -1,12 +1,12 @@
 import { applyChanges, nextRevision } from '@/lib/bills/changes';
-import { mergeEdits } from '@/lib/bills/merge';
+import { mergeEdits } from '@/lib/bills/edits';
 import { receiptOf, withReceipt } from '@/lib/bills/receipt';
 import { billDoc } from '@/lib/bills/refs';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { voidBill } from '../ledger/posting';
 import { draftRunBy, draftSeenBy } from './access';
-import { callToClaim, tellOverruled } from './claiming';
+import { askDinersToClaim, tellOverruled } from './claiming';
 import { storeBill } from './storeBill';
 
 export const changeBill: Handler<'changeBill'> = ({ billId, changes }, call) =>
@@ -19,7 +19,7 @@ export const changeBill: Handler<'changeBill'> = ({ billId, changes }, call) =>
       group: group?.memberIds.includes(uid) ? group : null,
     });
     await tellOverruled(tx, call, changed);
-    storeBill(tx, callToClaim(tx, call, changed));
+    storeBill(tx, askDinersToClaim(tx, call, changed));
     return { revision: changed.revision };
   });
 
@@ -29,14 +29,14 @@ export const saveReceipt: Handler<'saveReceipt'> = (
 ) =>
   call.once(async (tx) => {
     const bill = await draftRunBy(tx, billId, call.uid);
-    const { merged, clashes } = mergeEdits(edits, receiptOf(bill));
-    if (clashes.length > 0)
+    const { merged, conflicts } = mergeEdits(edits, receiptOf(bill));
+    if (conflicts.length > 0)
       refuse(
         'aborted',
-        `Someone else edited this bill meanwhile. ${clashes[0]}.`,
+        `Someone else edited this bill meanwhile. ${conflicts[0]}.`,
       );
     const saved = withReceipt(nextRevision(bill), merged);
-    storeBill(tx, callToClaim(tx, call, { ...saved, unchecked: false }));
+    storeBill(tx, askDinersToClaim(tx, call, { ...saved, unchecked: false }));
   });
 
 export const deleteBill: Handler<'deleteBill'> = async (

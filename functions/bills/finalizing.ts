@@ -1,10 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import type { Bill, Claims } from '@/lib/bills/bill';
-import { withClaimers } from '@/lib/bills/claims';
+import { applyClaims, withClaimers } from '@/lib/bills/claims';
 import { previewBill } from '@/lib/bills/preview';
 import { claimsOf } from '@/lib/bills/refs';
 import type { Shares } from '@/lib/bills/split';
-import { applyClaims } from '@/lib/bills/table';
 import type { Group } from '@/lib/groups/group';
 import { guestsAfter } from '@/lib/groups/guests';
 import { groupDoc } from '@/lib/groups/refs';

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import type { Claims } from '@/lib/bills/bill';
-import { comingAndGoing } from '@/lib/bills/claims';
+import { claimerChanges } from '@/lib/bills/claims';
 import { billDoc } from '@/lib/bills/refs';
 import type { Server } from '../core/server';
 import { versionsOf } from '../core/versions';
@@ -17,8 +17,8 @@ export const billTriggers = (server: () => Server) => ({
       const { store } = server();
       const bill = await store.get(billDoc(billId));
       if (bill?.state !== 'draft') return;
-      const { coming, going } = comingAndGoing(bill, [after]);
-      if (coming.length + going.length > 0)
+      const { joining, leaving } = claimerChanges(bill, [after]);
+      if (joining.length + leaving.length > 0)
         await store.transact((tx) => seatClaimers(tx, billId));
     },
   ),

@@ -1,3 +1,4 @@
+import { applyScan } from './applyScan';
 import { remindClaims } from './claiming';
 import { createBill } from './createBill';
 import { changeBill, deleteBill, saveReceipt } from './drafting';
@@ -7,6 +8,7 @@ export const billHandlers = {
   createBill,
   changeBill,
   saveReceipt,
+  applyScan,
   remindClaims,
   finalizeBill,
   deleteBill,

@@ -17,7 +17,7 @@ import { billAndGroup } from './access';
 import { storeBill } from './storeBill';
 
 /** Those who might take a bill over from this person: a payer, a diner, then any member. */
-const heirsOf = (bill: Bill, group: Group | null, uid: string) =>
+const successorsOf = (bill: Bill, group: Group | null, uid: string) =>
   [
     ...new Set([
       ...bill.peopleIds.filter((other) => runsBill(bill, other)),
@@ -34,13 +34,13 @@ async function handOver(tx: Tx, bill: WithId<Bill>) {
 async function passOnFromLeaver(tx: Tx, billId: string, uid: string) {
   const { bill, group } = await billAndGroup(tx, billId);
   if (!bill || !group || group.memberIds.includes(uid)) return;
-  const heir = heirsOf(bill, group, uid).find((other) =>
+  const successor = successorsOf(bill, group, uid).find((other) =>
     group.memberIds.includes(other),
   );
-  if (heir && runsBill(bill, uid))
+  if (successor && runsBill(bill, uid))
     await handOver(tx, {
       ...bill,
-      organizerId: heir,
+      organizerId: successor,
       seats: withSeatFields(bill, [uid], { leftGroup: true }),
     });
 }
@@ -73,15 +73,15 @@ async function firstAccount(tx: Tx, uids: string[]) {
 async function passOnFromDeleted(tx: Tx, billId: string, uid: string) {
   const { bill, group } = await billAndGroup(tx, billId);
   if (!bill) return false;
-  const heir = await firstAccount(tx, heirsOf(bill, group, uid));
-  if (!heir) return false;
+  const successor = await firstAccount(tx, successorsOf(bill, group, uid));
+  if (!successor) return false;
 
   const held = bill.seats
     .filter((seat) => seat.uid === uid)
     .map(({ id }) => id);
   await handOver(tx, {
     ...bill,
-    organizerId: heir,
+    organizerId: successor,
     seats: withDistinctNames(
       withSeatFields(bill, held, { name: FORMER_MEMBER, uid: null }),
       uid,

@@ -1,14 +1,6 @@
-import { nextRevision } from '@/lib/bills/changes';
-import { claimsDoc, claimsOf } from '@/lib/bills/refs';
-import { toAskAgain } from '@/lib/bills/scanned';
 import { LIMITS } from '@/lib/limits';
-import { problemWith, summarize } from '@/lib/receipts/reading';
-import { refuse } from '@/lib/refusal';
+import { summarize } from '@/lib/receipts/reading';
 import { DAY } from '@/lib/time';
-import { draftRunBy } from '../bills/access';
-import { applyReading, readScan } from '../bills/applyReading';
-import { callToClaim } from '../bills/claiming';
-import { storeBill } from '../bills/storeBill';
 import { checkAllowance } from '../core/allowance';
 import type { Handler } from '../core/handler';
 import type { Tx } from '../core/store';
@@ -69,33 +61,4 @@ const scanReceipt: Handler<'scanReceipt'> = async (
   return summarize(scanId, reading);
 };
 
-const applyScan: Handler<'applyScan'> = ({ billId, scanId, revision }, call) =>
-  call.once(async (tx) => {
-    const bill = await draftRunBy(tx, billId, call.uid);
-    if (bill.revision !== (revision ?? bill.revision))
-      refuse(
-        'aborted',
-        'The bill changed just now, so we left it as it is. Scan again to replace its lines.',
-      );
-    const scan = await readScan(tx, call.uid, scanId);
-    // A bad photo must not cost the lines that are already there.
-    if (problemWith(scan.reading) && bill.lines.length > 0) return;
-    const claims = await tx.list(claimsOf(billId));
-
-    const scanned = applyReading(tx, nextRevision(bill), scan);
-    const asked = toAskAgain(bill, scanned, claims);
-    for (const { id, done } of claims)
-      if (done && asked.includes(id))
-        tx.update(claimsDoc(billId, id), { done: false });
-    const notifiedIds = bill.notifiedIds.filter((id) => !asked.includes(id));
-    const rescanned = { ...scanned, notifiedIds };
-    // Until claiming has begun, it is the editor's Save that calls everyone to it.
-    storeBill(
-      tx,
-      bill.notifiedIds.length > 0
-        ? callToClaim(tx, call, rescanned)
-        : rescanned,
-    );
-  });
-
-export const receiptHandlers = { wakeScanner, scanReceipt, applyScan };
+export const receiptHandlers = { wakeScanner, scanReceipt };

@@ -37,7 +37,7 @@ async function load() {
 
 let loading: ReturnType<typeof load> | undefined;
 
-export const loadModels = () => (loading ??= load());
+const loadModels = () => (loading ??= load());
 
 /** For each pixel of a grey picture, the chance that it is print. */
 export async function runDetector(

@@ -46,9 +46,9 @@ function whyUnreadable(digits: string): string {
   return 'It is not clear where the centavos start. Write it like 1,250.50.';
 }
 
-type Read = { centavos: Centavos } | Unreadable;
+type ParsedAmount = { centavos: Centavos } | Unreadable;
 
-function readPesos(text: string): Read {
+function readPesos(text: string): ParsedAmount {
   const digits = text
     .trim()
     .replace(CURRENCY_BEFORE, '')
@@ -59,7 +59,7 @@ function readPesos(text: string): Read {
 
 /** Reads each part, and folds them into one amount. */
 const combine = (
-  parts: Read[],
+  parts: ParsedAmount[],
   operation: (a: Centavos, b: Centavos) => number,
 ) =>
   parts.reduce((a, b) => {
@@ -67,7 +67,7 @@ const combine = (
     return 'problem' in b ? b : { centavos: operation(a.centavos, b.centavos) };
   });
 
-function readProduct(text: string): Read {
+function readProduct(text: string): ParsedAmount {
   const factors = text.split(/[x×*]/i).map(readPesos);
   const product = combine(factors, (a, b) => (a * b) / 100);
   // Nobody orders none of a dish, so "0x10" is a slip.
@@ -82,7 +82,10 @@ const readSum = (text: string) =>
 export const isSum = (typed: string) => /[+x×*]/i.test(typed);
 
 /** Reads pesos as people type or paste them, or a sum such as `450+3x95`, and never guesses. */
-export function parseAmount(typed: string, { signed = false } = {}): Read {
+export function parseAmount(
+  typed: string,
+  { signed = false } = {},
+): ParsedAmount {
   const text = tidy(typed);
   if (!text) return { problem: 'Enter an amount.' };
   const read = readSum(text.replace(MINUS, '$1'));

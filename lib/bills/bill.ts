@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { postedFields } from '../ledger/posting';
+import { sum, type Centavos } from '../money';
 import { stripSchema } from '../receipts/reading';
 import { soundEntries } from '../stored';
 
@@ -169,7 +170,7 @@ export const claimsSchema = z.object({
 
 export type Claims = z.infer<typeof claimsSchema>;
 
-export const CHARGE_NAMES = ['serviceCharge', 'tax', 'tip'] as const;
+const CHARGE_NAMES = ['serviceCharge', 'tax', 'tip'] as const;
 export type ChargeName = (typeof CHARGE_NAMES)[number];
 
 export const CHARGE_LABELS: Record<ChargeName, string> = {
@@ -177,3 +178,39 @@ export const CHARGE_LABELS: Record<ChargeName, string> = {
   tax: 'VAT',
   tip: 'Tip',
 };
+
+export type Discount = { label?: string; amount: Centavos; for?: string[] };
+
+export type Charges = Pick<
+  Bill,
+  ChargeName | 'subtotal' | 'taxIncluded' | 'rounding'
+> & {
+  fees: { label: string; amount: Centavos }[];
+  discounts: Discount[];
+};
+
+export const sumOfLines = (lines: { total: Centavos }[]) =>
+  sum(lines.map((line) => line.total));
+
+export const sumOfAmounts = (rows: { amount: Centavos }[]) =>
+  sum(rows.map(({ amount }) => amount));
+
+/** In a receipt's order. VAT that the prices already include is never added. */
+export function addedCharges(charges: Charges) {
+  const charge = (name: ChargeName) => ({
+    label: CHARGE_LABELS[name],
+    amount: charges[name],
+  });
+  return [
+    charge('serviceCharge'),
+    ...charges.fees.map(({ label, amount }) => ({ label, amount })),
+    ...(charges.taxIncluded ? [] : [charge('tax')]),
+    { label: 'Rounded by the till', amount: charges.rounding },
+    charge('tip'),
+  ];
+}
+
+export const billTotal = (charges: Charges): Centavos =>
+  charges.subtotal +
+  sumOfAmounts(addedCharges(charges)) -
+  sumOfAmounts(charges.discounts);

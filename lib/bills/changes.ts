@@ -192,13 +192,13 @@ export const applyChanges = (
   );
 
 /** Applies the changes that still fit, and says which those were. */
-export function fitChanges(
+export function applyValidChanges(
   bill: WithId<Bill>,
   changes: BillChange[],
   actor: Actor,
 ) {
   let changed = nextRevision(bill);
-  const fitting = changes.filter((change) => {
+  const applied = changes.filter((change) => {
     try {
       changed = applyChange(bill, changed, change, actor);
       return true;
@@ -207,9 +207,10 @@ export function fitChanges(
       throw error;
     }
   });
-  return { bill: withTidySeats(changed), fitting };
+  return { bill: withTidySeats(changed), applied };
 }
 
 /** For a screen, whose bill can move on beneath it. */
-export const previewChanges = (...change: Parameters<typeof fitChanges>) =>
-  fitChanges(...change).bill;
+export const previewChanges = (
+  ...change: Parameters<typeof applyValidChanges>
+) => applyValidChanges(...change).bill;

@@ -9,7 +9,7 @@ import {
   receiptField,
 } from './fields';
 
-export const billKeyFields = z.object({ billId: idField });
+const billKeyFields = z.object({ billId: idField });
 
 export const billCommands = {
   /**

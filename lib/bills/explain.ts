@@ -1,13 +1,18 @@
 import { formatPesos, sum, type Centavos } from '../money';
-import { allocate, namesDiners, prorate, type Allocation } from './allocate';
-import { dinersCoveredBy } from './covering';
-import { sliceLine } from './ownParts';
-import { subtotalGap } from './split';
-import { isOnLine, type ClaimedLine, type Table } from './table';
-import { addedCharges, sumOfAmounts } from './totals';
+import { addedCharges, sumOfAmounts } from './bill';
+import { isOnLine, type ClaimedLine, type ClaimedBill } from './claims';
+import { dinersCoveredBy } from './seats';
+import {
+  allocate,
+  namesDiners,
+  prorate,
+  sliceLine,
+  subtotalGap,
+  type Allocation,
+} from './split';
 import { namesOf } from './wording';
 
-export type ShareRow = { label: string; detail?: string; amount: Centavos };
+type ShareRow = { label: string; detail?: string; amount: Centavos };
 
 type Diner = NonNullable<ReturnType<Allocation['diners']['get']>>;
 
@@ -39,8 +44,12 @@ export function explainLine(
   };
 }
 
-function foodRows(table: Table, diner: Diner, whole: bigint): ShareRow[] {
-  const { mode, items, diners, subtotal } = table;
+function foodRows(
+  claimed: ClaimedBill,
+  diner: Diner,
+  whole: bigint,
+): ShareRow[] {
+  const { mode, items, diners, subtotal } = claimed;
   if (mode === 'itemized')
     return items.flatMap((line) => explainLine(line, diner.id) ?? []);
   const portions = sum(diners.map(({ portion = 1 }) => portion));
@@ -57,13 +66,13 @@ function foodRows(table: Table, diner: Diner, whole: bigint): ShareRow[] {
 }
 
 /** The whole table's charges and vouchers, which are divided like the food. */
-function tableCharges(table: Table): ShareRow[] {
+function tableCharges(claimed: ClaimedBill): ShareRow[] {
   return [
-    ...addedCharges(table),
-    ...table.discounts
+    ...addedCharges(claimed),
+    ...claimed.discounts
       .filter((discount) => !namesDiners(discount))
       .map(({ label = 'Discount', amount }) => ({ label, amount: -amount })),
-    { label: 'Gap to the printed subtotal', amount: -subtotalGap(table) },
+    { label: 'Gap to the printed subtotal', amount: -subtotalGap(claimed) },
   ];
 }
 
@@ -90,30 +99,34 @@ function discountRows(allocation: Allocation, diner: Diner): ShareRow[] {
 }
 
 function treatRow(
-  table: Table,
+  claimed: ClaimedBill,
   { treatEach }: Allocation,
   diner: Diner,
 ): ShareRow {
   return {
     label: 'Treat',
-    detail: `For ${namesOf(table.diners.filter(({ treated }) => treated))}`,
+    detail: `For ${namesOf(claimed.diners.filter(({ treated }) => treated))}`,
     amount: diner.chipsIn ? treatEach : 0,
   };
 }
 
 /** One diner's lines, charges and discounts, which add up to their amount before covering. */
-function ownRows(table: Table, allocation: Allocation, dinerId: string) {
+function ownRows(
+  claimed: ClaimedBill,
+  allocation: Allocation,
+  dinerId: string,
+) {
   const { diners, whole } = allocation;
   const diner = diners.get(dinerId);
   if (!diner) return [];
-  const food = foodRows(table, diner, whole);
+  const food = foodRows(claimed, diner, whole);
   const adjustments: ShareRow[] = [
-    ...tableCharges(table).map(({ label, amount }) => ({
+    ...tableCharges(claimed).map(({ label, amount }) => ({
       label,
       amount: prorate(amount, diner.own, whole),
     })),
     ...discountRows(allocation, diner),
-    treatRow(table, allocation, diner),
+    treatRow(claimed, allocation, diner),
   ];
   const balance: ShareRow = {
     label: diner.treated ? 'Treated by the table' : 'Rounding',
@@ -126,12 +139,15 @@ function ownRows(table: Table, allocation: Allocation, dinerId: string) {
 }
 
 /** A diner's rows, then those of each diner whom they cover. They add up exactly to the share. */
-export function explainShare(table: Table, dinerId: string): ShareRow[] {
-  const allocation = allocate(table);
+export function explainShare(
+  claimed: ClaimedBill,
+  dinerId: string,
+): ShareRow[] {
+  const allocation = allocate(claimed);
   return [
-    ...ownRows(table, allocation, dinerId),
-    ...dinersCoveredBy(table.diners, dinerId).flatMap(({ id, name }) =>
-      ownRows(table, allocation, id).map((row) => ({
+    ...ownRows(claimed, allocation, dinerId),
+    ...dinersCoveredBy(claimed.diners, dinerId).flatMap(({ id, name }) =>
+      ownRows(claimed, allocation, id).map((row) => ({
         ...row,
         label: `${name}: ${row.label}`,
       })),

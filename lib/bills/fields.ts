@@ -1,13 +1,9 @@
 import { z } from 'zod/v3';
 import { idField, instantField, lineField } from '../fields';
+import { LIMITS } from '../limits';
 import { stripSchema } from '../receipts/reading';
 import { FULL_RATE, modeSchema, portionSchema, styleSchema } from './bill';
-import {
-  BILL_LIMITS,
-  describeLimit,
-  LONGEST_LABEL,
-  MOST_UNITS,
-} from './limits';
+import { BILL_LIMITS, describeLimit, LONGEST_LABEL } from './limits';
 
 export const centavosField = z
   .number()
@@ -26,8 +22,8 @@ const dinerIds = z
   .array(idField)
   .max(BILL_LIMITS.diners, describeLimit('diners'));
 
-const hasDistinctIds = (entries: { id: string }[]) =>
-  new Set(entries.map(({ id }) => id)).size === entries.length;
+const hasDistinctIds = (rows: { id: string }[]) =>
+  new Set(rows.map(({ id }) => id)).size === rows.length;
 
 const figureField = z.union([
   z.object({ amount: centavosField }),
@@ -43,7 +39,7 @@ export const receiptField = z.object({
       z.object({
         id: lineIdField,
         label: labelField,
-        qty: z.number().int().min(1).max(MOST_UNITS),
+        qty: z.number().int().min(1).max(LIMITS.unitsPerLine),
         total: centavosField,
         doubtful: z.boolean().optional(),
         strip: stripSchema.optional(),
@@ -127,7 +123,7 @@ const changeField = z.discriminatedUnion('kind', [
     dinerId: idField,
     claim: z.union([
       z.literal('share'),
-      z.number().int().min(0).max(MOST_UNITS),
+      z.number().int().min(0).max(LIMITS.unitsPerLine),
     ]),
   }),
   change('everyone', { lineIds: z.array(idField).max(BILL_LIMITS.lines), on }),

@@ -1,8 +1,9 @@
 import { z } from 'zod/v3';
+import { LIMITS } from '../limits';
 import { formatAmount } from '../money';
 import { parseAmount, parseRate, type Unreadable } from './amount';
 import { guestNameField, labelField, type Figure } from './fields';
-import { BILL_LIMITS, describeLimit, MOST_UNITS } from './limits';
+import { BILL_LIMITS, describeLimit } from './limits';
 import { unitsOf } from './scanned';
 
 function reject(
@@ -25,8 +26,8 @@ const quantityField = z
   .transform((typed) => Number(typed.replace(',', '.')))
   .refine((qty) => qty > 0, 'Enter a quantity above zero.')
   .refine(
-    (qty) => qty <= MOST_UNITS,
-    `A quantity can be at most ${MOST_UNITS}.`,
+    (qty) => qty <= LIMITS.unitsPerLine,
+    `A quantity can be at most ${LIMITS.unitsPerLine}.`,
   );
 
 /** A negative total is for the caller to turn into a discount. */

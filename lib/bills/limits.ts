@@ -3,7 +3,6 @@ import { formatPesos } from '../money';
 import { refuse } from '../refusal';
 
 export const LONGEST_LABEL = 80;
-export const MOST_UNITS = LIMITS.unitsPerLine;
 
 export const BILL_LIMITS = {
   lines: LIMITS.linesPerBill,

@@ -1,18 +1,56 @@
+import { shownName } from '../guests/pass';
 import type { Claim, Seat } from './bill';
-import { explainLine } from './explain';
-import { sliceLine } from './ownParts';
 import {
   isOnLine,
   isOverclaimed,
   isUnclaimed,
-  looseUnits,
+  unclaimedUnits,
   uncountedUnits,
   type ClaimedLine,
-} from './table';
-import { describeHolders } from './wording';
+} from './claims';
+import { explainLine } from './explain';
+import { sliceLine } from './split';
+import { listNames, shortName } from './wording';
+
+/** Who has a line, with the reader first: "You ×2, Ben and Cai". */
+export function describeHolders(
+  line: ClaimedLine,
+  diners: Seat[],
+  uid: string,
+): string {
+  const { counts, sharers, qty } = line;
+  function nameOf(diner: Seat) {
+    const name =
+      diner.uid === uid
+        ? 'You'
+        : shownName(shortName(diner.name, diners), diner.uid);
+    const count = counts.get(diner.id);
+    return count && count !== qty ? `${name}\u00A0×${count}` : name;
+  }
+  const list = (isListed: (id: string) => boolean) =>
+    listNames(
+      diners
+        .filter(({ id }) => isListed(id))
+        .sort((a, b) => Number(b.uid === uid) - Number(a.uid === uid))
+        .map(nameOf),
+      4,
+    );
+  const midSentence = (names: string) => names.replace(/^You\b/, 'you');
+
+  if (sharers.size > 2 * Math.max(diners.length - sharers.size, 1)) {
+    if (counts.size > 0)
+      return `${list((id) => counts.has(id))}; ${sharers.size} share the rest`;
+    const others = list((id) => !sharers.has(id));
+    return others ? `Everyone but ${midSentence(others)}` : 'Everyone';
+  }
+  const holders = list((id) => isOnLine(line, id));
+  if (sharers.size === 0 && [...counts.values()].join() === String(qty))
+    return `Only ${midSentence(holders)}`;
+  return holders || (line.total > 0 ? 'Nobody yet' : 'Free');
+}
 
 /** The one other claim that a row offers, beside its tap. */
-export type Shortcut = { label: string; claim: Claim };
+type Shortcut = { label: string; claim: Claim };
 
 const JUST_ONE = { label: 'Just 1', claim: 1 };
 
@@ -60,7 +98,7 @@ export function viewLine(
         ? { units, most: available - Number(othersShare && !forAll) }
         : null,
     holders: describeHolders(line, diners, uid),
-    unclaimedUnits: isUnclaimed(line) ? looseUnits(line) : 0,
+    unclaimedUnits: isUnclaimed(line) ? unclaimedUnits(line) : 0,
     overclaimed: isOverclaimed(line),
   };
 }

@@ -1,9 +1,8 @@
 import type { Roster } from '../groups/group';
 import { sum, type Centavos } from '../money';
 import { refuse } from '../refusal';
-import type { Bill, Payer } from './bill';
+import { billTotal, type Bill, type Payer } from './bill';
 import { findSeat, withMemberSeat } from './seats';
-import { billTotal } from './totals';
 
 type Paid = Pick<Bill, 'paidBy'>;
 

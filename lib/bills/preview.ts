@@ -1,37 +1,36 @@
 import { formatPesos, sum } from '../money';
 import { countOf } from '../text';
-import type { Bill, Seat } from './bill';
-import { isReadyToClaim } from './claims';
-import { depositOf, restOf } from './paidBy';
-import { amountDueGap, followsAmountDue, unnamedDiscounts } from './receipt';
-import { splitBill, subtotalGap, type Problem } from './split';
+import { billTotal, sumOfLines, type Bill, type Seat } from './bill';
 import {
   applyClaims,
   isOverclaimed,
+  isReadyToClaim,
   isUnclaimed,
   linesClaimedBy,
   uncountedUnits,
-  type Table,
-} from './table';
-import { billTotal, sumOfLines } from './totals';
+  type ClaimedBill,
+} from './claims';
+import { depositOf, restOf } from './paidBy';
+import { amountDueGap, followsAmountDue, unnamedDiscounts } from './receipt';
+import { splitBill, subtotalGap, type SplitProblem } from './split';
 import { describeGap, listNames, namesOf } from './wording';
 
 /** Something that must be put right before Finalize. */
 export type Blocker = {
-  kind: Problem | 'no-amount' | 'unnamed-discount' | 'paid-by';
+  kind: SplitProblem | 'no-amount' | 'unnamed-discount' | 'paid-by';
   message: string;
 };
 
-function describeProblem(problem: Problem, table: Table): string {
+function describeProblem(problem: SplitProblem, claimed: ClaimedBill): string {
   switch (problem) {
     case 'unclaimed':
-      return `${countOf(table.items.filter(isUnclaimed).length, 'item')} unclaimed`;
+      return `${countOf(claimed.items.filter(isUnclaimed).length, 'item')} unclaimed`;
     case 'overclaimed':
-      return `${countOf(table.items.filter(isOverclaimed).length, 'item')} overclaimed`;
+      return `${countOf(claimed.items.filter(isOverclaimed).length, 'item')} overclaimed`;
     case 'subtotal-gap':
-      return `Lines are ${describeGap(subtotalGap(table), 'subtotal')}`;
+      return `Lines are ${describeGap(subtotalGap(claimed), 'subtotal')}`;
     case 'negative-total':
-      return `Discounts are ${describeGap(-billTotal(table), 'bill')}`;
+      return `Discounts are ${describeGap(-billTotal(claimed), 'bill')}`;
     case 'nobody-pays':
       return 'Nobody is left to pay';
     case 'cover-circle':
@@ -65,14 +64,14 @@ function openQuestions(bill: Bill): Blocker[] {
 }
 
 /** The shares as they stand, if the split works, and all that blocks Finalize. */
-export function checkBill(bill: Bill, table: Table) {
-  const split = splitBill(table);
+export function checkBill(bill: Bill, claimed: ClaimedBill) {
+  const split = splitBill(claimed);
   const problems = 'problems' in split ? split.problems : [];
   const blockers: Blocker[] = [
     ...openQuestions(bill),
     ...problems.map((kind) => ({
       kind,
-      message: describeProblem(kind, table),
+      message: describeProblem(kind, claimed),
     })),
   ];
   return { shares: 'shares' in split ? split.shares : null, blockers };
@@ -93,11 +92,11 @@ function describeDueGap(bill: Bill): string | false {
 
 /** How a bill compares with its receipt's printed subtotal and amount due. */
 export function checkAgainstPrint(bill: Bill) {
-  const table = applyClaims(bill, []);
+  const claimed = applyClaims(bill, []);
   const gaps = [
     bill.lines.length > 0 &&
-      subtotalGap(table) !== 0 &&
-      describeProblem('subtotal-gap', table),
+      subtotalGap(claimed) !== 0 &&
+      describeProblem('subtotal-gap', claimed),
     describeDueGap(bill),
   ].filter((gap) => gap !== false);
   const comparable =
@@ -110,8 +109,11 @@ export function checkAgainstPrint(bill: Bill) {
 const PLATTER_PRICE = 250_00;
 
 /** Tapping a dish that nobody else taps takes all of it, which someone who had a taste did not mean. */
-function describePlatters(table: Table, { id, name }: Seat): string | false {
-  const platters = table.items
+function describePlatters(
+  claimed: ClaimedBill,
+  { id, name }: Seat,
+): string | false {
+  const platters = claimed.items
     .filter(({ sharers }) => sharers.size === 1 && sharers.has(id))
     .map((line) => ({
       label: line.label,
@@ -122,7 +124,7 @@ function describePlatters(table: Table, { id, name }: Seat): string | false {
   const units = sum(platters.map((each) => each.units));
   const cost = sum(platters.map((each) => each.units * each.price));
   const othersEach =
-    (sumOfLines(table.items) - cost) / (table.diners.length - 1);
+    (sumOfLines(claimed.items) - cost) / (claimed.diners.length - 1);
   return (
     units > 1 &&
     cost > 2 * othersEach &&
@@ -134,14 +136,14 @@ function describePlatters(table: Table, { id, name }: Seat): string | false {
 }
 
 /** What deserves a second look, but does not stop a bill from being finalized. */
-function findWarnings(bill: Bill, table: Table): string[] {
-  const claimers = bill.mode === 'itemized' ? table.diners : [];
+function findWarnings(bill: Bill, claimed: ClaimedBill): string[] {
+  const claimers = bill.mode === 'itemized' ? claimed.diners : [];
   const idle = claimers.filter(
-    ({ id }) => linesClaimedBy(table, id).length === 0,
+    ({ id }) => linesClaimedBy(claimed, id).length === 0,
   );
   const dueGap = describeDueGap(bill);
   return [
-    ...claimers.map((diner) => describePlatters(table, diner)),
+    ...claimers.map((diner) => describePlatters(claimed, diner)),
     idle.length > 0 &&
       `${namesOf(idle)} ${idle.length > 1 ? 'have' : 'has'} no claims.`,
     dueGap && `${dueGap}.`,
@@ -149,12 +151,12 @@ function findWarnings(bill: Bill, table: Table): string[] {
 }
 
 /** The shares that finalizing would make or, while they are null, what blocks it. */
-export function previewBill<B extends Bill>(bill: B, table: Table) {
-  const { shares, blockers } = checkBill(bill, table);
+export function previewBill<B extends Bill>(bill: B, claimed: ClaimedBill) {
+  const { shares, blockers } = checkBill(bill, claimed);
   return {
     bill,
     shares: blockers.length === 0 ? shares : null,
     blockers: blockers.map(({ message }) => `${message}.`).join(' '),
-    warnings: findWarnings(bill, table),
+    warnings: findWarnings(bill, claimed),
   };
 }

@@ -1,10 +1,16 @@
 import type { Centavos } from '../money';
-import { FULL_RATE, type Bill, type ChargeName, type Rate } from './bill';
+import {
+  billTotal,
+  FULL_RATE,
+  sumOfLines,
+  type Bill,
+  type ChargeName,
+  type Rate,
+} from './bill';
 import type { Figure, Receipt } from './fields';
 import { BILL_LIMITS, checkLimit } from './limits';
 import { depositAmount, withDeposit } from './paidBy';
 import { dinersOf } from './seats';
-import { billTotal, sumOfLines } from './totals';
 
 const VAT_RATE = 12_00;
 

@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { sum, type Centavos } from '../money';
 import { similarity } from '../receipts/print';
 import { bestBy, rankBy } from '../receipts/ranking';
@@ -5,11 +6,10 @@ import type { ReceiptReading } from '../receipts/reading';
 import type { WithId } from '../refs';
 import { tidyLine } from '../text';
 import { DAY, fromManila, startOfManilaDay } from '../time';
-import type { Bill, Claims } from './bill';
+import { sumOfLines, type Bill, type Claims } from './bill';
 import { readClaim, stillClaiming } from './claims';
-import { BILL_LIMITS, checkLimit, LONGEST_LABEL, MOST_UNITS } from './limits';
+import { BILL_LIMITS, checkLimit, LONGEST_LABEL } from './limits';
 import { receiptOf, withReceipt } from './receipt';
-import { sumOfLines } from './totals';
 
 type PrintedLine = { label: string; qty: number; total: Centavos };
 
@@ -20,10 +20,10 @@ const OLDEST_RECEIPT = 60 * DAY;
 
 /** A weight is not a number of units. */
 export const unitsOf = (qty: number) =>
-  Number.isInteger(qty) && qty >= 1 && qty <= MOST_UNITS ? qty : 1;
+  Number.isInteger(qty) && qty >= 1 && qty <= LIMITS.unitsPerLine ? qty : 1;
 
 /** Lines as a bill keeps them: whole quantities, and negative lines moved to the discounts. */
-export function sortOutLines<Line extends PrintedLine>(
+export function separateVouchers<Line extends PrintedLine>(
   printed: Line[],
   subtotal: Centavos | null,
 ) {
@@ -138,7 +138,7 @@ export function withReading<B extends Bill>(
   if (totalsOnly && (reading.total === null || bill.lines.length > 0))
     return bill;
 
-  const { lines, vouchers, subtotal } = sortOutLines(
+  const { lines, vouchers, subtotal } = separateVouchers(
     withoutVoids(reading.items),
     reading.subtotal,
   );

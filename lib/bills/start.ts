@@ -15,7 +15,7 @@ import { guestSeatId, withSeatIds } from './seats';
 /** Stands in for a bill's id, and so in its guests' seat ids, until the server gives it one. */
 export const NEW_BILL_ID = 'new';
 
-type Start = Pick<Bill, 'title' | 'mode' | 'style'> & {
+type BlankBillFields = Pick<Bill, 'title' | 'mode' | 'style'> & {
   organizer: { id: string; name: string };
   group: WithId<Group> | null;
   plan: WithId<Plan> | null;
@@ -29,7 +29,7 @@ export function blankBill({
   plan,
   now,
   ...start
-}: Start): WithId<Bill> {
+}: BlankBillFields): WithId<Bill> {
   return {
     ...start,
     id: NEW_BILL_ID,
@@ -64,20 +64,22 @@ export function blankBill({
   };
 }
 
-type Typed = { total: Centavos | null; receipt?: Receipt };
+type TypedAmounts = { total: Centavos | null; receipt?: Receipt };
 
 /** A typed total is what was paid, and so stands as the amount due. */
-export const withTyped = (bill: WithId<Bill>, { total, receipt }: Typed) =>
-  withReceipt(bill, { ...(receipt ?? receiptOf(bill)), amountDue: total });
+export const withTypedAmounts = (
+  bill: WithId<Bill>,
+  { total, receipt }: TypedAmounts,
+) => withReceipt(bill, { ...(receipt ?? receiptOf(bill)), amountDue: total });
 
 /** The receipt goes on twice: a change may name its deposit, and its discounts may name diners. */
 export const startBill = (
   blank: WithId<Bill>,
-  entered: Typed & { changes: BillChange[] },
+  entered: TypedAmounts & { changes: BillChange[] },
   actor: Actor,
 ) =>
-  withTyped(
-    applyChanges(withTyped(blank, entered), entered.changes, actor),
+  withTypedAmounts(
+    applyChanges(withTypedAmounts(blank, entered), entered.changes, actor),
     entered,
   );
 

@@ -1,9 +1,7 @@
-import { shownName } from '../guests/pass';
 import { formatPesos, type Centavos } from '../money';
 import { countOf } from '../text';
-import type { Bill, BillLine, Seat } from './bill';
+import { billTotal, type Bill, type BillLine, type Seat } from './bill';
 import { dinersOf, findDiner, findSeat } from './seats';
-import { isOnLine, type ClaimedLine } from './table';
 
 export const STYLE_WORDS = {
   own: { label: 'Own orders', hint: 'Each taps what they had' },
@@ -104,42 +102,8 @@ export function shortName(name: string, people: { name: string }[]): string {
     : first;
 }
 
-/** Who has a line, with the reader first: "You ×2, Ben and Cai". */
-export function describeHolders(
-  line: ClaimedLine,
-  diners: Seat[],
-  uid: string,
-): string {
-  const { counts, sharers, qty } = line;
-  function nameOf(diner: Seat) {
-    const name =
-      diner.uid === uid
-        ? 'You'
-        : shownName(shortName(diner.name, diners), diner.uid);
-    const count = counts.get(diner.id);
-    return count && count !== qty ? `${name}\u00A0×${count}` : name;
-  }
-  const list = (isListed: (id: string) => boolean) =>
-    listNames(
-      diners
-        .filter(({ id }) => isListed(id))
-        .sort((a, b) => Number(b.uid === uid) - Number(a.uid === uid))
-        .map(nameOf),
-      4,
-    );
-  const midSentence = (names: string) => names.replace(/^You\b/, 'you');
-
-  if (sharers.size > 2 * Math.max(diners.length - sharers.size, 1)) {
-    if (counts.size > 0)
-      return `${list((id) => counts.has(id))}; ${sharers.size} share the rest`;
-    const others = list((id) => !sharers.has(id));
-    return others ? `Everyone but ${midSentence(others)}` : 'Everyone';
-  }
-  const holders = list((id) => isOnLine(line, id));
-  if (sharers.size === 0 && [...counts.values()].join() === String(qty))
-    return `Only ${midSentence(holders)}`;
-  return holders || (line.total > 0 ? 'Nobody yet' : 'Free');
-}
-
 export const describeGap = (gap: Centavos, target: string) =>
   `${formatPesos(Math.abs(gap))} ${gap < 0 ? 'short of' : 'over'} the ${target}`;
+
+export const billSubtitle = (bill: Bill, uid: string) =>
+  `${formatPesos(billTotal(bill))} · paid by ${describePayers(bill, uid)}`;

@@ -1,11 +1,88 @@
-import { List } from '@/components/List';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { List, ListRow } from '@/components/List';
 import { PageEnd } from '@/components/PageEnd';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { useLive } from '@/hooks/useLive';
-import type { Bill } from '@/lib/bills/bill';
-import type { Debt } from '@/lib/ledger/debt';
+import { usePaged } from '@/hooks/usePaged';
+import { useSession } from '@/hooks/useSession';
+import { billTotal, type Bill } from '@/lib/bills/bill';
+import { isReadyToClaim } from '@/lib/bills/claims';
+import { claimsOf, draftsOf } from '@/lib/bills/refs';
+import { describePayers } from '@/lib/bills/wording';
+import { isOwedBy, owingSide, type Debt } from '@/lib/ledger/debt';
 import type { Loadable } from '@/lib/loadable';
+import { formatPesos } from '@/lib/money';
 import type { QueryRef, WithId } from '@/lib/refs';
-import { BillRow } from './BillRow';
+import { formatDay } from '@/lib/time';
+import type { ColorName } from '@/theme';
+
+type State = [label: string, color: ColorName];
+
+function stateOfDraft(bill: Bill, uid: string): State {
+  const { consent, revision, finalizedAt } = bill;
+  if (consent?.revision === revision && consent.waitingFor.includes(uid))
+    return ['Needs your OK', 'orange'];
+  if (finalizedAt) return ['Being corrected', 'sky'];
+  return isReadyToClaim(bill) ? ['Claiming', 'orange'] : ['Draft', 'muted'];
+}
+
+function stateOfFinal(open: Debt[], uid: string): State {
+  if (open.length === 0) return ['Settled', 'mint'];
+  if (open.some((debt) => isOwedBy(debt, uid) && !debt.disputedBy))
+    return ['You owe', 'amber'];
+  if (open.some(({ disputedBy }) => disputedBy)) return ['Disputed', 'red'];
+  const owing = new Set(
+    open.flatMap((debt) => {
+      const side = owingSide(debt);
+      return side ? debt[side].id : [];
+    }),
+  );
+  return owing.size > 0
+    ? [`${owing.size} yet to pay`, 'amber']
+    : ['Marked paid', 'sky'];
+}
+
+type BillRowProps = {
+  bill: WithId<Bill>;
+  /** Open debts, this bill's among them. Until they are known, a final bill shows no state. */
+  debts?: Debt[];
+};
+
+function BillRow({ bill, debts }: BillRowProps) {
+  const { navigate } = useNavigation();
+  const { uid, reads } = useSession();
+  const isDraft = bill.state === 'draft';
+  // Saves a copy, so that a draft seen only as a row can be claimed offline. A claim redraws nothing here.
+  useEffect(
+    () => (isDraft ? reads.watch(claimsOf(bill.id), () => {}) : undefined),
+    [reads, isDraft, bill.id],
+  );
+  const open = debts?.filter(({ billId }) => billId === bill.id);
+  const state = isDraft
+    ? stateOfDraft(bill, uid)
+    : open && stateOfFinal(open, uid);
+  const unbrokenDay = formatDay(bill.date).replace(/ /g, '\u00A0');
+  return (
+    <ListRow
+      title={bill.title}
+      hint={`${unbrokenDay} · ${describePayers(bill, uid)} paid`}
+      trailing={
+        <View style={styles.end}>
+          <Text variant="strong" figures>
+            {formatPesos(billTotal(bill))}
+          </Text>
+          <Text variant="pill" color={state?.[1]}>
+            {state?.[0] ?? '\u00A0'}
+          </Text>
+        </View>
+      }
+      onPress={() => navigate('Bill', { billId: bill.id })}
+    />
+  );
+}
 
 type Props = {
   state: Loadable<unknown>;
@@ -31,3 +108,21 @@ export function BillList({ rows, openDebts, ...paged }: Props) {
     </>
   );
 }
+
+export function useDraftBills() {
+  const { uid } = useSession();
+  return usePaged((limit) => draftsOf(uid, limit), 3);
+}
+
+export function DraftBills(drafts: ReturnType<typeof useDraftBills>) {
+  if (drafts.rows.length === 0) return null;
+  return (
+    <Section title="Being split">
+      <BillList {...drafts} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { alignItems: 'flex-end' },
+});

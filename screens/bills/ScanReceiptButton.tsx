@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { useReceiptCamera } from '../receipts/useReceiptCamera';
-import type { Company, NewBillParams } from '../routes';
+import type { BillScope, NewBillParams } from '../routes';
 
 /** `scan` opens the camera at once, and asks "With whom?" while the photo is read. Render `sheet`. */
 export function useScanReceipt(params: NewBillParams = {}) {
@@ -32,17 +32,17 @@ export function ScanReceiptButton({ params, ...look }: Props) {
 }
 
 /** The two ways to start a bill in a group, or on an outing. */
-export function NewBillButtons(company: Company) {
+export function NewBillButtons(scope: BillScope) {
   const { navigate } = useNavigation();
   return (
     <Row>
-      <ScanReceiptButton grow small kind="tinted" params={company} />
+      <ScanReceiptButton grow small kind="tinted" params={scope} />
       <Button
         grow
         small
         kind="quiet"
         label="Split equally"
-        onPress={() => navigate('NewBill', company)}
+        onPress={() => navigate('NewBill', scope)}
       />
     </Row>
   );

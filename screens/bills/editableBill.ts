@@ -1,3 +1,4 @@
+import uuid from 'react-native-uuid';
 import type { Bill } from '@/lib/bills/bill';
 import { applyChanges, type Actor } from '@/lib/bills/changes';
 import type { BillChange } from '@/lib/bills/fields';
@@ -36,3 +37,6 @@ export function candidatesFor({ bill, group }: EditableBill) {
   ];
   return [...new Map(people.map((person) => [person.id, person])).values()];
 }
+
+/** For a line, a discount or a guest. Short, since every claim repeats it. */
+export const newId = () => uuid.v4().slice(-12);

@@ -1,21 +1,55 @@
-import { useEffect, useState } from 'react';
+import { Image } from 'expo-image';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
 import { List, SwitchRow } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
 import { useOnline } from '@/hooks/useOnline';
+import { logError } from '@/lib/log';
 import {
   mayUseCamera,
   pickPhotos,
+  recoverPhotos,
   type PhotoSource,
   type PickedPhoto,
 } from '@/services/photoPicker';
+import { colors, radius } from '@/theme';
 import { describeError } from '@/utils/describeError';
-import { PickedPhotos } from './PickedPhotos';
 import { wakeScanner } from './scan';
-import { useRecoveredPhotos } from './useRecoveredPhotos';
+
+/** Hands over the photos that were being taken for `purpose` when Android closed the app. */
+export function useRecoveredPhotos(
+  purpose: string,
+  onRecovered: (photos: PickedPhoto[]) => void,
+): void {
+  const handOver = useEffectEvent(onRecovered);
+  useEffect(() => {
+    recoverPhotos(purpose).then(
+      (photos) => photos.length > 0 && handOver(photos),
+      (error) => logError('Could not recover a photo', error),
+    );
+  }, [purpose]);
+}
+
+export function PickedPhotos({ photos }: { photos: PickedPhoto[] }) {
+  return (
+    <Row centered gap="md">
+      {photos.map(({ uri }, index) => (
+        <Image
+          key={uri}
+          source={uri}
+          accessibilityLabel={`Photo ${index + 1} of the receipt`}
+          cachePolicy="none"
+          style={styles.photo}
+        />
+      ))}
+    </Row>
+  );
+}
 
 export const SCAN_TITLE = 'Scan the receipt';
 
@@ -133,3 +167,12 @@ export function PhotoSourceSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: {
+    width: 120,
+    height: 160,
+    borderRadius: radius.input,
+    backgroundColor: colors.skeleton,
+  },
+});

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { useLive } from '@/hooks/useLive';
 import { billDoc } from '@/lib/bills/refs';
 import { photoDoc, photoUri, type Photo } from '@/lib/photos';
+import type { Strip } from '@/lib/receipts/reading';
 import { colors, radius, space } from '@/theme';
 import { MOST_ZOOM, withinZoom } from './zoom';
 import { Zoomable } from './Zoomable';
@@ -24,7 +25,7 @@ const ABSENCES: Record<string, string> = {
 
 type Props = { billId: string; photoIds: string[]; height?: number };
 
-export function useReceiptPhoto(billId: string, photoId: string | undefined) {
+function useReceiptPhoto(billId: string, photoId: string | undefined) {
   const parentPath = billDoc(billId).path;
   return useLive(photoId ? photoDoc({ parentPath, photoId }, 'full') : null);
 }
@@ -129,6 +130,51 @@ export function ReceiptPhoto({ billId, photoIds, height = 240 }: Props) {
   );
 }
 
+type LineStripProps = { billId: string; photoIds: string[]; strip: Strip };
+
+const percent = (share: number) => `${100 * share}%` as const;
+
+/** The part of the photo that one line was read from, set level. */
+export function LineStrip({ billId, photoIds, strip }: LineStripProps) {
+  const { data: photo, status } = useReceiptPhoto(
+    billId,
+    photoIds[strip.photo],
+  );
+  if (!photo && status !== 'loading') return null;
+  const { x, y, width, height, angle } = strip;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="This line on the receipt"
+      style={[styles.window, { aspectRatio: width / height }]}
+    >
+      {photo && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { transform: [{ rotate: `${-angle}rad` }] },
+          ]}
+        >
+          <Image
+            source={photoUri(photo)}
+            accessibilityLabel=""
+            cachePolicy="memory"
+            contentFit="fill"
+            style={{
+              position: 'absolute',
+              left: percent(0.5 - x / width),
+              top: percent(0.5 - y / height),
+              width: percent(1 / width),
+              height: percent(photo.height / photo.width / height),
+            }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   frame: {
     overflow: 'hidden',
@@ -147,4 +193,10 @@ const styles = StyleSheet.create({
   },
   fullScreen: { flex: 1, backgroundColor: colors.page },
   bar: { padding: space.sm, paddingLeft: space.lg },
+  window: {
+    width: '100%',
+    overflow: 'hidden',
+    borderRadius: space.sm,
+    backgroundColor: colors.skeleton,
+  },
 });

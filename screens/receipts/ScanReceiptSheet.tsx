@@ -9,8 +9,7 @@ import type { ScanSummary } from '@/lib/receipts/reading';
 import { sendCommand } from '@/services/commands';
 import type { PickedPhoto } from '@/services/photoPicker';
 import { describeError } from '@/utils/describeError';
-import { PhotoSourceSheet, SCAN_TITLE } from './PhotoSourceSheet';
-import { PickedPhotos } from './PickedPhotos';
+import { PhotoSourceSheet, PickedPhotos, SCAN_TITLE } from './PhotoSourceSheet';
 import {
   currentScan,
   dropScan,
@@ -18,7 +17,7 @@ import {
   startScan,
   useScan,
 } from './scan';
-import { ScanProgress } from './ScanProgress';
+import { ScanProgress } from './ScanStatus';
 
 type Props = {
   billId: string;

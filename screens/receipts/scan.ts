@@ -9,7 +9,7 @@ import { describeError } from '@/utils/describeError';
 /** Print reads as well at this quality as at a photo's usual one, in two thirds of the bytes. */
 const QUALITY = 0.6;
 
-export type Scan = {
+export type ScanState = {
   photos: PickedPhoto[];
   requestId: string;
   step: 'shrinking' | 'reading' | 'read' | 'failed';
@@ -21,7 +21,7 @@ export type Scan = {
 };
 
 // Outside React, so that the reading goes on while the person moves to the next screen.
-const current = createSignal<Scan | null>(null);
+const current = createSignal<ScanState | null>(null);
 let outcome: Promise<ScanSummary | null> = Promise.resolve(null);
 let waking: Promise<unknown> | null = null;
 
@@ -46,7 +46,7 @@ export function wakeScanner(): void {
 
 async function read(photos: PickedPhoto[], requestId: string) {
   const isWanted = () => current.get()?.requestId === requestId;
-  const report = (progress: Omit<Scan, 'photos' | 'requestId'>) =>
+  const report = (progress: Omit<ScanState, 'photos' | 'requestId'>) =>
     isWanted() && current.set({ photos, requestId, ...progress });
   try {
     const shrunk = await Promise.all(

@@ -7,9 +7,8 @@ import {
   type PickedPhoto,
 } from '@/services/photoPicker';
 import { toastError } from '@/utils/toasts';
-import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { PhotoSourceSheet, useRecoveredPhotos } from './PhotoSourceSheet';
 import { startScan, wakeScanner } from './scan';
-import { useRecoveredPhotos } from './useRecoveredPhotos';
 
 const PURPOSE = 'newBill';
 

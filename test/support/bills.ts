@@ -1,10 +1,9 @@
-import { withClaimers, writeClaim } from '@/lib/bills/claims';
+import { applyClaims, withClaimers, writeClaim } from '@/lib/bills/claims';
 import { receiptOf } from '@/lib/bills/receipt';
 import { billDoc, claimsDoc, claimsOf } from '@/lib/bills/refs';
 import { guestSeatId } from '@/lib/bills/seats';
 import { splitBill } from '@/lib/bills/split';
 import { addMembers, NEW_BILL_ID } from '@/lib/bills/start';
-import { applyClaims } from '@/lib/bills/table';
 import { groupDoc } from '@/lib/groups/refs';
 
 /** Saves these fields of the receipt, as the editor would. */

@@ -1,10 +1,9 @@
 import { z } from 'zod/v3';
-import { portionSchema } from '@/lib/bills/bill';
+import { billTotal, portionSchema, sumOfLines } from '@/lib/bills/bill';
+import { weightOf, type ClaimedBill } from '@/lib/bills/claims';
 import { checkLimit } from '@/lib/bills/limits';
-import { sortOutLines } from '@/lib/bills/scanned';
+import { separateVouchers } from '@/lib/bills/scanned';
 import { splitBill } from '@/lib/bills/split';
-import { weightOf, type Table } from '@/lib/bills/table';
-import { billTotal, sumOfLines } from '@/lib/bills/totals';
 import { Refusal } from '@/lib/refusal';
 import type { Trial } from '..';
 import { readCases } from '../readCases';
@@ -64,8 +63,11 @@ const pricedCase = billCase.refine(
   'A bill needs a subtotal or some items.',
 );
 
-function toTable(bill: z.output<typeof billCase>): Table {
-  const { lines, vouchers, subtotal } = sortOutLines(bill.items, bill.subtotal);
+function toTable(bill: z.output<typeof billCase>): ClaimedBill {
+  const { lines, vouchers, subtotal } = separateVouchers(
+    bill.items,
+    bill.subtotal,
+  );
   const claimsOn = ({ claims }: (typeof lines)[number]) =>
     Object.entries(claims).filter(([, claim]) => claim);
   // Whoever claims a line is a diner, listed or not.
@@ -95,7 +97,7 @@ function toTable(bill: z.output<typeof billCase>): Table {
   };
 }
 
-function splitWithinLimits(table: Table) {
+function splitWithinLimits(table: ClaimedBill) {
   try {
     checkLimit('lines', table.items.length);
     checkLimit('diners', table.diners.length);

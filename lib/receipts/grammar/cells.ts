@@ -1,4 +1,4 @@
-import { MOST_UNITS } from '../../bills/limits';
+import { LIMITS } from '../../limits';
 import type { Centavos } from '../../money';
 import type { Row } from '../layout/boxes';
 import { CURRENCY, withDigits } from './amounts';
@@ -155,7 +155,7 @@ function numbersIn(figures: Word[]) {
     const count = sign ? NaN : Number(printed.replace(',', '.'));
     return {
       size: Number(whole.replace(/\D/g, '') + cents.padEnd(2, '0')),
-      count: count > 0 && count <= MOST_UNITS ? count : null,
+      count: count > 0 && count <= LIMITS.unitsPerLine ? count : null,
       bare: !sign && !/\D/.test(printed),
     };
   });

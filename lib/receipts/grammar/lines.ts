@@ -10,7 +10,7 @@ import { slotsOf, uncounted, unitRowsOf, type TableRow } from './table';
 import { WEIGHTS } from './weights';
 import { joinParts } from './wrapping';
 
-export type ParsedLine = ReceiptLine & {
+type ParsedLine = ReceiptLine & {
   rows: ParsedRow[];
   /** A closer look at the photo might settle it. */
   unclear: boolean;

@@ -3,7 +3,7 @@ import { askFirst, showMenu, type MenuItem } from '@/components/Dialogs';
 import { IconButton } from '@/components/IconButton';
 import { useCommand } from '@/hooks/useCommand';
 import { findDiner, maySeePhoto } from '@/lib/bills/seats';
-import { useOpenDraft } from './openDraft';
+import { useOpenDraft } from './useDraft';
 
 export function DraftMenu() {
   const { goBack } = useNavigation();

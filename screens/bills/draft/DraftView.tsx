@@ -5,16 +5,20 @@ import { Screen } from '@/components/Screen';
 import { useSession } from '@/hooks/useSession';
 import type { Bill, BillLine, Claims } from '@/lib/bills/bill';
 import { isReadyToClaim } from '@/lib/bills/claims';
+import { billSubtitle } from '@/lib/bills/wording';
 import type { WithId } from '@/lib/refs';
 import { ShareLinkButton } from '../../groups/ShareLinkButton';
-import { billSubtitle } from '../billSubtitle';
 import { DraftFooter } from './DraftFooter';
 import { DraftMenu } from './DraftMenu';
 import { DRAFT_SHEETS } from './draftSheets';
 import { DraftSummary } from './DraftSummary';
 import { LineList } from './LineList';
-import { OpenDraftProvider, type OpenDraft, type SheetName } from './openDraft';
-import { useDraft } from './useDraft';
+import {
+  OpenDraftProvider,
+  useDraft,
+  type OpenDraft,
+  type SheetName,
+} from './useDraft';
 
 type FrameProps = { bill: WithId<Bill>; listRef: Ref<FlashListRef<BillLine>> };
 
@@ -49,15 +53,15 @@ const DraftScreen = memo(function DraftScreen({ saved, claims }: Props) {
   const { navigate } = useNavigation();
   const draft = useDraft(saved, claims);
   const [sheet, showSheet] = useState<SheetName | null>(null);
-  const [pointingOut, setPointingOut] = useState(false);
+  const [highlighting, setHighlighting] = useState(false);
   const listRef = useRef<FlashListRef<BillLine>>(null);
 
   const open: OpenDraft = {
     ...draft,
-    pointingOut,
+    highlighting,
     showSheet,
     showLine(lineId) {
-      setPointingOut(true);
+      setHighlighting(true);
       const index = draft.bill.lines.findIndex(({ id }) => id === lineId);
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
     },

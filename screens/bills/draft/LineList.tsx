@@ -3,22 +3,39 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useCallback, useMemo, useSyncExternalStore, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/Layout';
+import { useSession } from '@/hooks/useSession';
 import type { BillLine } from '@/lib/bills/bill';
 import { viewLine } from '@/lib/bills/lineView';
+import { claimsOf } from '@/lib/bills/refs';
 import { seatHeldBy } from '@/lib/bills/seats';
+import type { Contents } from '@/lib/refs';
 import { space } from '@/theme';
-import { BillFacts } from './BillFacts';
-import { BillTotals } from './BillTotals';
-import { ClaimingFor } from './ClaimingFor';
-import { ClaimingHeader } from './ClaimingHeader';
-import { DoneButton } from './DoneButton';
+import { ClaimingFor, ClaimingHeader } from './ClaimingHeader';
+import { DoneButton } from './DraftFooter';
+import { BillFacts, BillTotals } from './DraftSummary';
 import { LineRow } from './LineRow';
-import { useOpenDraft } from './openDraft';
-import { useClaimsOnLine } from './useClaimsOnLine';
-import { EVERYONE } from './useDraft';
+import { EVERYONE, useOpenDraft } from './useDraft';
+
+/** What each uid has written on one line. A row follows this by itself, so a claim redraws that row alone. */
+function useClaimsOnLine(billId: string, lineId: string) {
+  const { reads } = useSession();
+  const ref = useMemo(() => claimsOf(billId), [billId]);
+  const asText = useSyncExternalStore(
+    useCallback((notify) => reads.watch(ref, notify), [reads, ref]),
+    () => {
+      const documents = (reads.state(ref).data ?? []) as Contents<typeof ref>;
+      return JSON.stringify(
+        documents
+          .map(({ id, lines }) => [id, lines?.[lineId]])
+          .filter(([, written]) => written),
+      );
+    },
+  );
+  return useMemo(() => new Map<string, string>(JSON.parse(asText)), [asText]);
+}
 
 function LiveLine({ line }: { line: BillLine }) {
   const draft = useOpenDraft({ urgent: true });
@@ -47,7 +64,7 @@ function LiveLine({ line }: { line: BillLine }) {
       line={view}
       tone={other || draft.forEveryone ? 'sky' : 'orange'}
       alert={alert()}
-      pointedOut={draft.pointingOut && view.unclaimedUnits > 0}
+      highlighted={draft.highlighting && view.unclaimedUnits > 0}
       onClaim={draft.setClaim}
     />
   );
@@ -87,4 +104,6 @@ export function LineList({ lines, ref }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ end: { paddingVertical: space.lg } });
+const styles = StyleSheet.create({
+  end: { paddingVertical: space.lg },
+});

@@ -20,7 +20,7 @@ type Props = {
   tone: 'orange' | 'sky';
   /** Leads the row's second line, in amber. */
   alert?: string;
-  pointedOut: boolean;
+  highlighted: boolean;
   onClaim: Draft['setClaim'];
 };
 
@@ -92,7 +92,7 @@ function Units({ line, onClaim }: Pick<Props, 'line' | 'onClaim'>) {
   );
 }
 
-function Line({ line, tone, alert, pointedOut, onClaim }: Props) {
+function Line({ line, tone, alert, highlighted, onClaim }: Props) {
   const { id, label, total, ticked, shortcut, cost } = line;
   const part = cost !== null && cost !== total && formatPesos(cost);
 
@@ -104,7 +104,7 @@ function Line({ line, tone, alert, pointedOut, onClaim }: Props) {
     else onClaim(id, ticked ? 0 : 'share');
   }
 
-  const warning = alert || pointedOut ? 'amber' : 'muted';
+  const warning = alert || highlighted ? 'amber' : 'muted';
   return (
     <View style={[styles.row, ticked && styles[tone]]}>
       <View style={styles.top}>

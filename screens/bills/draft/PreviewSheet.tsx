@@ -1,28 +1,68 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
+import { List, ListRow } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
+import { billTotal, type Bill } from '@/lib/bills/bill';
 import { previewBill } from '@/lib/bills/preview';
-import { billTotal } from '@/lib/bills/totals';
-import { describePayers, listNames } from '@/lib/bills/wording';
+import { coverChains, dinersOf } from '@/lib/bills/seats';
+import type { Shares } from '@/lib/bills/split';
+import {
+  describePayers,
+  listNames,
+  namesOf,
+  traitsOf,
+} from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
 import { haptics } from '@/utils/haptics';
 import { PaymentDetailsSheet } from '../../payqr/PaymentDetailsSheet';
 import { AskHowToPay } from '../AskHowToPay';
 import { useReceiptEdits } from '../edit/useReceiptEdits';
-import { useTable, type DraftSheetProps } from './openDraft';
-import { ShareList } from './ShareList';
+import { useClaimedBill, type DraftSheetProps } from './useDraft';
+
+/** One row for each share. A covered diner is named in the row of whoever pays for them. */
+export function ShareList({ bill, shares }: { bill: Bill; shares: Shares }) {
+  const diners = dinersOf(bill);
+  const chains = coverChains(diners);
+  return (
+    <List>
+      {diners.map((diner) => {
+        const amount = shares[diner.id];
+        if (amount === undefined) return null;
+        const covered = diners.filter(
+          ({ id }) => id !== diner.id && chains?.get(id)?.at(-1) === diner.id,
+        );
+        const notes = traitsOf(bill, diner);
+        if (covered.length > 0) notes.push(`With ${namesOf(covered)}`);
+        return (
+          <ListRow
+            key={diner.id}
+            leading={<Avatar person={diner} size={32} />}
+            title={diner.name}
+            hint={notes.join(' · ')}
+            trailing={
+              <Text variant="strong" figures testID={`preview-${diner.id}`}>
+                {formatPesos(amount)}
+              </Text>
+            }
+          />
+        );
+      })}
+    </List>
+  );
+}
 
 export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
   const finalize = useCommand('finalizeBill', { inline: true });
   const { unsaved } = useReceiptEdits(draft.bill);
   const [addingDetails, setAddingDetails] = useState(false);
-  const live = previewBill(draft.bill, useTable(draft));
+  const live = previewBill(draft.bill, useClaimedBill(draft));
   // The figures hold still, so that what is confirmed is what was read. They
   // move on only while my own changes are landing, and after a refusal.
   const [shown, show] = useState({
@@ -127,4 +167,6 @@ export function PreviewSheet({ draft, onClose }: DraftSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ paidBy: { flexShrink: 1, paddingLeft: 0 } });
+const styles = StyleSheet.create({
+  paidBy: { flexShrink: 1, paddingLeft: 0 },
+});

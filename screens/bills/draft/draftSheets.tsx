@@ -1,19 +1,47 @@
 import type { ComponentType } from 'react';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { sumOfAmounts } from '@/lib/bills/bill';
 import { isReadyToClaim, stillClaiming } from '@/lib/bills/claims';
+import { explainShare } from '@/lib/bills/explain';
+import { withoutWideGap } from '@/lib/bills/split';
 import { remindToClaim } from '@/lib/guests/reminders';
 import { BillGuestsSheet } from '../../guests/BillGuestsSheet';
+import { StatementRows } from '../../money/StatementRows';
 import { RemindButton } from '../../notices/RemindButton';
 import { ReceiptPhoto } from '../../receipts/ReceiptPhoto';
-import { DetailsSheet } from '../DetailsSheet';
-import { DinerPicker } from '../people/DinerPicker';
-import { GuestField, useGuestNames } from '../people/GuestField';
+import { DetailsSheet } from '../billSettings';
+import { DinerPicker, GuestField, useGuestNames } from '../people/DinerPicker';
 import { PaidBySheet } from '../people/PaidBySheet';
 import { TableSheet } from '../people/TableSheet';
-import { BreakdownSheet } from './BreakdownSheet';
-import type { DraftSheetProps, SheetName } from './openDraft';
 import { PreviewSheet } from './PreviewSheet';
+import {
+  useClaimedBill,
+  type DraftSheetProps,
+  type SheetName,
+} from './useDraft';
+
+export function BreakdownSheet({ draft, onClose }: DraftSheetProps) {
+  const { dinerId, other } = draft;
+  const table = useClaimedBill(draft);
+  const rows = explainShare(withoutWideGap(table), dinerId);
+  const total = { label: 'So far', amount: sumOfAmounts(rows), sum: true };
+  return (
+    <Sheet
+      title={other?.name ?? 'Your share'}
+      onClose={onClose}
+      footer={rows.length > 0 && <StatementRows rows={[total]} />}
+    >
+      {rows.length > 0 && <StatementRows rows={rows} />}
+      <Text variant="secondary" color="muted">
+        {rows.length > 0
+          ? 'This can still change until the bill is finalized.'
+          : 'Nothing is claimed yet.'}
+      </Text>
+    </Sheet>
+  );
+}
 
 function DinersSheet({ draft, onClose }: DraftSheetProps) {
   const names = useGuestNames(draft);

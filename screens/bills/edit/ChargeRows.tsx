@@ -6,22 +6,22 @@ import { Text } from '@/components/Text';
 import { formatRate } from '@/lib/bills/amount';
 import {
   CHARGE_LABELS,
+  sumOfLines,
   type Bill,
   type BillDiscount,
   type ChargeName,
   type Rate,
 } from '@/lib/bills/bill';
 import { amountDueGap, followsAmountDue } from '@/lib/bills/receipt';
-import { sumOfLines } from '@/lib/bills/totals';
 import { namesOf } from '@/lib/bills/wording';
 import { formatPesos, type Centavos } from '@/lib/money';
-import type { EditedReceipt, Form } from './EditorForm';
+import type { EditedReceipt, OpenForm } from './EditorForm';
 
 type Charge = {
   title: string;
   hint?: string;
   amount?: Centavos | null;
-  form: Form;
+  form: OpenForm;
 };
 
 const hintOf = (rate: Rate | null, words?: string) =>
@@ -87,7 +87,7 @@ function chargesOf({ bill, receipt }: EditedReceipt): Charge[] {
   ];
 }
 
-type Props = { edits: EditedReceipt; onOpen(form: Form): void };
+type Props = { edits: EditedReceipt; onOpen(form: OpenForm): void };
 
 /** A row for each charge that the bill has, and a chip for each that it could have. */
 export function ChargeRows({ edits, onOpen }: Props) {

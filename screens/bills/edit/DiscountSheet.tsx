@@ -11,9 +11,9 @@ import { discountForm, typeFigure } from '@/lib/bills/forms';
 import { priceFigure } from '@/lib/bills/receipt';
 import { dinersOf } from '@/lib/bills/seats';
 import { shortName } from '@/lib/bills/wording';
-import { Face, FaceGrid } from '../Face';
-import { newId } from '../newId';
-import { FigureField } from './FigureField';
+import { newId } from '../editableBill';
+import { Face, FaceGrid } from '../people/Face';
+import { FigureField } from './chargeSheets';
 
 const usualName = (personal: boolean) =>
   personal ? 'Senior or PWD discount' : 'Discount';

@@ -1,18 +1,16 @@
 import type { Bill, BillLine, ChargeName, Fee } from '@/lib/bills/bill';
 import {
-  dropEntry,
-  putEntry,
+  dropRow,
+  putRow,
   putLine,
   type ReceiptDiscount,
 } from '@/lib/bills/edits';
 import type { Receipt } from '@/lib/bills/fields';
 import type { WithId } from '@/lib/refs';
 import { toastError, toastUndo } from '@/utils/toasts';
-import { ChargeSheet } from './ChargeSheet';
+import { ChargeSheet, FeeSheet, PrintedSheet } from './chargeSheets';
 import { DiscountSheet } from './DiscountSheet';
-import { FeeSheet } from './FeeSheet';
 import { LineSheet } from './LineSheet';
-import { PrintedSheet } from './PrintedSheet';
 
 /** A receipt, the bill that it makes, and the way to change it. */
 export type EditedReceipt = {
@@ -24,14 +22,14 @@ export type EditedReceipt = {
 };
 
 /** With no line, fee or discount, the form adds one. */
-export type Form =
+export type OpenForm =
   | { kind: 'line'; line?: BillLine }
   | { kind: 'fee'; fee?: Fee }
   | { kind: 'discount'; discount?: ReceiptDiscount; dinerId?: string }
   | { kind: 'charge'; name: ChargeName }
   | { kind: 'printedSubtotal' | 'rounding' | 'deposit' | 'amountDue' };
 
-type Props = { form: Form; edits: EditedReceipt; onClose(): void };
+type Props = { form: OpenForm; edits: EditedReceipt; onClose(): void };
 
 export function EditorForm({ form, edits, onClose }: Props) {
   const { bill, receipt } = edits;
@@ -53,12 +51,12 @@ export function EditorForm({ form, edits, onClose }: Props) {
 
   function remove(
     list: 'lines' | 'fees' | 'discounts',
-    entry: BillLine | Fee | ReceiptDiscount,
+    row: BillLine | Fee | ReceiptDiscount,
   ) {
-    const place = receipt[list].findIndex(({ id }) => id === entry.id);
-    edits.edit((mine) => dropEntry(mine, list, entry.id));
-    toastUndo(`Deleted ${entry.label}.`, () =>
-      tryEdit((mine) => putEntry(mine, list, entry, place)),
+    const place = receipt[list].findIndex(({ id }) => id === row.id);
+    edits.edit((mine) => dropRow(mine, list, row.id));
+    toastUndo(`Deleted ${row.label}.`, () =>
+      tryEdit((mine) => putRow(mine, list, row, place)),
     );
     onClose();
   }
@@ -79,7 +77,7 @@ export function EditorForm({ form, edits, onClose }: Props) {
         <FeeSheet
           fee={form.fee}
           onSave={(fee) =>
-            tryEdit((mine) => putEntry(mine, 'fees', fee)) && onClose()
+            tryEdit((mine) => putRow(mine, 'fees', fee)) && onClose()
           }
           onDelete={(fee) => remove('fees', fee)}
           onClose={onClose}
@@ -92,8 +90,7 @@ export function EditorForm({ form, edits, onClose }: Props) {
           discount={form.discount}
           dinerId={form.dinerId}
           onSave={(discount) =>
-            tryEdit((mine) => putEntry(mine, 'discounts', discount)) &&
-            onClose()
+            tryEdit((mine) => putRow(mine, 'discounts', discount)) && onClose()
           }
           onDelete={(discount) => remove('discounts', discount)}
           onClose={onClose}

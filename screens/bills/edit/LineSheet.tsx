@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { FormAmountField } from '@/components/AmountField';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
@@ -12,9 +13,8 @@ import type { Bill, BillLine } from '@/lib/bills/bill';
 import { lineForm } from '@/lib/bills/forms';
 import { formatAmount, formatPesos } from '@/lib/money';
 import type { WithId } from '@/lib/refs';
-import { LineStrip } from '../../receipts/LineStrip';
-import { FormAmountField } from '../AmountField';
-import { newId } from '../newId';
+import { LineStrip } from '../../receipts/ReceiptPhoto';
+import { newId } from '../editableBill';
 
 const PRICES = [
   { value: 'line', label: 'Line total' },

@@ -4,8 +4,8 @@ import { z } from 'zod/v3';
 import { useCommand } from '@/hooks/useCommand';
 import { useSavedState } from '@/hooks/useSavedState';
 import type { Bill } from '@/lib/bills/bill';
+import { mergeEdits, type Edits } from '@/lib/bills/edits';
 import { receiptField, type Receipt } from '@/lib/bills/fields';
-import { mergeEdits, type Edits } from '@/lib/bills/merge';
 import { receiptOf, withReceipt } from '@/lib/bills/receipt';
 import type { WithId } from '@/lib/refs';
 
@@ -22,18 +22,18 @@ export function useReceiptEdits(saved: WithId<Bill>) {
 
   const { theirs, edits, ...shown } = useMemo(() => {
     const theirs = receiptOf(saved);
-    const { merged, clashes } = kept
+    const { merged, conflicts } = kept
       ? mergeEdits(kept, theirs)
-      : { merged: theirs, clashes: [] };
+      : { merged: theirs, conflicts: [] };
     return {
       theirs,
       edits: {
-        base: kept && clashes.length > 0 ? kept.base : theirs,
+        base: kept && conflicts.length > 0 ? kept.base : theirs,
         mine: merged,
       },
       receipt: merged,
       bill: withReceipt(saved, merged),
-      clashes,
+      conflicts,
       unsaved: !isEqual(merged, theirs),
     };
   }, [saved, kept]);

@@ -1,5 +1,6 @@
 import { useState, type ComponentProps } from 'react';
 import { Controller, useFieldArray, useWatch } from 'react-hook-form';
+import { FormAmountField } from '@/components/AmountField';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { FormSheet } from '@/components/FormSheet';
@@ -7,16 +8,15 @@ import { Column, Row } from '@/components/Layout';
 import { List, ListRow } from '@/components/List';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { parseAmount } from '@/lib/bills/amount';
+import { billTotal } from '@/lib/bills/bill';
 import type { BillChange } from '@/lib/bills/fields';
 import { paidByForm } from '@/lib/bills/forms';
 import { BILL_LIMITS } from '@/lib/bills/limits';
 import { depositAmount, depositOf, mainPayer } from '@/lib/bills/paidBy';
-import { billTotal } from '@/lib/bills/totals';
 import { describeGap } from '@/lib/bills/wording';
 import { formatAmount, formatPesos, sum } from '@/lib/money';
-import { FormAmountField } from '../AmountField';
 import { candidatesFor, type EditableBill } from '../editableBill';
-import { PersonPicker } from '../Face';
+import { PersonPicker } from './Face';
 
 type Props = { editable: EditableBill; onAddDeposit(): void; onClose(): void };
 

@@ -1,23 +1,164 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod/v3';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { FormField } from '@/components/FormField';
+import { FormSheet } from '@/components/FormSheet';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { List, ListRow } from '@/components/List';
 import { Pill } from '@/components/Pill';
 import { Sheet } from '@/components/Sheet';
-import type { Seat } from '@/lib/bills/bill';
-import type { BillChange } from '@/lib/bills/fields';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { sumOfAmounts, type Seat } from '@/lib/bills/bill';
+import { guestNameField, type BillChange } from '@/lib/bills/fields';
 import { unnamedDiscounts } from '@/lib/bills/receipt';
-import { dinersOf, mayActFor, runsBill } from '@/lib/bills/seats';
-import { sumOfAmounts } from '@/lib/bills/totals';
-import { describeDiner } from '@/lib/bills/wording';
+import { dinersOf, findDiner, mayActFor, runsBill } from '@/lib/bills/seats';
+import { describeDiner, describeGuest } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
+import { space } from '@/theme';
 import type { EditableBill } from '../editableBill';
-import { DinerOptions } from './DinerOptions';
-import { RenameGuestSheet } from './RenameGuestSheet';
+import { PersonPicker } from './Face';
+
+type DinerOptionsProps = {
+  editable: EditableBill;
+  diner: Seat;
+  onAddDiscount(): void;
+  onRename(): void;
+};
+
+function DiscountChips({ editable, diner, onAddDiscount }: DinerOptionsProps) {
+  const personal = editable.bill.discounts.filter((each) => each.personal);
+  if (personal.length === 0)
+    return (
+      <Chip icon="elderly" label="Senior or PWD" onPress={onAddDiscount} />
+    );
+  return personal.map((discount) => {
+    const theirs = discount.for.includes(diner.id);
+    return (
+      <Chip
+        key={discount.id}
+        icon="elderly"
+        label={
+          personal.length > 1
+            ? `${discount.label} ${formatPesos(discount.amount)}`
+            : 'Senior or PWD'
+        }
+        selected={theirs}
+        onPress={() =>
+          editable.change({
+            kind: 'discountFor',
+            discountId: discount.id,
+            dinerId: diner.id,
+            on: !theirs,
+          })
+        }
+      />
+    );
+  });
+}
+
+/** All that can set one diner's share apart. */
+function DinerOptions(props: DinerOptionsProps) {
+  const { bill, change } = props.editable;
+  const { id: dinerId, name, guest, portion, treated, ownOnly } = props.diner;
+  const coverer = findDiner(bill, props.diner.coveredBy);
+  const [covered, setCovered] = useState(!!coverer);
+  const others = dinersOf(bill).filter(({ id }) => id !== dinerId);
+  const dinerIds = [dinerId];
+  const half = portion === 0.5;
+
+  function toggleCovered() {
+    if (coverer) change({ kind: 'cover', dinerId, by: null });
+    setCovered(!covered);
+  }
+
+  return (
+    <Column role="group" aria-label={`${name}’s share`} style={styles.options}>
+      <Row wrap>
+        <Chip
+          icon="child-care"
+          label="Half portion"
+          selected={half}
+          onPress={() =>
+            change({ kind: 'portion', dinerId, portion: half ? 1 : 0.5 })
+          }
+        />
+        <DiscountChips {...props} />
+        <Chip
+          icon="cake"
+          label="Treated"
+          selected={!!treated}
+          onPress={() => change({ kind: 'treat', dinerIds, on: !treated })}
+        />
+        {!treated && others.length > 0 && (
+          <Chip
+            icon="volunteer-activism"
+            label="Someone else pays"
+            selected={covered}
+            onPress={toggleCovered}
+          />
+        )}
+        {!treated && others.some((other) => other.treated) && (
+          <Chip
+            icon="person"
+            label="Only their own part"
+            selected={!!ownOnly}
+            onPress={() => change({ kind: 'ownOnly', dinerIds, on: !ownOnly })}
+          />
+        )}
+        {guest && <Chip icon="edit" label="Rename" onPress={props.onRename} />}
+      </Row>
+      {covered && !treated && (
+        <PersonPicker
+          label={`Who pays for ${name}?`}
+          people={others}
+          chosenId={coverer?.id}
+          onChoose={(by) => change({ kind: 'cover', dinerId, by })}
+        />
+      )}
+    </Column>
+  );
+}
+
+const guestForm = z.object({ name: guestNameField });
+
+type RenameGuestSheetProps = {
+  editable: EditableBill;
+  guest: Seat;
+  onClose(): void;
+};
+
+function RenameGuestSheet({ editable, guest, onClose }: RenameGuestSheetProps) {
+  const { control, handleSubmit, formState } = useCheckedForm(guestForm, {
+    name: guest.name,
+  });
+  const save = handleSubmit(({ name }) => {
+    if (editable.change({ kind: 'nameGuest', dinerId: guest.id, name }))
+      onClose();
+  });
+  return (
+    <FormSheet
+      title={describeGuest(editable.bill, guest)}
+      dirty={formState.isDirty}
+      onDone={save}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Guest’s name"
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="words"
+        onSubmitEditing={save}
+      />
+    </FormSheet>
+  );
+}
 
 type Props = {
   editable: EditableBill;
@@ -146,3 +287,7 @@ export function TableSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { paddingHorizontal: space.md, paddingBottom: space.md },
+});

@@ -3,14 +3,13 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { Unloaded } from '@/components/Unloaded';
+import { sumOfLines } from '@/lib/bills/bill';
 import type { Receipt } from '@/lib/bills/fields';
 import { receiptOf } from '@/lib/bills/receipt';
-import { sumOfLines } from '@/lib/bills/totals';
 import { formatAmount } from '@/lib/money';
 import type { ScreenProps } from '../../routes';
 import { Editor } from '../edit/Editor';
-import { useNewBill } from './useNewBill';
-import { useOpenNewBill } from './useOpenNewBill';
+import { useNewBill, useOpenNewBill } from './useNewBill';
 
 /** The lines and charges of a bill that nobody else can see yet. */
 export function NewBillEditorScreen({

@@ -1,29 +1,95 @@
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { AmountField } from '@/components/AmountField';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DraftNote } from '@/components/DraftNote';
 import { Row } from '@/components/Layout';
+import { List, ListRow } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
+import { billTotal } from '@/lib/bills/bill';
 import { BILL_LIMITS, describeLimit } from '@/lib/bills/limits';
 import { dinersOf } from '@/lib/bills/seats';
-import { billTotal } from '@/lib/bills/totals';
+import { describePayers, describeTable } from '@/lib/bills/wording';
 import { formatPesos } from '@/lib/money';
+import { formatDay } from '@/lib/time';
 import { textStyles } from '@/theme';
 import { PaymentDetailsSheet } from '../../payqr/PaymentDetailsSheet';
-import type { ScreenProps } from '../../routes';
-import { AmountField } from '../AmountField';
+import type { EditorStart, ScreenProps } from '../../routes';
 import { AskHowToPay } from '../AskHowToPay';
-import { ModeSwitch } from '../ModeSwitch';
-import { DinerPicker } from '../people/DinerPicker';
-import { GuestField, useGuestNames } from '../people/GuestField';
-import type { EditorStart } from '../../routes';
+import { DetailsSheet, ModeSwitch } from '../billSettings';
+import type { EditableBill } from '../editableBill';
+import { DinerPicker, GuestField, useGuestNames } from '../people/DinerPicker';
+import { PaidBySheet } from '../people/PaidBySheet';
+import { TableSheet } from '../people/TableSheet';
 import { useScanReceipt } from '../ScanReceiptButton';
-import { NewBillOptions } from './NewBillOptions';
-import { useNewBill } from './useNewBill';
-import { useOpenNewBill } from './useOpenNewBill';
+import { useNewBill, useOpenNewBill } from './useNewBill';
+
+type NewBillOptionsProps = {
+  editable: EditableBill;
+  /** Called first, so that the sheet shows any guests who were only typed. */
+  onOpen(): void;
+  onEdit(start: EditorStart): void;
+};
+
+function NewBillOptions({ editable, onOpen, onEdit }: NewBillOptionsProps) {
+  const { bill, uid } = editable;
+  const [sheet, setSheet] = useState<'table' | 'paidBy' | 'details'>();
+  const shared = { editable, onClose: () => setSheet(undefined) };
+
+  const opens = (name: typeof sheet) => () => {
+    onOpen();
+    setSheet(name);
+  };
+
+  function edit(start: EditorStart) {
+    setSheet(undefined);
+    onEdit(start);
+  }
+
+  return (
+    <>
+      <List>
+        <ListRow
+          icon="group"
+          title="At the table"
+          hint={describeTable(bill)}
+          onPress={opens('table')}
+        />
+        <ListRow
+          icon="credit-card"
+          title={`Paid by ${describePayers(bill, uid)}`}
+          onPress={opens('paidBy')}
+        />
+        <ListRow
+          icon="drive-file-rename-outline"
+          title="Name and date"
+          hint={
+            bill.title.endsWith(formatDay(bill.date))
+              ? bill.title
+              : `${bill.title} · ${formatDay(bill.date)}`
+          }
+          onPress={opens('details')}
+        />
+      </List>
+      {sheet === 'table' && (
+        <TableSheet
+          {...shared}
+          onAddDiscount={(dinerId) => edit({ start: 'discount', dinerId })}
+        />
+      )}
+      {sheet === 'paidBy' && (
+        <PaidBySheet
+          {...shared}
+          onAddDeposit={() => edit({ start: 'deposit' })}
+        />
+      )}
+      {sheet === 'details' && <DetailsSheet {...shared} />}
+    </>
+  );
+}
 
 /** A bill with no photo: a total to split equally, or lines to type. */
 export function NewBillScreen({ route, navigation }: ScreenProps<'NewBill'>) {

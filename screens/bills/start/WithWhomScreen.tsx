@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DraftNote } from '@/components/DraftNote';
@@ -6,37 +7,92 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { StatePanel } from '@/components/StatePanel';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { Unloaded } from '@/components/Unloaded';
-import type { Bill } from '@/lib/bills/bill';
+import { styleSchema, type Bill } from '@/lib/bills/bill';
+import { STYLE_WORDS } from '@/lib/bills/wording';
+import { colors, opacity, radius, space } from '@/theme';
 import { toastProblem } from '@/utils/toasts';
 import { dropScan, finishedScan, useScan } from '../../receipts/scan';
 import { ScanStatus } from '../../receipts/ScanStatus';
-import type { ScreenProps } from '../../routes';
-import { DinerPicker } from '../people/DinerPicker';
-import { GuestField, useGuestNames } from '../people/GuestField';
-import type { Company } from '../../routes';
+import type { BillScope, ScreenProps } from '../../routes';
+import { DinerPicker, GuestField, useGuestNames } from '../people/DinerPicker';
 import { ScanReceiptButton, useScanReceipt } from '../ScanReceiptButton';
-import { CompanyPicker } from './CompanyPicker';
-import { StyleButtons } from './StyleButtons';
-import { useCompanies } from './useCompanies';
-import { useNewBill } from './useNewBill';
-import { useOpenNewBill } from './useOpenNewBill';
+import { ScopePicker, useScopeChoices } from './ScopePicker';
+import { useNewBill, useOpenNewBill } from './useNewBill';
+
+type StyleButtonsProps = {
+  /** The one that leads. */
+  usual: Bill['style'];
+  busyWith: Bill['style'] | null;
+  disabled: boolean;
+  onChoose(style: Bill['style']): unknown;
+};
+
+/** Either starts the claiming, so that the question which most changes the shares costs no tap. */
+function StyleButtons({
+  usual,
+  busyWith,
+  disabled,
+  onChoose,
+}: StyleButtonsProps) {
+  return (
+    <>
+      <Text variant="label" color="muted">
+        How did you eat?
+      </Text>
+      <Row>
+        {styleSchema.options.map((style) => {
+          const { label, hint } = STYLE_WORDS[style];
+          const ink = style === usual ? 'onAccent' : 'text';
+          return (
+            <Touchable
+              key={style}
+              aria-label={label}
+              accessibilityHint={hint}
+              aria-busy={style === busyWith}
+              disabled={disabled || !!busyWith}
+              style={[
+                styles.button,
+                style === usual && styles.usual,
+                disabled && styles.disabled,
+              ]}
+              onPress={() => onChoose(style)}
+            >
+              <Text variant="strong" color={ink} centered>
+                {label}
+              </Text>
+              {style === busyWith ? (
+                <ActivityIndicator aria-hidden size={16} color={colors[ink]} />
+              ) : (
+                <Text variant="caption" color={ink} centered>
+                  {hint}
+                </Text>
+              )}
+            </Touchable>
+          );
+        })}
+      </Row>
+    </>
+  );
+}
 
 /** Asked while the receipt is being read. Nothing exists for anyone else until it is answered. */
 export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
   const { mode = 'itemized', ...from } = route.params ?? {};
   const scan = useScan();
   const camera = useScanReceipt(route.params);
-  const { choices, suggested } = useCompanies(from);
-  const [picked, pick] = useState<Company>();
-  const company = picked ?? suggested;
-  const { groupId, planId } = company ?? {};
+  const { choices, suggested } = useScopeChoices(from);
+  const [picked, pick] = useState<BillScope>();
+  const scope = picked ?? suggested;
+  const { groupId, planId } = scope ?? {};
   const form = useNewBill({ groupId, planId, mode });
   const guests = useGuestNames(form.editable);
   const openBill = useOpenNewBill();
   const [starting, setStarting] = useState<Bill['style'] | null>(null);
   const { bill } = form.editable;
-  const disabled = !company || !form.ready;
+  const disabled = !scope || !form.ready;
 
   useEffect(
     () => navigation.addListener('beforeRemove', dropScan),
@@ -143,9 +199,9 @@ export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
     >
       <ScanStatus />
       {choices.length > 1 && (
-        <CompanyPicker choices={choices} company={company} onPick={pick} />
+        <ScopePicker choices={choices} scope={scope} onPick={pick} />
       )}
-      {company && form.state.status !== 'ready' && (
+      {scope && form.state.status !== 'ready' && (
         <Unloaded state={form.state} what="this group" />
       )}
       {!disabled && (
@@ -164,3 +220,16 @@ export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignSelf: 'stretch',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.input,
+  },
+  usual: { backgroundColor: colors.orange },
+  disabled: { opacity: opacity.disabled },
+});

@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { z } from 'zod/v3';
@@ -6,7 +7,7 @@ import { useLive } from '@/hooks/useLive';
 import { useSavedState } from '@/hooks/useSavedState';
 import { useSession } from '@/hooks/useSession';
 import { userDoc } from '@/lib/account/refs';
-import { fitChanges } from '@/lib/bills/changes';
+import { applyValidChanges } from '@/lib/bills/changes';
 import {
   changesField,
   receiptField,
@@ -20,7 +21,7 @@ import {
   blankBill,
   expectedDiners,
   suggestTitle,
-  withTyped,
+  withTypedAmounts,
 } from '@/lib/bills/start';
 import type { CommandInput } from '@/lib/commands';
 import { memberName } from '@/lib/groups/group';
@@ -31,9 +32,8 @@ import { planDoc } from '@/lib/plans/refs';
 import { HOUR } from '@/lib/time';
 import { serverNow } from '@/services/serverClock';
 import { toastDone } from '@/utils/toasts';
-import { tryChanges, type EditableBill } from '../editableBill';
-import { newId } from '../newId';
-import type { Company, NewBillParams } from '../../routes';
+import type { BillScope, NewBillParams } from '../../routes';
+import { newId, tryChanges, type EditableBill } from '../editableBill';
 
 const formSchema = z.object({
   formId: z.string(),
@@ -44,12 +44,12 @@ const formSchema = z.object({
   receipt: receiptField.optional(),
 });
 
-type Form = z.infer<typeof formSchema>;
+type NewBillForm = z.infer<typeof formSchema>;
 
 /** After this long, a form that was left belongs to another meal. */
 const FORM_LASTS = 3 * HOUR;
 
-function useCompany({ groupId, planId }: Company) {
+function useScope({ groupId, planId }: BillScope) {
   const key = groupId && planId ? { groupId, planId } : null;
   const me = useLive(userDoc(useSession().uid));
   const group = useLive(groupId ? groupDoc(groupId) : null);
@@ -74,7 +74,7 @@ function useCompany({ groupId, planId }: Company) {
 export function useNewBill(params: NewBillParams) {
   const { uid } = useSession();
   const { state, myName, group, plan, rsvps, earlierBills, style } =
-    useCompany(params);
+    useScope(params);
   const [kept, keep] = useSavedState(
     `newBill:${params.planId ?? params.groupId ?? 'table'}`,
     formSchema,
@@ -85,9 +85,9 @@ export function useNewBill(params: NewBillParams) {
 
   const { now, formId } = opened;
   const saved = kept && now - (kept.editedAt ?? now) < FORM_LASTS ? kept : null;
-  const form: Form = saved ?? { formId, total: '', changes: [] };
+  const form: NewBillForm = saved ?? { formId, total: '', changes: [] };
 
-  function enter(some: Partial<Form>) {
+  function enter(some: Partial<NewBillForm>) {
     setSent(false);
     keep({ ...form, ...some, editedAt: serverNow() });
   }
@@ -110,12 +110,12 @@ export function useNewBill(params: NewBillParams) {
   const expected = group
     ? expectedDiners(group, plan, rsvps)
     : addMembers([uid]);
-  const seated = fitChanges(
-    withTyped(blank, typed),
+  const seated = applyValidChanges(
+    withTypedAmounts(blank, typed),
     [...expected, ...form.changes],
     actor,
   );
-  const bill = withTyped(seated.bill, typed);
+  const bill = withTypedAmounts(seated.bill, typed);
 
   const editable: EditableBill = {
     ...actor,
@@ -146,7 +146,7 @@ export function useNewBill(params: NewBillParams) {
       planId: blank.planId,
       title: blank.title,
       mode: blank.mode,
-      changes: [...seated.fitting, ...added],
+      changes: [...seated.applied, ...added],
       final: false,
       ...fields,
     });
@@ -175,3 +175,26 @@ export function useNewBill(params: NewBillParams) {
 }
 
 export type NewBill = ReturnType<typeof useNewBill>;
+
+const STARTING_SCREENS = ['NewBill', 'WithWhom', 'NewBillEditor'];
+
+/** Opens a bill in place of the screens that made it, so that Back leads to where they began. */
+export function useOpenNewBill() {
+  const navigation = useNavigation();
+  return (billId: string, { toCheck = false } = {}) =>
+    navigation.dispatch((state) => {
+      const routes = [
+        ...state.routes.filter(({ name }) => !STARTING_SCREENS.includes(name)),
+        ...(toCheck ? ['Bill', 'EditBill'] : ['Bill']).map((name) => ({
+          key: `${name}-${billId}`,
+          name,
+          params: { billId },
+        })),
+      ];
+      return CommonActions.reset({
+        ...state,
+        routes,
+        index: routes.length - 1,
+      });
+    });
+}

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { applyChanges } from '@/lib/bills/changes';
+import { applyClaims } from '@/lib/bills/claims';
+import { mergeEdits } from '@/lib/bills/edits';
 import { changesField, receiptField } from '@/lib/bills/fields';
-import { mergeEdits } from '@/lib/bills/merge';
 import { mainPayer } from '@/lib/bills/paidBy';
 import { receiptOf } from '@/lib/bills/receipt';
 import { billDoc, claimsOf } from '@/lib/bills/refs';
 import { dinersOf } from '@/lib/bills/seats';
 import { splitBill } from '@/lib/bills/split';
 import { blankBill, expectedDiners } from '@/lib/bills/start';
-import { applyClaims } from '@/lib/bills/table';
 import { groupDoc } from '@/lib/groups/refs';
 import { upgradeDocument } from '@/lib/migrations';
 import {
@@ -73,12 +73,12 @@ test('the bills of format 1', async (t) => {
       const edits = upgradedEdits('scannedDraft').parse(
         savedOnPhone('billEdits'),
       );
-      const { merged, clashes } = mergeEdits(
+      const { merged, conflicts } = mergeEdits(
         edits,
         receiptOf(await store.get(billDoc('scannedDraft'))),
       );
       assert.deepEqual(
-        [receiptField.parse(merged).lines[0].total, clashes],
+        [receiptField.parse(merged).lines[0].total, conflicts],
         [370_00, []],
       );
 

@@ -1,10 +1,9 @@
 import { applyChanges } from '@/lib/bills/changes';
-import { writeClaim } from '@/lib/bills/claims';
+import { applyClaims, writeClaim } from '@/lib/bills/claims';
 import { checkBill } from '@/lib/bills/preview';
 import { receiptOf, withReceipt } from '@/lib/bills/receipt';
 import { dinersOf } from '@/lib/bills/seats';
 import { addMembers, blankBill } from '@/lib/bills/start';
-import { applyClaims } from '@/lib/bills/table';
 
 const NAMES = { A: 'Ana', B: 'Ben', C: 'Cai', D: 'Dee' };
 export const group = {

@@ -2,14 +2,19 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { applyChanges } from '@/lib/bills/changes';
-import { disagreements, withClaimers, writeClaim } from '@/lib/bills/claims';
+import {
+  applyClaims,
+  disagreements,
+  isOnLine,
+  withClaimers,
+  writeClaim,
+} from '@/lib/bills/claims';
 import { explainShare } from '@/lib/bills/explain';
 import { viewLine } from '@/lib/bills/lineView';
 import { previewBill } from '@/lib/bills/preview';
 import { dinersOf, withSeatFields } from '@/lib/bills/seats';
 import { runningTotal } from '@/lib/bills/split';
 import { addMembers, expectedDiners } from '@/lib/bills/start';
-import { applyClaims, isOnLine } from '@/lib/bills/table';
 import { describeHolders } from '@/lib/bills/wording';
 import {
   blank,

@@ -2,15 +2,14 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import isEqual from 'fast-deep-equal';
-import { dropEntry, putLine } from '@/lib/bills/edits';
-import { mergeEdits } from '@/lib/bills/merge';
+import { billTotal } from '@/lib/bills/bill';
+import { dropRow, mergeEdits, putLine } from '@/lib/bills/edits';
 import { paidAmounts } from '@/lib/bills/paidBy';
 import { checkAgainstPrint } from '@/lib/bills/preview';
 import { receiptOf } from '@/lib/bills/receipt';
 import { withReading } from '@/lib/bills/scanned';
 import { runsBill } from '@/lib/bills/seats';
 import { addMembers } from '@/lib/bills/start';
-import { billTotal } from '@/lib/bills/totals';
 import { paidBy } from '../../support/bills';
 import {
   beer,
@@ -202,20 +201,20 @@ describe('editing', () => {
       ...putLine(base, { ...sisig, total: 380_00 }),
       tip: { amount: 50_00 },
     };
-    const theirs = putLine(dropEntry(base, 'lines', 'beer'), rice);
+    const theirs = putLine(dropRow(base, 'lines', 'beer'), rice);
     assert.deepEqual(mergeEdits({ base, mine }, theirs), {
       merged: { ...mine, lines: [{ ...sisig, total: 380_00 }, rice] },
-      clashes: [],
+      conflicts: [],
     });
   });
 
   test('edits to the same thing clash, unless they agree', () => {
     const mine = putLine(base, { ...sisig, total: 380_00 });
-    const clashes = (theirs) => mergeEdits({ base, mine }, theirs).clashes;
-    assert.deepEqual(clashes(putLine(base, { ...sisig, total: 350_00 })), [
+    const conflicts = (theirs) => mergeEdits({ base, mine }, theirs).conflicts;
+    assert.deepEqual(conflicts(putLine(base, { ...sisig, total: 350_00 })), [
       'Sisig is now 1 × ₱350.00',
     ]);
-    assert.deepEqual(clashes(dropEntry(base, 'lines', 'sisig')), [
+    assert.deepEqual(conflicts(dropRow(base, 'lines', 'sisig')), [
       'Sisig was deleted',
     ]);
     const alike = putLine(base, {
@@ -224,7 +223,7 @@ describe('editing', () => {
       label: 'Sisig',
       id: 'sisig',
     });
-    assert.deepEqual(clashes(alike), []);
+    assert.deepEqual(conflicts(alike), []);
     assert.ok(isEqual(alike, mine) && !isEqual(base, mine));
   });
 

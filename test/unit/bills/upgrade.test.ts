@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { billSchema } from '@/lib/bills/bill';
-import { applyClaims } from '@/lib/bills/table';
+import { applyClaims } from '@/lib/bills/claims';
 import { upgradeDocument } from '@/lib/migrations';
 import { seatIdOf, upgradeBill } from '@/lib/migrations/bills';
 import { sum } from '@/lib/money';

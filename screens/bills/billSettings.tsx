@@ -3,13 +3,29 @@ import { z } from 'zod/v3';
 import { DateTimePicker } from '@/components/DateTimePicker';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
+import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import type { Bill } from '@/lib/bills/bill';
 import { billTitleField } from '@/lib/bills/fields';
 import { instantField } from '@/lib/fields';
 import { DAY } from '@/lib/time';
 import { serverNow } from '@/services/serverClock';
 import type { EditableBill } from './editableBill';
+
+const MODES = [
+  { value: 'equal', label: 'Equal' },
+  { value: 'itemized', label: 'Itemized' },
+] as const;
+
+type ModeSwitchProps = {
+  value: Bill['mode'];
+  onChange(mode: Bill['mode']): void;
+};
+
+export function ModeSwitch(props: ModeSwitchProps) {
+  return <Segmented label="How to split" choices={MODES} {...props} />;
+}
 
 const detailsForm = z.object({
   title: billTitleField,
@@ -19,9 +35,12 @@ const detailsForm = z.object({
     .refine((date) => date < serverNow() + DAY, 'That day has not come yet.'),
 });
 
-type Props = { editable: EditableBill; onClose(): void };
+type DetailsSheetProps = { editable: EditableBill; onClose(): void };
 
-export function DetailsSheet({ editable: { bill, change }, onClose }: Props) {
+export function DetailsSheet({
+  editable: { bill, change },
+  onClose,
+}: DetailsSheetProps) {
   const { control, handleSubmit, formState } = useCheckedForm(detailsForm, {
     title: bill.title,
     date: bill.date,

@@ -6,12 +6,12 @@ import {
   type Path,
 } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
-import { Text } from '@/components/Text';
-import { TextField, type TextFieldProps } from '@/components/TextField';
-import { Touchable } from '@/components/Touchable';
 import { isSum, parseAmount } from '@/lib/bills/amount';
 import { formatPesos } from '@/lib/money';
 import { colors, radius, space } from '@/theme';
+import { Text } from './Text';
+import { TextField, type TextFieldProps } from './TextField';
+import { Touchable } from './Touchable';
 
 const KEYS = [
   { sign: '+', name: 'Plus' },

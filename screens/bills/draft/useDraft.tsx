@@ -1,13 +1,28 @@
-import { useMemo, useState } from 'react';
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useIsSlow } from '@/hooks/useIsSlow';
 import { useLive } from '@/hooks/useLive';
+import { useQueuedCommand } from '@/hooks/useQueuedCommand';
 import { useQueuedWrite } from '@/hooks/useQueuedWrite';
 import { useSession } from '@/hooks/useSession';
 import type { Bill, Claim, Claims } from '@/lib/bills/bill';
-import { disagreements, withClaimers, writeClaim } from '@/lib/bills/claims';
+import { previewChanges, type Actor } from '@/lib/bills/changes';
+import {
+  applyClaims,
+  claimsByLine,
+  disagreements,
+  withClaimers,
+  writeClaim,
+} from '@/lib/bills/claims';
 import type { BillChange } from '@/lib/bills/fields';
-import { claimsDoc } from '@/lib/bills/refs';
+import { billDoc, claimsDoc } from '@/lib/bills/refs';
 import {
   dinersOf,
   findDiner,
@@ -15,11 +30,37 @@ import {
   runsBill,
   seatHeldBy,
 } from '@/lib/bills/seats';
-import { claimsByLine } from '@/lib/bills/table';
 import { groupsOf } from '@/lib/groups/refs';
 import type { WithId } from '@/lib/refs';
 import { haptics } from '@/utils/haptics';
-import { useBillChanges } from './useBillChanges';
+import type { EditorStart } from '../../routes';
+import { tryChanges } from '../editableBill';
+
+/** Queues changes to a bill, and shows them without waiting for a weak signal. */
+function useBillChanges(saved: WithId<Bill>, { uid, group }: Actor) {
+  const { send, pending, failures } = useQueuedCommand(
+    'changeBill',
+    billDoc(saved.id),
+    saved.revision,
+  );
+
+  const bill = useMemo(
+    () =>
+      pending.reduce(
+        (shown, { changes }) => previewChanges(shown, changes, { uid, group }),
+        saved,
+      ),
+    [saved, pending, uid, group],
+  );
+
+  function change(...changes: BillChange[]): boolean {
+    if (!tryChanges(bill, changes, { uid, group })) return false;
+    send({ billId: saved.id, changes });
+    return true;
+  }
+
+  return { bill, change, changing: pending.length > 0, failures };
+}
 
 /** Chosen in place of a diner, it makes a tap give a line to all of them. */
 export const EVERYONE = '*';
@@ -112,3 +153,53 @@ export function useDraft(saved: WithId<Bill>, claims: WithId<Claims>[]) {
 }
 
 export type Draft = ReturnType<typeof useDraft>;
+
+export type SheetName =
+  | 'breakdown'
+  | 'details'
+  | 'diners'
+  | 'guests'
+  | 'paidBy'
+  | 'photo'
+  | 'preview'
+  | 'table';
+
+/** The draft on screen, and the ways around that screen. */
+export type OpenDraft = Draft & {
+  showSheet(name: SheetName | null): void;
+  showLine(lineId: string): void;
+  openEditor(start?: EditorStart): void;
+  /** Someone has gone looking for what blocks the bill, so those lines stand out. */
+  highlighting: boolean;
+};
+
+// Contexts, so that a claim redraws the visible rows and not the list that holds them.
+const Urgent = createContext<OpenDraft | null>(null);
+const Deferred = createContext<OpenDraft | null>(null);
+
+type ProviderProps = { draft: OpenDraft; children: ReactNode };
+
+export function OpenDraftProvider({ draft, children }: ProviderProps) {
+  const deferred = useDeferredValue(draft);
+  return (
+    <Urgent value={draft}>
+      <Deferred value={deferred}>{children}</Deferred>
+    </Urgent>
+  );
+}
+
+/**
+ * The lines are `urgent`: they show a claim before any total is worked out.
+ * Not for a Sheet's children, which a phone draws outside the screen.
+ */
+export function useOpenDraft({ urgent = false } = {}): OpenDraft {
+  const draft = use(urgent ? Urgent : Deferred);
+  if (!draft) throw new Error('No draft is open.');
+  return draft;
+}
+
+/** Every line with its claims, for whatever shows an amount. */
+export const useClaimedBill = ({ bill, claims }: Draft) =>
+  useMemo(() => applyClaims(bill, claims), [bill, claims]);
+
+export type DraftSheetProps = { draft: OpenDraft; onClose(): void };
