@@ -12,9 +12,9 @@ export type EditorStart = {
 };
 
 /** Whom a bill is with: an outing, a group, or with neither just those at the table. */
-export type Company = { groupId?: string; planId?: string };
+export type BillScope = { groupId?: string; planId?: string };
 
-export type NewBillParams = Company & { mode?: Bill['mode'] };
+export type NewBillParams = BillScope & { mode?: Bill['mode'] };
 
 export type TabRoutes = {
   Home: undefined;

@@ -1,8 +1,8 @@
 import { html, raw } from 'hono/html';
 import { toDataURL } from 'qrcode';
+import { applyClaims } from '@/lib/bills/claims';
 import { explainShare } from '@/lib/bills/explain';
 import { claimsOf } from '@/lib/bills/refs';
-import { applyClaims } from '@/lib/bills/table';
 import {
   dueFrom,
   sumOf,

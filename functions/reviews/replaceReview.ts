@@ -7,8 +7,7 @@ import type { Review } from '@/lib/reviews/review';
 import { tally } from '@/lib/reviews/summary';
 import type { Instant } from '@/lib/time';
 import type { Tx } from '../core/store';
-import { deletePhoto, savePhoto } from '../photos/photoStore';
-import { readPhoto } from '../photos/readPhoto';
+import { deletePhoto, readPhoto, savePhoto } from '../photos/photoStore';
 import { reportsDoc } from './refs';
 
 type Version = WithId<Review>;

@@ -1,6 +1,5 @@
 import type { Bill } from '../bills/bill';
-import { dinersCoveredBy } from '../bills/covering';
-import { dinersOf } from '../bills/seats';
+import { dinersCoveredBy, dinersOf } from '../bills/seats';
 import { namesOf } from '../bills/wording';
 import { peopleIn, transfersDue } from '../ledger/balances';
 import { dueFrom, type Debt } from '../ledger/debt';

@@ -1,5 +1,4 @@
-import type { Bill } from '../bills/bill';
-import { billTotal } from '../bills/totals';
+import { billTotal, type Bill } from '../bills/bill';
 import { previewBillLink } from '../guests/preview';
 import { askOfBill } from '../links/wording';
 import { formatPesos } from '../money';

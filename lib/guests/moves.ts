@@ -1,7 +1,7 @@
 import type { Bill, Claims, Payer, Seat } from '../bills/bill';
 import { readClaim, standingClaim } from '../bills/claims';
-import { coverChains } from '../bills/covering';
 import {
+  coverChains,
   findDiner,
   findSeat,
   seatHeldBy,

@@ -1,6 +1,5 @@
-import type { Bill, BillLine } from '../bills/bill';
+import { billTotal, type Bill, type BillLine } from '../bills/bill';
 import { isReadyToClaim } from '../bills/claims';
-import { billTotal } from '../bills/totals';
 import {
   memberName,
   organizerOf,

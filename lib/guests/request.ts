@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 import { assignmentSchema, seatSchema } from '../bills/bill';
-import { MOST_UNITS } from '../bills/limits';
 import { idField, revisionField } from '../fields';
 import { guestSchema } from '../groups/group';
+import { LIMITS } from '../limits';
 import { rsvpSchema } from '../outings/outing';
 import { planPath } from '../paths';
 import { expiry, instant } from '../stored';
@@ -21,7 +21,7 @@ export const firstTapSchema = z.discriminatedUnion('kind', [
     lineId: idField,
     claim: z.union([
       z.literal('share'),
-      z.number().int().min(0).max(MOST_UNITS),
+      z.number().int().min(0).max(LIMITS.unitsPerLine),
     ]),
     revision: revisionField,
   }),

@@ -19,7 +19,7 @@ import { seatRequestsBy } from '@/lib/guests/refs';
 import { heldPass, askToSignIn } from '@/services/pass';
 import { leaveDeletedAccount } from '@/services/signOut';
 import { LegalLinks } from '../account/LegalLinks';
-import { DraftBills, useDraftBills } from '../bills/DraftBills';
+import { DraftBills, useDraftBills } from '../bills/BillList';
 import { GroupList } from '../home/GroupList';
 import { PlanSection } from '../home/PlanSection';
 import { useAgenda } from '../home/useAgenda';

@@ -16,7 +16,7 @@ import type { Group } from '@/lib/groups/group';
 import { groupsOf } from '@/lib/groups/refs';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
-import { DraftBills, useDraftBills } from '../bills/DraftBills';
+import { DraftBills, useDraftBills } from '../bills/BillList';
 import { ScanReceiptButton } from '../bills/ScanReceiptButton';
 import { chooseGroup } from '../groups/chooseGroup';
 import { SeatRequests } from '../guests/SeatRequests';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AmountField } from '@/components/AmountField';
 import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
@@ -6,7 +7,6 @@ import { parseAmount } from '@/lib/bills/amount';
 import type { Offer } from '@/lib/ledger/offers';
 import { formatAmount, formatPesos, type Centavos } from '@/lib/money';
 import { haptics } from '@/utils/haptics';
-import { AmountField } from '../bills/AmountField';
 
 function wordsFor({ name }: Offer, other: string) {
   if (name === 'forgiveDebt')

@@ -6,8 +6,7 @@ import { usePaged } from '@/hooks/usePaged';
 import { useSession } from '@/hooks/useSession';
 import { finalBillsOf } from '@/lib/bills/refs';
 import { openDebtsOf } from '@/lib/ledger/refs';
-import { BillList } from '../bills/BillList';
-import { DraftBills, useDraftBills } from '../bills/DraftBills';
+import { BillList, DraftBills, useDraftBills } from '../bills/BillList';
 import { BalanceSummary } from './BalanceSummary';
 import { useBalances } from './useBalances';
 

@@ -5,10 +5,10 @@ import { Sheet } from '@/components/Sheet';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import type { Bill } from '@/lib/bills/bill';
+import { applyClaims } from '@/lib/bills/claims';
 import { explainShare } from '@/lib/bills/explain';
 import { claimsOf } from '@/lib/bills/refs';
 import { findDiner, mayActFor } from '@/lib/bills/seats';
-import { applyClaims } from '@/lib/bills/table';
 import { balancesOf } from '@/lib/ledger/balances';
 import { offersOn, offersOnShare } from '@/lib/ledger/offers';
 import {

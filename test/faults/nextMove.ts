@@ -1,8 +1,8 @@
+import { applyClaims, isUnclaimed } from '@/lib/bills/claims';
 import { billsOfGroup, claimsDoc, claimsOf } from '@/lib/bills/refs';
 import { receiptOf } from '@/lib/bills/receipt';
 import { splitBill } from '@/lib/bills/split';
 import { addMembers } from '@/lib/bills/start';
-import { applyClaims, isUnclaimed } from '@/lib/bills/table';
 import { rsvpDoc, rsvpsOf } from '@/lib/outings/refs';
 import { ballotDoc, ballotsOf, openPlansOf } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
+import { billTotal } from '@/lib/bills/bill';
 import { billsOfGroup } from '@/lib/bills/refs';
-import { billTotal } from '@/lib/bills/totals';
 import { amountsOf } from '@/lib/ledger/posting';
 import { everyDebtOfGroup } from '@/lib/ledger/refs';
 import { LIMITS } from '@/lib/limits';

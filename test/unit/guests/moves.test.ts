@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { billSchema } from '@/lib/bills/bill';
-import { coverChains } from '@/lib/bills/covering';
+import { billSchema, billTotal } from '@/lib/bills/bill';
 import { paidAmounts } from '@/lib/bills/paidBy';
-import { dinersOf, findSeat, peopleOn } from '@/lib/bills/seats';
-import { billTotal } from '@/lib/bills/totals';
+import { coverChains, dinersOf, findSeat, peopleOn } from '@/lib/bills/seats';
 import {
   combineBallots,
   combineClaims,
