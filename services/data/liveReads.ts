@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
 import isEqual from 'fast-deep-equal';
 import { logError } from '@/lib/log';
+import type { QueuedWrite } from '@/lib/queuedChange';
 import type { Ref } from '@/lib/refs';
 import { covers, findIn, overlay, type ReadData } from './overlay';
 import { backoffMs, isDenial, type Database } from './ports';
@@ -31,6 +32,8 @@ type LiveRead = {
   known: LiveState<ReadData>;
   /** `known`, with the queue's writes laid over it. */
   shown: LiveState<ReadData>;
+  /** Writes that the server has taken, and the listener has yet to report. */
+  unechoed: QueuedWrite[];
   watchers: Set<() => void>;
   failures: number;
   stopListening?: () => void;
@@ -47,7 +50,11 @@ export function createLiveReads(
   queue: Queue,
 ) {
   const reads = new Map<string, LiveRead>();
-  const watchdog = createWatchdog<LiveRead>(() => database.reconnect());
+  const watchdog = createWatchdog<LiveRead>(() => {
+    // No echo comes of a document that was deleted at once. The new connection has the last word.
+    for (const read of reads.values()) if (read.known.fresh) read.unechoed = [];
+    database.reconnect();
+  });
   let closed = false;
 
   function show(read: LiveRead, known: LiveState<ReadData>) {
@@ -91,6 +98,18 @@ export function createLiveReads(
     read.timer = setTimeout(() => listen(read), wait);
   }
 
+  /** Writes go by another connection, so an answer may be older than one that the server has taken. */
+  function onData(read: LiveRead, data: ReadData) {
+    const { ref } = read;
+    read.failures = 0;
+    read.unechoed = read.unechoed.filter(
+      ({ path, at }) => (findIn(ref, data, path)?.at ?? 0) < at,
+    );
+    if (read.unechoed.length === 0) watchdog.settle(read);
+    for (const write of read.unechoed) data = overlay(ref, data, write);
+    keep(read, data, true);
+  }
+
   function onError(read: LiveRead, error: unknown) {
     const { known, ref } = read;
     retryLater(read);
@@ -113,14 +132,11 @@ export function createLiveReads(
   function listen(read: LiveRead) {
     if (closed || read.stopListening) return;
     clearTimeout(read.timer);
+    read.unechoed = [];
     watchdog.expect(read);
     read.stopListening = database.listen(
       read.ref,
-      (data) => {
-        read.failures = 0;
-        watchdog.settle(read);
-        keep(read, data, true);
-      },
+      (data) => onData(read, data),
       (error) => onError(read, error),
     );
   }
@@ -136,8 +152,14 @@ export function createLiveReads(
     const key = refKey(ref);
     let read = reads.get(key);
     if (!read) {
-      const watchers = new Set<() => void>();
-      read = { ref, known: LOADING, shown: LOADING, watchers, failures: 0 };
+      read = {
+        ref,
+        known: LOADING,
+        shown: LOADING,
+        unechoed: [],
+        watchers: new Set(),
+        failures: 0,
+      };
       reads.set(key, read);
       showSaved(read);
     }
@@ -157,7 +179,10 @@ export function createLiveReads(
         watchdog.expect(read);
     } else if (outcome === 'written' && (held?.at ?? 0) < change.at) {
       // The answer to a write can outrun the listener, which must then soon follow, unless it filters.
-      if (read.stopListening && !('where' in ref)) watchdog.expect(read);
+      if (read.stopListening && !('where' in ref)) {
+        read.unechoed.push(change);
+        watchdog.expect(read);
+      }
       keep(read, overlay(ref, known.data, change), known.fresh);
     } else show(read, known);
   }

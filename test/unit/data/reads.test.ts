@@ -43,6 +43,33 @@ test('one’s own write is drawn once, not again for its answer and its echo', a
   assert.equal(draw.mock.callCount(), 1);
 });
 
+test('an answer from before a write that the server has taken does not undo it', async (t) => {
+  const { open, launch, pass } = scriptedDevice(t);
+  const profile = docRef('users/ana');
+  const before = await open();
+  before.read(profile, null);
+  await pass(200);
+  before.close();
+
+  const phone = await open();
+  phone.reads.watch(profile, () => {});
+  await phone.write(profile, { displayName: 'Ana' }, '');
+  await phone.vote({ a: true });
+  phone.sent.forEach(({ accept }) => accept());
+  await pass();
+  phone.listeners[0].send([{ ...BENS, at: 2 }]);
+  assert.deepEqual(phone.myVotes(), { a: true });
+  // However late the first answer is. A profile that goes means that the account was deleted.
+  await pass(8000);
+  phone.listeners[1].send(null);
+  assert.equal(phone.reads.state(profile).data?.displayName, 'Ana');
+
+  await pass(16_000);
+  assert.equal(phone.reconnects(), 2);
+  phone.listeners[1].send(null);
+  assert.equal(phone.reads.state(profile).data, null, 'it really has gone');
+});
+
 test('a denied read loses its saved copy, and photos never have one', async (t) => {
   const { open, pass, storage } = scriptedDevice(t);
   const phone = await open();
