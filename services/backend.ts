@@ -1,13 +1,47 @@
-import { initializeApp } from 'firebase/app';
+import Constants from 'expo-constants';
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
+import type { FirestoreSettings } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { REGION } from '@/lib/command';
 import type { Clock, PushGateway } from '@/lib/gateways';
 import { watchAuthAnswers } from './authAnswers';
 import { authPersistence } from './authPersistence';
-import type { AppConfig } from './config';
-import type { Biometrics, Locator, Network } from './devices';
 
+export type AppConfig = {
+  firebase: FirebaseOptions;
+  firestore?: FirestoreSettings;
+  /** Where the web function is reached, with no trailing slash. Links start with it. */
+  publicUrl: string;
+  contactEmail: string;
+  google?: { webClientId: string; iosClientId: string };
+  hasMapsKey: boolean;
+};
+
+/** The settings that `app.config.ts` put into this build. */
+export const readConfig = () => Constants.expoConfig?.extra as AppConfig;
+
+export type Network = {
+  /** Calls back with the present state, and on each change. */
+  watch(onChange: (online: boolean) => void): void;
+};
+
+export type Position = { lat: number; lng: number };
+
+export type Locator = {
+  /** Never prompts. */
+  isDenied(): Promise<boolean>;
+  /** Prompts if need be. Null when permission is denied. */
+  locate(): Promise<Position | null>;
+};
+
+export type Biometrics = {
+  isAvailable(): Promise<boolean>;
+  /** A failed check falls back to the device's passcode. */
+  check(): Promise<boolean>;
+};
+
+/** What an entry point may replace with stand-ins. */
 export type AppGateways = {
   clock: Clock;
   network: Network;

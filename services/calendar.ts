@@ -1,7 +1,10 @@
 import * as Calendar from 'expo-calendar';
+import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { CalendarEvent } from '@/lib/outings/calendar';
+import { icsFileOf } from '@/lib/outings/icsFile';
 import { DAY } from '@/lib/time';
+import { shareFile } from './files';
 
 // How far from its present time a plan's earlier entry is looked for.
 const MOVED_WITHIN = 90 * DAY;
@@ -78,3 +81,13 @@ export const deviceCalendar: DeviceCalendar | null = {
     return !!calendar;
   },
 };
+
+export async function shareCalendarFile(event: CalendarEvent): Promise<void> {
+  // ical-generator draws a random id even when it is given one, and Hermes has no `crypto`.
+  globalThis.crypto ??= { randomUUID } as Crypto;
+  await shareFile({
+    ...icsFileOf(event),
+    UTI: 'com.apple.ical.ics',
+    dialogTitle: 'Add to calendar',
+  });
+}

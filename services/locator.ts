@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { refuse } from '@/lib/refusal';
-import type { Locator } from './devices';
+import type { Locator } from './backend';
 
 const GIVE_UP_MS = 20_000;
 

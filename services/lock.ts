@@ -1,9 +1,12 @@
 import { AppState, type AppStateStatus } from 'react-native';
-import { wasAwayTooLong } from '@/lib/account/lock';
+import { wasAwayTooLong } from '@/lib/account/device';
 import { createSignal } from '@/lib/signal';
-import { hideInAppSwitcher } from './appSwitcher';
 import { backend } from './backend';
-import { readLockSetting, saveLockSetting } from './lockSetting';
+import {
+  hideInAppSwitcher,
+  readLockSetting,
+  saveLockSetting,
+} from './deviceLock';
 
 /** `away` hides the app as it leaves, so that its return shows no frame of it before the lock. */
 type LockState = 'off' | 'open' | 'away' | 'locked';

@@ -7,8 +7,7 @@ import {
 } from 'firebase/auth';
 import { backend } from './backend';
 import { sendCommand } from './commands';
-import { explainFailure } from './signInProblem';
-import { namesFromApple } from './suggestedName';
+import { explainFailure, namesFromApple } from './signIn';
 
 export {
   AppleAuthenticationButton,

@@ -5,7 +5,7 @@ import {
 import { GoogleAuthProvider, signInWithCredential } from 'firebase/auth';
 import { refuse } from '@/lib/refusal';
 import { backend } from './backend';
-import { explainFailure } from './signInProblem';
+import { explainFailure } from './signIn';
 
 export const offersGoogle = () => !!backend().config.google;
 

@@ -3,9 +3,9 @@ import {
   GoogleAuthProvider,
   signInWithPopup,
 } from 'firebase/auth';
-import { isInAppBrowser } from '@/lib/account/inAppBrowser';
+import { isInAppBrowser } from '@/lib/account/device';
 import { backend } from './backend';
-import { explainFailure } from './signInProblem';
+import { explainFailure } from './signIn';
 
 const BACKED_OUT = [
   'auth/popup-closed-by-user',

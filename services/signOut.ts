@@ -2,15 +2,15 @@ import { userDoc } from '@/lib/account/refs';
 import { createSignal } from '@/lib/signal';
 import { resetAddressBar } from './addressBar';
 import { online } from './connection';
-import { saveLockSetting } from './lockSetting';
+import { saveLockSetting } from './deviceLock';
 import { endSession, session, type Session } from './session';
 import { awaitedCode } from './signIn';
 
 // On one bar of signal, signing out must still end.
-const PATIENCE_MS = 5000;
+const TIMEOUT_MS = 5000;
 
 /** What the sign-in screen says of an account that has just gone. */
-export const farewell = createSignal<string | null>(null);
+export const signOutMessage = createSignal<string | null>(null);
 
 export const devicePushToken = createSignal<string | null>(null);
 
@@ -19,7 +19,7 @@ function clearPushToken(
   slot: string,
 ): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE_MS);
+    const timer = setTimeout(resolve, TIMEOUT_MS);
     queue.subscribe(() => {
       if (queue.state.get().waiting.length > 0) return;
       clearTimeout(timer);
@@ -53,6 +53,6 @@ export async function leaveDeletedAccount(
 ) {
   // The command's reply and the profile's disappearance both lead here.
   if (session.get() !== account) return;
-  farewell.set(words);
+  signOutMessage.set(words);
   await leaveDevice(account);
 }

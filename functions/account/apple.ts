@@ -7,7 +7,7 @@ import { appleTokenDoc } from './refs';
 
 type AppleKey = NonNullable<ServerSettings['apple']>;
 
-const PATIENCE_MS = 8000;
+const TIMEOUT_MS = 8000;
 
 async function askApple(
   apple: AppleKey,
@@ -25,7 +25,7 @@ async function askApple(
   return fetch(apple.origin + path, {
     method: 'POST',
     body: new URLSearchParams({ ...fields, client_secret: secret }),
-    signal: AbortSignal.timeout(PATIENCE_MS),
+    signal: AbortSignal.timeout(TIMEOUT_MS),
   });
 }
 

@@ -1,7 +1,10 @@
 import { html } from 'hono/html';
-import { DELETE_ACCOUNT_PATH, DELETION } from '@/lib/account/legal/deletion';
-import { LEGAL_DOCUMENTS } from '@/lib/account/legal/documents';
-import type { Passage } from '@/lib/account/legal/passage';
+import {
+  DELETE_ACCOUNT_PATH,
+  DELETION,
+  LEGAL_DOCUMENTS,
+  type Passage,
+} from '@/lib/account/legal';
 import { createPages, page } from '../web/page';
 import { unsubscribePages } from './unsubscribe';
 

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import type { MailGateway } from '@/lib/gateways';
 
-const PATIENCE_MS = 8000;
+const TIMEOUT_MS = 8000;
 
 /** Insists on TLS, unless the URL says `?requireTLS=false`. */
 export function createSmtpMail(url: string, from: string): MailGateway {
@@ -21,7 +21,7 @@ export function createSmtpMail(url: string, from: string): MailGateway {
       });
       const message = {
         ...mail,
-        signal: AbortSignal.timeout(PATIENCE_MS),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
         headers: unsubscribeUrl
           ? {
               'List-Unsubscribe': `<${unsubscribeUrl}>`,

@@ -4,7 +4,7 @@ import { groupDoc } from '@/lib/groups/refs';
 import { billReminder } from '@/lib/ledger/notices';
 import { debtsOfBill } from '@/lib/ledger/refs';
 import type { Parcel } from '@/lib/notices/delivery';
-import type { Awaited, Notice } from '@/lib/notices/notice';
+import type { ReminderSubject, Notice } from '@/lib/notices/notice';
 import { isUpcoming, turnoutOf } from '@/lib/outings/outing';
 import { rsvpsOf } from '@/lib/outings/refs';
 import { membersByAnswer } from '@/lib/plans/ballot';
@@ -28,7 +28,7 @@ const toEach =
 async function remindersNow(
   reader: Reader,
   now: Instant,
-  awaited: Awaited,
+  awaited: ReminderSubject,
   earlier: Notice,
 ): Promise<ReminderFor> {
   if ('billId' in awaited) {

@@ -1,17 +1,21 @@
-import type { Awaited, Notice } from '@/lib/notices/notice';
+import type { ReminderSubject, Notice } from '@/lib/notices/notice';
 import type { Instant } from '@/lib/time';
 import { checkAllowance } from '../core/allowance';
 import type { Tx } from '../core/store';
 import { notify, reachable } from './notify';
 
 type Reminder = {
-  awaited: Awaited;
+  awaited: ReminderSubject;
   userIds: string[];
   notice: Notice;
 };
 
 /** Whoever asks, a reminder of one thing is sent at most once an hour. */
-export async function spendReminder(tx: Tx, now: Instant, awaited: Awaited) {
+export async function spendReminder(
+  tx: Tx,
+  now: Instant,
+  awaited: ReminderSubject,
+) {
   const id = 'billId' in awaited ? awaited.billId : awaited.planId;
   const spend = await checkAllowance(tx, now, {
     key: `reminder:${awaited.what}:${id}`,

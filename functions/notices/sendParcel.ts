@@ -12,7 +12,7 @@ import { attemptEach } from '../core/attemptEach';
 import type { Server } from '../core/server';
 
 // Mail has a deadline of its own, which also ends the attempt.
-const PUSH_PATIENCE_MS = 10_000;
+const PUSH_TIMEOUT_MS = 10_000;
 
 async function reach(server: Server, notice: Notice, target: Target) {
   const user = await server.store.get(userDoc(target.uid));
@@ -21,7 +21,7 @@ async function reach(server: Server, notice: Notice, target: Target) {
     return (
       server.push &&
       pTimeout(server.push.send(target.uid, notice.title, notice.body), {
-        milliseconds: PUSH_PATIENCE_MS,
+        milliseconds: PUSH_TIMEOUT_MS,
       })
     );
   const { email } = await server.auth.getUser(target.uid);

@@ -34,7 +34,7 @@ export const NOTICE_KINDS: Record<NoticeKind, Kind> = KINDS;
 const wordingSchema = z.object({ title: z.string(), body: z.string() });
 type Wording = z.infer<typeof wordingSchema>;
 
-const awaitedSchema = z.union([
+const reminderSubjectSchema = z.union([
   z.object({
     what: z.enum(['votes', 'rsvps']),
     groupId: z.string(),
@@ -42,7 +42,7 @@ const awaitedSchema = z.union([
   }),
   z.object({ what: z.enum(['claims', 'debts']), billId: z.string() }),
 ]);
-export type Awaited = z.infer<typeof awaitedSchema>;
+export type ReminderSubject = z.infer<typeof reminderSubjectSchema>;
 
 /** A notice outlives accounts, so its words name a person only through `mention`. */
 export const noticeSchema = wordingSchema.extend({
@@ -52,7 +52,7 @@ export const noticeSchema = wordingSchema.extend({
   /** A push or mail that has not gone out by then is dropped. */
   staleAt: instant.optional(),
   /** What a reminder asks for, which may change while it waits out the quiet hours. */
-  awaited: awaitedSchema.optional(),
+  awaited: reminderSubjectSchema.optional(),
 });
 export type Notice = z.infer<typeof noticeSchema>;
 

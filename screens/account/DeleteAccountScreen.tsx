@@ -6,11 +6,11 @@ import { Screen } from '@/components/Screen';
 import { Unloaded } from '@/components/Unloaded';
 import { useCommand } from '@/hooks/useCommand';
 import { useSession } from '@/hooks/useSession';
-import { DELETION } from '@/lib/account/legal/deletion';
+import { DELETION } from '@/lib/account/legal';
 import { leaveDeletedAccount } from '@/services/signOut';
 import { useBalances } from '../money/useBalances';
+import { Passages } from './LegalLinks';
 import { OpenMoneyCard } from './OpenMoneyCard';
-import { Passages } from './Passages';
 
 export function DeleteAccountScreen() {
   const account = useSession();

@@ -1,13 +1,27 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import {
   LEGAL_DOCUMENTS,
   type LegalDocument,
-} from '@/lib/account/legal/documents';
+  type Passage,
+} from '@/lib/account/legal';
 import { backend } from '@/services/backend';
-import { Passages } from './Passages';
+
+export function Passages({ passages }: { passages: Passage[] }) {
+  return passages.map(({ heading, text }) => (
+    <Column key={heading} gap="xs">
+      <Text role="heading" aria-level={3} variant="strong">
+        {heading}
+      </Text>
+      <Text variant="secondary" color="muted" selectable>
+        {text}
+      </Text>
+    </Column>
+  ));
+}
 
 /** Each opens in a sheet, so that it needs no navigator and no connection. */
 export function LegalLinks() {

@@ -4,7 +4,7 @@ import { Splash } from '@/components/Splash';
 import { useSession } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
 import { createLock } from '@/services/lock';
-import { Curtain } from './Curtain';
+import { LockOverlay } from './LockOverlay';
 import { LockScreen } from './LockScreen';
 import { LockContext } from './useLock';
 
@@ -27,7 +27,9 @@ export function LockGate({ children }: { children: ReactNode }) {
         {children}
       </View>
       {hidden && (
-        <Curtain>{state === 'locked' ? <LockScreen /> : <Splash />}</Curtain>
+        <LockOverlay>
+          {state === 'locked' ? <LockScreen /> : <Splash />}
+        </LockOverlay>
       )}
     </LockContext>
   );

@@ -7,8 +7,7 @@ import { CenteredScreen } from '@/components/CenteredScreen';
 import { Column } from '@/components/Layout';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
-import { LOCK_WORDS } from './lockWords';
-import { useLock } from './useLock';
+import { LOCK_WORDS, useLock } from './useLock';
 import { useSignOut } from './useSignOut';
 
 export function LockScreen() {

@@ -3,8 +3,7 @@ import { SwitchRow } from '@/components/List';
 import { useSignal } from '@/hooks/useSignal';
 import { backend } from '@/services/backend';
 import { toastError, toastProblem } from '@/utils/toasts';
-import { LOCK_WORDS } from './lockWords';
-import { useLock } from './useLock';
+import { LOCK_WORDS, useLock } from './useLock';
 
 export function LockSettingRow() {
   const lock = useLock();

@@ -2,13 +2,44 @@ import { useState } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { FormSheet } from '@/components/FormSheet';
 import { Column, Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { formatPhone } from '@/lib/account/phone';
-import { EditProfileSheet } from './EditProfileSheet';
+import { profileForm } from './ProfileFields';
+import type { User } from '@/lib/account/user';
+import { ProfileFields } from './ProfileFields';
+
+type Props = { user: User; onClose(): void };
+
+function EditProfileSheet({ user, onClose }: Props) {
+  const { write } = useProfile();
+  const form = useCheckedForm(profileForm, {
+    displayName: user.displayName,
+    phone: user.phone ? formatPhone(user.phone) : '',
+  });
+
+  const save = form.handleChanges((changes) => {
+    write(changes);
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title="Name and phone"
+      dirty={form.formState.isDirty}
+      doneLabel="Save"
+      onDone={save}
+      onClose={onClose}
+    >
+      <ProfileFields form={form} onSubmit={save} />
+    </FormSheet>
+  );
+}
 
 export function ProfileCard() {
   const { email } = useSession();

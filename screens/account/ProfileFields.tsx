@@ -1,7 +1,13 @@
 import type { UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod/v3';
+import { z } from 'zod/v3';
 import { FormField } from '@/components/FormField';
-import type { profileForm } from '@/lib/account/profileForm';
+import { optionalPhoneField } from '@/lib/account/phone';
+import { displayNameField } from '@/lib/account/user';
+
+export const profileForm = z.object({
+  displayName: displayNameField,
+  phone: optionalPhoneField,
+});
 
 type Props = {
   form: UseFormReturn<

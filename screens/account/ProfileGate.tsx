@@ -1,17 +1,75 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { CenteredScreen } from '@/components/CenteredScreen';
 import { Column } from '@/components/Layout';
+import { Logo } from '@/components/Logo';
+import { Skeleton } from '@/components/Skeleton';
 import { Splash } from '@/components/Splash';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useCommand } from '@/hooks/useCommand';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
-import { DELETE_ACCOUNT_PATH } from '@/lib/account/legal/deletion';
+import { DELETE_ACCOUNT_PATH } from '@/lib/account/legal';
+import { profileForm } from './ProfileFields';
+import { heldPass } from '@/services/pass';
+import { serverNow } from '@/services/serverClock';
+import { suggestedName } from '@/services/signIn';
 import { leaveDeletedAccount, signOut } from '@/services/signOut';
-import { NameStep } from './NameStep';
-import { NoAccountToDelete } from './NoAccountToDelete';
+import { ProfileFields } from './ProfileFields';
+
+function NameStep() {
+  const { write, pending } = useProfile();
+  const form = useCheckedForm(profileForm, {
+    displayName: heldPass.get()?.name ?? suggestedName(),
+    phone: '',
+  });
+  const submit = form.handleSubmit((details) => {
+    if (!pending) write({ ...details, createdAt: serverNow() });
+  });
+  return (
+    <>
+      <Column centered gap="sm">
+        <Logo size={48} />
+        <Text role="heading" aria-level={1} variant="title" centered>
+          What do friends call you?
+        </Text>
+      </Column>
+      <Card>
+        <ProfileFields form={form} onSubmit={submit} />
+        <Button label="Continue" busy={!!pending} onPress={submit} />
+      </Card>
+    </>
+  );
+}
+
+/** For someone who signed in only to delete an account, and has none. */
+function NoAccountToDelete() {
+  const account = useSession();
+  const { run, problem } = useCommand('discardSignIn', { inline: true });
+
+  async function discard() {
+    if ((await run({ confirmed: true })).ok)
+      await leaveDeletedAccount(
+        account,
+        `There is no such account: Salusalo holds nothing for ${account.email}. You may have used another address.`,
+      );
+  }
+  const start = useEffectEvent(discard);
+  useEffect(() => void start(), []);
+
+  if (!problem) return <Skeleton />;
+  return (
+    <>
+      <Banner tone="red" message={problem} />
+      <Button label="Try again" onPress={discard} />
+    </>
+  );
+}
 
 const cameToDelete = () =>
   Platform.OS === 'web' && location.pathname === `/${DELETE_ACCOUNT_PATH}`;

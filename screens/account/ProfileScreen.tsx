@@ -5,11 +5,10 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useProfile } from '@/hooks/useProfile';
 import { CalendarSettingRow } from '../outings/CalendarSettingRow';
-import { DeleteReviewsRow } from './DeleteReviewsRow';
 import { LegalLinks } from './LegalLinks';
 import { LockSettingRow } from './LockSettingRow';
+import { DeleteReviewsRow, SignOutRow } from './ProfileActions';
 import { ProfileCard } from './ProfileCard';
-import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen() {
   const navigation = useNavigation();

@@ -11,20 +11,20 @@ import { useSignal } from '@/hooks/useSignal';
 import { HOUR } from '@/lib/time';
 import { lapsedEmail } from '@/services/session';
 import { awaitedCode } from '@/services/signIn';
-import { farewell } from '@/services/signOut';
+import { signOutMessage } from '@/services/signOut';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { LegalLinks } from './LegalLinks';
-import { OtherWaysIn } from './OtherWaysIn';
+import { ProviderButtons } from './ProviderButtons';
 
 /** `intro` takes the place of the tagline, as an invite's preview does. */
 export function SignInScreen({ intro }: { intro?: ReactNode }) {
   const awaited = useSignal(awaitedCode);
-  const lastWords = useSignal(farewell);
+  const message = useSignal(signOutMessage);
   const lapsed = useSignal(lapsedEmail);
   const now = useNow();
   const [mistyped, setMistyped] = useState<string>();
-  useEffect(() => () => farewell.set(null), []);
+  useEffect(() => () => signOutMessage.set(null), []);
 
   if (awaited === undefined) return <Splash />;
   const awaitsCode = awaited && now < awaited.sentAt + HOUR;
@@ -44,7 +44,7 @@ export function SignInScreen({ intro }: { intro?: ReactNode }) {
         )}
       </Column>
       {intro}
-      {!!lastWords && !awaited && <Banner tone="sky" message={lastWords} />}
+      {!!message && !awaited && <Banner tone="sky" message={message} />}
       {!!lapsed && !awaitsCode && (
         <Banner
           tone="sky"
@@ -63,7 +63,7 @@ export function SignInScreen({ intro }: { intro?: ReactNode }) {
         ) : (
           <>
             <EmailStep lastEmail={awaited?.email ?? mistyped ?? lapsed ?? ''} />
-            <OtherWaysIn />
+            <ProviderButtons />
           </>
         )}
       </Card>

@@ -3,8 +3,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
-import { slotOf } from '@/lib/account/pushTokens';
-import { signOutWarning } from '@/lib/account/signOutWarning';
+import { signOutWarning, slotOf } from '@/lib/account/device';
 import { devicePushToken, signOut } from '@/services/signOut';
 import { toastError } from '@/utils/toasts';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/theme';
-import { useInbox } from './useInbox';
+import { useInbox } from './InboxScreen';
 
 export function InboxButton() {
   const { navigate } = useNavigation();

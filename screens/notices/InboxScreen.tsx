@@ -6,10 +6,26 @@ import { PageEnd } from '@/components/PageEnd';
 import { Screen } from '@/components/Screen';
 import { StatePanel } from '@/components/StatePanel';
 import { useNow } from '@/hooks/useNow';
+import { usePaged } from '@/hooks/usePaged';
+import { useProfile } from '@/hooks/useProfile';
+import { useSession } from '@/hooks/useSession';
+import { inboxOf } from '@/lib/notices/refs';
 import { deviceIsOnManilaTime } from '@/lib/time';
 import { space } from '@/theme';
 import { NoticeCard } from './NoticeCard';
-import { useInbox } from './useInbox';
+
+const PAGE = 15;
+
+/** The newest notices. Those after `seenAt` are unread. */
+export function useInbox() {
+  const { uid } = useSession();
+  const { profile, write } = useProfile();
+  return {
+    ...usePaged((limit) => inboxOf(uid, limit), PAGE),
+    seenAt: profile.data?.inboxSeenAt ?? 0,
+    markSeen: (inboxSeenAt: number) => write({ inboxSeenAt }),
+  };
+}
 
 // A new notice should come into view at the top, not hide above it.
 const LET_LIST_MOVE = { disabled: true };

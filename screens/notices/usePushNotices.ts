@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useProfile } from '@/hooks/useProfile';
 import { useSignal } from '@/hooks/useSignal';
-import { freeSlot, slotOf } from '@/lib/account/pushTokens';
+import { freeSlot, slotOf } from '@/lib/account/device';
 import { backend } from '@/services/backend';
 import { devicePushToken } from '@/services/signOut';
 import { toastNotice } from '@/utils/toasts';

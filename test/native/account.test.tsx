@@ -4,8 +4,11 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { AppState, BackHandler, Platform } from 'react-native';
 import { MINUTE } from '@/lib/time';
-import { deviceBiometrics } from '@/services/biometrics';
-import { readLockSetting, saveLockSetting } from '@/services/lockSetting';
+import {
+  deviceBiometrics,
+  readLockSetting,
+  saveLockSetting,
+} from '@/services/deviceLock';
 import { toastNotice } from '@/utils/toasts';
 import { renderApp } from './renderApp';
 

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import {
+  isInAppBrowser,
+  signOutWarning,
+  wasAwayTooLong,
+} from '@/lib/account/device';
 import { codeField, emailField } from '@/lib/account/fields';
-import { isInAppBrowser } from '@/lib/account/inAppBrowser';
-import { wasAwayTooLong } from '@/lib/account/lock';
 import { formatPhone, optionalPhoneField } from '@/lib/account/phone';
 import { addCode, tryCode } from '@/lib/account/signInCode';
-import { signOutWarning } from '@/lib/account/signOutWarning';
 import { displayNameField } from '@/lib/account/user';
 import { MINUTE } from '@/lib/time';
 

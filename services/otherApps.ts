@@ -1,11 +1,20 @@
 import { Linking, Platform } from 'react-native';
+import type { Way } from '@/lib/plans/place';
 import { refuse } from '@/lib/refusal';
-import type { Position } from './devices';
+import type { Position } from './backend';
 
-const openMaps = (url: string) =>
-  Linking.openURL(url).catch(() =>
-    refuse('unavailable', 'No maps app could be opened.'),
-  );
+async function open(url: string, ifNoApp: string): Promise<void> {
+  await Linking.openURL(url).catch(() => refuse('unavailable', ifNoApp));
+}
+
+/** Opens the browser or, on the web, a new tab. */
+export const openLink = (url: string) =>
+  open(url, 'That link could not be opened.');
+
+export const callNumber = (e164: string) =>
+  open(`tel:${e164}`, 'This device cannot make calls.');
+
+const openMaps = (url: string) => open(url, 'No maps app could be opened.');
 
 /** The maps app knows where the phone is, so we never ask for a position. */
 export async function openDirections({
@@ -38,4 +47,17 @@ export async function searchMaps(text: string): Promise<void> {
       default: `https://www.google.com/maps/search/?api=1&query=${words}`,
     }),
   );
+}
+
+export function showTheWay(name: string, way: Way): Promise<void> {
+  switch (way.by) {
+    case 'pin':
+      return openDirections({ name, ...way });
+    case 'link':
+      return openLink(way.url);
+    case 'address':
+      return searchMaps(way.address);
+    case 'name':
+      return lookUpPlace(name);
+  }
 }

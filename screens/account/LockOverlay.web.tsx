@@ -3,9 +3,10 @@ import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 
 // Sheets and toasts are outside the app's root element, and more can open at any time.
-const HIDE_THE_REST = 'body > :not(#curtain) { display: none !important; }';
+const HIDE_THE_REST =
+  'body > :not(#lock-overlay) { display: none !important; }';
 
-export function Curtain({ children }: { children: ReactNode }) {
+export function LockOverlay({ children }: { children: ReactNode }) {
   useEffect(() => {
     // A hidden sheet would still close on Escape.
     const holdEscape = (event: KeyboardEvent) =>
@@ -14,7 +15,7 @@ export function Curtain({ children }: { children: ReactNode }) {
     return () => window.removeEventListener('keyup', holdEscape, true);
   }, []);
   return createPortal(
-    <View id="curtain" style={StyleSheet.absoluteFill}>
+    <View id="lock-overlay" style={StyleSheet.absoluteFill}>
       <style>{HIDE_THE_REST}</style>
       {children}
     </View>,

@@ -9,7 +9,7 @@ import { AppleButton } from './AppleButton';
 
 const OFFERS_APPLE = Platform.OS === 'ios';
 
-export function OtherWaysIn() {
+export function ProviderButtons() {
   const google = useAttempt();
   if (!OFFERS_APPLE && !offersGoogle()) return null;
   return (

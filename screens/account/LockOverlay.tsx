@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 /** Covers the whole app, and keeps Android's Back from reaching the screens under it. */
-export function Curtain({ children }: { children: ReactNode }) {
+export function LockOverlay({ children }: { children: ReactNode }) {
   useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       BackHandler.exitApp();

@@ -1,6 +1,23 @@
 import { File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
 import { refuse } from '@/lib/refusal';
+
+export type TextFile = {
+  name: string;
+  text: string;
+  mimeType: string;
+  /** The same type, as iOS names it. */
+  UTI?: string;
+  dialogTitle?: string;
+};
+
+export async function shareFile({ name, text, ...options }: TextFile) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, options);
+}
 
 export const SAVED_TO = 'photos';
 

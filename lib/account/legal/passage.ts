@@ -1,1 +1,0 @@
-export type Passage = { heading: string; text: string };

@@ -1,2 +1,0 @@
-/** A browser gives a page no say in its picture among the tabs. */
-export const hideInAppSwitcher = () => () => {};
