@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { APP_LINK_PREFIXES, APP_SCHEME } from './lib/paths';
 import { version } from './package.json';
 import { readSettings } from './scripts/settings';
-import type { AppConfig } from './services/config';
+import type { AppConfig } from './services/backend';
 import { colors } from './theme';
 
 const settings = readSettings();

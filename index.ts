@@ -1,7 +1,6 @@
 import { startApp } from '@/app/startApp';
-import { connectFirebase } from '@/services/backend';
-import { deviceBiometrics } from '@/services/biometrics';
-import { readConfig } from '@/services/config';
+import { connectFirebase, readConfig } from '@/services/backend';
+import { deviceBiometrics } from '@/services/deviceLock';
 import { deviceLocator } from '@/services/locator';
 import { deviceNetwork } from '@/services/network';
 

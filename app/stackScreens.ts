@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { DELETE_ACCOUNT_PATH } from '@/lib/account/legal/deletion';
+import { DELETE_ACCOUNT_PATH } from '@/lib/account/legal';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { NoticeSettingsScreen } from '@/screens/account/NoticeSettingsScreen';
 import { BillScreen } from '@/screens/bills/BillScreen';
@@ -20,8 +20,8 @@ import { InboxScreen } from '@/screens/notices/InboxScreen';
 import { BookingScreen } from '@/screens/outings/BookingScreen';
 import { PaymentDetailsScreen } from '@/screens/payqr/PaymentDetailsScreen';
 import { RestaurantScreen } from '@/screens/places/RestaurantScreen';
-import { PlanScreen } from '@/screens/plans/PlanScreen';
 import { NewPlanScreen } from '@/screens/plans/create/NewPlanScreen';
+import { PlanScreen } from '@/screens/plans/PlanScreen';
 import { BlockedAuthorsScreen } from '@/screens/reviews/BlockedAuthorsScreen';
 import { EditReviewScreen } from '@/screens/reviews/EditReviewScreen';
 import { ReviewScreen } from '@/screens/reviews/ReviewScreen';

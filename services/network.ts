@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import type { Network } from './devices';
+import type { Network } from './backend';
 
 export const deviceNetwork: Network = {
   watch(onChange) {

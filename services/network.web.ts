@@ -1,4 +1,4 @@
-import type { Network } from './devices';
+import type { Network } from './backend';
 
 // In Chromium, NetInfo listens only for a change of connection type, and misses these events.
 export const deviceNetwork: Network = {

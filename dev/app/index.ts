@@ -1,9 +1,8 @@
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { startApp } from '@/app/startApp';
-import { connectFirebase } from '@/services/backend';
-import { deviceBiometrics } from '@/services/biometrics';
-import type { AppConfig } from '@/services/config';
+import { connectFirebase, type AppConfig } from '@/services/backend';
+import { deviceBiometrics } from '@/services/deviceLock';
 import { deviceLocator } from '@/services/locator';
 import { deviceNetwork } from '@/services/network';
 import { PROJECT_ID } from '../ports';

@@ -1,7 +1,6 @@
 import { createSignal } from '@/lib/signal';
 import { MINUTE } from '@/lib/time';
-import type { AppGateways } from '@/services/backend';
-import type { Position } from '@/services/devices';
+import type { AppGateways, Position } from '@/services/backend';
 import { ports } from './addresses';
 
 type Controls = {

@@ -11,8 +11,8 @@ import { everyDebtOfGroup } from '@/lib/ledger/refs';
 import { allOf } from '@/lib/loadable';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
+import { shareFile } from '@/services/files';
 import { serverNow } from '@/services/serverClock';
-import { shareFile } from '@/services/sharingFiles';
 
 type Props = { group: WithId<Group>; onClose(): void };
 

@@ -1,7 +1,6 @@
 import { List, ListRow } from '@/components/List';
 import { formatPhone } from '@/lib/account/phone';
-import { callNumber } from '@/services/dialer';
-import { lookUpPlace } from '@/services/maps';
+import { callNumber, lookUpPlace } from '@/services/otherApps';
 import { toastError } from '@/utils/toasts';
 
 export type Place = { name: string; phone: string | null };

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { wayTo } from '@/lib/plans/place';
 import type { Decision, Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
-import { showTheWay } from '@/services/directions';
+import { showTheWay } from '@/services/otherApps';
 import { colors, radius, space } from '@/theme';
 import { toastError } from '@/utils/toasts';
 import { useAddToCalendar } from './useCalendar';

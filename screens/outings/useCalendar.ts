@@ -12,8 +12,7 @@ import { isUpcoming } from '@/lib/outings/outing';
 import type { Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { backend } from '@/services/backend';
-import { deviceCalendar } from '@/services/calendar';
-import { shareCalendarFile } from '@/services/calendarFile';
+import { deviceCalendar, shareCalendarFile } from '@/services/calendar';
 import { toastDone, toastError } from '@/utils/toasts';
 
 const OUTCOMES = {

@@ -2,7 +2,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useAttempt } from '@/hooks/useAttempt';
-import { canSavePictures, SAVED_TO, savePicture } from '@/services/savePicture';
+import { canSavePictures, SAVED_TO, savePicture } from '@/services/files';
 import { toastDone } from '@/utils/toasts';
 
 type Props = {

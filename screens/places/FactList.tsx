@@ -7,13 +7,12 @@ import { OSM_COPYRIGHT_URL, OSM_CREDIT } from '@/lib/places/credits';
 import { GUIDE_NAME, GUIDE_TIER_LABELS } from '@/lib/places/guide';
 import { describeHours } from '@/lib/places/hours';
 import type { PlaceFacts } from '@/lib/places/restaurant';
-import { openWebPage } from '@/services/browser';
-import { callNumber } from '@/services/dialer';
+import { callNumber, openLink } from '@/services/otherApps';
 import { toastError } from '@/utils/toasts';
 
 const linkTo = (url: string) => ({
   trailing: <Icon name="open-in-new" size={18} />,
-  onPress: () => openWebPage(url).catch(toastError),
+  onPress: () => openLink(url).catch(toastError),
 });
 
 const dial = (phone: string) => ({

@@ -12,7 +12,7 @@ import { restaurantDoc } from '@/lib/places/refs';
 import { describePlace, positionOf } from '@/lib/places/restaurant';
 import type { LandmarkSummary } from '@/lib/places/search/reply';
 import { averageRating } from '@/lib/reviews/summary';
-import { lookUpPlace } from '@/services/maps';
+import { lookUpPlace } from '@/services/otherApps';
 import { toastError } from '@/utils/toasts';
 import { DinerPhotos } from '../reviews/DinerPhotos';
 import { ReviewList } from '../reviews/ReviewList';

@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { MapPin } from '@/components/MapPin';
 import type { Position } from '@/lib/places/landmarks';
 import { backend } from '@/services/backend';
-import { openDirections } from '@/services/maps';
+import { openDirections } from '@/services/otherApps';
 import { toastError } from '@/utils/toasts';
 
 type Props = Position & {

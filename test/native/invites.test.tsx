@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { sendCommand } from '@/services/commands';
-import { readLockSetting } from '@/services/lockSetting';
+import { readLockSetting } from '@/services/deviceLock';
 import { openedLink } from '@/services/openedLink';
 import { joinAsGuest } from '@/services/pass';
 import { session } from '@/services/session';
 import { renderApp } from './renderApp';
 
 jest.mock('@/services/commands');
-jest.mock('@/services/lockSetting');
+jest.mock('@/services/deviceLock');
 jest.mock('@/services/pass', () => ({
   ...jest.requireActual('@/services/pass'),
   joinAsGuest: jest.fn(),

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { MapPin } from '@/components/MapPin';
-import { lookUpPlace, openDirections } from '@/services/maps';
+import { lookUpPlace, openDirections } from '@/services/otherApps';
 
 const PIN = {
   name: 'Oak & Smoke (2F)',

@@ -6,7 +6,7 @@ import { CUISINE_LABELS } from '@/lib/places/cuisines';
 import { isClosedAt } from '@/lib/places/hours';
 import { readLink, type PlanPlace } from '@/lib/plans/place';
 import type { Instant } from '@/lib/time';
-import { openLink } from '@/services/directions';
+import { openLink } from '@/services/otherApps';
 import { radius } from '@/theme';
 import { toastError } from '@/utils/toasts';
 import { CuisineArtwork } from '../../places/artwork/CuisineArtwork';

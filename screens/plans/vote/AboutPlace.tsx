@@ -5,7 +5,7 @@ import { showMenu } from '@/components/Dialogs';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { addressOf, readLink, wayTo, type PlanPlace } from '@/lib/plans/place';
-import { openLink, showTheWay } from '@/services/directions';
+import { openLink, showTheWay } from '@/services/otherApps';
 import { colors, radius } from '@/theme';
 import { toastError } from '@/utils/toasts';
 import { PlaceThumb } from '../place/PlaceFacts';
