@@ -50,7 +50,7 @@ export const heldBy = (uid: string, debts: Debt[]) =>
   );
 
 /** Tells each holder of these debts, other than the caller, about their own. */
-export function tellHolders(
+export function notifyHolders(
   tx: Tx,
   caller: Caller,
   debts: Debt[],

@@ -1,21 +1,21 @@
+import { debtCommandHandler } from './debtCommands';
 import { getGuestLink } from './guestLink';
 import { agreeToBeOwed, readPaymentDetails } from './paymentDetails';
 import { declineCorrection, reopenBill } from './posting';
 import { remindDebtors, remindDebts } from './reminders';
 import { settleGroup, undoSettleGroup } from './settleUp';
-import { stepHandler } from './steps';
 
 export const ledgerHandlers = {
-  markPaid: stepHandler('markPaid'),
-  undoPaid: stepHandler('undoPaid'),
-  markReceived: stepHandler('markReceived'),
-  undoReceived: stepHandler('undoReceived'),
-  markNotReceived: stepHandler('markNotReceived'),
-  forgiveDebt: stepHandler('forgiveDebt'),
-  disputeDebt: stepHandler('disputeDebt'),
-  withdrawDispute: stepHandler('withdrawDispute'),
-  stopReminders: stepHandler('stopReminders'),
-  resumeReminders: stepHandler('resumeReminders'),
+  markPaid: debtCommandHandler('markPaid'),
+  undoPaid: debtCommandHandler('undoPaid'),
+  markReceived: debtCommandHandler('markReceived'),
+  undoReceived: debtCommandHandler('undoReceived'),
+  markNotReceived: debtCommandHandler('markNotReceived'),
+  forgiveDebt: debtCommandHandler('forgiveDebt'),
+  disputeDebt: debtCommandHandler('disputeDebt'),
+  withdrawDispute: debtCommandHandler('withdrawDispute'),
+  stopReminders: debtCommandHandler('stopReminders'),
+  resumeReminders: debtCommandHandler('resumeReminders'),
   settleGroup,
   undoSettleGroup,
   reopenBill,

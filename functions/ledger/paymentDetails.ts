@@ -2,7 +2,7 @@ import { userDoc } from '@/lib/account/refs';
 import { withAgreement } from '@/lib/ledger/holders';
 import { payeeShownTo, type PayeeDetails } from '@/lib/ledger/paymentDetails';
 import { debtDoc } from '@/lib/ledger/refs';
-import { paymentQrOf } from '@/lib/payqr/picture';
+import { paymentQrOf } from '@/lib/payqr/refs';
 import { photoDoc } from '@/lib/photos';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';

@@ -6,7 +6,7 @@ import { billDoc } from '@/lib/bills/refs';
 import { peopleOn, runsBill } from '@/lib/bills/seats';
 import { FORMER_MEMBER } from '@/lib/groups/group';
 import { withoutDoubleSeats } from '@/lib/guests/moves';
-import { restate, type Debt } from '@/lib/ledger/debt';
+import { withDerivedFields, type Debt } from '@/lib/ledger/debt';
 import {
   withAgents,
   withAgreement,
@@ -30,9 +30,9 @@ import { storeBill } from '../bills/storeBill';
 import type { Handler } from '../core/handler';
 import type { Reader, Tx } from '../core/store';
 import { notify } from '../notices/notify';
-import { storeDebts, tellHolders, type Caller } from './debts';
+import { storeDebts, notifyHolders, type Caller } from './debts';
 
-// Each of these reads and then writes, so call it before the transaction's first write.
+// `postBill`, `voidBill` and `passOnDebts` read and then write: call them before the transaction's first write.
 
 const runnersOf = (bill: Bill) =>
   peopleOn(bill).filter((uid) => runsBill({ ...bill, consent: null }, uid));
@@ -152,7 +152,7 @@ export async function postBill(
     : debts;
   storeDebts(tx, agreed, stored);
   const revisions = new Map(stored.map(({ id, revision }) => [id, revision]));
-  tellHolders(tx, caller, debts, (reader, theirs) =>
+  notifyHolders(tx, caller, debts, (reader, theirs) =>
     theirs.every(({ id, revision }) => revisions.get(id) === revision)
       ? notices.unchangedNotice(final, by)
       : notices.finalNotice(final, by, reader, theirs),
@@ -185,9 +185,9 @@ export async function voidBill(
   }
   storeDebts(
     tx,
-    debts.map((debt) => restate({ ...debt, billState: 'deleted' })),
+    debts.map((debt) => withDerivedFields({ ...debt, billState: 'deleted' })),
   );
-  tellHolders(tx, caller, debts, (reader, theirs) =>
+  notifyHolders(tx, caller, debts, (reader, theirs) =>
     notices.deletedNotice(bill, by, reader, theirs),
   );
   return true;
@@ -223,9 +223,11 @@ export const reopenBill: Handler<'reopenBill'> = ({ billId, revision }, call) =>
     );
     storeDebts(
       tx,
-      debts.map((debt) => restate({ ...debt, billState: 'correcting' })),
+      debts.map((debt) =>
+        withDerivedFields({ ...debt, billState: 'correcting' }),
+      ),
     );
-    tellHolders(tx, call, debts, () => notices.reopenedNotice(bill, by));
+    notifyHolders(tx, call, debts, () => notices.reopenedNotice(bill, by));
   });
 
 export const declineCorrection: Handler<'declineCorrection'> = (

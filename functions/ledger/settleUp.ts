@@ -17,7 +17,7 @@ import {
   readDebts,
   refuseIfChanged,
   storeDebts,
-  tellHolders,
+  notifyHolders,
 } from './debts';
 
 export const settleGroup: Handler<'settleGroup'> = (
@@ -94,7 +94,7 @@ export const undoSettleGroup: Handler<'undoSettleGroup'> = (
     tx.update(settleUpDoc(settleUpId), { undone: true });
     storeDebts(tx, postUndo(settleUp, debts, now));
     const group = { id: settleUp.groupId, name: mine.groupName ?? '' };
-    tellHolders(tx, call, debts, () =>
+    notifyHolders(tx, call, debts, () =>
       settleUpUndoneNotice(group, mine[sideOf(mine, uid)]),
     );
   });

@@ -1,5 +1,5 @@
 import { userDoc } from '@/lib/account/refs';
-import { paymentQrOf } from '@/lib/payqr/picture';
+import { paymentQrOf } from '@/lib/payqr/refs';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { encodePhoto } from '../photos/encodePhoto';

@@ -12,7 +12,7 @@ import { formatManila, type Instant } from '../time';
 const FIELDS = ['Date', 'Type', 'Bill', 'From', 'To', 'Amount (PHP)', 'Note'];
 
 /** A person's From rows less their To rows are what they are owed. */
-type Row = {
+type CsvRow = {
   at: Instant;
   type: string;
   bill: string;
@@ -33,7 +33,7 @@ const FIGURE = new RegExp(
 const asText = (text = '') =>
   FORMULA.test(text) || FIGURE.test(text) ? `'${text}` : text;
 
-function billRows(bill: WithId<Bill>, debts: Debt[]): Row[] {
+function billRows(bill: WithId<Bill>, debts: Debt[]): CsvRow[] {
   const { shares, paid } = amountsOf(bill);
   const about = { at: bill.date, bill: bill.title };
   const note = bill.state === 'draft' ? 'Being corrected' : undefined;
@@ -60,7 +60,7 @@ function billRows(bill: WithId<Bill>, debts: Debt[]): Row[] {
 
 type NameOf = (personId: string) => string | undefined;
 
-function paymentRows(debts: Debt[], nameOf: NameOf): Row[] {
+function paymentRows(debts: Debt[], nameOf: NameOf): CsvRow[] {
   return paymentsIn(debts)
     .reverse()
     .filter(({ state }) => state === 'marked' || state === 'received')
@@ -80,7 +80,7 @@ function paymentRows(debts: Debt[], nameOf: NameOf): Row[] {
     }));
 }
 
-function forgivenRows(debt: Debt, nameOf: NameOf): Row[] {
+function forgivenRows(debt: Debt, nameOf: NameOf): CsvRow[] {
   return debt.entries
     .filter(({ kind }) => kind === 'forgiven' || kind === 'forgivenLess')
     .map(({ kind, at, amount }) => {

@@ -7,15 +7,18 @@ import type { PayeeDetails } from './paymentDetails';
 
 const billKey = z.object({ billId: idField });
 
-const TOO_MANY = `At most ${LIMITS.debtsPerStep} debts can be settled at once.`;
+const TOO_MANY = `At most ${LIMITS.debtsPerCommand} debts can be settled at once.`;
 
 /** By id, the revision of each debt that was on screen. */
 const seenDebts = z
   .record(idField, revisionField)
   .refine((seen) => Object.keys(seen).length > 0, 'Choose a debt.')
-  .refine((seen) => Object.keys(seen).length <= LIMITS.debtsPerStep, TOO_MANY);
+  .refine(
+    (seen) => Object.keys(seen).length <= LIMITS.debtsPerCommand,
+    TOO_MANY,
+  );
 
-const stepInput = z.object({
+const debtCommandInput = z.object({
   debts: seenDebts,
   personId: idField,
   amount: z
@@ -28,22 +31,22 @@ const stepInput = z.object({
     ),
   paymentId: idField.nullable(),
 });
-export type StepInput = z.infer<typeof stepInput>;
+export type DebtCommandInput = z.infer<typeof debtCommandInput>;
 
-const step = command()(stepInput);
-const guestsStep = command()(stepInput, { pass: true });
+const forAccounts = command()(debtCommandInput);
+const forGuestsToo = command()(debtCommandInput, { pass: true });
 
 export const ledgerCommands = {
-  markPaid: guestsStep,
-  undoPaid: guestsStep,
-  markReceived: guestsStep,
-  undoReceived: guestsStep,
-  markNotReceived: guestsStep,
-  forgiveDebt: step,
-  disputeDebt: guestsStep,
-  withdrawDispute: guestsStep,
-  stopReminders: step,
-  resumeReminders: step,
+  markPaid: forGuestsToo,
+  undoPaid: forGuestsToo,
+  markReceived: forGuestsToo,
+  undoReceived: forGuestsToo,
+  markNotReceived: forGuestsToo,
+  forgiveDebt: forAccounts,
+  disputeDebt: forGuestsToo,
+  withdrawDispute: forGuestsToo,
+  stopReminders: forAccounts,
+  resumeReminders: forAccounts,
   settleGroup: command<{ settleUpId: string }>()(
     z.object({ groupId: idField, debts: seenDebts }),
   ),
@@ -56,7 +59,7 @@ export const ledgerCommands = {
   /** Shows my payment details to those who owe me these. */
   agreeToBeOwed: command()(
     z.object({
-      debtIds: z.array(idField).min(1).max(LIMITS.debtsPerStep, TOO_MANY),
+      debtIds: z.array(idField).min(1).max(LIMITS.debtsPerCommand, TOO_MANY),
     }),
   ),
   /** The details of whoever I owe on this debt, as they are now. */

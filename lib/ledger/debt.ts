@@ -60,7 +60,7 @@ const ledgerEntrySchema = z.discriminatedUnion('kind', [
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
 /** All that has passed between two seats over one bill, or over one transfer of "Settle the group". */
-const factsSchema = z.object({
+const recordSchema = z.object({
   billId: z.string().nullable(),
   billState: z.enum(['final', 'correcting', 'deleted']).nullable(),
   settleUpId: z.string().nullable(),
@@ -68,7 +68,7 @@ const factsSchema = z.object({
   date: instant,
   groupId: z.string().nullable(),
   groupName: z.string().nullable(),
-  /** As they were at first. A debt below zero is owed the other way. */
+  /** As they were at first. A debt below zero is owed the other sign. */
   debtor: debtSeatSchema,
   creditor: debtSeatSchema,
   entries: z.array(ledgerEntrySchema),
@@ -83,11 +83,11 @@ const factsSchema = z.object({
   revision: z.number(),
   updatedAt: instant,
 });
-type Facts = WithId<z.infer<typeof factsSchema>>;
+type DebtRecord = WithId<z.infer<typeof recordSchema>>;
 
 /** The fields added here follow from the rest, and are stored for the rules and queries. */
-export const debtSchema = factsSchema.extend({
-  /** The two people, whichever way round. */
+export const debtSchema = recordSchema.extend({
+  /** The two people, whichever sign round. */
   pair: z.string(),
   seatIds: ids,
   /** Whoever holds either seat, or acts for it. */
@@ -112,9 +112,13 @@ export const pairOf = (personId: string, otherId: string) =>
   [personId, otherId].sort().join('~');
 
 /** For one of the debt's two people. */
-export const sideOf = (debt: Facts, personId: string): Side =>
+export const sideOf = (debt: DebtRecord, personId: string): Side =>
   personIdOf(debt.debtor) === personId ? 'debtor' : 'creditor';
 
+export const counterpartOn = (debt: DebtRecord, personId: string) =>
+  debt[otherSide(sideOf(debt, personId))];
+
+/** Who may act for a seat: its holder, or else its agents. */
 export const actorsOf = ({ uid, agentIds }: DebtSeat) =>
   uid ? [uid] : agentIds;
 
@@ -124,13 +128,13 @@ export const isVoid = (entry: LedgerEntry) =>
 export const sumOf = (entries: { amount: Centavos }[]) =>
   sum(entries.map(({ amount }) => amount));
 
-export const paymentPartsOn = (debt: Facts) =>
+export const paymentPartsOn = (debt: DebtRecord) =>
   debt.entries.filter((entry) => entry.kind === 'payment');
 
-export const hasPayments = (debt: Facts) =>
+export const hasPayments = (debt: DebtRecord) =>
   paymentPartsOn(debt).some((part) => !isVoid(part));
 
-export const unconfirmedOn = (debt: Facts) =>
+export const unconfirmedOn = (debt: DebtRecord) =>
   paymentPartsOn(debt).filter(({ state }) => state === 'marked');
 
 /** An amount that the debtor owes, as what this side owes. Never −0. */
@@ -138,23 +142,23 @@ export const seenFrom = (side: Side, amount: Centavos) =>
   side === 'debtor' ? amount : 0 - amount;
 
 /** What this side has yet to send or, below zero, to get. A payment counts from when it is marked. */
-export const dueFrom = (debt: Facts, side: Side): Centavos =>
+export const dueFrom = (debt: DebtRecord, side: Side): Centavos =>
   seenFrom(side, sumOf(debt.entries.filter((entry) => !isVoid(entry))));
 
-export const dueFromPerson = (debt: Facts, personId: string) =>
+export const dueFromPerson = (debt: DebtRecord, personId: string) =>
   dueFrom(debt, sideOf(debt, personId));
 
-export const owingSide = (debt: Facts) =>
+export const owingSide = (debt: DebtRecord) =>
   SIDES.find((side) => dueFrom(debt, side) > 0);
 
-export const isOwedTo = (debt: Facts, uid: string) =>
+export const isOwedTo = (debt: DebtRecord, uid: string) =>
   SIDES.some((side) => debt[side].uid === uid && dueFrom(debt, side) < 0);
 
-export const isOwedBy = (debt: Facts, uid: string) =>
+export const isOwedBy = (debt: DebtRecord, uid: string) =>
   SIDES.some((side) => debt[side].uid === uid && dueFrom(debt, side) > 0);
 
 /** What the bill, as last finalized, has the debtor owe. */
-export const billedOn = (debt: Facts) =>
+export const billedOn = (debt: DebtRecord) =>
   sumOf(
     debt.entries.filter(({ kind }) => kind === 'bill' || kind === 'correction'),
   );
@@ -167,8 +171,8 @@ export const oldestFirst = (debts: Debt[]) =>
       (a.id < b.id ? -1 : 1),
   );
 
-/** Works out again all that follows from a debt's facts. Every change ends here. */
-export function restate(debt: Facts): Debt {
+/** Recomputes the fields that rules and queries need. Every change to a debt ends here. */
+export function withDerivedFields(debt: DebtRecord): Debt {
   const { debtor, creditor, reminders } = debt;
   const owing = owingSide(debt);
   const actorIds = [...new Set([debtor, creditor].flatMap(actorsOf))];
@@ -203,9 +207,13 @@ export function restate(debt: Facts): Debt {
 }
 
 /** A change to a debt's money, which also puts off its next reminder. */
-export function revise(debt: Debt, now: Instant, change: Partial<Facts>): Debt {
+export function revise(
+  debt: Debt,
+  now: Instant,
+  change: Partial<DebtRecord>,
+): Debt {
   const nextAt = Math.max(debt.reminders.nextAt, now + FIRST_REMINDER_AFTER);
-  return restate({
+  return withDerivedFields({
     ...debt,
     reminders: { ...debt.reminders, nextAt },
     ...change,
@@ -217,36 +225,40 @@ export function revise(debt: Debt, now: Instant, change: Partial<Facts>): Debt {
 export const withEntry = (debt: Debt, entry: LedgerEntry) =>
   revise(debt, entry.at, { entries: [...debt.entries, entry] });
 
-const forgivenOn = (debt: Facts) =>
+const forgivenOn = (debt: DebtRecord) =>
   sumOf(
     debt.entries.filter(
       ({ kind }) => kind === 'forgiven' || kind === 'forgivenLess',
     ),
   );
 
-/** Forgiving is no payment. It shrinks where the change from `before` would otherwise have it paid back. */
-export function withoutSpareForgiving(before: Debt, after: Debt): Debt {
+/**
+ * What was forgiven is never refunded. If a forgiven ₱500 is corrected to ₱400, this
+ * takes ₱100 off the forgiveness, so that nobody is owed ₱100 that they never paid.
+ */
+export function capForgiveness(before: Debt, after: Debt): Debt {
   const due = dueFrom(after, 'debtor');
-  const way = Math.sign(due);
-  const spare = Math.min(
-    way * due,
-    way * forgivenOn(after),
-    way * (due - dueFrom(before, 'debtor')),
+  const sign = Math.sign(due);
+  const excess = Math.min(
+    sign * due,
+    sign * forgivenOn(after),
+    sign * (due - dueFrom(before, 'debtor')),
   );
-  if (spare <= 0) return after;
+  if (excess <= 0) return after;
   const entry: LedgerEntry = {
     kind: 'forgivenLess',
-    amount: -way * spare,
+    amount: -sign * excess,
     at: after.updatedAt,
   };
-  return restate({ ...after, entries: [...after.entries, entry] });
+  return withDerivedFields({ ...after, entries: [...after.entries, entry] });
 }
 
-type Opening = Pick<Facts, 'id' | 'title' | 'date' | Side> & Partial<Facts>;
+type NewDebt = Pick<DebtRecord, 'id' | 'title' | 'date' | Side> &
+  Partial<DebtRecord>;
 
 /** A debt with no entries yet. */
-export const blankDebt = (opening: Opening): Debt =>
-  restate({
+export const blankDebt = (fields: NewDebt): Debt =>
+  withDerivedFields({
     billId: null,
     billState: null,
     settleUpId: null,
@@ -256,6 +268,6 @@ export const blankDebt = (opening: Opening): Debt =>
     disputedBy: null,
     reminders: { sent: 0, nextAt: 0, stopped: false },
     revision: 0,
-    updatedAt: opening.date,
-    ...opening,
+    updatedAt: fields.date,
+    ...fields,
   });

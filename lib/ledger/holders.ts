@@ -3,7 +3,7 @@ import { refuse } from '../refusal';
 import {
   actorsOf,
   otherSide,
-  restate,
+  withDerivedFields,
   unconfirmedOn,
   type Debt,
   type DebtSeat,
@@ -13,7 +13,7 @@ import type { PostedBill } from './posting';
 // Who is behind a debt's seats can change. None of this touches an amount.
 
 const withSeats = (debt: Debt, change: (seat: DebtSeat) => DebtSeat) =>
-  restate({
+  withDerivedFields({
     ...debt,
     debtor: change(debt.debtor),
     creditor: change(debt.creditor),
@@ -63,7 +63,7 @@ export function withoutAccount(debt: Debt, uid: string): Debt {
       ? { ...entry, state: 'received' as const }
       : entry,
   );
-  return restate({ ...left, entries });
+  return withDerivedFields({ ...left, entries });
 }
 
 /** A seat's new holder, if it has one, and the seat that it is merged into, if any. */

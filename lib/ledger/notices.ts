@@ -4,15 +4,16 @@ import { mention, type Notice, type NoticeKind } from '../notices/notice';
 import { balancePath, billPath, groupPath } from '../paths';
 import { countOf } from '../text';
 import {
+  counterpartOn,
   dueFromPerson,
   hasPayments,
   sideOf,
   type Debt,
   type DebtSeat,
 } from './debt';
+import type { DebtCommand } from './debtCommands';
 import { awaitingAgreement } from './paymentDetails';
 import { amountsOf, type Consent, type PostedBill } from './posting';
-import { counterpartOn, type StepName } from './steps';
 
 /** Whoever a notice names. */
 export type Named = Pick<DebtSeat, 'uid' | 'name'>;
@@ -178,7 +179,7 @@ export const declinedNotice = (
   );
 
 const PAYMENT_WORDS: Partial<
-  Record<StepName, (name: string, pesos: string) => Words>
+  Record<DebtCommand, (name: string, pesos: string) => Words>
 > = {
   markPaid: (name, pesos) => [
     'billActivity',
@@ -252,8 +253,8 @@ const EVEN_WORDS: typeof PAYMENT_WORDS = {
 };
 
 /** What the other side is told of a step on debts between two people. Null where that is nothing. */
-export function stepNotice(
-  step: StepName,
+export function debtCommandNotice(
+  step: DebtCommand,
   personId: string,
   debts: [Debt, ...Debt[]],
   amount: Centavos,

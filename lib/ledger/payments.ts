@@ -17,10 +17,10 @@ export type Payment = Pick<PaymentPart, 'at' | 'state' | 'cash'> & {
   id: string;
   senderId: string;
   receiverId: string;
-  /** The sum of the parts at hand. A part that closed an opposite debt is below zero. */
+  /** The sum of the parts on the debts given. A part that closed an opposite debt is below zero. */
   amount: Centavos;
   debts: Debt[];
-  /** False where it also reached debts that are not at hand, as on another bill or in another group. */
+  /** False where it also reached debts other than those given, as on another bill or in another group. */
   whole: boolean;
 };
 
@@ -68,7 +68,7 @@ type NewPayment = Pick<
  * the last debt paid, which is then owed back.
  */
 export function postPayment(unsorted: Debt[], payment: NewPayment): Debt[] {
-  const { id: paymentId, senderId, amount, ...word } = payment;
+  const { id: paymentId, senderId, amount, ...fields } = payment;
   const debts = oldestFirst(unsorted);
   const dues = debts.map((debt) => dueFromPerson(debt, senderId));
   const owed = sum(dues.filter((due) => due > 0));
@@ -91,7 +91,7 @@ export function postPayment(unsorted: Debt[], payment: NewPayment): Debt[] {
   return parts.map(({ debt, part }) => {
     const sender = sideOf(debt, senderId);
     return withEntry(debt, {
-      ...word,
+      ...fields,
       kind: 'payment',
       paymentId,
       partCount: parts.length,

@@ -5,11 +5,11 @@ import {
   billedOn,
   blankDebt,
   hasPayments,
-  restate,
+  withDerivedFields,
   seenFrom,
   SIDES,
   withEntry,
-  withoutSpareForgiving,
+  capForgiveness,
   type Debt,
   type DebtSeat,
 } from './debt';
@@ -78,7 +78,7 @@ function billedTransfer(debt: Debt): Transfer {
 const joins = ({ debtor, creditor }: Debt, { from, to }: Transfer) =>
   [debtor.id, creditor.id].every((id) => id === from || id === to);
 
-type Post = {
+type PostRequest = {
   bill: PostedBill;
   amounts: Amounts;
   /** The bill's debts so far. */
@@ -87,7 +87,7 @@ type Post = {
 };
 
 /** All of a bill's debts once it has these amounts. Only differences are posted, so payments stay. */
-export function postAmounts({ bill, amounts, debts, now }: Post) {
+export function postAmounts({ bill, amounts, debts, now }: PostRequest) {
   const { id: billId, title, date, groupId, groupName } = bill;
   const heading = { billId, title, date, groupId, groupName };
   const transfers = rematchNets(netsOn(amounts), debts.map(billedTransfer));
@@ -103,7 +103,7 @@ export function postAmounts({ bill, amounts, debts, now }: Post) {
     return { id, name, uid, guest, mergedInto, agentIds: [], agreed };
   }
 
-  // Not their count, since a debt between two deleted accounts is erased.
+  // The ids can have gaps, since a debt between two deleted accounts is erased.
   const firstFree = Math.max(
     0,
     ...debts.map(({ id }) => Number(id.split(`${billId}-`)[1] ?? -1) + 1),
@@ -121,13 +121,17 @@ export function postAmounts({ bill, amounts, debts, now }: Post) {
 
   const kind = bill.postings?.length ? 'correction' : 'bill';
   return [...debts, ...added].map((before) => {
-    const debt = restate({ ...before, ...heading, billState: 'final' });
+    const debt = withDerivedFields({
+      ...before,
+      ...heading,
+      billState: 'final',
+    });
     const transfer = transfers.find((each) => joins(debt, each));
     const side = transfer?.from === debt.debtor.id ? 'debtor' : 'creditor';
     const amount = seenFrom(side, transfer?.amount ?? 0) - billedOn(debt);
     return amount === 0
       ? debt
-      : withoutSpareForgiving(
+      : capForgiveness(
           debt,
           withEntry({ ...debt, disputedBy: null }, { kind, amount, at: now }),
         );

@@ -1,6 +1,6 @@
 import { DAY, type Instant } from '../time';
 import { transfersDue } from './balances';
-import { dueFromPerson, restate, type Debt } from './debt';
+import { dueFromPerson, withDerivedFields, type Debt } from './debt';
 
 const REMIND_EVERY = 7 * DAY;
 
@@ -15,7 +15,7 @@ export function remindRound(open: Debt[], now: Instant) {
 
   const withReminders = (nextAt: Instant, more: number) =>
     waiting.map((debt) =>
-      restate({
+      withDerivedFields({
         ...debt,
         reminders: {
           ...debt.reminders,

@@ -42,7 +42,7 @@ const isReplaceable = (debt: Debt, memberIds: string[]) =>
 export function previewSettleUp(open: Debt[], memberIds: string[]) {
   const debts = oldestFirst(open)
     .filter((debt) => isReplaceable(debt, memberIds))
-    .slice(0, LIMITS.debtsPerStep);
+    .slice(0, LIMITS.debtsPerCommand);
   const before = transfersDue(debts);
   const nets = netsOf(before);
   // In join order, so that a phone and the server find the same one of several best answers.
@@ -54,16 +54,16 @@ export function previewSettleUp(open: Debt[], memberIds: string[]) {
 
 export type SettleUpPreview = NonNullable<ReturnType<typeof previewSettleUp>>;
 
-type Occasion = Pick<SettleUp, 'id' | 'groupId' | 'by' | 'at'> & {
+type NewSettleUp = Pick<SettleUp, 'id' | 'groupId' | 'by' | 'at'> & {
   groupName: string;
 };
 
 /** Closes the previewed debts and opens one for each transfer. */
 export function postSettleUp(
   { debts, transfers }: SettleUpPreview,
-  { groupName, ...occasion }: Occasion,
+  { groupName, ...fields }: NewSettleUp,
 ): { settleUp: SettleUp; debts: Debt[] } {
-  const { id: settleUpId, groupId, by, at } = occasion;
+  const { id: settleUpId, groupId, by, at } = fields;
   const seats = debts.flatMap(({ debtor, creditor }) => [debtor, creditor]);
   function seatOf(id: string): DebtSeat {
     const theirs = seats.filter((seat) => personIdOf(seat) === id);
@@ -99,7 +99,7 @@ export function postSettleUp(
   return {
     debts: [...closed, ...opened],
     settleUp: {
-      ...occasion,
+      ...fields,
       replaced: duesOn(debts),
       transfers: duesOn(opened),
       affectedIds: [...new Set(seats.map(personIdOf))],

@@ -65,12 +65,12 @@ export function rematchNets(nets: Nets, earlier: Transfer[]): Transfer[] {
 // The search takes 2^n × n steps.
 const MOST_SEARCHED = 16;
 
-/** Splits people into as many circles as possible, each of which adds up to zero. */
-function zeroSumCircles(nets: Nets): Nets[] {
+/** Splits people into as many subsets as possible, each of which adds up to zero. */
+function zeroSumSubsets(nets: Nets): Nets[] {
   const people = [...nets];
   const everyone = 2 ** people.length - 1;
   const totals = new Float64Array(everyone + 1);
-  // For each set of people: the most circles within it, and whom to take out next.
+  // For each set of people: the most subsets within it, and whom to take out next.
   const most = new Uint8Array(everyone + 1);
   const next = new Uint8Array(everyone + 1);
   for (let set = 1; set <= everyone; set++) {
@@ -85,19 +85,19 @@ function zeroSumCircles(nets: Nets): Nets[] {
     most[set] = best + (totals[set] === 0 ? 1 : 0);
   }
 
-  const circles: (typeof people)[] = [];
+  const subsets: (typeof people)[] = [];
   for (let set = everyone; set > 0;) {
     const index = next[set] ?? 0;
-    if (totals[set] === 0) circles.push([]);
-    circles.at(-1)?.push(...people.slice(index, index + 1));
+    if (totals[set] === 0) subsets.push([]);
+    subsets.at(-1)?.push(...people.slice(index, index + 1));
     set &= ~(1 << index);
   }
-  return circles.map((circle) => new Map(circle));
+  return subsets.map((subset) => new Map(subset));
 }
 
-/** The true minimum for up to 16 people: each circle of k needs k − 1 transfers, and no fewer. */
+/** The true minimum for up to 16 people: each subset of k needs k − 1 transfers, and no fewer. */
 export function fewestTransfers(nets: Nets): Transfer[] {
-  // Two whose nets cancel are always a circle of some best answer, and shrink the search.
+  // Two whose nets cancel are always a subset of some best answer, and shrink the search.
   const couples: Nets[] = [];
   const rest: Nets = new Map();
   for (const [id, net] of nets) {
@@ -107,6 +107,6 @@ export function fewestTransfers(nets: Nets): Transfer[] {
       couples.push(new Map([match, [id, net]]));
     } else if (net !== 0) rest.set(id, net);
   }
-  const circles = rest.size <= MOST_SEARCHED ? zeroSumCircles(rest) : [rest];
-  return [...couples, ...circles].flatMap(matchNets);
+  const subsets = rest.size <= MOST_SEARCHED ? zeroSumSubsets(rest) : [rest];
+  return [...couples, ...subsets].flatMap(matchNets);
 }

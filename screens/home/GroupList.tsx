@@ -1,15 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
-import { ListRow } from '@/components/List';
+import { Icon, type IconName } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { List, ListRow } from '@/components/List';
+import { Logo } from '@/components/Logo';
 import { PlainList } from '@/components/PlainList';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { useIsGuest } from '@/hooks/useIsGuest';
 import { describeGroup, type Group } from '@/lib/groups/group';
 import type { WithId } from '@/lib/refs';
 import { askToSignIn } from '@/services/pass';
+import { colors, radius, space, tones } from '@/theme';
 import { GROUP_ICONS } from '../groups/groupIcons';
-import { Emblem } from './Emblem';
+
+function IconTile({ icon }: { icon: IconName }) {
+  return (
+    <View style={styles.emblem}>
+      <Icon name={icon} size={24} color={colors.orange} />
+    </View>
+  );
+}
 
 export function GroupList({ groups }: { groups: WithId<Group>[] }) {
   const { navigate } = useNavigation();
@@ -20,7 +32,7 @@ export function GroupList({ groups }: { groups: WithId<Group>[] }) {
         {groups.map(({ id, name, type, memberIds }) => (
           <ListRow
             key={id}
-            leading={<Emblem icon={GROUP_ICONS[type]} />}
+            leading={<IconTile icon={GROUP_ICONS[type]} />}
             title={name}
             hint={describeGroup(type, memberIds.length)}
             onPress={() => navigate('Group', { groupId: id })}
@@ -46,3 +58,59 @@ export function GroupList({ groups }: { groups: WithId<Group>[] }) {
     </Section>
   );
 }
+
+const FEATURES = [
+  {
+    icon: 'link',
+    title: 'Invite with one link',
+    hint: 'Drop it in your group chat.',
+  },
+  {
+    icon: 'how-to-vote',
+    title: 'Vote on where and when',
+    hint: 'Everyone taps what works.',
+  },
+  {
+    icon: 'receipt-long',
+    title: 'Split from the receipt',
+    hint: 'Each pays for what they had.',
+  },
+] as const;
+
+/** Home for someone in no group. */
+export function Welcome() {
+  const { navigate } = useNavigation();
+  return (
+    <>
+      <Column centered gap="sm" style={styles.hero}>
+        <Logo />
+        <Text role="heading" aria-level={2} variant="title" centered>
+          Who do you eat with?
+        </Text>
+        <Text color="muted" centered>
+          Start a group for your friends, family or lunch crew, or join theirs.
+        </Text>
+      </Column>
+      <List>
+        {FEATURES.map(({ icon, ...words }) => (
+          <ListRow key={icon} leading={<IconTile icon={icon} />} {...words} />
+        ))}
+      </List>
+      <Button label="Create group" onPress={() => navigate('CreateGroup')} />
+      <Button
+        kind="quiet"
+        label="Join with code"
+        onPress={() => navigate('Join', {})}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  emblem: {
+    padding: space.sm,
+    borderRadius: radius.input,
+    backgroundColor: tones.orange.fill,
+  },
+  hero: { padding: space.md },
+});

@@ -23,10 +23,9 @@ import { SeatRequests } from '../guests/SeatRequests';
 import { BalanceSummary } from '../money/BalanceSummary';
 import { useBalances } from '../money/useBalances';
 import { InboxButton } from '../notices/InboxButton';
-import { GroupList } from './GroupList';
+import { GroupList, Welcome } from './GroupList';
 import { PlanSection } from './PlanSection';
 import { useAgenda, type Agenda } from './useAgenda';
-import { Welcome } from './Welcome';
 
 function summaryOf({ waitingCount, outingCount }: Agenda) {
   if (waitingCount > 0)

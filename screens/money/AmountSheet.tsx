@@ -4,11 +4,11 @@ import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { parseAmount } from '@/lib/bills/amount';
-import type { Offer } from '@/lib/ledger/offers';
+import type { DebtAction } from '@/lib/ledger/actions';
 import { formatAmount, formatPesos, type Centavos } from '@/lib/money';
 import { haptics } from '@/utils/haptics';
 
-function wordsFor({ name }: Offer, other: string) {
+function wordsFor({ name }: DebtAction, other: string) {
   if (name === 'forgiveDebt')
     return { title: `Forgive ${other}`, verb: 'Forgive' };
   return name === 'markPaid'
@@ -16,7 +16,7 @@ function wordsFor({ name }: Offer, other: string) {
     : { title: `What did ${other} pay?`, verb: 'Received' };
 }
 
-function readAmount({ name, input }: Offer, typed: string) {
+function readAmount({ name, input }: DebtAction, typed: string) {
   const read = parseAmount(typed);
   if ('problem' in read) return read;
   if (read.centavos === 0) return { problem: 'Enter an amount above zero.' };
@@ -32,22 +32,22 @@ function describeRest(rest: Centavos) {
     : `That is ${formatPesos(-rest)} too much, which will be owed back.`;
 }
 
-type Props = { offer: Offer; otherName: string; onClose(): void };
+type Props = { action: DebtAction; otherName: string; onClose(): void };
 
-/** Takes an offer with any amount, and says first what that will leave. */
-export function AmountSheet({ offer, otherName, onClose }: Props) {
-  const due = offer.input.amount;
+/** Sends an action with a typed amount, and says first what that will leave. */
+export function AmountSheet({ action, otherName, onClose }: Props) {
+  const due = action.input.amount;
   const suggested = due > 0 ? formatAmount(due) : '';
   const [typed, setTyped] = useState(suggested);
   const [tried, setTried] = useState(false);
-  const { run, busy, problem } = useCommand(offer.name, { inline: true });
-  const { title, verb } = wordsFor(offer, otherName);
-  const read = readAmount(offer, typed);
+  const { run, busy, problem } = useCommand(action.name, { inline: true });
+  const { title, verb } = wordsFor(action, otherName);
+  const read = readAmount(action, typed);
   const amount = 'centavos' in read ? read.centavos : null;
 
   async function save() {
     setTried(true);
-    if (!amount || !(await run({ ...offer.input, amount })).ok) return;
+    if (!amount || !(await run({ ...action.input, amount })).ok) return;
     haptics.success();
     onClose();
   }
@@ -64,7 +64,7 @@ export function AmountSheet({ offer, otherName, onClose }: Props) {
     >
       <AmountField
         label="Amount"
-        autoFocus={offer.name === 'markPaid'}
+        autoFocus={action.name === 'markPaid'}
         selectTextOnFocus
         value={typed}
         onChangeText={setTyped}
@@ -73,7 +73,7 @@ export function AmountSheet({ offer, otherName, onClose }: Props) {
       />
       <Text variant="secondary" color="muted" aria-live="polite">
         {amount ? describeRest(due - amount) : 'Any amount will do.'}
-        {offer.name === 'forgiveDebt' && ' Forgiving cannot be undone.'}
+        {action.name === 'forgiveDebt' && ' Forgiving cannot be undone.'}
       </Text>
     </FormSheet>
   );

@@ -10,21 +10,20 @@ import { Unloaded } from '@/components/Unloaded';
 import { useLive } from '@/hooks/useLive';
 import { usePaged } from '@/hooks/usePaged';
 import { useSession } from '@/hooks/useSession';
+import { actionsOnBalance } from '@/lib/ledger/actions';
 import { balancesOf, type Balance } from '@/lib/ledger/balances';
 import { billedOn, dueFromPerson, sumOf, type Debt } from '@/lib/ledger/debt';
-import { offersOn } from '@/lib/ledger/offers';
 import { paymentsIn, type Payment } from '@/lib/ledger/payments';
 import { debtsOfPair, openDebtsOf } from '@/lib/ledger/refs';
 import { formatPesos, sum } from '@/lib/money';
+import { MyDetails } from '../payqr/MyDetails';
 import type { ScreenProps } from '../routes';
-import { BalanceLead } from './BalanceLead';
+import { BalanceLead, WholeBalance } from './BalanceLead';
+import { ActionList, NextAction } from './DebtActions';
 import { DebtSheet, whenAndWhere } from './DebtSheet';
 import { Figure } from './Figure';
-import { MyDetails } from './MyDetails';
-import { NextStep, OfferList } from './Offers';
 import { describePayment, PaymentSheet } from './PaymentSheet';
 import { countedDebts, describeDebts } from './standing';
-import { WholeBalance } from './WholeBalance';
 
 const PAGE = 9;
 
@@ -195,8 +194,8 @@ export function BalanceScreen({ navigation, route }: ScreenProps<'Balance'>) {
     );
   }
 
-  const { next, more } = offersOn(balance, uid);
-  const offers = <OfferList offers={more} balance={balance} />;
+  const { next, more } = actionsOnBalance(balance, uid);
+  const actions = <ActionList actions={more} balance={balance} />;
   const confirming = balance.incoming.length > 0;
   // A payment that the page cuts in two would show a wrong amount.
   const cutIds = paymentsIn(debts).flatMap(({ id, whole }) =>
@@ -211,7 +210,7 @@ export function BalanceScreen({ navigation, route }: ScreenProps<'Balance'>) {
     <Screen
       title={balance.other.name}
       subtitle={scope.filter(Boolean).join(' · ')}
-      footer={next && <NextStep balance={balance} />}
+      footer={next && <NextAction balance={balance} />}
     >
       <BalanceLead balance={balance}>
         {balance.net > 0 && <MyDetails debts={balance.debts} />}
@@ -222,14 +221,14 @@ export function BalanceScreen({ navigation, route }: ScreenProps<'Balance'>) {
           onOpen={() => navigation.push('Balance', { pair })}
         />
       )}
-      {confirming && offers}
+      {confirming && actions}
       <BillsAndPayments
         balance={balance}
         payments={paymentsIn(balance.debts).filter(
           ({ id }) => !cutIds.includes(id),
         )}
       >
-        {!confirming && offers}
+        {!confirming && actions}
       </BillsAndPayments>
       {history.state.status === 'offline' ? (
         <Text variant="secondary" color="muted" centered>

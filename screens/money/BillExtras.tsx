@@ -15,7 +15,7 @@ import { countOf } from '@/lib/text';
 import { BillGuestsSheet } from '../guests/BillGuestsSheet';
 import { useBillLink } from '../guests/useBillLink';
 import { ReceiptPhoto } from '../receipts/ReceiptPhoto';
-import { ChatSheet } from './ChatSheet';
+import { ChatSheet } from './ExportSheets';
 import { HistorySheet } from './HistorySheet';
 
 type Props = { bill: WithId<Bill>; lines: SettleLine[] };

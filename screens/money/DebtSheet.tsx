@@ -3,11 +3,11 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useSession } from '@/hooks/useSession';
+import { actionsOnShare } from '@/lib/ledger/actions';
 import { dueFrom, otherSide, owingSide, type Debt } from '@/lib/ledger/debt';
-import { offersOnShare } from '@/lib/ledger/offers';
 import { entryRows } from '@/lib/ledger/statement';
 import { formatDay } from '@/lib/time';
-import { OfferList } from './Offers';
+import { ActionList } from './DebtActions';
 import { StatementRows } from './StatementRows';
 
 export const whenAndWhere = ({ date, groupName }: Debt) =>
@@ -77,7 +77,7 @@ export function DebtSheet({ debt, onOpenBill, onClose }: Props) {
         {whenAndWhere(debt)}
       </Text>
       <DebtStatement debt={debt} />
-      <OfferList offers={offersOnShare([debt], uid)} />
+      <ActionList actions={actionsOnShare([debt], uid)} />
     </Sheet>
   );
 }

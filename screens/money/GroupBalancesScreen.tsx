@@ -20,6 +20,7 @@ import {
   type Person,
 } from '@/lib/ledger/balances';
 import {
+  counterpartOn,
   dueFromPerson,
   oldestFirst,
   pairOf,
@@ -29,19 +30,16 @@ import {
 } from '@/lib/ledger/debt';
 import { openDebtsOfGroup } from '@/lib/ledger/refs';
 import { previewSettleUp, type SettleUpPreview } from '@/lib/ledger/settleUp';
-import { counterpartOn } from '@/lib/ledger/steps';
 import { netsOf, type Transfer } from '@/lib/ledger/transfers';
 import { allOf } from '@/lib/loadable';
 import { groupPath } from '@/lib/paths';
 import type { WithId } from '@/lib/refs';
 import { formatDay } from '@/lib/time';
 import type { ScreenProps } from '../routes';
-import { ChatSheet } from './ChatSheet';
-import { ExportSheet } from './ExportSheet';
-import { NetBars } from './NetBars';
+import { ChatSheet, CsvSheet } from './ExportSheets';
+import { NetBars, TransferList } from './GroupLists';
 import { SettleGroupSheet, SettleUpNote } from './SettleGroup';
 import { StatementRows } from './StatementRows';
-import { TransferList } from './TransferList';
 
 /** One person's debts, with everyone or within one pair. */
 type Breakdown = { person: Person; pair?: string };
@@ -165,7 +163,7 @@ function Balances({ group, debts }: { group: WithId<Group>; debts: Debt[] }) {
           onClose={close}
         />
       )}
-      {sheet === 'export' && <ExportSheet group={group} onClose={close} />}
+      {sheet === 'export' && <CsvSheet group={group} onClose={close} />}
       {breakdown && (
         <BreakdownSheet
           {...breakdown}

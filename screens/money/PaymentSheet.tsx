@@ -2,14 +2,14 @@ import { Banner } from '@/components/Banner';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useSession } from '@/hooks/useSession';
+import { actionsOnPayment } from '@/lib/ledger/actions';
 import type { Balance, Person } from '@/lib/ledger/balances';
 import { paymentPartsOn, seenFrom } from '@/lib/ledger/debt';
-import { offersOnPayment } from '@/lib/ledger/offers';
 import type { Payment } from '@/lib/ledger/payments';
 import { PAYMENT_STATES } from '@/lib/ledger/statement';
 import { formatDay } from '@/lib/time';
+import { ActionList } from './DebtActions';
 import { whenAndWhere } from './DebtSheet';
-import { OfferList } from './Offers';
 import { describeOffset } from './standing';
 import { StatementRows } from './StatementRows';
 
@@ -55,8 +55,8 @@ export function PaymentSheet({ payment, balance, onClose }: Props) {
         <Banner message="This is the group’s part of a payment that also covered other bills." />
       )}
       <StatementRows rows={[...parts, total]} />
-      <OfferList
-        offers={offersOnPayment(payment, balance, uid)}
+      <ActionList
+        actions={actionsOnPayment(payment, balance, uid)}
         balance={balance}
       />
     </Sheet>

@@ -8,17 +8,17 @@ import { useCommand } from '@/hooks/useCommand';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { memberName, type Group } from '@/lib/groups/group';
+import { revisionsOf } from '@/lib/ledger/actions';
 import { peopleIn } from '@/lib/ledger/balances';
 import type { Debt } from '@/lib/ledger/debt';
-import { asSeen } from '@/lib/ledger/offers';
 import { latestSettleUpOf } from '@/lib/ledger/refs';
 import { isUndoable, type SettleUpPreview } from '@/lib/ledger/settleUp';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
 import { formatDay } from '@/lib/time';
 import { haptics } from '@/utils/haptics';
+import { TransferList } from './GroupLists';
 import { Lead } from './Lead';
-import { TransferList } from './TransferList';
 
 /** `debts` are the group's open ones. */
 type Props = { group: WithId<Group>; debts: Debt[] };
@@ -39,7 +39,8 @@ export function SettleGroupSheet({
     before.length > transfers.length ? `, not ${before.length}` : '';
 
   async function settle() {
-    if (!(await run({ groupId: group.id, debts: asSeen(debts) })).ok) return;
+    if (!(await run({ groupId: group.id, debts: revisionsOf(debts) })).ok)
+      return;
     haptics.success();
     onClose();
   }

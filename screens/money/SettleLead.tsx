@@ -4,8 +4,8 @@ import { findDiner, seatHeldBy } from '@/lib/bills/seats';
 import { balancesOf, totalsOf } from '@/lib/ledger/balances';
 import type { SettleLine } from '@/lib/ledger/statement';
 import { formatPesos, sum } from '@/lib/money';
+import { MyDetails } from '../payqr/MyDetails';
 import { Lead } from './Lead';
-import { MyDetails } from './MyDetails';
 import { disputedAmount, type Standing } from './standing';
 
 const MOVED: Standing = {

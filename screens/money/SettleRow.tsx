@@ -9,8 +9,8 @@ import { useSession } from '@/hooks/useSession';
 import type { Bill } from '@/lib/bills/bill';
 import { dinersCoveredBy, dinersOf, findDiner } from '@/lib/bills/seats';
 import { describeGuest, namesOf } from '@/lib/bills/wording';
+import { actionsOnBalance } from '@/lib/ledger/actions';
 import { balancesOf } from '@/lib/ledger/balances';
-import { offersOn } from '@/lib/ledger/offers';
 import {
   describeLine,
   type LineStatus,
@@ -18,8 +18,8 @@ import {
 } from '@/lib/ledger/statement';
 import { formatPesos } from '@/lib/money';
 import { colors, space, tones, type Tone } from '@/theme';
+import { ActionButton } from './DebtActions';
 import { Figure } from './Figure';
-import { OfferButton } from './Offers';
 
 const LOOKS: Record<LineStatus, { tone: Tone; icon: IconName }> = {
   payer: { tone: 'neutral', icon: 'credit-card' },
@@ -47,7 +47,7 @@ export function SettleRow({ bill, line, onOpen }: Props) {
     mine || status === 'payer'
       ? undefined
       : balancesOf(line.debts, uid).find(({ incoming }) => incoming.length > 0);
-  const offer = balance && offersOn(balance, uid).next;
+  const action = balance && actionsOnBalance(balance, uid).next;
   const covered = dinersCoveredBy(dinersOf(bill), seat.id);
   const state =
     status === 'payer' && bill.paidBy.length > 1
@@ -63,7 +63,7 @@ export function SettleRow({ bill, line, onOpen }: Props) {
     <Row wrap testID={`share-${seat.id}`} style={styles.line}>
       <Touchable onPress={onOpen} style={styles.summary}>
         <Avatar person={seat} size={36} />
-        <Beside grow trailing={!offer && <Figure amount={line.share} />}>
+        <Beside grow trailing={!action && <Figure amount={line.share} />}>
           <Text variant="strong">
             {seat.name}
             {mine && ' (you)'}
@@ -79,14 +79,14 @@ export function SettleRow({ bill, line, onOpen }: Props) {
           </Row>
         </Beside>
       </Touchable>
-      {offer && (
-        <OfferButton
+      {action && (
+        <ActionButton
           key={seat.id}
           small
           kind="tinted"
           tone="mint"
           accessibilityHint={`From ${balance.other.name}`}
-          offer={offer}
+          action={action}
           balance={balance}
         />
       )}

@@ -16,9 +16,9 @@ import { billDoc } from '@/lib/bills/refs';
 import { runsBill } from '@/lib/bills/seats';
 import { billSubtitle } from '@/lib/bills/wording';
 import { remindToPay } from '@/lib/guests/reminders';
+import { actionsOnBalance } from '@/lib/ledger/actions';
 import { balancesOf } from '@/lib/ledger/balances';
 import type { Debt } from '@/lib/ledger/debt';
-import { offersOn } from '@/lib/ledger/offers';
 import { debtsOfBill } from '@/lib/ledger/refs';
 import { settleLines, type SettleLine } from '@/lib/ledger/statement';
 import { allOf } from '@/lib/loadable';
@@ -27,16 +27,15 @@ import { space } from '@/theme';
 import { ShareLinkButton } from '../groups/ShareLinkButton';
 import { BillSeatNotes } from '../guests/BillSeatNotes';
 import { RemindButton } from '../notices/RemindButton';
+import { MyDetails } from '../payqr/MyDetails';
 import type { ScreenProps } from '../routes';
-import { BalanceLead } from './BalanceLead';
+import { BalanceLead, WholeBalance } from './BalanceLead';
 import { BillExtras } from './BillExtras';
-import { MyDetails } from './MyDetails';
-import { NextStep } from './Offers';
+import { NextAction } from './DebtActions';
 import { SettleLead } from './SettleLead';
 import { SettleRow } from './SettleRow';
-import { ShareSheet } from './ShareSheet';
+import { ShareDetailsSheet } from './ShareDetailsSheet';
 import { UnloadedBill } from './UnloadedBill';
-import { WholeBalance } from './WholeBalance';
 
 // A usual table is drawn whole, and only a banquet is drawn as it scrolls.
 const DRAW_DISTANCE = 1200;
@@ -91,7 +90,7 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
         <Fragment key={balance.pair}>
           <BalanceLead balance={balance}>
             <MyDetails debts={balance.debts} />
-            {!only && <NextStep balance={balance} />}
+            {!only && <NextAction balance={balance} />}
           </BalanceLead>
           <WholeBalance part={balance} onOpen={openBalance} />
         </Fragment>
@@ -119,7 +118,10 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
         bill.state === 'final' ? billSubtitle(bill, uid) : 'Being corrected'
       }
       actions={<ShareLinkButton bill={bill} />}
-      footer={only && offersOn(only, uid).next && <NextStep balance={only} />}
+      footer={
+        only &&
+        actionsOnBalance(only, uid).next && <NextAction balance={only} />
+      }
     >
       {debts.length === 0 && lines.some(lacksDebts) ? (
         <Skeleton />
@@ -144,7 +146,7 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
         />
       )}
       {opened && (
-        <ShareSheet
+        <ShareDetailsSheet
           bill={bill}
           line={opened}
           onOpenBalance={openBalance}

@@ -2,8 +2,8 @@ import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { formatPesos } from '@/lib/money';
 import type { StatementRow } from '@/lib/ledger/statement';
+import { formatPesos } from '@/lib/money';
 
 /** Labelled amounts in a column, with a rule above each sum. */
 export function StatementRows({ rows }: { rows: StatementRow[] }) {

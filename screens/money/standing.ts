@@ -1,4 +1,4 @@
-import { totalsOf, type Balance } from '@/lib/ledger/balances';
+import type { Balance } from '@/lib/ledger/balances';
 import { dueFromPerson, sideOf, sumOf, type Debt } from '@/lib/ledger/debt';
 import type { Payment } from '@/lib/ledger/payments';
 import { formatPesos, sum, type Centavos } from '@/lib/money';
@@ -105,20 +105,4 @@ export function standingOf(balance: Balance, uid: string): Standing {
       tone: 'neutral',
     };
   return { headline: `${subject} and ${other.name} are settled`, tone: 'mint' };
-}
-
-/** Each kind of money that is still open, for someone about to leave. */
-export function describeOpenMoney(balances: Balance[], uid: string): string[] {
-  const { youOwe, owedToYou, sent } = totalsOf(balances, uid);
-  const disputed = sum(balances.map(disputedAmount));
-  const guests = sum(
-    balances.filter(({ me }) => me.uid !== uid).map(({ net }) => Math.abs(net)),
-  );
-  return [
-    youOwe > 0 && `You owe ${formatPesos(youOwe)}`,
-    owedToYou > 0 && `You are owed ${formatPesos(owedToYou)}`,
-    sent > 0 && `${formatPesos(sent)} that you sent is not confirmed`,
-    disputed > 0 && `${formatPesos(disputed)} is disputed`,
-    guests > 0 && `Your guests have ${formatPesos(guests)} open`,
-  ].filter((fact) => fact !== false);
 }

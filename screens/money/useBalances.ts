@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
-import { balancesOf, type Balance } from '@/lib/ledger/balances';
+import { balancesOf, totalsOf, type Balance } from '@/lib/ledger/balances';
 import { openDebtsOf } from '@/lib/ledger/refs';
 import type { Loadable } from '@/lib/loadable';
+import { formatPesos, sum } from '@/lib/money';
+import { disputedAmount } from './standing';
 
 /** Where I stand with each person, in one group or across them all. It reads nothing that is settled. */
 export function useBalances(groupId?: string): Loadable<Balance[]> {
@@ -16,4 +18,20 @@ export function useBalances(groupId?: string): Loadable<Balance[]> {
     );
     return { ...open, data: balancesOf(debts, uid) };
   }, [open, groupId, uid]);
+}
+
+/** Each kind of money that is still open, for someone about to leave. */
+export function describeOpenMoney(balances: Balance[], uid: string): string[] {
+  const { youOwe, owedToYou, sent } = totalsOf(balances, uid);
+  const disputed = sum(balances.map(disputedAmount));
+  const guests = sum(
+    balances.filter(({ me }) => me.uid !== uid).map(({ net }) => Math.abs(net)),
+  );
+  return [
+    youOwe > 0 && `You owe ${formatPesos(youOwe)}`,
+    owedToYou > 0 && `You are owed ${formatPesos(owedToYou)}`,
+    sent > 0 && `${formatPesos(sent)} that you sent is not confirmed`,
+    disputed > 0 && `${formatPesos(disputed)} is disputed`,
+    guests > 0 && `Your guests have ${formatPesos(guests)} open`,
+  ].filter((fact) => fact !== false);
 }

@@ -10,7 +10,7 @@ import {
 import type { Centavos } from '@/lib/money';
 import { withAmount } from '@/lib/payqr/payload';
 import { CopyButton } from '../sharing/CopyButton';
-import { AmountCode } from './AmountCode';
+import { AmountCode } from './QrCodes';
 
 type Props = {
   payee: Pick<PayeeDetails, 'details' | 'hasPicture'>;

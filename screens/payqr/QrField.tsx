@@ -9,8 +9,8 @@ import { useCommand } from '@/hooks/useCommand';
 import { useLive } from '@/hooks/useLive';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
-import { paymentQrOf } from '@/lib/payqr/picture';
 import { readPayload } from '@/lib/payqr/payload';
+import { paymentQrOf } from '@/lib/payqr/refs';
 import { photoDoc } from '@/lib/photos';
 import { pickPhotos, shrinkPhoto } from '@/services/photoPicker';
 import { radius } from '@/theme';
@@ -20,7 +20,7 @@ import { StoredPhoto } from '../photos/StoredPhoto';
 // A screenshot keeps its pixels, or a small code in it could not be read.
 const LONGEST_SIDE = 2800;
 
-function Verdict() {
+function ReadResult() {
   const code = readPayload(useProfile().profile.data?.payment?.qr ?? '');
   const isRead = 'fields' in code;
   return (
@@ -73,7 +73,7 @@ export function QrField() {
             contentFit="contain"
             style={styles.preview}
           />
-          <Verdict />
+          <ReadResult />
         </Row>
       ) : (
         <Text variant="secondary" color="muted">

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { migrate } from '@/functions/migrations/migrate';
 import { encodePhoto } from '@/functions/photos/encodePhoto';
 import { userDoc } from '@/lib/account/refs';
-import { paymentQrOf } from '@/lib/payqr/picture';
+import { paymentQrOf } from '@/lib/payqr/refs';
 import { photoDoc } from '@/lib/photos';
 import { createActor } from '../support/actors';
 import { documents, loadFormat1 } from '../support/format1';

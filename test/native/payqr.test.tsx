@@ -3,8 +3,8 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import QRCode from 'react-native-qrcode-svg';
-import { OriginalCode } from '@/screens/payqr/OriginalCode';
 import { PayQr } from '@/screens/payqr/PayQr';
+import { OriginalCode } from '@/screens/payqr/QrCodes';
 import { ANAS_CODE, ANAS_CODE_FOR_589_27 } from '../support/payqr';
 
 jest.mock('sharp', () => null);

@@ -5,7 +5,7 @@ import { billDoc } from '@/lib/bills/refs';
 import { groupDoc } from '@/lib/groups/refs';
 import { balancesOf } from '@/lib/ledger/balances';
 import { moveSeat } from '@/lib/ledger/holders';
-import { asSeen } from '@/lib/ledger/offers';
+import { revisionsOf } from '@/lib/ledger/actions';
 import {
   debtsOfBill,
   debtsOfPair,
@@ -98,7 +98,10 @@ export async function settleGroupInput({ store }, groupId) {
     store.get(groupDoc(groupId)),
     store.list(openDebtsOfGroup(groupId)),
   ]);
-  return { groupId, debts: asSeen(previewSettleUp(open, memberIds).debts) };
+  return {
+    groupId,
+    debts: revisionsOf(previewSettleUp(open, memberIds).debts),
+  };
 }
 
 export async function reopen(server, actor, billId) {

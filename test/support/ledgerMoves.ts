@@ -1,43 +1,47 @@
 import { balancesOf } from '@/lib/ledger/balances';
 import { dueFrom, personIdOf } from '@/lib/ledger/debt';
-import { offersOn, offersOnPayment, offersOnShare } from '@/lib/ledger/offers';
+import {
+  actionsOnBalance,
+  actionsOnPayment,
+  actionsOnShare,
+} from '@/lib/ledger/actions';
 import { paymentsIn } from '@/lib/ledger/payments';
 
 /** Every button that these debts give this person. `gain` is who, by plain reasoning, ends up how far ahead of whom. */
 export function buttonsFor(debts, uid) {
   return balancesOf(debts, uid).flatMap((balance) => {
     const { me, other } = balance;
-    const { next, more } = offersOn(balance, uid);
+    const { next, more } = actionsOnBalance(balance, uid);
     const signs = { markPaid: 1, markReceived: -1, forgiveDebt: -1 };
     const onBalance = [
       next ?? [],
       more,
-      balance.debts.flatMap((debt) => offersOnShare([debt], uid)),
+      balance.debts.flatMap((debt) => actionsOnShare([debt], uid)),
     ]
       .flat()
-      .map((offer) => ({
-        ...offer,
-        sign: offer.input.paymentId ? null : (signs[offer.name] ?? 0),
+      .map((action) => ({
+        ...action,
+        sign: action.input.paymentId ? null : (signs[action.name] ?? 0),
       }))
       .filter(({ sign }) => sign !== null);
     const onPayments = paymentsIn(balance.debts).flatMap((payment) =>
-      offersOnPayment(payment, balance, uid).map((offer) => ({
-        ...offer,
+      actionsOnPayment(payment, balance, uid).map((action) => ({
+        ...action,
         sign: {
           undoPaid: -1,
           markNotReceived: 1,
           undoReceived: payment.cash ? 1 : 0,
           markReceived: 0,
-        }[offer.name],
+        }[action.name],
       })),
     );
-    return [...onPayments, ...onBalance].map(({ sign, ...offer }) => ({
-      ...offer,
+    return [...onPayments, ...onBalance].map(({ sign, ...action }) => ({
+      ...action,
       gain: (amount) =>
         Object.fromEntries(
           [me, other].map(({ id }) => [
             id,
-            (id === offer.input.personId ? sign : -sign) * amount,
+            (id === action.input.personId ? sign : -sign) * amount,
           ]),
         ),
     }));

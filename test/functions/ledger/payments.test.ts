@@ -4,7 +4,7 @@ import { remindDebtors } from '@/functions/ledger/reminders';
 import { deliverDue } from '@/functions/notices/deliver';
 import { sweep } from '@/functions/sweep';
 import { balancesOf, totalsOf, transfersDue } from '@/lib/ledger/balances';
-import { offersOn } from '@/lib/ledger/offers';
+import { actionsOnBalance } from '@/lib/ledger/actions';
 import { paymentsIn } from '@/lib/ledger/payments';
 import { openDebtsOf, openDebtsOfGroup } from '@/lib/ledger/refs';
 import { statementOf } from '@/lib/ledger/statement';
@@ -170,7 +170,7 @@ test('a part payment leaves the rest, and too much is owed back', async (t) => {
   await step(ana, 'markReceived', cai);
   const line = await lineOn(server, billId, cai.uid);
   assert.equal(
-    offersOn(balancesOf(line.debts, cai.uid)[0], cai.uid).next.label,
+    actionsOnBalance(balancesOf(line.debts, cai.uid)[0], cai.uid).next.label,
     'Received ₱100.00 back',
   );
   assert.deepEqual(

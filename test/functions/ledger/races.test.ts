@@ -3,7 +3,11 @@ import { test } from 'node:test';
 import { billsOfGroup } from '@/lib/bills/refs';
 import { groupDoc } from '@/lib/groups/refs';
 import { balancesOf } from '@/lib/ledger/balances';
-import { asSeen, offersOn, offersOnShare } from '@/lib/ledger/offers';
+import {
+  revisionsOf,
+  actionsOnBalance,
+  actionsOnShare,
+} from '@/lib/ledger/actions';
 import { amountsOf } from '@/lib/ledger/posting';
 import { latestSettleUpOf, openDebtsOf } from '@/lib/ledger/refs';
 import { previewSettleUp } from '@/lib/ledger/settleUp';
@@ -85,7 +89,7 @@ test(`${ROUNDS} rounds of steps that race, each sent twice, lose and double noth
         'settle',
         sendTwice(ana, 'settleGroup', {
           groupId,
-          debts: asSeen(preview.debts),
+          debts: revisionsOf(preview.debts),
         }),
       );
   }
@@ -140,9 +144,10 @@ test(`${ROUNDS} rounds of steps that race, each sent twice, lose and double noth
     assert.ok(turn < 40, 'a debt cannot be settled');
     const { uid, send } = people[turn % 2];
     for (const balance of balancesOf(await store.list(openDebtsOf(uid)), uid)) {
-      const offer =
-        offersOnShare(balance.disputed, uid)[0] ?? offersOn(balance, uid).next;
-      if (offer) await send(offer.name, offer.input);
+      const action =
+        actionsOnShare(balance.disputed, uid)[0] ??
+        actionsOnBalance(balance, uid).next;
+      if (action) await send(action.name, action.input);
     }
   }
   assert.deepEqual(netsIn(await ledger()), {});

@@ -5,7 +5,7 @@ import { balancesText, billText, chatMessage } from '@/lib/exports/chatText';
 import { csvFileName, groupCsv } from '@/lib/exports/groupCsv';
 import { postAmounts } from '@/lib/ledger/posting';
 import { settleLines } from '@/lib/ledger/statement';
-import { takeStep } from '@/lib/ledger/steps';
+import { applyDebtCommand } from '@/lib/ledger/debtCommands';
 
 // Already the 14th in Manila.
 const NOW = Date.UTC(2027, 1, 13, 17);
@@ -29,7 +29,7 @@ function dinner({
 }
 
 const after = (debt, uid, name, amount = 0, paymentId = null) =>
-  takeStep(name, {
+  applyDebtCommand(name, {
     debts: [debt],
     uid,
     personId: uid,

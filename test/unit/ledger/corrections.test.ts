@@ -4,7 +4,7 @@ import { groupCsv } from '@/lib/exports/groupCsv';
 import { dueFrom } from '@/lib/ledger/debt';
 import { postAmounts } from '@/lib/ledger/posting';
 import { entryRows } from '@/lib/ledger/statement';
-import { takeStep } from '@/lib/ledger/steps';
+import { applyDebtCommand } from '@/lib/ledger/debtCommands';
 
 const seats = ['ana', 'ben', 'cai'].map((id) => ({ id, uid: id, name: id }));
 const bill = { id: 'bill', title: 'Lunch', date: 0, seats };
@@ -29,7 +29,7 @@ function bensDebtAfter(...steps) {
       if (typeof step === 'number') return post([debt], { ben: step })[0];
       const [uid, name, pesos] = step.split(' ');
       const last = debt.entries.findLast(({ paymentId }) => paymentId);
-      return takeStep(name, {
+      return applyDebtCommand(name, {
         debts: [debt],
         uid,
         personId: uid,

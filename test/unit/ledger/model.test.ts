@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { balancesOf } from '@/lib/ledger/balances';
 import { debtSchema } from '@/lib/ledger/debt';
 import { moveSeat, withAgents, withoutAccount } from '@/lib/ledger/holders';
-import { offersOn, offersOnShare } from '@/lib/ledger/offers';
+import { actionsOnBalance, actionsOnShare } from '@/lib/ledger/actions';
 import { NO_AMOUNTS, postAmounts } from '@/lib/ledger/posting';
 import {
   isUndoable,
@@ -11,7 +11,7 @@ import {
   postUndo,
   previewSettleUp,
 } from '@/lib/ledger/settleUp';
-import { takeStep } from '@/lib/ledger/steps';
+import { applyDebtCommand } from '@/lib/ledger/debtCommands';
 import { sum } from '@/lib/money';
 import { Refusal } from '@/lib/refusal';
 import {
@@ -95,7 +95,7 @@ function createWorld(random, taken) {
     const seen = Object.keys(input.debts).map((id) => debts.get(id));
     keep(
       name,
-      takeStep(name, {
+      applyDebtCommand(name, {
         ...input,
         debts: seen,
         uid,
@@ -259,9 +259,9 @@ function createWorld(random, taken) {
       for (const uid of living()) {
         const home = () => all().filter(({ openFor }) => openFor.includes(uid));
         for (const debt of home().filter(({ disputedBy }) => disputedBy))
-          press(uid, offersOnShare([debt], uid)[0]);
+          press(uid, actionsOnShare([debt], uid)[0]);
         for (const balance of balancesOf(home(), uid)) {
-          const { next } = offersOn(balance, uid);
+          const { next } = actionsOnBalance(balance, uid);
           if (next) press(uid, next);
         }
       }

@@ -1,22 +1,79 @@
+import { useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { List, SwitchRow } from '@/components/List';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLive } from '@/hooks/useLive';
+import { useProfile } from '@/hooks/useProfile';
 import { everyBillOfGroup } from '@/lib/bills/refs';
+import { chatMessage } from '@/lib/exports/chatText';
 import type { Group } from '@/lib/groups/group';
+import { waysToPay } from '@/lib/ledger/paymentDetails';
 import { everyDebtOfGroup } from '@/lib/ledger/refs';
 import { allOf } from '@/lib/loadable';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
+import { backend } from '@/services/backend';
 import { shareFile } from '@/services/files';
 import { serverNow } from '@/services/serverClock';
+import { shareMessage } from '../sharing/shareMessage';
 
-type Props = { group: WithId<Group>; onClose(): void };
+type ChatProps = {
+  title: string;
+  text: string;
+  /** The screen that the message links to. */
+  path: string;
+  /** I am owed here, and so may add my own numbers. A chat never gets anyone else's. */
+  owed: boolean;
+  onClose(): void;
+};
 
-export function ExportSheet({ group, onClose }: Props) {
+export function ChatSheet({ title, text, path, owed, onClose }: ChatProps) {
+  const me = useProfile().profile.data;
+  const [withDetails, setWithDetails] = useState(false);
+  const details = me?.payment ?? {};
+  const message = chatMessage(
+    text,
+    backend().config.publicUrl + path,
+    withDetails ? { name: me?.displayName ?? 'me', details } : undefined,
+  );
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="send"
+          label="Share"
+          onPress={() => shareMessage(message).then(onClose)}
+        />
+      }
+    >
+      {owed && waysToPay(details).length > 0 && (
+        <List>
+          <SwitchRow
+            title="Include my payment details"
+            value={withDetails}
+            onChange={setWithDetails}
+          />
+        </List>
+      )}
+      <Card>
+        <Text variant="secondary" selectable>
+          {message}
+        </Text>
+      </Card>
+    </Sheet>
+  );
+}
+
+type CsvProps = { group: WithId<Group>; onClose(): void };
+
+export function CsvSheet({ group, onClose }: CsvProps) {
   const { run, busy, problem } = useAttempt();
   const loaded = allOf({
     bills: useLive(everyBillOfGroup(group.id)),

@@ -8,16 +8,20 @@ import { List, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { useSession } from '@/hooks/useSession';
+import {
+  actionsOnBalance,
+  actionsOnPayment,
+  type DebtAction,
+} from '@/lib/ledger/actions';
 import type { Balance } from '@/lib/ledger/balances';
-import { offersOn, offersOnPayment, type Offer } from '@/lib/ledger/offers';
+import type { DebtCommand } from '@/lib/ledger/debtCommands';
 import { paymentsIn } from '@/lib/ledger/payments';
-import type { StepName } from '@/lib/ledger/steps';
 import { formatPesos } from '@/lib/money';
 import { haptics } from '@/utils/haptics';
 import { toastUndo } from '@/utils/toasts';
 import { AmountSheet } from './AmountSheet';
 
-const ICONS: Record<StepName, IconName> = {
+const ICONS: Record<DebtCommand, IconName> = {
   markPaid: 'payments',
   undoPaid: 'undo',
   markReceived: 'check-circle-outline',
@@ -31,16 +35,16 @@ const ICONS: Record<StepName, IconName> = {
 };
 
 /** The way back from the latest payment that still stands. */
-export function undoOffers(balance: Balance, uid: string): Offer[] {
+export function undoActions(balance: Balance, uid: string): DebtAction[] {
   const latest = paymentsIn(balance.debts).find(({ state }) =>
     ['marked', 'received'].includes(state),
   );
-  return (latest ? offersOnPayment(latest, balance, uid) : []).filter(
+  return (latest ? actionsOnPayment(latest, balance, uid) : []).filter(
     ({ name }) => name === 'undoPaid' || name === 'undoReceived',
   );
 }
 
-function isSure({ name, input }: Offer) {
+function confirmAction({ name, input }: DebtAction) {
   const amount = formatPesos(input.amount);
   if (name === 'disputeDebt')
     return askFirst({
@@ -59,21 +63,21 @@ function isSure({ name, input }: Offer) {
   );
 }
 
-type Props = { offer: Offer; balance?: Balance };
+type Props = { action: DebtAction; balance?: Balance };
 
-/** `take` takes the offer as it stands, and `askAmount` opens `sheet` first. */
-function useOffer({ offer, balance }: Props) {
-  const { run, busy } = useCommand(offer.name);
+/** `take` sends the action as it stands, and `askAmount` opens `sheet` first. */
+function useAction({ action, balance }: Props) {
+  const { run, busy } = useCommand(action.name);
   const undoing = useCommand('undoReceived');
-  // The sheet keeps the offer that opened it, so that a retry cannot pay twice.
-  const [asked, setAsked] = useState<Offer | null>(null);
-  const { input } = offer;
+  // The sheet keeps the action that opened it, so that a retry cannot pay twice.
+  const [asked, setAsked] = useState<DebtAction | null>(null);
+  const { input } = action;
   const otherName = balance?.other.name ?? 'them';
 
   async function take() {
-    if (!(await isSure(offer)) || !(await run(input)).ok) return;
+    if (!(await confirmAction(action)) || !(await run(input)).ok) return;
     haptics.success();
-    if (offer.name !== 'markReceived' || input.amount === 0) return;
+    if (action.name !== 'markReceived' || input.amount === 0) return;
     const debts = Object.fromEntries(
       Object.entries(input.debts).map(([id, revision]) => [id, revision + 1]),
     );
@@ -85,24 +89,24 @@ function useOffer({ offer, balance }: Props) {
 
   const sheet = asked && (
     <AmountSheet
-      offer={asked}
+      action={asked}
       otherName={otherName}
       onClose={() => setAsked(null)}
     />
   );
-  return { take, askAmount: () => setAsked(offer), busy, sheet };
+  return { take, askAmount: () => setAsked(action), busy, sheet };
 }
 
 type Look = Partial<ComponentProps<typeof Button>>;
 
-export function OfferButton({ offer, balance, ...look }: Props & Look) {
-  const { take, askAmount, busy, sheet } = useOffer({ offer, balance });
+export function ActionButton({ action, balance, ...look }: Props & Look) {
+  const { take, askAmount, busy, sheet } = useAction({ action, balance });
   return (
     <>
       <Button
-        label={offer.label}
+        label={action.label}
         busy={busy}
-        onPress={offer.anyAmount ? askAmount : take}
+        onPress={action.anyAmount ? askAmount : take}
         {...look}
       />
       {sheet}
@@ -110,39 +114,39 @@ export function OfferButton({ offer, balance, ...look }: Props & Look) {
   );
 }
 
-function OfferRow({ offer, balance }: Props) {
-  const { take, askAmount, busy, sheet } = useOffer({ offer, balance });
+function ActionRow({ action, balance }: Props) {
+  const { take, askAmount, busy, sheet } = useAction({ action, balance });
   return (
     <>
       <ListRow
-        icon={ICONS[offer.name]}
-        title={offer.label}
+        icon={ICONS[action.name]}
+        title={action.label}
         color={busy ? 'muted' : undefined}
         trailing={null}
-        onPress={offer.anyAmount ? askAmount : take}
+        onPress={action.anyAmount ? askAmount : take}
       />
       {sheet}
     </>
   );
 }
 
-type ListProps = { offers: Offer[]; balance?: Balance };
+type ListProps = { actions: DebtAction[]; balance?: Balance };
 
-/** The rarer steps. */
-export function OfferList({ offers, balance }: ListProps) {
-  if (offers.length === 0) return null;
+/** The rarer actions, as rows. */
+export function ActionList({ actions, balance }: ListProps) {
+  if (actions.length === 0) return null;
   return (
     <List>
-      {offers.map((offer) => (
-        <OfferRow key={offer.name} offer={offer} balance={balance} />
+      {actions.map((action) => (
+        <ActionRow key={action.name} action={action} balance={balance} />
       ))}
     </List>
   );
 }
 
 function PayButtons(props: Props) {
-  const { take, askAmount, busy, sheet } = useOffer(props);
-  const { label, anyAmount } = props.offer;
+  const { take, askAmount, busy, sheet } = useAction(props);
+  const { label, anyAmount } = props.action;
   return (
     <Row>
       {anyAmount && (
@@ -170,10 +174,10 @@ type NextProps = {
  * What moves a balance towards settled. Money going out is orange and money coming
  * in is mint, and money that nobody has said they sent is never one tap away.
  */
-export function NextStep({ balance, named }: NextProps) {
+export function NextAction({ balance, named }: NextProps) {
   const { uid } = useSession();
-  const { next: offer } = offersOn(balance, uid);
-  if (!offer) return null;
+  const { next: action } = actionsOnBalance(balance, uid);
+  if (!action) return null;
   const { me, other } = balance;
   return (
     <>
@@ -182,14 +186,14 @@ export function NextStep({ balance, named }: NextProps) {
           {me.uid === uid ? 'With' : `For ${me.name}, with`} {other.name}
         </Text>
       )}
-      {offer.name === 'markPaid' ? (
-        <PayButtons offer={offer} balance={balance} />
+      {action.name === 'markPaid' ? (
+        <PayButtons action={action} balance={balance} />
       ) : (
-        <OfferButton
+        <ActionButton
           tone="mint"
-          kind={offer.input.paymentId ? 'solid' : 'tinted'}
+          kind={action.input.paymentId ? 'solid' : 'tinted'}
           icon="call-received"
-          offer={offer}
+          action={action}
           balance={balance}
         />
       )}

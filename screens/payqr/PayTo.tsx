@@ -8,16 +8,16 @@ import { Unloaded } from '@/components/Unloaded';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSavedState } from '@/hooks/useSavedState';
 import { useSession } from '@/hooks/useSession';
+import { actionsOnBalance } from '@/lib/ledger/actions';
 import type { Balance, Person } from '@/lib/ledger/balances';
-import { offersOn } from '@/lib/ledger/offers';
 import {
   hasWayToPay,
   payeeShownTo,
   paymentDetailsSchema,
 } from '@/lib/ledger/paymentDetails';
 import type { Centavos } from '@/lib/money';
-import { OriginalCode } from '../payqr/OriginalCode';
-import { Numbers, PayQr } from '../payqr/PayQr';
+import { Numbers, PayQr } from './PayQr';
+import { OriginalCode } from './QrCodes';
 
 const savedSchema = z.object({
   details: paymentDetailsSchema,
@@ -26,7 +26,7 @@ const savedSchema = z.object({
 
 /** The amount on "I paid", so that the code, the copy and the button never differ. */
 export function amountToSend(balance: Balance, uid: string): Centavos {
-  const { next } = offersOn(balance, uid);
+  const { next } = actionsOnBalance(balance, uid);
   return next?.name === 'markPaid' ? next.input.amount : 0;
 }
 

@@ -1,27 +1,68 @@
 import { Fragment, useMemo } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
-import type { Bill } from '@/lib/bills/bill';
+import type { Bill, Seat } from '@/lib/bills/bill';
 import { applyClaims } from '@/lib/bills/claims';
 import { explainShare } from '@/lib/bills/explain';
 import { claimsOf } from '@/lib/bills/refs';
 import { findDiner, mayActFor } from '@/lib/bills/seats';
+import { actionsOnBalance, actionsOnShare } from '@/lib/ledger/actions';
 import { balancesOf } from '@/lib/ledger/balances';
-import { offersOn, offersOnShare } from '@/lib/ledger/offers';
 import {
   hasGuestPage,
   statementOf,
   type SettleLine,
 } from '@/lib/ledger/statement';
 import type { WithId } from '@/lib/refs';
-import { GuestLink } from './GuestLink';
-import { NextStep, OfferList, undoOffers } from './Offers';
-import { PayTo } from './PayTo';
+import { describeError } from '@/utils/describeError';
+import { PayTo } from '../payqr/PayTo';
+import { shareMessage } from '../sharing/shareMessage';
+import { WholeBalance } from './BalanceLead';
+import { ActionList, NextAction, undoActions } from './DebtActions';
 import { StatementRows } from './StatementRows';
-import { WholeBalance } from './WholeBalance';
+
+function GuestLink({ bill, guest }: { bill: WithId<Bill>; guest: Seat }) {
+  // Fetched ahead, since a browser opens its share sheet only straight after a tap.
+  const link = useAnswer('getGuestLink', { billId: bill.id, seatId: guest.id });
+
+  const send = () =>
+    link.data
+      ? shareMessage(
+          `${guest.name}, here is your share of ${bill.title}: ${link.data.url}`,
+          `Send it to ${guest.name} alone.`,
+        )
+      : link.retry();
+
+  return (
+    <Card>
+      <Text variant="secondary" color="muted">
+        A private link shows this guest their share and where to pay, with no
+        sign-in. It closes once the share is settled.
+      </Text>
+      {link.status === 'failed' && (
+        <Banner tone="red" message={describeError(link.error)} />
+      )}
+      <Button
+        small
+        kind="tinted"
+        tone="sky"
+        icon={link.status === 'offline' ? 'cloud-off' : 'link'}
+        label={
+          link.status === 'offline' ? 'Needs connection' : 'Send private link'
+        }
+        busy={link.status === 'loading'}
+        disabled={link.status === 'offline'}
+        onPress={send}
+      />
+    </Card>
+  );
+}
 
 type Props = {
   bill: WithId<Bill>;
@@ -30,8 +71,13 @@ type Props = {
   onClose(): void;
 };
 
-/** One share opened into its dishes and payments, with every step that I can take on it. */
-export function ShareSheet({ bill, line, onOpenBalance, onClose }: Props) {
+/** One share opened into its dishes and payments, with every action that I can take on it. */
+export function ShareDetailsSheet({
+  bill,
+  line,
+  onOpenBalance,
+  onClose,
+}: Props) {
   const { uid } = useSession();
   const { seat } = line;
   const mine = seat.uid === uid;
@@ -48,7 +94,7 @@ export function ShareSheet({ bill, line, onOpenBalance, onClose }: Props) {
   // A payer deals with each person on that person's line.
   const debts = mine && line.status === 'payer' ? [] : line.debts;
   const balances = balancesOf(debts, uid);
-  const due = balances.filter((balance) => offersOn(balance, uid).next);
+  const due = balances.filter((balance) => actionsOnBalance(balance, uid).next);
 
   return (
     <Sheet
@@ -57,7 +103,7 @@ export function ShareSheet({ bill, line, onOpenBalance, onClose }: Props) {
       footer={
         due.length > 0 ? (
           due.map((balance) => (
-            <NextStep
+            <NextAction
               key={balance.pair}
               balance={balance}
               named={balances.length > 1}
@@ -79,17 +125,17 @@ export function ShareSheet({ bill, line, onOpenBalance, onClose }: Props) {
         <Fragment key={balance.pair}>
           {!mine && <PayTo balance={balance} />}
           <WholeBalance part={balance} onOpen={onOpenBalance} />
-          <OfferList
+          <ActionList
             balance={balance}
-            offers={[
-              ...offersOn(balance, uid).more,
-              ...undoOffers(balance, uid),
+            actions={[
+              ...actionsOnBalance(balance, uid).more,
+              ...undoActions(balance, uid),
             ]}
           />
         </Fragment>
       ))}
       {line.status !== 'payer' && (
-        <OfferList offers={offersOnShare(debts, uid)} />
+        <ActionList actions={actionsOnShare(debts, uid)} />
       )}
       {hasGuestPage(line) && !seat.uid && mayActFor(bill, uid, seat) && (
         <GuestLink bill={bill} guest={seat} />

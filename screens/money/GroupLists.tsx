@@ -1,24 +1,44 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '@/components/Avatar';
+import { Avatar, AvatarStack } from '@/components/Avatar';
+import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
+import { List, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSession } from '@/hooks/useSession';
 import type { Person } from '@/lib/ledger/balances';
-import type { Nets } from '@/lib/ledger/transfers';
+import type { Nets, Transfer } from '@/lib/ledger/transfers';
 import { formatPesos } from '@/lib/money';
 import { colors, radius, space } from '@/theme';
+import { Figure } from './Figure';
 import { LeadPanel } from './Lead';
-import { useFirstRows } from './useFirstRows';
 
-type Props = {
+const PAGE = 20;
+
+/** A long list a page at a time, since a large group can have thousands of pairs. Render `more` under the rows. */
+function useFirstRows<T>(all: T[]) {
+  const [most, setMost] = useState(PAGE);
+  return {
+    rows: all.slice(0, most),
+    more: all.length > most && (
+      <Button
+        kind="link"
+        label={`Show more (${all.length - most})`}
+        onPress={() => setMost(2 * most)}
+      />
+    ),
+  };
+}
+
+type NetBarsProps = {
   nets: Nets;
   people: Map<string, Person>;
   onOpen(person: Person): void;
 };
 
 /** What each person gets or owes in all, as bars to either side of zero. */
-export function NetBars({ nets, people, onOpen }: Props) {
+export function NetBars({ nets, people, onOpen }: NetBarsProps) {
   const { uid } = useSession();
   const widest = Math.max(1, ...[...nets.values()].map(Math.abs));
   const { rows, more } = useFirstRows(
@@ -31,7 +51,7 @@ export function NetBars({ nets, people, onOpen }: Props) {
     <LeadPanel flush tone="neutral">
       <View style={styles.rows}>
         {rows.map(({ person, net }) => {
-          const color = net > 0 ? 'mint' : net < 0 ? 'amber' : 'muted';
+          const color = net > 0 ? 'mint' : 'amber';
           const width = (50 * Math.abs(net)) / widest;
           const bar = {
             width: `${width}%`,
@@ -51,9 +71,7 @@ export function NetBars({ nets, people, onOpen }: Props) {
                     {person.uid === uid ? 'You' : person.name}
                   </Text>
                   <Text variant="label" figures color={color}>
-                    {net === 0
-                      ? 'even'
-                      : `${formatPesos(Math.abs(net))} ${net > 0 ? 'to get' : 'to pay'}`}
+                    {`${formatPesos(Math.abs(net))} ${net > 0 ? 'to get' : 'to pay'}`}
                   </Text>
                 </Row>
                 <View style={styles.track}>
@@ -66,6 +84,51 @@ export function NetBars({ nets, people, onOpen }: Props) {
         {more}
       </View>
     </LeadPanel>
+  );
+}
+
+type TransferListProps = {
+  transfers: Transfer[];
+  people: Map<string, Person>;
+  onOpen?(transfer: Transfer): void;
+};
+
+/** Who pays whom, with the reader's own first. */
+export function TransferList({ transfers, people, onOpen }: TransferListProps) {
+  const { uid } = useSession();
+  const toneOf = ({ from, to }: Transfer) =>
+    from === uid ? 'amber' : to === uid ? 'mint' : undefined;
+  const { rows, more } = useFirstRows(
+    [...transfers].sort(
+      (a, b) => +!toneOf(a) - +!toneOf(b) || b.amount - a.amount,
+    ),
+  );
+  return (
+    <List>
+      {rows.map((transfer) => {
+        const [from, to] = [people.get(transfer.from), people.get(transfer.to)];
+        if (!from || !to) return null;
+        const tone = toneOf(transfer);
+        return (
+          <ListRow
+            key={`${from.id} ${to.id}`}
+            leading={<AvatarStack people={[from, to]} />}
+            title={`${from.id === uid ? 'You pay' : `${from.name} pays`} ${to.id === uid ? 'you' : to.name}`}
+            onPress={onOpen && (() => onOpen(transfer))}
+            trailing={
+              onOpen ? (
+                <Figure amount={transfer.amount} tone={tone} />
+              ) : (
+                <Text variant="strong" figures color={tone}>
+                  {formatPesos(transfer.amount)}
+                </Text>
+              )
+            }
+          />
+        );
+      })}
+      {more}
+    </List>
   );
 }
 

@@ -11,13 +11,13 @@ import { listNames } from '@/lib/bills/wording';
 import { isOwedTo, sideOf, type Debt } from '@/lib/ledger/debt';
 import { awaitingAgreement, waysToPay } from '@/lib/ledger/paymentDetails';
 import { LIMITS } from '@/lib/limits';
-import { paymentQrOf } from '@/lib/payqr/picture';
+import { paymentQrOf } from '@/lib/payqr/refs';
 import { photoDoc } from '@/lib/photos';
 import { space } from '@/theme';
 
 function Agree({ debts }: { debts: Debt[] }) {
   const { run, busy } = useCommand('agreeToBeOwed');
-  const debtIds = debts.slice(0, LIMITS.debtsPerStep).map(({ id }) => id);
+  const debtIds = debts.slice(0, LIMITS.debtsPerCommand).map(({ id }) => id);
   return (
     <Column gap="sm">
       <Text variant="secondary" color="muted">

@@ -4,45 +4,42 @@ import { refuse } from '../refusal';
 import type { Instant } from '../time';
 import {
   actorsOf,
+  counterpartOn,
   dueFromPerson,
   isOwedBy,
   oldestFirst,
-  otherSide,
   paymentPartsOn,
   personIdOf,
-  restate,
+  withDerivedFields,
   revise,
   seenFrom,
   sideOf,
   unconfirmedOn,
   withEntry,
-  withoutSpareForgiving,
+  capForgiveness,
   type Debt,
   type LedgerEntry,
 } from './debt';
 import { paymentsIn, postPayment, type Payment } from './payments';
 
-/** `uid` takes a step as `personId`: themselves, or a guest whom they act for. */
+/** `uid` acts as `personId`: themselves, or a guest whom they act for. */
 type Actor = { uid: string; personId: string };
 
-export type StepRequest = Actor & {
+export type DebtRequest = Actor & {
   debts: Debt[];
   /** For a new payment, or for forgiving. */
   amount: Centavos;
-  /** The payment that the step is about. Null makes a new one, under `newId`. */
+  /** The payment that the command is about. Null makes a new one, under `newId`. */
   paymentId: string | null;
   newId: string;
   now: Instant;
 };
 
-/** The debts that a step changed, and the sum that it was about. */
-export type StepResult = { debts: Debt[]; amount: Centavos };
-
-export const counterpartOn = (debt: Debt, personId: string) =>
-  debt[otherSide(sideOf(debt, personId))];
+/** The debts that a command changed, and the sum that it was about. */
+export type DebtUpdate = { debts: Debt[]; amount: Centavos };
 
 /** Nobody acts for the other side, or the same person does. */
-const myWordSettles = (debts: Debt[], { uid, personId }: Actor) =>
+const needsNoConfirmation = (debts: Debt[], { uid, personId }: Actor) =>
   debts.every((debt) => {
     const others = actorsOf(counterpartOn(debt, personId));
     return others.length === 0 || others.includes(uid);
@@ -52,12 +49,15 @@ const myWordSettles = (debts: Debt[], { uid, personId }: Actor) =>
 export const paysOneAtATime = (debts: Debt[], actor: Actor) =>
   debts.length > 1 &&
   debts.some((debt) => !counterpartOn(debt, actor.personId).uid) &&
-  !myWordSettles(debts, actor);
+  !needsNoConfirmation(debts, actor);
 
-type PaymentStep = (payment: Payment, actor: Actor) => Payment['state'] | false;
+type PaymentTransition = (
+  payment: Payment,
+  actor: Actor,
+) => Payment['state'] | false;
 
-/** The state to which each step takes a payment, if this person may take it. */
-export const PAYMENT_STEPS = {
+/** The state to which each command takes a payment, or false if this person may not send it. */
+export const PAYMENT_TRANSITIONS = {
   markReceived: ({ receiverId, state }, { personId }) =>
     receiverId === personId && state === 'marked' && 'received',
   markNotReceived: ({ receiverId, state }, { personId }) =>
@@ -69,16 +69,19 @@ export const PAYMENT_STEPS = {
   undoPaid: ({ senderId, state, cash, debts }, actor) =>
     senderId === actor.personId &&
     (state === 'marked' ||
-      (state === 'received' && !cash && myWordSettles(debts, actor))) &&
+      (state === 'received' && !cash && needsNoConfirmation(debts, actor))) &&
     'undone',
-} satisfies Record<string, PaymentStep>;
+} satisfies Record<string, PaymentTransition>;
 
 const notNow = (reason: string) => refuse('failed-precondition', reason);
 
-function movePayment(step: PaymentStep, request: StepRequest): StepResult {
+function movePayment(
+  transition: PaymentTransition,
+  request: DebtRequest,
+): DebtUpdate {
   const { debts, paymentId, now } = request;
   const payment = paymentsIn(debts).find(({ id }) => id === paymentId);
-  const state = payment?.whole && step(payment, request);
+  const state = payment?.whole && transition(payment, request);
   if (!state) return notNow('You cannot do that to this payment now.');
   const isPart = (entry: LedgerEntry) =>
     entry.kind === 'payment' && entry.paymentId === paymentId;
@@ -91,20 +94,20 @@ function movePayment(step: PaymentStep, request: StepRequest): StepResult {
           isPart(entry) ? { ...entry, state } : entry,
         ),
       });
-      // Only what was forgiven since can have counted on this payment.
+      // Forgiveness that came after this payment may have assumed that it stands.
       const since = entries.slice(entries.findIndex(isPart));
       return since.some(({ kind }) => kind === 'forgiven')
-        ? withoutSpareForgiving(debt, moved)
+        ? capForgiveness(debt, moved)
         : moved;
     }),
   };
 }
 
 function recordPayment(
-  { amount, newId, now }: StepRequest,
+  { amount, newId, now }: DebtRequest,
   debts: Debt[],
-  word: Pick<Payment, 'senderId' | 'state' | 'cash'>,
-): StepResult {
+  fields: Pick<Payment, 'senderId' | 'state' | 'cash'>,
+): DebtUpdate {
   if (debts.some(({ disputedBy }) => disputedBy))
     notNow('This share is disputed. Correct it, or withdraw the flag, first.');
   if (
@@ -114,12 +117,12 @@ function recordPayment(
       'resource-exhausted',
       `One debt can have at most ${LIMITS.paymentsPerDebt} payments.`,
     );
-  const reached = postPayment(debts, { ...word, id: newId, amount, at: now });
+  const reached = postPayment(debts, { ...fields, id: newId, amount, at: now });
   if (reached.length === 0) notNow('There is nothing to settle here.');
   return { debts: reached, amount };
 }
 
-function markPaid(request: StepRequest): StepResult {
+function markPaid(request: DebtRequest): DebtUpdate {
   const { debts, personId } = request;
   // Money is paid back only once it is known to have arrived.
   const waitsForMe = (debt: Debt) =>
@@ -127,7 +130,7 @@ function markPaid(request: StepRequest): StepResult {
   if (debts.some(waitsForMe))
     notNow('Say first whether their payment arrived.');
   if (paysOneAtATime(debts, request)) notNow('Pay a guest one bill at a time.');
-  const state = myWordSettles(debts, request) ? 'received' : 'marked';
+  const state = needsNoConfirmation(debts, request) ? 'received' : 'marked';
   return recordPayment(request, debts, {
     senderId: personId,
     state,
@@ -135,10 +138,10 @@ function markPaid(request: StepRequest): StepResult {
   });
 }
 
-function recordCash(request: StepRequest): StepResult {
+function recordCash(request: DebtRequest): DebtUpdate {
   const { debts, personId } = request;
-  // What I owe them closes only on their word.
-  const reached = myWordSettles(debts, request)
+  // What I owe them is offset only once they confirm it too.
+  const reached = needsNoConfirmation(debts, request)
     ? debts
     : debts.filter((debt) => dueFromPerson(debt, personId) < 0);
   const first = reached[0] ?? notNow('Nothing is owed to you here.');
@@ -151,7 +154,7 @@ function recordCash(request: StepRequest): StepResult {
 }
 
 /** Oldest first. Refuses unless every one is owed to this person. */
-function owedTo({ debts, personId, uid }: StepRequest) {
+function owedTo({ debts, personId, uid }: DebtRequest) {
   // Acting for a guest does not let anyone off their own debt to that guest.
   const isOwed = (debt: Debt) =>
     dueFromPerson(debt, personId) < 0 && !isOwedBy(debt, uid);
@@ -159,7 +162,7 @@ function owedTo({ debts, personId, uid }: StepRequest) {
   return oldestFirst(debts);
 }
 
-function forgiveDebt(request: StepRequest): StepResult {
+function forgiveDebt(request: DebtRequest): DebtUpdate {
   const { personId, amount, now } = request;
   let left = amount;
   const debts = owedTo(request).flatMap((debt) => {
@@ -175,7 +178,7 @@ function forgiveDebt(request: StepRequest): StepResult {
 
 const setDispute =
   (on: boolean) =>
-  ({ debts, personId, now }: StepRequest): StepResult => {
+  ({ debts, personId, now }: DebtRequest): DebtUpdate => {
     const dues = debts.map((debt) => dueFromPerson(debt, personId));
     if (dues.some((due) => due <= 0)) notNow('You owe nothing on this.');
     if (debts.some(({ disputedBy }) => on === (disputedBy !== null)))
@@ -190,25 +193,25 @@ const setDispute =
 
 const setReminders =
   (stopped: boolean) =>
-  (request: StepRequest): StepResult => ({
+  (request: DebtRequest): DebtUpdate => ({
     amount: 0,
     debts: owedTo(request).map((debt) =>
-      restate({ ...debt, reminders: { ...debt.reminders, stopped } }),
+      withDerivedFields({ ...debt, reminders: { ...debt.reminders, stopped } }),
     ),
   });
 
-const onPayment = (step: PaymentStep) => (request: StepRequest) =>
-  movePayment(step, request);
+const onPayment = (transition: PaymentTransition) => (request: DebtRequest) =>
+  movePayment(transition, request);
 
-const STEPS = {
+const DEBT_COMMANDS = {
   markPaid,
-  undoPaid: onPayment(PAYMENT_STEPS.undoPaid),
-  markReceived: (request: StepRequest) =>
+  undoPaid: onPayment(PAYMENT_TRANSITIONS.undoPaid),
+  markReceived: (request: DebtRequest) =>
     request.paymentId
-      ? movePayment(PAYMENT_STEPS.markReceived, request)
+      ? movePayment(PAYMENT_TRANSITIONS.markReceived, request)
       : recordCash(request),
-  undoReceived: onPayment(PAYMENT_STEPS.undoReceived),
-  markNotReceived: onPayment(PAYMENT_STEPS.markNotReceived),
+  undoReceived: onPayment(PAYMENT_TRANSITIONS.undoReceived),
+  markNotReceived: onPayment(PAYMENT_TRANSITIONS.markNotReceived),
   forgiveDebt,
   disputeDebt: setDispute(true),
   withdrawDispute: setDispute(false),
@@ -216,9 +219,12 @@ const STEPS = {
   resumeReminders: setReminders(false),
 };
 
-export type StepName = keyof typeof STEPS;
+export type DebtCommand = keyof typeof DEBT_COMMANDS;
 
-export function takeStep(name: StepName, request: StepRequest): StepResult {
+export function applyDebtCommand(
+  name: DebtCommand,
+  request: DebtRequest,
+): DebtUpdate {
   const { debts, uid, personId } = request;
   const seats = debts.map((debt) => debt[sideOf(debt, personId)]);
   if (
@@ -235,5 +241,5 @@ export function takeStep(name: StepName, request: StepRequest): StepResult {
   const isFlag = name === 'disputeDebt' || name === 'withdrawDispute';
   if (otherIds.includes(personId) || (new Set(otherIds).size > 1 && !isFlag))
     notNow('A payment is between two people.');
-  return STEPS[name](request);
+  return DEBT_COMMANDS[name](request);
 }

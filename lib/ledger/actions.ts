@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { formatPesos, type Centavos } from '../money';
 import { netDueFrom, type Balance } from './balances';
-import type { StepInput } from './commands';
+import type { DebtCommandInput } from './commands';
 import {
   actorsOf,
   dueFromPerson,
@@ -13,20 +13,24 @@ import {
   sideOf,
   type Debt,
 } from './debt';
+import {
+  PAYMENT_TRANSITIONS,
+  paysOneAtATime,
+  type DebtCommand,
+} from './debtCommands';
 import type { Payment } from './payments';
-import { PAYMENT_STEPS, paysOneAtATime, type StepName } from './steps';
 
-/** A step that the viewer may take now: send the command `name` with `input`. */
-export type Offer = {
-  name: StepName;
+/** A button that the viewer gets: it sends the command `name` with `input`. */
+export type DebtAction = {
+  name: DebtCommand;
   label: string;
-  input: StepInput;
+  input: DebtCommandInput;
   /** `input.amount` is only a suggestion, which the viewer may change. */
   anyAmount?: true;
 };
 
 /** What was on screen, so that a late request cannot land on other amounts. */
-export const asSeen = (debts: Debt[]) =>
+export const revisionsOf = (debts: Debt[]) =>
   Object.fromEntries(debts.map(({ id, revision }) => [id, revision]));
 
 const inputFor = (
@@ -34,21 +38,26 @@ const inputFor = (
   personId: string,
   amount: Centavos,
   paymentId: string | null = null,
-): StepInput => ({ debts: asSeen(debts), personId, amount, paymentId });
+): DebtCommandInput => ({
+  debts: revisionsOf(debts),
+  personId,
+  amount,
+  paymentId,
+});
 
 /** `₱100.00`, or `₱100.00 back` where this sender was the one first owed. */
 const sentBy = (senderId: string, debts: Debt[], amount: Centavos) =>
   formatPesos(amount) +
   (debts.every((debt) => sideOf(debt, senderId) === 'creditor') ? ' back' : '');
 
-/** What the viewer may do about one payment. Nothing, if only some of its parts are at hand. */
-export function offersOnPayment(
+/** What the viewer may do about one payment. Nothing, if only some of its parts are loaded. */
+export function actionsOnPayment(
   payment: Payment,
   { me }: Balance,
   uid: string,
-): Offer[] {
+): DebtAction[] {
   const { id, senderId, debts, amount, whole } = payment;
-  const labels: Record<keyof typeof PAYMENT_STEPS, string> =
+  const labels: Record<keyof typeof PAYMENT_TRANSITIONS, string> =
     amount === 0
       ? {
           markReceived: 'Yes, we’re even',
@@ -65,38 +74,45 @@ export function offersOnPayment(
   const input = inputFor(debts, me.id, amount, id);
   return (Object.keys(labels) as (keyof typeof labels)[])
     .filter(
-      (name) => whole && PAYMENT_STEPS[name](payment, { uid, personId: me.id }),
+      (name) =>
+        whole && PAYMENT_TRANSITIONS[name](payment, { uid, personId: me.id }),
     )
     .map((name) => ({ name, label: labels[name], input }));
 }
 
 /** What the viewer may do about a balance. `next` moves it towards settled. */
-export function offersOn(balance: Balance, uid: string) {
+export function actionsOnBalance(balance: Balance, uid: string) {
   const { me, incoming } = balance;
   const [waiting] = incoming.slice(-1);
   if (waiting) {
-    const [next = null, ...more] = offersOnPayment(waiting, balance, uid);
+    const [next = null, ...more] = actionsOnPayment(waiting, balance, uid);
     return { next, more };
   }
 
   const debts = balance.debts
     .filter((debt) => owingSide(debt) && !debt.disputedBy)
-    .slice(0, LIMITS.debtsPerStep);
+    .slice(0, LIMITS.debtsPerCommand);
   const due = netDueFrom(debts, me.id);
   const input = inputFor(debts, me.id, Math.abs(due));
-  if (debts.length === 0) return { next: null, more: paymentUnasked(balance) };
+  if (debts.length === 0)
+    return { next: null, more: latePaymentActions(balance) };
   if (due < 0) {
     const label = `Received ${sentBy(balance.other.id, debts, -due)}`;
-    const next: Offer = { name: 'markReceived', label, input, anyAmount: true };
-    return { next, more: offersToOneOwed(debts, me.id, -due) };
+    const next: DebtAction = {
+      name: 'markReceived',
+      label,
+      input,
+      anyAmount: true,
+    };
+    return { next, more: creditorActions(debts, me.id, -due) };
   }
   const paying = paysOneAtATime(debts, { uid, personId: me.id })
     ? debts.filter((debt) => dueFromPerson(debt, me.id) > 0).slice(0, 1)
     : debts;
-  return { next: offerToPay(paying, me.id), more: [] };
+  return { next: payAction(paying, me.id), more: [] };
 }
 
-function offerToPay(debts: Debt[], personId: string): Offer {
+function payAction(debts: Debt[], personId: string): DebtAction {
   const due = netDueFrom(debts, personId);
   const input = inputFor(debts, personId, due);
   if (due === 0) return { name: 'markPaid', label: 'Call it even', input };
@@ -105,7 +121,7 @@ function offerToPay(debts: Debt[], personId: string): Offer {
 }
 
 /** For money that was sent before a correction took the whole share away. */
-function paymentUnasked({ me, debts }: Balance): Offer[] {
+function latePaymentActions({ me, debts }: Balance): DebtAction[] {
   const [debt, another] = debts;
   if (!debt || another || debt.open || sideOf(debt, me.id) !== 'debtor')
     return [];
@@ -115,14 +131,14 @@ function paymentUnasked({ me, debts }: Balance): Offer[] {
   ];
 }
 
-function offersToOneOwed(
+function creditorActions(
   all: Debt[],
   personId: string,
   owed: Centavos,
-): Offer[] {
+): DebtAction[] {
   const debts = all.filter((debt) => dueFromPerson(debt, personId) < 0);
   const input = inputFor(debts, personId, owed);
-  const offers: Offer[] = [
+  const actions: DebtAction[] = [
     {
       name: 'forgiveDebt',
       label: `Forgive ${formatPesos(owed)}`,
@@ -131,19 +147,19 @@ function offersToOneOwed(
     },
   ];
   if (debts.some(({ reminders }) => reminders.stopped))
-    offers.push({ name: 'resumeReminders', label: 'Resume reminders', input });
+    actions.push({ name: 'resumeReminders', label: 'Resume reminders', input });
   else if (debts.some(({ remindAt }) => remindAt))
-    offers.push({ name: 'stopReminders', label: 'Stop reminders', input });
-  return offers;
+    actions.push({ name: 'stopReminders', label: 'Stop reminders', input });
+  return actions;
 }
 
-/** An offer on those of the debts that the viewer, as one person, owes or is owed. */
-function offerAs(
+/** An action on those of the debts that the viewer, as one person, owes or is owed. */
+function actionAs(
   role: 'owing' | 'owed',
   all: Debt[],
   uid: string,
-  offer: Pick<Offer, 'name' | 'label'>,
-): Offer[] {
+  action: Pick<DebtAction, 'name' | 'label'>,
+): DebtAction[] {
   const personOn = (debt: Debt) => {
     const side = owingSide(debt);
     const seat = side && debt[role === 'owing' ? side : otherSide(side)];
@@ -153,26 +169,26 @@ function offerAs(
   if (!personId) return [];
   const debts = all.filter((debt) => personOn(debt) === personId);
   const due = netDueFrom(debts, personId);
-  return [{ ...offer, input: inputFor(debts, personId, Math.abs(due)) }];
+  return [{ ...action, input: inputFor(debts, personId, Math.abs(due)) }];
 }
 
 /** "This isn't mine" and its answers, for the debts of one seat's share or for a single debt. */
-export function offersOnShare(debts: Debt[], uid: string): Offer[] {
+export function actionsOnShare(debts: Debt[], uid: string): DebtAction[] {
   const flagged = debts.filter((debt) => debt.open && debt.disputedBy);
   // A payer acts for their guests, but does not dispute with themselves.
   const unflagged = debts.filter(
     (debt) => debt.open && !debt.disputedBy && !isOwedTo(debt, uid),
   );
   return [
-    ...offerAs('owing', unflagged, uid, {
+    ...actionAs('owing', unflagged, uid, {
       name: 'disputeDebt',
       label: 'This isn’t mine',
     }),
-    ...offerAs('owing', flagged, uid, {
+    ...actionAs('owing', flagged, uid, {
       name: 'withdrawDispute',
       label: 'It is mine after all',
     }),
-    ...offerAs(
+    ...actionAs(
       'owed',
       flagged.filter((debt) => !isOwedBy(debt, uid)),
       uid,
