@@ -43,7 +43,7 @@ export const LIMITS = {
   paymentCentavos: 1_000_000_000_00,
   paymentsPerDebt: 200,
   // One transaction rewrites them all.
-  debtsPerStep: 1000,
+  debtsPerCommand: 1000,
 
   mailsToOnePersonPerDay: 10,
 

@@ -7,7 +7,7 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useSession } from '@/hooks/useSession';
 import type { Balance } from '@/lib/ledger/balances';
-import { describeOpenMoney } from '../money/standing';
+import { describeOpenMoney } from '../money/useBalances';
 
 export function OpenMoneyCard({ balances }: { balances: Balance[] }) {
   const navigation = useNavigation();

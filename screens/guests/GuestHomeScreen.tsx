@@ -24,8 +24,7 @@ import { GroupList } from '../home/GroupList';
 import { PlanSection } from '../home/PlanSection';
 import { useAgenda } from '../home/useAgenda';
 import { BalanceSummary } from '../money/BalanceSummary';
-import { describeOpenMoney } from '../money/standing';
-import { useBalances } from '../money/useBalances';
+import { describeOpenMoney, useBalances } from '../money/useBalances';
 import { AwaitedSeat } from './SeatRequests';
 
 function useErasePass(openMoney: string[]) {

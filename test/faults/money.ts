@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { requestDoc } from '@/functions/core/refs';
-import { asSeen } from '@/lib/ledger/offers';
+import { revisionsOf } from '@/lib/ledger/actions';
 import { amountsOf } from '@/lib/ledger/posting';
 import {
   latestSettleUpOf,
@@ -27,7 +27,8 @@ function settleOrUndo(phone, { groupId, memberIds }) {
   const preview = previewSettleUp(debts, memberIds);
   return (
     preview &&
-    (() => phone.send('settleGroup', { groupId, debts: asSeen(preview.debts) }))
+    (() =>
+      phone.send('settleGroup', { groupId, debts: revisionsOf(preview.debts) }))
   );
 }
 
