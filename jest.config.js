@@ -9,6 +9,11 @@ const UNTRANSPILED = [
   'nanoid',
 ];
 
+// These need Babel: for Flow, for the platform's name, and to hoist mocks. esbuild compiles
+// the rest many times faster, and the release test puts that through Babel too.
+const NEEDS_BABEL =
+  'node_modules/(@?react-native/|@?expo|jest-expo)|test/native/';
+
 // Jest runs only the native screens. Everything else runs under `node --test` or Playwright.
 function platform(name) {
   const { transformIgnorePatterns } = require('jest-expo/jest-preset');
@@ -22,7 +27,8 @@ function platform(name) {
       '<rootDir>/test/native/nativeModules.ts',
     ],
     transform: {
-      '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+      [`^(?!.*(${NEEDS_BABEL})).*\\.m?[jt]sx?$`]:
+        '<rootDir>/test/native/compile.js',
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNTRANSPILED.join('|')}|`),
