@@ -16,7 +16,7 @@ import { accountCode, startFailed } from './accountCode';
 import { SignedOut } from './SignedOut';
 import { Starting } from './Starting';
 
-function Visit({ account }: { account: Session | null }) {
+function SessionRoot({ account }: { account: Session | null }) {
   const code = useSignal(accountCode);
   const [queryClient] = useState(() => new QueryClient());
   return (
@@ -43,7 +43,7 @@ export function App() {
         {account === undefined ? (
           <Starting />
         ) : (
-          <Visit key={account?.uid} account={account} />
+          <SessionRoot key={account?.uid} account={account} />
         )}
       </ErrorBoundary>
       <TapShield />

@@ -34,11 +34,13 @@ const THEME = {
 };
 
 /** Where a guest is, so that signing in goes on from there. */
-const guestsPlace = createSignal<InitialState | undefined>(undefined);
+const guestNavigation = createSignal<InitialState | undefined>(undefined);
 
 export function Navigator() {
   const isGuest = useIsGuest();
-  const [resumed] = useState(() => (isGuest ? undefined : guestsPlace.get()));
+  const [resumed] = useState(() =>
+    isGuest ? undefined : guestNavigation.get(),
+  );
   const navigation = useNavigationContainerRef<Routes>();
   const [linking] = useState(createLinking);
   const [ready, setReady] = useState(false);
@@ -48,8 +50,8 @@ export function Navigator() {
   }, [navigation, ready, link]);
   useForgetLostGroups();
   useEndArrival();
-  const notePlace = () =>
-    guestsPlace.set(isGuest ? navigation.getRootState() : undefined);
+  const rememberNavigation = () =>
+    guestNavigation.set(isGuest ? navigation.getRootState() : undefined);
 
   return (
     <NavigationContainer
@@ -57,9 +59,9 @@ export function Navigator() {
       initialState={resumed}
       onReady={() => {
         setReady(true);
-        notePlace();
+        rememberNavigation();
       }}
-      onStateChange={notePlace}
+      onStateChange={rememberNavigation}
       theme={THEME}
       linking={linking}
       documentTitle={{ enabled: false }}

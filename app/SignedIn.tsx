@@ -11,8 +11,8 @@ import { usePushNotices } from '@/screens/notices/usePushNotices';
 import { CalendarSync } from '@/screens/outings/useCalendar';
 import { keepAppOffline } from '@/services/offlineShell';
 import { toastProblem } from '@/utils/toasts';
+import { AppFrame } from './AppFrame';
 import { Navigator } from './Navigator';
-import { Stage } from './Stage';
 
 function WithProfile() {
   usePushNotices();
@@ -42,7 +42,7 @@ export function SignedIn() {
   useEffect(() => keepAppOffline(), []);
   return (
     <LockGate>
-      <Stage>
+      <AppFrame>
         <QueueToasts />
         {isGuest ? (
           <>
@@ -58,7 +58,7 @@ export function SignedIn() {
             </PassGate>
           </ProfileGate>
         )}
-      </Stage>
+      </AppFrame>
     </LockGate>
   );
 }

@@ -3,7 +3,7 @@ import {
   SCROLLER_ID,
   type DrawnLink,
 } from '@/lib/links/firstView';
-import { keepChoice } from './keptChoice';
+import { keepChoice } from './openedLink';
 
 const view = document.getElementById(FIRST_VIEW_ID);
 const drawn: DrawnLink | null = JSON.parse(view?.dataset.link ?? 'null');

@@ -3,7 +3,7 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { z } from 'zod/v3';
 import type { CommandSpec } from '@/lib/command';
 import { COMMANDS, type CommandInput, type CommandName } from '@/lib/commands';
-import type { Joined } from '@/lib/guests/commands';
+import type { JoinResult } from '@/lib/guests/commands';
 import { isPass } from '@/lib/guests/pass';
 import { Refusal } from '@/lib/refusal';
 import { createSignal } from '@/lib/signal';
@@ -34,7 +34,7 @@ export function needsSignIn(name: CommandName): boolean {
 /** Takes a seat by a link, and opens the pass's session. Safe to repeat. */
 export async function joinAsGuest(
   input: Omit<CommandInput<'joinAsGuest'>, 'key'>,
-): Promise<Joined> {
+): Promise<JoinResult> {
   // From storage first, since another tab may have drawn the key.
   const held = (await readStored(storage, PASS, passSchema)) ?? heldPass.get();
   const key = held?.key ?? randomUUID();

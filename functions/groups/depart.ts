@@ -38,7 +38,7 @@ function deleteAnswers(tx: Tx, key: PlanKey, uid: string) {
   tx.delete(rsvpDoc(key, uid));
 }
 
-export function tellNewOrganizer(
+export function notifyNewOrganizer(
   tx: Tx,
   now: Instant,
   group: WithId<Group>,
@@ -52,8 +52,8 @@ export function tellNewOrganizer(
   });
 }
 
-/** All that must happen at the moment a member or guest goes. Run it inside `writeLast`, and follow it with `tidyAfter`. */
-export async function takeOut(
+/** All that must happen at the moment a member or guest goes. Run it inside `writeLast`, and follow it with `cleanUpDeparture`. */
+export async function removeFromGroup(
   tx: Tx,
   server: Server,
   group: WithId<Group>,
@@ -77,7 +77,7 @@ export async function takeOut(
     ...withoutMember(group, uid),
     guests: guestsWithout(group, uid),
   });
-  if (organizesGroup(group, uid)) tellNewOrganizer(tx, now, group, successor);
+  if (organizesGroup(group, uid)) notifyNewOrganizer(tx, now, group, successor);
   for (const plan of plans) {
     deleteAnswers(tx, keyOfPlan(plan), uid);
     if (plan.organizerId !== uid) continue;
@@ -87,7 +87,7 @@ export async function takeOut(
 }
 
 /** The part that grows with a group's history, and so stays out of the transaction. */
-export async function tidyAfter(
+export async function cleanUpDeparture(
   server: Server,
   groupId: string,
   uid: string,
@@ -131,15 +131,15 @@ export async function departFromGroup(
   await server.store.transact(async (tx) => {
     const group = await tx.get(groupDoc(groupId));
     if (group && voterIdsOf(group).includes(uid))
-      await writeLast(tx, (late) => takeOut(late, server, group, uid));
+      await writeLast(tx, (late) => removeFromGroup(late, server, group, uid));
   });
-  await tidyAfter(server, groupId, uid);
+  await cleanUpDeparture(server, groupId, uid);
 }
 
-/** Picks up after a function that stopped, or left bills to pass on, after `takeOut`. */
+/** Picks up after a function that stopped, or left bills to pass on, after `removeFromGroup`. */
 export async function finishDepartures(server: Server, now: Instant) {
   const stalled = await server.store.list(departuresBefore(now - MINUTE));
-  await finishEach('tidy after a departure', stalled, ({ groupId, uid }) =>
-    tidyAfter(server, groupId, uid, BILLS_PER_SWEEP),
+  await finishEach('clean up after a departure', stalled, ({ groupId, uid }) =>
+    cleanUpDeparture(server, groupId, uid, BILLS_PER_SWEEP),
   );
 }

@@ -1,12 +1,11 @@
 import { finishDepartures } from './depart';
 import { createGroup, joinGroup, previewCode } from './joining';
-import * as running from './running';
+import * as manage from './manage';
 
 export const groupHandlers = {
   createGroup,
   previewCode,
   joinGroup,
-  ...running,
+  ...manage,
 };
 export const groupChores = [finishDepartures];
-export { groupPages } from './pages';

@@ -3,8 +3,8 @@ import { organizerOf, type Group } from '@/lib/groups/group';
 import { groupDoc, groupsOf } from '@/lib/groups/refs';
 import { NOBODY, withMember } from '@/lib/groups/roster';
 import { isPass } from '@/lib/guests/pass';
-import { previewGroup } from '@/lib/guests/preview';
 import { LIMITS } from '@/lib/limits';
+import { previewGroup } from '@/lib/links/preview';
 import { mention } from '@/lib/notices/notice';
 import { groupPath } from '@/lib/paths';
 import type { WithId } from '@/lib/refs';
@@ -57,7 +57,7 @@ export const createGroup: Handler<'createGroup'> = (
   });
 
 /** In the inbox alone, since a link in a large chat brings many at once. */
-export function tellOfJoin(
+export function notifyOfJoin(
   tx: Tx,
   now: Instant,
   group: WithId<Group>,
@@ -86,7 +86,7 @@ export async function addMember(
     group,
     withMember(group, uid, name, now),
   );
-  tellOfJoin(tx, now, group, uid, name);
+  notifyOfJoin(tx, now, group, uid, name);
   return joined;
 }
 

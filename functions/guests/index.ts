@@ -1,12 +1,12 @@
 import { erasePass } from '../account/deletion';
 import { joinAsGuest, joinByLink } from './joining';
-import * as keeping from './keeping';
+import * as manage from './manage';
 import { getBillLink, letIn, previewLink, replaceBillLink } from './links';
 import { keepPass } from './passes';
-import { answerSeatRequest, mergeGuests, takeSeat } from './taking';
+import { answerSeatRequest, mergeGuests, takeSeat } from './seatRequests';
 
 export const guestHandlers = {
-  ...keeping,
+  ...manage,
   previewLink,
   joinAsGuest,
   joinByLink,

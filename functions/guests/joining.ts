@@ -8,7 +8,7 @@ import {
 } from '@/lib/bills/seats';
 import type { Group } from '@/lib/groups/group';
 import { guestHeldBy, withGuest } from '@/lib/groups/guests';
-import type { Arrival, Joined } from '@/lib/guests/commands';
+import type { JoinInput, JoinResult } from '@/lib/guests/commands';
 import { isPass, PASS_PREFIX } from '@/lib/guests/pass';
 import { namesakeAmong, offerOf } from '@/lib/guests/seats';
 import { LIMITS } from '@/lib/limits';
@@ -25,13 +25,13 @@ import { sha256 } from '../core/sha256';
 import type { Tx } from '../core/store';
 import { writeLast } from '../core/writeLast';
 import { notValid } from '../groups/invites';
-import { addMember, tellOfJoin } from '../groups/joining';
+import { addMember, notifyOfJoin } from '../groups/joining';
 import { storeRoster } from '../groups/roster';
 import { putInInbox } from '../notices/notify';
 import { keepFirstTap } from './firstTap';
 import { scopeOfLink } from './links';
-import { readVenue, type Venue } from './moveSeat';
-import { askForSeat, isAt, type Taker } from './taking';
+import { readSeating, type Seating } from './moveSeat';
+import { askForSeat, isAt, type Taker } from './seatRequests';
 
 export const passIdOf = (key: string) => PASS_PREFIX + sha256(key).slice(0, 32);
 
@@ -91,33 +91,33 @@ async function seatInGroup(
     portion: 1 as const,
   };
   await storeRoster(tx, group, { guests: withGuest(group, guest) });
-  tellOfJoin(tx, now, group, uid, name);
+  notifyOfJoin(tx, now, group, uid, name);
 }
 
-const isIn = (venue: Venue, uid: string) =>
-  isAt(venue, uid) || venue.bill?.organizerId === uid;
+const isIn = (seating: Seating, uid: string) =>
+  isAt(seating, uid) || seating.bill?.organizerId === uid;
 
 async function arrive(
   tx: Tx,
   call: OpenCall,
-  venue: Venue,
-  { seatId, isNew }: Arrival,
+  seating: Seating,
+  { seatId, isNew }: JoinInput,
   taker: Taker,
-): Promise<Joined> {
-  const { scope, seats } = venue;
+): Promise<JoinResult> {
+  const { scope, seats } = seating;
   const { uid, name, first } = taker;
   // A repeat of a call that merged the seat finds it gone.
   if (
     seatId &&
-    (!isIn(venue, uid) ||
+    (!isIn(seating, uid) ||
       seats.some(({ id, mergedInto }) => id === seatId && !mergedInto))
   )
-    return askForSeat(tx, call.now, venue, seatId, taker);
-  if (!isIn(venue, uid)) {
+    return askForSeat(tx, call.now, seating, seatId, taker);
+  if (!isIn(seating, uid)) {
     const namesake = !isNew && namesakeAmong(seats, name);
     if (namesake) return { status: 'namesake', seat: offerOf(namesake) };
-    if (venue.bill) seatOnBill(tx, call, venue.bill, venue.group, taker);
-    else await seatInGroup(tx, call, venue.group, taker);
+    if (seating.bill) seatOnBill(tx, call, seating.bill, seating.group, taker);
+    else await seatInGroup(tx, call, seating.group, taker);
   }
   return {
     status: 'in',
@@ -126,19 +126,19 @@ async function arrive(
   };
 }
 
-async function venueOfLink(tx: Tx, token: string) {
+async function seatingOfLink(tx: Tx, token: string) {
   const scope = await scopeOfLink(tx, token);
-  return (scope && (await readVenue(tx, scope))) ?? notValid();
+  return (scope && (await readSeating(tx, scope))) ?? notValid();
 }
 
 /** Counts whoever is new here, even if they are only told of a namesake, so that names cannot be fished for. */
 async function countPass(
   tx: Tx,
   { now }: OpenCall,
-  venue: Venue,
+  seating: Seating,
   token: string,
 ) {
-  if (!venue.bill && venue.group.guestsOff)
+  if (!seating.bill && seating.group.guestsOff)
     refuse(
       'permission-denied',
       'This group takes no guests. Sign in to join it.',
@@ -152,22 +152,22 @@ async function countPass(
 }
 
 export const joinAsGuest: Handler<'joinAsGuest'> = async (
-  { key, name, ...arrival },
+  { key, name, ...input },
   call,
 ) => {
-  const { invite, first } = arrival;
+  const { invite, first } = input;
   const uid = passIdOf(key);
   // A link dropped in a chat is tapped by many at once, and they all write one document.
   const joined = await inTurn(invite, () =>
     call.store.transact((whole) =>
       // All of a link's passes share one limit on the mail that they cause.
       writeLast({ ...whole, callerId: passIdOf(invite) }, async (tx) => {
-        const [venue] = await Promise.all([
-          venueOfLink(tx, invite),
+        const [seating] = await Promise.all([
+          seatingOfLink(tx, invite),
           refuseIfDeleted(tx, uid),
         ]);
-        if (!isIn(venue, uid)) await countPass(tx, call, venue, invite);
-        return arrive(tx, call, venue, arrival, { uid, name, first });
+        if (!isIn(seating, uid)) await countPass(tx, call, seating, invite);
+        return arrive(tx, call, seating, input, { uid, name, first });
       }),
     ),
   );
@@ -178,22 +178,22 @@ export const joinAsGuest: Handler<'joinAsGuest'> = async (
   return { ...joined, token };
 };
 
-export const joinByLink: Handler<'joinByLink'> = (arrival, call) =>
-  inTurn(arrival.invite, () =>
+export const joinByLink: Handler<'joinByLink'> = (input, call) =>
+  inTurn(input.invite, () =>
     call.once((whole) =>
       writeLast(whole, async (tx) => {
         const { uid } = call;
-        const [venue, user] = await Promise.all([
-          venueOfLink(tx, arrival.invite),
+        const [seating, user] = await Promise.all([
+          seatingOfLink(tx, input.invite),
           tx.get(userDoc(uid)),
         ]);
         const name =
           user?.displayName ??
           refuse('failed-precondition', 'Enter your name first.');
-        return arrive(tx, call, venue, arrival, {
+        return arrive(tx, call, seating, input, {
           uid,
           name,
-          first: arrival.first,
+          first: input.first,
         });
       }),
     ),

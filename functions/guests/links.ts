@@ -3,13 +3,13 @@ import { billDoc } from '@/lib/bills/refs';
 import { findSeat } from '@/lib/bills/seats';
 import { drawInvite } from '@/lib/groups/invite';
 import { groupDoc } from '@/lib/groups/refs';
+import { maySendLink, type Scope } from '@/lib/guests/seats';
 import {
   previewBillLink,
   previewGroup,
   previewPlan,
   type LinkPreview,
-} from '@/lib/guests/preview';
-import { maySendLink, type Scope } from '@/lib/guests/seats';
+} from '@/lib/links/preview';
 import { rsvpsOf } from '@/lib/outings/refs';
 import { ballotsOf, planDoc } from '@/lib/plans/refs';
 import { refuse } from '@/lib/refusal';

@@ -8,7 +8,7 @@ import {
   combineBallots,
   combineClaims,
   moveOnBill,
-  type Move,
+  type SeatTransfer,
 } from '@/lib/guests/moves';
 import {
   guestSeats,
@@ -35,7 +35,7 @@ import { debtsOfSeat } from '../ledger/refs';
 // These read after they write, so they run inside `writeLast`.
 
 /** A group or a bill, as a place where people have seats. A bill's `group` is only its background. */
-export type Venue = {
+export type Seating = {
   scope: Scope;
   title: string;
   seats: AnySeat[];
@@ -44,10 +44,10 @@ export type Venue = {
   | { bill: WithId<Bill>; group: WithId<Group> | null }
 );
 
-export async function readVenue(
+export async function readSeating(
   reader: Reader,
   scope: Scope,
-): Promise<Venue | null> {
+): Promise<Seating | null> {
   if (scope.kind === 'group') {
     const group = await reader.get(groupDoc(scope.id));
     return (
@@ -72,7 +72,7 @@ export async function readVenue(
   );
 }
 
-export const guestSeatAt = ({ seats }: Venue, seatId: string) =>
+export const guestSeatAt = ({ seats }: Seating, seatId: string) =>
   guestSeats(seats).find(({ id }) => id === seatId) ??
   refuse('not-found', 'That guest is no longer here.');
 
@@ -81,7 +81,7 @@ export const guestSeatAt = ({ seats }: Venue, seatId: string) =>
  * member could start one with a guest on it, and then take their seat everywhere.
  */
 export function decidersOf(
-  { group, bill }: Venue,
+  { group, bill }: Seating,
   seat: Pick<AnySeat, 'hostId'>,
 ): string[] {
   const present = bill?.peopleIds ?? group?.memberIds ?? [];
@@ -99,14 +99,14 @@ export type Holdings = {
   debts: Debt[];
 };
 
-/** The bills and debts that name a seat, as far as the venue reaches. */
+/** The bills and debts that name a seat, within the group or the one bill. */
 export async function readHoldings(
   reader: Reader,
-  venue: Venue,
+  seating: Seating,
   seatId: string,
 ): Promise<Holdings> {
   const [bills, debts] = await Promise.all([
-    venue.bill ? [venue.bill] : reader.list(billsWithGuest(seatId)),
+    seating.bill ? [seating.bill] : reader.list(billsWithGuest(seatId)),
     reader.list(debtsOfSeat(seatId)),
   ]);
   return {
@@ -115,7 +115,7 @@ export async function readHoldings(
       return seat ? { bill, seat } : [];
     }),
     debts: debts.filter(
-      ({ billId }) => !venue.bill || billId === venue.bill.id,
+      ({ billId }) => !seating.bill || billId === seating.bill.id,
     ),
   };
 }
@@ -124,7 +124,7 @@ async function carryAnswers(
   tx: Tx,
   plan: WithId<Plan>,
   from: string | null,
-  move: Move,
+  move: SeatTransfer,
 ) {
   const key = keyOfPlan(plan);
   const answersOf = (uid: string | null) =>
@@ -167,7 +167,7 @@ async function carryAnswers(
     tx.set(rsvpDoc(key, uid), { ...answer, at: stampOnBehalf(plan, ownRsvp) });
 }
 
-async function moveInGroup(tx: Tx, group: WithId<Group>, move: Move) {
+async function moveInGroup(tx: Tx, group: WithId<Group>, move: SeatTransfer) {
   const { seatId, intoId, name, uid } = move;
   const from = findGuest(group, seatId)?.uid ?? null;
   const plans = await tx.list(openPlansOf(group.id));
@@ -184,9 +184,9 @@ async function moveInGroup(tx: Tx, group: WithId<Group>, move: Move) {
 /** Gives a guest's seat a new holder, or merges it, with its open ballots, RSVPs, claims and debts. */
 export async function moveSeat(
   tx: Tx,
-  venue: Venue,
+  seating: Seating,
   { bills, debts }: Holdings,
-  move: Move,
+  move: SeatTransfer,
   heldBack?: boolean,
 ): Promise<void> {
   const onDebts = new Map<string | null, SeatMove>();
@@ -216,5 +216,5 @@ export async function moveSeat(
     ),
     debts,
   );
-  if (!venue.bill) await moveInGroup(tx, venue.group, move);
+  if (!seating.bill) await moveInGroup(tx, seating.group, move);
 }

@@ -1,7 +1,7 @@
 import { userDoc } from '@/lib/account/refs';
 import { everyBillOf } from '@/lib/bills/refs';
 import { groupsOf } from '@/lib/groups/refs';
-import type { Move } from '@/lib/guests/moves';
+import type { SeatTransfer } from '@/lib/guests/moves';
 import { FORMER_GUEST } from '@/lib/guests/pass';
 import { seatRequestDoc, seatRequestsBy } from '@/lib/guests/refs';
 import type { Scope } from '@/lib/guests/seats';
@@ -17,45 +17,50 @@ import { addMember } from '../groups/joining';
 import { storeDebts } from '../ledger/debts';
 import { everyDebtOf } from '../ledger/refs';
 import { passIdOf } from './joining';
-import { moveSeat, readVenue } from './moveSeat';
+import { moveSeat, readSeating } from './moveSeat';
 
-type Heir = Omit<Move, 'seatId'>;
+type NewHolder = Omit<SeatTransfer, 'seatId'>;
 
 /** Passes on the one seat that a pass holds in a group or on a bill. */
 const passOnSeat = (
   { store, clock }: Server,
   scope: Scope,
   passId: string,
-  heir: Heir,
+  holder: NewHolder,
 ) =>
   store.transact((whole) =>
     writeLast(whole, async (tx) => {
-      const venue = await readVenue(tx, scope);
-      const seat = venue?.seats.find(({ uid }) => uid === passId);
-      if (!venue || !seat) return;
+      const seating = await readSeating(tx, scope);
+      const seat = seating?.seats.find(({ uid }) => uid === passId);
+      if (!seating || !seat) return;
       const joined =
-        venue.bill || !heir.uid
-          ? venue
+        seating.bill || !holder.uid
+          ? seating
           : {
-              ...venue,
-              group: await addMember(tx, clock.now(), venue.group, heir.uid),
+              ...seating,
+              group: await addMember(
+                tx,
+                clock.now(),
+                seating.group,
+                holder.uid,
+              ),
             };
-      const bills = venue.bill ? [{ bill: venue.bill, seat }] : [];
+      const bills = seating.bill ? [{ bill: seating.bill, seat }] : [];
       await moveSeat(
         tx,
         joined,
         { bills, debts: [] },
-        { ...heir, seatId: seat.mergedInto ?? seat.id },
+        { ...holder, seatId: seat.mergedInto ?? seat.id },
       );
     }),
   );
 
 /** A transaction to a bill, each safe to repeat. Debts go last, as a bill may be finalized meanwhile. */
-async function passOnMoney(server: Server, passId: string, heir: Heir) {
+async function passOnMoney(server: Server, passId: string, holder: NewHolder) {
   const { store } = server;
   for (const { id } of await store.list(everyBillOf(passId)))
-    await passOnSeat(server, { kind: 'bill', id }, passId, heir);
-  const { name, uid, intoId: mergedInto } = heir;
+    await passOnSeat(server, { kind: 'bill', id }, passId, holder);
+  const { name, uid, intoId: mergedInto } = holder;
   await drain(store, everyDebtOf(passId), (tx, debt) =>
     storeDebts(tx, [withHolder(debt, passId, { name, uid, mergedInto })]),
   );
@@ -69,13 +74,13 @@ export const keepPass: Handler<'keepPass'> = async ({ key }, call) => {
   await call.once(async () => {});
   if (!name) refuse('failed-precondition', 'Enter your name first.');
 
-  const heir = { name, uid, intoId: uid };
+  const holder = { name, uid, intoId: uid };
   try {
     for (const { id } of await store.list(groupsOf(passId)))
-      await passOnSeat(call, { kind: 'group', id }, passId, heir);
+      await passOnSeat(call, { kind: 'group', id }, passId, holder);
   } finally {
     // A group that is full must not keep their money from them.
-    await passOnMoney(call, passId, heir);
+    await passOnMoney(call, passId, holder);
   }
   await drain(store, seatRequestsBy(passId), (tx, { id, deciderIds }) =>
     tx.update(seatRequestDoc(id), {

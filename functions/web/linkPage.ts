@@ -4,20 +4,19 @@ import { compress } from 'hono/compress';
 import { html } from 'hono/html';
 import { idField } from '@/lib/fields';
 import { readInvite } from '@/lib/groups/readInvite';
-import type { LinkPreview } from '@/lib/guests/preview';
 import {
   FIRST_VIEW_FILE,
   type DrawFirstView,
   type DrawnLink,
 } from '@/lib/links/firstView';
-import { cardOf } from '@/lib/links/wording';
+import type { LinkPreview } from '@/lib/links/preview';
+import { previewCardOf } from '@/lib/links/wording';
 import type { Server } from '../core/server';
 import { readLinkPreview } from '../guests/links';
-import { appShell } from './appShell';
-import { createPages } from './page';
+import { appShell, createPages } from './page';
 
 function cardTags(publicUrl: string, preview: LinkPreview | null) {
-  const { title, description } = cardOf(preview);
+  const { title, description } = previewCardOf(preview);
   return html`<meta name="robots" content="noindex" />
     <meta property="og:type" content="website" />
     <meta property="og:site_name" content="Salusalo" />

@@ -3,12 +3,11 @@ import { html } from 'hono/html';
 import { logError } from '@/lib/log';
 import { Refusal } from '@/lib/refusal';
 import { accountPages } from '../account';
-import { groupPages } from '../groups';
-import { outingPages } from '../outings';
 import { ledgerPages } from '../ledger';
-import { appShell } from './appShell';
+import { outingPages } from '../outings';
+import { appLinkFiles } from './appLinks';
 import { linkPages } from './linkPage';
-import { createPages, page } from './page';
+import { appShell, createPages, page } from './page';
 
 // The build names these files by their contents.
 const FINGERPRINTED = /^\/(_expo|assets)\//;
@@ -27,7 +26,7 @@ export const site = createPages()
     c.header('X-Frame-Options', 'DENY');
   })
   .route('/', accountPages)
-  .route('/', groupPages)
+  .route('/', appLinkFiles)
   .route('/', linkPages)
   .route('/', outingPages)
   .route('/', ledgerPages)

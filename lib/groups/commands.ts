@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { command } from '../command';
 import { idField, lineField } from '../fields';
-import type { GroupPreview } from '../guests/preview';
+import type { GroupPreview } from '../links/preview';
 import { GROUP_TYPES } from './group';
 import { NOT_VALID, TOKEN_SHAPE } from './invite';
 

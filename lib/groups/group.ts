@@ -14,6 +14,12 @@ export const GROUP_TYPE_LABELS: Record<GroupType, string> = {
   office: 'Office',
 };
 
+export const GROUP_ICONS = {
+  friends: 'celebration',
+  family: 'family-restroom',
+  office: 'work',
+} as const satisfies Record<GroupType, string>;
+
 export const describeGroup = (type: GroupType, memberCount: number) =>
   `${GROUP_TYPE_LABELS[type]} · ${countOf(memberCount, 'member')}`;
 

@@ -2,12 +2,16 @@ import type { Bill } from '../bills/bill';
 import type { Ref } from '../refs';
 import { groupDoc } from './refs';
 
-type Copy = { ref: Ref; data: unknown };
+type SavedCopy = { ref: Ref; data: unknown };
 
 const BILL_PATH = /^bills\/[^/]+$/;
 
 /** Picks out the reads that `uid` may no longer make. Bills that they are on stay theirs. */
-export function readsLostWith(groupIds: string[], uid: string, copies: Copy[]) {
+export function readsLostWith(
+  groupIds: string[],
+  uid: string,
+  copies: SavedCopy[],
+) {
   const isLost = (groupId: unknown) => groupIds.some((id) => id === groupId);
   const lostBills = copies.filter(({ ref, data }) => {
     const bill = BILL_PATH.test(ref.path) && (data as Bill | null);

@@ -5,7 +5,7 @@ import { guestNameField } from '../bills/fields';
 import { command } from '../command';
 import { idField } from '../fields';
 import { tokenField } from '../groups/commands';
-import type { LinkPreview } from './preview';
+import type { LinkPreview } from '../links/preview';
 import { firstTapSchema } from './request';
 import { scopeSchema, type OfferedSeat, type Scope } from './seats';
 
@@ -16,7 +16,7 @@ const scopeField = scopeSchema.extend({ id: idField });
 const groupKey = z.object({ groupId: idField });
 const billKey = z.object({ billId: idField });
 
-const arrival = z.object({
+const joinInput = z.object({
   invite: tokenField,
   /** "I am this guest." */
   seatId: idField.optional(),
@@ -24,14 +24,14 @@ const arrival = z.object({
   isNew: z.boolean().optional(),
   first: firstTapSchema.optional(),
 });
-export type Arrival = z.infer<typeof arrival>;
+export type JoinInput = z.infer<typeof joinInput>;
 
-export type Seated =
+export type SeatResult =
   /** `kept` says whether the first tap was stored: voting may have closed meanwhile. */
   | { status: 'in'; scope: Scope; kept: boolean }
   | { status: 'asked'; scope: Scope; requestId: string };
 
-export type Joined = Seated | { status: 'namesake'; seat: OfferedSeat };
+export type JoinResult = SeatResult | { status: 'namesake'; seat: OfferedSeat };
 
 export const guestDetails = z.object({
   name: guestNameField,
@@ -46,13 +46,13 @@ export const guestCommands = {
     { open: true },
   ),
   /** `token` is the pass, and is null only for a `namesake`. */
-  joinAsGuest: command<Joined & { token: string | null }>()(
-    arrival.extend({ key: passKeyField, name: displayNameField }),
+  joinAsGuest: command<JoinResult & { token: string | null }>()(
+    joinInput.extend({ key: passKeyField, name: displayNameField }),
     { open: true },
   ),
-  joinByLink: command<Joined>()(arrival),
+  joinByLink: command<JoinResult>()(joinInput),
   /** For someone who is already in the group or on the bill. */
-  takeSeat: command<Seated>()(
+  takeSeat: command<SeatResult>()(
     z.object({ scope: scopeField, seatId: idField }),
     { pass: true },
   ),

@@ -14,7 +14,7 @@ import type { Ballot } from '../plans/plan';
 import type { FormerSeat } from './request';
 
 /** A guest's seat, and who has it from now on. No amount changes. */
-export type Move = {
+export type SeatTransfer = {
   seatId: string;
   name: string;
   uid: string | null;
@@ -121,7 +121,7 @@ function reseat<B extends Bill>(
   before: B,
   seat: Seat,
   own: Claims | null,
-  move: Move,
+  move: SeatTransfer,
 ) {
   const held = move.uid ? seatHeldBy(before, move.uid) : undefined;
   const other =
@@ -189,7 +189,7 @@ export function moveOnBill<B extends Bill>(
   bill: B,
   seat: Seat,
   own: Claims | null,
-  move: Move,
+  move: SeatTransfer,
   heldBack = !!bill.heldBackIds?.some((id) => id === seat.uid),
 ) {
   const moved = reseat(bill, seat, own, move);

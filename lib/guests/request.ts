@@ -70,7 +70,7 @@ export const seatRequestSchema = z.object({
 /** Someone's word that a guest's seat is theirs. */
 export type SeatRequest = z.infer<typeof seatRequestSchema>;
 /** What its asker came for. */
-export const landingOf = ({ scope, first }: SeatRequest) =>
+export const pathOfRequest = ({ scope, first }: SeatRequest) =>
   first && first.kind !== 'claim'
     ? planPath({ groupId: scope.id, planId: first.planId })
     : pathOfScope(scope);

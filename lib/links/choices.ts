@@ -1,6 +1,6 @@
 import { describeUnits } from '../bills/wording';
-import type { BillPreview, LinkPreview, PlanPreview } from '../guests/preview';
 import type { FirstTap } from '../guests/request';
+import type { BillPreview, LinkPreview, PlanPreview } from './preview';
 
 // What can be tapped on a link's page. Each has an id, by which a tap outlasts the server's view and a sign-in.
 

@@ -1,4 +1,4 @@
-import type { LinkPreview } from '../guests/preview';
+import type { LinkPreview } from './preview';
 
 // What the build, the web function and the app agree on about a link's first view.
 

@@ -1,10 +1,10 @@
 import { describeGroup } from '../groups/group';
 import { NOT_VALID } from '../groups/invite';
-import type { BillPreview, LinkPreview, PlanPreview } from '../guests/preview';
 import type { FirstTap } from '../guests/request';
 import { formatPesos } from '../money';
 import { formatDay, formatDayAndClock } from '../time';
 import { claimChoices, rsvpChoices, voteChoices } from './choices';
+import type { BillPreview, LinkPreview, PlanPreview } from './preview';
 
 const sentences = (...parts: (string | false)[]) =>
   parts.filter(Boolean).join(' ');
@@ -30,7 +30,7 @@ function planFacts({
   );
 }
 
-export function askOfBill({ takesDiners, lines }: BillPreview) {
+export function billPrompt({ takesDiners, lines }: BillPreview) {
   if (!takesDiners || lines.length === 0) return 'See your share';
   return lines.every(({ forAll }) => forAll)
     ? 'Untick what you skipped'
@@ -38,7 +38,7 @@ export function askOfBill({ takesDiners, lines }: BillPreview) {
 }
 
 /** What a chat app shows under a link. */
-export function cardOf(preview: LinkPreview | null) {
+export function previewCardOf(preview: LinkPreview | null) {
   const pitch =
     'Vote on where and when to eat, then split the bill. Nothing to install.';
   if (!preview)
@@ -47,7 +47,7 @@ export function cardOf(preview: LinkPreview | null) {
     const { title, total, date } = preview;
     return {
       title: `${title}: ${formatPesos(total)}`,
-      description: `The bill of ${formatDay(date)}. ${askOfBill(preview)}. No account needed.`,
+      description: `The bill of ${formatDay(date)}. ${billPrompt(preview)}. No account needed.`,
     };
   }
   const { name, type, memberCount, plan } = preview;

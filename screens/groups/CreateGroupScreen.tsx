@@ -6,7 +6,7 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useCommand } from '@/hooks/useCommand';
 import { groupDetails } from '@/lib/groups/commands';
 import type { ScreenProps } from '../routes';
-import { GroupFields } from './GroupFields';
+import { GroupFields } from './groupForm';
 
 export function CreateGroupScreen({
   navigation,

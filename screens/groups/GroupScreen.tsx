@@ -6,10 +6,13 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Unloaded } from '@/components/Unloaded';
 import { useIsGuest } from '@/hooks/useIsGuest';
+import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import { useSession } from '@/hooks/useSession';
 import { describeGroup, organizesGroup } from '@/lib/groups/group';
+import { groupDoc } from '@/lib/groups/refs';
 import { seatsOfferedInGroup } from '@/lib/guests/seats';
+import { allOf } from '@/lib/loadable';
 import { BillsSection } from '../bills/BillsSection';
 import { GuestsSection } from '../guests/GuestsSection';
 import { OneOfThese } from '../guests/OneOfThese';
@@ -17,11 +20,10 @@ import { SeatRequests } from '../guests/SeatRequests';
 import { GroupMoney } from '../money/GroupMoney';
 import { describeOpenMoney, useBalances } from '../money/useBalances';
 import type { ScreenProps } from '../routes';
+import { RenameGroupSheet } from './groupForm';
 import { ActivePlans, PastOutings } from './GroupPlans';
 import { InviteStrip } from './InviteStrip';
 import { MembersSection } from './MembersSection';
-import { RenameGroupSheet } from './RenameGroupSheet';
-import { useGroup } from './useGroup';
 import { useLeaveGroup } from './useLeaveGroup';
 
 export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
@@ -29,7 +31,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
   const { uid } = useSession();
   const isGuest = useIsGuest();
   const now = useNow();
-  const loaded = useGroup(groupId);
+  const loaded = allOf({ group: useLive(groupDoc(groupId)) });
   const balances = useBalances(groupId).data ?? [];
   const { leave, leaving } = useLeaveGroup();
   const [renaming, setRenaming] = useState(false);

@@ -11,9 +11,9 @@ import { useCommand } from '@/hooks/useCommand';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { organizesGroup, type Group } from '@/lib/groups/group';
-import { inviteMessage } from '@/lib/groups/messages';
 import { groupDoc } from '@/lib/groups/refs';
 import { GROUP_FULL, isFull } from '@/lib/groups/roster';
+import { inviteMessage } from '@/lib/links/messages';
 import { allOf } from '@/lib/loadable';
 import { invitePath } from '@/lib/paths';
 import type { WithId } from '@/lib/refs';
@@ -21,10 +21,9 @@ import { backend } from '@/services/backend';
 import { toastDone } from '@/utils/toasts';
 import type { ScreenProps } from '../routes';
 import { CopyButton } from '../sharing/CopyButton';
-import { LinkQr } from '../sharing/LinkQr';
+import { LinkQr, useInvite } from '../sharing/links';
 import { shareMessage } from '../sharing/shareMessage';
-import { InviteCode } from './InviteCode';
-import { useInvite } from './useInvite';
+import { InviteCode } from './InviteStrip';
 
 const QR_SIZE = 176;
 

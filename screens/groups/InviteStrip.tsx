@@ -2,17 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import { AvatarStack } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { organizerFirst, type Group } from '@/lib/groups/group';
-import { inviteMessage } from '@/lib/groups/messages';
+import { inviteMessage } from '@/lib/links/messages';
 import { voterIdsOf } from '@/lib/plans/voting';
 import type { WithId } from '@/lib/refs';
 import { backend } from '@/services/backend';
+import { useInvite } from '../sharing/links';
 import { shareMessage } from '../sharing/shareMessage';
-import { InviteCode } from './InviteCode';
-import { useInvite } from './useInvite';
+
+export function InviteCode({ code }: { code: string }) {
+  return (
+    <Column centered gap="none">
+      <Text variant="overline" color="muted">
+        Invite code
+      </Text>
+      <Text
+        variant="code"
+        testID="invite-code"
+        selectable
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {code}
+      </Text>
+    </Column>
+  );
+}
 
 /** Who is here, and the way to bring more. Someone still alone gets the invite itself. */
 export function InviteStrip({ group }: { group: WithId<Group> }) {

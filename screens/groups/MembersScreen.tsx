@@ -6,16 +6,18 @@ import { Screen } from '@/components/Screen';
 import { StatePanel } from '@/components/StatePanel';
 import { TextField } from '@/components/TextField';
 import { Unloaded } from '@/components/Unloaded';
+import { useLive } from '@/hooks/useLive';
 import { organizerFirst } from '@/lib/groups/group';
 import { plainName } from '@/lib/groups/names';
+import { groupDoc } from '@/lib/groups/refs';
+import { allOf } from '@/lib/loadable';
 import { countOf } from '@/lib/text';
 import { colors, radius, space } from '@/theme';
 import type { ScreenProps } from '../routes';
-import { MemberRow } from './MemberRow';
-import { useGroup } from './useGroup';
+import { MemberRow } from './MembersSection';
 
 export function MembersScreen({ route }: ScreenProps<'Members'>) {
-  const loaded = useGroup(route.params.groupId);
+  const loaded = allOf({ group: useLive(groupDoc(route.params.groupId)) });
   const [wanted, setWanted] = useState('');
   if (loaded.status !== 'ready')
     return (

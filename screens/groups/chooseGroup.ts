@@ -1,7 +1,6 @@
 import { showMenu } from '@/components/Dialogs';
-import { describeGroup, type Group } from '@/lib/groups/group';
+import { describeGroup, GROUP_ICONS, type Group } from '@/lib/groups/group';
 import type { WithId } from '@/lib/refs';
-import { GROUP_ICONS } from './groupIcons';
 
 /** Finds the group for a new plan, asking only when there is a choice. */
 export function chooseGroup(

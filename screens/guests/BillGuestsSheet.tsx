@@ -20,8 +20,7 @@ import type { WithId } from '@/lib/refs';
 import { backend } from '@/services/backend';
 import { colors } from '@/theme';
 import { toastDone } from '@/utils/toasts';
-import { LinkQr } from '../sharing/LinkQr';
-import { useMaySendLink } from './useBillLink';
+import { LinkQr, useMaySendLink } from '../sharing/links';
 import { useSeatMenu } from './useSeatMenu';
 
 const QR_SIZE = 200;

@@ -12,7 +12,7 @@ import { useIsGuest } from '@/hooks/useIsGuest';
 import { useLive } from '@/hooks/useLive';
 import { useSession } from '@/hooks/useSession';
 import { seatRequestsBy, seatRequestsFor } from '@/lib/guests/refs';
-import { landingOf, type SeatRequest } from '@/lib/guests/request';
+import { pathOfRequest, type SeatRequest } from '@/lib/guests/request';
 import { pathOfScope } from '@/lib/guests/seats';
 import type { WithId } from '@/lib/refs';
 import { backend } from '@/services/backend';
@@ -78,7 +78,7 @@ export function AwaitedSeat({ request }: Props) {
   const linkTo = useLinkTo();
   const [waited, setWaited] = useState(false);
   if (state === 'asked' && !waited) setWaited(true);
-  const arrive = useEffectEvent(() => linkTo(landingOf(request)));
+  const arrive = useEffectEvent(() => linkTo(pathOfRequest(request)));
   useEffect(() => {
     if (waited && state === 'agreed') arrive();
   }, [waited, state]);

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '@/components/Banner';
-import type { LinkPreview } from '@/lib/guests/preview';
+import type { LinkPreview } from '@/lib/links/preview';
 import { NOT_KEPT } from '@/lib/links/wording';
 import { createSignal } from '@/lib/signal';
 import { tones, type Tone } from '@/theme';

@@ -2,17 +2,17 @@ import { Beside } from '@/components/Beside';
 import { List } from '@/components/List';
 import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
-import type { BillPreview } from '@/lib/guests/preview';
 import { claimChoices } from '@/lib/links/choices';
-import { askOfBill } from '@/lib/links/wording';
+import type { BillPreview } from '@/lib/links/preview';
+import { billPrompt } from '@/lib/links/wording';
 import { formatPesos } from '@/lib/money';
-import { ChoiceRow, type Choosing } from './ChoiceRow';
+import { ChoiceRow, type ChoiceProps } from './ChoiceRow';
 
 function Ask({ bill }: { bill: BillPreview }) {
   if (bill.takesDiners && bill.lines.length > 0)
     return (
       <Text role="heading" aria-level={2} variant="heading">
-        {askOfBill(bill)}
+        {billPrompt(bill)}
       </Text>
     );
   return bill.takesDiners ? (
@@ -33,7 +33,7 @@ function Ask({ bill }: { bill: BillPreview }) {
 export function BillChoices({
   bill,
   ...choosing
-}: Choosing & { bill: BillPreview }) {
+}: ChoiceProps & { bill: BillPreview }) {
   return (
     <>
       <Ask bill={bill} />

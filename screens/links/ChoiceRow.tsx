@@ -5,15 +5,15 @@ import { Touchable } from '@/components/Touchable';
 import { CHOICE_PREFIX } from '@/lib/links/firstView';
 import { colors, faded, radius, space } from '@/theme';
 
-export type Choosing = { chosenId?: string; onChoose(id: string): void };
+export type ChoiceProps = { chosenId?: string; onChoose(id: string): void };
 
 /** Every control of a link's page takes these, so that a tap on the server's view of it is kept. */
-export const choiceProps = (id: string, { onChoose }: Choosing) => ({
+export const choiceProps = (id: string, { onChoose }: ChoiceProps) => ({
   id: CHOICE_PREFIX + id,
   onPress: () => onChoose(id),
 });
 
-type Props = Choosing & {
+type Props = ChoiceProps & {
   id: string;
   label: string;
   startsTicked?: boolean;

@@ -4,12 +4,12 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Divider, Row } from '@/components/Layout';
+import { List, ListRow } from '@/components/List';
 import { Text } from '@/components/Text';
-import { describeGroup } from '@/lib/groups/group';
-import type { GroupPreview } from '@/lib/guests/preview';
+import { describeGroup, GROUP_ICONS } from '@/lib/groups/group';
 import { GROUP_FULL, isFull } from '@/lib/groups/roster';
+import type { GroupPreview } from '@/lib/links/preview';
 import { colors, radius, tones } from '@/theme';
-import { GROUP_ICONS } from '../groups/groupIcons';
 
 export function InviteCard({ preview }: { preview: GroupPreview }) {
   const { name, type, memberCount, organizerName } = preview;
@@ -40,6 +40,29 @@ export function InviteCard({ preview }: { preview: GroupPreview }) {
       </Row>
       {isFull(memberCount) && <Banner tone="amber" message={GROUP_FULL} />}
     </Card>
+  );
+}
+
+/** For someone whose first sight of the app is an invite. */
+export function WhatMembersDo() {
+  return (
+    <List>
+      <ListRow
+        icon="how-to-vote"
+        title="Vote on where and when"
+        hint="Tap every option that works for you."
+      />
+      <ListRow
+        icon="event-available"
+        title="Say if you are coming"
+        hint="Everyone sees the same plan."
+      />
+      <ListRow
+        icon="receipt-long"
+        title="Pay for what you had"
+        hint="Claim your lines on the receipt."
+      />
+    </List>
   );
 }
 

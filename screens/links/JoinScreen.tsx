@@ -18,15 +18,14 @@ import { isFull } from '@/lib/groups/roster';
 import { SIGN_IN } from '@/lib/links/choices';
 import { DEAD_LINK } from '@/lib/links/wording';
 import { invitePath } from '@/lib/paths';
-import { choiceOn, keptChoice } from '@/services/keptChoice';
-import { openedLink } from '@/services/openedLink';
+import { choiceOn, keptChoice, openedLink } from '@/services/openedLink';
 import { haptics } from '@/utils/haptics';
 import type { ScreenProps } from '../routes';
 import { CodeField } from './CodeField';
 import { InviteCard } from './InviteCard';
+import { arriveAt, landingOf, useAccess } from './landing';
 import { SignedInLink } from './SignedInLink';
 import { useInvitePreview } from './useInvitePreview';
-import { arriveAt, landingOf, useWayIn } from './useWayIn';
 
 const TITLE = 'Join a group';
 
@@ -58,7 +57,7 @@ function Join({ path }: { path?: string }) {
   const link = invite && 'token' in invite ? invite : null;
   const secret = invite && secretOf(invite);
   const landing = landingOf(link ?? {}, preview.data, uid);
-  const { isIn, seemsIn, recheck } = useWayIn(landing);
+  const { isIn, seemsIn, recheck } = useAccess(landing);
   const command = useCommand('joinGroup', { inline: true });
   const [tried, setTried] = useState<string | null>(null);
   const [joined, setJoined] = useState(false);

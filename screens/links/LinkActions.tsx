@@ -1,16 +1,16 @@
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import type { LinkPreview } from '@/lib/guests/preview';
 import { ENTER, rsvpChoices, voteChoices } from '@/lib/links/choices';
+import type { LinkPreview } from '@/lib/links/preview';
 import { describeReach } from '@/lib/links/wording';
 import { ANSWERS } from '../outings/answers';
-import { choiceProps, type Choosing } from './ChoiceRow';
+import { choiceProps, type ChoiceProps } from './ChoiceRow';
 
-type Props = Choosing & { preview: LinkPreview; busy?: boolean };
+type Props = ChoiceProps & { preview: LinkPreview; busy?: boolean };
 
 /** Quiet where the page's rows are the way in. */
-function entranceOf(preview: LinkPreview) {
+function joinButtonOf(preview: LinkPreview) {
   if (preview.kind === 'group')
     return preview.plan?.takesVotes && voteChoices(preview.plan).length > 0
       ? ({ kind: 'link', label: 'Join without voting' } as const)
@@ -29,7 +29,7 @@ function Buttons({ preview, busy, ...choosing }: Props) {
     return (
       <Button
         busy={isBusy(ENTER)}
-        {...entranceOf(preview)}
+        {...joinButtonOf(preview)}
         {...choiceProps(ENTER, choosing)}
       />
     );

@@ -3,16 +3,15 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import type { LinkPreview } from '@/lib/guests/preview';
+import type { LinkPreview } from '@/lib/links/preview';
 import { formatPesos } from '@/lib/money';
 import { countOf } from '@/lib/text';
 import { formatDay, formatDayAndClock } from '@/lib/time';
 import { space } from '@/theme';
 import { BillChoices } from './BillChoices';
-import type { Choosing } from './ChoiceRow';
-import { InviteCard } from './InviteCard';
+import type { ChoiceProps } from './ChoiceRow';
+import { InviteCard, WhatMembersDo } from './InviteCard';
 import { PlanChoices } from './PlanChoices';
-import { WhatMembersDo } from './WhatMembersDo';
 
 function Headline({
   over,
@@ -40,7 +39,7 @@ function Headline({
 export function LinkContent({
   preview,
   ...choosing
-}: Choosing & { preview: LinkPreview }) {
+}: ChoiceProps & { preview: LinkPreview }) {
   if (preview.kind === 'bill')
     return (
       <>

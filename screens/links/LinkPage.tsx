@@ -3,18 +3,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import type { LinkPreview } from '@/lib/guests/preview';
 import { SIGN_IN, takesGuests } from '@/lib/links/choices';
 import { SCROLLER_ID } from '@/lib/links/firstView';
+import type { LinkPreview } from '@/lib/links/preview';
 import { colors, size, space } from '@/theme';
-import { choiceProps, type Choosing } from './ChoiceRow';
+import { choiceProps, type ChoiceProps } from './ChoiceRow';
 import { LinkActions } from './LinkActions';
 import { LinkContent } from './LinkContent';
 
 // The page is drawn anew while a guest's app opens, and after a look at Sign-in.
 const scrolledTo = new WeakMap<LinkPreview, number>();
 
-type Props = Choosing & {
+type Props = ChoiceProps & {
   preview: LinkPreview;
   /** Takes the place of the buttons. */
   status?: ReactNode;

@@ -6,17 +6,17 @@ import { Column, Row } from '@/components/Layout';
 import { List } from '@/components/List';
 import { Meter } from '@/components/Meter';
 import { Text } from '@/components/Text';
-import type { PlacePreview, PlanPreview } from '@/lib/guests/preview';
 import { voteChoices } from '@/lib/links/choices';
+import type { PlacePreview, PlanPreview } from '@/lib/links/preview';
 import { countOf } from '@/lib/text';
 import { formatClock, formatDayAndClock, formatManila } from '@/lib/time';
 import { radius, space, tones } from '@/theme';
 import { CuisineArtwork } from '../places/artwork/CuisineArtwork';
 import { DateLeaf } from '../plans/DateLeaf';
-import { ChoiceRow, type Choosing } from './ChoiceRow';
+import { ChoiceRow, type ChoiceProps } from './ChoiceRow';
 
-type Props = Choosing & { plan: PlanPreview };
-type Vote = ReturnType<typeof voteChoices>[number];
+type Props = ChoiceProps & { plan: PlanPreview };
+type VoteChoice = ReturnType<typeof voteChoices>[number];
 
 function Picture({ place, large }: { place: PlacePreview; large?: boolean }) {
   return (
@@ -30,7 +30,7 @@ function Picture({ place, large }: { place: PlacePreview; large?: boolean }) {
   );
 }
 
-function Ballot({ plan, ...choosing }: Props) {
+function OptionList({ plan, ...choosing }: Props) {
   const options = voteChoices(plan).map((option) => ({
     ...option,
     votes: option.votes + Number(option.id === choosing.chosenId),
@@ -38,7 +38,7 @@ function Ballot({ plan, ...choosing }: Props) {
   const most = Math.max(...options.map(({ votes }) => votes));
 
   function row(
-    { id, place, startsAt, votes }: Vote,
+    { id, place, startsAt, votes }: VoteChoice,
     picture: ReactNode,
     title: string,
     area?: string | null,
@@ -112,7 +112,11 @@ function Ballot({ plan, ...choosing }: Props) {
   ));
 }
 
-function Outing({ outing }: { outing: NonNullable<PlanPreview['outing']> }) {
+function OutingCard({
+  outing,
+}: {
+  outing: NonNullable<PlanPreview['outing']>;
+}) {
   const { name, area, startsAt, going, maybe, takesRsvps } = outing;
   return (
     <Card flush>
@@ -156,7 +160,7 @@ export function PlanChoices({ plan, ...choosing }: Props) {
     return (
       <>
         {!outing.takesRsvps && <Banner message="This meal is over." />}
-        <Outing outing={outing} />
+        <OutingCard outing={outing} />
       </>
     );
   const [date, another] = dates;
@@ -174,7 +178,7 @@ export function PlanChoices({ plan, ...choosing }: Props) {
             : `${formatDayAndClock(date.startsAt)} Manila time`}
         </Text>
       </Column>
-      <Ballot plan={plan} {...choosing} />
+      <OptionList plan={plan} {...choosing} />
     </>
   );
 }

@@ -6,15 +6,15 @@ import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
 import { isPass } from '@/lib/guests/pass';
-import type { LinkPreview } from '@/lib/guests/preview';
 import { SIGN_IN, takesGuests } from '@/lib/links/choices';
+import type { LinkPreview } from '@/lib/links/preview';
 import { NOT_KEPT } from '@/lib/links/wording';
 import { sendCommand } from '@/services/commands';
 import { askToSignIn, heldPass, joinAsGuest } from '@/services/pass';
 import { toastProblem } from '@/utils/toasts';
 import { LinkActions } from './LinkActions';
 import { LinkContent } from './LinkContent';
-import { useChoice } from './useChoice';
+import { useLinkJoin } from './useLinkJoin';
 import { WhoSheet } from './WhoSheet';
 
 type Props = {
@@ -34,11 +34,11 @@ export function SignedInLink({ isIn, onJoined, ...link }: Props) {
   const pass = useSignal(heldPass);
   const { profile } = useProfile();
   const name = isGuest ? pass?.name : profile.data?.displayName;
-  const choice = useChoice({
+  const choice = useLinkJoin({
     ...link,
     send: isGuest
       ? joinAsGuest
-      : ({ name: _name, ...arrival }) => sendCommand('joinByLink', arrival),
+      : ({ name: _name, ...input }) => sendCommand('joinByLink', input),
     onSeated({ status }, lost) {
       if (lost) toastProblem(NOT_KEPT);
       if (status === 'in') onJoined();

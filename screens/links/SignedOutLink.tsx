@@ -10,9 +10,9 @@ import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useSignal } from '@/hooks/useSignal';
 import { readInvite } from '@/lib/groups/readInvite';
-import type { Seated } from '@/lib/guests/commands';
-import type { LinkPreview } from '@/lib/guests/preview';
+import type { SeatResult } from '@/lib/guests/commands';
 import { SIGN_IN, takesGuests, tapOf } from '@/lib/links/choices';
+import type { LinkPreview } from '@/lib/links/preview';
 import {
   DEAD_LINK,
   describeChoice,
@@ -28,8 +28,8 @@ import { LegalLinks } from '../account/LegalLinks';
 import { SignInScreen } from '../account/SignInScreen';
 import { arrival } from './Arrived';
 import { LinkPage } from './LinkPage';
-import { useChoice } from './useChoice';
 import { useInvitePreview } from './useInvitePreview';
+import { useLinkJoin } from './useLinkJoin';
 import { WhoSheet } from './WhoSheet';
 
 function OpenInApp({ path }: { path: string }) {
@@ -85,18 +85,18 @@ type Props = {
 function Newcomer({ path, ...link }: Props) {
   const { preview } = link;
   const destination = destinationOf(preview);
-  const choice = useChoice({ ...link, send: joinAsGuest, onSeated });
+  const choice = useLinkJoin({ ...link, send: joinAsGuest, onSeated });
   const { chosenId, onChoose } = choice;
   const [wantsAccount, setWantsAccount] = useState(false);
   // Fetching a mailed code may have reloaded the page.
   if (useSignal(awaitedCode) && chosenId && !wantsAccount)
     setWantsAccount(true);
-  const lastName = useSignal(heldPass)?.name;
+  const previousName = useSignal(heldPass)?.name;
 
   // The connection opens, and a cold server starts, while they read and type.
   useEffect(() => void sendCommand('readClock', {}).catch(() => {}), []);
 
-  function onSeated({ status }: Seated, lost: boolean) {
+  function onSeated({ status }: SeatResult, lost: boolean) {
     const waits = status === 'asked';
     arrival.set(
       waits || lost
@@ -145,7 +145,7 @@ function Newcomer({ path, ...link }: Props) {
         <WhoSheet
           preview={preview}
           choice={choice}
-          lastName={lastName}
+          previousName={previousName}
           onSignIn={() => setWantsAccount(true)}
         >
           <Column gap="none">

@@ -10,20 +10,20 @@ import { Text } from '@/components/Text';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { displayNameField } from '@/lib/account/user';
 import { hasOwnName } from '@/lib/guests/pass';
-import type { LinkPreview } from '@/lib/guests/preview';
 import type { OfferedSeat } from '@/lib/guests/seats';
+import type { LinkPreview } from '@/lib/links/preview';
 import { describeChoice } from '@/lib/links/wording';
-import type { Choice } from './useChoice';
+import type { LinkJoin } from './useLinkJoin';
 
 const nameForm = z.object({ name: displayNameField });
 
 type Props = {
   preview: LinkPreview;
-  choice: Choice;
+  choice: LinkJoin;
   /** Given, it is not asked for. */
   knownName?: string;
   /** What this device's guest was last called. */
-  lastName?: string;
+  previousName?: string;
   onSignIn?(): void;
   /** The small print. */
   children?: ReactNode;
@@ -33,13 +33,13 @@ export function WhoSheet({
   preview,
   choice,
   knownName,
-  lastName,
+  previousName,
   onSignIn,
   children,
 }: Props) {
   const { chosenId, onChoose, join, namesake, busy, problem } = choice;
   const { control, handleSubmit } = useCheckedForm(nameForm, {
-    name: knownName ?? lastName ?? '',
+    name: knownName ?? previousName ?? '',
   });
   const seats = preview.kind === 'bill' ? preview.freeSeats : [];
   const tapped = chosenId && describeChoice(preview, chosenId);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAnswer } from '@/hooks/useAnswer';
 import { secretOf, type Invite } from '@/lib/groups/invite';
-import type { LinkPreview } from '@/lib/guests/preview';
+import type { LinkPreview } from '@/lib/links/preview';
 import type { Loadable } from '@/lib/loadable';
 import { Refusal } from '@/lib/refusal';
 import { drawnLink } from '@/services/firstView';

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { ALPHABET, drawInvite } from '@/lib/groups/invite';
-import { inviteMessage } from '@/lib/groups/messages';
 import { isHalfTyped, readCode, readInvite } from '@/lib/groups/readInvite';
+import { inviteMessage } from '@/lib/links/messages';
 import { appLinkPath, invitePath } from '@/lib/paths';
 
 const SEEDED = { seed: 3, numRuns: 500 };

@@ -1,7 +1,7 @@
 import { APP_LINK_PREFIXES } from '@/lib/paths';
-import { createPages } from '../web/page';
+import { createPages } from './page';
 
-export const groupPages = createPages()
+export const appLinkFiles = createPages()
   .get('/.well-known/apple-app-site-association', (c) => {
     const { apple, appId } = c.env.settings;
     if (!apple) return c.notFound();

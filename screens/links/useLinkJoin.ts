@@ -1,39 +1,39 @@
 import { useState } from 'react';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSignal } from '@/hooks/useSignal';
-import type { Arrival, Joined, Seated } from '@/lib/guests/commands';
-import type { LinkPreview } from '@/lib/guests/preview';
+import type { JoinInput, JoinResult, SeatResult } from '@/lib/guests/commands';
 import type { OfferedSeat } from '@/lib/guests/seats';
 import { ENTER, tapOf } from '@/lib/links/choices';
+import type { LinkPreview } from '@/lib/links/preview';
 import { Refusal } from '@/lib/refusal';
-import { choiceOn, keepChoice, keptChoice } from '@/services/keptChoice';
+import { choiceOn, keepChoice, keptChoice } from '@/services/openedLink';
 import { haptics } from '@/utils/haptics';
 
-export type Who = Pick<Arrival, 'seatId' | 'isNew'> & { name: string };
+export type Joiner = Pick<JoinInput, 'seatId' | 'isNew'> & { name: string };
 
-type Link = {
+type Options = {
   token: string;
   preview: LinkPreview;
-  send(arrival: Arrival & Who): Promise<Joined>;
+  send(input: JoinInput & Joiner): Promise<JoinResult>;
   /** `lost` if there was an answer to store, and the plan or bill no longer took it. */
-  onSeated(seated: Seated, lost: boolean): void;
+  onSeated(seated: SeatResult, lost: boolean): void;
   /** The link may have died since it was previewed. */
   onNotFound(): void;
 };
 
 /** The tap on a link's page, and the one call that seats its maker and stores it. */
-export function useChoice({
+export function useLinkJoin({
   token,
   preview,
   send,
   onSeated,
   onNotFound,
-}: Link) {
+}: Options) {
   const chosenId = choiceOn(token, useSignal(keptChoice));
   const [namesake, setNamesake] = useState<OfferedSeat | null>(null);
   const { run, busy, problem, clear } = useAttempt();
 
-  const join = (who: Who) =>
+  const join = (who: Joiner) =>
     run(async () => {
       const first = tapOf(preview, chosenId);
       const joined = await send({ invite: token, first, ...who }).catch(
@@ -63,4 +63,4 @@ export function useChoice({
   return { chosenId, onChoose, join, namesake, busy, problem };
 }
 
-export type Choice = ReturnType<typeof useChoice>;
+export type LinkJoin = ReturnType<typeof useLinkJoin>;

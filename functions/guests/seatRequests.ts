@@ -2,8 +2,8 @@ import { userDoc } from '@/lib/account/refs';
 import { billDoc, claimsDoc } from '@/lib/bills/refs';
 import { isPayer, seatHeldBy } from '@/lib/bills/seats';
 import { findGuest, withGuest } from '@/lib/groups/guests';
+import type { SeatResult } from '@/lib/guests/commands';
 import { formerSeat, withSeatBack } from '@/lib/guests/moves';
-import type { Seated } from '@/lib/guests/commands';
 import { hasOwnName, isPass } from '@/lib/guests/pass';
 import { seatRequestDoc } from '@/lib/guests/refs';
 import type { FirstTap, SeatRequest } from '@/lib/guests/request';
@@ -28,16 +28,16 @@ import {
   guestSeatAt,
   moveSeat,
   readHoldings,
-  readVenue,
+  readSeating,
   type Holdings,
-  type Venue,
+  type Seating,
 } from './moveSeat';
 
 const REQUEST_LASTS = 7 * DAY;
 
 export type Taker = { uid: string; name: string; first?: FirstTap };
 
-export const isAt = ({ seats, group }: Venue, uid: string) =>
+export const isAt = ({ seats, group }: Seating, uid: string) =>
   seats.some((seat) => seat.uid === uid) || !!group?.memberIds.includes(uid);
 
 const isHeldByAnother = (seat: AnySeat, { bills }: Holdings, uid: string) =>
@@ -67,16 +67,16 @@ const hasMoney = ({ bills, debts }: Holdings, uid: string) =>
 async function giveSeat(
   tx: Tx,
   now: Instant,
-  venue: Venue,
+  seating: Seating,
   seat: AnySeat,
   { uid, name }: Taker,
   heldBack: boolean,
 ) {
-  const own = venue.seats.find((each) => each.uid === uid);
+  const own = seating.seats.find((each) => each.uid === uid);
   const joined =
-    venue.bill || isPass(uid)
-      ? venue
-      : { ...venue, group: await addMember(tx, now, venue.group, uid) };
+    seating.bill || isPass(uid)
+      ? seating
+      : { ...seating, group: await addMember(tx, now, seating.group, uid) };
   const move = isPass(uid)
     ? {
         intoId: own && (own.mergedInto ?? own.id),
@@ -95,14 +95,16 @@ async function giveSeat(
 
 async function whatToRestore(
   tx: Tx,
-  venue: Venue,
+  seating: Seating,
   seatId: string,
   { bills }: Holdings,
   uid: string,
 ) {
-  const plans = venue.bill ? [] : await tx.list(openPlansOf(venue.group.id));
+  const plans = seating.bill
+    ? []
+    : await tx.list(openPlansOf(seating.group.id));
   return {
-    guest: venue.bill ? undefined : findGuest(venue.group, seatId),
+    guest: seating.bill ? undefined : findGuest(seating.group, seatId),
     planIds: plans
       .filter(({ namedGuests }) => namedGuests.some(({ id }) => id === seatId))
       .map(({ id }) => id),
@@ -116,14 +118,14 @@ async function whatToRestore(
 export async function askForSeat(
   tx: Tx,
   now: Instant,
-  venue: Venue,
+  seating: Seating,
   seatId: string,
   taker: Taker,
-): Promise<Seated> {
-  const { scope, title } = venue;
+): Promise<SeatResult> {
+  const { scope, title } = seating;
   const { uid, name, first } = taker;
-  const seat = guestSeatAt(venue, seatId);
-  const seated = async (): Promise<Seated> => ({
+  const seat = guestSeatAt(seating, seatId);
+  const seated = async (): Promise<SeatResult> => ({
     status: 'in',
     scope,
     kept: await keepFirstTap(tx, now, scope, uid, first),
@@ -132,10 +134,10 @@ export async function askForSeat(
 
   const requestId = sha256(`${scope.id}:${seatId}:${uid}`).slice(0, 24);
   const [holdings, earlier] = await Promise.all([
-    readHoldings(tx, venue, seatId),
+    readHoldings(tx, seating, seatId),
     tx.get(seatRequestDoc(requestId)),
   ]);
-  const everyDecider = decidersOf(venue, seat);
+  const everyDecider = decidersOf(seating, seat);
   const deciderIds = everyDecider.filter((other) => other !== uid);
   const isHeld = isHeldByAnother(seat, holdings, uid);
   if (deciderIds.length === 0 && isHeld)
@@ -148,7 +150,7 @@ export async function askForSeat(
     everyDecider.includes(uid) &&
     (deciderIds.length === 0 || !(isHeld || isOwed(seat, holdings)))
   ) {
-    await giveSeat(tx, now, venue, seat, taker, false);
+    await giveSeat(tx, now, seating, seat, taker, false);
     return seated();
   }
 
@@ -184,10 +186,10 @@ export async function askForSeat(
     return { status: 'asked', scope, requestId };
   }
 
-  const before = await whatToRestore(tx, venue, seatId, holdings, uid);
+  const before = await whatToRestore(tx, seating, seatId, holdings, uid);
   const isMember =
-    !!venue.group?.memberIds.includes(uid) || (!venue.bill && !isPass(uid));
-  await giveSeat(tx, now, venue, seat, taker, !isMember);
+    !!seating.group?.memberIds.includes(uid) || (!seating.bill && !isPass(uid));
+  await giveSeat(tx, now, seating, seat, taker, !isMember);
   tx.set(seatRequestDoc(requestId), { ...request, state: 'taken', before });
   notify(tx, now, deciderIds, {
     kind: 'planActivity',
@@ -204,28 +206,28 @@ export const takeSeat: Handler<'takeSeat'> = (
 ) =>
   once((whole) =>
     writeLast(whole, async (tx) => {
-      const [venue, user] = await Promise.all([
-        readVenue(tx, scope),
+      const [seating, user] = await Promise.all([
+        readSeating(tx, scope),
         tx.get(userDoc(uid)),
       ]);
       const name =
         user?.displayName ??
-        venue?.seats.find((seat) => seat.uid === uid)?.name;
-      if (!venue || !name || !isAt(venue, uid))
+        seating?.seats.find((seat) => seat.uid === uid)?.name;
+      if (!seating || !name || !isAt(seating, uid))
         refuse('permission-denied', `You are not in this ${scope.kind}.`);
-      return askForSeat(tx, now, venue, seatId, { uid, name });
+      return askForSeat(tx, now, seating, seatId, { uid, name });
     }),
   );
 
 /** Puts a seat back as it was before someone took it unasked. */
 async function undoTaking(
   tx: Tx,
-  venue: Venue,
+  seating: Seating,
   { uid, seatId, seatName, before }: SeatRequest,
 ) {
-  const isMerged = !venue.seats.some(({ id }) => id === seatId);
+  const isMerged = !seating.seats.some(({ id }) => id === seatId);
   if (
-    !venue.seats.some(
+    !seating.seats.some(
       (seat) => seat.uid === uid && (isMerged || seat.id === seatId),
     )
   )
@@ -245,7 +247,7 @@ async function undoTaking(
     storeBill(tx, withSeatBack(bill, former, uid));
     if (!former.shared) tx.delete(claimsDoc(bill.id, uid));
   }
-  const current = (await readVenue(tx, venue.scope)) ?? venue;
+  const current = (await readSeating(tx, seating.scope)) ?? seating;
   if (!isMerged) {
     const { bills, debts } = await readHoldings(tx, current, seatId);
     const theirs = {
@@ -293,19 +295,20 @@ export const answerSeatRequest: Handler<'answerSeatRequest'> = (
       // Either way, things stay as they are.
       if (agree === wasTaken) return;
 
-      const venue = await readVenue(tx, request.scope);
+      const seating = await readSeating(tx, request.scope);
       const hostId =
         request.before?.guest?.hostId ?? request.before?.bills[0]?.seat.hostId;
       const seat =
-        venue && (wasTaken ? { hostId } : guestSeatAt(venue, request.seatId));
+        seating &&
+        (wasTaken ? { hostId } : guestSeatAt(seating, request.seatId));
       // Roles may have changed since they were asked.
-      if (!venue || !seat || !decidersOf(venue, seat).includes(uid))
+      if (!seating || !seat || !decidersOf(seating, seat).includes(uid))
         refuse('permission-denied', NOT_YOURS);
-      if (wasTaken) return undoTaking(tx, venue, request);
-      const wanted = guestSeatAt(venue, request.seatId);
+      if (wasTaken) return undoTaking(tx, seating, request);
+      const wanted = guestSeatAt(seating, request.seatId);
       if (wanted.uid !== request.uid)
-        await giveSeat(tx, now, venue, wanted, request, false);
-      await keepFirstTap(tx, now, venue.scope, request.uid, request.first);
+        await giveSeat(tx, now, seating, wanted, request, false);
+      await keepFirstTap(tx, now, seating.scope, request.uid, request.first);
     }),
   );
 
@@ -316,15 +319,20 @@ export const mergeGuests: Handler<'mergeGuests'> = (
 ) =>
   once((whole) =>
     writeLast(whole, async (tx) => {
-      const venue = await readVenue(tx, scope);
-      if (!venue || !(isAt(venue, uid) || venue.bill?.organizerId === uid))
+      const seating = await readSeating(tx, scope);
+      if (
+        !seating ||
+        !(isAt(seating, uid) || seating.bill?.organizerId === uid)
+      )
         refuse('permission-denied', NOT_YOURS);
       const [first, second] = [
-        guestSeatAt(venue, seatId),
-        guestSeatAt(venue, intoId),
+        guestSeatAt(seating, seatId),
+        guestSeatAt(seating, intoId),
       ];
       if (
-        ![first, second].every((seat) => decidersOf(venue, seat).includes(uid))
+        ![first, second].every((seat) =>
+          decidersOf(seating, seat).includes(uid),
+        )
       )
         refuse('permission-denied', NOT_YOURS);
       if (first === second)
@@ -338,6 +346,11 @@ export const mergeGuests: Handler<'mergeGuests'> = (
         name: into.name,
         uid: into.uid,
       };
-      await moveSeat(tx, venue, await readHoldings(tx, venue, from.id), move);
+      await moveSeat(
+        tx,
+        seating,
+        await readHoldings(tx, seating, from.id),
+        move,
+      );
     }),
   );

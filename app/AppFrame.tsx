@@ -9,10 +9,10 @@ import { useOnline } from '@/hooks/useOnline';
 import { colors, space, tones } from '@/theme';
 
 /** What surrounds every screen: the offline strip, sheets, dialogs and toasts. */
-export function Stage({ children }: { children: ReactNode }) {
+export function AppFrame({ children }: { children: ReactNode }) {
   const online = useOnline();
   return (
-    <View style={styles.stage}>
+    <View style={styles.frame}>
       {!online && (
         <SafeAreaView edges={['top']} role="status" style={styles.strip}>
           <Text variant="pill" color="amber" centered>
@@ -33,6 +33,6 @@ export function Stage({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, backgroundColor: colors.page },
+  frame: { flex: 1, backgroundColor: colors.page },
   strip: { padding: space.xs, backgroundColor: tones.amber.fill },
 });

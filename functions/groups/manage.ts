@@ -7,7 +7,11 @@ import type { Handler } from '../core/handler';
 import { writeLast } from '../core/writeLast';
 import { notify } from '../notices/notify';
 import { groupOfOrganizer, groupOfVoter } from './access';
-import { takeOut, tellNewOrganizer, tidyAfter } from './depart';
+import {
+  removeFromGroup,
+  notifyNewOrganizer,
+  cleanUpDeparture,
+} from './depart';
 import { replaceInvite } from './invites';
 
 function checkOtherMember(group: Group, memberId: string, uid: string) {
@@ -47,7 +51,7 @@ export const handOverGroup: Handler<'handOverGroup'> = (
     const group = await groupOfOrganizer(tx, groupId, uid);
     checkOtherMember(group, memberId, uid);
     tx.update(groupDoc(groupId), withOrganizer(group, memberId));
-    tellNewOrganizer(tx, now, group, memberId);
+    notifyNewOrganizer(tx, now, group, memberId);
   });
 
 export const removeMember: Handler<'removeMember'> = async (
@@ -60,7 +64,7 @@ export const removeMember: Handler<'removeMember'> = async (
       checkOtherMember(group, memberId, call.uid);
       // They hold the old code and link, and could otherwise walk back in.
       await replaceInvite(tx, groupId);
-      await takeOut(tx, call, group, memberId);
+      await removeFromGroup(tx, call, group, memberId);
       notify(tx, call.now, [memberId], {
         kind: 'planActivity',
         title: `You are no longer in ${group.name}`,
@@ -69,7 +73,7 @@ export const removeMember: Handler<'removeMember'> = async (
       });
     }),
   );
-  await tidyAfter(call, groupId, memberId);
+  await cleanUpDeparture(call, groupId, memberId);
 };
 
 export const leaveGroup: Handler<'leaveGroup'> = async (
@@ -84,7 +88,7 @@ export const leaveGroup: Handler<'leaveGroup'> = async (
         'failed-precondition',
         'You are now the last member, so leaving would delete this group for good. Choose Leave again if you want that.',
       );
-    await writeLast(tx, (late) => takeOut(late, call, group, uid));
+    await writeLast(tx, (late) => removeFromGroup(late, call, group, uid));
   });
-  await tidyAfter(call, groupId, uid);
+  await cleanUpDeparture(call, groupId, uid);
 };

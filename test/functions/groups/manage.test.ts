@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { departFromGroup } from '@/functions/groups/depart';
 import { departureDoc } from '@/functions/groups/refs';
-import { renameMember } from '@/functions/groups/renameMember';
+import { renameMember } from '@/functions/groups/roster';
 import { sweep } from '@/functions/sweep';
 import { billDoc } from '@/lib/bills/refs';
 import { groupDoc } from '@/lib/groups/refs';

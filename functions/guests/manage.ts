@@ -5,7 +5,7 @@ import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { writeLast } from '../core/writeLast';
 import { groupOfMember, groupOfOrganizer } from '../groups/access';
-import { takeOut, tidyAfter } from '../groups/depart';
+import { removeFromGroup, cleanUpDeparture } from '../groups/depart';
 import { replaceInvite } from '../groups/invites';
 import { storeRoster } from '../groups/roster';
 
@@ -63,11 +63,11 @@ export const removeGuest: Handler<'removeGuest'> = async (
       // They hold the link, and could otherwise walk back in. Only the organizer can replace it.
       await groupOfOrganizer(tx, groupId, call.uid);
       await replaceInvite(tx, groupId);
-      await takeOut(tx, call, group, guest.uid);
+      await removeFromGroup(tx, call, group, guest.uid);
       return guest.uid;
     }),
   );
-  if (passId) await tidyAfter(call, groupId, passId);
+  if (passId) await cleanUpDeparture(call, groupId, passId);
 };
 
 export const allowGuests: Handler<'allowGuests'> = (

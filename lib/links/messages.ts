@@ -1,20 +1,23 @@
 import { billTotal, type Bill } from '../bills/bill';
-import { previewBillLink } from '../guests/preview';
-import { askOfBill } from '../links/wording';
+import type { InviteSecrets } from '../groups/invite';
 import { formatPesos } from '../money';
 import { invitePath } from '../paths';
 import { chatWordsOf } from '../plans/news';
 import type { Plan } from '../plans/plan';
 import type { WithId } from '../refs';
 import { formatDay } from '../time';
-import type { InviteSecrets } from './invite';
+import { previewBillLink } from './preview';
+import { billPrompt } from './wording';
 
-type Group = { id: string; name: string; invite: InviteSecrets };
+type GroupWithInvite = { id: string; name: string; invite: InviteSecrets };
 
 // The link comes last, so that a paste cannot run other words into it.
 // `readInvite` skips a name that is quoted before "on Salusalo".
 
-export const inviteMessage = (publicUrl: string, { id, name, invite }: Group) =>
+export const inviteMessage = (
+  publicUrl: string,
+  { id, name, invite }: GroupWithInvite,
+) =>
   `Join the group “${name}” on Salusalo with code ${invite.code}, or tap ${publicUrl}${invitePath(invite.token, { group: id })}`;
 
 /** A plan's message up to its link. */
@@ -23,7 +26,7 @@ export const planWords = (groupName: string, plan: Plan) =>
 
 export const planMessage = (
   publicUrl: string,
-  { id, name, invite }: Group,
+  { id, name, invite }: GroupWithInvite,
   plan: WithId<Plan>,
 ) =>
   `${planWords(name, plan)} ${publicUrl}${invitePath(invite.token, { group: id, plan: plan.id })}`;
@@ -33,6 +36,6 @@ export function billMessage(
   token: string,
   bill: WithId<Bill>,
 ) {
-  const ask = askOfBill(previewBillLink(bill));
+  const ask = billPrompt(previewBillLink(bill));
   return `The bill for “${bill.title}” on Salusalo: ${formatPesos(billTotal(bill))}, ${formatDay(bill.date)}. ${ask}, no account needed: ${publicUrl}${invitePath(token, { bill: bill.id })}`;
 }

@@ -6,6 +6,7 @@ import {
   type Group,
   type GroupType,
 } from '../groups/group';
+import { freeSeats, offerOf, type OfferedSeat } from '../guests/seats';
 import type { Centavos } from '../money';
 import { isUpcoming, turnoutOf, type Rsvp } from '../outings/outing';
 import type { Cuisine } from '../places/cuisines';
@@ -19,7 +20,6 @@ import {
 } from '../plans/voting';
 import type { WithId } from '../refs';
 import type { Instant } from '../time';
-import { freeSeats, offerOf, type OfferedSeat } from './seats';
 
 // All that a link tells whoever holds it. Each field is named here, so that a new stored one stays private.
 

@@ -5,7 +5,7 @@ import { useSession } from '@/hooks/useSession';
 import { billDoc } from '@/lib/bills/refs';
 import { groupsOf } from '@/lib/groups/refs';
 import { isPass } from '@/lib/guests/pass';
-import type { LinkPreview } from '@/lib/guests/preview';
+import type { LinkPreview } from '@/lib/links/preview';
 import type { Landing } from '@/lib/paths';
 
 /** Where a link leads: by its token once that has been previewed, and until then by its address. */
@@ -28,7 +28,7 @@ export function arriveAt({ group: groupId, plan, bill }: Landing) {
 }
 
 /** `isIn` if this person needs no invite to get there, and undefined until that is known. */
-export function useWayIn(landing: Landing) {
+export function useAccess(landing: Landing) {
   const groups = useLive(groupsOf(useSession().uid));
   const bill = useLive(landing.bill ? billDoc(landing.bill) : null);
   const { status, fresh, retry } = landing.bill ? bill : groups;
