@@ -2,7 +2,7 @@ import { userDoc } from '@/lib/account/refs';
 import { FORMER_MEMBER } from '@/lib/groups/group';
 import { renameDiner } from '../bills/renameDiner';
 import type { Server } from '../core/server';
-import { renameMember } from '../groups/renameMember';
+import { renameMember } from '../groups/roster';
 import { renameOnDebts } from '../ledger/holders';
 import { renameAuthor } from '../reviews/author';
 import { deletionDoc } from './refs';

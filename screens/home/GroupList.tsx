@@ -9,11 +9,10 @@ import { PlainList } from '@/components/PlainList';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useIsGuest } from '@/hooks/useIsGuest';
-import { describeGroup, type Group } from '@/lib/groups/group';
+import { describeGroup, GROUP_ICONS, type Group } from '@/lib/groups/group';
 import type { WithId } from '@/lib/refs';
 import { askToSignIn } from '@/services/pass';
 import { colors, radius, space, tones } from '@/theme';
-import { GROUP_ICONS } from '../groups/groupIcons';
 
 function IconTile({ icon }: { icon: IconName }) {
   return (

@@ -13,8 +13,8 @@ import { billPath, invitePath } from '@/lib/paths';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
 import { BillGuestsSheet } from '../guests/BillGuestsSheet';
-import { useBillLink } from '../guests/useBillLink';
 import { ReceiptPhoto } from '../receipts/ReceiptPhoto';
+import { useBillLink } from '../sharing/links';
 import { ChatSheet } from './ExportSheets';
 import { HistorySheet } from './HistorySheet';
 

@@ -11,7 +11,7 @@ import { countOf } from '@/lib/text';
 import type { Instant } from '@/lib/time';
 import { backend } from '@/services/backend';
 import { toastDone } from '@/utils/toasts';
-import { useInvite } from '../groups/useInvite';
+import { useInvite } from '../sharing/links';
 import { shareMessage } from '../sharing/shareMessage';
 
 type Reply = { reminded: number };

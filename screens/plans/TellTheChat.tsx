@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { planMessage, planWords } from '@/lib/groups/messages';
+import { planMessage, planWords } from '@/lib/links/messages';
 import { voterIdsOf } from '@/lib/plans/voting';
 import { backend } from '@/services/backend';
 import { colors, radius, space } from '@/theme';
-import { useInvite } from '../groups/useInvite';
+import { useInvite } from '../sharing/links';
 import { shareMessage } from '../sharing/shareMessage';
 import type { PlanView } from './useVotes';
 

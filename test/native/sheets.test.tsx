@@ -12,8 +12,8 @@ import {
 } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
 import { BackHandler, View } from 'react-native';
+import { Stage } from '@/app/AppFrame';
 import { screenLayout } from '@/app/screenLayout';
-import { Stage } from '@/app/Stage';
 import { Button } from '@/components/Button';
 import { askFirst } from '@/components/Dialogs';
 import { Sheet } from '@/components/Sheet';

@@ -7,7 +7,7 @@ import type { Bill, BillLine, Claims } from '@/lib/bills/bill';
 import { isReadyToClaim } from '@/lib/bills/claims';
 import { billSubtitle } from '@/lib/bills/wording';
 import type { WithId } from '@/lib/refs';
-import { ShareLinkButton } from '../../groups/ShareLinkButton';
+import { ShareLinkButton } from '../../sharing/links';
 import { DraftFooter } from './DraftFooter';
 import { DraftMenu } from './DraftMenu';
 import { DRAFT_SHEETS } from './draftSheets';
