@@ -25,6 +25,11 @@ module.exports = {
   sweep: onRequest(async (_request, response) => {
     response.end(String(await sweepAndLookAhead(localServer())));
   }),
+  // Caches belong to a store, so with a new one a test finds nothing of the test before.
+  dropCaches: onRequest((_request, response) => {
+    metered = undefined;
+    response.end();
+  }),
   // For the benchmarks: the baseline of a call, and the price of a dinner.
   bareWrite: onRequest(async (_request, response) => {
     await getFirestore(localServer().auth.app)

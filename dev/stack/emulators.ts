@@ -34,6 +34,7 @@ export async function askEmulator(method: string, url: string, body?: object) {
   });
   const answer = await response.text();
   if (!response.ok) throw new Error(`${method} ${url} failed: ${answer}`);
+  return answer;
 }
 
 /** Ends the Firestore emulator of an earlier run that was killed outright. */

@@ -15,8 +15,9 @@ export const tryOutUrl = `http://${LOOPBACK}:${ports.tryOut}`;
 export const authUrl = `http://${LOOPBACK}:${ports.auth}`;
 export const firestoreUrl = `http://${LOOPBACK}:${ports.firestore}`;
 export const firestoreEmulatorUrl = `http://${LOOPBACK}:${ports.firestoreEmulator}`;
+export const functionsUrl = `http://${LOOPBACK}:${ports.functions}`;
 export const functionUrl = (name: string) =>
-  `http://${LOOPBACK}:${ports.functions}/${PROJECT_ID}/${REGION}/${name}`;
+  `${functionsUrl}/${PROJECT_ID}/${REGION}/${name}`;
 
 /** The emulator runs functions in another folder, so they are told where this one is. */
 export const localRoot = process.env.SALUSALO_LOCAL ?? resolve('.local');
@@ -26,4 +27,5 @@ export const emulatorRootAt = (port: number) =>
 export const emulatorRoot = emulatorRootAt(ports.app);
 export const clockFile = resolve(emulatorRoot, 'clock-offset.json');
 export const quirkLog = resolve(emulatorRoot, 'quirks.log');
-export const keepsDataFile = resolve(emulatorRoot, 'keeps-data');
+/** Only a stack that tests may reset has one. */
+export const seedFile = resolve(emulatorRoot, 'seed.json');

@@ -42,8 +42,6 @@ export function keepRequestsBehindTheirNames(): void {
     const [route] = server.listeners('request') as RequestListener[];
     let named = false;
     process.on('message', () => (named = true));
-    // The emulator kills a worker that closes an idle connection just as it is used again.
-    server.keepAliveTimeout = 0;
     server
       .removeAllListeners('request')
       .on('request', async (request, response) => {

@@ -1,42 +1,67 @@
-import { existsSync } from 'node:fs';
-import { getFirestore } from 'firebase-admin/firestore';
-import { loadCatalogue } from '@/functions/places/loadCatalogue';
-import {
-  allRestaurants,
-  bundleStampDoc,
-  packParts,
-} from '@/functions/places/refs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { PROJECT_ID } from '../ports';
 import { setClockOffset } from './clock';
 import { askEmulator } from './emulators';
-import { localServer } from './localServer';
-import { authUrl, firestoreUrl, keepsDataFile } from './place';
+import {
+  authUrl,
+  firestoreUrl,
+  functionsUrl,
+  functionUrl,
+  seedFile,
+} from './place';
 
-const DOCUMENTS = `${firestoreUrl}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
-const ACCOUNTS = `${authUrl}/emulator/v1/projects/${PROJECT_ID}/accounts`;
+const PROJECT = `v1/projects/${PROJECT_ID}`;
+const DOCUMENTS = `${firestoreUrl}/${PROJECT}/databases/(default)/documents`;
+
+type Found = { document: { name: string; fields: object } };
+
+/** Records a new stack's documents, for `resetStack` to go back to. */
+export async function saveSeed(): Promise<void> {
+  const found: Found[] = JSON.parse(
+    await askEmulator('POST', `${DOCUMENTS}:runQuery`, {
+      structuredQuery: { from: [{ allDescendants: true }] },
+    }),
+  );
+  const writes = found.map(({ document: { name, fields } }) => ({
+    update: { name, fields },
+  }));
+  writeFileSync(seedFile, JSON.stringify({ writes }));
+}
+
+/** Tells Firestore of each trigger, as the functions emulator does when it starts. */
+async function registerTriggers() {
+  const { backends } = JSON.parse(
+    await askEmulator('GET', `${functionsUrl}/backends`),
+  );
+  for (const { id, eventTrigger } of backends[0].functionTriggers) {
+    if (!eventTrigger) continue;
+    const { eventType, eventFilters, eventFilterPathPatterns } = eventTrigger;
+    await askEmulator(
+      'POST',
+      `${firestoreUrl}/emulator/${PROJECT}/eventarcTrigger?eventarcTriggerId=${id}-0`,
+      {
+        eventType,
+        ...eventFilters,
+        document: {
+          value: eventFilterPathPatterns.document,
+          matchType: 'PATH_PATTERN',
+        },
+      },
+    );
+  }
+}
 
 /** Puts a test stack back as it started: the real time, no accounts, and only the catalogue. */
 export async function resetStack(): Promise<void> {
-  if (existsSync(keepsDataFile))
+  if (!existsSync(seedFile))
     throw new Error('These ports belong to npm start, whose data is kept.');
   setClockOffset(0);
-  const db = getFirestore(localServer().auth.app);
-  const [collections, places, stamp] = await Promise.all([
-    db.listCollections(),
-    db.collection(allRestaurants().path).select().get(),
-    db.doc(bundleStampDoc().path).get(),
-  ]);
-  // Loading the catalogue is slow, so only what has been written to since is loaded again.
-  const kept = [allRestaurants(), packParts(), stamp.ref.parent];
-  const changed = places.docs.filter(
-    ({ updateTime }) => !stamp.updateTime || updateTime > stamp.updateTime,
-  );
-  const stale = [
-    ...collections.filter((each) => !kept.some(({ path }) => path === each.id)),
-    ...(changed.length > 0 ? [...changed, stamp] : []).map(({ ref }) => ref),
-  ];
-  for (const { path } of stale)
-    await askEmulator('DELETE', `${DOCUMENTS}/${path}`);
-  await askEmulator('DELETE', ACCOUNTS);
-  await loadCatalogue(localServer());
+  // Deleting is not enough. The emulator would go on scanning every deleted document, for every
+  // listener that it ever lost track of, at every commit. A reset also forgets the triggers.
+  await askEmulator('POST', `${firestoreUrl}/reset`);
+  const seed = JSON.parse(readFileSync(seedFile, 'utf8'));
+  await askEmulator('POST', `${DOCUMENTS}:commit`, seed);
+  await registerTriggers();
+  await askEmulator('DELETE', `${authUrl}/emulator/${PROJECT}/accounts`);
+  await askEmulator('POST', functionUrl('dropCaches'));
 }

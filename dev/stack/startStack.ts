@@ -11,14 +11,9 @@ import { relayFirestore } from './firestore';
 import { openFrontDoor } from './frontDoor';
 import { localServer } from './localServer';
 import { startMailCatcher } from './mailCatcher';
-import {
-  clockFile,
-  emulatorRoot,
-  keepsDataFile,
-  ports,
-  quirkLog,
-} from './place';
+import { clockFile, emulatorRoot, ports, quirkLog, seedFile } from './place';
 import { requireFreePorts, requireJava } from './preflight';
+import { saveSeed } from './reset';
 import { clockIn, restoreSessions } from './savedData';
 
 type Options = {
@@ -45,8 +40,7 @@ export async function startStack({
   await requireFreePorts();
 
   writeFileSync(quirkLog, '');
-  if (keepsData) writeFileSync(keepsDataFile, '');
-  else rmSync(keepsDataFile, { force: true });
+  rmSync(seedFile, { force: true });
   if (save) copyFileSync(clockIn(save), clockFile);
   else writeFileSync(clockFile, '0');
 
@@ -61,6 +55,7 @@ export async function startStack({
   const migration = await migrate(localServer().auth.app);
   if (migration.from < FORMAT_VERSION) print?.(describeMigration(migration));
   await loadCatalogue(localServer());
+  if (!keepsData) await saveSeed();
 
   startMailCatcher(startTryOut(print).onMail);
   openFrontDoor(ports.app);
