@@ -33,7 +33,7 @@ async function startStacks(names) {
   const count = browsers + Number(needs('server'));
   if (count === 0) return {};
   requireJava();
-  if (browsers > 0) installBrowser();
+  if (names.some((name) => STAGES[name].needsBrowser)) installBrowser();
   const stacks = await forkStacks(count);
   return { browser: stacks.slice(0, browsers), server: stacks.slice(browsers) };
 }

@@ -33,13 +33,19 @@ export const STAGES = {
     passed: /^ +(\d+) passed/m,
     stack: 'browser',
     needsApp: true,
+    needsBrowser: true,
   },
   native: {
     command: 'jest --runInBand',
     total: /^Tests:.* (\d+) total/m,
     passed: /^Tests:.* (\d+) passed/m,
   },
-  release: { ...nodeTests('test/release'), stack: 'server' },
+  release: {
+    ...nodeTests('test/release'),
+    stack: 'server',
+    needsApp: true,
+    needsBrowser: true,
+  },
   functions: {
     ...nodeTests('test/functions'),
     stack: 'server',

@@ -10,6 +10,23 @@ import { untilQuiet } from '../support/untilQuiet';
 export { advanceClock } from '@/dev/stack/clock';
 export { expect };
 
+/** Installing the service worker costs as much as opening the app, so it waits until a test looks for it. */
+function deferServiceWorker() {
+  const workers = navigator.serviceWorker;
+  if (!workers) return;
+  const register = workers.register.bind(workers);
+  const wanted = new Promise((resolve) =>
+    Object.defineProperty(workers, 'controller', {
+      configurable: true,
+      get() {
+        resolve(delete workers.controller);
+        return workers.controller;
+      },
+    }),
+  );
+  workers.register = (...given) => wanted.then(() => register(...given));
+}
+
 export const test = base.extend({
   /** This worker's stack, emptied and at the real time, to set up what a test is not about. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -29,6 +46,7 @@ export const test = base.extend({
       context.on('weberror', (failure) =>
         crashes.push(failure.error().message),
       );
+      await context.addInitScript(deferServiceWorker);
       const page = await context.newPage();
       await page.goto(path);
       return page;
@@ -84,8 +102,12 @@ export function scaleText(scale) {
   }
 }
 
-/** For a design review: `EVERY_LOOK=1` adds each picture at 430 wide and in large text. */
-async function saveOtherLooks(page, name) {
+/** For a design review: `PICTURES=1` saves each screen, and `EVERY_LOOK=1` also at 430 wide and in large text. */
+async function savePictures(page, name) {
+  const { PICTURES, EVERY_LOOK } = process.env;
+  if (PICTURES || EVERY_LOOK)
+    await page.screenshot({ path: `.local/screens/${name}.png` });
+  if (!EVERY_LOOK) return;
   const phone = page.viewportSize();
   await page.setViewportSize({ width: 430, height: 900 });
   await page.screenshot({ path: `.local/screens/wide/${name}.png` });
@@ -95,7 +117,7 @@ async function saveOtherLooks(page, name) {
   await page.evaluate(scaleText, 1 / 1.5);
 }
 
-/** Saves a picture to `.local/screens/`, and checks access, target sizes and overflow. */
+/** Checks a screen's access, icons, target sizes and overflow. */
 export async function inspect(page, name) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
   const serious = await page.evaluate(async () => {
@@ -108,8 +130,7 @@ export async function inspect(page, name) {
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   });
-  await page.screenshot({ path: `.local/screens/${name}.png` });
-  if (process.env.EVERY_LOOK) await saveOtherLooks(page, name);
+  await savePictures(page, name);
   expect.soft(serious, `axe on ${name}`).toEqual([]);
   const undrawn = await page
     .locator('[data-icon]')
