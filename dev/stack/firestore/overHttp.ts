@@ -1,10 +1,10 @@
 // Phones write by REST and listen by WebChannel: requests of one session, and a long GET for its news.
 import { once } from 'node:events';
 import {
-  Agent,
   createServer,
   request as forward,
   type IncomingMessage,
+  type RequestOptions,
   type ServerResponse,
 } from 'node:http';
 import { buffer } from 'node:stream/consumers';
@@ -14,9 +14,14 @@ import { takeTurn } from './turnstile';
 
 const ABANDONED_AFTER_MS = 3000;
 
-// Only listeners reuse connections, as they recover when the emulator has just closed one.
-const listeners = new Agent({ keepAlive: true });
 const latestGet = new Map<string, ServerResponse>();
+
+/** The emulator hangs up unannounced just after answering a listener, so no connection is used twice. */
+async function send(url: URL, options: RequestOptions = {}, body?: Buffer) {
+  const request = forward(url, { ...options, agent: false }).end(body);
+  const [answer] = await once(request, 'response');
+  return answer as IncomingMessage;
+}
 
 /** The emulator would go on serving a closed page's listeners, which slows every later write. */
 function endWhenAbandoned(channel: URL, response: ServerResponse) {
@@ -30,7 +35,9 @@ function endWhenAbandoned(channel: URL, response: ServerResponse) {
       if (latestGet.get(session) !== response) return;
       latestGet.delete(session);
       // This fails only when the emulator has stopped.
-      takeTurn(goodbye.href, 'listener', () => fetch(goodbye)).catch(() => {});
+      takeTurn(goodbye.href, 'listener', () =>
+        send(goodbye).then(buffer),
+      ).catch(() => {});
     }, ABANDONED_AFTER_MS),
   );
 }
@@ -40,12 +47,8 @@ async function relay(request: IncomingMessage, response: ServerResponse) {
   const url = new URL(firestoreEmulatorUrl + request.url);
   const body = await buffer(request);
   const listens = url.pathname.includes('/Listen/');
-  const agent = listens && listeners;
   async function ask() {
-    const [answer] = (await once(
-      forward(url, { method, headers, agent }).end(body),
-      'response',
-    )) as [IncomingMessage];
+    const answer = await send(url, { method, headers }, body);
     response.writeHead(answer.statusCode ?? 502, answer.headers);
     return answer;
   }
