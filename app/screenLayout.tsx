@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { cancelDialogs } from '@/components/Dialogs';
-import { InView } from '@/components/inView';
+import { InView } from '@/components/layers';
 
 type Props = { children: ReactNode };
 

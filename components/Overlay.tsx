@@ -1,15 +1,7 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
-import {
-  use,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useSyncExternalStore,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { createSignal } from '@/lib/signal';
-import { InView } from './inView';
+import { useOverlayLayer, useTopOverlay } from './layers';
 
 export type OverlayProps = {
   label: string;
@@ -17,35 +9,32 @@ export type OverlayProps = {
   children: ReactNode;
 };
 
-/** The ids of the overlays in view, lowest first. */
-const stack = createSignal<string[]>([]);
-
-/** Screen readers reach only the top layer. The screens are the layer with no id. */
-function Layer({ id, children }: { id?: string; children: ReactNode }) {
-  const ids = useSyncExternalStore(stack.subscribe, stack.get);
+function Layer({
+  covered,
+  children,
+}: {
+  covered: boolean;
+  children: ReactNode;
+}) {
   return (
-    <View
-      collapsable={false}
-      aria-hidden={ids.at(-1) !== id}
-      style={styles.fill}
-    >
+    <View collapsable={false} aria-hidden={covered} style={styles.fill}>
       {children}
     </View>
   );
 }
 
 export function OverlayHost({ children }: { children: ReactNode }) {
+  const covered = !!useTopOverlay();
   return (
     <PortalProvider>
-      <Layer>{children}</Layer>
+      <Layer covered={covered}>{children}</Layer>
     </PortalProvider>
   );
 }
 
 // Not a Modal: iOS cannot stack those, and they would show above toasts and the lock.
 export function Overlay({ onClose, children }: OverlayProps) {
-  const id = useId();
-  const inView = use(InView);
+  const { id, inView, covered } = useOverlayLayer();
   // Android asks the newest listener first, so listening anew would jump the queue.
   const close = useEffectEvent(onClose);
 
@@ -53,16 +42,12 @@ export function Overlay({ onClose, children }: OverlayProps) {
     if (!inView) return;
     // Or typing would go on in a field underneath.
     Keyboard.dismiss();
-    stack.set([...stack.get(), id]);
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       close();
       return true;
     });
-    return () => {
-      back.remove();
-      stack.set(stack.get().filter((each) => each !== id));
-    };
-  }, [id, inView]);
+    return () => back.remove();
+  }, [inView]);
 
   // The host lists its portals without keys of its own.
   return (
@@ -72,7 +57,7 @@ export function Overlay({ onClose, children }: OverlayProps) {
         onAccessibilityEscape={onClose}
         style={inView ? StyleSheet.absoluteFill : styles.away}
       >
-        <Layer id={id}>{children}</Layer>
+        <Layer covered={covered}>{children}</Layer>
       </View>
     </Portal>
   );

@@ -6,7 +6,7 @@ import { colors, size, space } from '@/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Appear } from './Appear';
 import { Header, type HeaderProps } from './Header';
-import { InView } from './inView';
+import { InView } from './layers';
 import { shieldThumb } from './TapShield';
 
 type Props = Omit<HeaderProps, 'onBack'> & {

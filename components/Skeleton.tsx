@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '@/theme';
+import { useMotion } from './Appear';
 import { Card } from './Card';
-import { useMotion } from './motion';
 import { Text } from './Text';
 
 // A phone can be connected to a network that carries nothing.

@@ -49,6 +49,8 @@ test('a name changed offline reaches the group and its bills', async ({
   await field(hers, 'Phone (optional)').fill('+63 917-123-4567');
   await inspect(hers, 'account-edit');
   await tap(hers, 'Close');
+  await sees(hers, 'Discard your changes?');
+  await inspect(hers, 'account-discard');
   await tap(hers, 'Keep editing');
   await tap(hers, 'Save');
   await sees(hers, '0917 123 4567');
