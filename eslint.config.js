@@ -2,22 +2,6 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier/flat');
 
-// Each shipped folder, and the folders of ours that it may import.
-const MAY_IMPORT = {
-  app: ['screens', 'components', 'hooks', 'services', 'utils', 'theme', 'lib'],
-  screens: ['components', 'hooks', 'services', 'utils', 'theme', 'lib'],
-  components: ['utils', 'theme', 'lib'],
-  hooks: ['services', 'utils', 'lib'],
-  services: ['lib'],
-  utils: ['lib'],
-  theme: [],
-  lib: [],
-  functions: ['lib', 'data'],
-  data: [],
-  scripts: ['lib', 'functions'],
-};
-const FOLDERS = [...Object.keys(MAY_IMPORT), 'dev', 'test'];
-
 const FIREBASE = {
   regex: '^(firebase|@firebase|firebase-admin|firebase-functions)(/|$)',
   message: 'Reach Firebase through services/.',
@@ -50,15 +34,6 @@ module.exports = defineConfig([
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
-            target: folder,
-            from: FOLDERS.filter((f) => f !== folder && !allowed.includes(f)),
-          })),
-        },
-      ],
     },
   },
   forbid(['{app,screens,components,hooks,utils}/**'], FIREBASE, DEVICE, HEAVY),

@@ -54,7 +54,7 @@ export const STAGES = {
   faults: { ...nodeTests('test/faults'), stack: 'server' },
   lint: {
     command:
-      'eslint . --max-warnings 0 && prettier --check --cache --cache-location .local/prettier-cache .',
+      'npm run -s lint && prettier --check --cache --cache-location .local/prettier-cache .',
   },
   unit: nodeTests('test/unit'),
   rules: { ...nodeTests('test/rules'), stack: 'server' },

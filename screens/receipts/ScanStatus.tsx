@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
+import { useMotion } from '@/components/Appear';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
-import { useMotion } from '@/components/motion';
 import { Text } from '@/components/Text';
 import { formatPesos } from '@/lib/money';
 import { countOf } from '@/lib/text';
