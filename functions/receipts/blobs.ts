@@ -1,14 +1,14 @@
 export type Point = { x: number; y: number };
 
 /** For each pixel, the chance that it lies in the core of a line of print. */
-export type Heat = { chances: Float32Array; width: number };
+export type HeatMap = { chances: Float32Array; width: number };
 
 const CORE_CHANCE = 0.3;
 const LEAST_MEAN_CHANCE = 0.4;
 const LEAST_PIXELS = 6;
 
-/** The patches of touching pixels that are likely to be print. */
-export function findBlobs({ chances, width }: Heat): Point[][] {
+/** The connected components of pixels that are likely to be print. */
+export function findBlobs({ chances, width }: HeatMap): Point[][] {
   const seen = new Uint8Array(chances.length);
   const blobs = [];
   for (let start = 0; start < chances.length; start++) {

@@ -10,7 +10,7 @@ import {
 import { flatten } from '@/lib/receipts/layout/flatten';
 import { bestBy, median } from '@/lib/receipts/ranking';
 import { toneBelow, type Page } from './page';
-import type { Reader } from './reader';
+import type { PageReader } from './pageReader';
 import type { Region } from './regions';
 import { straighten } from './straighten';
 
@@ -51,7 +51,7 @@ function contrastOf(page: Page, region: Region): number {
 export async function findCounts(
   page: Page,
   regions: Region[],
-  reader: Reader,
+  reader: PageReader,
 ): Promise<Region[]> {
   const found = flatten(
     regions.map((region) => ({ ...reader.boxOf(region), region })),

@@ -1,20 +1,20 @@
 import { sum } from '@/lib/money';
-import { printOf, type Print, type Spelling } from '@/lib/receipts/print';
+import { ocrTextOf, type OcrText, type Spelling } from '@/lib/receipts/ocrText';
 import { median, rankBy } from '@/lib/receipts/ranking';
-import type { Slice as RawSlice } from './models';
+import type { RawTimeStep } from './models';
 
-/** What may stand in one narrow slice of a strip, likeliest first. Empty text is "nothing". */
-type Slice = Spelling[];
+/** What may stand in one narrow slice of a strip, likeliest first. Empty text is the CTC blank. */
+type TimeStep = Spelling[];
 
 const LEAST_CHANCE = 0.001;
 const MOST_SPELLINGS = 40;
-/** On blurred print the vote splits between letters, and "nothing here" would win it. */
+/** On blurred print the vote splits between letters, and the blank would win it. */
 const BLANK_WEIGHT = 0.2;
 const SPACE_CHANCE = 0.05;
 /** A Chinese character is left out, unless a Latin one is at least this likely beside it. */
 const FOREIGN_WEIGHT = 0.05;
 
-function inLatin([blank, ...classes]: RawSlice): Slice {
+function inLatin([blank, ...classes]: RawTimeStep): TimeStep {
   const foreign = classes.filter(({ text }) => !text);
   const nothing =
     blank!.chance + FOREIGN_WEIGHT * sum(foreign.map(({ chance }) => chance));
@@ -28,7 +28,7 @@ function inLatin([blank, ...classes]: RawSlice): Slice {
 }
 
 /** The likeliest characters, each with the slices that it spans. */
-function charactersOf(slices: Slice[]) {
+function charactersOf(slices: TimeStep[]) {
   const characters: (Spelling & { from: number; to: number })[] = [];
   slices.forEach(([likeliest], at) => {
     const { text, chance } = likeliest!;
@@ -41,7 +41,7 @@ function charactersOf(slices: Slice[]) {
 }
 
 /** The model learned mostly on Chinese, and leaves spaces out unless they are put back. */
-function markSpaces(slices: Slice[]): Slice[] {
+function markSpaces(slices: TimeStep[]): TimeStep[] {
   const characters = charactersOf(slices);
   const strides = characters.slice(1).map((next, index) => {
     const last = characters[index]!;
@@ -74,8 +74,8 @@ function markSpaces(slices: Slice[]): Slice[] {
   return marked;
 }
 
-/** The likeliest texts. They differ only around figures, which arithmetic can later judge. */
-function spell(slices: Slice[]): Spelling[] {
+/** CTC beam search for the likeliest texts. They differ only around figures, which arithmetic can later judge. */
+function spell(slices: TimeStep[]): Spelling[] {
   let paths = [{ text: '', last: '', chance: 1 }];
   for (const slice of slices) {
     const options = slice.some(({ text }) => /[\d.-]/.test(text))
@@ -106,10 +106,10 @@ function spell(slices: Slice[]): Spelling[] {
 }
 
 /** Turns the recognizer's scores for each slice of a strip into text. */
-export function decodeStrip(scores: RawSlice[]): Print {
+export function decodeStrip(scores: RawTimeStep[]): OcrText {
   const slices = scores.map(inLatin);
   const certainties = charactersOf(slices).map(({ chance }) => chance);
-  return printOf(
+  return ocrTextOf(
     spell(markSpaces(slices)),
     sum(certainties) / certainties.length || 0,
   );

@@ -1,12 +1,12 @@
 import { turnBox, type Box } from '@/lib/receipts/layout/boxes';
-import type { Heat } from './blobs';
+import type { HeatMap } from './blobs';
 import { runDetector, THREADS } from './models';
 import { evenLighting, shrinkPage, type Page } from './page';
 import { findRegions, type Region } from './regions';
 import { straighten } from './straighten';
 
 /** The part of a page to search, and how to show it to the detector. */
-export type View = {
+export type DetectorView = {
   frame: Box;
   zoom: number;
   /** Extra height, which parts tightly spaced rows. */
@@ -25,7 +25,7 @@ const TONES = { mean: 115, spread: 58 };
 const toGrid = (length: number) =>
   Math.max(1, Math.round(length / GRID)) * GRID;
 
-async function heatOf({ pixels, width, height }: Page): Promise<Heat> {
+async function heatMapOf({ pixels, width, height }: Page): Promise<HeatMap> {
   const bands = THREADS * Math.ceil(pixels.length / BAND_PIXELS / THREADS);
   const rows = Math.ceil(height / bands / GRID) * GRID;
   const chances = new Float32Array(pixels.length);
@@ -54,7 +54,7 @@ async function heatOf({ pixels, width, height }: Page): Promise<Heat> {
 
 async function pictureOf(
   page: Page,
-  { frame, zoom: wanted, stretch = 1, evenLight }: View,
+  { frame, zoom: wanted, stretch = 1, evenLight }: DetectorView,
 ) {
   const zoom = Math.min(
     wanted,
@@ -82,10 +82,13 @@ async function pictureOf(
 }
 
 /** Finds the phrases of print in a view, placed on the page. */
-export async function detectPrint(page: Page, view: View): Promise<Region[]> {
+export async function detectPrint(
+  page: Page,
+  view: DetectorView,
+): Promise<Region[]> {
   const { frame } = view;
   const picture = await pictureOf(page, view);
-  return findRegions(await heatOf(picture), ({ x, y }) => ({
+  return findRegions(await heatMapOf(picture), ({ x, y }) => ({
     x: ((x + 0.5) / picture.width - 0.5) * frame.width,
     y: ((y + 0.5) / picture.height - 0.5) * frame.height,
   }))

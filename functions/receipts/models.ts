@@ -7,8 +7,8 @@ import { fuseLayers } from './fuseLayers';
 /** Two threads that each run a whole job are faster than two that share every step of one. */
 export const THREADS = 2;
 
-/** What may stand in one narrow slice of a strip. Empty text is "nothing"; null is a character that we do not read. */
-export type Slice = { text: string | null; chance: number }[];
+/** What may stand in one narrow slice of a strip. Empty text is the CTC blank; null is a character that we do not read. */
+export type RawTimeStep = { text: string | null; chance: number }[];
 
 function asLatin(character: string) {
   const plain = character.normalize('NFKC');
@@ -52,7 +52,7 @@ export async function runDetector(
 export async function runRecognizer(
   pictures: Float32Array[],
   width: number,
-): Promise<Slice[][]> {
+): Promise<RawTimeStep[][]> {
   const { pool, alphabet } = await loadModels();
   const strips: [index: number, chance: number][][][] = await pool.run(
     { pictures, width },

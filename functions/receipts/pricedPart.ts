@@ -1,4 +1,8 @@
-import { endsInPrice, isFigures, tailOf } from '@/lib/receipts/grammar/amounts';
+import {
+  endsInPrice,
+  isFigures,
+  trailingAmountOf,
+} from '@/lib/receipts/grammar/amounts';
 import { dateIn, SHOP_ROWS } from '@/lib/receipts/grammar/header';
 import {
   isLong,
@@ -9,7 +13,7 @@ import {
 import { flatten } from '@/lib/receipts/layout/flatten';
 import { quantile, rankBy } from '@/lib/receipts/ranking';
 import { THREADS } from './models';
-import type { Reader } from './reader';
+import type { PageReader } from './pageReader';
 import type { Region } from './regions';
 
 /** How far to read past the prices, in heights of print. */
@@ -39,7 +43,7 @@ export function likelyPrices(regions: Region[]): Region[] {
  */
 export async function readPricedPart(
   regions: Region[],
-  reader: Reader,
+  reader: PageReader,
   { above, below }: Margin,
 ): Promise<Region[]> {
   const boxes = onFlatPaper(regions);
@@ -54,7 +58,9 @@ export async function readPricedPart(
     ({ text }) => isFigures(text),
   );
   // Whole pesos look like any other number, so such a receipt is read from end to end.
-  const whole = figures.filter(({ text }) => tailOf(text)?.form === 'bare');
+  const whole = figures.filter(
+    ({ text }) => trailingAmountOf(text)?.form === 'bare',
+  );
   const fewestPrices = Math.max(2, figures.length / 5, whole.length / 2);
   for (;;) {
     const levels = priceLevels();
@@ -74,7 +80,7 @@ export async function readPricedPart(
 export async function readShopAndDate(
   regions: Region[],
   priced: Region[],
-  reader: Reader,
+  reader: PageReader,
 ): Promise<void> {
   const boxes = onFlatPaper(regions).filter(
     (box) => box.width > 1.5 * box.height,

@@ -9,17 +9,17 @@ import {
   turnBox,
   usualHeight,
   type Box,
-  type Row,
+  type TextRow,
   type TextBox,
 } from '@/lib/receipts/layout/boxes';
 import { groupRows } from '@/lib/receipts/layout/rows';
 import type { Strip } from '@/lib/receipts/reading';
-import { looksAt } from './looks';
+import { attemptsAt } from './attempts';
 import { openPage, type Page } from './page';
 
 export { warmUp } from './models';
 
-/** A later look has the better labels, so it wins unless its figures agree this much less. */
+/** A later attempt has the better labels, so it wins unless its figures agree this much less. */
 const SCORE_TOLERANCE = 1;
 /** In heights of print. */
 const STRIP_MARGIN = { across: 1, down: 0.2 };
@@ -34,7 +34,7 @@ const turnsToUpright = (boxes: Box[]) =>
 
 /** Where a line's rows lie, once their photo is set upright. */
 function stripOf(
-  rows: Row[],
+  rows: TextRow[],
   seen: Box[][],
   pages: Page[],
   turns: number[],
@@ -66,12 +66,12 @@ function stripOf(
  */
 export async function readReceipt(files: Buffer[]) {
   const pages = await Promise.all(files.map(openPage));
-  const photos = pages.map(looksAt);
+  const photos = pages.map(attemptsAt);
   const attempts: (ParsedReceipt & { seen: TextBox[][] })[] = [];
   while (!attempts.at(-1)?.settled) {
-    const looks = await Promise.all(photos.map((photo) => photo.next()));
-    if (looks.every(({ done }) => done)) break;
-    const seen = looks.map(
+    const results = await Promise.all(photos.map((photo) => photo.next()));
+    if (results.every(({ done }) => done)) break;
+    const seen = results.map(
       ({ value }, index) => value ?? attempts.at(-1)!.seen[index]!,
     );
     attempts.push({ ...parse(seen), seen });
@@ -81,7 +81,7 @@ export async function readReceipt(files: Buffer[]) {
   );
 
   const quarterTurns = seen.map(turnsToUpright);
-  // A closer look leaves out the header.
+  // Only the first two attempts read the header.
   const header = attempts.slice(0, 2).at(-1)!.reading;
   const items = reading.items.map((item, at) =>
     item.doubtful

@@ -1,4 +1,4 @@
-import type { Print } from '@/lib/receipts/print';
+import type { OcrText } from '@/lib/receipts/ocrText';
 import { rankBy } from '@/lib/receipts/ranking';
 import { decodeStrip } from './decode';
 import { runRecognizer } from './models';
@@ -54,7 +54,7 @@ export async function recognize(
   page: Page,
   regions: Region[],
   { tall, wide }: Framing,
-): Promise<Print[]> {
+): Promise<OcrText[]> {
   const strips = regions.map((region, index) => {
     const frame = {
       ...region,
@@ -64,7 +64,7 @@ export async function recognize(
     return { index, frame, width: stripWidth(frame, wide) };
   });
 
-  const prints: Print[] = [];
+  const prints: OcrText[] = [];
   async function readBatch(batch: typeof strips, width: number) {
     const pictures = batch.map(({ frame }) =>
       evenTones(straighten(page, frame, width, STRIP.height)),

@@ -6,7 +6,7 @@ import {
   type Box,
 } from '@/lib/receipts/layout/boxes';
 import { bestBy, clusterBy, rankBy } from '@/lib/receipts/ranking';
-import { findBlobs, splitRows, type Heat, type Point } from './blobs';
+import { findBlobs, splitRows, type HeatMap, type Point } from './blobs';
 
 /** `sag` is how far the middle of the print hangs below its ends. */
 export type Region = Box & { sag: number };
@@ -20,7 +20,7 @@ const MOST_BLOBS = 1300;
 const meanOf = (points: Point[], value: (point: Point) => number) =>
   points.reduce((total, point) => total + value(point), 0) / points.length;
 
-/** The bent strip that some points spread over, along their own axis unless given one. */
+/** Fits a parabolic band to some points, along their principal axis unless given a direction. */
 function fitRegion(points: Point[], direction?: number): Region {
   const x = meanOf(points, (point) => point.x);
   const y = meanOf(points, (point) => point.y);
@@ -78,7 +78,7 @@ function adjoin(a: Region, b: Region, height: number) {
 
 /** The phrases on a heat map. `place` says where one of its pixels lies. */
 export function findRegions(
-  heat: Heat,
+  heat: HeatMap,
   place: (pixel: Point) => Point,
 ): Region[] {
   const blobs = rankBy(findBlobs(heat), (blob) => blob.length).slice(

@@ -4,7 +4,7 @@ import type { Region } from './regions';
 const blend = (from: number, to: number, share: number) =>
   from + (to - from) * share;
 
-/** A plain blend of four pixels. Sharper ways make small print harder for the recognizer. */
+/** Bilinear interpolation. Sharper kernels make small print harder for the recognizer. */
 function toneAt({ pixels, width, height }: Page, x: number, y: number) {
   const across = Math.max(0, Math.min(x - 0.5, width - 2));
   const down = Math.max(0, Math.min(y - 0.5, height - 2));

@@ -8,13 +8,13 @@ import {
   type Box,
 } from '@/lib/receipts/layout/boxes';
 import { rankBy } from '@/lib/receipts/ranking';
-import { detectPrint, type View } from './detect';
+import { detectPrint, type DetectorView } from './detect';
 import type { Page } from './page';
+import type { PageReader } from './pageReader';
 import { likelyPrices } from './pricedPart';
-import type { Reader } from './reader';
 import type { Region } from './regions';
 
-const GLANCE_PIXELS = 450_000;
+const QUICK_PIXELS = 450_000;
 /** Heights of print, in the detector's pixels. */
 const PRINT_HEIGHT = { least: 14, ample: 22 };
 const STEEPEST = 0.3;
@@ -30,7 +30,7 @@ export function frameAround(regions: Box[], margin: number): Box {
 }
 
 /** Print that proves small or steep is found again, in a view that suits it. */
-async function locatePrint(page: Page, view: View): Promise<Region[]> {
+async function locatePrint(page: Page, view: DetectorView): Promise<Region[]> {
   const regions = await detectPrint(page, view);
   const slant = slantOf(regions);
   const lines = regions.filter(
@@ -54,7 +54,7 @@ const upsideDown = (region: Region): Region => ({
 });
 
 /** Shapes cannot tell up from down. Prices on the right can, or else a few words read both ways. */
-async function turnUpright(regions: Region[], reader: Reader) {
+async function turnUpright(regions: Region[], reader: PageReader) {
   const prices = (await reader.read(likelyPrices(regions))).filter(
     ({ text }) => endsInPrice(text) && !text.startsWith('0'),
   );
@@ -78,22 +78,23 @@ async function turnUpright(regions: Region[], reader: Reader) {
 /** Finds the print on a page, however small or faint it is and whichever way it is turned. */
 export async function surveyPage(
   page: Page,
-  reader: Reader,
+  reader: PageReader,
 ): Promise<Region[]> {
   const { width, height } = page;
   const frame = { x: width / 2, y: height / 2, width, height, angle: 0 };
-  const zoom = Math.min(2, Math.sqrt(GLANCE_PIXELS / (width * height)));
-  const survey = async (view: View) =>
+  const zoom = Math.min(2, Math.sqrt(QUICK_PIXELS / (width * height)));
+  const survey = async (view: DetectorView) =>
     turnUpright(await locatePrint(page, view), reader);
 
-  const glance = await survey({ frame, zoom });
-  if (glance.clarity >= LEGIBLE && glance.regions.length >= FEWEST_PHRASES)
-    return glance.regions;
-  const search = await survey({
+  const quick = await survey({ frame, zoom });
+  if (quick.clarity >= LEGIBLE && quick.regions.length >= FEWEST_PHRASES)
+    return quick.regions;
+  const thorough = await survey({
     frame,
     zoom: Math.max(zoom, 1),
     evenLight: true,
   });
-  return (search.clarity >= Math.min(glance.clarity, LEGIBLE) ? search : glance)
-    .regions;
+  return (
+    thorough.clarity >= Math.min(quick.clarity, LEGIBLE) ? thorough : quick
+  ).regions;
 }

@@ -1,16 +1,16 @@
 import { sum } from '../money';
 import { parseReceipt, type ParsedReceipt } from './grammar/parseReceipt';
-import type { Row } from './layout/boxes';
-import { similarity } from './print';
+import type { TextRow } from './layout/boxes';
+import { similarity } from './ocrText';
 import { bestBy, rankBy } from './ranking';
 
 const SAME_ROW = 0.8;
 /** Rows at a photo's edge may be cut through, and so match nothing. */
 const RAGGED_ROWS = 2;
-const MOST_SEAMS = 3;
+const MOST_OVERLAPS = 3;
 
 /** The ways in which the end of `top` may be the start of `bottom`, each joined once. */
-function seamsOf(top: Row[], bottom: Row[]) {
+function overlapsOf(top: TextRow[], bottom: TextRow[]) {
   return top.flatMap((_, start) => {
     const likeness = top
       .slice(start, start + bottom.length)
@@ -31,15 +31,15 @@ function seamsOf(top: Row[], bottom: Row[]) {
 
 /**
  * Reads a receipt from two photos, in either order. Rounds of the same order
- * can look like an overlap, so the sums decide between the likely seams.
+ * can look like an overlap, so the sums decide between the likely overlaps.
  */
-export function parseHalves(one: Row[], other: Row[]): ParsedReceipt {
-  const seams = rankBy(
-    [...seamsOf(one, other), ...seamsOf(other, one)],
+export function parseHalves(one: TextRow[], other: TextRow[]): ParsedReceipt {
+  const overlaps = rankBy(
+    [...overlapsOf(one, other), ...overlapsOf(other, one)],
     ({ fit }) => fit,
-  ).slice(0, MOST_SEAMS);
+  ).slice(0, MOST_OVERLAPS);
   const readings = [
-    ...seams,
+    ...overlaps,
     { rows: [...one, ...other], fit: 0.1 },
     { rows: [...other, ...one], fit: 0 },
   ].map(({ rows, fit }) => ({ parsed: parseReceipt(rows), fit }));

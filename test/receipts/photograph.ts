@@ -12,13 +12,16 @@ async function rasterOf(image) {
   const { width, height } = info;
   /** How much ink there is, from 0 to 1, at a point measured from the centre. Null is off the paper. */
   function inkAt(across, down) {
-    const [x, y] = [across + width / 2, down + height / 2];
+    const x = across + width / 2;
+    const y = down + height / 2;
     if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return null;
-    const at = Math.floor(y) * width + Math.floor(x);
-    const upper = data[at] + (data[at + 1] - data[at]) * (x % 1);
+    const left = Math.floor(x);
+    const top = Math.floor(y);
+    const at = top * width + left;
+    const upper = data[at] + (data[at + 1] - data[at]) * (x - left);
     const lower =
-      data[at + width] + (data[at + width + 1] - data[at + width]) * (x % 1);
-    return 1 - (upper + (lower - upper) * (y % 1)) / 255;
+      data[at + width] + (data[at + width + 1] - data[at + width]) * (x - left);
+    return 1 - (upper + (lower - upper) * (y - top)) / 255;
   }
   return { width, height, inkAt };
 }
@@ -46,6 +49,7 @@ export async function photograph(printed, random, conditions) {
   const scale = fill * Math.min(height / paper.height, width / paper.width);
   const [cos, sin] = [Math.cos(tilt) / scale, Math.sin(tilt) / scale];
   const phase = random.next() * 2 * Math.PI;
+  const shadowAt = 200 * Math.sin(phase);
   const grain = Array.from({ length: 4099 }, () => random.between(-6, 6));
 
   const pixels = new Uint8ClampedArray(width * height);
@@ -57,7 +61,10 @@ export async function photograph(printed, random, conditions) {
     const flat = (y * cos - x * sin) / nearness;
     const down =
       flat +
-      curl * (across / paper.width + 0.3) ** 2 * Math.cos(flat / 500 + phase);
+      (curl &&
+        curl *
+          (across / paper.width + 0.3) ** 2 *
+          Math.cos(flat / 500 + phase));
     const ink =
       paper.inkAt(across, down) ??
       (card
@@ -66,13 +73,14 @@ export async function photograph(printed, random, conditions) {
             flat / 1.3,
           )
         : null);
-    const worn = 1 - fade * (0.8 + 0.2 * Math.sin(across / 23 + phase));
+    const worn =
+      1 - (fade && fade * (0.8 + 0.2 * Math.sin(across / 23 + phase)));
     const tone =
       ink === null
         ? 80 + 25 * Math.sin(x / 9 + 3 * Math.sin(y / 170))
         : 232 - 200 * ink * worn;
     const shade =
-      1 - shadow / (1 + Math.exp((x * 0.6 - y + 200 * Math.sin(phase)) / 25));
+      1 - (shadow && shadow / (1 + Math.exp((x * 0.6 - y + shadowAt) / 25)));
     pixels[at] = tone * shade + grain[at % grain.length];
   }
 

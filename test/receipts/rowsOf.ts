@@ -1,4 +1,4 @@
-import { printOf } from '@/lib/receipts/print';
+import { ocrTextOf } from '@/lib/receipts/ocrText';
 
 const isPrint = (row) => /[a-z\d]/i.test(row ?? '');
 
@@ -8,7 +8,7 @@ export const rowsOf = (text) =>
     if (!isPrint(row)) return [];
     const spelling = (choice) =>
       row.replace(/^~/, '').replace(/\{(.*?)\|(.*?)\}/, choice);
-    const print = printOf(
+    const print = ocrTextOf(
       [
         { text: spelling('$1'), chance: 0.8 },
         { text: spelling('$2'), chance: 0.2 },
@@ -23,7 +23,7 @@ export const PITCH = 10;
 export const ROW_HEIGHT = 22;
 
 export const boxOf = (text, column, row) => ({
-  ...printOf([{ text, chance: 1 }], 0.99),
+  ...ocrTextOf([{ text, chance: 1 }], 0.99),
   x: (column + text.length / 2) * PITCH,
   y: row * ROW_HEIGHT,
   width: (text.length + 1) * PITCH,

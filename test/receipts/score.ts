@@ -1,5 +1,5 @@
 import { sum } from '@/lib/money';
-import { similarity } from '@/lib/receipts/print';
+import { similarity } from '@/lib/receipts/ocrText';
 
 /** A line is right when its amount is exact and its label at least this alike. */
 const SAME_LABEL = 0.6;

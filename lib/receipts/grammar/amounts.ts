@@ -1,17 +1,17 @@
 import { distance } from 'fastest-levenshtein';
 import type { Centavos } from '../../money';
-import type { Spelling } from '../print';
+import type { Spelling } from '../ocrText';
 import { rankBy } from '../ranking';
 import { WEIGHTS } from './weights';
 
 /** The sizes that a printed amount may have, with their chances, likeliest first. */
-export type Amounts = Map<Centavos, number>;
+export type AmountChances = Map<Centavos, number>;
 
 /** How a till prints money: as 1,250.00, as 1,250, or always in thousands, as 38.000. */
 export type Notation = 'decimals' | 'whole' | 'thousands';
 
 /** The amount at the end of a row, and where in the row's text it stands. */
-export type Tail = {
+export type TrailingAmount = {
   digits: string;
   /** `smudged` has another mark for its decimal point, or one decimal; `grouped` and `bare` have none. */
   form: 'decimal' | 'grouped' | 'smudged' | 'bare';
@@ -44,7 +44,7 @@ const SIGN = String.raw`(?<sign>(?:(?:\(-\)|[-(~]) ?)?(?:(?:${CURRENCY}|(?<!\S)[
 const FLAG = String.raw`(?:[/,.]-|(?<close> ?[-)]))?(?: {0,3}(?![AaPp][Mm])[A-Za-z*#]{1,2}\d?| \d[A-Z]\d?|(?<=\.\d\d) {1,3}[A-Z]{3})?[ .,:'*|]*$`;
 const WHOLE = String.raw`(?:\d{1,3}(?:(?:, ?|\.)\d{3}){1,2}|\d{1,8})`;
 
-const formOf = (form: Tail['form'], body: string) => ({
+const formOf = (form: TrailingAmount['form'], body: string) => ({
   form,
   pattern: new RegExp(`${SIGN}(?<!\\d)${body}${FLAG}`),
 });
@@ -79,7 +79,10 @@ export const withDigits = (text: string) =>
         : figure,
   );
 
-export function tailOf(row: string, notation?: Notation): Tail | null {
+export function trailingAmountOf(
+  row: string,
+  notation?: Notation,
+): TrailingAmount | null {
   const text = withDigits(row.trimEnd());
   const clear =
     notation === 'thousands' ? [GROUPED, DECIMAL] : [DECIMAL, GROUPED];
@@ -103,10 +106,10 @@ export function tailOf(row: string, notation?: Notation): Tail | null {
 }
 
 /** Printed as only money is. */
-export const isPrice = (tail: Tail | null) =>
+export const isPrice = (tail: TrailingAmount | null) =>
   tail?.form === 'decimal' || tail?.form === 'grouped';
 
-export const endsInPrice = (text: string) => isPrice(tailOf(text));
+export const endsInPrice = (text: string) => isPrice(trailingAmountOf(text));
 
 const AROUND_FIGURES = new RegExp(
   `(?:${CURRENCY})(?![A-Za-z])|(?<=\\.\\d\\d) +[A-Z]{3}$`,
@@ -119,7 +122,7 @@ export const isFigures = (text: string) =>
   !/[a-z]{3}|^\W*[a-z]{2}/i.test(withDigits(text).replace(AROUND_FIGURES, ''));
 
 /** The chance that digits with no decimal point are whole pesos, and have not lost it. */
-function chanceOfWhole({ form, digits }: Tail, notation: Notation) {
+function chanceOfWhole({ form, digits }: TrailingAmount, notation: Notation) {
   if (form === 'decimal' || form === 'smudged') return 0;
   if (notation === 'thousands') return 1;
   if (notation === 'whole' || form === 'grouped') return 0.9;
@@ -127,20 +130,23 @@ function chanceOfWhole({ form, digits }: Tail, notation: Notation) {
 }
 
 /** Every amount that a row may end in. */
-export function amountsOf(spellings: Spelling[], notation: Notation): Amounts {
-  const amounts: Amounts = new Map();
+export function amountsOf(
+  spellings: Spelling[],
+  notation: Notation,
+): AmountChances {
+  const amounts: AmountChances = new Map();
   const add = (amount: Centavos, chance: number) =>
     chance > 0 && amounts.set(amount, (amounts.get(amount) ?? 0) + chance);
   for (const { text, chance } of spellings) {
     // Such a till prints no decimals, so what follows its figure is a misread tax flag.
     const tail =
       notation === 'whole'
-        ? tailOf(text.replace(/(?<=  \d+) \S{1,3}$/, ''), 'thousands')
-        : tailOf(text, notation);
+        ? trailingAmountOf(text.replace(/(?<=  \d+) \S{1,3}$/, ''), 'thousands')
+        : trailingAmountOf(text, notation);
     if (!tail) continue;
     const whole = chanceOfWhole(tail, notation);
     // Double-width print, or a lost comma, puts a space inside the amount.
-    const [, lead] =
+    const [, lead = ''] =
       /(?:^|[^\d.,])(\d{1,5}) \d$/.exec(text.slice(0, tail.start + 1)) ?? [];
     for (const [digits, share] of [
       [tail.digits, 1],
@@ -158,11 +164,14 @@ export function amountsOf(spellings: Spelling[], notation: Notation): Amounts {
   );
 }
 
-export const likeliest = ({ amounts }: { amounts: Amounts }): Centavos =>
+export const likeliest = ({ amounts }: { amounts: AmountChances }): Centavos =>
   amounts.keys().next().value ?? 0;
 
 /** The chance that the print says `amount`. Worn print may be a digit or two off every spelling. */
-export function chanceOf({ amounts }: { amounts: Amounts }, amount: Centavos) {
+export function chanceOf(
+  { amounts }: { amounts: AmountChances },
+  amount: Centavos,
+) {
   const seen = likeliest({ amounts });
   const wear = 1 - (amounts.get(seen) ?? 1);
   const { clear, worn } = WEIGHTS.print.digitsOff[
@@ -173,7 +182,7 @@ export function chanceOf({ amounts }: { amounts: Amounts }, amount: Centavos) {
 }
 
 /** Menus favour whole prices, and prices that end in 0, 5 or 9. */
-export function popularityOf(price: Centavos): number {
+export function priorOfPrice(price: Centavos): number {
   if (price % 100 !== 0) return [0, 5, 9].includes(price % 10) ? 2 : 1;
   return price < 40_00 || [0, 5, 9].includes((price / 100) % 10) ? 16 : 4;
 }

@@ -1,10 +1,10 @@
 import { LIMITS } from '../../limits';
 import type { Centavos } from '../../money';
-import type { Row } from '../layout/boxes';
+import type { TextRow } from '../layout/boxes';
 import { CURRENCY, withDigits } from './amounts';
 
 /** `at` is its place in the row's text. `from`, `to` and the `gap` before it are in columns of the paper. */
-export type Word = {
+export type PlacedWord = {
   text: string;
   at: number;
   from: number;
@@ -15,10 +15,10 @@ export type Word = {
 /** What a row says before its amount. */
 export type Cells = {
   /** A number in front, which the rest of the receipt shows to be a count, a code or part of the name. */
-  lead: (Word & { count: number }) | null;
-  name: Word[];
+  lead: (PlacedWord & { count: number }) | null;
+  name: PlacedWord[];
   /** Counts, unit prices, and the units and signs that go with them. */
-  figures: Word[];
+  figures: PlacedWord[];
 };
 
 /** Wider than a space between words. */
@@ -45,19 +45,19 @@ const PLAINLY_FIGURES = new RegExp(
 export const hasWords = (label: string) =>
   /[a-z].*[a-z]|[a-z#] ?\d|\d[a-z%]/i.test(label);
 
-export const isMeasure = (word?: Word) =>
+export const isMeasure = (word?: PlacedWord) =>
   !!word && MEASURE.test(word.text.replace(/0(?=[A-Z]{2})/, 'O'));
 
-export const isFigure = ({ text, gap }: Word) =>
+export const isFigure = ({ text, gap }: PlacedWord) =>
   FIGURE.test(text) || (gap >= COLUMN_GAP && MISREAD_ONE.test(text));
 
 /** The column at which a character of the row's text starts. */
-export function columnOf({ columns }: Row, index: number): number {
+export function columnOf({ columns }: TextRow, index: number): number {
   const known = Math.min(index, columns.length - 1);
   return columns[known]! + index - known;
 }
 
-export function wordsOf(row: Row, end = row.text.length): Word[] {
+export function wordsOf(row: TextRow, end = row.text.length): PlacedWord[] {
   let last = -Infinity;
   return [...withDigits(row.text.slice(0, end)).matchAll(WORD)].map(
     ({ 0: text, index: at }) => {
@@ -69,7 +69,7 @@ export function wordsOf(row: Row, end = row.text.length): Word[] {
   );
 }
 
-export const textOf = (words: Word[]) =>
+export const textOf = (words: PlacedWord[]) =>
   words
     .map(({ text, at }, index) => {
       const before = words[index - 1];
@@ -79,9 +79,12 @@ export const textOf = (words: Word[]) =>
     })
     .join('');
 
-/** Parts a row's words. `inColumn` knows the columns of the whole receipt. */
-export function cellsOf(words: Word[], inColumn = (_: Word) => false): Cells {
-  const isSign = (word?: Word) => !!word && SIGN.test(word.text);
+/** Splits a row's words into cells. `inColumn` knows the columns of the whole receipt. */
+export function cellsOf(
+  words: PlacedWord[],
+  inColumn = (_: PlacedWord) => false,
+): Cells {
+  const isSign = (word?: PlacedWord) => !!word && SIGN.test(word.text);
   const earliest =
     1 +
     words.findLastIndex(
@@ -140,7 +143,7 @@ export function tidyLabel(label: string): string {
     .replace(/(?<=[A-Z])0(?=[A-Z])|(?<=[A-Z]{2})0\b|\b0(?=[A-Za-z]{3})/g, 'O');
 }
 
-function numbersIn(figures: Word[]) {
+function numbersIn(figures: PlacedWord[]) {
   const text = textOf(
     figures.map((word) =>
       MISREAD_ONE.test(word.text) ? { ...word, text: '1 ' } : word,
@@ -170,7 +173,7 @@ export type Quantity = {
 };
 
 /** Tills print the count and the unit price in either order, so the line's amount tells them apart. */
-export function quantityIn(figures: Word[], amount: Centavos): Quantity {
+export function quantityIn(figures: PlacedWord[], amount: Centavos): Quantity {
   const numbers = numbersIn(figures)
     .filter(({ size }) => size > 0)
     // "9.000" is no nine thousand beside an amount of 9.00.

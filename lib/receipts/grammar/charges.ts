@@ -4,9 +4,9 @@ import type { ReceiptReading } from '../reading';
 import { likeliest, netOfVat, VAT } from './amounts';
 import { percentageIn, totalOf } from './checks';
 import type { Interpretation } from './interpret';
-import { isOneOf, mentions, spellOut, type Kind } from './kinds';
+import { isOneOf, mentions, spellOut, type RowKind } from './kinds';
 import type { PricedRow } from './parseRows';
-import { PERSONAL_RATES, type Choice } from './roles';
+import { PERSONAL_RATES, type RoleChoice } from './roles';
 
 type Purpose =
   'service' | 'fee' | 'tax' | 'rounding' | 'deposit' | 'relief' | 'discount';
@@ -16,7 +16,7 @@ const MOST_HOLDERS = 4;
 
 /** The amount on the first row of a kind, as the arithmetic reads it where it can. */
 export function printedAs(
-  kind: Kind,
+  kind: RowKind,
   { charges, checks }: Interpretation,
 ): Centavos | null {
   const checkOf = (row: PricedRow) => checks.find((check) => check.row === row);
@@ -53,7 +53,7 @@ function includedVatOf({ charges, checks, total }: Interpretation) {
 }
 
 /** Whether a charge is a whole or half percentage of something that a till would take it from. */
-function isPercentage({ row, amount }: Choice, bases: Centavos[]): boolean {
+function isPercentage({ row, amount }: RoleChoice, bases: Centavos[]): boolean {
   const isRate = (base: Centavos) => {
     const halves = Math.round((200 * amount) / base);
     return (
@@ -68,8 +68,9 @@ function isPercentage({ row, amount }: Choice, bases: Centavos[]): boolean {
   );
 }
 
-function purposesOf(counted: Choice[], base: Centavos, inPesos: boolean) {
-  const has = (kind: Kind) => counted.some(({ row }) => row.kind === kind);
+/** Gives a function that says what each counted charge is for, by its words or else its size. */
+function purposesOf(counted: RoleChoice[], base: Centavos, inPesos: boolean) {
+  const has = (kind: RowKind) => counted.some(({ row }) => row.kind === kind);
   const discounts = totalOf(
     counted.filter(({ row }) => row.kind === 'discount'),
   );
@@ -81,7 +82,7 @@ function purposesOf(counted: Choice[], base: Centavos, inPesos: boolean) {
     netOfVat(base) + discounts,
   ];
 
-  return (choice: Choice): Purpose => {
+  return (choice: RoleChoice): Purpose => {
     const { row, amount } = choice;
     const named = isOneOf(
       row,
@@ -134,9 +135,9 @@ function holderOf({ label }: PricedRow) {
 
 /** Joins each holder's 20% to their VAT relief, however many rows the till spends on the two. */
 function discountsOf(
-  deductions: Choice[],
+  deductions: RoleChoice[],
   relief: Centavos,
-  amongLines: Choice[],
+  amongLines: RoleChoice[],
 ): ReceiptReading['discounts'] {
   const printed = deductions.map((choice) => ({
     choice,
@@ -197,20 +198,20 @@ export function chargesOf(interpretation: Interpretation, inPesos: boolean) {
     ({ role }) => role === 'charge',
   );
   const purposeOf = purposesOf(counted, base, inPesos);
-  const serving = (purpose: Purpose) =>
+  const chargesFor = (purpose: Purpose) =>
     counted.filter((choice) => purposeOf(choice) === purpose);
 
   const includedVat = includedVatOf(interpretation);
   const takenOff =
     sum(counted.map((choice) => choice.unprintedRelief ?? 0)) -
-    totalOf(serving('relief'));
-  const isVat = ({ row }: Choice) => mentions(row.label, 'vat');
+    totalOf(chargesFor('relief'));
+  const isVat = ({ row }: RoleChoice) => mentions(row.label, 'vat');
   const hasVat =
-    inPesos && (!!includedVat || takenOff > 0 || serving('tax').some(isVat));
-  const otherTaxes = serving('tax').filter(
+    inPesos && (!!includedVat || takenOff > 0 || chargesFor('tax').some(isVat));
+  const otherTaxes = chargesFor('tax').filter(
     (choice) => hasVat && !isVat(choice),
   );
-  const added = totalOf(serving('tax')) - totalOf(otherTaxes);
+  const added = totalOf(chargesFor('tax')) - totalOf(otherTaxes);
   // A till may take all the VAT off, then add back the part that is still due.
   const addedBack = added <= takenOff ? added : 0;
 
@@ -222,7 +223,7 @@ export function chargesOf(interpretation: Interpretation, inPesos: boolean) {
     ? [...lines.choices, ...charges.choices.slice(0, Math.max(firstSum, 0))]
     : [];
   return {
-    serviceCharge: totalOf(serving('service')) || null,
+    serviceCharge: totalOf(chargesFor('service')) || null,
     fees: counted
       .filter(
         (choice) => purposeOf(choice) === 'fee' || otherTaxes.includes(choice),
@@ -230,8 +231,12 @@ export function chargesOf(interpretation: Interpretation, inPesos: boolean) {
       .map(({ row, amount }) => ({ label: row.label || 'Fee', amount })),
     tax: added || includedVat || printedAs('tax', interpretation),
     taxIncluded: added === addedBack,
-    discounts: discountsOf(serving('discount'), takenOff - addedBack, byDish),
-    rounding: totalOf(serving('rounding')) + unprintedRounding || null,
-    deposit: -totalOf(serving('deposit')) || null,
+    discounts: discountsOf(
+      chargesFor('discount'),
+      takenOff - addedBack,
+      byDish,
+    ),
+    rounding: totalOf(chargesFor('rounding')) + unprintedRounding || null,
+    deposit: -totalOf(chargesFor('deposit')) || null,
   };
 }

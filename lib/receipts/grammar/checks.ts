@@ -1,7 +1,7 @@
 import { sum, type Centavos } from '../../money';
 import { chanceOf, likeliest, netOfVat, vatIn } from './amounts';
 import type { PricedRow } from './parseRows';
-import type { Choice, Combination } from './roles';
+import type { RoleChoice, Combination } from './roles';
 import { WEIGHTS } from './weights';
 
 /** `base` is what the lines should come to, and `charges` covers every row under them. */
@@ -13,7 +13,7 @@ export type Sums = {
 };
 
 /** A printed figure that agrees with the sums. `weight` is in log odds. */
-export type Check = {
+export type SumCheck = {
   row: PricedRow;
   amount: Centavos;
   weight: number;
@@ -21,12 +21,12 @@ export type Check = {
 };
 
 /** What a row should say if it stands for `of`, and how much its agreeing counts. */
-type Expectation = [of: Check['of'], amounts: Centavos[], share: number];
+type Expectation = [of: SumCheck['of'], amounts: Centavos[], share: number];
 
 const { checks: SHARES, print } = WEIGHTS;
 const LEAST_WEIGHT = 1;
 
-export const totalOf = (choices: Choice[]) =>
+export const totalOf = (choices: RoleChoice[]) =>
   sum(choices.map(({ amount }) => amount));
 
 export const percentageIn = (label: string) =>
@@ -41,12 +41,12 @@ const roughly = ({ precision }: PricedRow, amounts: Centavos[]) =>
   );
 
 /** Checks the sums against every figure under the lines. A receipt says most things twice. */
-export function checksOf({ lines, charges, base, total }: Sums): Check[] {
+export function checksOf({ lines, charges, base, total }: Sums): SumCheck[] {
   const { choices } = charges;
   const counted = [...lines.choices, ...choices].filter(
     ({ role }) => role === 'charge',
   );
-  const sumOf = (fits: (choice: Choice) => boolean) =>
+  const sumOf = (fits: (choice: RoleChoice) => boolean) =>
     totalOf(counted.filter(fits));
   const deposit = -sumOf(({ row }) => row.kind === 'deposit');
   const deducted = -sumOf(({ amount }) => amount < 0) - deposit;
@@ -62,14 +62,14 @@ export function checksOf({ lines, charges, base, total }: Sums): Check[] {
 
   const taxRow = choices.find(({ row }) => row.kind === 'tax')?.row;
   const printedTax = taxRow ? likeliest(taxRow) : 0;
-  const settled = choices.findIndex(({ row }) => row.kind === 'change');
+  const changeAt = choices.findIndex(({ row }) => row.kind === 'change');
   const lastTotal = choices
-    .slice(0, settled < 0 ? undefined : settled)
+    .slice(0, changeAt < 0 ? undefined : changeAt)
     .findLast(({ row }) => row.kind === 'total' && likeliest(row) > 0)?.row;
   let running = base;
   let tenders: PricedRow[] = [];
 
-  function expectationsOf({ row, role, amount }: Choice): Expectation[] {
+  function expectationsOf({ row, role, amount }: RoleChoice): Expectation[] {
     const net = () => [
       ...roughly(row, taxed.map(netOfVat)),
       total - printedTax,
@@ -152,7 +152,7 @@ export function checksOf({ lines, charges, base, total }: Sums): Check[] {
 
   return choices.flatMap((choice) => {
     const { row } = choice;
-    let best: Check | undefined;
+    let best: SumCheck | undefined;
     for (const [of, amounts, share] of expectationsOf(choice)) {
       for (const amount of amounts) {
         const weight =

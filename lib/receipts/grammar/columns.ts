@@ -7,20 +7,20 @@ import {
   quantityIn,
   wordsOf,
   type Cells,
-  type Word,
+  type PlacedWord,
 } from './cells';
 import type { PricedRow } from './parseRows';
 import { amountEndOf } from './pricedRows';
 
 /** In columns of the paper. */
-const PLAY = 1.3;
+const TOLERANCE = 1.3;
 /** A unit such as "PC" or "BILAO", or a currency. */
 const LONGEST_CODE = 7;
 
 /** A unit price that would make more units than this is some other figure. */
 const MOST_IMPLIED = 50;
 
-const near = (a: number, b: number) => Math.abs(a - b) < PLAY;
+const near = (a: number, b: number) => Math.abs(a - b) < TOLERANCE;
 
 /**
  * Finds the columns between the names and the amounts, from the lines that
@@ -28,7 +28,7 @@ const near = (a: number, b: number) => Math.abs(a - b) < PLAY;
  */
 export function columnTestFor(lines: PricedRow[]) {
   // Measured from the amount, which leans with the paper as they do.
-  const placeOf = (word: Word, row: PricedRow) => ({
+  const placeOf = (word: PlacedWord, row: PricedRow) => ({
     from: word.from - amountEndOf(row),
     to: word.to - amountEndOf(row),
     figure: isFigure(word),
@@ -36,7 +36,7 @@ export function columnTestFor(lines: PricedRow[]) {
   type Place = ReturnType<typeof placeOf>;
   const agree = (a: Place, b: Place) =>
     a.figure === b.figure && (near(a.from, b.from) || near(a.to, b.to));
-  const isCell = (word: Word) =>
+  const isCell = (word: PlacedWord) =>
     isFigure(word) || word.text.length <= LONGEST_CODE;
 
   const named = lines.filter(({ name }) => name.length > 0);
@@ -55,14 +55,14 @@ export function columnTestFor(lines: PricedRow[]) {
       apart.filter((other) => agree(place, other)).length >=
       Math.max(place.figure ? 1 : 2, 0.3 * named.length),
   );
-  return (row: PricedRow) => (word: Word) =>
+  return (row: PricedRow) => (word: PlacedWord) =>
     isCell(word) && columns.some((column) => agree(column, placeOf(word, row)));
 }
 
 /** One line's cells, gathered from all its rows. */
-export type Counted = Cells & { amount: Centavos };
+export type LineCells = Cells & { amount: Centavos };
 
-export type Count = {
+export type LineCount = {
   qty: number;
   /** The number in front is no count and no serial number. */
   leadIsName: boolean;
@@ -72,7 +72,7 @@ export type Count = {
 };
 
 /** What the numbers in front of the names are on this receipt. */
-export function leadColumnOf(lines: Counted[]) {
+export function leadColumnOf(lines: LineCells[]) {
   const leading = lines.filter(({ lead }) => lead);
   const counts = new Map(
     lines.map((line) => [line, quantityIn(line.figures, line.amount).count]),
@@ -108,7 +108,7 @@ export function leadColumnOf(lines: Counted[]) {
 }
 
 /** Each line's quantity, by the columns of the whole receipt and by arithmetic. */
-export function countsOf(lines: Counted[], inPesos: boolean): Count[] {
+export function countsOf(lines: LineCells[], inPesos: boolean): LineCount[] {
   const leads = leadColumnOf(lines);
   const leading = lines.flatMap(({ lead }) => lead ?? []);
   const nameColumn = median(
@@ -127,7 +127,7 @@ export function countsOf(lines: Counted[], inPesos: boolean): Count[] {
   // Where every amount is whole, a count that leaves odd centavos was misread.
   const coin = lines.every(({ amount }) => amount % 1_00 === 0) ? 25 : 1;
 
-  return lines.map(({ lead, name, amount }, at): Count => {
+  return lines.map(({ lead, name, amount }, at): LineCount => {
     const { count, unitPrice, proven } = quantities[at]!;
     const divides = (qty: number) => amount % (qty * coin) === 0;
     const units = amount / (unitPrice ?? NaN);

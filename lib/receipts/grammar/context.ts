@@ -1,8 +1,8 @@
 import { sum } from '../../money';
-import { similarity } from '../print';
+import { similarity } from '../ocrText';
 import { likeliest, roundsTo } from './amounts';
 import { columnOf, hasWords } from './cells';
-import { isOneOf, kindOf, mentions, spellOut, type Kind } from './kinds';
+import { isOneOf, kindOf, mentions, spellOut, type RowKind } from './kinds';
 import { isSum, type ParsedRow, type PricedRow } from './parseRows';
 import { firstSumIn, isDish, markRecaps } from './recaps';
 import { tillWordsIn } from './tillWords';
@@ -13,7 +13,7 @@ const amountStartOf = (row: PricedRow) => columnOf(row, row.tail.start);
 
 const endOf = (row: ParsedRow) => row.name.at(-1)?.to ?? NaN;
 
-const isUnknown = (row: { kind: Kind }) =>
+const isUnknown = (row: { kind: RowKind }) =>
   isOneOf(row, 'item', 'section', 'detail');
 
 /** A charge under the label that it spells with the unpriced rows above or below it. */
@@ -87,7 +87,7 @@ function kindAmongLines(
   row: PricedRow,
   earlier: PricedRow[],
   all: ParsedRow[],
-): Kind {
+): RowKind {
   if (!row.tail.negative) return row.kind;
   const above = all[row.index - 1];
   const cancels = (line: PricedRow) =>
@@ -107,7 +107,7 @@ function kindBelowLines(
   row: PricedRow,
   earlier: PricedRow[],
   later: PricedRow[],
-): Kind {
+): RowKind {
   const { label } = row;
   const spelledOut = (isUnknown(row) || row.kind === 'fee') && spellOut(label);
   const kind = spelledOut ? kindOf(spelledOut) : row.kind;

@@ -1,6 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { Row } from '../layout/boxes';
+import type { TextRow } from '../layout/boxes';
 import { bestBy, median } from '../ranking';
 import { tidyLabel } from './cells';
 import { tillWordsIn } from './tillWords';
@@ -19,7 +19,7 @@ const PESO_BILLS = { least: 200_00, most: 60_000_00 };
 
 /** Only for what a receipt's habits depend on, such as the order of a date. Amounts are never converted. */
 export function currencyOf(
-  rows: Row[],
+  rows: TextRow[],
   total: number,
   thousands: boolean,
 ): Currency {
@@ -78,7 +78,7 @@ export function dateIn(text: string, monthFirst = true): string | null {
   return null;
 }
 
-export function dateOf(rows: Row[], currency: Currency): string | null {
+export function dateOf(rows: TextRow[], currency: Currency): string | null {
   const monthFirst = currency === 'PHP' || currency === 'USD';
   return rows.map(({ text }) => dateIn(text, monthFirst)).find(Boolean) ?? null;
 }
@@ -90,8 +90,8 @@ const NOT_A_NAME =
   /\d{3}| \d+$|[:#@]|^\d+ .*,|\b(?:st|ave|rd|road|blvd|floor|brgy|by|official|receipt|invoice|copy|www)\b|\b[gl2-5]\/f\b/i;
 
 /** The shop's name: the first of the top rows that could be one, unless another is much larger. */
-export function shopOf(header: Row[]): string | null {
-  const sizeOf = ({ boxes }: Row) =>
+export function shopOf(header: TextRow[]): string | null {
+  const sizeOf = ({ boxes }: TextRow) =>
     median(boxes.map(({ height }) => height)) || 1;
   const names = header
     .slice(0, SHOP_ROWS + 1)

@@ -1,23 +1,23 @@
 import { sum, type Centavos } from '../../money';
 import { bestBy, rankBy } from '../ranking';
 import { chanceOf, likeliest, roundsTo } from './amounts';
-import { checksOf, type Check, type Sums } from './checks';
-import { isOneOf, standsAmongLines, type Kind } from './kinds';
+import { checksOf, type SumCheck, type Sums } from './checks';
+import { isOneOf, standsAmongLines, type RowKind } from './kinds';
 import type { PricedRow } from './parseRows';
-import { faceValueOf } from './recaps';
+import { printedSumOf } from './recaps';
 import {
   choicesAmongLines,
   choicesBelowLines,
   combinationsOf,
   costOfChance,
-  type Choice,
+  type RoleChoice,
   type Combination,
 } from './roles';
 import { WEIGHTS } from './weights';
 
 /** One explanation of every figure on a receipt. */
 export type Interpretation = Sums & {
-  checks: Check[];
+  checks: SumCheck[];
   /** What the till rounded off with no row to say so. */
   unprintedRounding: Centavos;
   /** The lines come to `base`, and with the charges to `total`. */
@@ -38,7 +38,7 @@ const OUTSIZE_CHARGES = 0.6;
 
 /** Where the lines may stop: at one of the till's own words, or at a figure that is their sum. */
 function endingsOf(rows: PricedRow[]): number[] {
-  let faceValue = 0;
+  let printedSum = 0;
   const endings = rows.flatMap((row, index) => {
     const isLine = (each?: PricedRow) =>
       !!each && (each.amongDishes || each.kind === 'item');
@@ -48,10 +48,10 @@ function endingsOf(rows: PricedRow[]): number[] {
         (!above || standsAmongLines(above)) &&
         !standsAmongLines(row),
       isLine(above) && !isLine(row),
-      faceValue > 0 && chanceOf(row, faceValue) > 0.01,
+      printedSum > 0 && chanceOf(row, printedSum) > 0.01,
       isOneOf(row, 'subtotal', 'total') && 2,
     ];
-    if (standsAmongLines(row) && !row.recap) faceValue += faceValueOf([row]);
+    if (standsAmongLines(row) && !row.recap) printedSum += printedSumOf([row]);
     const strength = sum(signs.map(Number));
     return strength > 0 ? [{ index, strength }] : [];
   });
@@ -66,12 +66,12 @@ function endingsOf(rows: PricedRow[]): number[] {
 }
 
 /** The combination with one worn amount read a digit differently, if that makes it come to `target`. */
-function mend(
+function correctOneAmount(
   combination: Combination,
   target: Centavos,
 ): Combination | undefined {
   const gap = target - combination.sum;
-  const chanceOfWear = ({ row, amount }: Choice) =>
+  const chanceOfWear = ({ row, amount }: RoleChoice) =>
     amount * (amount + gap) > 0 ? chanceOf(row, Math.abs(amount + gap)) : 0;
   const worn = bestBy(combination.choices, chanceOfWear);
   if (!worn || chanceOfWear(worn) < 2 * WEIGHTS.print.coincidence)
@@ -92,20 +92,20 @@ function lookUpIn(combinations: Combination[]) {
   const asPrinted = combinations[0]!;
   return (target: Centavos) => {
     if (!bySum.has(target))
-      bySum.set(target, mend(asPrinted, target) ?? asPrinted);
+      bySum.set(target, correctOneAmount(asPrinted, target) ?? asPrinted);
     return bySum.get(target)!;
   };
 }
 
 function candidatesWith(
-  lineChoices: Choice[][],
+  lineChoices: RoleChoice[][],
   summary: PricedRow[],
 ): Candidate[] {
   const lineSums = combinationsOf(lineChoices);
   const chargeSums = combinationsOf(summary.map(choicesBelowLines));
   const [linesFor, chargesFor] = [lookUpIn(lineSums), lookUpIn(chargeSums)];
 
-  const printed = (kind: Kind) => {
+  const printed = (kind: RowKind) => {
     const rows = summary.filter(
       (row) => row.kind === kind && likeliest(row) > 0,
     );

@@ -1,7 +1,7 @@
 import { tillWordsIn, type TillWord } from './tillWords';
 
 /** What a row's words say it is. Its position and the arithmetic may overrule them. */
-export type Kind =
+export type RowKind =
   /** Any words that are not the till's own. */
   | 'item'
   | 'void'
@@ -28,10 +28,10 @@ export type Kind =
   | 'detail';
 
 /** What else a label may hold besides a phrase: any words, only the till's, or none. */
-type Company = 'any' | 'till' | 'none';
+type OtherWords = 'any' | 'till' | 'none';
 
 /** The first phrase that fits wins. Its words must come in order, though not side by side. */
-const PHRASES: [Kind, Company, phrases: string][] = [
+const PHRASES: [RowKind, OtherWords, phrases: string][] = [
   ['aside', 'any', 'suggested tip, suggested gratuity, saved'],
   ['aside', 'any', 'tip suggested, gratuity suggested'],
   ['aside', 'any', 'split amount, amount split, total split, split order'],
@@ -80,10 +80,10 @@ const PHRASES: [Kind, Company, phrases: string][] = [
   ['detail', 'none', 'order, order order'],
 ];
 
-const RULES = PHRASES.flatMap(([kind, company, phrases]) =>
+const RULES = PHRASES.flatMap(([kind, otherWords, phrases]) =>
   phrases.split(', ').map((phrase) => ({
     kind,
-    company,
+    otherWords,
     wanted: phrase.split(' '),
   })),
 );
@@ -99,12 +99,12 @@ function holdsInOrder(all: ArrayLike<string>, wanted: ArrayLike<string>) {
 const DATE_TIME_OR_SERIAL =
   /\d\d?[/-]\d\d?[/-]\d\d|\d:\d\d:\d\d|\d:?\d\d ?[ap]m\b|\d{3}[-.) ]+\d{3}[-.]\d{3}|\d{15}/i;
 
-export function kindOf(label: string): Kind {
+export function kindOf(label: string): RowKind {
   const { words, mostly } = tillWordsIn(label);
   const rule = RULES.find(
-    ({ company, wanted }) =>
-      (mostly || company === 'any') &&
-      (company !== 'none' || wanted.length === words.length) &&
+    ({ otherWords, wanted }) =>
+      (mostly || otherWords === 'any') &&
+      (otherWords !== 'none' || wanted.length === words.length) &&
       holdsInOrder(words, wanted),
   );
   if (rule) return rule.kind;
@@ -140,8 +140,10 @@ export function spellOut(label: string): string | undefined {
   );
 }
 
-export const isOneOf = (row: { kind: Kind } | undefined, ...kinds: Kind[]) =>
-  !!row && kinds.includes(row.kind);
+export const isOneOf = (
+  row: { kind: RowKind } | undefined,
+  ...kinds: RowKind[]
+) => !!row && kinds.includes(row.kind);
 
-export const standsAmongLines = (row: { kind: Kind }) =>
+export const standsAmongLines = (row: { kind: RowKind }) =>
   isOneOf(row, 'item', 'section', 'void', 'discount', 'vatRelief', 'fee');

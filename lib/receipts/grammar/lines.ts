@@ -1,11 +1,11 @@
-import { similarity } from '../print';
+import { similarity } from '../ocrText';
 import type { ReceiptLine } from '../reading';
 import { chanceOf } from './amounts';
 import { hasWords, isMeasure, textOf, tidyLabel, wordsOf } from './cells';
-import { countsOf, type Counted } from './columns';
+import { countsOf, type LineCells } from './columns';
 import { nameRowsOf } from './names';
 import type { ParsedRow } from './parseRows';
-import type { Choice } from './roles';
+import type { RoleChoice } from './roles';
 import { slotsOf, uncounted, unitRowsOf, type TableRow } from './table';
 import { WEIGHTS } from './weights';
 import { joinParts } from './wrapping';
@@ -27,7 +27,7 @@ const openingOf = (parts: TableRow[]) =>
  * their priced rows, and if `proven` it vouches for their amounts.
  */
 export function linesOf(
-  chosen: Choice[],
+  chosen: RoleChoice[],
   rows: ParsedRow[],
   { proven, inPesos }: { proven: boolean; inPesos: boolean },
 ): ParsedLine[] {
@@ -44,7 +44,7 @@ export function linesOf(
     rows,
   );
 
-  const gathered = slots.map(({ amount, priced }, at): Counted => {
+  const gathered = slots.map(({ amount, priced }, at): LineCells => {
     const parts = wrapped[at]!;
     const first = openingOf(parts);
     const others = parts.filter(({ row }) => row !== priced.row);

@@ -7,10 +7,10 @@ import {
   uncounted,
   wordingAbove,
   wordingIn,
-  type Slot,
+  type LineRows,
   type TableRow,
 } from './table';
-import { FLUSH, NARROW, wrappingsOf, type Name } from './wrapping';
+import { FLUSH, NARROW, wrappingsOf, type NameRows } from './wrapping';
 
 /** In columns. */
 const INDENT = 1.5;
@@ -23,7 +23,7 @@ const unnumbered = (row: TableRow) => ({
 });
 
 /** Where this receipt's lines start, and how long their names get. */
-function marginsOf(slots: Slot[]) {
+function marginsOf(slots: LineRows[]) {
   const openings = slots.map((slot) =>
     slot.priced.lead
       ? slot.priced
@@ -62,9 +62,9 @@ type Margins = ReturnType<typeof marginsOf>;
 
 /** For a line with words beside its price. A count on a row above shows where they began. */
 function nameBeside(
-  { priced, above, below }: Slot,
+  { priced, above, below }: LineRows,
   { opensLine, longest, isIndented }: Margins,
-): Name<TableRow> {
+): NameRows<TableRow> {
   const opened = opensLine(priced) ? -1 : above.findLastIndex(opensLine);
   const [first, second = priced] = opened < 0 ? [] : above.slice(opened);
   if (first) {
@@ -91,7 +91,10 @@ function nameBeside(
 }
 
 /** For a line whose figures have a row of their own. */
-function nameAbove({ above }: Slot, { opensLine }: Margins): Name<TableRow> {
+function nameAbove(
+  { above }: LineRows,
+  { opensLine }: Margins,
+): NameRows<TableRow> {
   const flush = Math.min(...above.map(({ margin }) => margin)) + FLUSH;
   const at = above.findLastIndex(
     above.some(opensLine)
@@ -106,7 +109,7 @@ function nameAbove({ above }: Slot, { opensLine }: Margins): Name<TableRow> {
 }
 
 /** What position alone says of each name, before asking how this till wraps. */
-function namesOf(printed: Slot[]): Name<TableRow>[] {
+function namesOf(printed: LineRows[]): NameRows<TableRow>[] {
   const margins = marginsOf(printed);
   const parts = new Map(
     printed
@@ -154,7 +157,10 @@ function namesOf(printed: Slot[]): Name<TableRow>[] {
 }
 
 /** The rows of each line's name: the likeliest way first, then any that is nearly as likely. */
-export function nameRowsOf(slots: Slot[], rows: ParsedRow[]): TableRow[][][] {
+export function nameRowsOf(
+  slots: LineRows[],
+  rows: ParsedRow[],
+): TableRow[][][] {
   const names = namesOf(slots);
   // Above the first line, only what a rule or the headings part from the header is in the table.
   const { above } = names[0]!;

@@ -1,5 +1,5 @@
 import { sum, type Centavos } from '../../money';
-import type { Row } from '../layout/boxes';
+import type { TextRow } from '../layout/boxes';
 import type { ReceiptReading } from '../reading';
 import { likeliest } from './amounts';
 import { hasWords } from './cells';
@@ -11,13 +11,13 @@ import { isOneOf, mentions } from './kinds';
 import { linesOf } from './lines';
 import { parseRows } from './parseRows';
 import { pricedRowsOf } from './pricedRows';
-import type { Choice } from './roles';
+import type { RoleChoice } from './roles';
 import { WEIGHTS } from './weights';
 
 export type ParsedReceipt = {
   reading: ReceiptReading;
   /** The rows that each of the reading's items was printed on. */
-  itemRows: Row[][];
+  itemRows: TextRow[][];
   /** The subtotal as the till prints it, which may be net of VAT or of a discount. */
   printedSubtotal: Centavos | null;
   currency: Currency;
@@ -27,7 +27,7 @@ export type ParsedReceipt = {
   settled: boolean;
 };
 
-const { lead, proof, dearestRole } = WEIGHTS.confidence;
+const { lead, proof, mostRoleCost } = WEIGHTS.confidence;
 
 const linesIn = ({ lines }: Interpretation) =>
   lines.choices.filter(({ role }) => role === 'line');
@@ -69,7 +69,7 @@ function amountDueOf(best: Interpretation): Centavos | null {
 }
 
 /** The sums hold either way, but who owes what may differ. */
-const isAmbiguous = ({ row, amount }: Choice) =>
+const isAmbiguous = ({ row, amount }: RoleChoice) =>
   // A gratuity that was taken for a tip written in by hand.
   (row.kind === 'tip' && mentions(row.label, 'gratuity')) ||
   // A round sum taken off under unknown words: a voucher, or someone's deposit.
@@ -121,7 +121,7 @@ function isProven(
     weightForTotal(best) >= proof &&
     lines.runnerUp - lines.cost >= lead &&
     [...lines.choices, ...charges.choices].every(
-      ({ cost }) => cost <= dearestRole,
+      ({ cost }) => cost <= mostRoleCost,
     ) &&
     !others.some(
       (other) => score - other.score < lead && outcomeOf(other) !== outcome,
@@ -130,7 +130,7 @@ function isProven(
 }
 
 /** Reads a receipt's rows. Only what is printed becomes a line, whatever the sums would like. */
-export function parseReceipt(printed: Row[]): ParsedReceipt {
+export function parseReceipt(printed: TextRow[]): ParsedReceipt {
   const { rows, thousands } = parseRows(printed);
   const priced = pricedRowsOf(rows, thousands);
   const [best, ...others] = interpretationsOf(priced) as [
@@ -150,7 +150,7 @@ export function parseReceipt(printed: Row[]): ParsedReceipt {
     )?.amount ??
     null;
   // A card slip adds up too.
-  const sound =
+  const isItemizedAndProven =
     proven &&
     chosen.some(
       ({ row }) => row.kind === 'item' || row.count || row.amongDishes,
@@ -180,7 +180,7 @@ export function parseReceipt(printed: Row[]): ParsedReceipt {
       ...chargesOf(best, inPesos),
       total: amountDueOf(best) || null,
       confident:
-        sound &&
+        isItemizedAndProven &&
         !lines.some(({ doubtful }) => doubtful) &&
         !best.charges.choices.some(isAmbiguous),
     },
@@ -188,6 +188,6 @@ export function parseReceipt(printed: Row[]): ParsedReceipt {
     printedSubtotal,
     currency,
     score: best.score,
-    settled: sound && !lines.some(({ unclear }) => unclear),
+    settled: isItemizedAndProven && !lines.some(({ unclear }) => unclear),
   };
 }

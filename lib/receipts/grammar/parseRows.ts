@@ -1,12 +1,12 @@
 import type { Centavos } from '../../money';
-import type { Row } from '../layout/boxes';
-import { printOf, type Spelling } from '../print';
+import type { TextRow } from '../layout/boxes';
+import { ocrTextOf, type Spelling } from '../ocrText';
 import {
   isPrice,
-  tailOf,
-  type Amounts,
+  trailingAmountOf,
+  type AmountChances,
   type Notation,
-  type Tail,
+  type TrailingAmount,
 } from './amounts';
 import {
   cellsOf,
@@ -17,23 +17,28 @@ import {
   type Cells,
   type Quantity,
 } from './cells';
-import { isOneOf, kindOf, mentions, type Kind } from './kinds';
+import { isOneOf, kindOf, mentions, type RowKind } from './kinds';
 
-/** One row taken apart by itself, before the rest of the receipt has had its say. */
-export type ParsedRow = Row &
-  Cells & { index: number; label: string; kind: Kind; tail: Tail | null };
+/** One row parsed by itself. `inContext` revises it by the rows around it. */
+export type ParsedRow = TextRow &
+  Cells & {
+    index: number;
+    label: string;
+    kind: RowKind;
+    tail: TrailingAmount | null;
+  };
 
-export type WithTail = ParsedRow & { tail: Tail };
+export type RowWithAmount = ParsedRow & { tail: TrailingAmount };
 
 /** A row that ends in an amount. */
-export type PricedRow = WithTail &
+export type PricedRow = RowWithAmount &
   Quantity & {
-    amounts: Amounts;
+    amounts: AmountChances;
     /** Printed as this till prints its amounts, and in their column. */
     regular: boolean;
     /** The smallest step that the till prints: a centavo, or a whole peso. */
     precision: Centavos;
-    /** These three are positions in `WEIGHTS`. */
+    /** These three are explained at `Position`, in weights.ts. */
     slight: boolean;
     recap?: boolean;
     amongDishes?: boolean;
@@ -48,7 +53,7 @@ const AFTER_PRICE =
 const UNIT_PRICE_ONLY = /@ ?$|^[^A-Za-z]*@ *$|^ *\(?[\d.]+ ?[xX×] ?$/;
 
 /** Makes two rows of "Subtotal 19.00  Tax 1.57". */
-function splitSums(row: Row): Row[] {
+function splitSums(row: TextRow): TextRow[] {
   const [first] = /^.*?\d\.\d\d(?= +[a-z]{3}.*\d\.\d\d)/i.exec(row.text) ?? [];
   if (!first || !['subtotal', 'tax', 'detail'].includes(kindOf(first)))
     return [row];
@@ -57,14 +62,14 @@ function splitSums(row: Row): Row[] {
     chance,
   }));
   return [
-    { ...row, ...printOf([{ text: first, chance: 1 }], row.clarity) },
-    { ...row, ...printOf(rest, row.clarity) },
+    { ...row, ...ocrTextOf([{ text: first, chance: 1 }], row.clarity) },
+    { ...row, ...ocrTextOf(rest, row.clarity) },
   ];
 }
 
 /** A figure that runs on from a dish's name, as in "Combo 12", is no amount. */
-function amountIn(text: string, notation?: Notation): Tail | null {
-  const tail = tailOf(text, notation);
+function amountIn(text: string, notation?: Notation): TrailingAmount | null {
+  const tail = trailingAmountOf(text, notation);
   const before = text.slice(0, tail?.start);
   if (!tail || UNIT_PRICE_ONLY.test(before)) return null;
   const inLabel =
@@ -75,7 +80,11 @@ function amountIn(text: string, notation?: Notation): Tail | null {
   return inLabel ? null : tail;
 }
 
-function parseRow(printed: Row, index: number, notation?: Notation): ParsedRow {
+function parseRow(
+  printed: TextRow,
+  index: number,
+  notation?: Notation,
+): ParsedRow {
   const clip = (text: string) =>
     text.slice(0, WIDEST_ROW).replace(AFTER_PRICE, '');
   const spellings = printed.spellings.map(({ text, chance }) => ({
@@ -108,14 +117,14 @@ function parseRow(printed: Row, index: number, notation?: Notation): ParsedRow {
   };
 }
 
-export const isSum = (row: { kind: Kind }) =>
+export const isSum = (row: { kind: RowKind }) =>
   isOneOf(row, 'subtotal', 'total', 'payment', 'change');
 
 /** "149.000" is a price with a misread tax flag, unless the till prints its sums that way too. */
 function printsThousands(rows: ParsedRow[]): boolean {
-  const lead = (some: ParsedRow[]) =>
+  const votesFor = (some: ParsedRow[]) =>
     some.reduce((votes, { text }) => {
-      const form = tailOf(text, 'thousands')?.form;
+      const form = trailingAmountOf(text, 'thousands')?.form;
       return votes + Number(form === 'grouped') - Number(form === 'decimal');
     }, 0);
   // Whole pesos pass a thousand too, but mostly in the sums.
@@ -123,10 +132,10 @@ function printsThousands(rows: ParsedRow[]): boolean {
     ({ kind, tail }) =>
       kind === 'item' && tail?.form === 'bare' && tail.digits.length === 3,
   );
-  return lead(rows.filter(isSum)) >= 0 && lead(rows) > 4 * small.length;
+  return votesFor(rows.filter(isSum)) >= 0 && votesFor(rows) > 4 * small.length;
 }
 
-export function parseRows(printed: Row[]) {
+export function parseRows(printed: TextRow[]) {
   const split = printed.slice(0, MOST_ROWS).flatMap(splitSums);
   const rows = split.map((row, index) => parseRow(row, index));
   const thousands = printsThousands(rows);

@@ -1,5 +1,5 @@
 import { sum, type Centavos } from '../../money';
-import { similarity } from '../print';
+import { similarity } from '../ocrText';
 import { bestBy, median } from '../ranking';
 import {
   amountsOf,
@@ -7,8 +7,8 @@ import {
   isPrice,
   likeliest,
   netOfVat,
-  popularityOf,
-  type Amounts,
+  priorOfPrice,
+  type AmountChances,
   type Notation,
 } from './amounts';
 import { columnOf, hasWords, quantityIn } from './cells';
@@ -18,14 +18,14 @@ import {
   isSum,
   type ParsedRow,
   type PricedRow,
-  type WithTail,
+  type RowWithAmount,
 } from './parseRows';
 import { WEIGHTS } from './weights';
 
-const COLUMN_PLAY = 5;
+const COLUMN_TOLERANCE = 5;
 
 /** The rows with amounts, from the column headings to any table of suggested tips. */
-function withAmounts(rows: ParsedRow[]): WithTail[] {
+function withAmounts(rows: ParsedRow[]): RowWithAmount[] {
   const firstPrice = rows.findIndex(
     (row) => row.kind === 'item' && isPrice(row.tail),
   );
@@ -53,12 +53,12 @@ function withAmounts(rows: ParsedRow[]): WithTail[] {
   );
   return rows
     .slice(heading + 1, tipGuide < 0 ? undefined : tipGuide)
-    .filter((row): row is WithTail => !!row.tail)
+    .filter((row): row is RowWithAmount => !!row.tail)
     .filter((row) => isPrice(row.tail) || !isOneOf(row, 'detail', 'heading'));
 }
 
 /** How this till prints each kind of amount, which says what a figure with no decimal point means. */
-function notationsOf(rows: WithTail[], thousands: boolean) {
+function notationsOf(rows: RowWithAmount[], thousands: boolean) {
   const decimals = rows.filter(({ tail }) => tail.form === 'decimal');
   const largest = Math.max(...decimals.map(({ tail }) => Number(tail.digits)));
   const wholeSums =
@@ -66,7 +66,7 @@ function notationsOf(rows: WithTail[], thousands: boolean) {
   const wholeItems =
     decimals.filter((row) => row.kind === 'item').length <= (wholeSums ? 1 : 0);
   return {
-    notationOf({ kind, tail }: WithTail): Notation {
+    notationOf({ kind, tail }: RowWithAmount): Notation {
       if (thousands) return 'thousands';
       const whole =
         kind === 'item'
@@ -74,20 +74,20 @@ function notationsOf(rows: WithTail[], thousands: boolean) {
           : wholeSums;
       return whole ? 'whole' : 'decimals';
     },
-    mayHaveLostItsPoint: ({ tail }: WithTail) =>
+    mayHaveLostItsPoint: ({ tail }: RowWithAmount) =>
       Number(tail.digits) >= 100 && Number(tail.digits) <= largest,
   };
 }
 
-export const amountEndOf = (row: WithTail) => columnOf(row, row.tail.end);
+export const amountEndOf = (row: RowWithAmount) => columnOf(row, row.tail.end);
 
 /** "2 @ 125.00" with its signs misread: left of the amount above, and a whole part of it. */
-function isUnitPriceOf(row: WithTail, above?: WithTail): boolean {
+function isUnitPriceOf(row: RowWithAmount, above?: RowWithAmount): boolean {
   const units = Number(above?.tail.digits) / Number(row.tail.digits);
   return (
     !hasWords(row.label) &&
     Number.isInteger(units) &&
-    amountEndOf(row) < amountEndOf(above!) - COLUMN_PLAY
+    amountEndOf(row) < amountEndOf(above!) - COLUMN_TOLERANCE
   );
 }
 
@@ -110,7 +110,7 @@ function mergeVatRelief(rows: PricedRow[]): PricedRow[] {
 
 /** A void and its line cancel whatever they say, so the sums cannot judge them. They judge each other. */
 function agreeOnVoids(rows: PricedRow[]): PricedRow[] {
-  const agreed = new Map<PricedRow, Amounts>();
+  const agreed = new Map<PricedRow, AmountChances>();
   rows.forEach((row, index) => {
     if (row.kind !== 'void') return;
     const line = rows
@@ -124,7 +124,7 @@ function agreeOnVoids(rows: PricedRow[]): PricedRow[] {
     if (!line) return;
     const odds = (amount: Centavos) =>
       Math.sqrt(chanceOf(line, amount) * chanceOf(row, amount)) *
-      popularityOf(amount);
+      priorOfPrice(amount);
     const sizes = [...line.amounts.keys()];
     const amount = bestBy(sizes, odds)!;
     const amounts = new Map([[amount, odds(amount) / sum(sizes.map(odds))]]);
@@ -136,6 +136,7 @@ function agreeOnVoids(rows: PricedRow[]): PricedRow[] {
   }));
 }
 
+/** The rows that end in an amount, each with every size that it may have. */
 export function pricedRowsOf(
   all: ParsedRow[],
   thousands: boolean,
@@ -159,7 +160,7 @@ export function pricedRowsOf(
       .slice(Math.max(0, index - 3), index + 4)
       .filter(({ tail }) => notation === 'whole' || isPrice(tail));
     const inColumn =
-      amountEndOf(row) >= median(near.map(amountEndOf)) - COLUMN_PLAY &&
+      amountEndOf(row) >= median(near.map(amountEndOf)) - COLUMN_TOLERANCE &&
       !isUnitPriceOf(row, above);
     const asMoney = {
       decimals:

@@ -5,7 +5,7 @@ import { isSum, type PricedRow } from './parseRows';
 import { tillWordsIn } from './tillWords';
 
 /** What some rows come to if each is as it looks. */
-export const faceValueOf = (rows: PricedRow[]) =>
+export const printedSumOf = (rows: PricedRow[]) =>
   sum(
     rows.map(
       (row) => likeliest(row) * (row.tail.negative ? -1 : Number(row.regular)),
@@ -27,7 +27,7 @@ export function markRecaps(rows: PricedRow[]): PricedRow[] {
   let group: PricedRow[] = [];
   for (const row of rows) {
     const sums = (some: PricedRow[]) =>
-      faceValueOf(some) > 0 && chanceOf(row, faceValueOf(some)) > 0.1;
+      printedSumOf(some) > 0 && chanceOf(row, printedSumOf(some)) > 0.1;
     const unlikeDish =
       row.kind !== 'item' ||
       (!row.count && (group.length > 1 || !!group[0]?.count));
@@ -57,7 +57,7 @@ export function markRecaps(rows: PricedRow[]): PricedRow[] {
   const end = rows.findIndex((row) => !standsAmongLines(row));
   for (let start = Math.max(1, end - MOST_CATEGORIES); start < end; start++) {
     const categories = rows.slice(start, end);
-    if (faceValueOf(categories) === faceValueOf(rows.slice(0, start)))
+    if (printedSumOf(categories) === printedSumOf(rows.slice(0, start)))
       for (const row of categories)
         if (!row.count && !summed.has(row)) recaps.add(row);
   }

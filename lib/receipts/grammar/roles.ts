@@ -1,13 +1,13 @@
 import type { Centavos } from '../../money';
 import { rankBy } from '../ranking';
-import { likeliest, popularityOf, VAT } from './amounts';
-import { isOneOf, mentions, type Kind } from './kinds';
+import { likeliest, priorOfPrice, VAT } from './amounts';
+import { isOneOf, mentions, type RowKind } from './kinds';
 import type { PricedRow } from './parseRows';
 import { tillWordsIn } from './tillWords';
-import { WEIGHTS, type Role, type RoleCosts } from './weights';
+import { WEIGHTS, type RowRole, type RoleCosts } from './weights';
 
-/** One way to count a row, and what believing it costs. */
-export type Choice = {
+/** One way to count a row. Its `cost` is in negative log odds. */
+export type RoleChoice = {
   row: PricedRow;
   role: 'line' | 'charge' | 'none';
   amount: Centavos;
@@ -27,14 +27,14 @@ export const costOfChance = (chance: number) => -print.trust * Math.log(chance);
 
 const costsFor = (
   table: typeof amongLines | typeof belowLines,
-  kind: Kind,
+  kind: RowKind,
 ): RoleCosts => (table as Record<string, RoleCosts>)[kind] ?? table.otherwise;
 
 const plus = (costs: RoleCosts, added: RoleCosts): RoleCosts =>
   Object.fromEntries(
     Object.entries(costs).map(([role, cost]) => [
       role,
-      cost + (added[role as Role] ?? 0),
+      cost + (added[role as RowRole] ?? 0),
     ]),
   );
 
@@ -42,12 +42,12 @@ function choicesFrom(
   row: PricedRow,
   odds: Iterable<[Centavos, number]>,
   { none = 0, ...counted }: RoleCosts,
-): Choice[] {
+): RoleChoice[] {
   const ranked = rankBy(odds, ([, chance]) => chance).slice(0, MOST_AMOUNTS);
   const choices = Object.entries(counted).flatMap(([role, cost]) =>
     ranked
       .filter(([size]) => size > 0)
-      .map(([size, chance]): Choice => ({
+      .map(([size, chance]): RoleChoice => ({
         row,
         role: role === 'line' || role === 'credit' ? 'line' : 'charge',
         amount: role === 'credit' || role === 'deduct' ? -size : size,
@@ -65,9 +65,9 @@ function choicesFrom(
 
 /** A discount worked out on the price without VAT may take that VAT off too, with no row to say so. */
 function withUnprintedRelief(
-  choices: Choice[],
+  choices: RoleChoice[],
   summary: PricedRow[],
-): Choice[] {
+): RoleChoice[] {
   const deduction = choices.find(({ amount }) => amount < 0);
   if (!deduction?.row.regular || !isOneOf(deduction.row, 'discount', 'item'))
     return choices;
@@ -106,7 +106,7 @@ function oddsAsLine(row: PricedRow): [Centavos, number][] {
   ].map(([amount, chance]) => [
     amount,
     chance *
-      popularityOf(amount) *
+      priorOfPrice(amount) *
       (amount === product ? print.countTimesUnitPrice : 1),
   ]);
 }
@@ -142,7 +142,7 @@ function costsAmongLines(row: PricedRow): RoleCosts {
 export const choicesAmongLines = (row: PricedRow) =>
   choicesFrom(row, oddsAsLine(row), costsAmongLines(row));
 
-const has = (rows: PricedRow[], ...kinds: Kind[]) =>
+const has = (rows: PricedRow[], ...kinds: RowKind[]) =>
   rows.some((row) => kinds.includes(row.kind) && likeliest(row) > 0);
 
 function costsBelowLines(
@@ -226,12 +226,15 @@ export type Combination = {
   sum: Centavos;
   cost: number;
   runnerUp: number;
-  choices: Choice[];
+  choices: RoleChoice[];
 };
 
-type Path = Omit<Combination, 'choices'> & { choice?: Choice; before?: Path };
+type Path = Omit<Combination, 'choices'> & {
+  choice?: RoleChoice;
+  before?: Path;
+};
 
-function choicesAlong(end: Path): Choice[] {
+function choicesAlong(end: Path): RoleChoice[] {
   const choices = [];
   for (let path = end; path.before; path = path.before)
     choices.push(path.choice!);
@@ -240,8 +243,8 @@ function choicesAlong(end: Path): Choice[] {
 
 const MOST_SUMS = 300;
 
-/** The cheapest sums that taking one choice from each list can reach, cheapest first. */
-export function combinationsOf(lists: Choice[][]): Combination[] {
+/** Beam search for the cheapest sums that taking one choice from each list can reach, cheapest first. */
+export function combinationsOf(lists: RoleChoice[][]): Combination[] {
   let paths: Path[] = [{ sum: 0, cost: 0, runnerUp: Infinity }];
   for (const choices of lists) {
     const cheapest = Math.min(...choices.map(({ cost }) => cost));

@@ -14,15 +14,16 @@ import {
 import { columnTestFor } from './columns';
 import { isOneOf } from './kinds';
 import type { ParsedRow } from './parseRows';
-import type { Choice } from './roles';
+import type { RoleChoice } from './roles';
 import { tillWordsIn } from './tillWords';
-import { FLUSH, type Part } from './wrapping';
+import { FLUSH, type NamePart } from './wrapping';
 
 /** A row in the table of lines, parted by the table's columns. */
-export type TableRow = Part & Cells & { row: ParsedRow; hasAmount?: boolean };
+export type TableRow = NamePart &
+  Cells & { row: ParsedRow; hasAmount?: boolean };
 
 /** A line's priced row, and the rows up to the lines above and below it. */
-export type Slot = {
+export type LineRows = {
   amount: Centavos;
   priced: TableRow;
   above: TableRow[];
@@ -74,10 +75,10 @@ export function wordingIn(rows: TableRow[]): TableRow[] {
   return end < 0 ? rest : rest.slice(0, end);
 }
 
-export const wordingAbove = ({ above }: Slot) =>
+export const wordingAbove = ({ above }: LineRows) =>
   wordingIn([...above].reverse()).reverse();
 
-export function slotsOf(chosen: Choice[], rows: ParsedRow[]): Slot[] {
+export function slotsOf(chosen: RoleChoice[], rows: ParsedRow[]): LineRows[] {
   const inColumn = columnTestFor(chosen.map(({ row }) => row));
   const indexes = chosen.map(({ row }) => row.index);
   const bounds = [
@@ -106,7 +107,7 @@ export function slotsOf(chosen: Choice[], rows: ParsedRow[]): Slot[] {
   }));
 
   // Where each priced row is indented under a name, its one word is a unit: "4 TALL X @150.00".
-  const hasUnitForName = (slot: Slot) => {
+  const hasUnitForName = (slot: LineRows) => {
     const { lead, name, figures, margin } = slot.priced;
     return (
       !!lead &&
@@ -115,7 +116,7 @@ export function slotsOf(chosen: Choice[], rows: ParsedRow[]): Slot[] {
       wordingAbove(slot).some((row) => row.margin < margin - FLUSH)
     );
   };
-  const hasCodeForName = ({ priced: { name }, above, below }: Slot) =>
+  const hasCodeForName = ({ priced: { name }, above, below }: LineRows) =>
     name.length === 1 &&
     /\d{3}|^[A-Z]{1,2}\d\d$/.test(name[0]!.text) &&
     [...above, ...below].some(isWording);
@@ -142,8 +143,8 @@ export function slotsOf(chosen: Choice[], rows: ParsedRow[]): Slot[] {
 }
 
 /** Gives each row such as "4 @ 150.00" to the line above or below whose amount it explains. */
-export function unitRowsOf(slots: Slot[]): (TableRow | undefined)[] {
-  const explaining = (rows: TableRow[], { amount }: Slot) =>
+export function unitRowsOf(slots: LineRows[]): (TableRow | undefined)[] {
+  const explaining = (rows: TableRow[], { amount }: LineRows) =>
     rows.find((row) => {
       const { proven, unitPrice } = quantityIn(wordsOf(row.row), amount);
       return (
@@ -165,7 +166,7 @@ export function unitRowsOf(slots: Slot[]): (TableRow | undefined)[] {
 }
 
 /** The column at which the names must stop. */
-export const figuresEdgeOf = (slots: Slot[]) =>
+export const figuresEdgeOf = (slots: LineRows[]) =>
   Math.min(
     ...slots.map(({ priced: { name, figures, row } }) =>
       name[0] && figures[0] && figures[0].gap >= COLUMN_GAP

@@ -77,7 +77,7 @@ const TERMS = Object.entries(VOCABULARY).flatMap(([word, spellings]) =>
     spelling,
     folded: fold(spelling),
     needs: letterSet(fold(spelling)),
-    mostSlips: spelling.length >= 8 ? 2 : spelling.length >= 5 ? 1 : 0,
+    mostEdits: spelling.length >= 8 ? 2 : spelling.length >= 5 ? 1 : 0,
   })),
 );
 
@@ -103,20 +103,20 @@ function matchesAt(
   for (const letter of folded.slice(start))
     present.push(present.at(-1)! | letterSet(letter));
   const matches = [];
-  for (const { word, spelling, mostSlips, folded: wanted, needs } of TERMS) {
-    const last = Math.min(start + spelling.length + mostSlips, letters.length);
-    if (sizeOf(needs & ~present[last - start]!) > mostSlips) continue;
-    for (let end = start + spelling.length - mostSlips; end <= last; end++) {
+  for (const { word, spelling, mostEdits, folded: wanted, needs } of TERMS) {
+    const last = Math.min(start + spelling.length + mostEdits, letters.length);
+    if (sizeOf(needs & ~present[last - start]!) > mostEdits) continue;
+    for (let end = start + spelling.length - mostEdits; end <= last; end++) {
       const piece = folded.slice(start, end);
-      const slips =
-        piece === wanted ? 0 : mostSlips ? distance(piece, wanted) : 1;
-      if (slips > mostSlips) continue;
+      const edits =
+        piece === wanted ? 0 : mostEdits ? distance(piece, wanted) : 1;
+      if (edits > mostEdits) continue;
       const changes = distance(letters.slice(start, end), spelling);
       const whole = breaks.has(start) && breaks.has(end);
       const plain = whole && changes === 0;
       if (
         changes > spelling.length / 2 ||
-        (slips > 1 && !breaks.has(end)) ||
+        (edits > 1 && !breaks.has(end)) ||
         (spelling.length <= 2 && !plain)
       )
         continue;
@@ -125,11 +125,11 @@ function matchesAt(
         length: end - start,
         worth:
           Math.min(spelling.length, end - start) -
-          slips -
-          0.4 * (changes - slips) -
+          edits -
+          0.4 * (changes - edits) -
           (whole ? 0.5 : 1),
         exact: changes === 0,
-        sure: plain || spelling.length > (whole ? 3 : 4) + 3 * slips,
+        sure: plain || spelling.length > (whole ? 3 : 4) + 3 * edits,
       });
     }
   }

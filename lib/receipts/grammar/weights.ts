@@ -1,9 +1,9 @@
-import type { Kind } from './kinds';
+import type { RowKind } from './kinds';
 
 /** A `credit` is a line that takes its amount off. With `none` a row adds nothing. */
-export type Role = 'line' | 'credit' | 'add' | 'deduct' | 'none';
+export type RowRole = 'line' | 'credit' | 'add' | 'deduct' | 'none';
 
-export type RoleCosts = Partial<Record<Role, number>>;
+export type RoleCosts = Partial<Record<RowRole, number>>;
 
 /** What a row's place on the paper says of it, whatever its words. */
 type Position =
@@ -21,7 +21,7 @@ type Position =
   | 'likeDish'
   | 'otherwise';
 
-type CostTable = Partial<Record<Kind | Position, RoleCosts>>;
+type CostTable = Partial<Record<RowKind | Position, RoleCosts>>;
 
 /**
  * Every judgement that the grammar makes, in log odds: a cost of 2.3 makes
@@ -73,7 +73,7 @@ export const WEIGHTS = {
     ignoringMinusSign: 1.5,
     /** A fee or a void above the subtotal is one of the lines. */
     lineAsCharge: 3.5,
-    /** A fee with no count, where every dish has one, is not. */
+    /** A fee with no count, where every dish has one, is less likely a line. */
     uncountedFeeAsLine: 0.5,
     belowLastTotal: 3,
     /** "Total discount" more likely adds up other rows. */
@@ -159,8 +159,8 @@ export const WEIGHTS = {
     /** Gained where a name cannot stop or start, as after "with" or at "sa Gata". */
     brokenPhrase: 5,
     continuedPhrase: 1.5,
-    /** A dearer join is not tried. */
-    dearest: 2.5,
+    /** A costlier join is not tried. */
+    mostJoinCost: 2.5,
   },
 
   confidence: {
@@ -169,7 +169,7 @@ export const WEIGHTS = {
     wrappingLead: 1.2,
     /** The weight of one clearly printed total. */
     proof: 5,
-    dearestRole: 4,
+    mostRoleCost: 4,
     /** The least clarity of a name. */
     legible: 0.8,
     /** Two ways to read a name that are this alike leave no doubt which dish it is. */

@@ -3,7 +3,7 @@ import { quantile, rankBy } from '../ranking';
 import { WEIGHTS } from './weights';
 
 /** Some or all of a name, on one row. `start` and `end` are columns, and `margin` is that of any count before it. */
-export type Part = {
+export type NamePart = {
   text: string;
   margin: number;
   start: number;
@@ -15,7 +15,11 @@ export type Part = {
 };
 
 /** The rows that are surely a line's name, and the unpriced rows on either side, top to bottom. */
-export type Name<P extends Part = Part> = { above: P[]; own: P[]; below: P[] };
+export type NameRows<P extends NamePart = NamePart> = {
+  above: P[];
+  own: P[];
+  below: P[];
+};
 
 /** How a till sets a name that is longer than `width` letters: going on `below` the price, or starting `above` it. */
 type Style = { side: 'above' | 'below'; hanging: boolean; width: number };
@@ -23,7 +27,7 @@ type Style = { side: 'above' | 'below'; hanging: boolean; width: number };
 const COSTS = WEIGHTS.wrapping;
 /** In columns. */
 export const FLUSH = 0.8;
-const PLAY = { letters: 2, hanging: 5, gutter: 5 };
+const TOLERANCE = { letters: 2, hanging: 5, gutter: 5 };
 
 /** In letters. A till wraps at less than this only for want of room. */
 export const NARROW = 16;
@@ -34,11 +38,11 @@ const LINKS = String.raw`(?:&|\b(?:with|and|na|sa|at|ng|con|de|of)\b|\bw/)`;
 const UNFINISHED = new RegExp(String.raw`(?:${LINKS}|\([^)]*|[a-z]-)$`, 'i');
 const CONTINUED = new RegExp(String.raw`^(?:${LINKS}|[^(]*\))`, 'i');
 
-const isFlush = (part: Part, other: Part) =>
+const isFlush = (part: NamePart, other: NamePart) =>
   part.margin < other.start + FLUSH && other.margin < part.start + FLUSH;
 
 /** 1 for capitals, -1 for small letters, and 0 for too few of either to tell. */
-const caseOf = ({ text }: Part) =>
+const caseOf = ({ text }: NamePart) =>
   /[a-z]{3}/.test(text) ? -1 : Number(/[A-Z]{5}/.test(text));
 
 /** A till may break a name at a hyphen, or in the middle of a word. */
@@ -51,10 +55,11 @@ export const joinParts = (texts: string[]) =>
     return inWord || /\w-$/.test(name) ? name + next : `${name} ${next}`.trim();
   }, '');
 
-const firstWordOf = ({ text }: Part) => text.split(' ')[0]!.length;
+const firstWordOf = ({ text }: NamePart) => text.split(' ')[0]!.length;
 
 /** Where `row` would end if the first word of `next` were on it too. */
-const reachOf = (row: Part, next: Part) => row.end + 1 + firstWordOf(next);
+const reachOf = (row: NamePart, next: NamePart) =>
+  row.end + 1 + firstWordOf(next);
 
 /** Adds up the costs, each as many times as it applies. */
 const costOf = (times: { [Name in keyof typeof COSTS]?: number | boolean }) =>
@@ -66,7 +71,7 @@ const costOf = (times: { [Name in keyof typeof COSTS]?: number | boolean }) =>
   );
 
 /** What the words alone gain by being one name. `priced` is whether `next` would otherwise start a line. */
-function gainInSense(row: Part, next: Part, priced: boolean): number {
+function phraseBonus(row: NamePart, next: NamePart, priced: boolean): number {
   if (UNFINISHED.test(row.text)) return COSTS.brokenPhrase;
   const continues =
     CONTINUED.test(next.text) ||
@@ -76,42 +81,55 @@ function gainInSense(row: Part, next: Part, priced: boolean): number {
 }
 
 /** The names as a till of this style would have set them, and the cost of believing that. */
-function wrapAs<P extends Part>(
-  names: Name<P>[],
+function wrapAs<P extends NamePart>(
+  names: NameRows<P>[],
   edge: number,
   style: Style | null,
-  free: Set<Part>,
+  free: Set<NamePart>,
 ) {
-  const owned: Part[] = names.flatMap(({ own }) => own);
+  const owned: NamePart[] = names.flatMap(({ own }) => own);
   const longest = Math.min(
     style?.width ?? 0,
     Math.max(...owned.map(({ text }) => text.length)),
   );
-  const joins: { row: Part; next: Part; cost: number; rarity: number }[] = [];
+  const joins: {
+    row: NamePart;
+    next: NamePart;
+    cost: number;
+    rarity: number;
+  }[] = [];
 
-  function tryJoin(row: Part, next: Part, { side, hanging, width }: Style) {
+  function tryJoin(
+    row: NamePart,
+    next: NamePart,
+    { side, hanging, width }: Style,
+  ) {
     const loose = side === 'below' ? next : row;
     const indent = next.start - row.start;
     if (
       next.apart ||
-      !(isFlush(next, row) || (hanging && indent > 0 && indent < PLAY.hanging))
+      !(
+        isFlush(next, row) ||
+        (hanging && indent > 0 && indent < TOLERANCE.hanging)
+      )
     )
       return false;
-    const roomIn = ({ text }: Part) => width - text.length - firstWordOf(next);
+    const roomIn = ({ text }: NamePart) =>
+      width - text.length - firstWordOf(next);
     const hangs = hanging && !owned.includes(row);
     const cost =
       costOf({
-        roomLeft: roomIn(row) - (hangs ? PLAY.letters : 0),
-        columnLeft: Math.min(edge - 1 - reachOf(row, next), PLAY.gutter),
-        overlong: loose.text.length > width + PLAY.letters,
+        roomLeft: roomIn(row) - (hangs ? TOLERANCE.letters : 0),
+        columnLeft: Math.min(edge - 1 - reachOf(row, next), TOLERANCE.gutter),
+        overlong: loose.text.length > width + TOLERANCE.letters,
         markedAsNote: NOTE_MARK.test(loose.text),
         wordedAsNote: NOTE_WORD.test(loose.text),
         otherCase: caseOf(row) * caseOf(next) < 0,
         ownCount: loose.counted,
         hangingIndent: hanging && !hangs && isFlush(next, row),
         outsideTable: free.has(loose),
-      }) - gainInSense(row, next, owned.includes(next));
-    if (cost >= COSTS.dearest) return false;
+      }) - phraseBonus(row, next, owned.includes(next));
+    if (cost >= COSTS.mostJoinCost) return false;
     // A note falls by any name, and the rest of a name only by a full one.
     const full = owned.filter((part) => roomIn(part) <= width - longest);
     const isFirst = owned.includes(side === 'below' ? row : next);
@@ -139,7 +157,7 @@ function wrapAs<P extends Part>(
     return parts;
   });
 
-  const seen = new Set<Part>([...wrapped.flat(), ...free]);
+  const seen = new Set<NamePart>([...wrapped.flat(), ...free]);
   const notes = names.flatMap(({ above, own, below }) =>
     [...above, ...below]
       .filter(
@@ -152,7 +170,7 @@ function wrapAs<P extends Part>(
     notes.some(({ flush }) => flush === isFlush(next, row)),
   );
   const reach = Math.min(...joins.map(({ row, next }) => reachOf(row, next)));
-  const narrowness = Math.max(NARROW - (style?.width ?? 0), -PLAY.letters);
+  const narrowness = Math.max(NARROW - (style?.width ?? 0), -TOLERANCE.letters);
   const trust = alike ? COSTS.rarityAmongNotes : 1;
   const cost =
     costOf({
@@ -164,8 +182,8 @@ function wrapAs<P extends Part>(
       countOnLastRow: joins.some(({ next }) => next.margin < next.start),
       hangingIndent: !!style?.hanging,
       unusedColumn: Math.min(
-        edge - PLAY.gutter - reach,
-        PLAY.gutter + narrowness,
+        edge - TOLERANCE.gutter - reach,
+        TOLERANCE.gutter + narrowness,
       ),
     }) + sum(joins.map((join) => join.cost - trust * join.rarity));
   return { wrapped, cost };
@@ -177,12 +195,12 @@ function wrapAs<P extends Part>(
  * start, and `free` rows may be the receipt's header. The likeliest comes
  * first, and after it any that are nearly as likely.
  */
-export function wrappingsOf<P extends Part>(
-  names: Name<P>[],
+export function wrappingsOf<P extends NamePart>(
+  names: NameRows<P>[],
   edge: number,
   free: P[],
 ): P[][][] {
-  const lengthsOf = (parts: Part[]) => parts.map(({ text }) => text.length);
+  const lengthsOf = (parts: NamePart[]) => parts.map(({ text }) => text.length);
   // On a long bill, a name or two will have been misread as longer than any can be.
   const least = quantile(lengthsOf(names.flatMap(({ own }) => own)), 0.94);
   const room =

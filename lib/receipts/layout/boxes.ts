@@ -1,5 +1,5 @@
 import { sum } from '../../money';
-import type { Print } from '../print';
+import type { OcrText } from '../ocrText';
 import { bestBy, median } from '../ranking';
 
 /** A run of print: its centre, its size, and its slope in radians. */
@@ -13,13 +13,13 @@ export type Box = {
 
 /** Print that was found but not read has no text. It still shows how the paper lies. */
 export type TextBox = Box &
-  Print & {
+  OcrText & {
     /** Where it lay on the photo, before the paper was flattened. */
     found?: Box;
   };
 
 /** A row of the receipt, as text. */
-export type Row = Print & {
+export type TextRow = OcrText & {
   /** The column of the paper at which each character starts, and the last one ends. */
   columns: number[];
   /** A blank or a rule parts it from the row above. */

@@ -59,6 +59,7 @@ function isRightOf(column: TextBox[], box: TextBox): boolean {
   );
 }
 
+/** Whether a stack of boxes is another column of the paper, and not something beside it. */
 function completes(
   paper: TextBox[],
   stack: TextBox[],

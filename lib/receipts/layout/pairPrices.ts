@@ -10,7 +10,7 @@ import {
 } from './boxes';
 
 /** Boxes that are known to share a row, and the box around them. */
-export type Run = Box & { boxes: TextBox[] };
+export type BoxRun = Box & { boxes: TextBox[] };
 
 // Drift is how far a price sits below its label, in rows. Costs are negative log odds.
 const MOST_DRIFT = 1.4;
@@ -30,12 +30,12 @@ const COST = {
 
 type Pairing = {
   cost: number;
-  pairs: [label: Run, price: Run][];
+  pairs: [label: BoxRun, price: BoxRun][];
   last?: { index: number; drift: number; y: number };
 };
 
 /** The till's own words expect a price. A date does not, and nor does a note indented under a dish. */
-function costOfHolding(label: Run, neighbours: Run[], height: number) {
+function costOfHolding(label: BoxRun, neighbours: BoxRun[], height: number) {
   const text = label.boxes.map((box) => box.text).join(' ');
   const kind = kindOf(text);
   if (kind === 'detail' || kind === 'heading' || !/[a-z]{2}|\d/i.test(text))
@@ -52,7 +52,10 @@ function costOfHolding(label: Run, neighbours: Run[], height: number) {
  * nearest label is often the wrong one, but the drift changes little from row
  * to row. So the column is matched as a whole, for the smoothest drift.
  */
-export function pairPrices(labels: Run[], prices: Run[]): Map<Run, Run> {
+export function pairPrices(
+  labels: BoxRun[],
+  prices: BoxRun[],
+): Map<BoxRun, BoxRun> {
   const height = usualHeight(labels.flatMap((label) => label.boxes));
   const spacing = median(
     labels.slice(1).map((label, above) => label.y - labels[above]!.y),

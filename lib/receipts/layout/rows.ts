@@ -1,6 +1,6 @@
 import { sum } from '../../money';
-import { isFigures, tailOf } from '../grammar/amounts';
-import { printOf } from '../print';
+import { isFigures, trailingAmountOf } from '../grammar/amounts';
+import { ocrTextOf } from '../ocrText';
 import { median, quantile } from '../ranking';
 import {
   boxAround,
@@ -9,12 +9,12 @@ import {
   leftOf,
   rightOf,
   usualHeight,
-  type Row,
+  type TextRow,
   type TextBox,
 } from './boxes';
 import { withoutClutter } from './clutter';
 import { flatten } from './flatten';
-import { pairPrices, type Run } from './pairPrices';
+import { pairPrices, type BoxRun } from './pairPrices';
 
 /** The blank at each end of a box, in heights of it. */
 const PADDING = 0.25;
@@ -23,7 +23,7 @@ const STEEPEST_LEAN = 0.15;
 /** Rows that are this many times the usual spacing apart have a blank or a rule between them. */
 const APART = 1.45;
 
-function runOf(boxes: TextBox[]): Run {
+function runOf(boxes: TextBox[]): BoxRun {
   const y =
     sum(boxes.map((box) => box.y * box.width)) /
     sum(boxes.map((box) => box.width));
@@ -34,10 +34,10 @@ function runOf(boxes: TextBox[]): Run {
   };
 }
 
-const topFirst = (runs: Run[]) => [...runs].sort((a, b) => a.y - b.y);
+const topFirst = (runs: BoxRun[]) => [...runs].sort((a, b) => a.y - b.y);
 
 /** Joins level boxes up to `reach` apart, the nearest first, and never one above another. */
-function joinLevel(boxes: TextBox[], height: number, reach: number): Run[] {
+function joinLevel(boxes: TextBox[], height: number, reach: number): BoxRun[] {
   const links = boxes
     .flatMap((a, index) =>
       boxes
@@ -97,7 +97,7 @@ function typeset(read: TextBox[], margin: number, pitch: number) {
       .join('');
   const words = read.filter((box) => !isFigures(box.text));
   const judged = words.length > 0 ? words : read;
-  const print = printOf(
+  const print = ocrTextOf(
     (figures?.spellings ?? [{ text: '', chance: 1 }]).map(
       ({ text, chance }) => ({ text: set(text), chance }),
     ),
@@ -122,8 +122,8 @@ function withoutLean<B extends TextBox>(boxes: B[], height: number): B[] {
 }
 
 /** The prices that stand alone at the right, without the unit prices before them. */
-function priceColumnOf(boxes: TextBox[], height: number): Run[] {
-  const isPrice = ({ boxes: run }: Run) => {
+function priceColumnOf(boxes: TextBox[], height: number): BoxRun[] {
+  const isPrice = ({ boxes: run }: BoxRun) => {
     const text = run.map((box) => box.text).join(' ');
     const wordsFollow = boxes.some(
       (box) =>
@@ -133,7 +133,7 @@ function priceColumnOf(boxes: TextBox[], height: number): Run[] {
     );
     return (
       isFigures(text) &&
-      (tailOf(text)?.form ?? 'bare') !== 'bare' &&
+      (trailingAmountOf(text)?.form ?? 'bare') !== 'bare' &&
       !wordsFollow
     );
   };
@@ -149,7 +149,7 @@ function priceColumnOf(boxes: TextBox[], height: number): Run[] {
 }
 
 /** Turns the print found on a photo into the receipt's rows, top to bottom. */
-export function groupRows(found: TextBox[]): Row[] {
+export function groupRows(found: TextBox[]): TextRow[] {
   const usual = usualHeight(found);
   const onPaper = withoutClutter(
     flatten(found.map((box) => ({ ...box, found: box }))).map((box) =>

@@ -9,10 +9,10 @@ export type Spelling = { text: string; chance: number };
  * Print as the recognizer saw it. `text` is the likeliest of the `spellings`,
  * and `clarity` the mean certainty of its characters, from 0 to 1.
  */
-export type Print = { text: string; clarity: number; spellings: Spelling[] };
+export type OcrText = { text: string; clarity: number; spellings: Spelling[] };
 
 /** Adds up the chances of equal texts, and scales them all to a sum of 1. */
-export function printOf(spellings: Spelling[], clarity: number): Print {
+export function ocrTextOf(spellings: Spelling[], clarity: number): OcrText {
   const whole = sum(spellings.map(({ chance }) => chance));
   const chances = new Map<string, number>();
   for (const { text, chance } of spellings)
@@ -24,11 +24,11 @@ export function printOf(spellings: Spelling[], clarity: number): Print {
 }
 
 /**
- * Several looks at the same print as one. Clearer looks count for more, and so
+ * Several readings of the same print as one. Clearer ones count for more, and so
  * do fuller ones, since faint letters are lost more often than invented.
  */
-export function poolPrints(looks: Print[]): Print {
-  return printOf(
+export function mergeOcrTexts(looks: OcrText[]): OcrText {
+  return ocrTextOf(
     looks.flatMap(({ spellings, clarity, text: likeliest }) =>
       spellings.map(({ text, chance }) => ({
         text,
@@ -42,10 +42,11 @@ export function poolPrints(looks: Print[]): Print {
   );
 }
 
-const essence = (text: string) => text.toLowerCase().replace(/[^a-z\d]/g, '');
+const lettersAndDigits = (text: string) =>
+  text.toLowerCase().replace(/[^a-z\d]/g, '');
 
 /** From 0 to 1, by edit distance over letters and digits. */
 export function similarity(one: string, other: string): number {
-  const [a, b] = [essence(one), essence(other)];
+  const [a, b] = [lettersAndDigits(one), lettersAndDigits(other)];
   return 1 - distance(a, b) / Math.max(a.length, b.length, 1);
 }

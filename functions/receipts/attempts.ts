@@ -2,8 +2,8 @@ import { usualHeight, type TextBox } from '@/lib/receipts/layout/boxes';
 import { findCounts } from './counts';
 import { detectPrint } from './detect';
 import type { Page } from './page';
+import { createPageReader } from './pageReader';
 import { readPricedPart, readShopAndDate } from './pricedPart';
-import { createReader } from './reader';
 import type { Region } from './regions';
 import { frameAround, surveyPage } from './survey';
 
@@ -14,7 +14,7 @@ const MARGINS = {
 };
 
 /** Each shows the print differently, so that they do not make the same mistakes. */
-const CLOSER_LOOKS = [
+const CLOSER_ATTEMPTS = [
   {
     margin: MARGINS.usual,
     printHeight: 22,
@@ -29,9 +29,9 @@ const CLOSER_LOOKS = [
   },
 ];
 
-/** The print on a page, first at a glance and then ever more closely, for as long as it is asked for. */
-export async function* looksAt(page: Page): AsyncGenerator<TextBox[], void> {
-  const reader = createReader(page);
+/** The text on a page. Each attempt reads more of it, or reads it at another size, until the caller stops asking. */
+export async function* attemptsAt(page: Page): AsyncGenerator<TextBox[], void> {
+  const reader = createPageReader(page);
   const boxesOf = async (regions: Region[]) =>
     [...regions, ...(await findCounts(page, regions, reader))].map(
       reader.boxOf,
@@ -47,7 +47,7 @@ export async function* looksAt(page: Page): AsyncGenerator<TextBox[], void> {
   await readPricedPart(surveyed, reader, MARGINS.usual);
   yield await boxesOf(surveyed);
 
-  for (const { margin, printHeight, view, framing } of CLOSER_LOOKS) {
+  for (const { margin, printHeight, view, framing } of CLOSER_ATTEMPTS) {
     const priced = await readPricedPart(surveyed, reader, margin);
     const regions = await detectPrint(page, {
       ...view,
