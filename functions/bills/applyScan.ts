@@ -12,7 +12,7 @@ import { deletePhoto } from '../photos/photoStore';
 import { scanDoc, type Scan } from '../receipts/refs';
 import { draftRunBy } from './access';
 import { askDinersToClaim } from './claiming';
-import { storeBill } from './storeBill';
+import { checkGrowth, storeBill } from './storeBill';
 
 export const readScan = async (reader: Reader, uid: string, scanId: string) =>
   (await reader.get(scanDoc(uid, scanId))) ??
@@ -51,6 +51,7 @@ export const applyScan: Handler<'applyScan'> = (
     const claims = await tx.list(claimsOf(billId));
 
     const scanned = applyReading(tx, nextRevision(bill), scan);
+    checkGrowth(bill, scanned);
     const asked = toAskAgain(bill, scanned, claims);
     for (const { id, done } of claims)
       if (done && asked.includes(id))

@@ -7,7 +7,7 @@ import type { Handler } from '../core/handler';
 import { voidBill } from '../ledger/posting';
 import { draftRunBy, draftSeenBy } from './access';
 import { askDinersToClaim, tellOverruled } from './claiming';
-import { storeBill } from './storeBill';
+import { checkGrowth, storeBill } from './storeBill';
 
 export const changeBill: Handler<'changeBill'> = ({ billId, changes }, call) =>
   call.once(async (tx) => {
@@ -18,6 +18,7 @@ export const changeBill: Handler<'changeBill'> = ({ billId, changes }, call) =>
       // A payer who has left can correct their bill, but cannot draw more members into it.
       group: group?.memberIds.includes(uid) ? group : null,
     });
+    checkGrowth(bill, changed);
     await tellOverruled(tx, call, changed);
     storeBill(tx, askDinersToClaim(tx, call, changed));
     return { revision: changed.revision };
@@ -36,6 +37,7 @@ export const saveReceipt: Handler<'saveReceipt'> = (
         `Someone else edited this bill meanwhile. ${conflicts[0]}.`,
       );
     const saved = withReceipt(nextRevision(bill), merged);
+    checkGrowth(bill, saved);
     storeBill(tx, askDinersToClaim(tx, call, { ...saved, unchecked: false }));
   });
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { sum, type Centavos } from '../money';
-import { similarity } from '../receipts/print';
+import { similarity } from '../receipts/ocrText';
 import { bestBy, rankBy } from '../receipts/ranking';
 import type { ReceiptReading } from '../receipts/reading';
 import type { WithId } from '../refs';
@@ -171,7 +171,7 @@ export function withReading<B extends Bill>(
       label: fitLabel(line.label, 'Item'),
       total: checked(line.total),
     })),
-    printedSubtotal: subtotal && checked(subtotal),
+    printedSubtotal: checked(subtotal) || null,
     serviceCharge: { amount: checked(reading.serviceCharge) },
     serviceBeforeVat: false,
     fees: atMost(BILL_LIMITS.fees, reading.fees, 'Other fees').map(

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List, ListRow } from '@/components/List';
 import { PageEnd } from '@/components/PageEnd';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useLive } from '@/hooks/useLive';
+import { useLive, usePrefetch } from '@/hooks/useLive';
 import { usePaged } from '@/hooks/usePaged';
 import { useSession } from '@/hooks/useSession';
 import { billTotal, type Bill } from '@/lib/bills/bill';
@@ -53,13 +52,10 @@ type BillRowProps = {
 
 function BillRow({ bill, debts }: BillRowProps) {
   const { navigate } = useNavigation();
-  const { uid, reads } = useSession();
+  const { uid } = useSession();
   const isDraft = bill.state === 'draft';
-  // Saves a copy, so that a draft seen only as a row can be claimed offline. A claim redraws nothing here.
-  useEffect(
-    () => (isDraft ? reads.watch(claimsOf(bill.id), () => {}) : undefined),
-    [reads, isDraft, bill.id],
-  );
+  // Saves a copy, so that a draft seen only as a row can be claimed offline.
+  usePrefetch(isDraft ? claimsOf(bill.id) : null);
   const open = debts?.filter(({ billId }) => billId === bill.id);
   const state = isDraft
     ? stateOfDraft(bill, uid)

@@ -7,7 +7,7 @@ import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { Bill } from '@/lib/bills/bill';
-import { billTitleField } from '@/lib/bills/fields';
+import { billTitleField, type BillChange } from '@/lib/bills/fields';
 import { instantField } from '@/lib/fields';
 import { DAY } from '@/lib/time';
 import { serverNow } from '@/services/serverClock';
@@ -46,8 +46,13 @@ export function DetailsSheet({
     date: bill.date,
   });
   const { field, fieldState } = useController({ control, name: 'date' });
+  const { dirtyFields } = formState;
+  // Only what was edited is sent, so that someone else's change to the other holds.
   const save = handleSubmit(({ title, date }) => {
-    if (change({ kind: 'title', title }, { kind: 'date', date })) onClose();
+    const changes: BillChange[] = [];
+    if (dirtyFields.title) changes.push({ kind: 'title', title });
+    if (dirtyFields.date) changes.push({ kind: 'date', date });
+    if (changes.length === 0 || change(...changes)) onClose();
   });
   return (
     <FormSheet

@@ -65,6 +65,8 @@ type Props = {
   purpose: string;
   cameraDenied?: boolean;
   onPicked(photos: PickedPhoto[]): void;
+  /** Offers to go on with no photo. */
+  onSkip?(): void;
   onClose(): void;
 };
 
@@ -72,6 +74,7 @@ type Props = {
 export function PhotoSourceSheet({
   purpose,
   onPicked,
+  onSkip,
   onClose,
   ...props
 }: Props) {
@@ -100,9 +103,18 @@ export function PhotoSourceSheet({
     }
   }
 
+  const skip = onSkip && (
+    <Button
+      kind="link"
+      icon="keyboard"
+      label="Type the lines instead"
+      onPress={onSkip}
+    />
+  );
+
   if (!online) {
     return (
-      <Sheet title={SCAN_TITLE} onClose={onClose}>
+      <Sheet title={SCAN_TITLE} onClose={onClose} footer={skip}>
         <StatePanel
           icon="cloud-off"
           title="Needs connection"
@@ -131,12 +143,14 @@ export function PhotoSourceSheet({
             label="Choose from library"
             onPress={() => addPhoto('library')}
           />
-          {halfway && (
+          {halfway ? (
             <Button
               kind="link"
               label="Start over"
               onPress={() => setPhotos([])}
             />
+          ) : (
+            skip
           )}
         </>
       }

@@ -67,7 +67,7 @@ function Outcome({ step, summary, problem }: ScanState) {
 /** How the reading is getting on, for a screen that asks something else meanwhile. */
 export function ScanStatus() {
   const scan = useScan();
-  const camera = useReceiptCamera(() => {});
+  const camera = useReceiptCamera();
   if (!scan) return null;
   return (
     <Card>

@@ -3,21 +3,19 @@ import { useOnline } from '@/hooks/useOnline';
 import {
   mayUseCamera,
   pickPhotos,
-  type PhotoSource,
   type PickedPhoto,
 } from '@/services/photoPicker';
 import { toastError } from '@/utils/toasts';
 import { PhotoSourceSheet, useRecoveredPhotos } from './PhotoSourceSheet';
-import { startScan, wakeScanner } from './scan';
+import { dropScan, startScan, wakeScanner } from './scan';
 
 const PURPOSE = 'newBill';
 
 /**
- * Starts a scan before there is a bill. `open` goes straight to the camera or
- * the library, and `choose` first offers both, and two photos for a long
- * receipt. The screen renders `sheet`.
+ * Starts a scan before there is a bill. `open` goes straight to the camera. `choose` also offers
+ * the library, two photos for a long receipt and, with `onSkip`, no photo. The screen renders `sheet`.
  */
-export function useReceiptCamera(onTaken: () => void) {
+export function useReceiptCamera(onTaken?: () => void, onSkip?: () => void) {
   const online = useOnline();
   const [asking, setAsking] = useState<{ cameraDenied?: true } | null>(null);
   const choose = () => setAsking({});
@@ -25,18 +23,25 @@ export function useReceiptCamera(onTaken: () => void) {
   function take(photos: PickedPhoto[]) {
     setAsking(null);
     startScan(photos);
-    onTaken();
+    onTaken?.();
   }
   useRecoveredPhotos(PURPOSE, take);
 
-  async function open(source: PhotoSource) {
+  function skip() {
+    setAsking(null);
+    dropScan();
+    onSkip?.();
+  }
+
+  async function open() {
     if (!online) return choose();
     wakeScanner();
     try {
-      if (source === 'camera' && !(await mayUseCamera()))
-        return setAsking({ cameraDenied: true });
-      const photos = await pickPhotos(source, 1, PURPOSE);
+      if (!(await mayUseCamera())) return setAsking({ cameraDenied: true });
+      const photos = await pickPhotos('camera', 1, PURPOSE);
       if (photos.length > 0) take(photos);
+      // Whoever backs out may have a screenshot, or no receipt at all.
+      else choose();
     } catch (error) {
       toastError(error);
     }
@@ -47,6 +52,7 @@ export function useReceiptCamera(onTaken: () => void) {
       {...asking}
       purpose={PURPOSE}
       onPicked={take}
+      onSkip={onSkip && skip}
       onClose={() => setAsking(null)}
     />
   );

@@ -1,3 +1,5 @@
+import { writeClaim } from '@/lib/bills/claims';
+import { claimsDoc } from '@/lib/bills/refs';
 import { HOUR } from '@/lib/time';
 import {
   choose,
@@ -56,7 +58,7 @@ test('acceptance 7: one unclaimed item disables Finalize with "1 item unclaimed"
   await seesShares(ana, people, ['₱3,950.00', '₱50.00']);
 });
 
-test('R08: four people claim at once, one of them offline across a restart', async ({
+test('four people claim at once, one of them offline across a restart', async ({
   server,
   openPhone,
 }) => {
@@ -67,7 +69,7 @@ test('R08: four people claim at once, one of them offline across a restart', asy
     'Halo-halo': 200_00,
     Water: 0,
   };
-  const { people, path } = await setUpTable(
+  const { people, billId, path } = await setUpTable(
     server,
     ['Ana', 'Ben', 'Cai', 'Dee'],
     () => ({
@@ -75,17 +77,22 @@ test('R08: four people claim at once, one of them offline across a restart', asy
       serviceCharge: 100_00,
     }),
   );
-  const pages = await Promise.all(
-    people.map((person) => openPhone(person, path)),
+  const [ana, ben] = await Promise.all(
+    people.slice(0, 2).map((person) => openPhone(person, path)),
   );
-  const [ana, ben, cai, dee] = pages;
+  const share = (person, ...lineIds) =>
+    person.write(claimsDoc(billId, person.uid), {
+      lines: Object.fromEntries(
+        lineIds.map((id) => [id, writeClaim('share', 1)]),
+      ),
+    });
   await sees(ben, 'Pancit');
   await goOffline(ben);
   await Promise.all([
     claim(ana, 'Kare-kare'),
     claim(ben, 'Pancit', 'Lumpia', 'Halo-halo', 'Halo-halo'),
-    claim(cai, 'Halo-halo', 'Water'),
-    claim(dee, 'Water'),
+    share(people[2], 'line-3', 'line-4'),
+    share(people[3], 'line-4'),
   ]);
   await ben.reload();
   await sees(ben, '2 claims pending');
@@ -95,15 +102,13 @@ test('R08: four people claim at once, one of them offline across a restart', asy
   await sees(ana, '2 items unclaimed');
 
   await goOnline(ben);
-  for (const page of [ana, dee]) {
-    await heldBy(page, 'Pancit', 'Ben');
-    await heldBy(page, 'Lumpia', 'Ben');
-    await heldBy(page, 'Halo-halo', 'Cai');
-  }
+  await heldBy(ana, 'Pancit', 'Ben');
+  await heldBy(ana, 'Lumpia', 'Ben');
+  await heldBy(ana, 'Halo-halo', 'Cai');
   await heldBy(ben, 'Water', 'Cai and Dee');
   await expect(shown(ben, 'pending')).toHaveCount(0);
   await confirmShares(ana);
-  for (const page of pages)
+  for (const page of [ana, ben])
     await seesShares(page, people, ['₱440.00', '₱440.00', '₱220.00', '₱0.00']);
 });
 

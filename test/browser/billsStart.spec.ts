@@ -70,7 +70,7 @@ test('acceptance 5: ₱1,000.00 among 3 is ₱333.34, ₱333.33 and ₱333.33, i
   await seesShares(ana, people, ['₱333.34', '₱333.33', '₱333.33']);
   expect(await taps()).toBe(2);
 
-  await test.step('R03: a second bill, with its total pasted', async () => {
+  await test.step('a second bill, with its total pasted', async () => {
     await tap(ana, 'Back');
     await tap(ana, 'Split equally');
     await field(ana, 'Total').fill('12.480');
@@ -93,8 +93,7 @@ test('acceptance 6: with a shared item and 10% service, A owes ₱385 and B ₱2
   const [ana, ben] = await Promise.all(
     people.map((each) => openPhone(each, path)),
   );
-  await tap(ana, 'Split equally');
-  await choose(ana, 'Itemized');
+  await tap(ana, 'Type a bill item by item');
   await sees(ana, '2 diners');
   await inspect(ana, 'bills-new-itemized');
   await tap(ana, 'Type the lines');
@@ -218,9 +217,24 @@ test('with no group, one phone claims for the table and sees 8 lines at once', a
     await tap(ana, 'Start claiming');
     await sees(ana, '3 items unclaimed');
   });
+
+  await test.step('backing out of the camera offers to type the lines', async () => {
+    await tap(ana, 'Back');
+    const camera = ana.waitForEvent('filechooser');
+    await tap(ana, 'Scan a receipt');
+    await (await camera).element().dispatchEvent('cancel');
+    await tap(ana, 'Type the lines instead');
+    await field(ana, 'Guests without the app').fill('Mika');
+    await inspect(ana, 'bills-with-whom-typed');
+    await tap(ana, 'Type the lines');
+    await typeLines(ana, ['Taho', '60']);
+    await tap(ana, 'Start claiming');
+    await tap(ana, 'Split the rest');
+    await expect(runningTotal(ana)).toHaveText('₱30.00');
+  });
 });
 
-test('R01: an equal split is announced if left, fresh days later, and made once though its reply is lost', async ({
+test('an equal split is announced if left, fresh days later, and made once though its reply is lost', async ({
   server,
   openPhone,
 }) => {

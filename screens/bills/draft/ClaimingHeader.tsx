@@ -32,7 +32,8 @@ export function ClaimingFor() {
       name={seat.name}
       role="radio"
       caption={caption}
-      label={seat.id === myId ? caption : seat.name}
+      uid={seat.uid}
+      label={seat.id === myId ? caption : undefined}
       icon={seat.id === EVERYONE ? 'groups' : undefined}
       chosen={seat.id === chosenId}
       done={doneIds.some((id) => id === seat.uid)}

@@ -126,7 +126,7 @@ export function DraftFooter() {
           <Text
             variant="pill"
             color={draft.pendingLines ? 'amber' : 'muted'}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {captionOf(draft)}
           </Text>

@@ -14,7 +14,7 @@ export function DraftMenu() {
   async function deleteBill() {
     const sure = await askFirst({
       title: 'Delete this bill?',
-      message: 'Its lines, its photo and everyone’s claims go with it.',
+      message: `Its lines, its photo and everyone’s claims go with it.${bill.finalizedAt ? ' Nobody will owe their share, and whatever was paid is owed back.' : ''}`,
       yes: 'Delete',
       destructive: true,
     });

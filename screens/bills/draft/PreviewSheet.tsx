@@ -19,6 +19,7 @@ import {
   namesOf,
   traitsOf,
 } from '@/lib/bills/wording';
+import { shownName } from '@/lib/guests/pass';
 import { formatPesos } from '@/lib/money';
 import { haptics } from '@/utils/haptics';
 import { PaymentDetailsSheet } from '../../payqr/PaymentDetailsSheet';
@@ -44,7 +45,7 @@ export function ShareList({ bill, shares }: { bill: Bill; shares: Shares }) {
           <ListRow
             key={diner.id}
             leading={<Avatar person={diner} size={32} />}
-            title={diner.name}
+            title={shownName(diner.name, diner.uid)}
             hint={notes.join(' · ')}
             trailing={
               <Text variant="strong" figures testID={`preview-${diner.id}`}>

@@ -93,13 +93,14 @@ export function DiscountSheet({
       </List>
       {personal.value && (
         <FaceGrid role="group" aria-label="Whose it is">
-          {dinersOf(bill).map(({ id, name }) => {
+          {dinersOf(bill).map(({ id, name, uid }) => {
             const chosen = holders.value.includes(id);
             return (
               <Face
                 key={id}
                 id={id}
                 name={name}
+                uid={uid}
                 role="checkbox"
                 caption={shortName(name, bill.seats)}
                 chosen={chosen}

@@ -49,11 +49,12 @@ export function DinerPicker({ editable }: { editable: EditableBill }) {
           ))}
       </Row>
       <FaceGrid>
-        {people.map(({ id, name }) => (
+        {people.map(({ id, name, uid }) => (
           <Face
             key={id}
             id={id}
             name={name}
+            uid={uid}
             role="checkbox"
             caption={shortName(name, people)}
             chosen={dining.has(id)}

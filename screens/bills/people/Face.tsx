@@ -6,6 +6,7 @@ import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { shortName } from '@/lib/bills/wording';
+import { isPass, shownName } from '@/lib/guests/pass';
 import { colors, radius, space } from '@/theme';
 
 const AVATAR = 36;
@@ -20,20 +21,32 @@ type Props = Person & {
   label?: string;
   /** In place of the initial. */
   icon?: IconName;
+  /** Who holds their seat. A guest who came by a link is marked. */
+  uid?: string | null;
   /** They have finished claiming. */
   done?: boolean;
   onPress(id: string): unknown;
 };
 
 export const Face = memo(function Face(props: Props) {
-  const { id, name, role, chosen, caption, label, icon, done } = props;
+  const {
+    id,
+    name,
+    uid = null,
+    role,
+    chosen,
+    caption,
+    label,
+    icon,
+    done,
+  } = props;
   const leftOut = role === 'checkbox' && !chosen;
   const symbol = leftOut ? 'add' : icon;
   return (
     <Touchable
       role={role}
       aria-checked={chosen}
-      aria-label={label ?? name}
+      aria-label={label ?? shownName(name, uid)}
       style={styles.face}
       onPress={() => props.onPress(id)}
     >
@@ -44,6 +57,17 @@ export const Face = memo(function Face(props: Props) {
           </View>
         ) : (
           <Avatar person={{ id, name }} size={AVATAR} />
+        )}
+        {!!uid && isPass(uid) && (
+          <View style={styles.tag}>
+            <Text
+              variant="caption"
+              allowFontScaling={false}
+              style={styles.tagText}
+            >
+              guest
+            </Text>
+          </View>
         )}
         {done && (
           <View style={styles.badge}>
@@ -83,7 +107,7 @@ export const FaceGrid = (props: ViewProps) => (
 
 type PickerProps = {
   label: string;
-  people: Person[];
+  people: Pick<Props, 'id' | 'name' | 'uid'>[];
   chosenId?: string | null;
   problem?: string;
   onChoose(id: string): unknown;
@@ -96,11 +120,12 @@ export function PersonPicker({
   problem,
   onChoose,
 }: PickerProps) {
-  const faces = people.map(({ id, name }) => (
+  const faces = people.map(({ id, name, uid }) => (
     <Face
       key={id}
       id={id}
       name={name}
+      uid={uid}
       role="radio"
       caption={shortName(name, people)}
       chosen={id === chosenId}
@@ -147,10 +172,19 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.input,
   },
+  tag: {
+    position: 'absolute',
+    bottom: -3,
+    alignSelf: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.badge,
+    backgroundColor: colors.input,
+  },
+  tagText: { fontSize: 10, lineHeight: 13 },
   badge: {
     position: 'absolute',
     right: -3,
-    bottom: -3,
+    top: -2,
     borderRadius: radius.round,
     backgroundColor: colors.page,
   },

@@ -27,7 +27,8 @@ function centavosIn({ amount = '' }) {
 
 type PickerProps = Omit<ComponentProps<typeof PersonPicker>, 'label'> & {
   folds: boolean;
-  /** What they paid, as in "the rest". */ what: string;
+  /** What they paid, as in "the rest". */
+  what: string;
 };
 
 /** Among several questions, one that is answered folds into a row. */

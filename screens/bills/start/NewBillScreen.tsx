@@ -17,6 +17,7 @@ import { formatPesos } from '@/lib/money';
 import { formatDay } from '@/lib/time';
 import { textStyles } from '@/theme';
 import { PaymentDetailsSheet } from '../../payqr/PaymentDetailsSheet';
+import { useReceiptCamera } from '../../receipts/useReceiptCamera';
 import type { EditorStart, ScreenProps } from '../../routes';
 import { AskHowToPay } from '../AskHowToPay';
 import { DetailsSheet, ModeSwitch } from '../billSettings';
@@ -24,7 +25,6 @@ import type { EditableBill } from '../editableBill';
 import { DinerPicker, GuestField, useGuestNames } from '../people/DinerPicker';
 import { PaidBySheet } from '../people/PaidBySheet';
 import { TableSheet } from '../people/TableSheet';
-import { useScanReceipt } from '../ScanReceiptButton';
 import { useNewBill, useOpenNewBill } from './useNewBill';
 
 type NewBillOptionsProps = {
@@ -95,10 +95,12 @@ function NewBillOptions({ editable, onOpen, onEdit }: NewBillOptionsProps) {
 export function NewBillScreen({ route, navigation }: ScreenProps<'NewBill'>) {
   const form = useNewBill(route.params);
   const guests = useGuestNames(form.editable);
-  const camera = useScanReceipt({
-    ...route.params,
-    mode: form.editable.bill.mode,
-  });
+  const camera = useReceiptCamera(() =>
+    navigation.navigate('WithWhom', {
+      ...route.params,
+      mode: form.editable.bill.mode,
+    }),
+  );
   const openBill = useOpenNewBill();
   const [totalAsked, setTotalAsked] = useState(false);
   const [addingDetails, setAddingDetails] = useState(false);
@@ -214,7 +216,8 @@ export function NewBillScreen({ route, navigation }: ScreenProps<'NewBill'>) {
         </>
       ) : (
         <Text variant="secondary" color="muted">
-          Scan the receipt, then everyone taps what they had on their own phone.
+          Type the lines or scan the receipt. Then everyone taps what they had
+          on their own phone.
         </Text>
       )}
       <DinerPicker editable={form.editable} />

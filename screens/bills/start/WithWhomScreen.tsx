@@ -6,7 +6,6 @@ import { DraftNote } from '@/components/DraftNote';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
-import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { Unloaded } from '@/components/Unloaded';
@@ -16,9 +15,9 @@ import { colors, opacity, radius, space } from '@/theme';
 import { toastProblem } from '@/utils/toasts';
 import { dropScan, finishedScan, useScan } from '../../receipts/scan';
 import { ScanStatus } from '../../receipts/ScanStatus';
+import { useReceiptCamera } from '../../receipts/useReceiptCamera';
 import type { BillScope, ScreenProps } from '../../routes';
 import { DinerPicker, GuestField, useGuestNames } from '../people/DinerPicker';
-import { ScanReceiptButton, useScanReceipt } from '../ScanReceiptButton';
 import { ScopePicker, useScopeChoices } from './ScopePicker';
 import { useNewBill, useOpenNewBill } from './useNewBill';
 
@@ -78,11 +77,11 @@ function StyleButtons({
   );
 }
 
-/** Asked while the receipt is being read. Nothing exists for anyone else until it is answered. */
+/** Asked while the receipt is read, or before its lines are typed. Nothing exists for anyone else until it is answered. */
 export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
   const { mode = 'itemized', ...from } = route.params ?? {};
   const scan = useScan();
-  const camera = useScanReceipt(route.params);
+  const camera = useReceiptCamera();
   const { choices, suggested } = useScopeChoices(from);
   const [picked, pick] = useState<BillScope>();
   const scope = picked ?? suggested;
@@ -135,21 +134,10 @@ export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
     setStarting(null);
   }
 
-  if (!scan)
-    return (
-      <Screen title="New bill">
-        <StatePanel
-          icon="receipt-long"
-          title="Start with the receipt"
-          message="Take a photo of it, and everyone can claim what they had."
-        >
-          <ScanReceiptButton params={route.params} />
-        </StatePanel>
-      </Screen>
-    );
-
+  const expectsLines = !!scan && !scan.problem;
+  const hasTotal = !!scan?.summary?.total;
   const actions =
-    mode === 'itemized' && !scan.problem ? (
+    mode === 'itemized' && expectsLines ? (
       <StyleButtons
         usual={bill.style}
         busyWith={starting}
@@ -158,16 +146,16 @@ export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
       />
     ) : (
       <Row>
-        {!!scan.problem && (
+        {!expectsLines && (
           <Button
             grow
-            kind={scan.summary?.total ? 'quiet' : 'solid'}
+            kind={hasTotal ? 'quiet' : 'solid'}
             label="Type the lines"
             disabled={disabled}
             onPress={() => guests.add() && openEditor()}
           />
         )}
-        {(!scan.problem || !!scan.summary?.total) && (
+        {(expectsLines || hasTotal) && (
           <Button
             grow
             label="Split equally"
@@ -186,7 +174,7 @@ export function WithWhomScreen({ route, navigation }: ScreenProps<'WithWhom'>) {
       actions={
         <IconButton
           icon="add-a-photo"
-          label="Use another photo"
+          label={scan ? 'Use another photo' : 'Add a photo'}
           onPress={camera.choose}
         />
       }

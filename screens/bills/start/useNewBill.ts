@@ -174,8 +174,6 @@ export function useNewBill(params: NewBillParams) {
   };
 }
 
-export type NewBill = ReturnType<typeof useNewBill>;
-
 const STARTING_SCREENS = ['NewBill', 'WithWhom', 'NewBillEditor'];
 
 /** Opens a bill in place of the screens that made it, so that Back leads to where they began. */

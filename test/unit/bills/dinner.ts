@@ -1,5 +1,5 @@
 import { applyChanges } from '@/lib/bills/changes';
-import { applyClaims, writeClaim } from '@/lib/bills/claims';
+import { applyClaims, isOnLine, writeClaim } from '@/lib/bills/claims';
 import { checkBill } from '@/lib/bills/preview';
 import { receiptOf, withReceipt } from '@/lib/bills/receipt';
 import { dinersOf } from '@/lib/bills/seats';
@@ -53,3 +53,6 @@ const check = (bill, claims) => checkBill(bill, applyClaims(bill, claims));
 export const sharesOf = (bill, ...claims) => check(bill, claims).shares;
 export const blockersOn = (bill, ...claims) =>
   check(bill, claims).blockers.map(({ message }) => message);
+
+export const onSisig = (bill, ...claims) =>
+  ids(bill).filter((id) => isOnLine(applyClaims(bill, claims).items[0], id));

@@ -263,7 +263,7 @@ describe('a scan', () => {
     ...fields,
   });
 
-  test('R05: a voucher line is a deduction, with the subtotal printed before or after it', () => {
+  test('a voucher line is a deduction, with the subtotal printed before or after it', () => {
     for (const subtotal of [1200_00, 700_00, null]) {
       const items = [item('Platter', 1200_00), item('Voucher', -500_00)];
       const bill = withReading(

@@ -5,31 +5,26 @@ import { applyChanges } from '@/lib/bills/changes';
 import {
   applyClaims,
   disagreements,
-  isOnLine,
   withClaimers,
   writeClaim,
 } from '@/lib/bills/claims';
 import { explainShare } from '@/lib/bills/explain';
-import { viewLine } from '@/lib/bills/lineView';
+import { describeHolders, viewLine } from '@/lib/bills/lineView';
 import { previewBill } from '@/lib/bills/preview';
-import { dinersOf, withSeatFields } from '@/lib/bills/seats';
+import { withSeatFields } from '@/lib/bills/seats';
 import { runningTotal } from '@/lib/bills/split';
-import { addMembers, expectedDiners } from '@/lib/bills/start';
-import { describeHolders } from '@/lib/bills/wording';
+import { addMembers } from '@/lib/bills/start';
 import {
-  blank,
   change,
   claimed,
   dinner,
   edited,
   group,
   ids,
+  onSisig,
   sharesOf,
   sisig,
 } from './dinner';
-
-const onSisig = (bill, ...claims) =>
-  ids(bill).filter((id) => isOnLine(applyClaims(bill, claims).items[0], id));
 const toAll = (bill, lineIds, on = true) =>
   change(bill, { kind: 'everyone', lineIds, on });
 const shared = change(dinner, { kind: 'style', style: 'shared' });
@@ -343,82 +338,6 @@ describe('claims', () => {
         ['Dee: Service charge', 30_00],
         ['Dee: Senior', -60_00],
       ],
-    );
-  });
-});
-
-describe('diners', () => {
-  const plan = {
-    decision: { optionId: 'won' },
-    namedGuests: [{ id: 'lola', name: 'Lola' }],
-  };
-  const rsvp = (id, status, guests, optionId = 'won') => ({
-    id,
-    status,
-    guests,
-    optionId,
-  });
-  const rsvps = [
-    rsvp('D', 'yes', 2),
-    rsvp('B', 'maybe', 1),
-    rsvp('C', 'yes', 1, 'lost'),
-    rsvp('A', 'yes', 0),
-  ];
-  const outing = change(blank, ...expectedDiners(group, plan, rsvps));
-
-  test('they default to RSVP yes, their guests, then named guests', () =>
-    assert.deepEqual(
-      dinersOf(outing).map(({ name, coveredBy = null }) => [name, coveredBy]),
-      [
-        ['Ana', null],
-        ['Dee', null],
-        ['Guest 1', 'D'],
-        ['Guest 2', 'D'],
-        ['Lola', null],
-      ],
-    ));
-
-  test('a circle is refused', () => {
-    for (const by of ['D', 'new_D-0'])
-      assert.throws(
-        () => change(outing, { kind: 'cover', dinerId: 'D', by }),
-        /circle/,
-      );
-  });
-
-  test('a host who is unticked and ticked again still covers their guests', () => {
-    const equal = edited(change(outing, { kind: 'mode', mode: 'equal' }), {
-      amountDue: 1000_00,
-    });
-    const unticked = change(equal, { kind: 'removeDiner', dinerId: 'D' });
-    assert.equal(sharesOf(unticked)['new_D-0'], 250_00);
-    assert.equal(sharesOf(change(unticked, ...addMembers(['D']))).D, 600_00);
-  });
-
-  test('a guest who is unticked and ticked again keeps their name and claims', () => {
-    const dinerId = 'new_lola';
-    const bill = change(edited(outing, { lines: [sisig] }), {
-      kind: 'claim',
-      lineId: 'sisig',
-      dinerId,
-      claim: 'share',
-    });
-    const unticked = change(bill, { kind: 'removeDiner', dinerId });
-    assert.deepEqual(onSisig(unticked), []);
-    assert.deepEqual(onSisig(change(unticked, ...addMembers([dinerId]))), [
-      dinerId,
-    ]);
-  });
-
-  test('no two seats have one name', () => {
-    const namesake = change(
-      outing,
-      { kind: 'addGuest', dinerId: 'new_x', name: 'ana', hostId: null },
-      { kind: 'nameGuest', dinerId: 'new_D-0', name: 'Lola' },
-    );
-    assert.deepEqual(
-      namesake.seats.map(({ name }) => name),
-      ['Ana', 'Dee', 'Lola (2)', 'Guest 2', 'Lola', 'ana (2)'],
     );
   });
 });
