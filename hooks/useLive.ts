@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import type { Loadable } from '@/lib/loadable';
 import type { Contents, Ref } from '@/lib/refs';
 import { LOADING, type LiveState } from '@/services/data/liveReads';
@@ -31,4 +31,14 @@ export function useLive<R extends Ref>(wanted: R | null): Live<Contents<R>> {
       ? { status: 'offline', retry }
       : { ...state, retry };
   }, [state, online, reads, ref]);
+}
+
+/** Keeps a read live and saved for later, without redrawing when it changes. */
+export function usePrefetch(wanted: Ref | null): void {
+  const { reads } = useSession();
+  const key = wanted && JSON.stringify(wanted);
+  useEffect(
+    () => (key ? reads.watch(JSON.parse(key), () => {}) : undefined),
+    [reads, key],
+  );
 }

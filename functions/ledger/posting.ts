@@ -22,11 +22,10 @@ import {
   type Consent,
 } from '@/lib/ledger/posting';
 import { debtsOfBill } from '@/lib/ledger/refs';
-import { LIMITS } from '@/lib/limits';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
 import { billRunBy } from '../bills/access';
-import { storeBill } from '../bills/storeBill';
+import { checkCorrectable, storeBill } from '../bills/storeBill';
 import type { Handler } from '../core/handler';
 import type { Reader, Tx } from '../core/store';
 import { notify } from '../notices/notify';
@@ -127,11 +126,6 @@ export async function postBill(
   const postings = [...(bill.postings ?? [])];
   if (!isSame(amountsOf(bill)))
     postings.push({ ...amounts, by: authorId, at: now });
-  if (postings.length > LIMITS.correctionsPerBill + 1)
-    refuse(
-      'resource-exhausted',
-      `A bill’s amounts can be corrected at most ${LIMITS.correctionsPerBill} times.`,
-    );
   const consent = askConsent(tx, caller, by, bill, {
     action: 'correct',
     ...amounts,
@@ -212,6 +206,7 @@ export const reopenBill: Handler<'reopenBill'> = ({ billId, revision }, call) =>
       refuse('failed-precondition', 'This bill is already open for changes.');
     if (bill.revision !== revision)
       refuse('aborted', 'The bill has changed. Have another look.');
+    checkCorrectable(bill);
     const [debts, by] = await Promise.all([
       tx.list(debtsOfBill(billId)),
       nameOn(tx, bill, call.uid),

@@ -29,7 +29,7 @@ export function everyScreen(ids) {
       `/new-bill/edit?groupId=${ids.groupId}&mode=itemized`,
       /Add a line/,
     ],
-    WithWhom: ['/new-bill', /Start with the receipt/],
+    WithWhom: ['/new-bill', /Type the lines/],
     Bill: [`/bills/${ids.draftBillId}`, /Tap what you had/],
     EditBill: [`/bills/${ids.draftBillId}/edit`, /Crispy pata/],
     BillFinal: [`/bills/${ids.finalBillId}`, /Benjamin Santos/],
