@@ -5,7 +5,7 @@ import { memberName } from '@/lib/groups/group';
 import { LIMITS } from '@/lib/limits';
 import { openRequestOf } from '@/lib/outings/booking';
 import { requestMail } from '@/lib/outings/bookingMail';
-import type { Booking } from '@/lib/outings/outing';
+import type { Booking } from '@/lib/plans/plan';
 import { DAY } from '@/lib/time';
 import { checkAllowance } from '../core/allowance';
 import type { Call } from '../core/handler';

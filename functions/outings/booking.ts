@@ -4,8 +4,8 @@ import {
   isChange,
   liveBookingOf,
 } from '@/lib/outings/booking';
-import type { Booking } from '@/lib/outings/outing';
 import { takesBookings } from '@/lib/plans/place';
+import type { Booking } from '@/lib/plans/plan';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { outingOfOrganizer } from './access';

@@ -1,6 +1,5 @@
 import equal from 'fast-deep-equal';
 import { holdsTable, liveBookingOf, rescheduled } from '@/lib/outings/booking';
-import type { Booking } from '@/lib/outings/outing';
 import * as lifecycle from '@/lib/plans/lifecycle';
 import {
   addressOf,
@@ -8,13 +7,13 @@ import {
   takesBookings,
   type PlanPlace,
 } from '@/lib/plans/place';
-import type { Decision } from '@/lib/plans/plan';
+import type { Booking, Decision } from '@/lib/plans/plan';
 import { toTheMinute } from '@/lib/plans/schedule';
 import type { Call, Handler } from '../core/handler';
 import type { Tx } from '../core/store';
 import { checkRevision } from '../plans/access';
 import { newProposal, resolvePlace } from '../plans/proposing';
-import { takeStep } from '../plans/steps';
+import { applyTransition } from '../plans/transitions';
 import { outingOfOrganizer, type Outing } from './access';
 import { askAgain } from './askRestaurant';
 import { releaseBooking } from './releaseBooking';
@@ -77,7 +76,7 @@ export const changeOuting: Handler<'changeOuting'> = (input, call) =>
     });
     const booking = await bookingAfter(tx, call, outing, fields.decision);
     const state = booking && holdsTable(booking) ? 'booked' : 'decided';
-    takeStep(tx, call, outing, {
+    applyTransition(tx, call, outing, {
       fields: { ...fields, booking, state },
       news: 'changed',
     });

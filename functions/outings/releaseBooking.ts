@@ -1,7 +1,6 @@
 import { liveBookingOf, openRequestOf, settledAs } from '@/lib/outings/booking';
 import { cancellationMail } from '@/lib/outings/bookingMail';
-import type { Booking } from '@/lib/outings/outing';
-import type { Plan } from '@/lib/plans/plan';
+import type { Booking, Plan } from '@/lib/plans/plan';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
 import { queueMail } from '../notices/notify';

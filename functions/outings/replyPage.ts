@@ -1,7 +1,6 @@
 import { html } from 'hono/html';
 import { formatBookedTime } from '@/lib/outings/bookingMail';
-import type { Booking } from '@/lib/outings/outing';
-import type { Decision } from '@/lib/plans/plan';
+import type { Booking, Decision } from '@/lib/plans/plan';
 import { page } from '../web/page';
 
 const STALE = {

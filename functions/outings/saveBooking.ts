@@ -1,16 +1,16 @@
 import { awaitsAnswer, holdsTable } from '@/lib/outings/booking';
-import type { Booking } from '@/lib/outings/outing';
 import { groupDoc } from '@/lib/groups/refs';
 import { giveUpWaiting } from '@/lib/plans/lifecycle';
 import { canMove, stateAfter } from '@/lib/plans/moves';
 import { noticeOf } from '@/lib/plans/news';
+import type { Booking } from '@/lib/plans/plan';
 import { planDoc } from '@/lib/plans/refs';
 import { voterIdsOf } from '@/lib/plans/voting';
 import type { Instant } from '@/lib/time';
 import type { Server } from '../core/server';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
-import { takeStep } from '../plans/steps';
+import { applyTransition } from '../plans/transitions';
 import type { Outing } from './access';
 import { bookingRequestDoc } from './refs';
 
@@ -34,7 +34,7 @@ export function saveBooking(
     booking: { ...booking, updatedAt: now },
     state: canMove(plan, move) ? stateAfter(plan, move) : plan.state,
   };
-  takeStep(tx, { now }, { plan, group }, { fields });
+  applyTransition(tx, { now }, { plan, group }, { fields });
   const readers = voterIdsOf(group).filter((uid) =>
     uid === plan.organizerId
       ? by === 'restaurant'
@@ -58,7 +58,7 @@ export const reportUndelivered = (
     if (!group || !plan?.open || plan.booking?.request?.id !== requestId)
       return;
     if (awaitsAnswer(plan.booking) && !plan.booking.unanswered)
-      takeStep(
+      applyTransition(
         tx,
         { now: clock.now() },
         { group, plan },

@@ -9,7 +9,7 @@ import { ballotsOf, planDoc } from '@/lib/plans/refs';
 import { pairingsOf, takesBallots, voterIdsOf } from '@/lib/plans/voting';
 import type { Server } from '../core/server';
 import { versionsOf, type Versions } from '../core/versions';
-import { takeStep } from './steps';
+import { applyTransition } from './transitions';
 
 const awaitsAnswers = (plan: Plan, { clock }: Server) =>
   takesBallots(plan, clock.now()) && !plan.allAnswered;
@@ -28,7 +28,7 @@ async function tellIfAllAnswered(server: Server, key: PlanKey) {
     if (!plan || !awaitsAnswers(plan, server)) return;
     if (membersByAnswer(plan, ballots, voterIdsOf(group)).waiting.length > 0)
       return;
-    takeStep(
+    applyTransition(
       tx,
       { now: clock.now() },
       { plan, group },

@@ -8,7 +8,7 @@ import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
 import { groupOfMember } from '../groups/access';
 import { newProposal, resolvePlace } from './proposing';
-import { announce } from './steps';
+import { announce } from './transitions';
 
 export const createPlan: Handler<'createPlan'> = (input, call) =>
   call.once(async (tx) => {

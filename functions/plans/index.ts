@@ -1,7 +1,7 @@
-import * as answers from './answers';
 import { createPlan } from './createPlan';
 import { movePlansOn } from './movePlansOn';
 import { proposeDate, proposePlace, removeProposal } from './proposing';
+import { remindVoters } from './remindVoters';
 import * as settling from './settling';
 
 export const planHandlers = {
@@ -9,7 +9,7 @@ export const planHandlers = {
   proposePlace,
   proposeDate,
   removeProposal,
-  ...answers,
+  remindVoters,
   ...settling,
 };
 export const planChores = [movePlansOn];

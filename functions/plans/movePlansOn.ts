@@ -12,7 +12,7 @@ import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
 import { hasReviewed } from '../reviews/access';
 import { plansDue } from './refs';
-import { readOptions, takeStep } from './steps';
+import { readOptions, applyTransition } from './transitions';
 
 async function yetToReview(tx: Tx, plan: WithId<Plan>, memberIds: string[]) {
   const diners = memberIds.filter((uid) => isVerified(plan, uid));
@@ -37,7 +37,7 @@ async function moveOn(tx: Tx, key: PlanKey, now: Instant) {
     const diners = await yetToReview(tx, plan, group.memberIds);
     notify(tx, now, diners, reviewPromptOf(plan));
   }
-  takeStep(tx, { now }, { plan, group }, due);
+  applyTransition(tx, { now }, { plan, group }, due);
 }
 
 /** Does what time alone does: closes voting, warns organizers, and ends plans. */

@@ -12,7 +12,7 @@ import type { Reader } from '../core/store';
 import { LANDMARKS } from '../places/bundled';
 import { openingWeekOf } from '../places/openingWeek';
 import { planOfMember } from './access';
-import { readOptions, takeStep } from './steps';
+import { readOptions, applyTransition } from './transitions';
 
 // Short, since every ballot repeats it, and it need only be unique within one plan.
 const ID_LENGTH = 6;
@@ -87,7 +87,7 @@ export const proposeDate: Handler<'proposeDate'> = (
     const found = await planOfMember(tx, key, call.uid);
     const fields = addDate(found.plan, { ...newProposal(call), startsAt });
     const isSooner = fields.voteDeadline < found.plan.voteDeadline;
-    takeStep(tx, call, found, {
+    applyTransition(tx, call, found, {
       fields,
       news: isSooner ? 'deadlineSooner' : undefined,
     });
@@ -100,7 +100,7 @@ export const removeProposal: Handler<'removeProposal'> = (
   once(async (tx) => {
     const found = await planOfMember(tx, key, uid);
     const options = await readOptions(tx, found);
-    takeStep(tx, { now }, found, {
+    applyTransition(tx, { now }, found, {
       fields: dropProposal(found.plan, options, { proposalId, uid, now }),
     });
   });

@@ -15,20 +15,20 @@ import type { Call, Handler } from '../core/handler';
 import type { Tx } from '../core/store';
 import { releaseBooking } from '../outings/releaseBooking';
 import { checkRevision, planOfOrganizer } from './access';
-import { readOptions, takeStep } from './steps';
+import { readOptions, applyTransition } from './transitions';
 
-type Found = Awaited<ReturnType<typeof planOfOrganizer>>;
+type OrganizedPlan = Awaited<ReturnType<typeof planOfOrganizer>>;
 
 const organize = (
   call: Call,
   { revision, ...key }: PlanKey & { revision?: number },
-  choose: (found: Found, tx: Tx) => Transition | Promise<Transition>,
+  choose: (found: OrganizedPlan, tx: Tx) => Transition | Promise<Transition>,
 ) =>
   call.once(async (tx) => {
     const found = await planOfOrganizer(tx, key, call.uid);
-    const step = await choose(found, tx);
+    const transition = await choose(found, tx);
     checkRevision(found.plan, revision);
-    takeStep(tx, call, found, step);
+    applyTransition(tx, call, found, transition);
   });
 
 export const closeVoting: Handler<'closeVoting'> = (input, call) =>

@@ -1,3 +1,4 @@
+import { hasVerifiedDiner } from '@/lib/plans/moves';
 import type { Plan, PlanKey } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
@@ -16,10 +17,7 @@ export const onceInTurn = <R>(
 
 /** The listed place and the time of a plan that is going ahead, or that someone came to. */
 export function outingOf({ state, decision, attendance }: Plan) {
-  if (
-    state === 'cancelled' &&
-    !Object.values(attendance).some(({ verifiedBy }) => verifiedBy)
-  )
+  if (state === 'cancelled' && !hasVerifiedDiner({ attendance }))
     refuse('failed-precondition', 'This plan was cancelled.');
   if (state === 'voting' || !decision)
     refuse('failed-precondition', 'This plan is not decided yet.');
@@ -38,10 +36,13 @@ export async function hasReviewed(
   plan: WithId<Plan>,
   uid: string,
 ) {
-  const tie = await reader.get(reviewedDoc(uid, plan.id));
+  const reviewed = await reader.get(reviewedDoc(uid, plan.id));
   return (
-    !!tie &&
-    !isOfAnotherPlace(await reader.get(reviewDoc(tie.reviewId)), plan.decision)
+    !!reviewed &&
+    !isOfAnotherPlace(
+      await reader.get(reviewDoc(reviewed.reviewId)),
+      plan.decision,
+    )
   );
 }
 

@@ -1,13 +1,9 @@
 import { planPath } from '@/lib/paths';
-import { keyOfPlan, type Plan } from '@/lib/plans/plan';
+import { keyOfPlan, type Attendance, type Plan } from '@/lib/plans/plan';
 import { planDoc } from '@/lib/plans/refs';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
-import {
-  checkInWindow,
-  isVerified,
-  type Attendance,
-} from '@/lib/reviews/attendance';
+import { checkInWindow, isVerified } from '@/lib/reviews/attendance';
 import { checkInProblem } from '@/lib/reviews/checkIn';
 import type { Instant } from '@/lib/time';
 import type { Handler } from '../core/handler';

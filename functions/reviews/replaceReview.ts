@@ -4,25 +4,30 @@ import { refuse } from '@/lib/refusal';
 import { coverAmong, draftPhoto, postedPhoto } from '@/lib/reviews/photos';
 import { photoReviewsOf, reviewDoc } from '@/lib/reviews/refs';
 import type { Review } from '@/lib/reviews/review';
-import { tally } from '@/lib/reviews/summary';
+import { countReview } from '@/lib/reviews/summary';
 import type { Instant } from '@/lib/time';
 import type { Tx } from '../core/store';
 import { deletePhoto, readPhoto, savePhoto } from '../photos/photoStore';
 import { reportsDoc } from './refs';
 
-type Version = WithId<Review>;
+type StoredReview = WithId<Review>;
 
-type Change =
-  { before: null; after: Version } | { before: Version; after: Version | null };
+type ReviewChange =
+  | { before: null; after: StoredReview }
+  | { before: StoredReview; after: StoredReview | null };
 
-const photosOnlyIn = (one: Version | null, other: Version | null) =>
+const photosOnlyIn = (one: StoredReview | null, other: StoredReview | null) =>
   (one?.photoIds ?? []).filter((id) => !other?.photoIds.includes(id));
 
 /**
  * Posts, edits or deletes a review. Its photos and its restaurant's sums change
  * in the same transaction. It reads, so call it before the first write.
  */
-export async function replaceReview(tx: Tx, now: Instant, change: Change) {
+export async function replaceReview(
+  tx: Tx,
+  now: Instant,
+  change: ReviewChange,
+) {
   const { before, after } = change;
   const { id, restaurantId, authorId } = before === null ? after : before;
   const [restaurant, withPhotos, added] = await Promise.all([
@@ -56,7 +61,7 @@ export async function replaceReview(tx: Tx, now: Instant, change: Change) {
   const others = withPhotos.filter((review) => review.id !== id);
   tx.update(restaurantDoc(restaurantId), {
     reviews: {
-      ...tally(tally(restaurant.reviews, before, -1), after, 1),
+      ...countReview(countReview(restaurant.reviews, before, -1), after, 1),
       cover: coverAmong(after ? [after, ...others] : others),
     },
     updatedAt: now,

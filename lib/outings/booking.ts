@@ -1,8 +1,8 @@
 import { LIMITS } from '../limits';
-import type { Plan } from '../plans/plan';
+import type { Booking, Party, Plan } from '../plans/plan';
 import { countOf } from '../text';
 import { formatDayAndClock, type Instant } from '../time';
-import type { Booking, Party, Turnout } from './outing';
+import type { Turnout } from './outing';
 
 export const holdsTable = ({ status }: Booking) =>
   status === 'confirmed' || status === 'manual';
@@ -36,8 +36,8 @@ export function partyOf(booking: Booking): Party {
 }
 
 export function isChange(booking: Booking, { partySize, note }: Party) {
-  const standing = partyOf(booking);
-  return partySize !== standing.partySize || note !== standing.note;
+  const current = partyOf(booking);
+  return partySize !== current.partySize || note !== current.note;
 }
 
 /** With nothing left waiting on it. */

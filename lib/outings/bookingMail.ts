@@ -1,9 +1,8 @@
 import type { Mail } from '../gateways';
-import type { Decision } from '../plans/plan';
+import type { Booking, Decision } from '../plans/plan';
 import { formatManila, type Instant } from '../time';
-import type { Booking } from './outing';
 
-type Letter = Omit<Mail, 'to'>;
+type BookingMail = Omit<Mail, 'to'>;
 
 export const formatBookedTime = (startsAt: Instant) =>
   formatManila(startsAt, 'EEEE d MMMM yyyy, h:mm aaa');
@@ -13,7 +12,7 @@ function letter(
   { restaurant, startsAt }: Decision,
   booking: Booking,
   words: { opening: string; facts?: (string | null)[]; closing: string },
-): Letter {
+): BookingMail {
   const { partySize } = booking.change ?? booking;
   const when = formatBookedTime(startsAt);
   const reference = booking.request?.reference;
@@ -34,7 +33,7 @@ function letter(
   };
 }
 
-type Request = {
+type RequestDetails = {
   decision: Decision;
   booking: Booking;
   /** As the restaurant last heard it, when this is a change. */
@@ -43,7 +42,7 @@ type Request = {
   link: string;
 };
 
-function openingOf({ decision, booking, earlier }: Request): string {
+function openingOf({ decision, booking, earlier }: RequestDetails): string {
   if (!earlier) return 'A group on Salusalo would like a table.';
   const table = `table for ${earlier.partySize}`;
   if (earlier.startsAt !== decision.startsAt)
@@ -56,7 +55,7 @@ function openingOf({ decision, booking, earlier }: Request): string {
 // Every line is marked, so that none can pass for a part of the mail around it.
 const quoted = (note: string) => note.replace(/^/gm, '> ');
 
-export function requestMail(request: Request): Letter {
+export function requestMail(request: RequestDetails): BookingMail {
   const { decision, booking, earlier, guest, link } = request;
   const { note } = booking.change ?? booking;
   return letter(
@@ -76,7 +75,10 @@ export function requestMail(request: Request): Letter {
 }
 
 /** Names nobody, since deleting an account can be what sends it. */
-export function cancellationMail(decision: Decision, booking: Booking): Letter {
+export function cancellationMail(
+  decision: Decision,
+  booking: Booking,
+): BookingMail {
   return letter('Booking cancelled', decision, booking, {
     opening: 'The group no longer needs this table. Please release it.',
     closing: 'There is no need to reply. Thank you.',

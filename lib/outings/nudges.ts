@@ -12,7 +12,7 @@ export const nudgeCountsSchema = z.object({
 });
 export type NudgeCounts = z.infer<typeof nudgeCountsSchema>;
 
-type Standing = {
+type NudgeState = {
   decision: Pick<Decision, 'optionId' | 'startsAt'>;
   pendingIds: string[];
   counts: NudgeCounts | null;
@@ -20,7 +20,7 @@ type Standing = {
 
 /** For a plan whose `nudgeAt` has come: whom to nudge now, and when to look again. */
 export function nudgeRound(
-  { decision: { optionId, startsAt }, pendingIds, counts }: Standing,
+  { decision: { optionId, startsAt }, pendingIds, counts }: NudgeState,
   now: Instant,
 ) {
   const sent = counts?.optionId === optionId ? { ...counts.sent } : {};

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { LIMITS } from '../limits';
 import { sum } from '../money';
-import type { Decision, Plan } from '../plans/plan';
+import type { Decision, NamedGuest, Plan } from '../plans/plan';
 import type { WithId } from '../refs';
 import { refuse } from '../refusal';
 import { instant } from '../stored';
@@ -16,34 +16,6 @@ export const rsvpSchema = z.object({
   at: instant,
 });
 export type Rsvp = z.infer<typeof rsvpSchema>;
-
-/** Someone with no account, added by the organizer. */
-export const namedGuestSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  /** What they said yes to, once the plan has left that behind. */
-  optionId: z.string().optional(),
-});
-export type NamedGuest = z.infer<typeof namedGuestSchema>;
-
-const partySchema = z.object({ partySize: z.number(), note: z.string() });
-export type Party = z.infer<typeof partySchema>;
-
-export const bookingSchema = partySchema.extend({
-  status: z.enum(['requested', 'confirmed', 'declined', 'manual', 'withdrawn']),
-  updatedAt: instant,
-  /** Set when the restaurant was asked. `id` is a hash of its newest reply link. */
-  request: z.object({ id: z.string(), reference: z.string() }).optional(),
-  /** Why the request that it waits on may never be answered. */
-  unanswered: z.enum(['silence', 'undelivered']).optional(),
-  /** The time that the restaurant still has, for a table booked by hand whose plan has moved. */
-  heldFor: instant.optional(),
-  /** Asked of a confirmed table, which stands unless the restaurant agrees. */
-  change: partySchema
-    .extend({ status: z.enum(['requested', 'declined']) })
-    .optional(),
-});
-export type Booking = z.infer<typeof bookingSchema>;
 
 /** Decided, and neither over nor cancelled: it takes RSVPs and a booking. */
 export const isUpcoming = (plan: Plan): plan is Plan & { decision: Decision } =>

@@ -10,14 +10,14 @@ import { VENUE_LABELS, type Venue } from './restaurant';
 export type GuideWish = GuideTier | 'starred' | 'any';
 
 /** What the filter chips can choose. */
-export type Filter =
+export type SearchFilter =
   | { kind: 'cuisine'; value: Cuisine }
   | { kind: 'budget'; value: BudgetTier }
   | { kind: 'diet'; value: Diet };
 
 /** One thing that a search asks for, and one chip on the screen. */
 export type Criterion =
-  | Filter
+  | SearchFilter
   | { kind: 'notCuisine'; value: Cuisine }
   | { kind: 'area' | 'notArea'; value: Area }
   | { kind: 'venue' | 'notVenue'; value: Venue }

@@ -1,7 +1,7 @@
 import { refuse } from '../refusal';
 import type { Plan, PlanState } from './plan';
 
-type Row = Partial<Record<PlanState, PlanState>>;
+type NextStates = Partial<Record<PlanState, PlanState>>;
 
 /** Every move, the states that allow it, and where it leads from each. */
 const MOVES = {
@@ -15,11 +15,11 @@ const MOVES = {
   finish: { decided: 'done', booked: 'done' },
   handOver: { voting: 'voting', decided: 'decided', booked: 'booked' },
   cancel: { voting: 'cancelled', decided: 'cancelled', booked: 'cancelled' },
-} satisfies Record<string, Row>;
+} satisfies Record<string, NextStates>;
 
 type Move = keyof typeof MOVES;
 
-type Standing = Pick<Plan, 'state' | 'booking' | 'attendance'>;
+type PlanStatus = Pick<Plan, 'state' | 'booking' | 'attendance'>;
 
 const WHY_NOT: Record<PlanState, string> = {
   voting: 'This plan is still being voted on.',
@@ -29,13 +29,13 @@ const WHY_NOT: Record<PlanState, string> = {
   cancelled: 'This plan was cancelled.',
 };
 
-const nextState = ({ state }: Standing, move: Move) =>
-  (MOVES[move] as Row)[state];
+const nextState = ({ state }: PlanStatus, move: Move) =>
+  (MOVES[move] as NextStates)[state];
 
 export const hasVerifiedDiner = ({ attendance }: Pick<Plan, 'attendance'>) =>
   Object.values(attendance).some(({ verifiedBy }) => verifiedBy);
 
-export function whyNotMove(plan: Standing, move: Move): string | null {
+export function whyNotMove(plan: PlanStatus, move: Move): string | null {
   if (!nextState(plan, move)) return WHY_NOT[plan.state];
   if (move === 'reopen' && hasVerifiedDiner(plan))
     return 'Someone has checked in, so voting cannot reopen.';
@@ -44,10 +44,10 @@ export function whyNotMove(plan: Standing, move: Move): string | null {
   return null;
 }
 
-export const canMove = (plan: Standing, move: Move) =>
+export const canMove = (plan: PlanStatus, move: Move) =>
   whyNotMove(plan, move) === null;
 
-export function stateAfter(plan: Standing, move: Move): PlanState {
+export function stateAfter(plan: PlanStatus, move: Move): PlanState {
   const problem = whyNotMove(plan, move);
   return problem
     ? refuse('failed-precondition', problem)

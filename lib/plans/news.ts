@@ -12,7 +12,7 @@ import { datesInOrder, pairingsOf } from './voting';
 
 type Topic = News | 'voteReminder' | 'rsvpReminder' | 'rsvpNudge' | 'booking';
 
-type Words = (plan: Plan) => Omit<Notice, 'path'>;
+type NoticeText = (plan: Plan) => Omit<Notice, 'path'>;
 
 const closes = (plan: Plan) =>
   `Voting closes ${formatDayAndClock(plan.voteDeadline)}.`;
@@ -65,7 +65,7 @@ const pickOrExtend = (plan: Plan) =>
     : 'The deadline passed with nothing to vote on. Add a place and a date, then pick or extend.';
 
 const askRsvp =
-  (kind: 'rsvpNudge' | 'reminder'): Words =>
+  (kind: 'rsvpNudge' | 'reminder'): NoticeText =>
   ({ title, decision }) => ({
     kind,
     title: `${title}: are you going?`,
@@ -73,7 +73,7 @@ const askRsvp =
     staleAt: decision!.startsAt,
   });
 
-const booking: Words = ({ title, decision, booking }) => {
+const booking: NoticeText = ({ title, decision, booking }) => {
   const { headline, detail } = describeBooking(booking!);
   return {
     kind: 'booking',
@@ -86,7 +86,7 @@ const booking: Words = ({ title, decision, booking }) => {
 };
 
 // Whoever was mailed a result is also mailed when it no longer stands.
-const WORDS: Record<Topic, Words> = {
+const WORDS: Record<Topic, NoticeText> = {
   opened: (plan) => ({
     kind: 'planInvite',
     title: `New plan: ${plan.title}`,

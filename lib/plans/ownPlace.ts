@@ -35,10 +35,10 @@ function nameIn(link: string): string {
   return /^data=|°|^[\d.,\s-]*$/.test(name ?? '') ? '' : name!.split(',')[0]!;
 }
 
-type Typed = { name: string; address: string; link: string };
+type TypedPlace = { name: string; address: string; link: string };
 
 /** Moves a link that was pasted into any field to its own. */
-export function sortPasted(typed: Typed): Typed {
+export function sortPasted(typed: TypedPlace): TypedPlace {
   const name = splitAtLink(typed.name);
   const address = splitAtLink(typed.address);
   const link =

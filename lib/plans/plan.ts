@@ -1,7 +1,5 @@
 import { z } from 'zod/v3';
-import { bookingSchema, namedGuestSchema } from '../outings/outing';
 import type { WithId } from '../refs';
-import { attendanceSchema } from '../reviews/attendance';
 import { instant } from '../stored';
 import { HOUR } from '../time';
 import { planPlaceSchema } from './place';
@@ -52,6 +50,41 @@ const decisionSchema = z.object({
     .optional(),
 });
 export type Decision = z.infer<typeof decisionSchema>;
+
+/** Someone with no account, added by the organizer. */
+const namedGuestSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** What they said yes to, once the plan has left that behind. */
+  optionId: z.string().optional(),
+});
+export type NamedGuest = z.infer<typeof namedGuestSchema>;
+
+const partySchema = z.object({ partySize: z.number(), note: z.string() });
+export type Party = z.infer<typeof partySchema>;
+
+const bookingSchema = partySchema.extend({
+  status: z.enum(['requested', 'confirmed', 'declined', 'manual', 'withdrawn']),
+  updatedAt: instant,
+  /** Set when the restaurant was asked. `id` is a hash of its newest reply link. */
+  request: z.object({ id: z.string(), reference: z.string() }).optional(),
+  /** Why the request that it waits on may never be answered. */
+  unanswered: z.enum(['silence', 'undelivered']).optional(),
+  /** The time that the restaurant still has, for a table booked by hand whose plan has moved. */
+  heldFor: instant.optional(),
+  /** Asked of a confirmed table, which stands unless the restaurant agrees. */
+  change: partySchema
+    .extend({ status: z.enum(['requested', 'declined']) })
+    .optional(),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+const attendanceSchema = z.object({
+  /** Null while the person has only asked the organizer. */
+  verifiedBy: z.enum(['checkin', 'organizer']).nullable(),
+  at: instant,
+});
+export type Attendance = z.infer<typeof attendanceSchema>;
 
 export const planSchema = z.object({
   groupId: z.string(),

@@ -1,14 +1,5 @@
-import { z } from 'zod/v3';
 import type { Plan } from '../plans/plan';
-import { instant } from '../stored';
 import { HOUR, MINUTE, type Instant } from '../time';
-
-export const attendanceSchema = z.object({
-  /** Null while the person has only asked the organizer. */
-  verifiedBy: z.enum(['checkin', 'organizer']).nullable(),
-  at: instant,
-});
-export type Attendance = z.infer<typeof attendanceSchema>;
 
 export const CHECK_IN_METRES = 200;
 

@@ -53,7 +53,7 @@ export function averageRating(
 }
 
 /** Counts a review into a summary or, with a sign of -1, out of it. */
-export function tally(
+export function countReview(
   summary: ReviewSummary,
   opinion: Opinion | null,
   sign: 1 | -1,

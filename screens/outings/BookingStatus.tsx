@@ -7,7 +7,8 @@ import {
   partyOf,
   suggestedPartySize,
 } from '@/lib/outings/booking';
-import type { Booking, Turnout } from '@/lib/outings/outing';
+import type { Turnout } from '@/lib/outings/outing';
+import type { Booking } from '@/lib/plans/plan';
 import { tones, type Tone } from '@/theme';
 
 const LOOKS: Record<

@@ -3,8 +3,8 @@ import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { partyOf } from '@/lib/outings/booking';
-import type { Booking, Party, Turnout } from '@/lib/outings/outing';
-import type { PlanKey } from '@/lib/plans/plan';
+import type { Turnout } from '@/lib/outings/outing';
+import type { Booking, Party, PlanKey } from '@/lib/plans/plan';
 import { PartyFields } from './PartyFields';
 
 const WHAT_HAPPENS: Partial<Record<Booking['status'], string>> = {

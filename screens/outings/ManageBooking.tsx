@@ -8,8 +8,8 @@ import {
   openRequestOf,
   partyOf,
 } from '@/lib/outings/booking';
-import type { Booking, Turnout } from '@/lib/outings/outing';
-import type { PlanKey } from '@/lib/plans/plan';
+import type { Turnout } from '@/lib/outings/outing';
+import type { Booking, PlanKey } from '@/lib/plans/plan';
 import { ShortOfSeats } from './BookingStatus';
 import { ChangeBookingSheet } from './ChangeBookingSheet';
 

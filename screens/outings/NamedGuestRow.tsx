@@ -5,8 +5,7 @@ import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/List';
 import { Pill } from '@/components/Pill';
 import { useCommand } from '@/hooks/useCommand';
-import type { NamedGuest } from '@/lib/outings/outing';
-import type { PlanKey } from '@/lib/plans/plan';
+import type { NamedGuest, PlanKey } from '@/lib/plans/plan';
 import { colors } from '@/theme';
 import { toastUndo } from '@/utils/toasts';
 

@@ -4,7 +4,8 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { LIMITS } from '@/lib/limits';
 import { partyFields } from '@/lib/outings/commands';
-import type { Party, Turnout } from '@/lib/outings/outing';
+import type { Turnout } from '@/lib/outings/outing';
+import type { Party } from '@/lib/plans/plan';
 
 type Props = {
   party: Party;

@@ -4,13 +4,21 @@ import { Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { BUDGET_TIERS } from '@/lib/places/budget';
-import { describeCriterion, keyOf, type Filter } from '@/lib/places/criteria';
+import {
+  describeCriterion,
+  keyOf,
+  type SearchFilter,
+} from '@/lib/places/criteria';
 import { CUISINES } from '@/lib/places/cuisines';
 import { DIETS } from '@/lib/places/diets';
 import { countOf } from '@/lib/text';
 import type { PlaceSearch } from './usePlaceSearch';
 
-export type FilterMenu = { title: string; note: string; choices: Filter[] };
+export type FilterMenu = {
+  title: string;
+  note: string;
+  choices: SearchFilter[];
+};
 
 export const FILTER_MENUS: FilterMenu[] = [
   {

@@ -4,15 +4,55 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
+import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
-import { valuesOf } from '@/lib/places/criteria';
+import {
+  describeCriterion,
+  valuesOf,
+  type Criterion,
+} from '@/lib/places/criteria';
 import type { PlaceSummary, SearchReply } from '@/lib/places/search/reply';
 import { countOf } from '@/lib/text';
 import { space } from '@/theme';
-import { NothingFound } from './NothingFound';
 import { SearchChips } from './SearchChips';
 import type { PlaceSearch } from './usePlaceSearch';
+
+type NothingFoundProps = {
+  reply: SearchReply;
+  onDrop(criteria: Criterion[]): void;
+};
+
+function NothingFound({ reply: { loosenings }, onDrop }: NothingFoundProps) {
+  if (loosenings.length === 0)
+    return (
+      <StatePanel
+        icon="search-off"
+        title="No places found"
+        message="We do not list every place. Try a dish, a cuisine or an area, or use the name as it is."
+      />
+    );
+  return (
+    <StatePanel
+      icon="search-off"
+      title="No places found"
+      message="Nothing that we list fits all of that. Ask for a little less:"
+    >
+      {loosenings.map(({ drop, count }) => {
+        const label = `Drop ${drop.map(describeCriterion).join(' and ')} · ${countOf(count, 'place')}`;
+        return (
+          <Button
+            key={label}
+            small
+            kind="tinted"
+            label={label}
+            onPress={() => onDrop(drop)}
+          />
+        );
+      })}
+    </StatePanel>
+  );
+}
 
 // A new search is a new list, so no row is held in place across it.
 const NO_ANCHOR = { disabled: true };

@@ -14,17 +14,18 @@ import type { LandmarkSummary } from '@/lib/places/search/reply';
 import { averageRating } from '@/lib/reviews/summary';
 import { lookUpPlace } from '@/services/otherApps';
 import { toastError } from '@/utils/toasts';
-import { DinerPhotos } from '../reviews/DinerPhotos';
-import { ReviewList } from '../reviews/ReviewList';
+import { DinerPhotos, ReviewList } from '../reviews/ReviewList';
 import type { ScreenProps } from '../routes';
-import { AverageRatings } from './AverageRatings';
-import { DietSection } from './DietSection';
-import { FactList } from './FactList';
 import { LocationPicker } from './LocationPicker';
 import { PlacePicture } from './PlacePicture';
 import { BudgetPill, GuideBadge, RatingPill } from './PlacePills';
 import { PlanButtons } from './PlanButtons';
-import { Whereabouts } from './Whereabouts';
+import {
+  AverageRatings,
+  DietSection,
+  FactList,
+  Whereabouts,
+} from './restaurantSections';
 
 export function RestaurantScreen({
   route,

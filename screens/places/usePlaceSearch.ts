@@ -8,7 +8,7 @@ import {
   keyOf,
   valuesOf,
   type Criterion,
-  type Filter,
+  type SearchFilter,
 } from '@/lib/places/criteria';
 import type { SearchReply } from '@/lib/places/search/reply';
 import { sendCommand } from '@/services/commands';
@@ -23,7 +23,7 @@ export function useTypingPause(text: string, report: (text: string) => void) {
   }, [text, report]);
 }
 
-type Asked = { text: string; filters: Filter[]; dropped: string[] };
+type Asked = { text: string; filters: SearchFilter[]; dropped: string[] };
 
 const NOTHING_ASKED: Asked = { text: '', filters: [], dropped: [] };
 
@@ -130,7 +130,8 @@ export function usePlaceSearch({ byTier = false } = {}) {
       ...valuesOf(understood, 'area').map((area) => AREA_LABELS[area]),
     ][0],
     drop,
-    setFilters: (filters: Filter[]) => setAsked((old) => ({ ...old, filters })),
+    setFilters: (filters: SearchFilter[]) =>
+      setAsked((old) => ({ ...old, filters })),
   };
 }
 

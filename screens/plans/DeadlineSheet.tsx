@@ -7,7 +7,7 @@ import { useCommand } from '@/hooks/useCommand';
 import { keyOfPlan } from '@/lib/plans/plan';
 import type { DeadlineChoice as Choice } from '@/lib/plans/schedule';
 import { DeadlineChoice } from './DeadlineChoice';
-import type { PlanView } from './useVotes';
+import type { PlanView } from './planView';
 
 const WORDS = {
   setDeadline: {

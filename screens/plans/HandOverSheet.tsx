@@ -6,7 +6,7 @@ import { useCommand } from '@/hooks/useCommand';
 import { membersOf } from '@/lib/groups/group';
 import { keyOfPlan } from '@/lib/plans/plan';
 import { toastDone } from '@/utils/toasts';
-import type { PlanView } from './useVotes';
+import type { PlanView } from './planView';
 
 export function HandOverSheet({
   view: { group, plan },

@@ -19,8 +19,7 @@ import { formatWhen, type Instant } from '@/lib/time';
 import { colors, radius, space } from '@/theme';
 import { RsvpControl } from '../outings/RsvpControl';
 import { PlaceThumb } from './place/PlaceFacts';
-import { stageOf } from './stage';
-import { usePlanAgain } from './usePlanAgain';
+import { stageOf, usePlanAgain } from './planView';
 
 const PICTURE = 48;
 

@@ -7,9 +7,8 @@ import { seatsOfferedInGroup } from '@/lib/guests/seats';
 import { space } from '@/theme';
 import { OneOfThese } from '../guests/OneOfThese';
 import { PlanMenu } from './PlanMenu';
-import { stageOf } from './stage';
+import { stageOf, type PlanView } from './planView';
 import { useTellTheChat } from './TellTheChat';
-import type { PlanView } from './useVotes';
 
 type Props = {
   view: PlanView;

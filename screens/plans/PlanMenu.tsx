@@ -11,8 +11,7 @@ import { formatWhen } from '@/lib/time';
 import { toastProblem } from '@/utils/toasts';
 import { DeadlineSheet } from './DeadlineSheet';
 import { HandOverSheet } from './HandOverSheet';
-import { usePlanAgain } from './usePlanAgain';
-import type { PlanView } from './useVotes';
+import { usePlanAgain, type PlanView } from './planView';
 import { WordingSheet } from './WordingSheet';
 
 function tableWarning(plan: Plan): string {

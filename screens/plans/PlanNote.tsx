@@ -4,7 +4,7 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { colors, radius, space } from '@/theme';
 import { personIn } from './People';
-import type { PlanView } from './useVotes';
+import type { PlanView } from './planView';
 
 /** The note, as a message from the organizer. */
 export function PlanNote({ group, plan }: PlanView) {

@@ -5,8 +5,8 @@ import { useNow } from '@/hooks/useNow';
 import { groupDoc } from '@/lib/groups/refs';
 import { allOf } from '@/lib/loadable';
 import { planDoc } from '@/lib/plans/refs';
-import { CancelledScreen, OutingScreen } from '../outings/OutingScreen';
 import type { ScreenProps } from '../routes';
+import { CancelledScreen, OutingScreen } from './result/OutingScreen';
 import { ShareSheet } from './TellTheChat';
 import { VotingScreen } from './vote/VotingScreen';
 

@@ -8,7 +8,7 @@ import { backend } from '@/services/backend';
 import { colors, radius, space } from '@/theme';
 import { useInvite } from '../sharing/links';
 import { shareMessage } from '../sharing/shareMessage';
-import type { PlanView } from './useVotes';
+import type { PlanView } from './planView';
 
 /** The plan in words that need no tap, then the link that joins the group and opens it. Null for a guest, who has no link to give. */
 export function useTellTheChat({ group, plan }: PlanView) {

@@ -4,7 +4,7 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useCommand } from '@/hooks/useCommand';
 import { wordingFields } from '@/lib/plans/commands';
 import { keyOfPlan } from '@/lib/plans/plan';
-import type { PlanView } from './useVotes';
+import type { PlanView } from './planView';
 
 export const NOTE_FIELD = {
   label: 'Note (optional)',

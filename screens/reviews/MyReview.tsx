@@ -6,25 +6,42 @@ import { Row } from '@/components/Layout';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
+import { useLive } from '@/hooks/useLive';
+import { useSession } from '@/hooks/useSession';
 import type { Decision, PlanKey } from '@/lib/plans/plan';
+import { reviewDoc, reviewedDoc } from '@/lib/reviews/refs';
+import { isOfAnotherPlace } from '@/lib/reviews/review';
 import { formatWhen } from '@/lib/time';
 import { ReviewCard } from './ReviewCard';
-import { useMyReview } from './useMyReview';
+
+/** My review of a plan's meal. One of the place that the plan moved from does not count. */
+export function useMyReview(planId: string, decision: Decision | null) {
+  const reviewed = useLive(reviewedDoc(useSession().uid, planId));
+  const review = useLive(
+    reviewed.data ? reviewDoc(reviewed.data.reviewId) : null,
+  );
+  const hasReviewed =
+    !!reviewed.data && !isOfAnotherPlace(review.data, decision);
+  return { reviewed, review, hasReviewed };
+}
 
 type Props = { planKey: PlanKey; decision: Decision; open: boolean };
 
 /** A verified diner's review of this meal, or the way to write it. */
 export function MyReview({ planKey, decision, open }: Props) {
   const navigation = useNavigation();
-  const { tie, review, isTied } = useMyReview(planKey.planId, decision);
+  const { reviewed, review, hasReviewed } = useMyReview(
+    planKey.planId,
+    decision,
+  );
 
-  if (isTied || tie.status === 'loading') {
+  if (hasReviewed || reviewed.status === 'loading') {
     if (review.status !== 'ready')
       return <Unloaded state={review} what="your review" cards={1} />;
     if (review.data) return <ReviewCard review={review.data} />;
-    // A saved copy of the tie can outlast a review that its author deleted.
+    // A saved copy of `reviewed` can outlast a review that its author deleted.
     return (
-      tie.fresh && (
+      reviewed.fresh && (
         <Banner message="Your review was removed for breaking our terms." />
       )
     );

@@ -1,9 +1,12 @@
 import { PageEnd } from '@/components/PageEnd';
 import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
+import { useLive } from '@/hooks/useLive';
 import { usePaged } from '@/hooks/usePaged';
-import { reviewsOf } from '@/lib/reviews/refs';
+import { photosOf } from '@/lib/reviews/photos';
+import { photoReviewsOf, reviewsOf } from '@/lib/reviews/refs';
 import { countOf } from '@/lib/text';
+import { PhotoStrip } from './PhotoStrip';
 import { ReviewCard } from './ReviewCard';
 import { useBlocks } from './useBlocks';
 
@@ -36,4 +39,15 @@ export function ReviewList({ restaurantId }: { restaurantId: string }) {
       <PageEnd paged={paged} what="the reviews" />
     </>
   );
+}
+
+const MOST_PHOTOS = 8;
+
+/** The newest photos from a restaurant's reviews. Nothing when there are none. */
+export function DinerPhotos({ restaurantId }: { restaurantId: string }) {
+  const { isShown } = useBlocks();
+  const reviews = useLive(photoReviewsOf(restaurantId, MOST_PHOTOS)).data ?? [];
+  const photos = reviews.filter(isShown).flatMap(photosOf);
+  if (photos.length === 0) return null;
+  return <PhotoStrip photos={photos.slice(0, MOST_PHOTOS)} side={104} />;
 }

@@ -14,8 +14,8 @@ import { planDoc } from '@/lib/plans/refs';
 import { mayReview } from '@/lib/reviews/attendance';
 import { toastDone } from '@/utils/toasts';
 import type { ScreenProps } from '../routes';
+import { useMyReview } from './MyReview';
 import { ReviewForm } from './ReviewForm';
-import { useMyReview } from './useMyReview';
 
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const key = route.params;
@@ -26,13 +26,13 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const post = useCommand('postReview', { inline: true });
   const openPlan = () => navigation.popTo('Plan', key);
 
-  const { review, isTied } = useMyReview(
+  const { review, hasReviewed } = useMyReview(
     key.planId,
     loaded.data?.plan.decision ?? null,
   );
 
   // By the review itself, which arrives even when the reply to Post is lost.
-  const isPosted = isTied && !!review.data;
+  const isPosted = hasReviewed && !!review.data;
   const finish = useEffectEvent(() => {
     setDraft(null);
     toastDone('Your review is posted.');

@@ -27,7 +27,7 @@ const sizeOf = (circles: Circle[]) =>
   sum(circles.map(([, , metres]) => metres ** 2));
 
 /** Names the areas that hold a point, or gives null outside Metro Manila. */
-export function createLocator({ districts, cities, outside }: AreaMap) {
+export function createAreaFinder({ districts, cities, outside }: AreaMap) {
   const smallestFirst = entriesOf(districts).sort(
     ([, a], [, b]) => sizeOf(a) - sizeOf(b),
   );
@@ -55,4 +55,4 @@ export function createLocator({ districts, cities, outside }: AreaMap) {
   };
 }
 
-export type Locator = ReturnType<typeof createLocator>;
+export type AreaFinder = ReturnType<typeof createAreaFinder>;

@@ -3,7 +3,7 @@ import type { WithId } from '../../refs';
 import { refuse } from '../../refusal';
 import { tidyLine } from '../../text';
 import type { PlaceFacts } from '../restaurant';
-import type { Locator } from './locate';
+import type { AreaFinder } from './locate';
 import { readTags, VENUES, type Tags } from './osmTags';
 
 export const IMPORTED_ID_PREFIX = 'osm-';
@@ -35,7 +35,7 @@ type Element = z.output<typeof elementSchema>;
 /** A place, or the reason that this is not one. */
 function readElement(
   { type, id, center, ...element }: Element,
-  locate: Locator,
+  locate: AreaFinder,
 ): WithId<PlaceFacts> | string {
   const tags: Tags = element.tags;
   const { lat, lon: lng } = center ?? element;
@@ -65,7 +65,7 @@ function readElement(
 }
 
 /** Reads a reply of the Overpass API. Each record that it skips gets a sentence. */
-export function readOverpass(json: unknown, locate: Locator) {
+export function readOverpass(json: unknown, locate: AreaFinder) {
   const { elements, remark } =
     replySchema.safeParse(json).data ??
     refuse(

@@ -1,8 +1,7 @@
 /** Telling a restaurant's name from the words around it. */
 import type { Landmark } from '../landmarks';
 import { markPossessedNames } from './compounds';
-import { isEverydayWord } from './dictionary';
-import { VOCABULARY } from './lexicon';
+import { isEverydayWord, VOCABULARY } from './lexicon';
 import { isFood } from './negation';
 import { scan } from './scan';
 import { plays, typedText, type Phrase, type Term } from './term';
@@ -11,9 +10,9 @@ import { nameWords, ownWords, possessivesIn, queryWords } from './words';
 
 const LONGEST_NAME = 8;
 
-type Named = { name: string; otherNames?: string[] };
+type NamedPlace = { name: string; otherNames?: string[] };
 
-const spellingsOf = ({ name, otherNames = [] }: Named) =>
+const spellingsOf = ({ name, otherNames = [] }: NamedPlace) =>
   [name, ...otherNames].map((each) => nameWords(each).join(' '));
 
 /** One everyday word, as "Mesa" or "Helm" is, is a name only where nothing else is asked. */
@@ -28,7 +27,7 @@ function isUnmistakable(text: string, isChain: boolean): boolean {
 
 /** Splits searches into terms. The words of a landmark or a well-known name set no other filter. */
 export function createScanner(
-  wellKnown: (Named & { isChain?: boolean })[],
+  wellKnown: (NamedPlace & { isChain?: boolean })[],
   landmarks: Landmark[],
 ) {
   const phrases = new Map<string, Phrase>(VOCABULARY);

@@ -1,7 +1,7 @@
-import { plays, type Role, type Term } from './term';
+import { plays, type TermRole, type Term } from './term';
 
 /** What can be refused. A refusal runs along a list of one sort. */
-const SORTS: Partial<Record<Role, string>> = {
+const SORTS: Partial<Record<TermRole, string>> = {
   cuisine: 'cooking',
   dish: 'cooking',
   venue: 'cooking',

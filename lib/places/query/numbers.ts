@@ -44,10 +44,10 @@ export function joinNumbers(terms: Term[]): Term[] {
 }
 
 /** What the number at a position counts, going by its neighbours. */
-type Counted =
+type NumberUnit =
   'pesos' | 'everyone' | 'companions' | 'stars' | 'unsaid' | 'other';
 
-function countedAt(terms: Term[], at: number, value: number): Counted {
+function countedAt(terms: Term[], at: number, value: number): NumberUnit {
   const [before, after] = [terms[at - 1], terms[at + 1]];
   if (plays(after, 'unit')) return 'other';
   if (
@@ -78,9 +78,9 @@ function countedAt(terms: Term[], at: number, value: number): Counted {
     : 'unsaid';
 }
 
-export type Count = { at: number; value: number; of: Counted };
+export type NumberMatch = { at: number; value: number; of: NumberUnit };
 
-export const countsIn = (terms: Term[]): Count[] =>
+export const countsIn = (terms: Term[]): NumberMatch[] =>
   terms.flatMap(({ role, value }, at) =>
     role === 'number' ? [{ at, value, of: countedAt(terms, at, value) }] : [],
   );

@@ -1,9 +1,9 @@
 import { sum } from '../../money';
-import type { Count } from './numbers';
+import type { NumberMatch } from './numbers';
 import { plays, type Term } from './term';
 
 /** "Me and 3 friends", "my wife and I" and "with 2 kids" leave the speaker to be added. */
-function addsSpeaker(terms: Term[], companions: Count[]): boolean {
+function addsSpeaker(terms: Term[], companions: NumberMatch[]): boolean {
   const isCompany = (at: number) =>
     plays(terms[at], 'relative') || companions.some((count) => count.at === at);
   const joinsCompany = (at: number) =>
@@ -35,10 +35,13 @@ const relativesListed = (terms: Term[]) =>
     ),
   );
 
-export function readPartySize(terms: Term[], counts: Count[]): number | null {
-  const countsOf = (wanted: Count['of']) =>
+export function readPartySize(
+  terms: Term[],
+  counts: NumberMatch[],
+): number | null {
+  const countsOf = (wanted: NumberMatch['of']) =>
     counts.filter(({ of }) => of === wanted);
-  const valuesOf = (wanted: Count['of']) =>
+  const valuesOf = (wanted: NumberMatch['of']) =>
     countsOf(wanted).map(({ value }) => value);
 
   const counted =

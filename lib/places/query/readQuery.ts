@@ -4,17 +4,17 @@ import { GUIDE_TIERS } from '../guide';
 import { findAsides } from './asides';
 import { dropAddressCities, joinDishes } from './compounds';
 import { findNegations } from './negation';
-import { countsIn, joinNumbers, type Count } from './numbers';
+import { countsIn, joinNumbers, type NumberMatch } from './numbers';
 import { readPartySize } from './party';
 import { readBudget } from './spending';
-import { asUnused, plays, type Term, type Word } from './term';
+import { asUnused, plays, type Term, type QueryWord } from './term';
 
-export type Reading = {
+export type ParsedQuery = {
   criteria: Criterion[];
   /** A place known for one of these comes before the rest of its cuisine. */
   dishes: string[];
   /** The words that are not plain filler, and that set no criterion. */
-  unused: Word[];
+  unused: QueryWord[];
 };
 
 function wishOf(
@@ -71,7 +71,7 @@ function findOverruled(terms: Term[], refused: Set<Term>): Term[] {
 }
 
 /** The most exact wish wins: "2 star michelin" is not every pick. */
-function readGuide(wanted: Term[], counts: Count[]): Criterion[] {
+function readGuide(wanted: Term[], counts: NumberMatch[]): Criterion[] {
   const tiers = GUIDE_TIERS.filter((tier) =>
     counts.some(({ of, value }) => of === 'stars' && tier === `star${value}`),
   );
@@ -105,7 +105,7 @@ function parse(scanned: Term[]) {
 }
 
 /** What a search in English or Taglish asks for, and which of its words that leaves over. */
-export function readTerms(scanned: Term[]): Reading {
+export function readTerms(scanned: Term[]): ParsedQuery {
   const { terms, refused, negations } = parse(scanned);
   const overruled = findOverruled(terms, refused);
   const wanted = terms.filter((term) => !refused.has(term));

@@ -1,5 +1,4 @@
-import { isEverydayWord } from './dictionary';
-import { lookUp, type Lexicon } from './lexicon';
+import { isEverydayWord, lookUp, type Lexicon } from './lexicon';
 import type { Meaning, Phrase, Term } from './term';
 
 const LONGEST_PHRASE = 7;

@@ -1,11 +1,11 @@
 import { tierOfPesos } from '../budget';
 import type { Criterion } from '../criteria';
-import type { Count } from './numbers';
-import { plays, type Role, type Term } from './term';
+import type { NumberMatch } from './numbers';
+import { plays, type TermRole, type Term } from './term';
 
 function readAmount(
   terms: Term[],
-  { at, value }: Count,
+  { at, value }: NumberMatch,
   partySize: number | null,
 ): Criterion {
   const before = terms
@@ -25,11 +25,11 @@ function readAmount(
 /** An amount outranks a word: "budget 800" is not a wish for the cheapest. */
 export function readBudget(
   terms: Term[],
-  counts: Count[],
+  counts: NumberMatch[],
   refused: Set<Term>,
   partySize: number | null,
 ): Criterion[] {
-  const says = (...roles: Role[]) =>
+  const says = (...roles: TermRole[]) =>
     terms.some((term) => plays(term, ...roles) && !refused.has(term));
   const fancy: Criterion[] = says('fancy', 'costly')
     ? [{ kind: 'minBudget', value: 3 }]

@@ -31,17 +31,17 @@ export type Meaning =
       value?: undefined;
     };
 
-export type Role = Meaning['role'];
+export type TermRole = Meaning['role'];
 
 /** Spelled as the vocabulary has it. */
 export type Phrase = Meaning & { text: string };
 
 /** A word as it was typed, and its place in the search. */
-export type Word = { text: string; at: number };
+export type QueryWord = { text: string; at: number };
 
-export type Term = Phrase & { words: Word[] };
+export type Term = Phrase & { words: QueryWord[] };
 
-export const plays = (term: Meaning | undefined, ...roles: Role[]) =>
+export const plays = (term: Meaning | undefined, ...roles: TermRole[]) =>
   term !== undefined && roles.includes(term.role);
 
 export const typedText = (terms: Term[]) =>

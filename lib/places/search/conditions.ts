@@ -9,9 +9,9 @@ import type { Listing } from './listing';
 import type { Loosening } from './reply';
 import { bestFirst, type SearchIndex } from './searchIndex';
 
-export type Test = (listing: Listing) => boolean;
+export type Predicate = (listing: Listing) => boolean;
 
-export type Context = { index: SearchIndex; now: Instant };
+export type SearchContext = { index: SearchIndex; now: Instant };
 
 /** Met by a place that meets any of its criteria. A result meets every condition. */
 type Condition = {
@@ -63,12 +63,15 @@ export function distanceFrom({ landmarks }: SearchIndex, names: string[]) {
   };
 }
 
-export function isAmong(found: Iterable<string>): Test {
+export function isAmong(found: Iterable<string>): Predicate {
   const ids = new Set(found);
   return ({ place }) => ids.has(place.id) || ids.has(place.chainId ?? '');
 }
 
-export function testOf({ kind, value }: Criterion, context: Context): Test {
+export function predicateOf(
+  { kind, value }: Criterion,
+  context: SearchContext,
+): Predicate {
   const { index, now } = context;
   const { names } = index;
   switch (kind) {
@@ -126,7 +129,7 @@ export function testOf({ kind, value }: Criterion, context: Context): Test {
   }
 }
 
-export function conditionsOf(criteria: Criterion[], context: Context) {
+export function conditionsOf(criteria: Criterion[], context: SearchContext) {
   const { index } = context;
   const groups = new Map<string, Criterion[]>();
   for (const each of criteria)
@@ -135,14 +138,14 @@ export function conditionsOf(criteria: Criterion[], context: Context) {
   const isByName = criteria.some(({ kind }) => /^(name|guess)$/.test(kind));
 
   return [...groups].map(([heading, group]): Condition => {
-    const tests = group.map((each) => testOf(each, context));
+    const tests = group.map((each) => predicateOf(each, context));
     // Whoever asks for a chain at a mall may know of a branch that we do not.
     const admitsChains = isByName && heading === 'where';
     if (admitsChains) tests.push(({ place }) => !!place.isChain);
     const lists =
       !admitsChains &&
       group.every(({ kind }) => LISTED.has(kind)) &&
-      group.map((each) => index.where(keyOf(each), testOf(each, context)));
+      group.map((each) => index.where(keyOf(each), predicateOf(each, context)));
     return {
       criteria: group,
       size: lists
@@ -157,7 +160,7 @@ export function conditionsOf(criteria: Criterion[], context: Context) {
 }
 
 /** The narrowest goes first, so that the others have few places to look at. */
-export const meeting = (conditions: Condition[], pool: Listing[]) =>
+export const matching = (conditions: Condition[], pool: Listing[]) =>
   [...conditions]
     .sort((a, b) => a.size - b.size)
     .reduce((left, { within }) => within(left), pool);
@@ -188,7 +191,7 @@ function loosen(conditions: Condition[], pool: Listing[]): Criterion[] {
 export function findLoosenings(
   criteria: Criterion[],
   pool: Listing[],
-  context: Context,
+  context: SearchContext,
 ): Loosening[] {
   const conditions = conditionsOf(criteria, context).sort(
     (a, b) => hasDiet(b.criteria) - hasDiet(a.criteria),
@@ -198,7 +201,7 @@ export function findLoosenings(
   );
   const countWithout = (drop: Criterion[]) => {
     const kept = criteria.filter((each) => !drop.includes(each));
-    return onePerResult(meeting(conditionsOf(kept, context), pool)).length;
+    return onePerResult(matching(conditionsOf(kept, context), pool)).length;
   };
   return [
     ...new Map(ways.map((way) => [way.map(keyOf).sort().join(), way])).values(),

@@ -8,8 +8,8 @@ import { readTerms } from '../query/readQuery';
 import {
   conditionsOf,
   distanceFrom,
-  meeting,
-  type Context,
+  matching,
+  type SearchContext,
 } from './conditions';
 import type { Listing } from './listing';
 import type { Branch, Locations } from './reply';
@@ -36,7 +36,7 @@ function branchOf({ place, position }: Listing, landmarks: Landmark[]): Branch {
 /** The landmarks that some words may mean, and a chain's known branches there. */
 export function searchLocations(
   { text, chainId }: LocationsRequest,
-  context: Context,
+  context: SearchContext,
 ): Locations {
   const { index } = context;
   const where = readTerms(index.scan(text)).criteria.filter(saysWhere);
@@ -59,7 +59,7 @@ export function searchLocations(
   const metresTo = distanceFrom(index, valuesOf(where, 'near'));
   const fitting =
     where.length > 0
-      ? meeting(conditionsOf(where, context), all)
+      ? matching(conditionsOf(where, context), all)
       : all.filter(({ place: { address, areas } }) =>
           foldText(`${address ?? ''} ${describeAreas(areas)}`).includes(
             foldText(text.trim()),

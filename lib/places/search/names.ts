@@ -6,7 +6,7 @@ import { nameKeyOf, nameWords, ownWords } from '../query/words';
 const SHORTEST_PREFIX = 3;
 const SHORTEST_MISSPELLING = 5;
 
-type Named = {
+type NameIndexEntry = {
   id: string;
   name: string;
   otherNames?: string[];
@@ -20,10 +20,13 @@ const withPairs = (names: string) =>
     return [...words, ...words.slice(1).map((word, at) => words[at] + word)];
   });
 
-const namesOf = ({ name, otherNames = [] }: Named) => [name, ...otherNames];
+const namesOf = ({ name, otherNames = [] }: NameIndexEntry) => [
+  name,
+  ...otherNames,
+];
 
 /** Finds ids by name. */
-export function createNameIndex(places: Named[]) {
+export function createNameIndex(places: NameIndexEntry[]) {
   const index = new MiniSearch({
     fields: ['names', 'serves'],
     tokenize: withPairs,

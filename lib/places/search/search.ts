@@ -10,18 +10,18 @@ import {
 } from '../criteria';
 import { GUIDE_TIERS } from '../guide';
 import { pushUnder } from '../pushUnder';
-import { plays, type Term, type Word } from '../query/term';
+import { plays, type Term, type QueryWord } from '../query/term';
 import { nameWords } from '../query/words';
 import {
   conditionsOf,
   distanceFrom,
   findLoosenings,
   isAmong,
-  meeting,
+  matching,
   onePerResult,
-  testOf,
-  type Context,
-  type Test,
+  predicateOf,
+  type SearchContext,
+  type Predicate,
 } from './conditions';
 import type { Listing } from './listing';
 import type { PlaceSummary, SearchReply } from './reply';
@@ -31,15 +31,15 @@ const PAGE_SIZE = 20;
 const LONGEST_UNLISTED_NAME = 5;
 
 /** Lower comes first. Each decides only between places that the earlier ones tie. */
-type Order = (listing: Listing) => number;
+type SortKey = (listing: Listing) => number;
 
 const preferring =
-  (test: Test): Order =>
+  (test: Predicate): SortKey =>
   (listing) =>
     Number(!test(listing));
 
 /** Each order has few values, so the places are dealt into piles, which keeps their ranking. */
-function sortBy(listings: Listing[], [order, ...rest]: Order[]): Listing[] {
+function sortBy(listings: Listing[], [order, ...rest]: SortKey[]): Listing[] {
   if (!order || listings.length < 2) return listings;
   const piles = new Map<number, Listing[]>();
   for (const listing of listings) pushUnder(piles, order(listing), listing);
@@ -50,17 +50,21 @@ function sortBy(listings: Listing[], [order, ...rest]: Order[]): Listing[] {
   );
 }
 
-function ordersFor(criteria: Criterion[], dishes: string[], context: Context) {
+function sortKeysFor(
+  criteria: Criterion[],
+  dishes: string[],
+  context: SearchContext,
+) {
   const { names } = context.index;
   const landmarks = valuesOf(criteria, 'near');
   const isOccasion = criteria.some(({ kind }) =>
     /^(guide|minBudget)$/.test(kind),
   );
-  const tests: Test[] = [
+  const tests: Predicate[] = [
     ...valuesOf(criteria, 'name').map((name) => isAmong(names.called(name))),
     ...valuesOf(criteria, 'diet').flatMap((wanted) =>
       ['source', 'diners'].map(
-        (sure): Test =>
+        (sure): Predicate =>
           ({ fits }) =>
             fits.some(({ diet, basis }) => diet === wanted && basis === sure),
       ),
@@ -68,7 +72,7 @@ function ordersFor(criteria: Criterion[], dishes: string[], context: Context) {
     ...dishes.map((dish) => isAmong(names.knownFor(dish))),
     ...criteria
       .filter(({ kind }) => kind === 'first')
-      .map((each) => testOf(each, context)),
+      .map((each) => predicateOf(each, context)),
   ];
   if (valuesOf(criteria, 'hours').includes('now'))
     tests.push(({ place }) => !!place.week);
@@ -81,14 +85,14 @@ function ordersFor(criteria: Criterion[], dishes: string[], context: Context) {
   ];
 }
 
-const byGuideTier: Order = ({ place: { tier } }) =>
+const byGuideTier: SortKey = ({ place: { tier } }) =>
   tier ? GUIDE_TIERS.indexOf(tier) : GUIDE_TIERS.length;
 
 function summarize(
   best: Listing,
   found: Listing[],
   criteria: Criterion[],
-  { index }: Context,
+  { index }: SearchContext,
 ): PlaceSummary {
   const { id, name, venue, cuisines, budget, tier, isChain } = best.shownAs;
   const reviewed = [
@@ -117,7 +121,7 @@ function summarize(
 }
 
 /** Neighbours are told as one: "pet friendly". */
-function asPhrases(words: Word[]): string[] {
+function asPhrases(words: QueryWord[]): string[] {
   const inOrder = [...new Set(words)].sort((a, b) => a.at - b.at);
   const phrases: string[] = [];
   inOrder.forEach(({ text, at }, position) =>
@@ -135,7 +139,10 @@ const isUnlistedName = (terms: Term[], criteria: Criterion[]) =>
   terms.length <= LONGEST_UNLISTED_NAME &&
   !terms.some((term) => plays(term, 'wish', 'for', 'with'));
 
-export function search(request: SearchRequest, context: Context): SearchReply {
+export function search(
+  request: SearchRequest,
+  context: SearchContext,
+): SearchReply {
   const { text, filters, dropped, byTier, offset } = request;
   const { index } = context;
   const scope = byTier
@@ -144,12 +151,12 @@ export function search(request: SearchRequest, context: Context): SearchReply {
   const kept = (typed: Criterion[]) =>
     typed.filter((each) => !dropped.includes(keyOf(each)));
   const find = (typed: Criterion[], pool = scope) =>
-    meeting(conditionsOf([...kept(typed), ...filters], context), pool);
+    matching(conditionsOf([...kept(typed), ...filters], context), pool);
 
   const { terms, dishes, namesake, ...reading } = understand(
     index,
     text,
-    (typed) => meeting(conditionsOf(typed, context), scope).length > 0,
+    (typed) => matching(conditionsOf(typed, context), scope).length > 0,
   );
   const typed = kept(reading.criteria);
   const criteria = withoutRepeats([...typed, ...filters]);
@@ -166,20 +173,20 @@ export function search(request: SearchRequest, context: Context): SearchReply {
         scope.filter(isAmong(index.names.called(namesake.text))),
       )
     : [];
-  const isAsTyped: Test = ({ shownAs }) =>
+  const isAsTyped: Predicate = ({ shownAs }) =>
     nameWords(shownAs.name).join('') === nameWords(text).join('');
   const found = sortBy(namesakes, [preferring(isAsTyped)]).concat(
     sortBy(
       find(typed, pool).filter((each) => !namesakes.includes(each)),
       [
         ...(byTier ? [byGuideTier] : []),
-        ...ordersFor(criteria, dishes, context),
+        ...sortKeysFor(criteria, dishes, context),
       ],
     ),
   );
 
   const idle = typed.filter(
-    (each) => each.kind === 'first' && !found.some(testOf(each, context)),
+    (each) => each.kind === 'first' && !found.some(predicateOf(each, context)),
   );
   const usedAsName = namesakes.length > 0 ? nameTerms : [];
   const unused = [

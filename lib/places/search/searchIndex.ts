@@ -22,14 +22,14 @@ function rank(places: Map<string, Searchable>) {
   for (const listing of listings)
     if (listing.place.chainId)
       pushUnder(branches, listing.place.chainId, listing);
-  const remembered = new Map<string, Listing[]>();
+  const cache = new Map<string, Listing[]>();
   return {
     listings,
     branches,
     /** Works a list out once. Keys must come from a fixed set, never from typed text. */
     where(key: string, test: (listing: Listing) => boolean): Listing[] {
-      const found = remembered.get(key) ?? listings.filter(test);
-      remembered.set(key, found);
+      const found = cache.get(key) ?? listings.filter(test);
+      cache.set(key, found);
       return found;
     },
   };
@@ -51,14 +51,14 @@ export function createSearchIndex(places: Searchable[], landmarks: Landmark[]) {
 
     /** All else about a place changes only with a new index. */
     takeReviews(changed: Pick<Searchable, 'id' | 'reviews'>[]): void {
-      let isNews = false;
+      let hasChanged = false;
       for (const { id, reviews } of changed) {
         const place = byId.get(id);
         if (!place || isEqual(place.reviews, reviews)) continue;
         byId.set(id, { ...place, reviews });
-        isNews = true;
+        hasChanged = true;
       }
-      if (isNews) Object.assign(index, rank(byId));
+      if (hasChanged) Object.assign(index, rank(byId));
     },
   };
   return index;

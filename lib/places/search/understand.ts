@@ -2,13 +2,13 @@ import type { Criterion } from '../criteria';
 import { replaceSpan, spansOf, type Span } from '../query/names';
 import { isFood } from '../query/negation';
 import { readTerms } from '../query/readQuery';
-import { plays, type Role, type Term } from '../query/term';
+import { plays, type TermRole, type Term } from '../query/term';
 import type { SearchIndex } from './searchIndex';
 
 /** The ways to take part of a search as a name, the likeliest first. */
 function* nameReadings({ names, isWholeName }: SearchIndex, terms: Term[]) {
   const inside = ({ start, end }: Span) => terms.slice(start, end);
-  const has = (span: Span, role: Role) =>
+  const has = (span: Span, role: TermRole) =>
     inside(span).some((term) => plays(term, role));
   const isNamedAlready = (span: Span) =>
     has(span, 'name') &&

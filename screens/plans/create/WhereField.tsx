@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { Chip } from '@/components/Chip';
 import { LIMITS } from '@/lib/limits';
 import { choiceOf, identityOf, type PlaceChoice } from '@/lib/plans/place';
-import { PlaceSheet } from '../place/PlaceSheet';
-import { usePastPlaces } from '../place/usePastPlaces';
+import { PlaceSheet, usePastPlaces } from '../place/PlaceSheet';
 import { ChipField } from './ChipField';
 import type { ListFieldProps } from './planForm';
 

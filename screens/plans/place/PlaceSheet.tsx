@@ -9,10 +9,14 @@ import { Header } from '@/components/Header';
 import { Column } from '@/components/Layout';
 import { Overlay } from '@/components/Overlay';
 import { Sheet } from '@/components/Sheet';
+import { useLive } from '@/hooks/useLive';
+import { useOpenPlans } from '@/hooks/useOpenPlans';
 import { OSM_CREDIT } from '@/lib/places/credits';
 import type { PlaceSummary } from '@/lib/places/search/reply';
 import { splitAtLink } from '@/lib/plans/ownPlace';
 import { choiceOf, identityOf, type PlaceChoice } from '@/lib/plans/place';
+import { pastPlacesIn } from '@/lib/plans/proposals';
+import { pastPlansOf } from '@/lib/plans/refs';
 import { colors, size, space } from '@/theme';
 import { AddMark } from '../../places/AddMark';
 import { LocationPicker } from '../../places/LocationPicker';
@@ -21,7 +25,14 @@ import { PlaceResults } from '../../places/PlaceResults';
 import { SearchBox } from '../../places/SearchBox';
 import { usePlaceSearch } from '../../places/usePlaceSearch';
 import { OwnPlaceSheet } from './OwnPlaceSheet';
-import { usePastPlaces } from './usePastPlaces';
+
+const PLANS_READ = 10;
+
+export function usePastPlaces(groupId: string) {
+  const open = useOpenPlans(groupId).data ?? [];
+  const past = useLive(pastPlansOf(groupId, PLANS_READ)).data ?? [];
+  return pastPlacesIn([...past, ...open]);
+}
 
 type Props = {
   title: string;

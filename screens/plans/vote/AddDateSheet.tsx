@@ -18,7 +18,7 @@ import {
   type Instant,
 } from '@/lib/time';
 import { haptics } from '@/utils/haptics';
-import type { PlanView } from '../useVotes';
+import type { PlanView } from '../planView';
 
 /** Stays open, since people seldom propose just one date. */
 export function AddDateSheet({

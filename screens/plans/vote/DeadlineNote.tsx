@@ -10,7 +10,7 @@ import { pairingsOf, takesBallots } from '@/lib/plans/voting';
 import { formatDayAndClock, formatWhen } from '@/lib/time';
 import { toastDone } from '@/utils/toasts';
 import { DeadlineSheet } from '../DeadlineSheet';
-import type { PlanView } from '../useVotes';
+import type { PlanView } from '../planView';
 
 function ClashNote({
   plan,

@@ -6,8 +6,8 @@ import { useSession } from '@/hooks/useSession';
 import { isAhead } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
 import { People } from '../People';
+import { useVotes, type PlanView } from '../planView';
 import { PickButton } from './PickButton';
-import { useVotes, type PlanView } from '../useVotes';
 
 type Props = { view: PlanView; optionId: string; onClose(): void };
 

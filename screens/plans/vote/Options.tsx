@@ -7,7 +7,7 @@ import { FailedChanges } from '@/components/FailedChanges';
 import { Unloaded } from '@/components/Unloaded';
 import type { Proposals } from '@/lib/plans/voting';
 import { space } from '@/theme';
-import type { PlanView } from '../useVotes';
+import type { PlanView } from '../planView';
 import { Poll } from './Poll';
 import { useBallot, type OpenBallot } from './useBallot';
 import { GridDates, GridRows } from './VotingGrid';

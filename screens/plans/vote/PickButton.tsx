@@ -5,7 +5,7 @@ import { keyOfPlan } from '@/lib/plans/plan';
 import { voterIdsOf, type Option } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
 import { haptics } from '@/utils/haptics';
-import type { PlanView } from '../useVotes';
+import type { PlanView } from '../planView';
 
 type Props = { view: PlanView; option: Option; small?: boolean };
 

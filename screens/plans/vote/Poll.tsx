@@ -14,7 +14,7 @@ import { colors, faded, opacity, space, tones } from '@/theme';
 import { DateLeaf } from '../DateLeaf';
 import { Faces, nameSome } from '../People';
 import { ClosedNote, PlaceFacts } from '../place/PlaceFacts';
-import type { PlanView } from '../useVotes';
+import type { PlanView } from '../planView';
 import { AboutPlace } from './AboutPlace';
 import {
   NewMark,

@@ -14,8 +14,8 @@ import { datesInOrder, lineOf } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
 import { colors } from '@/theme';
 import { toastProblem } from '@/utils/toasts';
+import { useVotes, type PlanView } from '../planView';
 import { AddButton, type OnAdd } from './ProposeButtons';
-import { useVotes, type PlanView } from '../useVotes';
 
 type Props = {
   view: PlanView;

@@ -11,7 +11,7 @@ import { formatWhen } from '@/lib/time';
 import { askToSignIn } from '@/services/pass';
 import { toastProblem } from '@/utils/toasts';
 import { SignInHint } from '../../guests/SignInOffer';
-import type { PlanView } from '../useVotes';
+import type { PlanView } from '../planView';
 
 export type OnAdd = (kind: keyof Proposals) => void;
 

@@ -14,10 +14,10 @@ import { countOf } from '@/lib/text';
 import { formatWhen } from '@/lib/time';
 import { space } from '@/theme';
 import { haptics } from '@/utils/haptics';
+import { useVotes, type PlanView } from '../planView';
 import { PickButton } from './PickButton';
 import { ClosedNote, PlaceThumb } from '../place/PlaceFacts';
 import { TallyBar } from '../TallyBar';
-import { useVotes, type PlanView } from '../useVotes';
 
 type Props = { view: PlanView; onClose(): void };
 

@@ -11,7 +11,7 @@ import { voterIdsOf } from '@/lib/plans/voting';
 import { formatDayAndClock, formatWhen, type Instant } from '@/lib/time';
 import { colors } from '@/theme';
 import { Faces, facesOf, nameSome } from '../People';
-import { useVotes, type PlanView } from '../useVotes';
+import { useVotes, type PlanView } from '../planView';
 import { CloseSheet, PickSheet } from './SettlingSheets';
 
 const SettlingButtons = memo(function SettlingButtons({

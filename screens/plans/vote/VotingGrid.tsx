@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { datesInOrder, lineOf, mostVotes } from '@/lib/plans/voting';
 import { colors, space } from '@/theme';
-import type { PlanView } from '../useVotes';
+import type { PlanView } from '../planView';
 import { DateHeading, RestaurantHeading } from './GridHeadings';
 import { OptionCell, shadeOf } from './OptionCell';
 import type { OpenBallot } from './useBallot';

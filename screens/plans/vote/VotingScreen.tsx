@@ -11,7 +11,7 @@ import { deviceIsOnManilaTime } from '@/lib/time';
 import { PlaceSheet } from '../place/PlaceSheet';
 import { PlanFrame } from '../PlanFrame';
 import { PlanNote } from '../PlanNote';
-import type { PlanView } from '../useVotes';
+import type { PlanView } from '../planView';
 import { AddDateSheet } from './AddDateSheet';
 import { DeadlineNote } from './DeadlineNote';
 import { needsGrid, Options } from './Options';

@@ -21,8 +21,8 @@ import {
 import { space } from '@/theme';
 import { RemindButton } from '../../notices/RemindButton';
 import { Faces, facesOf, nameSome, People } from '../People';
+import { useVotes, type PlanView } from '../planView';
 import { TallyBar } from '../TallyBar';
-import { useVotes, type PlanView } from '../useVotes';
 
 function Voters({ group, ids }: { group: Group; ids: string[] }) {
   const { uid } = useSession();

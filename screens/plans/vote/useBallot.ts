@@ -21,7 +21,7 @@ import {
 } from '@/lib/plans/voting';
 import { haptics } from '@/utils/haptics';
 import { facesOf } from '../People';
-import { useVotes, type PlanView } from '../useVotes';
+import { useVotes, type PlanView } from '../planView';
 import type { OptionState } from './OptionControl';
 
 export type OpenBallot = ReturnType<typeof useBallot>;

@@ -6,7 +6,7 @@ import { DIETS } from '@/lib/places/diets';
 import { checkInProblem } from '@/lib/reviews/checkIn';
 import { findFoulWord, publicName } from '@/lib/reviews/language';
 import { opinionFields } from '@/lib/reviews/review';
-import { NO_REVIEWS, tally } from '@/lib/reviews/summary';
+import { NO_REVIEWS, countReview } from '@/lib/reviews/summary';
 import { fromManila, HOUR, MINUTE } from '@/lib/time';
 import { opinionOf } from '../../support/reviews';
 
@@ -57,7 +57,7 @@ test('counting reviews in and out leaves exactly the sums of the rest', () => {
     }),
   );
   const count = (from, list, sign) =>
-    list.reduce((summary, each) => tally(summary, each, sign), from);
+    list.reduce((summary, each) => countReview(summary, each, sign), from);
   fc.assert(
     fc.property(opinions, opinions, (kept, deleted) =>
       assert.deepEqual(

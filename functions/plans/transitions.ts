@@ -9,12 +9,12 @@ import type { Instant } from '@/lib/time';
 import type { Tx } from '../core/store';
 import { notify } from '../notices/notify';
 
-type Found = { plan: WithId<Plan>; group: Audience };
+type PlanInGroup = { plan: WithId<Plan>; group: Audience };
 
 /** The sweep has no `uid`. */
-type Actor = { now: Instant; uid?: string };
+type Cause = { now: Instant; uid?: string };
 
-export const readOptions = async (tx: Tx, { plan, group }: Found) =>
+export const readOptions = async (tx: Tx, { plan, group }: PlanInGroup) =>
   tallyOptions(
     plan,
     await tx.list(ballotsOf(keyOfPlan(plan))),
@@ -23,8 +23,8 @@ export const readOptions = async (tx: Tx, { plan, group }: Found) =>
 
 export function announce(
   tx: Tx,
-  { now, uid }: Actor,
-  { plan, group }: Found,
+  { now, uid }: Cause,
+  { plan, group }: PlanInGroup,
   news: News,
 ) {
   notify(
@@ -36,14 +36,14 @@ export function announce(
 }
 
 /** Every change that may bear on when a plan is next due is written here. */
-export function takeStep(
+export function applyTransition(
   tx: Tx,
-  actor: Actor,
-  { plan: before, group }: Found,
+  cause: Cause,
+  { plan: before, group }: PlanInGroup,
   { fields, news }: Transition,
 ) {
   const plan = { ...before, ...fields };
-  const dueAt = nextDueAt(plan, actor.now);
+  const dueAt = nextDueAt(plan, cause.now);
   tx.update(planDoc(keyOfPlan(plan)), { ...fields, dueAt });
-  if (news) announce(tx, actor, { group, plan }, news);
+  if (news) announce(tx, cause, { group, plan }, news);
 }

@@ -19,12 +19,12 @@ import {
   type Instant,
 } from '@/lib/time';
 import { space } from '@/theme';
-import { DateLeaf } from '../plans/DateLeaf';
-import { Faces, facesOf, nameSome } from '../plans/People';
-import { ClosedNote, PlaceArtwork, PlaceLink } from '../plans/place/PlaceFacts';
-import { PlanNote } from '../plans/PlanNote';
-import { useTellTheChat } from '../plans/TellTheChat';
-import type { PlanView } from '../plans/useVotes';
+import { DateLeaf } from '../DateLeaf';
+import { Faces, facesOf, nameSome } from '../People';
+import { ClosedNote, PlaceArtwork, PlaceLink } from '../place/PlaceFacts';
+import { PlanNote } from '../PlanNote';
+import type { PlanView } from '../planView';
+import { useTellTheChat } from '../TellTheChat';
 import { ChangeOutingSheet } from './ChangeOutingSheet';
 
 const MOST_FACES = 4;

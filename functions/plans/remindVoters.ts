@@ -16,10 +16,7 @@ export const remindVoters: Handler<'remindVoters'> = (
     if (!takesBallots(plan, now))
       refuse('failed-precondition', 'Voting has closed.');
     if (pairingsOf(plan).length === 0)
-      refuse(
-        'failed-precondition',
-        'Add a restaurant and a date to vote on first.',
-      );
+      refuse('failed-precondition', 'Add a place and a date to vote on first.');
     const ballots = await store.list(ballotsOf(key));
     const { waiting } = membersByAnswer(plan, ballots, voterIdsOf(group));
     return sendReminder(tx, now, {

@@ -19,19 +19,17 @@ import { voterIdsOf } from '@/lib/plans/voting';
 import { isVerified } from '@/lib/reviews/attendance';
 import { formatWhen } from '@/lib/time';
 import { space } from '@/theme';
-import { BillsSection } from '../bills/BillsSection';
-import { SignInHint } from '../guests/SignInOffer';
-import { HowDecided } from '../plans/HowDecided';
-import { PlanFrame } from '../plans/PlanFrame';
-import { usePlanAgain } from '../plans/usePlanAgain';
-import type { PlanView } from '../plans/useVotes';
-import { AttendancePanel } from '../reviews/AttendancePanel';
-import { BookingRow } from './BookingRow';
+import { BillsSection } from '../../bills/BillsSection';
+import { SignInHint } from '../../guests/SignInOffer';
+import { BookingRow } from '../../outings/BookingRow';
+import { OutingActions } from '../../outings/OutingActions';
+import { RsvpControl, useMyRsvp } from '../../outings/RsvpControl';
+import { RsvpList } from '../../outings/RsvpList';
+import { AttendancePanel } from '../../reviews/AttendancePanel';
+import { PlanFrame } from '../PlanFrame';
+import { usePlanAgain, type PlanView } from '../planView';
+import { HowDecided } from './HowDecided';
 import { Invitation } from './Invitation';
-import { OutingActions } from './OutingActions';
-import { RsvpControl } from './RsvpControl';
-import { RsvpList } from './RsvpList';
-import { useMyRsvp } from './useMyRsvp';
 
 /** Votes, and RSVPs once their own control is gone, that came too late. */
 function TooLate({ plan }: PlanView) {
@@ -151,4 +149,6 @@ export function CancelledScreen(view: PlanView) {
   );
 }
 
-const styles = StyleSheet.create({ rsvp: { paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  rsvp: { paddingTop: space.xs },
+});

@@ -10,7 +10,7 @@ import { chosenIdOf, explainDecision, finalTallies } from '@/lib/plans/result';
 import { mostVotes } from '@/lib/plans/voting';
 import { countOf } from '@/lib/text';
 import { space } from '@/theme';
-import { TallyBar } from './TallyBar';
+import { TallyBar } from '../TallyBar';
 
 type Props = { plan: Plan; decision: Decision };
 

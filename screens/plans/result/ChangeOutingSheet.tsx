@@ -13,9 +13,9 @@ import { keyOfPlan, type Decision, type Plan } from '@/lib/plans/plan';
 import { isSameDay } from '@/lib/plans/schedule';
 import { DAY, formatWhen, HOUR, MINUTE, type Instant } from '@/lib/time';
 import { haptics } from '@/utils/haptics';
-import { OwnPlaceSheet } from '../plans/place/OwnPlaceSheet';
-import { PlaceSheet } from '../plans/place/PlaceSheet';
-import type { PlanView } from '../plans/useVotes';
+import { OwnPlaceSheet } from '../place/OwnPlaceSheet';
+import { PlaceSheet } from '../place/PlaceSheet';
+import type { PlanView } from '../planView';
 
 const SHIFTS = {
   '30 min earlier': -30 * MINUTE,
