@@ -19,7 +19,7 @@ import type { Tx } from '../core/store';
 import { writeLast } from '../core/writeLast';
 import { notify } from '../notices/notify';
 import { releaseBooking } from '../outings/releaseBooking';
-import { takeStep } from '../plans/steps';
+import { applyTransition } from '../plans/transitions';
 import { revokeInvite } from './invites';
 import {
   closedPlansOf,
@@ -82,7 +82,7 @@ export async function removeFromGroup(
     deleteAnswers(tx, keyOfPlan(plan), uid);
     if (plan.organizerId !== uid) continue;
     const step = handOver(plan, rest.memberIds, successor);
-    takeStep(tx, { now }, { group: rest, plan }, step);
+    applyTransition(tx, { now }, { group: rest, plan }, step);
   }
 }
 
