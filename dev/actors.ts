@@ -32,7 +32,7 @@ export function senderFor(server: Server, uid: string | null) {
 /** A verified account with no profile. */
 export const createAccount = (
   { auth }: Pick<Server, 'auth'>,
-  email: string,
+  email?: string,
   uid?: string,
 ) => auth.createUser({ uid, email, emailVerified: true });
 

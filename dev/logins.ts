@@ -1,4 +1,4 @@
-// Ways in for tests and benchmarks. Only the emulators accept them.
+// Every way in for tests and benchmarks. Only the emulators accept them.
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase/app';
 import {
@@ -6,6 +6,7 @@ import {
   getAuth,
   signInWithCustomToken,
   signInWithEmailLink,
+  type Auth,
 } from 'firebase/auth';
 import { UnsecuredJWT, type JWTPayload } from 'jose';
 import type { Callable } from '@/lib/command';
@@ -13,10 +14,55 @@ import { PROJECT_ID } from './ports';
 import { localServer } from './stack/localServer';
 import { appUrl, authUrl, functionUrl } from './stack/place';
 
+type Person = { uid: string; email: string };
+
+/** For `connectFirestoreEmulator`: a client that no rule applies to. */
+export const AS_ADMIN = { mockUserToken: 'owner' };
+
 /** What the token of a signed-in account says. */
 export function claimsOf(uid: string) {
   const email = `${uid}@example.com`.toLowerCase();
   return { sub: uid, email, email_verified: true, provedEmail: email };
+}
+
+/** The Auth emulator takes plain JSON for Apple's or Google's ID token. */
+export const providerToken = (sub: string, email: string, claims = {}) =>
+  JSON.stringify({ sub, email, email_verified: true, ...claims });
+
+export const customTokenFor = (uid: string) =>
+  localServer().auth.createCustomToken(uid);
+
+/** As the first release let anyone make, for any address. */
+export const createPasswordAccount = (
+  email: string,
+  password: string,
+  { emailVerified = false } = {},
+) => localServer().auth.createUser({ email, password, emailVerified });
+
+/** What a restart of the stack does to each account. */
+export async function reimportAccount({ uid, email }: Person): Promise<void> {
+  await localServer().auth.deleteUser(uid);
+  await localServer().auth.importUsers([{ uid, email }]);
+}
+
+/** A phone's Auth on the emulator, signed out. Its app is the caller's to delete. */
+export function connectPhoneAuth(): Auth {
+  const options = { projectId: PROJECT_ID, apiKey: 'local' };
+  const auth = getAuth(initializeApp(options, randomUUID()));
+  connectAuthEmulator(auth, authUrl, { disableWarnings: true });
+  return auth;
+}
+
+/** No blocking function sees a custom token, so its session is like a pass, or one of the first release. */
+export const signInUnvetted = async (auth: Auth, uid: string) =>
+  signInWithCustomToken(auth, await customTokenFor(uid));
+
+async function signInVetted(auth: Auth, email: string) {
+  const link = await localServer().auth.generateSignInWithEmailLink(email, {
+    url: appUrl,
+    handleCodeInApp: true,
+  });
+  return signInWithEmailLink(auth, email, link);
 }
 
 /** Sends a command to the functions emulator, which accepts a token with no signature. */
@@ -37,28 +83,15 @@ export const callOverHttp = (
 
 /** A browser's storage after this person has signed in, for tests that are not about signing in. */
 export async function signedInState(
-  { uid, email }: { uid: string; email: string },
+  { uid, email }: Person,
   { vetted = true } = {},
 ) {
-  const app = initializeApp(
-    { projectId: PROJECT_ID, apiKey: 'local' },
-    randomUUID(),
-  );
-  const auth = getAuth(app);
-  connectAuthEmulator(auth, authUrl, { disableWarnings: true });
-  const link = await localServer().auth.generateSignInWithEmailLink(email, {
-    url: appUrl,
-    handleCodeInApp: true,
-  });
-  // No blocking function sees a custom token, so its session is like one of the first release.
-  const { user } = vetted
-    ? await signInWithEmailLink(auth, email, link)
-    : await signInWithCustomToken(
-        auth,
-        await localServer().auth.createCustomToken(uid),
-      );
+  const auth = connectPhoneAuth();
+  const { user } = await (vetted
+    ? signInVetted(auth, email)
+    : signInUnvetted(auth, uid));
   const value = JSON.stringify({ ...user.toJSON(), appName: '[DEFAULT]' });
-  await deleteApp(app);
+  await deleteApp(auth.app);
   return {
     cookies: [],
     origins: [

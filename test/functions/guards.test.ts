@@ -1,6 +1,7 @@
 import '@/dev/stack/noMetadata';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createAccount } from '@/dev/actors';
 import { meterStore } from '@/dev/stack/meter';
 import { functionUrl } from '@/dev/stack/place';
 import { deletionDoc } from '@/functions/account/refs';
@@ -169,7 +170,7 @@ test('every command refuses the wrong sender and malformed input, and is safe to
     stranger.send('discardSignIn', { confirmed: true }),
     /does have an account/,
   );
-  const nameless = await server.auth.createUser({});
+  const nameless = await createAccount(server);
   await step(
     { uid: nameless.uid, send: senderFor(server, nameless.uid) },
     'discardSignIn',

@@ -17,7 +17,7 @@ import {
   onSnapshot,
   setLogLevel,
 } from 'firebase/firestore';
-import { signedInState } from '@/dev/logins';
+import { AS_ADMIN, reimportAccount, signedInState } from '@/dev/logins';
 import { localServer } from '@/dev/stack/localServer';
 import { sweepAndLookAhead } from '@/dev/stack/nextDue';
 import { authUrl, LOOPBACK, ports } from '@/dev/stack/place';
@@ -53,9 +53,7 @@ test('listeners that start and end during commits miss none, and fail none', asy
     const phone = initializeApp({ projectId }, crypto.randomUUID());
     t.after(() => deleteApp(phone));
     const db = getFirestore(phone);
-    connectFirestoreEmulator(db, LOOPBACK, ports.firestore, {
-      mockUserToken: 'owner',
-    });
+    connectFirestoreEmulator(db, LOOPBACK, ports.firestore, AS_ADMIN);
     return db;
   });
   onSnapshot(
@@ -122,8 +120,7 @@ test('an account that a restart imports is still signed in', async (t) => {
 
   // Tokens are dated to the second.
   await sleep(1000);
-  await localServer().auth.deleteUser(ana.uid);
-  await localServer().auth.importUsers([{ uid: ana.uid, email: ana.email }]);
+  await reimportAccount(ana);
   assert.equal(await isSignedIn(), false);
   await restoreSessions(save);
   assert.equal(await isSignedIn(), true);
