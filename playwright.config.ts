@@ -11,5 +11,11 @@ export default defineConfig({
   workers: 1,
   fullyParallel: true,
   reporter: 'list',
-  use: { launchOptions: launchOptions(), actionTimeout: 20_000 },
+  use: {
+    // A test's page is closed before optimizing its code would pay.
+    launchOptions: launchOptions(
+      '--js-flags=--no-turbofan --no-maglev --initial-old-space-size=256 --single-threaded-gc',
+    ),
+    actionTimeout: 20_000,
+  },
 });

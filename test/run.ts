@@ -13,7 +13,7 @@ import { BROWSERS, runStage, STAGES } from './stages';
 import { installBrowser } from './support/chromium';
 import { forkStacks } from './support/stacks';
 
-const STAGES_AT_ONCE = Math.floor(availableParallelism() / 2) + 1;
+const STAGES_AT_ONCE = availableParallelism();
 
 // Optimizing the emulator's code costs more than so short a run gains by it.
 process.env.JAVA_TOOL_OPTIONS ??=
@@ -33,17 +33,14 @@ async function startStacks(names) {
   const count = browsers + Number(needs('server'));
   if (count === 0) return {};
   requireJava();
-  if (names.some((name) => STAGES[name].needsBrowser)) installBrowser();
   const stacks = await forkStacks(count);
   return { browser: stacks.slice(0, browsers), server: stacks.slice(browsers) };
 }
 
-let appBuilt;
-
-async function runOn(stacks, name) {
+async function runOn(stacks, appBuilt, name) {
   const stage = STAGES[name];
   await Promise.all([
-    stage.needsApp && (appBuilt ??= buildLocalApp()),
+    stage.needsApp && appBuilt,
     ...stacks.map((stack) => stack.ready()),
   ]);
   const logFile = `.local/test-logs/${name}.log`;
@@ -74,12 +71,18 @@ async function main(asked) {
       'invalid-argument',
       `Choose among: ${Object.keys(STAGES).join(', ')}.`,
     );
+  const anyStage = (need) => names.some((name) => STAGES[name][need]);
+  const appBuilt = anyStage('needsApp') ? buildLocalApp() : undefined;
+  // The stages that wait for it report a failure.
+  appBuilt?.catch(() => {});
   const stacks = await startStacks(names);
+  if (anyStage('needsBrowser')) installBrowser();
 
   const results = {};
   async function run(name) {
     const { output, ...result } = await runOn(
       stacks[STAGES[name].stack] ?? [],
+      appBuilt,
       name,
     ).catch((error) => ({
       output: error.message,

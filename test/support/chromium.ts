@@ -60,7 +60,7 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
 ];
 
-export const launchOptions = () => ({
+export const launchOptions = (...flags) => ({
   executablePath: findBrowser(),
   // Firestore's web transport, and Chromium itself, would otherwise call Google.
   args: [
@@ -68,5 +68,6 @@ export const launchOptions = () => ({
     '--disable-quic',
     '--disable-gpu',
     `--disable-features=${DISABLED_FEATURES}`,
+    ...flags,
   ],
 });
