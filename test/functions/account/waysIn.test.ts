@@ -1,21 +1,24 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { deleteApp, initializeApp } from 'firebase/app';
+import { deleteApp } from 'firebase/app';
 import {
-  connectAuthEmulator,
   createUserWithEmailAndPassword,
-  getAuth,
   GoogleAuthProvider,
   linkWithCredential,
   signInWithCredential,
-  signInWithCustomToken,
   signInWithEmailAndPassword,
   signInWithEmailLink,
   updatePassword,
 } from 'firebase/auth';
 import { decodeJwt } from 'jose';
-import { callOverHttp } from '@/dev/logins';
+import {
+  callOverHttp,
+  connectPhoneAuth,
+  createPasswordAccount,
+  providerToken,
+  signInUnvetted,
+} from '@/dev/logins';
 import { PROJECT_ID } from '@/dev/ports';
 import { localServer } from '@/dev/stack/localServer';
 import { LOOPBACK, ports } from '@/dev/stack/place';
@@ -63,18 +66,10 @@ const { signInWithApple, signInWithGoogle, suggestedName } = Object.assign(
 );
 
 function newAuth(t) {
-  const options = { projectId: PROJECT_ID, apiKey: 'local' };
-  const app = initializeApp(options, randomUUID());
-  t.after(() => deleteApp(app));
-  const auth = getAuth(app);
-  connectAuthEmulator(auth, `http://${LOOPBACK}:${ports.auth}`, {
-    disableWarnings: true,
-  });
+  const auth = connectPhoneAuth();
+  t.after(() => deleteApp(auth.app));
   return auth;
 }
-
-const idToken = (sub, email, more = {}) =>
-  JSON.stringify({ sub, email, email_verified: true, ...more });
 
 /** Each way of signing in on one phone, resolving to the user. */
 function setUp(t) {
@@ -96,14 +91,14 @@ function setUp(t) {
       const user = sha256(email);
       device.apple = (request) => {
         device.appleRequest = request;
-        const identityToken = idToken(user, email);
+        const identityToken = providerToken(user, email);
         return { user, fullName, identityToken, authorizationCode: 'one-use' };
       };
       await signInWithApple();
       return auth.currentUser;
     },
     async byGoogle(email, claims = {}) {
-      const data = { idToken: idToken(sha256(email), email, claims) };
+      const data = { idToken: providerToken(sha256(email), email, claims) };
       device.google = () => ({ type: 'success', data });
       await signInWithGoogle();
       return auth.currentUser;
@@ -190,20 +185,16 @@ const OPEN = [404, 400];
 const byGoogleAs = (auth, email) =>
   signInWithCredential(
     auth,
-    GoogleAuthProvider.credential(idToken(sha256(email), email)),
+    GoogleAuthProvider.credential(providerToken(sha256(email), email)),
   );
 
 /** An account as the first release could leave it: a stranger's password, verified by the address's owner. */
 async function squat(t, email) {
-  const { auth } = localServer();
-  const { uid } = await auth.createUser({
-    email,
-    password: PASSWORD,
+  const { uid } = await createPasswordAccount(email, PASSWORD, {
     emailVerified: true,
   });
   const theirs = newAuth(t);
-  // No blocking function sees this, so it is a session like that release's, or a pass.
-  await signInWithCustomToken(theirs, await auth.createCustomToken(uid));
+  await signInUnvetted(theirs, uid);
   return theirs;
 }
 
@@ -257,10 +248,7 @@ test('nor does a Google account that the stranger linked, or their own address p
 
 test('an unverified account loses its address when the owner signs in', async (t) => {
   const { email, byCode } = setUp(t);
-  const early = await localServer().auth.createUser({
-    email,
-    password: PASSWORD,
-  });
+  const early = await createPasswordAccount(email, PASSWORD);
   assert.notEqual((await byCode(email)).uid, early.uid);
 });
 
@@ -268,10 +256,7 @@ test('a pass opens no account, and cannot be made into one', async (t) => {
   const { email, byCode } = setUp(t);
   const { auth } = localServer();
   const uid = `pass-${randomUUID()}`;
-  const { user } = await signInWithCustomToken(
-    newAuth(t),
-    await auth.createCustomToken(uid),
-  );
+  const { user } = await signInUnvetted(newAuth(t), uid);
   const input = { name: 'Mine', type: 'friends' };
   const claims = {
     ...decodeJwt(await user.getIdToken()),
@@ -282,7 +267,9 @@ test('a pass opens no account, and cannot be made into one', async (t) => {
     (await callOverHttp('api', claims, 'createGroup', input)).status,
     403,
   );
-  const google = GoogleAuthProvider.credential(idToken(uid, `other-${email}`));
+  const google = GoogleAuthProvider.credential(
+    providerToken(uid, `other-${email}`),
+  );
   await assert.rejects(linkWithCredential(user, google));
 
   // Nor can it shut someone out by taking their address.
