@@ -55,6 +55,19 @@ export function putLine(receipt: Receipt, line: BillLine): Receipt {
 /** One person's edits: the receipt as they found it, and as they left it. */
 export type Edits = { base: Receipt; mine: Receipt };
 
+/** The same edits without the rows that they leave alone, so that any bill's fit one request. */
+export function trimEdits({ base, mine }: Edits): Edits {
+  const notIn = <T>(rows: T[], others: T[]) =>
+    rows.filter((row) => !others.some((other) => isEqual(row, other)));
+  const trim = (receipt: Receipt, other: Receipt) => ({
+    ...receipt,
+    lines: notIn(receipt.lines, other.lines),
+    fees: notIn(receipt.fees, other.fees),
+    discounts: notIn(receipt.discounts, other.discounts),
+  });
+  return { base: trim(base, mine), mine: trim(mine, base) };
+}
+
 const describeFigure = (figure: Figure) =>
   'rate' in figure ? formatRate(figure.rate) : formatPesos(figure.amount);
 
@@ -83,11 +96,12 @@ export function mergeEdits({ base, mine }: Edits, theirs: Receipt) {
     read: (receipt: Receipt) => T[],
     describe: (their: T) => string,
   ): T[] {
-    const labels = new Map(
-      [...read(mine), ...read(theirs)].map(({ id, label }) => [id, label]),
+    const saved = read(theirs);
+    const added = read(mine).filter(
+      ({ id }) => !saved.some((row) => row.id === id),
     );
-    return [...labels].flatMap(
-      ([id, label]) =>
+    return [...saved, ...added].flatMap(
+      ({ id, label }) =>
         pick(
           (receipt) => read(receipt).find((row) => row.id === id),
           (their) =>

@@ -1,4 +1,5 @@
 import { applyClaims, withClaimers, writeClaim } from '@/lib/bills/claims';
+import { trimEdits } from '@/lib/bills/edits';
 import { receiptOf } from '@/lib/bills/receipt';
 import { billDoc, claimsDoc, claimsOf } from '@/lib/bills/refs';
 import { guestSeatId } from '@/lib/bills/seats';
@@ -11,8 +12,7 @@ export async function editReceipt(server, actor, billId, fields) {
   const base = receiptOf(await server.store.get(billDoc(billId)));
   await actor.send('saveReceipt', {
     billId,
-    base,
-    mine: { ...base, ...fields },
+    ...trimEdits({ base, mine: { ...base, ...fields } }),
   });
 }
 

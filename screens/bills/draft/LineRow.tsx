@@ -144,9 +144,9 @@ function Line({ line, tone, alert, highlighted, onClaim }: Props) {
               variant="caption"
               color="sky"
               centered
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.5}
             >
-              {shortcut.label}
+              {shortcut.label.replace(/ (?=\D)/, '\n')}
             </Text>
           </Touchable>
         )}
@@ -177,7 +177,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, minWidth: 0 },
   shortcut: {
-    width: size.button,
+    minWidth: size.button,
     paddingHorizontal: 6,
     marginVertical: space.xs,
     borderLeftWidth: 1,

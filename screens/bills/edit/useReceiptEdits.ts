@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 import { useCommand } from '@/hooks/useCommand';
 import { useSavedState } from '@/hooks/useSavedState';
 import type { Bill } from '@/lib/bills/bill';
-import { mergeEdits, type Edits } from '@/lib/bills/edits';
+import { mergeEdits, trimEdits, type Edits } from '@/lib/bills/edits';
 import { receiptField, type Receipt } from '@/lib/bills/fields';
 import { receiptOf, withReceipt } from '@/lib/bills/receipt';
 import type { WithId } from '@/lib/refs';
@@ -64,7 +64,10 @@ export function useReceiptEdits(saved: WithId<Bill>) {
     discard: () => keep({ base: theirs, mine: theirs }),
     async save(): Promise<boolean> {
       held.current = edits;
-      const { ok } = await saving.run({ billId: saved.id, ...edits });
+      const { ok } = await saving.run({
+        billId: saved.id,
+        ...trimEdits(edits),
+      });
       if (ok) keep({ base: edits.mine, mine: held.current.mine });
       return ok;
     },

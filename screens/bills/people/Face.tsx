@@ -156,7 +156,13 @@ export function PersonPicker({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  face: { width: 59, alignItems: 'center', justifyContent: 'flex-start' },
+  face: {
+    minWidth: 59,
+    maxWidth: 92,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+  },
   ring: {
     padding: 2,
     borderWidth: 2,

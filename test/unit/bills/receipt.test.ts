@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import isEqual from 'fast-deep-equal';
 import { billTotal } from '@/lib/bills/bill';
-import { dropRow, mergeEdits, putLine } from '@/lib/bills/edits';
+import { dropRow, mergeEdits, putLine, trimEdits } from '@/lib/bills/edits';
 import { paidAmounts } from '@/lib/bills/paidBy';
 import { checkAgainstPrint } from '@/lib/bills/preview';
 import { receiptOf } from '@/lib/bills/receipt';
@@ -208,6 +208,16 @@ describe('editing', () => {
     });
   });
 
+  test('a save carries only the rows that changed, and they keep their places', () => {
+    const mine = putLine(putLine(base, { ...beer, qty: 5 }), rice);
+    const sent = trimEdits({ base, mine });
+    assert.deepEqual(
+      [sent.base.lines, sent.mine.lines],
+      [[beer], mine.lines.slice(1)],
+    );
+    assert.deepEqual(mergeEdits(sent, base), { merged: mine, conflicts: [] });
+  });
+
   test('edits to the same thing clash, unless they agree', () => {
     const mine = putLine(base, { ...sisig, total: 380_00 });
     const conflicts = (theirs) => mergeEdits({ base, mine }, theirs).conflicts;
@@ -276,6 +286,14 @@ describe('a scan', () => {
       );
       assert.ok(checkAgainstPrint(bill).matches);
     }
+  });
+
+  test('a subtotal that was read as zero gives way to the lines', () => {
+    const items = [item('Sisig', 300_00)];
+    assert.equal(
+      billTotal(withReading(blank, reading({ items, subtotal: 0 }))),
+      300_00,
+    );
   });
 
   test('a void takes its own line away, and no other', () => {
