@@ -9,6 +9,7 @@ import pTimeout from 'p-timeout';
 import type { Signal } from '@/lib/signal';
 import { listen } from './listen';
 import type { Database } from './ports';
+import { shareListeners } from './shareListeners';
 
 // On a weak signal a request can hang for minutes. Sending it again is harmless.
 const PATIENCE = { milliseconds: 15_000 };
@@ -43,7 +44,7 @@ export function createDatabase(
 
   return {
     reconnect: () => void (reconnecting ??= setTimeout(reconnect, GATHER_MS)),
-    listen: (...request) => listen(listener, ...request),
+    listen: shareListeners((...request) => listen(listener, ...request)),
     read: async (path) =>
       (await pTimeout(lite.getDoc(lite.doc(writer, path)), PATIENCE)).data(),
     merge: (path, fields) =>
