@@ -1,10 +1,10 @@
 import { applyClaims, isUnclaimed } from '@/lib/bills/claims';
-import { billsOfGroup, claimsDoc, claimsOf } from '@/lib/bills/refs';
+import { billDoc, billsOfGroup, claimsDoc, claimsOf } from '@/lib/bills/refs';
 import { receiptOf } from '@/lib/bills/receipt';
 import { splitBill } from '@/lib/bills/split';
 import { addMembers } from '@/lib/bills/start';
 import { rsvpDoc, rsvpsOf } from '@/lib/outings/refs';
-import { ballotDoc, ballotsOf, openPlansOf } from '@/lib/plans/refs';
+import { ballotDoc, ballotsOf, openPlansOf, planDoc } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';
 import { DAY } from '@/lib/time';
 import { onMoney } from './money';
@@ -23,9 +23,11 @@ function onPlans(phone, random, { groupId, firstDate, title, organizes }) {
   );
   if (!plan) return null;
   const key = { groupId, planId: plan.id };
+  phone.look(planDoc(key));
 
   if (plan.decision) {
     phone.look(rsvpsOf(key));
+    phone.look(rsvpDoc(key, phone.uid));
     const rsvp = {
       status: random.pick(['yes', 'maybe', 'no']),
       guests: random.between(0, 3),
@@ -119,6 +121,7 @@ function onBills(phone, random, { groupId, memberIds, title, organizes }) {
     random.chance(0.7) && drafts.length > 0 ? drafts : bills,
   );
   if (!bill) return null;
+  phone.look(billDoc(bill.id));
   if (bill.state === 'final')
     return (
       bill.organizerId === phone.uid &&

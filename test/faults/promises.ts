@@ -31,7 +31,8 @@ export async function assertPhonesAgree({ store }, phones) {
   for (const phone of phones) {
     assert.equal(phone.pending(), 0);
     for (const [key, ref] of phone.watched) {
-      if (!truth.has(key)) truth.set(key, await store.list(ref));
+      const read = ref.kind === 'doc' ? store.get : store.list;
+      if (!truth.has(key)) truth.set(key, await read(ref));
       assert.deepEqual(phone.look(ref), truth.get(key));
     }
   }
