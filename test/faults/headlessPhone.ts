@@ -2,8 +2,8 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
+import { firestoreAs } from '@/dev/firestoreAs';
 import { claimsOf } from '@/dev/logins';
-import { LOOPBACK, ports } from '@/dev/stack/place';
 import { createSignal } from '@/lib/signal';
 import { openAccountData } from '@/services/data/accountData';
 import { createCommandSender } from '@/services/data/commandSender';
@@ -26,13 +26,7 @@ export function createHeadlessPhone(uid, { server, api }) {
 
   function launch() {
     app = initializeApp({ projectId: server.projectId }, crypto.randomUUID());
-    const [listener, writer] = [full, lite].map((sdk) => {
-      const db = sdk.getFirestore(app);
-      sdk.connectFirestoreEmulator(db, LOOPBACK, ports.firestore, {
-        mockUserToken: claimsOf(uid),
-      });
-      return db;
-    });
+    const { listener, writer } = firestoreAs(app, claimsOf(uid));
     const database = createDatabase(listener, writer, online);
     async function merge(path, fields) {
       await database.merge(path, fields);

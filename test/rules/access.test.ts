@@ -1,6 +1,19 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import {
+  collection,
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
+import { billsOfGroup, everyBillOf } from '@/lib/bills/refs';
 import { groupsOf } from '@/lib/groups/refs';
 import {
   debtsOfBill,
@@ -10,6 +23,9 @@ import {
   openDebtsOf,
   openDebtsOfGroup,
 } from '@/lib/ledger/refs';
+import { rsvpsBy } from '@/lib/outings/refs';
+import { ballotsBy, openPlansFor } from '@/lib/plans/refs';
+import { queryRef } from '@/lib/refs';
 import { allRefs } from '../support/allRefs';
 import { ACTORS, isAllowed, openWorld, WORLD } from './world';
 
@@ -142,6 +158,13 @@ const TABLE = {
 const collectionsIn = (path) =>
   path.split('/').filter((_, index) => index % 2 === 0);
 
+async function whoMay(actors, attempt) {
+  const answers = await Promise.all(
+    actors.map((actor) => isAllowed(attempt(actor))),
+  );
+  return actors.filter((_, index) => answers[index]);
+}
+
 test('every collection × actor × operation', async (t) => {
   const { as, store } = await openWorld(t);
   for (const [
@@ -149,23 +172,25 @@ test('every collection × actor × operation', async (t) => {
     { data = WORLD[path] ?? { v: 2 }, only = ACTORS, ...rights },
   ] of Object.entries(TABLE)) {
     await t.test(path, async () => {
-      const operations = {
-        create: (document) => document.set(data),
-        get: (document) => document.get({ source: 'server' }),
-        list: (document) => document.parent.get({ source: 'server' }),
-        update: (document) => document.update(data),
-        delete: (document) => document.delete(),
-      };
       const allowed = {};
-      for (const [operation, attempt] of Object.entries(operations)) {
-        const reset = () =>
-          store({ [path]: operation === 'create' ? null : data });
-        await reset();
-        for (const actor of only) {
-          if (!(await isAllowed(attempt(as[actor].doc(path))))) continue;
-          (allowed[operation] ??= []).push(actor);
-          if (operation === 'create') await reset();
-        }
+      await store({ [path]: null });
+      // One at a time, or one actor's create would make the next an update.
+      for (const actor of only) {
+        if (!(await isAllowed(setDoc(doc(as[actor], path), data)))) continue;
+        (allowed.create ??= []).push(actor);
+        await store({ [path]: null });
+      }
+      await store({ [path]: data });
+      for (const [operation, attempt] of Object.entries({
+        get: getDoc,
+        list: (document) => getDocs(document.parent),
+        update: (document) => updateDoc(document, data),
+        delete: deleteDoc,
+      })) {
+        const actors = await whoMay(only, (actor) =>
+          attempt(doc(as[actor], path)),
+        );
+        if (actors.length > 0) allowed[operation] = actors;
       }
       const expected = Object.entries(rights)
         .map(([operation, actors]) => [
@@ -203,87 +228,54 @@ test('the table has every collection that the code or the rules name', async () 
   );
 });
 
-const ask = (db, { path, where }) =>
-  where.reduce((query, filter) => query.where(...filter), db.collection(path));
+const ask = (db, { path, anyParent, where: filters = [] }) =>
+  getDocs(
+    query(
+      anyParent ? collectionGroup(db, path) : collection(db, path),
+      ...filters.map((filter) => where(...filter)),
+    ),
+  );
+
+const underAnyParent = (name, ...where) =>
+  queryRef(name, { anyParent: true, where });
+
+const QUERIES = {
+  'my groups': [groupsOf('owner'), OWNER],
+  "a guest's groups": [groupsOf('pass-groupGuest'), ['pass-groupGuest']],
+  'my bills': [everyBillOf('removed'), ['removed']],
+  "a group's bills": [billsOfGroup('g', 5), MEMBERS],
+  "a guest's debts": [openDebtsOf('pass-billGuest'), ['pass-billGuest']],
+  'my open debts': [openDebtsOf('owner'), OWNER],
+  'my debts with one person': [
+    debtsOfPair('removed', 'owner~removed', 20),
+    ['removed'],
+  ],
+  "a bill's debts": [debtsOfBill('draft'), MEMBERS_AND_DINERS],
+  "a group's open debts": [openDebtsOfGroup('g'), MEMBERS],
+  "a group's whole ledger": [everyDebtOfGroup('g'), MEMBERS],
+  "a group's settle-up": [latestSettleUpOf('g'), MEMBERS],
+  'debts outside any group': [everyDebtOfGroup(null), []],
+  'debts on no bill': [debtsOfBill(null), []],
+  'the whole ledger': [queryRef('debts'), []],
+  'my open plans': [openPlansFor('owner'), OWNER],
+  'my past plans': [
+    underAnyParent('plans', ['memberIds', 'array-contains', 'owner']),
+    [],
+  ],
+  'my ballots': [ballotsBy('owner', 0), OWNER],
+  'my RSVPs': [rsvpsBy('owner', 0), OWNER],
+  'all ballots': [underAnyParent('ballots'), []],
+  'all RSVPs': [underAnyParent('rsvps'), []],
+  'all plans': [underAnyParent('plans'), []],
+  'all photos': [underAnyParent('photos'), []],
+};
 
 test("a query across collections finds only what is one's own", async (t) => {
   const { as } = await openWorld(t);
-  const queries = {
-    groups: [
-      (db) =>
-        db.collection('groups').where('memberIds', 'array-contains', 'owner'),
-      OWNER,
-    ],
-    bills: [
-      (db) =>
-        db.collection('bills').where('peopleIds', 'array-contains', 'removed'),
-      ['removed'],
-    ],
-    "a group's bills": [
-      (db) => db.collection('bills').where('groupId', '==', 'g'),
-      MEMBERS,
-    ],
-    "a guest's groups": [
-      (db) => ask(db, groupsOf('pass-groupGuest')),
-      ['pass-groupGuest'],
-    ],
-    "a guest's debts": [
-      (db) => ask(db, openDebtsOf('pass-billGuest')),
-      ['pass-billGuest'],
-    ],
-    'my open debts': [(db) => ask(db, openDebtsOf('owner')), OWNER],
-    'my debts with one person': [
-      (db) => ask(db, debtsOfPair('removed', 'owner~removed', 20)),
-      ['removed'],
-    ],
-    "a bill's debts": [
-      (db) => ask(db, debtsOfBill('draft')),
-      MEMBERS_AND_DINERS,
-    ],
-    "a group's open debts": [(db) => ask(db, openDebtsOfGroup('g')), MEMBERS],
-    "a group's whole ledger": [(db) => ask(db, everyDebtOfGroup('g')), MEMBERS],
-    "a group's settle-up": [(db) => ask(db, latestSettleUpOf('g')), MEMBERS],
-    'debts outside any group': [(db) => ask(db, everyDebtOfGroup(null)), []],
-    'debts on no bill': [(db) => ask(db, debtsOfBill(null)), []],
-    'the whole ledger': [(db) => db.collection('debts'), []],
-    'open plans': [
-      (db) =>
-        db
-          .collectionGroup('plans')
-          .where('memberIds', 'array-contains', 'owner')
-          .where('open', '==', true),
-      OWNER,
-    ],
-    'past plans': [
-      (db) =>
-        db
-          .collectionGroup('plans')
-          .where('memberIds', 'array-contains', 'owner'),
-      [],
-    ],
-    ballots: [
-      (db) => db.collectionGroup('ballots').where('ownerId', '==', 'owner'),
-      OWNER,
-    ],
-    rsvps: [
-      (db) => db.collectionGroup('rsvps').where('ownerId', '==', 'owner'),
-      OWNER,
-    ],
-    'all ballots': [(db) => db.collectionGroup('ballots'), []],
-    'all rsvps': [(db) => db.collectionGroup('rsvps'), []],
-    'all plans': [(db) => db.collectionGroup('plans'), []],
-    'all photos': [(db) => db.collectionGroup('photos'), []],
-  };
-  for (const [name, [query, expected]] of Object.entries(queries)) {
-    const answers = await Promise.all(
-      ACTORS.map((actor) =>
-        isAllowed(query(as[actor]).get({ source: 'server' })),
-      ),
-    );
+  for (const [name, [ref, expected]] of Object.entries(QUERIES))
     assert.deepEqual(
-      ACTORS.filter((_, index) => answers[index]),
+      await whoMay(ACTORS, (actor) => ask(as[actor], ref)),
       expected,
       name,
     );
-  }
 });

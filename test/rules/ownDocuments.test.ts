@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { doc, setDoc } from 'firebase/firestore/lite';
 import { isAllowed, openWorld, WORLD } from './world';
 
 const PROFILE = { displayName: 'Ana', createdAt: 1 };
@@ -143,9 +144,8 @@ test("what one may write in one's own documents", async (t) => {
   ]) {
     for (const [name, [path, fields]] of Object.entries(cases)) {
       await t.test(`${verdict} ${name}`, async () => {
-        const write = as[path.split('/').at(-1)]
-          .doc(path)
-          .set({ v: 2, at: 10, ...fields });
+        const document = doc(as[path.split('/').at(-1)], path);
+        const write = setDoc(document, { v: 2, at: 10, ...fields });
         assert.equal(await isAllowed(write), verdict === 'allows');
       });
     }

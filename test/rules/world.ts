@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
+import { doc, setLogLevel, writeBatch } from 'firebase/firestore/lite';
+import { ADMIN_TOKEN, firestoreAs } from '@/dev/firestoreAs';
 import { claimsOf } from '@/dev/logins';
 import { LOOPBACK, ports } from '@/dev/stack/place';
 
@@ -67,50 +69,51 @@ export const WORLD = {
   },
 };
 
+function tokenOf(actor) {
+  if (actor === 'signedOut') return undefined;
+  if (actor.startsWith('pass-')) return { sub: actor };
+  const { provedEmail, ...token } = claimsOf('owner');
+  // The hardest cases have the owner's own uid: a password's session, and one that proved another address.
+  if (actor === 'unvetted') return token;
+  if (actor === 'readdressed')
+    return { ...token, provedEmail: 'eve@example.com' };
+  return claimsOf(actor);
+}
+
 /** The rules on an empty emulator project, holding WORLD. */
 export async function openWorld(t) {
-  const environment = await initializeTestEnvironment({
-    projectId: `demo-${crypto.randomUUID().slice(0, 18)}`,
+  const projectId = `demo-${crypto.randomUUID().slice(0, 18)}`;
+  await initializeTestEnvironment({
+    projectId,
     firestore: {
       host: LOOPBACK,
       port: ports.firestore,
       rules: readFileSync('firestore.rules', 'utf8'),
     },
   });
-  t.after(() => environment.cleanup());
 
-  const contextOf = (actor) => {
-    if (actor === 'signedOut') return environment.unauthenticatedContext();
-    if (actor.startsWith('pass-'))
-      return environment.authenticatedContext(actor);
-    const { provedEmail, ...token } = claimsOf('owner');
-    // The hardest cases have the owner's own uid: a password's session, and one that proved another address.
-    if (actor === 'unvetted')
-      return environment.authenticatedContext('owner', token);
-    if (actor === 'readdressed')
-      return environment.authenticatedContext('owner', {
-        ...token,
-        provedEmail: 'eve@example.com',
-      });
-    return environment.authenticatedContext(actor, claimsOf(actor));
-  };
+  // The lite SDK, since the full one opens a new stream after each refusal.
+  function connect(token) {
+    const app = initializeApp({ projectId }, crypto.randomUUID());
+    t.after(() => deleteApp(app));
+    return firestoreAs(app, token).writer;
+  }
+  const admin = connect(ADMIN_TOKEN);
 
   /** Null deletes. */
-  const store = (documents) =>
-    environment.withSecurityRulesDisabled(async (context) => {
-      const db = context.firestore();
-      await Promise.all(
-        Object.entries(documents).map(([path, data]) =>
-          data ? db.doc(path).set(data) : db.doc(path).delete(),
-        ),
-      );
-    });
+  function store(documents) {
+    const batch = writeBatch(admin);
+    for (const [path, data] of Object.entries(documents))
+      if (data) batch.set(doc(admin, path), data);
+      else batch.delete(doc(admin, path));
+    return batch.commit();
+  }
 
   await store(WORLD);
   return {
     store,
     as: Object.fromEntries(
-      ACTORS.map((actor) => [actor, contextOf(actor).firestore()]),
+      ACTORS.map((actor) => [actor, connect(tokenOf(actor))]),
     ),
   };
 }

@@ -1,4 +1,4 @@
-// The least that a newcomer's page can do with the Firebase SDK: sign in, and write one document.
+// A benchmark's baseline. The least that a newcomer's page can do with the Firebase SDK: sign in, and write one document.
 import { initializeApp } from 'firebase/app';
 import {
   connectAuthEmulator,
@@ -25,6 +25,6 @@ connectFirestoreEmulator(db, location.hostname, ports.firestore, {
 });
 
 const given = new URLSearchParams(location.hash.slice(1));
-void signInWithCustomToken(auth, given.get('token')).then(() =>
-  setDoc(doc(db, 'bench', given.get('id')), { at: Date.now() }),
+void signInWithCustomToken(auth, given.get('token')!).then(() =>
+  setDoc(doc(db, 'bench', given.get('id')!), { at: Date.now() }),
 );

@@ -1,4 +1,4 @@
-// The least that a live page can do: its button writes one document, and it shows that document.
+// A benchmark's baseline. The least that a live page can do: its button writes one document, and it shows that document.
 import { initializeApp } from 'firebase/app';
 import {
   connectFirestoreEmulator,
@@ -6,6 +6,7 @@ import {
   getFirestore,
   onSnapshot,
   setDoc,
+  type DocumentSnapshot,
 } from 'firebase/firestore';
 import { portsAround, PROJECT_ID } from '@/dev/ports';
 
@@ -20,12 +21,12 @@ connectFirestoreEmulator(
 // With a collection named after the `#`, it listens to all of that, as a screen of tallies must.
 const crowd = location.hash.slice(1);
 const counter = doc(db, crowd || 'bench', 'counter');
-const show = (snapshot) =>
-  (document.querySelector('output').textContent = String(
+const show = (snapshot?: DocumentSnapshot) =>
+  (document.querySelector('output')!.textContent = String(
     snapshot?.get('at') ?? 0,
   ));
 
-document.querySelector('button').onclick = () =>
+document.querySelector('button')!.onclick = () =>
   setDoc(counter, { at: Date.now() });
 if (crowd)
   onSnapshot(counter.parent, ({ docs }) =>
