@@ -25,5 +25,6 @@ export async function allRefs(folders = ['lib', 'functions']) {
   return modules
     .flatMap((exported) => Object.entries(exported))
     .filter(([, declare]) => typeof declare === 'function')
-    .map(([name, declare]) => ({ name, ...declare(ANY, ANY, ANY) }));
+    .map(([name, declare]) => ({ name, ...declare(ANY, ANY, ANY) }))
+    .filter(({ kind }) => kind);
 }
