@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List, ListRow } from '@/components/List';
 import { PageEnd } from '@/components/PageEnd';
@@ -90,7 +91,10 @@ type Props = {
 
 export function BillList({ rows, openDebts, ...paged }: Props) {
   const hasFinal = rows.some(({ state }) => state === 'final');
-  const debts = useLive((hasFinal && openDebts) || null).data;
+  // Under the bill that is being settled, this list would pay for each payment a second time.
+  const [needsDebts, setNeedsDebts] = useState(false);
+  if (useIsFocused() && hasFinal && !needsDebts) setNeedsDebts(true);
+  const debts = useLive((needsDebts && openDebts) || null).data;
   return (
     <>
       {rows.length > 0 && (
