@@ -1,5 +1,6 @@
 import { billDoc } from '@/lib/bills/refs';
 import { editReceipt, paidBy } from '../support/bills';
+import { newDevice } from '../support/guests';
 import {
   choose,
   confirmShares,
@@ -196,7 +197,12 @@ test('a draft is renamed, its diners and payer changed, and a change made offlin
     ['Ana', 'Ben', 'Cai'],
     twoDishes,
   );
+  const { token } = await people[0].send('getBillLink', { billId });
+  await newDevice(server, 'Mia').join({ invite: token });
   const ana = await openPhone(people[0], path);
+  await expect(ana.getByRole('radio', { name: 'Mia (guest)' })).toContainText(
+    'guest',
+  );
   await tap(ana, 'Bill options');
   await tap(ana, 'Name and date');
   await inspect(ana, 'bills-details');
