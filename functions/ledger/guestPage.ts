@@ -37,11 +37,17 @@ const STYLE = `
   img { display: block; max-height: 420px; margin: 12px auto 0; }
 `;
 
+// A chat app's browser may refuse the clipboard. The figure is then selected, to copy by hand.
 const COPY_SCRIPT = `
   for (const button of document.querySelectorAll('[data-copy]'))
     button.onclick = async () => {
-      await navigator.clipboard.writeText(button.dataset.copy);
-      button.textContent = 'Copied';
+      try {
+        await navigator.clipboard.writeText(button.dataset.copy);
+        button.textContent = 'Copied';
+      } catch {
+        getSelection().selectAllChildren(button.parentNode.querySelector('.figure'));
+        button.textContent = 'Not copied';
+      }
       setTimeout(() => (button.textContent = 'Copy'), 2000);
     };
 `;

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { shownName } from '../guests/pass';
 import { sum, type Centavos } from '../money';
 import { afterQuietHours } from '../notices/quietHours';
 import type { WithId } from '../refs';
@@ -64,6 +65,8 @@ const recordSchema = z.object({
   billId: z.string().nullable(),
   billState: z.enum(['final', 'correcting', 'deleted']).nullable(),
   settleUpId: z.string().nullable(),
+  /** On a settle-up's transfer: the bills whose debts it replaced for either of its two people. */
+  replacedBillIds: ids.optional(),
   title: z.string(),
   date: instant,
   groupId: z.string().nullable(),
@@ -107,6 +110,9 @@ export const otherSide = (side: Side): Side =>
 /** The seats that one person holds, or that were merged, count as one. */
 export const personIdOf = (seat: DebtSeat) =>
   seat.uid ?? seat.mergedInto ?? seat.id;
+
+export const nameOfSeat = ({ name, uid }: Pick<DebtSeat, 'name' | 'uid'>) =>
+  shownName(name, uid);
 
 export const pairOf = (personId: string, otherId: string) =>
   [personId, otherId].sort().join('~');
@@ -157,11 +163,23 @@ export const isOwedTo = (debt: DebtRecord, uid: string) =>
 export const isOwedBy = (debt: DebtRecord, uid: string) =>
   SIDES.some((side) => debt[side].uid === uid && dueFrom(debt, side) > 0);
 
+const sumOfKinds = (debt: DebtRecord, ...kinds: LedgerEntry['kind'][]) =>
+  sumOf(debt.entries.filter(({ kind }) => kinds.includes(kind)));
+
 /** What the bill, as last finalized, has the debtor owe. */
 export const billedOn = (debt: DebtRecord) =>
-  sumOf(
-    debt.entries.filter(({ kind }) => kind === 'bill' || kind === 'correction'),
-  );
+  sumOfKinds(debt, 'bill', 'correction');
+
+export const forgivenOn = (debt: DebtRecord) =>
+  sumOfKinds(debt, 'forgiven', 'forgivenLess');
+
+/** Whether a settle-up that still stands has replaced a bill's debt. */
+export const wasSettledUp = (debt: DebtRecord) =>
+  sumOfKinds(debt, 'settleUp', 'settleUpUndone') !== 0;
+
+/** Whether one of these open debts is a settle-up's transfer that stands in for this bill. */
+export const awaitsSettleUp = (billId: string, open: DebtRecord[]) =>
+  open.some(({ replacedBillIds }) => replacedBillIds?.includes(billId));
 
 export const oldestFirst = (debts: Debt[]) =>
   [...debts].sort(
@@ -224,13 +242,6 @@ export function revise(
 
 export const withEntry = (debt: Debt, entry: LedgerEntry) =>
   revise(debt, entry.at, { entries: [...debt.entries, entry] });
-
-const forgivenOn = (debt: DebtRecord) =>
-  sumOf(
-    debt.entries.filter(
-      ({ kind }) => kind === 'forgiven' || kind === 'forgivenLess',
-    ),
-  );
 
 /**
  * What was forgiven is never refunded. If a forgiven ₱500 is corrected to ₱400, this

@@ -7,6 +7,7 @@ import {
   counterpartOn,
   dueFromPerson,
   hasPayments,
+  nameOfSeat,
   sideOf,
   type Debt,
   type DebtSeat,
@@ -16,9 +17,9 @@ import { awaitingAgreement } from './paymentDetails';
 import { amountsOf, type Consent, type PostedBill } from './posting';
 
 /** Whoever a notice names. */
-export type Named = Pick<DebtSeat, 'uid' | 'name'>;
+type Named = Pick<DebtSeat, 'uid' | 'name'>;
 
-const who = ({ uid, name }: Named) => mention(uid, name);
+const who = (person: Named) => mention(person.uid, nameOfSeat(person));
 
 /** "Team dinner in Office", or "7 bills in Office and Barkada". */
 function subjectOf(sources: Pick<Debt, 'title' | 'groupName'>[]): string {
@@ -30,11 +31,11 @@ function subjectOf(sources: Pick<Debt, 'title' | 'groupName'>[]): string {
   );
 }
 
-type Words = [kind: NoticeKind, title: string, body: string];
-
 const aboutBill = (
   bill: PostedBill,
-  ...[kind, title, body]: Words
+  title: string,
+  body: string,
+  kind: NoticeKind = 'billActivity',
 ): Notice => ({
   kind,
   title,
@@ -45,7 +46,9 @@ const aboutBill = (
 /** For debts between two people. */
 function aboutDebts(
   debts: [Debt, ...Debt[]],
-  ...[kind, title, body]: Words
+  title: string,
+  body: string,
+  kind: NoticeKind = 'billActivity',
 ): Notice {
   const [{ billId, billState, pair }, another] = debts;
   const isOneBill = billId && billState !== 'deleted' && !another;
@@ -60,8 +63,11 @@ function aboutDebts(
 const owedBy = (uid: string, debts: Debt[]) =>
   debts.filter((debt) => !debt.disputedBy && dueFromPerson(debt, uid) > 0);
 
-const owedTo = (uid: string, debts: Debt[]): Centavos =>
-  sum(debts.map((debt) => Math.max(-dueFromPerson(debt, uid), 0)));
+/** In pesos, or null if they are owed nothing. */
+function owedTo(uid: string, debts: Debt[]) {
+  const owed = sum(debts.map((debt) => Math.max(-dueFromPerson(debt, uid), 0)));
+  return owed > 0 ? formatPesos(owed) : null;
+}
 
 /** "You owe Ana ₱500.00 and Cai ₱100.00", or null if they owe nothing. */
 function youOwe(uid: string, debts: Debt[]) {
@@ -88,33 +94,21 @@ export function finalNotice(
   const owing = youOwe(uid, debts);
   if (owing) {
     const more = owedBy(uid, debts).some(hasPayments) ? ' more' : '';
-    return aboutBill(bill, 'youOwe', owing + more, body);
+    return aboutBill(bill, owing + more, body, 'youOwe');
   }
   const owed = owedTo(uid, debts);
-  if (owed === 0)
-    return aboutBill(bill, 'billActivity', 'Nothing to pay', body);
-  if (mine(paid) === 0)
-    return aboutBill(
-      bill,
-      'billActivity',
-      `You get ${formatPesos(owed)} back`,
-      body,
-    );
-  const title = `You are owed ${formatPesos(owed)}`;
-  return awaitingAgreement(debts, uid).length === 0
-    ? aboutBill(bill, 'billActivity', title, body)
-    : aboutBill(
-        bill,
-        'billNeedsYou',
-        title,
-        `${who(by)} says that you paid ${formatPesos(mine(paid))}. If you did, open the bill to show your payment details.`,
-      );
+  if (!owed) return aboutBill(bill, 'Nothing to pay', body);
+  if (mine(paid) === 0) return aboutBill(bill, `You get ${owed} back`, body);
+  const title = `You are owed ${owed}`;
+  if (awaitingAgreement(debts, uid).length === 0)
+    return aboutBill(bill, title, body);
+  const request = `${who(by)} says that you paid ${formatPesos(mine(paid))}. If you did, open the bill to show your payment details.`;
+  return aboutBill(bill, title, request, 'billNeedsYou');
 }
 
 export const unchangedNotice = (bill: PostedBill, by: Named) =>
   aboutBill(
     bill,
-    'billActivity',
     `${who(by)} corrected a bill`,
     'nothing has changed for you.',
   );
@@ -122,7 +116,6 @@ export const unchangedNotice = (bill: PostedBill, by: Named) =>
 export const reopenedNotice = (bill: PostedBill, by: Named) =>
   aboutBill(
     bill,
-    'billActivity',
     `${who(by)} is correcting a bill`,
     'your share may change. Whatever you pay still counts.',
   );
@@ -138,17 +131,14 @@ export function deletedNotice(
   const body = [
     'its shares no longer count.',
     owing && `${owing} back.`,
-    owed > 0 && `You get ${formatPesos(owed)} back.`,
+    owed && `You get ${owed} back.`,
   ];
-  const [{ pair } = { pair: '' }] = debts;
+  const shown = debts.find(({ open }) => open) ?? debts[0];
   return {
-    ...aboutBill(
-      bill,
-      owing ? 'youOwe' : 'billActivity',
-      `${who(by)} deleted a bill`,
-      body.filter(Boolean).join(' '),
-    ),
-    path: balancePath(debts.find(({ open }) => open)?.pair ?? pair),
+    kind: owing ? 'youOwe' : 'billActivity',
+    title: `${who(by)} deleted a bill`,
+    body: `${subjectOf([bill])}: ${body.filter(Boolean).join(' ')}`,
+    path: shown ? balancePath(shown.pair) : '/',
   };
 }
 
@@ -161,9 +151,9 @@ export const consentNotice = (
 ) =>
   aboutBill(
     bill,
-    'billNeedsYou',
     `${who(by)} wants to ${action} a bill that you paid`,
     `someone would owe you less, so the ${ACTIONS[action]} waits until you agree.`,
+    'billNeedsYou',
   );
 
 export const declinedNotice = (
@@ -173,106 +163,74 @@ export const declinedNotice = (
 ) =>
   aboutBill(
     bill,
-    'billActivity',
     `${who(by)} did not agree to the ${ACTIONS[action]}`,
     'its last final amounts still stand.',
   );
 
-const PAYMENT_WORDS: Partial<
-  Record<DebtCommand, (name: string, pesos: string) => Words>
-> = {
-  markPaid: (name, pesos) => [
-    'billActivity',
-    `${name} paid ${pesos}`,
-    'tap Received once you have it.',
-  ],
-  undoPaid: (name, pesos) => [
-    'billActivity',
+type Wordings = Partial<
+  Record<DebtCommand, [title: string, body: string, kind?: NoticeKind]>
+>;
+
+const wordsForAmount = (name: string, pesos: string): Wordings => ({
+  markPaid: [`${name} paid ${pesos}`, 'tap Received once you have it.'],
+  undoPaid: [
     `${name} has not paid ${pesos} after all`,
     'they took back “I paid”.',
   ],
-  markReceived: (name, pesos) => [
-    'billActivity',
-    `${name} received ${pesos}`,
-    'the payment is confirmed.',
-  ],
-  undoReceived: (name, pesos) => [
-    'billActivity',
+  markReceived: [`${name} received ${pesos}`, 'the payment is confirmed.'],
+  undoReceived: [
     `${name} no longer says that ${pesos} arrived`,
     'they took back “Received”.',
   ],
-  markNotReceived: (name, pesos) => [
-    'youOwe',
+  markNotReceived: [
     `${name} has not received ${pesos}`,
     'check that the payment went through.',
+    'youOwe',
   ],
-  forgiveDebt: (name, pesos) => [
-    'billActivity',
-    `${name} forgave ${pesos}`,
-    'that is no longer owed.',
-  ],
-  disputeDebt: (name, pesos) => [
-    'billNeedsYou',
+  forgiveDebt: [`${name} forgave ${pesos}`, 'that is no longer owed.'],
+  disputeDebt: [
     `${name} says that ${pesos} isn’t theirs`,
     'it stays out of the totals until the bill is corrected, the share is forgiven, or they take that back.',
+    'billNeedsYou',
   ],
-  withdrawDispute: (name, pesos) => [
-    'billActivity',
+  withdrawDispute: [
     `${name} agrees that ${pesos} is theirs`,
     'it counts again.',
   ],
-};
+});
 
-/** For a payment of nothing. */
-const EVEN_WORDS: typeof PAYMENT_WORDS = {
-  markPaid: (name) => [
-    'billActivity',
+const OPEN_AGAIN = 'these are open again.';
+
+/** For "Call it even", which is a payment of ₱0. */
+const wordsForEven = (name: string): Wordings => ({
+  markPaid: [
     `${name} wants to call it even`,
     'confirm it to close what you owe each other.',
   ],
-  undoPaid: (name) => [
-    'billActivity',
-    `${name} took back “Call it even”`,
-    'these are open again.',
-  ],
-  markReceived: (name) => [
-    'billActivity',
-    `You and ${name} are even`,
-    'these are settled.',
-  ],
-  undoReceived: (name) => [
-    'billActivity',
-    `${name} took back “We’re even”`,
-    'these are open again.',
-  ],
-  markNotReceived: (name) => [
-    'billActivity',
-    `${name} does not think that you are even`,
-    'these are open again.',
-  ],
-};
+  undoPaid: [`${name} took back “Call it even”`, OPEN_AGAIN],
+  markReceived: [`You and ${name} are even`, 'these are settled.'],
+  undoReceived: [`${name} took back “We’re even”`, OPEN_AGAIN],
+  markNotReceived: [`${name} does not think that you are even`, OPEN_AGAIN],
+});
 
-/** What the other side is told of a step on debts between two people. Null where that is nothing. */
+/** What the other side is told of a command on debts between two people, if anything. */
 export function debtCommandNotice(
-  step: DebtCommand,
+  command: DebtCommand,
   personId: string,
   debts: [Debt, ...Debt[]],
   amount: Centavos,
 ): Notice | null {
   const [first] = debts;
-  const words = (amount === 0 ? EVEN_WORDS : PAYMENT_WORDS)[step];
-  if (!words) return null;
-  const [kind, title, body] = words(
-    who(first[sideOf(first, personId)]),
-    formatPesos(amount),
-  );
+  const name = who(first[sideOf(first, personId)]);
+  const wordings =
+    amount === 0
+      ? wordsForEven(name)
+      : wordsForAmount(name, formatPesos(amount));
+  if (!wordings[command]) return null;
+  const [title, body, kind] = wordings[command];
   const other = counterpartOn(first, personId);
-  return aboutDebts(
-    debts,
-    kind,
-    other.uid ? title : `For ${other.name}: ${title}`,
-    body,
-  );
+  const prefix = other.uid ? '' : `For ${other.name}: `;
+  return aboutDebts(debts, prefix + title, body, kind);
 }
 
 const PAY_SOON = 'pay when you can, then tap “I paid”.';
@@ -280,7 +238,7 @@ const PAY_SOON = 'pay when you can, then tap “I paid”.';
 /** Null if this account has nothing to pay on the bill. */
 export function billReminder(bill: PostedBill, uid: string, debts: Debt[]) {
   const title = youOwe(uid, debts);
-  return title ? aboutBill(bill, 'reminder', title, PAY_SOON) : null;
+  return title ? aboutBill(bill, title, PAY_SOON, 'reminder') : null;
 }
 
 export const personReminder = (
@@ -290,9 +248,9 @@ export const personReminder = (
 ) =>
   aboutDebts(
     debts,
-    'reminder',
     `You still owe ${who(counterpartOn(debts[0], uid))} ${formatPesos(amount)}`,
     PAY_SOON,
+    'reminder',
   );
 
 type NamedGroup = { id: string; name: string };
@@ -309,10 +267,7 @@ export function settleUpNotice(
   return {
     kind: owing ? 'youOwe' : 'billActivity',
     title:
-      owing ??
-      (owed > 0
-        ? `You are owed ${formatPesos(owed)}`
-        : `${group.name} is settling up`),
+      owing ?? (owed ? `You are owed ${owed}` : `${group.name} is settling up`),
     body: `${who(by)} replaced the debts in ${group.name} by the fewest transfers. Nobody’s total has changed.`,
     path: groupPath(group.id),
   };

@@ -4,12 +4,13 @@ import type { Instant } from '../time';
 import {
   billedOn,
   blankDebt,
+  capForgiveness,
   hasPayments,
-  withDerivedFields,
   seenFrom,
   SIDES,
+  wasSettledUp,
+  withDerivedFields,
   withEntry,
-  capForgiveness,
   type Debt,
   type DebtSeat,
 } from './debt';
@@ -140,14 +141,14 @@ export function postAmounts({ bill, amounts, debts, now }: PostRequest) {
 
 /**
  * Only someone who is owed can forgive. These are the accounts to which anyone would
- * owe less, and which have taken on being a payer: in so many words, or by being paid.
+ * owe less, and which have agreed to be a payer or been repaid, also by a settle-up.
  */
 export function whoMustConsent(before: Debt[], after: Debt[]): string[] {
   const billedAfter = new Map(after.map((debt) => [debt.id, billedOn(debt)]));
   const owed = before.flatMap((debt) =>
     SIDES.map((side) => ({
       ...debt[side],
-      isPaid: hasPayments(debt),
+      isPaid: hasPayments(debt) || wasSettledUp(debt),
       was: -seenFrom(side, billedOn(debt)),
       is: -seenFrom(side, billedAfter.get(debt.id) ?? 0),
     })).filter(({ was }) => was > 0),

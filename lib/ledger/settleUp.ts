@@ -72,6 +72,18 @@ export function postSettleUp(
     return { id, uid: id, name, guest: false, agentIds: [], agreed };
   }
 
+  const billsOf = (...personIds: string[]) => [
+    ...new Set(
+      debts
+        .filter((debt) =>
+          SIDES.some((side) => personIds.includes(personIdOf(debt[side]))),
+        )
+        .flatMap(
+          ({ billId, replacedBillIds }) => billId ?? replacedBillIds ?? [],
+        ),
+    ),
+  ];
+
   const closed = debts.map((debt) =>
     withEntry(debt, {
       kind: 'settleUp',
@@ -84,6 +96,7 @@ export function postSettleUp(
       blankDebt({
         id: `${settleUpId}-${index}`,
         settleUpId,
+        replacedBillIds: billsOf(from, to),
         title: 'Group settle-up',
         date: at,
         groupId,

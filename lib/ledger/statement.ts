@@ -2,12 +2,15 @@ import { formatPesos, sum, type Centavos } from '../money';
 import { formatDay } from '../time';
 import {
   dueFrom,
+  forgivenOn,
   hasPayments,
   isVoid,
+  nameOfSeat,
   otherSide,
   seenFrom,
   sumOf,
   unconfirmedOn,
+  wasSettledUp,
   type Debt,
   type LedgerEntry,
   type Side,
@@ -48,9 +51,6 @@ export type SettleLine = {
 const sideOfSeat = (debt: Debt, seatId: string): Side =>
   debt.debtor.id === seatId ? 'debtor' : 'creditor';
 
-const hasEntries = (debt: Debt, kinds: LedgerEntry['kind'][]) =>
-  sumOf(debt.entries.filter(({ kind }) => kinds.includes(kind))) !== 0;
-
 function statusOf(line: Omit<SettleLine, 'status'>): LineStatus {
   const { seat, share, paid, debts } = line;
   const any = (holds: (debt: Debt, side: Side) => boolean) =>
@@ -66,12 +66,9 @@ function statusOf(line: Omit<SettleLine, 'status'>): LineStatus {
   if (any((debt, side) => sentBy(debt, otherSide(side)))) return 'refundMarked';
   if (any(sentBy)) return 'marked';
   if (any((debt, side) => dueFrom(debt, side) !== 0)) return 'closed';
-  if (any((debt) => hasEntries(debt, ['settleUp', 'settleUpUndone'])))
-    return 'moved';
+  if (any(wasSettledUp)) return 'moved';
   if (any(hasPayments)) return 'settled';
-  return any((debt) => hasEntries(debt, ['forgiven', 'forgivenLess']))
-    ? 'forgiven'
-    : 'nothing';
+  return any((debt) => forgivenOn(debt) !== 0) ? 'forgiven' : 'nothing';
 }
 
 /** In the bill's order, as last finalized. Someone whom another covers has a line only if they have paid. */
@@ -118,6 +115,18 @@ export function describeLine({ status, share, toPay, toGet }: SettleLine) {
   }[status];
 }
 
+/** The heading over a bill's lines. A share that moved to a settle-up may not be paid yet. */
+export function describeProgress(lines: SettleLine[]) {
+  const moved = lines.filter(({ status }) => status === 'moved').length;
+  const closed = lines.filter(
+    ({ status, debts }) =>
+      status === 'payer' || !debts.some(({ open }) => open),
+  ).length;
+  return moved > 0
+    ? `${moved} of ${lines.length} in the settle-up`
+    : `${closed} of ${lines.length} settled`;
+}
+
 /** A `sum` row is the total of all the other rows above it. A `void` row counts for nothing. */
 export type StatementRow = {
   label: string;
@@ -151,7 +160,7 @@ function labelOf(debt: Debt, entry: LedgerEntry): string {
     case 'payment':
       return seenFrom(entry.sender, entry.amount) > 0
         ? 'Set against other bills'
-        : `${debt[entry.sender].name} paid ${debt[otherSide(entry.sender)].name}`;
+        : `${nameOfSeat(debt[entry.sender])} paid ${nameOfSeat(debt[otherSide(entry.sender)])}`;
   }
 }
 

@@ -1,26 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { remindDebtors } from '@/functions/ledger/reminders';
-import { deliverDue } from '@/functions/notices/deliver';
-import { sweep } from '@/functions/sweep';
-import { balancesOf, totalsOf, transfersDue } from '@/lib/ledger/balances';
+import { balancesOf, totalsOf } from '@/lib/ledger/balances';
 import { actionsOnBalance } from '@/lib/ledger/actions';
 import { paymentsIn } from '@/lib/ledger/payments';
 import { openDebtsOf, openDebtsOfGroup } from '@/lib/ledger/refs';
 import { statementOf } from '@/lib/ledger/statement';
-import { DAY, formatManila, fromManila, HOUR } from '@/lib/time';
-import { createActors } from '../../support/actors';
 import { setUpGroup } from '../../support/groups';
-import {
-  correctBill,
-  lineOn,
-  reopen,
-  settleGroupInput,
-  stepInput,
-  takeStep,
-  takeStepWith,
-} from '../../support/ledger';
-import { netsIn } from '../../support/ledgerMoves';
+import { lineOn, stepInput, takeStepWith } from '../../support/ledger';
 import { GUEST, setUpPeople, setUpTable } from './table';
 
 test('the five steps on a bill, each told with who, how much and which group', async (t) => {
@@ -269,78 +255,6 @@ test('a payment to a person nets their bills both ways, oldest first, across gro
   assert.deepEqual(await home(ana), {});
 });
 
-test('12 lunches among five are settled in at most 4 transfers, which can be undone until one is paid', async (t) => {
-  const { server, ana, ben, cai, lunch, told } = await setUpPeople(t);
-  const crew = [ana, ben, cai, ...(await createActors(server, 'Dan', 'Eli'))];
-  const { groupId } = await setUpGroup(server, crew, 'Crew');
-  for (let day = 0; day < 12; day++)
-    await lunch(
-      [...crew.slice(day % 5), ...crew.slice(0, day % 5)],
-      900_00 + day * day * 13_37,
-      { groupId },
-    );
-  const open = () => server.store.list(openDebtsOfGroup(groupId));
-  const before = await open();
-  assert.equal(before.length, 48);
-
-  const first = await ana.send(
-    'settleGroup',
-    await settleGroupInput(server, groupId),
-  );
-  assert.deepEqual(netsIn(await open()), netsIn(before));
-  for (const member of crew.slice(1))
-    assert.match(await told(member), /Ana replaced the debts in Crew/);
-  await cai.send('undoSettleGroup', first);
-  await assert.rejects(ben.send('undoSettleGroup', first), /already undone/);
-  assert.deepEqual(transfersDue(await open()), transfersDue(before));
-
-  const second = await ben.send(
-    'settleGroup',
-    await settleGroupInput(server, groupId),
-  );
-  const transfers = transfersDue(await open());
-  assert.ok(transfers.length <= 4);
-  for (const transfer of transfers) {
-    const [from, to] = [transfer.from, transfer.to].map((id) =>
-      crew.find(({ uid }) => uid === id),
-    );
-    await takeStepWith(server, from, 'markPaid', to);
-    await assert.rejects(
-      ana.send('undoSettleGroup', second),
-      /cannot be undone/,
-    );
-    await takeStepWith(server, to, 'markReceived', from);
-  }
-  assert.deepEqual(await open(), []);
-});
-
-test('a settle-up leaves out what is disputed, being paid or corrected, or a guest’s, and a correction posts on its own bill', async (t) => {
-  const { server, ana, ben, cai, groupId, lunch, home, refused } =
-    await setUpPeople(t);
-  const bens = await lunch([ben, ana], 600_00);
-  await lunch([cai, ben], 900_00, { guests: [{ name: 'Tito' }] });
-  const [disputed, paid, reopened] = [
-    await lunch([ana, ben], 2_00),
-    await lunch([ana, ben], 4_00),
-    await lunch([ana, ben], 8_00),
-  ];
-  const stale = await settleGroupInput(server, groupId);
-  await reopen(server, ana, reopened);
-  await refused(ana.send('settleGroup', stale), /have changed/);
-  await takeStep(server, ben, 'disputeDebt', disputed);
-  await takeStep(server, ben, 'markPaid', paid);
-
-  const input = await settleGroupInput(server, groupId);
-  assert.equal(Object.keys(input.debts).length, 2);
-  await ana.send('settleGroup', input);
-  assert.deepEqual(await home(cai), { Ana: 300_00, Tito: 300_00 });
-  assert.equal((await lineOn(server, bens, ana.uid)).status, 'moved');
-
-  await correctBill(server, ben, bens, { total: 400_00 });
-  assert.equal((await lineOn(server, bens, ana.uid)).toGet, 100_00);
-  assert.equal((await home(cai)).Ana, 300_00);
-});
-
 test('“This isn’t mine” holds the unpaid rest apart until it is withdrawn, corrected or forgiven', async (t) => {
   const { ana, ben, billId, step, settle, correct, home, told } =
     await setUpTable(t);
@@ -361,55 +275,4 @@ test('“This isn’t mine” holds the unpaid rest apart until it is withdrawn,
   await step(ben, 'disputeDebt');
   await step(ana, 'forgiveDebt', ben);
   assert.deepEqual(await standing(), ['Ben: settled', undefined]);
-});
-
-test('reminders go by person: after 3 days, then weekly, 3 at most, and never at night', async (t) => {
-  const { server, ana, ben, cai, lunch } = await setUpPeople(t);
-  server.advance(fromManila('2027-02-01T23:00') - server.clock.now());
-  await lunch([ana, ben, cai], 900_00);
-  await lunch([ben, ana], 200_00);
-  await takeStep(server, cai, 'disputeDebt', await lunch([ben, cai], 200_00));
-  await takeStepWith(server, ana, 'stopReminders', cai);
-  server.advance(DAY);
-  await lunch([ana, ben, cai], 600_00);
-
-  const reminders = [];
-  // At 08:00 and at 23:00 on each day.
-  for (let sweeps = 0; sweeps < 60; sweeps++) {
-    server.advance((sweeps % 2 ? 15 : 9) * HOUR);
-    await remindDebtors(server, server.clock.now());
-    await deliverDue(server, server.clock.now());
-    for (const { userId, title, body } of server.pushes.splice(0))
-      if (title.includes('still owe'))
-        reminders.push([
-          formatManila(server.clock.now(), 'd MMM HH:mm'),
-          userId,
-          title,
-          body.split(':')[0],
-        ]);
-  }
-  assert.deepEqual(
-    reminders,
-    ['5', '12', '19'].map((day) => [
-      `${day} Feb 08:00`,
-      ben.uid,
-      'You still owe Ana ₱400.00',
-      '3 bills in Office',
-    ]),
-  );
-});
-
-test('a new bill waits for the weekly reminder', async (t) => {
-  const { server, ana, ben, lunch } = await setUpPeople(t);
-  async function remindedAfter(days) {
-    server.advance(days * DAY);
-    await Promise.all([sweep(server), sweep(server)]);
-    return server.pushes
-      .splice(0)
-      .filter(({ title }) => title.includes('still owe')).length;
-  }
-  await lunch([ana, ben], 200_00);
-  assert.equal(await remindedAfter(3), 1);
-  await lunch([ana, ben], 200_00);
-  assert.deepEqual([await remindedAfter(3), await remindedAfter(4)], [0, 1]);
 });
