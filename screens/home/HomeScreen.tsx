@@ -116,7 +116,10 @@ export function HomeScreen() {
   );
   const held = !useIsSlow(loading) && loading;
   // Debts outlive the groups that they came from.
-  const hasMoney = groups.length > 0 || !!balances.data?.length;
+  const hasMoney =
+    groups.length > 0 ||
+    !!balances.data?.length ||
+    balances.status === 'failed';
 
   return (
     <Screen

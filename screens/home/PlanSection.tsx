@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
 import { PlainList } from '@/components/PlainList';
 import { Section } from '@/components/Section';
+import { useFirstRows } from '@/components/ShowMore';
 import type { Group } from '@/lib/groups/group';
 import type { Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
@@ -21,9 +20,9 @@ type Props = {
 };
 
 export function PlanSection({ title, plans, groups, urgent }: Props) {
-  const [most, setMost] = useState(PAGE);
+  const { rows: shown, more } = useFirstRows(plans, PAGE);
   if (plans.length === 0) return null;
-  const rows = plans.slice(0, most).map((plan) => ({
+  const rows = shown.map((plan) => ({
     plan,
     groupName: groups.find(({ id }) => id === plan.groupId)?.name,
   }));
@@ -45,13 +44,7 @@ export function PlanSection({ title, plans, groups, urgent }: Props) {
           ))}
         </PlainList>
       )}
-      {plans.length > most && (
-        <Button
-          kind="link"
-          label={`Show more (${plans.length - most})`}
-          onPress={() => setMost(most + PAGE)}
-        />
-      )}
+      {more}
     </Section>
   );
 }

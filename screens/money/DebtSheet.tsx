@@ -4,7 +4,13 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useSession } from '@/hooks/useSession';
 import { actionsOnShare } from '@/lib/ledger/actions';
-import { dueFrom, otherSide, owingSide, type Debt } from '@/lib/ledger/debt';
+import {
+  dueFrom,
+  nameOfSeat,
+  otherSide,
+  owingSide,
+  type Debt,
+} from '@/lib/ledger/debt';
 import { entryRows } from '@/lib/ledger/statement';
 import { formatDay } from '@/lib/time';
 import { ActionList } from './DebtActions';
@@ -15,7 +21,7 @@ export const whenAndWhere = ({ date, groupName }: Debt) =>
 
 function remarkOn(debt: Debt) {
   if (debt.disputedBy)
-    return `${debt[debt.disputedBy].name} says this isn’t theirs. It stays out of the totals until it is corrected or forgiven.`;
+    return `${nameOfSeat(debt[debt.disputedBy])} says this isn’t theirs. It stays out of the totals until it is corrected or forgiven.`;
   if (debt.billState === 'correcting')
     return 'This bill is being corrected. Its last amounts stand until then, and can be paid.';
   if (debt.billState === 'deleted')
@@ -33,7 +39,7 @@ export function DebtStatement({ debt }: { debt: Debt }) {
   const remark = remarkOn(debt);
   const left = {
     label: owing
-      ? `${debt[owing].name} owes ${debt[otherSide(owing)].name}`
+      ? `${nameOfSeat(debt[owing])} owes ${nameOfSeat(debt[otherSide(owing)])}`
       : 'Left to pay',
     amount: dueFrom(debt, side),
     sum: true,

@@ -22,6 +22,7 @@ import {
 import {
   counterpartOn,
   dueFromPerson,
+  nameOfSeat,
   oldestFirst,
   pairOf,
   personIdOf,
@@ -58,7 +59,7 @@ function BreakdownSheet({ person, pair, debts, onClose }: BreakdownProps) {
   const sign = due < 0 ? -1 : 1;
   const rows = theirs.map((debt) => {
     const amount = dueFromPerson(debt, person.id);
-    const other = counterpartOn(debt, person.id).name;
+    const other = nameOfSeat(counterpartOn(debt, person.id));
     return {
       label: debt.title,
       detail: `${formatDay(debt.date)} · ${amount > 0 ? 'to' : 'from'} ${other}`,
@@ -193,7 +194,7 @@ export function GroupBalancesScreen({ route }: ScreenProps<'GroupBalances'>) {
     <Balances {...loaded.data} />
   ) : (
     <Screen title="Balances">
-      <Unloaded state={loaded} what="these balances" />
+      <Unloaded state={loaded} what="this group" />
     </Screen>
   );
 }

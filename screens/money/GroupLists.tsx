@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, AvatarStack } from '@/components/Avatar';
-import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { List, ListRow } from '@/components/List';
+import { useFirstRows } from '@/components/ShowMore';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSession } from '@/hooks/useSession';
@@ -14,22 +13,8 @@ import { colors, radius, space } from '@/theme';
 import { Figure } from './Figure';
 import { LeadPanel } from './Lead';
 
+// A large group can have thousands of pairs.
 const PAGE = 20;
-
-/** A long list a page at a time, since a large group can have thousands of pairs. Render `more` under the rows. */
-function useFirstRows<T>(all: T[]) {
-  const [most, setMost] = useState(PAGE);
-  return {
-    rows: all.slice(0, most),
-    more: all.length > most && (
-      <Button
-        kind="link"
-        label={`Show more (${all.length - most})`}
-        onPress={() => setMost(2 * most)}
-      />
-    ),
-  };
-}
 
 type NetBarsProps = {
   nets: Nets;
@@ -46,6 +31,7 @@ export function NetBars({ nets, people, onOpen }: NetBarsProps) {
       .filter(({ id }) => nets.has(id))
       .map((person) => ({ person, net: nets.get(person.id) ?? 0 }))
       .sort((a, b) => b.net - a.net),
+    PAGE,
   );
   return (
     <LeadPanel flush tone="neutral">
@@ -102,6 +88,7 @@ export function TransferList({ transfers, people, onOpen }: TransferListProps) {
     [...transfers].sort(
       (a, b) => +!toneOf(a) - +!toneOf(b) || b.amount - a.amount,
     ),
+    PAGE,
   );
   return (
     <List>

@@ -56,8 +56,14 @@ function standingAsPayer(
     : { headline: 'Everyone is settled', tone: 'mint' };
 }
 
+/** After a merge one person can have two lines, and the one that paid says more. */
+function lineOf(uid: string, lines: SettleLine[]) {
+  const held = lines.filter(({ seat }) => seat.uid === uid);
+  return held.find(({ status }) => status === 'payer') ?? held[0];
+}
+
 function standingOn(bill: Bill, lines: SettleLine[], uid: string): Standing {
-  const mine = lines.find(({ seat }) => seat.uid === uid);
+  const mine = lineOf(uid, lines);
   if (mine?.status === 'payer') return standingAsPayer(mine, lines, uid);
   if (mine?.status === 'moved') return MOVED;
   if (mine?.status === 'forgiven')
@@ -81,7 +87,7 @@ type Props = { bill: Bill; lines: SettleLine[] };
 /** Where I stand on a bill that I paid, or on which I have nothing left to do. */
 export function SettleLead({ bill, lines }: Props) {
   const { uid } = useSession();
-  const mine = lines.find(({ seat }) => seat.uid === uid);
+  const mine = lineOf(uid, lines);
   return (
     <Lead {...standingOn(bill, lines, uid)}>
       <MyDetails debts={mine?.debts ?? []} />

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { FailedChanges } from '@/components/FailedChanges';
-import { Column } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useFirstRows } from '@/components/ShowMore';
 import { Skeleton } from '@/components/Skeleton';
 import { useFailedChanges } from '@/hooks/useFailedChanges';
 import { useLive } from '@/hooks/useLive';
@@ -18,12 +17,15 @@ import { billSubtitle } from '@/lib/bills/wording';
 import { remindToPay } from '@/lib/guests/reminders';
 import { actionsOnBalance } from '@/lib/ledger/actions';
 import { balancesOf } from '@/lib/ledger/balances';
-import type { Debt } from '@/lib/ledger/debt';
+import { unconfirmedOn, type Debt } from '@/lib/ledger/debt';
 import { debtsOfBill } from '@/lib/ledger/refs';
-import { settleLines, type SettleLine } from '@/lib/ledger/statement';
+import {
+  describeProgress,
+  settleLines,
+  type SettleLine,
+} from '@/lib/ledger/statement';
 import { allOf } from '@/lib/loadable';
 import type { WithId } from '@/lib/refs';
-import { space } from '@/theme';
 import { BillSeatNotes } from '../guests/BillSeatNotes';
 import { RemindButton } from '../notices/RemindButton';
 import { MyDetails } from '../payqr/MyDetails';
@@ -37,11 +39,16 @@ import { SettleRow } from './SettleRow';
 import { ShareDetailsSheet } from './ShareDetailsSheet';
 import { UnloadedBill } from './UnloadedBill';
 
-// A usual table is drawn whole, and only a banquet is drawn as it scrolls.
-const DRAW_DISTANCE = 1200;
+const FIRST_LINES = 12;
 
-const isSettled = ({ status, debts }: SettleLine) =>
-  status === 'payer' || !debts.some(({ open }) => open);
+/** Mine, or one with a payment or dispute for me to answer. These show however long the list is. */
+const concernsMe = ({ seat, debts }: SettleLine, uid: string) =>
+  seat.uid === uid ||
+  debts.some(
+    (debt) =>
+      debt.openFor.includes(uid) &&
+      (debt.disputedBy || unconfirmedOn(debt).length > 0),
+  );
 
 /** A bill can turn final a moment before its debts arrive. */
 const lacksDebts = ({ share, paid, debts }: SettleLine) =>
@@ -55,6 +62,9 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
   const [openedId, setOpenedId] = useState<string>();
   const failures = useFailedChanges(billDoc(bill.id));
   const lines = useMemo(() => settleLines(bill, debts), [bill, debts]);
+  const { rows, more } = useFirstRows(lines, FIRST_LINES, (line) =>
+    concernsMe(line, uid),
+  );
   const opened = lines.find(({ seat }) => seat.id === openedId);
   // Nearly always one. A share can be owed to two payers.
   const mine = balancesOf(
@@ -75,8 +85,8 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
     navigate('Balance', { pair });
   }
 
-  const top = (
-    <Column>
+  const content = (
+    <>
       <FailedChanges failures={failures} />
       <BillSeatNotes bill={bill} />
       {bill.state === 'draft' && (
@@ -96,7 +106,7 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
         </Fragment>
       ))}
       <Section
-        title={`${lines.filter(isSettled).length} of ${lines.length} settled`}
+        title={describeProgress(lines)}
         action={
           mayRemind && (
             <RemindButton
@@ -106,13 +116,25 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
             />
           )
         }
-      />
-    </Column>
+      >
+        <View>
+          {rows.map((line) => (
+            <SettleRow
+              key={line.seat.id}
+              bill={bill}
+              line={line}
+              onOpen={() => setOpenedId(line.seat.id)}
+            />
+          ))}
+          {more}
+        </View>
+      </Section>
+      <BillExtras bill={bill} lines={lines} />
+    </>
   );
 
   return (
     <Screen
-      list
       title={bill.title}
       subtitle={
         bill.state === 'final' ? billSubtitle(bill, uid) : 'Being corrected'
@@ -123,28 +145,7 @@ function Settle({ bill, debts }: Props & { debts: Debt[] }) {
         actionsOnBalance(only, uid).next && <NextAction balance={only} />
       }
     >
-      {debts.length === 0 && lines.some(lacksDebts) ? (
-        <Skeleton />
-      ) : (
-        <FlashList
-          data={lines}
-          keyExtractor={({ seat }) => seat.id}
-          drawDistance={DRAW_DISTANCE}
-          maintainVisibleContentPosition={{ disabled: true }}
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={styles.content}
-          ListHeaderComponent={top}
-          renderItem={({ item }) => (
-            <SettleRow
-              bill={bill}
-              line={item}
-              onOpen={() => setOpenedId(item.seat.id)}
-            />
-          )}
-          ListFooterComponent={<BillExtras bill={bill} lines={lines} />}
-          ListFooterComponentStyle={styles.extras}
-        />
-      )}
+      {debts.length === 0 && lines.some(lacksDebts) ? <Skeleton /> : content}
       {opened && (
         <ShareDetailsSheet
           bill={bill}
@@ -176,8 +177,3 @@ export function SettleScreen({ route }: ScreenProps<'Settle'>) {
     <UnloadedBill billId={billId} state={loaded} />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: space.xs, paddingBottom: space.section },
-  extras: { marginTop: space.xxl },
-});

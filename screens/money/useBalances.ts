@@ -22,7 +22,7 @@ export function useBalances(groupId?: string): Loadable<Balance[]> {
 
 /** Each kind of money that is still open, for someone about to leave. */
 export function describeOpenMoney(balances: Balance[], uid: string): string[] {
-  const { youOwe, owedToYou, sent } = totalsOf(balances, uid);
+  const { youOwe, owedToYou, sent, toConfirm } = totalsOf(balances, uid);
   const disputed = sum(balances.map(disputedAmount));
   const guests = sum(
     balances.filter(({ me }) => me.uid !== uid).map(({ net }) => Math.abs(net)),
@@ -31,6 +31,8 @@ export function describeOpenMoney(balances: Balance[], uid: string): string[] {
     youOwe > 0 && `You owe ${formatPesos(youOwe)}`,
     owedToYou > 0 && `You are owed ${formatPesos(owedToYou)}`,
     sent > 0 && `${formatPesos(sent)} that you sent is not confirmed`,
+    toConfirm > 0 &&
+      `${formatPesos(toConfirm)} is marked paid, for you to confirm`,
     disputed > 0 && `${formatPesos(disputed)} is disputed`,
     guests > 0 && `Your guests have ${formatPesos(guests)} open`,
   ].filter((fact) => fact !== false);

@@ -3,9 +3,11 @@ import { z } from 'zod/v3';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useAnswer } from '@/hooks/useAnswer';
+import { useIsSlow } from '@/hooks/useIsSlow';
 import { useSavedState } from '@/hooks/useSavedState';
 import { useSession } from '@/hooks/useSession';
 import { actionsOnBalance } from '@/lib/ledger/actions';
@@ -30,6 +32,13 @@ export function amountToSend(balance: Balance, uid: string): Centavos {
   return next?.name === 'markPaid' ? next.input.amount : 0;
 }
 
+/** The details of whoever I owe on this debt, as they are now. */
+export const usePayeeDetails = (debtId?: string) =>
+  useAnswer(
+    'readPaymentDetails',
+    debtId ? { debtId, withPicture: false } : null,
+  );
+
 type Props = { debtId: string; payee: Person; amount: Centavos };
 
 function Original({ debtId, payee, amount }: Props) {
@@ -51,7 +60,8 @@ function NoDetails({ reason }: { reason: string }) {
 function Details(props: Props) {
   const { debtId, payee, amount } = props;
   const [qrOpen, setQrOpen] = useState(false);
-  const read = useAnswer('readPaymentDetails', { debtId, withPicture: false });
+  const read = usePayeeDetails(debtId);
+  const isStale = useIsSlow(read.status !== 'ready');
   const [saved, save] = useSavedState(`pay-to:${payee.id}`, savedSchema);
   useEffect(() => {
     if (read.data) save(savedSchema.parse(read.data));
@@ -64,12 +74,16 @@ function Details(props: Props) {
         Where to send it shows once you are back online.
       </Text>
     );
-  if (!shown)
+  if (!shown && read.status === 'failed')
     return (
-      read.status !== 'ready' && (
-        <Unloaded state={read} what="where to send it" cards={1} />
-      )
+      <Row>
+        <Text variant="secondary" color="muted" grow>
+          We could not load where to send it.
+        </Text>
+        <Button kind="link" label="Try again" onPress={read.retry} />
+      </Row>
     );
+  if (!shown) return <Skeleton cards={1} />;
   if (!hasWayToPay({ ...shown, picture: null }))
     return (
       <Row>
@@ -80,7 +94,7 @@ function Details(props: Props) {
   return (
     <Column>
       <Numbers details={shown.details} />
-      {['offline', 'failed'].includes(read.status) && (
+      {isStale && (
         <Text variant="secondary" color="muted">
           As last saved on this phone. Check the name before you send.
         </Text>
