@@ -5,13 +5,10 @@ import { paymentsIn } from '@/lib/ledger/payments';
 import { everyDebtOfGroup, openDebtsOfGroup } from '@/lib/ledger/refs';
 import { createActors } from '../support/actors';
 import { setUpGroup } from '../support/groups';
-import { setUpFinalBill, takeStepWith } from '../support/ledger';
+import { setUpPastBill, takeStepWith } from '../support/ledger';
 import { sheet } from './bills';
+import { byId, stands } from './money';
 import { button, expect, inspect, sees, shown, tap, test } from './phones';
-
-const byId = (page, id) => page.getByTestId(id).filter({ visible: true });
-const stands = (page, words) =>
-  expect(byId(page, 'standing')).toContainText(words);
 
 /** Who paid, by place in the crew, and what each of the five owes for it. */
 const LUNCHES = [
@@ -39,7 +36,7 @@ test('twelve lunches among five people are settled in at most four transfers', a
   await ana.write(userDoc(ana.uid), { payment: { gcash: '09171234567' } });
   for (const [title, payer, each] of LUNCHES) {
     const diners = [crew[payer], ...crew.toSpliced(payer, 1)];
-    await setUpFinalBill(server, diners, groupId, 5 * each, { title });
+    await setUpPastBill(server, diners, groupId, 5 * each, title);
   }
 
   const page = await openPhone(cai);
@@ -108,15 +105,14 @@ test('one “I paid” and one “Received” settle every bill between two peop
   await ana.write(userDoc(ana.uid), { payment: { gcash: '09171234567' } });
   const office = await setUpGroup(server, [ana, ben], 'Lunch crew');
   const club = await setUpGroup(server, [ana, ben], 'Badminton');
-  const treat = (diners, { groupId }, each, title) =>
-    setUpFinalBill(server, diners, groupId, 2 * each, { title });
+  const lunch = (diners, { groupId }, each, title) =>
+    setUpPastBill(server, diners, groupId, 2 * each, title);
   // More than a page of them, so that the payment has to be put together from two.
   for (const [title] of LUNCHES.slice(0, 10))
-    await treat([ana, ben], office, 100_00, title);
-  await treat([ben, ana], club, 410_73, 'Merienda');
+    await lunch([ana, ben], office, 100_00, title);
+  await lunch([ben, ana], club, 410_73, 'Merienda');
 
-  const his = await openPhone(ben);
-  const hers = await openPhone(ana);
+  const [his, hers] = await Promise.all([openPhone(ben), openPhone(ana)]);
   await tap(his, /^Pay Ana 11 bills ₱589\.27/);
   await sees(his, '0917 123 4567');
   await inspect(his, 'balance-owing');
@@ -132,12 +128,12 @@ test('one “I paid” and one “Received” settle every bill between two peop
   await inspect(hers, 'balance-payment');
   await tap(hers, 'Close');
 
-  await treat([ana, ben], office, 150_00, 'Coffee');
+  await lunch([ana, ben], office, 150_00, 'Coffee');
   await expect(button(hers, 'Received ₱150.00')).toBeVisible();
   await tap(hers, 'Stop reminders');
   await expect(button(hers, 'Resume reminders')).toBeVisible();
   await inspect(hers, 'balance-owed');
-  await treat([ben, ana], club, 150_00, 'Milk tea');
+  await lunch([ben, ana], club, 150_00, 'Milk tea');
   await tap(his, 'Call it even');
   await tap(hers, 'Yes, we’re even');
   await stands(his, 'You and Ana are settled');

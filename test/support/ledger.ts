@@ -2,19 +2,21 @@ import assert from 'node:assert/strict';
 import { storeDebts } from '@/functions/ledger/debts';
 import { debtsOfSeat } from '@/functions/ledger/refs';
 import { billDoc } from '@/lib/bills/refs';
+import { addMembers } from '@/lib/bills/start';
 import { groupDoc } from '@/lib/groups/refs';
-import { balancesOf } from '@/lib/ledger/balances';
-import { moveSeat } from '@/lib/ledger/holders';
 import { revisionsOf } from '@/lib/ledger/actions';
+import { balancesOf } from '@/lib/ledger/balances';
+import { pairOf } from '@/lib/ledger/debt';
+import { moveSeat } from '@/lib/ledger/holders';
 import {
   debtsOfBill,
   debtsOfPair,
   openDebtsOf,
   openDebtsOfGroup,
 } from '@/lib/ledger/refs';
-import { pairOf } from '@/lib/ledger/debt';
 import { previewSettleUp } from '@/lib/ledger/settleUp';
 import { settleLines } from '@/lib/ledger/statement';
+import { senderFor } from './actors';
 import { editReceipt, finalize, seatOn, setUpBill } from './bills';
 import { buttonsFor } from './ledgerMoves';
 
@@ -34,6 +36,28 @@ export async function setUpFinalBill(
   });
   await finalize(server, diners[0], billId);
   return billId;
+}
+
+/** A past lunch that the first diner paid. It leaves out the notices, which the emulator would be busy delivering. */
+export function setUpPastBill(server, diners, groupId, total, title) {
+  const transact = (work) =>
+    server.store.transact((tx) =>
+      work({
+        ...tx,
+        set: (ref, data) =>
+          /^deliveries\/|\/inbox\//.test(ref.path) || tx.set(ref, data),
+      }),
+    );
+  const store = { ...server.store, transact };
+  return senderFor({ ...server, store }, diners[0].uid)('createBill', {
+    groupId,
+    planId: null,
+    title,
+    mode: 'equal',
+    total,
+    final: true,
+    changes: addMembers(diners.map(({ uid }) => uid)),
+  });
 }
 
 export async function linesOn({ store }, billId) {

@@ -1,8 +1,8 @@
 import { rsvpDoc } from '@/lib/outings/refs';
 import { DAY, HOUR, startOfManilaDay } from '@/lib/time';
 import { createActors } from '../support/actors';
-import { finalize, setUpBill } from '../support/bills';
 import { setUpGroup } from '../support/groups';
+import { setUpPastBill } from '../support/ledger';
 import { setUpOuting } from '../support/plans';
 import { button, expect, goOffline, inspect, sees, tap, test } from './phones';
 
@@ -12,14 +12,8 @@ const LONG_GROUP = 'Dimaculangan-Villanueva Family Reunions';
 const expectInOrder = (page, ...texts) =>
   expect(page.locator('body')).toContainText(new RegExp(texts.join('.*')));
 
-async function splitDinner(server, payer, diner, groupId) {
-  const { billId } = await setUpBill(server, payer, groupId, {
-    mode: 'equal',
-    dinerIds: [payer.uid, diner.uid],
-    total: 2469_00,
-  });
-  await finalize(server, payer, billId);
-}
+const splitDinner = (server, payer, diner, groupId) =>
+  setUpPastBill(server, [payer, diner], groupId, 2469_00, 'Team dinner');
 
 test('Home welcomes a newcomer, then offers a first plan', async ({
   server,
