@@ -29,10 +29,12 @@ import { detailsOf } from './paymentDetails';
 const STYLE = `
   .row { align-items: center; }
   .row > :last-child { flex: none; font-variant-numeric: tabular-nums; }
+  .copy { flex-wrap: wrap; }
+  .copy > :first-child { flex: 1; min-width: min-content; }
   .row small { display: block; font-size: 14px; }
   .sum { font-weight: 800; border-top: 1px solid #232A35; margin-top: 6px; padding-top: 12px; }
-  .figure { font-size: 22px; font-weight: 800; -webkit-user-select: all; user-select: all; }
-  .row .button { width: 88px; min-height: 44px; margin: 0; padding: 8px; }
+  .figure { overflow-wrap: normal; font-size: 22px; font-weight: 800; -webkit-user-select: all; user-select: all; }
+  .row .button { width: auto; min-width: 88px; white-space: nowrap; min-height: 44px; margin: 0; padding: 8px; }
   summary { padding: 12px 0; color: #7DD3FC; text-align: center; cursor: pointer; }
   img { display: block; max-height: 420px; margin: 12px auto 0; }
 `;
@@ -55,7 +57,7 @@ const COPY_SCRIPT = `
 const note = (text: string) => html`<p class="muted">${text}</p>`;
 
 const copyRow = (label: string, shown: string, copied: string) =>
-  html`<div class="row">
+  html`<div class="row copy">
     <div>
       <small class="muted">${label}</small><span class="figure">${shown}</span>
     </div>

@@ -19,7 +19,7 @@ export const nameOn = (bill: Bill, uid: string) =>
 export function ChangedAmounts({ revision }: { revision: Revision }) {
   const { total, totalBefore, shares, paid } = revision;
   const row = (label: string, from: Centavos, to: Centavos) => (
-    <Row key={label} accessible spread wrap>
+    <Row key={label} accessible spread wrap gap="xs">
       <Text variant="secondary">{label}</Text>
       <Text variant="label" figures>
         {totalBefore !== null && (
@@ -32,7 +32,7 @@ export function ChangedAmounts({ revision }: { revision: Revision }) {
     </Row>
   );
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       {total !== totalBefore && row('Total', totalBefore ?? 0, total)}
       {paid.map(({ seat, from, to }) => row(`${seat.name} paid`, from, to))}
       {shares.map(({ seat, from, to }) =>

@@ -22,6 +22,9 @@ export function LeadPanel({ tone, flush, children }: PanelProps) {
   );
 }
 
+// From here the largest type would break the figure over two lines in large text.
+const LONG_AMOUNT = 100_000_00;
+
 type Props = Standing & { action?: ReactNode; children?: ReactNode };
 
 /** The figure that the reader came for. */
@@ -45,7 +48,12 @@ export function Lead({
         </Text>
         {!!amount && (
           <Row spread wrap>
-            <Text variant="hero" figures style={{ color: tones[tone].solid }}>
+            <Text
+              variant={amount < LONG_AMOUNT ? 'hero' : 'title'}
+              maxFontSizeMultiplier={1.5}
+              figures
+              style={{ color: tones[tone].solid }}
+            >
               {formatPesos(amount)}
             </Text>
             {action}

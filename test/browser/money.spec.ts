@@ -66,6 +66,9 @@ test('twelve lunches among five people are settled in at most four transfers', a
   await tap(page, 'Settle the group');
   await tap(page, 'Confirm and tell everyone');
   await sees(page, 'You turned 48 debts');
+  await tap(page, 'Back');
+  await sees(page, 'In settle-up');
+  await tap(page, 'See everyone and settle up');
   await tap(page, /^Share balances/);
   await expect(sheet(page)).toContainText(/• Cai pays \w+ ₱200\.15/);
   await tap(page, 'Close');
