@@ -12,7 +12,12 @@ import { billTotal, type Bill } from '@/lib/bills/bill';
 import { isReadyToClaim } from '@/lib/bills/claims';
 import { claimsOf, draftsOf } from '@/lib/bills/refs';
 import { describePayers } from '@/lib/bills/wording';
-import { isOwedBy, owingSide, type Debt } from '@/lib/ledger/debt';
+import {
+  awaitsSettleUp,
+  isOwedBy,
+  owingSide,
+  type Debt,
+} from '@/lib/ledger/debt';
 import type { Loadable } from '@/lib/loadable';
 import { formatPesos } from '@/lib/money';
 import type { QueryRef, WithId } from '@/lib/refs';
@@ -29,8 +34,12 @@ function stateOfDraft(bill: Bill, uid: string): State {
   return isReadyToClaim(bill) ? ['Claiming', 'orange'] : ['Draft', 'muted'];
 }
 
-function stateOfFinal(open: Debt[], uid: string): State {
-  if (open.length === 0) return ['Settled', 'mint'];
+function stateOfFinal(billId: string, debts: Debt[], uid: string): State {
+  const open = debts.filter((debt) => debt.billId === billId);
+  if (open.length === 0)
+    return awaitsSettleUp(billId, debts)
+      ? ['In settle-up', 'sky']
+      : ['Settled', 'mint'];
   if (open.some((debt) => isOwedBy(debt, uid) && !debt.disputedBy))
     return ['You owe', 'amber'];
   if (open.some(({ disputedBy }) => disputedBy)) return ['Disputed', 'red'];
@@ -57,10 +66,9 @@ function BillRow({ bill, debts }: BillRowProps) {
   const isDraft = bill.state === 'draft';
   // Saves a copy, so that a draft seen only as a row can be claimed offline.
   usePrefetch(isDraft ? claimsOf(bill.id) : null);
-  const open = debts?.filter(({ billId }) => billId === bill.id);
   const state = isDraft
     ? stateOfDraft(bill, uid)
-    : open && stateOfFinal(open, uid);
+    : debts && stateOfFinal(bill.id, debts, uid);
   const unbrokenDay = formatDay(bill.date).replace(/ /g, '\u00A0');
   return (
     <ListRow
