@@ -6,9 +6,10 @@ const ACCOUNT_CHECK = /\/v1\/(accounts:lookup|token)\?/;
 export const accountIsGone = createSignal(false);
 
 /**
- * At launch the Auth SDK checks its saved user, and on any failure but a network error
- * signs them out without saying why. It takes no fetch of ours, so this wraps the global
- * one: an outage or a rate limit becomes a network error, and a deletion is noted.
+ * At launch the Auth SDK looks up its saved user. On any failure but a network error, a
+ * 503 included, it erases their refresh token and does not say why. It has no option or
+ * hook for that step (`beforeAuthStateChanged` is skipped) and accepts no `fetch`, so this
+ * wraps the global one: an outage becomes a network error, and a deletion is noted.
  */
 export function watchAuthAnswers(): void {
   const send = globalThis.fetch;

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
-import { initializeAuth } from 'firebase/auth';
+import { initializeAuth, type Dependencies } from 'firebase/auth';
 import type { FirestoreSettings } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { REGION } from '@/lib/command';
@@ -56,6 +56,9 @@ export function connectFirebase(config: AppConfig) {
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
     functions: getFunctions(app, REGION),
+    /** Another Auth on the same project, which shares no sign-in with the first. */
+    createAuth: (name: string, dependencies: Dependencies) =>
+      initializeAuth(initializeApp(config.firebase, name), dependencies),
   };
 }
 

@@ -8,20 +8,29 @@ export const deviceBiometrics: Biometrics = {
   isAvailable: async () =>
     (await LocalAuthentication.hasHardwareAsync()) &&
     LocalAuthentication.isEnrolledAsync(),
-  check: async () =>
-    (
-      await LocalAuthentication.authenticateAsync({
-        promptMessage: 'Unlock Salusalo',
-        disableDeviceFallback: false,
-      })
-    ).success,
+  async check() {
+    // Android refuses every prompt while it waits for one that never appeared.
+    if (Platform.OS === 'android')
+      await LocalAuthentication.cancelAuthenticate();
+    const { success } = await LocalAuthentication.authenticateAsync({
+      promptMessage: 'Unlock Salusalo',
+      disableDeviceFallback: false,
+    });
+    return success;
+  },
 };
 
 const keyOf = (uid: string) => `lock.${uid}`;
 
 /** Synchronous, so that the very first frame is already locked. */
-export const readLockSetting = (uid: string) =>
-  SecureStore.getItem(keyOf(uid)) === 'on';
+export function readLockSetting(uid: string): boolean {
+  try {
+    return SecureStore.getItem(keyOf(uid)) === 'on';
+  } catch {
+    // A keychain that cannot be read may hold a lock. The passcode, or signing out, gets past it.
+    return true;
+  }
+}
 
 export const saveLockSetting = (uid: string, on: boolean) =>
   on

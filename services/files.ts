@@ -1,7 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
+import pTimeout from 'p-timeout';
 import { refuse } from '@/lib/refusal';
+
+const SHEET_OPENS_MS = 2000;
+const SAVE_TIMEOUT_MS = 15_000;
 
 export type TextFile = {
   name: string;
@@ -12,16 +16,25 @@ export type TextFile = {
   dialogTitle?: string;
 };
 
-export async function shareFile({ name, text, ...options }: TextFile) {
+function cacheFile(name: string, content: string, encoding: 'utf8' | 'base64') {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(text);
-  await shareAsync(file.uri, options);
+  file.write(content, { encoding });
+  return file;
+}
+
+/** Does not wait for the sheet to close, which iOS never reports of one that it failed to present. */
+export async function shareFile({ name, text, ...options }: TextFile) {
+  const { uri } = cacheFile(name, text, 'utf8');
+  await pTimeout(shareAsync(uri, options), {
+    milliseconds: SHEET_OPENS_MS,
+    message: false,
+  }).catch(() =>
+    refuse('unavailable', 'The share sheet could not be opened. Try again.'),
+  );
 }
 
 export const SAVED_TO = 'photos';
-
-export const canSavePictures = () => true;
 
 /** Asks only to add to the library, never to read it. */
 export async function savePicture(name: string, base64: string): Promise<void> {
@@ -30,8 +43,11 @@ export async function savePicture(name: string, base64: string): Promise<void> {
       'permission-denied',
       'Salusalo may not add to your photos. Allow it in Settings, or take a screenshot.',
     );
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  file.write(base64, { encoding: 'base64' });
-  await Asset.create(file.uri).finally(() => file.delete());
+  const file = cacheFile(name, base64, 'base64');
+  await pTimeout(
+    Asset.create(file.uri).finally(() => file.delete()),
+    { milliseconds: SAVE_TIMEOUT_MS },
+  ).catch(() =>
+    refuse('unavailable', 'The picture was not saved. Take a screenshot.'),
+  );
 }

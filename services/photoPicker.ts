@@ -17,12 +17,19 @@ const PURPOSE_KEY = 'photoPurpose';
 export const mayUseCamera = async () =>
   (await ImagePicker.requestCameraPermissionsAsync()).granted;
 
-// A browser's file dialog can be made to offer any file, and the picker then throws.
-function nameWrongFile(error: Error): never {
-  if (!error.message.startsWith('Unsupported file type')) throw error;
+const FAILURES = {
+  camera: 'The camera could not take a photo. Choose one from your library.',
+  library:
+    'That photo could not be read. If it is kept in the cloud, download it first, or choose another.',
+};
+
+function explainFailure(source: PhotoSource, { message }: Error): never {
+  // A browser's file dialog can be made to offer any file, and the picker then throws.
+  if (!message.startsWith('Unsupported file type'))
+    refuse('unavailable', FAILURES[source]);
   return refuse(
     'invalid-argument',
-    error.message.includes('/pdf')
+    message.includes('/pdf')
       ? 'That file is a PDF. Take a screenshot of it, and choose that.'
       : 'That file is not a photo. Choose a photo or a screenshot.',
   );
@@ -45,7 +52,7 @@ export async function pickPhotos(
           allowsMultipleSelection: most > 1,
           selectionLimit: most,
         })
-  ).catch(nameWrongFile);
+  ).catch((error) => explainFailure(source, error));
   return (assets ?? []).slice(0, most);
 }
 

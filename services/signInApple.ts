@@ -5,6 +5,7 @@ import {
   signInWithCredential,
   updateProfile,
 } from 'firebase/auth';
+import { refuse } from '@/lib/refusal';
 import { backend } from './backend';
 import { sendCommand } from './commands';
 import { explainFailure, namesFromApple } from './signIn';
@@ -25,6 +26,12 @@ async function askApple(rawNonce: string) {
     nonce,
     requestedScopes: [FULL_NAME, EMAIL],
   }).catch((error: { code?: string }) => {
+    // iOS gives this when the device has no Apple Account.
+    if (error.code === 'ERR_REQUEST_UNKNOWN')
+      refuse(
+        'failed-precondition',
+        'Apple could not sign you in. Check your Apple Account in Settings, or use an emailed code.',
+      );
     if (error.code !== 'ERR_REQUEST_CANCELED') explainFailure('Apple')(error);
   });
 }

@@ -3,11 +3,15 @@ import {
   isSuccessResponse,
 } from '@react-native-google-signin/google-signin';
 import { GoogleAuthProvider, signInWithCredential } from 'firebase/auth';
+import { logError } from '@/lib/log';
 import { refuse } from '@/lib/refusal';
 import { backend } from './backend';
 import { explainFailure } from './signIn';
 
 export const offersGoogle = () => !!backend().config.google;
+
+/** Only a browser has anything to load ahead of the tap. */
+export function prepareGoogle(): void {}
 
 /** Does nothing if the person backs out. */
 export async function signInWithGoogle(): Promise<void> {
@@ -22,7 +26,9 @@ export async function signInWithGoogle(): Promise<void> {
   const response = await GoogleSignin.signIn().catch(explainFailure('Google'));
   if (!isSuccessResponse(response)) return;
   // Firebase keeps the sign-in. Google's own would let the next person in without a choice of account.
-  await GoogleSignin.signOut();
+  GoogleSignin.signOut().catch((error) =>
+    logError('Could not sign out of Google', error),
+  );
   await signInWithCredential(
     auth,
     GoogleAuthProvider.credential(response.data.idToken),

@@ -10,10 +10,11 @@ import { attemptEach } from '../core/attemptEach';
 import { drain } from '../core/drain';
 import type { Handler } from '../core/handler';
 import type { Server } from '../core/server';
+import { downloadDoc, downloadsBy } from '../downloads/refs';
 import { BILLS_WHILE_WAITING, departFromGroup } from '../groups/depart';
 import { eraseGuest } from '../guests/passes';
 import { forgetOnDebts } from '../ledger/holders';
-import { forgetMentions } from '../notices/forgetMentions';
+import { forgetMentions } from '../notices/mentions';
 import { deleteReviewsOf } from '../reviews/author';
 import { revokeAppleToken } from './apple';
 import { deletionDoc, dueDeletions } from './refs';
@@ -38,6 +39,9 @@ async function erase(server: Server, uid: string) {
   await passOnBills(server, uid);
   await drain(store, seatRequestsBy(uid), (tx, { id }) =>
     tx.delete(seatRequestDoc(id)),
+  );
+  await drain(store, downloadsBy(uid), (tx, { id }) =>
+    tx.delete(downloadDoc(id)),
   );
   await forgetOnDebts(server, uid);
   await forgetMentions(server, uid);

@@ -86,7 +86,7 @@ const privacy = (contactEmail: string): Passage[] => [
   },
   {
     heading: 'On your device',
-    text: 'Your groups and bills are saved on your device so that they open offline, until you sign out. Face ID and fingerprints are checked by the device and never reach us. Neither does your calendar.',
+    text: 'Your groups and bills are saved on your device so that they open offline, until you sign out. Face ID and fingerprints are checked by the device and never reach us. Neither does your calendar. A file that you save inside a chat app’s browser passes through our server, which serves it for 5 minutes and deletes it within a few days.',
   },
   {
     heading: 'Who handles it',

@@ -65,7 +65,7 @@ export const inboxNoticeSchema = noticeSchema.extend({
 });
 export type InboxNotice = z.infer<typeof inboxNoticeSchema>;
 
-// Control characters, which no typed name or title can hold.
+// A mention is uids, then a name, between control characters, which no typed text can hold.
 const [OPEN, SPLIT, CLOSE] = ['\u0002', '\u001f', '\u0003'];
 const MENTION = new RegExp(`${OPEN}(.*?)${SPLIT}(.*?)${CLOSE}`, 'g');
 
@@ -74,25 +74,44 @@ export const mention = (uid: string | null, name: string) =>
   uid ? OPEN + uid + SPLIT + name + CLOSE : name;
 
 export const mentionedIn = ({ title, body }: Wording) => [
-  ...new Set([...(title + body).matchAll(MENTION)].map(([, uid = '']) => uid)),
+  ...new Set(
+    [...(title + body).matchAll(MENTION)].flatMap(([, uids = '']) =>
+      uids.split(' '),
+    ),
+  ),
 ];
 
 function replaceMentions<W extends Wording>(
   wording: W,
-  replace: (marked: string, uid: string, name: string) => string,
+  replace: (uids: string[], name: string) => string | null,
 ): W {
+  const rewrite = (text: string) =>
+    text.replace(
+      MENTION,
+      (marked, uids, name) => replace(uids.split(' '), name) ?? marked,
+    );
   return {
     ...wording,
-    title: wording.title.replace(MENTION, replace),
-    body: wording.body.replace(MENTION, replace),
+    title: rewrite(wording.title),
+    body: rewrite(wording.body),
   };
 }
 
 /** The words as people read them. */
 export const unmarked = <W extends Wording>(wording: W) =>
-  replaceMentions(wording, (_marked, _uid, name) => name);
+  replaceMentions(wording, (_uids, name) => name);
 
-export const withoutMentionOf = <W extends Wording>(wording: W, gone: string) =>
-  replaceMentions(wording, (marked, uid) =>
-    uid === gone ? FORMER_MEMBER : marked,
+export const withoutMentionOf = <W extends Wording>(wording: W, uid: string) =>
+  replaceMentions(wording, (uids) =>
+    uids.includes(uid) ? FORMER_MEMBER : null,
+  );
+
+/** Makes each mention of `uid` a mention of `alias` too. */
+export const withAlias = <W extends Wording>(
+  wording: W,
+  uid: string,
+  alias: string,
+) =>
+  replaceMentions(wording, (uids, name) =>
+    uids.includes(uid) ? mention([...uids, alias].join(' '), name) : null,
   );

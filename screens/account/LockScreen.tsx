@@ -11,11 +11,11 @@ import { LOCK_WORDS, useLock } from './useLock';
 import { useSignOut } from './useSignOut';
 
 export function LockScreen() {
-  const {
-    mutate: unlock,
-    isPending: checking,
-    data: unlocked,
-  } = useMutation({ mutationFn: useLock().unlock, networkMode: 'always' });
+  // Unlock is never busy, since a prompt that did not appear never answers.
+  const { mutate: unlock, data: unlocked } = useMutation({
+    mutationFn: useLock().unlock,
+    networkMode: 'always',
+  });
   useEffect(() => unlock(), [unlock]);
 
   useEffect(() => {
@@ -43,12 +43,7 @@ export function LockScreen() {
             : LOCK_WORDS.prompt}
         </Text>
       </Column>
-      <Button
-        icon="lock-open"
-        label="Unlock"
-        busy={checking}
-        onPress={unlock}
-      />
+      <Button icon="lock-open" label="Unlock" onPress={unlock} />
       {!!warning && <Banner tone="amber" message={warning} />}
       <Button
         kind="link"

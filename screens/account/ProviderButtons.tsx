@@ -1,16 +1,24 @@
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Column, Divider, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useAttempt } from '@/hooks/useAttempt';
-import { offersGoogle, signInWithGoogle } from '@/services/signInGoogle';
+import {
+  offersGoogle,
+  prepareGoogle,
+  signInWithGoogle,
+} from '@/services/signInGoogle';
 import { AppleButton } from './AppleButton';
 
 const OFFERS_APPLE = Platform.OS === 'ios';
 
 export function ProviderButtons() {
   const google = useAttempt();
+  useEffect(() => {
+    if (offersGoogle()) prepareGoogle();
+  }, []);
   if (!OFFERS_APPLE && !offersGoogle()) return null;
   return (
     <>

@@ -14,6 +14,7 @@ import { renderApp } from './renderApp';
 
 jest.mock('expo-local-authentication');
 jest.mock('expo-screen-capture');
+jest.mock('expo-crypto');
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   signInAsync: jest.fn(),
@@ -169,6 +170,8 @@ test('the app switcher shows nothing while the lock is on, and only its owner tu
   await become('active');
 
   await pressLockSwitch();
+  await screen.findByText(/so the lock is still on/);
+  expect(screen.getByRole('switch', { name: /lock$/ })).toBeChecked();
   expect(readLockSetting('ana')).toBe(true);
   expect(ScreenCapture[show]).not.toHaveBeenCalled();
   faceMatches(true);
@@ -184,6 +187,19 @@ test('the lock cannot be turned on with no face or fingerprint set up', async ()
     expect(screen.getByRole('switch', { name: /lock$/ })).toBeDisabled(),
   );
 });
+
+test.each([
+  ['is refused', () => Promise.reject(new Error('Not allowed'))],
+  ['hangs', () => new Promise(() => {})],
+])(
+  'when registering for push %s, the app opens and signs out',
+  async (_, register) => {
+    const push = { register, onReceive: () => () => {} };
+    renderApp({ path: '/profile', gateways: { push } });
+    await press('Sign out');
+    expect(await screen.findByText('Email me a code')).toBeOnTheScreen();
+  },
+);
 
 test('Google is offered on both platforms, with its failure shown inline', async () => {
   const { GoogleSignin } = jest.requireMock(
@@ -207,5 +223,5 @@ test('Apple is offered on iOS alone, with its failure shown inline', async () =>
   if (!ios) return;
   Apple.signInAsync.mockRejectedValueOnce({ code: 'ERR_REQUEST_FAILED' });
   fireEvent(button, 'buttonPress');
-  expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+  expect(await screen.findByText(/could not reach Apple/)).toBeOnTheScreen();
 });

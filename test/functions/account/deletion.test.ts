@@ -11,6 +11,7 @@ import { sweep } from '@/functions/sweep';
 import { userDoc } from '@/lib/account/refs';
 import { billDoc } from '@/lib/bills/refs';
 import { groupDoc } from '@/lib/groups/refs';
+import { inboxOf } from '@/lib/notices/refs';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { restaurantDoc } from '@/lib/places/refs';
 import { planDoc } from '@/lib/plans/refs';
@@ -21,6 +22,7 @@ import { everyDocument, setUpDinner } from '../../support/account';
 import { createActors } from '../../support/actors';
 import { finalize, setUpBill } from '../../support/bills';
 import { readInviteOf, setUpGroup } from '../../support/groups';
+import { newDevice } from '../../support/guests';
 import { lineOn, linesOn, takeStep } from '../../support/ledger';
 import { setUpOuting } from '../../support/plans';
 import { createTestServer } from '../../support/testServer';
@@ -56,6 +58,7 @@ async function liveALittle({ server, ana, ben, cai, groupId }) {
   const photo = (await sharp({ create }).jpeg().toBuffer()).toString('base64');
   await ana.send('sendSignInCode', { email: ana.email });
   await ana.send('setPaymentQr', { photo });
+  await ana.send('createDownload', { name: `${NAME}.jpeg`, file: photo });
 
   const outing = async (startsAt) => {
     const { key, optionId } = await setUpOuting(server, ana, groupId, {
@@ -146,7 +149,7 @@ test('deleting an account leaves no name, email or phone anywhere, and passes on
   assert.equal(await store.get(groupDoc(alone.groupId)), null);
 });
 
-test('R09: after the payer deletes their account, the bill adds up and can still be paid', async (t) => {
+test('after the payer deletes their account, the bill adds up and can still be paid', async (t) => {
   const { server, ana, ben, billId } = await setUp(t);
   const { store } = server;
   await ana.send('deleteAccount', CONFIRMED);
@@ -170,6 +173,35 @@ test('R09: after the payer deletes their account, the bill adds up and can still
     ],
   );
   assert.deepEqual(await pathsNaming(server, ana), []);
+});
+
+test('a guest’s erased name leaves the notices of their earlier browsers, and of before they signed in', async (t) => {
+  const server = createTestServer(t);
+  const [ben, account] = await createActors(server, 'Ben', NAME);
+  const { groupId } = await setUpGroup(server, [ben]);
+  const { token: invite } = await readInviteOf(server, groupId);
+  const [lost, found, third] = [1, 2, 3].map(() => newDevice(server, NAME));
+  const inboxNames = async () =>
+    JSON.stringify(await server.store.list(inboxOf(ben.uid, 20))).includes(
+      NAME,
+    );
+
+  await lost.join({ invite });
+  const [{ id: seatId }] = (await server.store.get(groupDoc(groupId))).guests;
+  const { requestId } = await found.join({ invite, seatId });
+  await ben.send('answerSeatRequest', {
+    seatRequestId: requestId,
+    agree: true,
+  });
+  assert.equal(await inboxNames(), true);
+  await found.send('erasePass', CONFIRMED);
+  assert.equal(await inboxNames(), false);
+
+  await third.join({ invite });
+  await account.send('keepPass', { key: third.key });
+  assert.equal(await inboxNames(), true);
+  await account.send('deleteAccount', CONFIRMED);
+  assert.equal(await inboxNames(), false);
 });
 
 test('a bill goes with the last account that could open it', async (t) => {

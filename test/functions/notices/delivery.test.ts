@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deliver, deliverDue } from '@/functions/notices/deliver';
-import { forgetMentions } from '@/functions/notices/forgetMentions';
+import { forgetMentions } from '@/functions/notices/mentions';
 import { notify, notifyEach, queueMail } from '@/functions/notices/notify';
 import { deliveriesDue } from '@/functions/notices/refs';
 import { userDoc } from '@/lib/account/refs';
@@ -150,6 +150,26 @@ test('only what failed is tried again', async (t) => {
     [pushed(), mailed(), await queued()],
     ['Ana,Ben,Carla', 'Ana,Ben,Carla', []],
   );
+});
+
+test('a push service that fails or hangs holds up no mail, and is tried again', async (t) => {
+  const { server, people, tell, sweepAfter, pushed, mailed } = await setUp(t);
+  const [ana, ben] = people;
+  // Ben's ten seconds pass at once. Firestore's own timers are left alone.
+  const { setTimeout } = globalThis;
+  function hang() {
+    const atOnce = (run) => setTimeout(run);
+    t.mock.method(globalThis, 'setTimeout', atOnce, { times: 1 });
+    return new Promise(() => {});
+  }
+  const faults = { [ana.uid]: down, [ben.uid]: hang };
+  const fault = intercept(t, server.push, (uid) => faults[uid]?.());
+  await tell();
+  await sweepAfter(0);
+  assert.deepEqual([pushed(), mailed()], ['Carla', 'Ana,Ben,Carla']);
+  fault.restore();
+  await sweepAfter(MINUTE);
+  assert.deepEqual([pushed(), mailed()], ['Ana,Ben,Carla', 'Ana,Ben,Carla']);
 });
 
 test('a mail that never goes through is given up after 6 tries', async (t) => {

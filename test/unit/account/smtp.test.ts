@@ -59,7 +59,15 @@ test('a mail that can be stopped says how, for one click', async (t) => {
   assert.equal(list['unsubscribe-post'].name, 'List-Unsubscribe=One-Click');
 });
 
-for (const stage of ['onConnect', 'onRcptTo']) {
+for (const stage of ['onConnect', 'onMailFrom', 'onRcptTo']) {
+  test(`a server that says no at ${stage} is a failure`, async (t) => {
+    const no = Object.assign(new Error('Not here'), { responseCode: 550 });
+    const { send } = await mailServer(t, {
+      [stage]: (...hook) => hook.at(-1)(no),
+    });
+    await assert.rejects(send(), /Not here/);
+  });
+
   test(`a server that hangs at ${stage} is a failure, and is hung up on`, async (t) => {
     const server = await mailServer(t, { [stage]: () => server.giveUp() });
     await assert.rejects(server.send(), { name: 'AbortError' });

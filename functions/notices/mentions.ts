@@ -1,8 +1,14 @@
 import type { Parcel } from '@/lib/notices/delivery';
-import { mentionedIn, unmarked, withoutMentionOf } from '@/lib/notices/notice';
+import {
+  mentionedIn,
+  unmarked,
+  withAlias,
+  withoutMentionOf,
+} from '@/lib/notices/notice';
 import { inboxDoc } from '@/lib/notices/refs';
 import { drain } from '../core/drain';
 import type { Server } from '../core/server';
+import type { Tx } from '../core/store';
 import { deliveriesNaming, deliveryDoc, noticesNaming } from './refs';
 
 function parcelWithout(parcel: Parcel, uid: string): Parcel {
@@ -34,4 +40,16 @@ export async function forgetMentions({ store }: Server, uid: string) {
       namedIds: mentionedIn(marked),
     });
   });
+}
+
+/** A guest gets a new uid from a new browser or an account. Erasing that one must also erase their earlier mentions. */
+export async function carryMentions(tx: Tx, from: string, to: string) {
+  for (const { id, marked } of await tx.list(noticesNaming(from))) {
+    if (mentionedIn(marked).includes(to)) continue;
+    const carried = withAlias(marked, from, to);
+    tx.update(inboxDoc(marked.readerId, id), {
+      marked: carried,
+      namedIds: mentionedIn(carried),
+    });
+  }
 }
