@@ -5,10 +5,10 @@ import { setUpDinner } from '../support/account';
 import { createActors } from '../support/actors';
 import { readIcs } from '../support/outings';
 import { setUpOuting } from '../support/plans';
+import { IN_APP_BROWSERS } from './links';
 import { button, expect, field, sees, shown, tap, test } from './phones';
 import { newAddress } from './signIn';
 
-const MESSENGER = 'Mozilla/5.0 (Linux; Android 14; wv) [FB_IAB/Orca-Android;]';
 const SAFARI =
   'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Version/18.0 Mobile/15E148 Safari/604.1';
 
@@ -20,7 +20,9 @@ test('a chat app’s browser gets a file by a link, is told of a refused copy, a
   await ana.write(userDoc(ana.uid), { payment: { gcash: '09171234567' } });
   const { groupId, billId } = await setUpDinner(server, [ana, ben]);
   const { key } = await setUpOuting(server, ana, groupId);
-  const page = await openPhone(ben, planPath(key), { userAgent: MESSENGER });
+  const page = await openPhone(ben, planPath(key), {
+    userAgent: IN_APP_BROWSERS.Messenger,
+  });
 
   const saving = page.waitForEvent('download');
   await tap(page, 'Add to calendar');
