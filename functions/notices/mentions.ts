@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Parcel } from '@/lib/notices/delivery';
 import {
   mentionedIn,
@@ -45,8 +46,8 @@ export async function forgetMentions({ store }: Server, uid: string) {
 /** A guest gets a new uid from a new browser or an account. Erasing that one must also erase their earlier mentions. */
 export async function carryMentions(tx: Tx, from: string, to: string) {
   for (const { id, marked } of await tx.list(noticesNaming(from))) {
-    if (mentionedIn(marked).includes(to)) continue;
     const carried = withAlias(marked, from, to);
+    if (isDeepStrictEqual(carried, marked)) continue;
     tx.update(inboxDoc(marked.readerId, id), {
       marked: carried,
       namedIds: mentionedIn(carried),

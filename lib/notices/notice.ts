@@ -113,5 +113,7 @@ export const withAlias = <W extends Wording>(
   alias: string,
 ) =>
   replaceMentions(wording, (uids, name) =>
-    uids.includes(uid) ? mention([...uids, alias].join(' '), name) : null,
+    uids.includes(uid)
+      ? mention([...new Set(uids).add(alias)].join(' '), name)
+      : null,
   );

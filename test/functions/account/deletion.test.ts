@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import sharp from 'sharp';
 import { claimsOf } from '@/dev/logins';
+import { finishDeletions } from '@/functions/account/deletion';
 import { deletionDoc } from '@/functions/account/refs';
 import { spreadName } from '@/functions/account/spreadName';
 import { setBookingRequests } from '@/functions/outings/bookingContacts';
@@ -218,23 +219,42 @@ test('a bill goes with the last account that could open it', async (t) => {
   );
 });
 
-test('a deletion that is cut off at any write is finished by the sweep', async (t) => {
-  for (let writes = 1; ; writes++) {
-    const { server, ana } = await setUp(t);
-    const { transact } = server.store;
-    let left = writes;
-    const outage = t.mock.method(server.store, 'transact', (work) =>
-      left-- > 0 ? transact(work) : Promise.reject(new Error('Cut off.')),
+test('a deletion that is cut off after each of its writes is finished by the sweep', async (t) => {
+  const { server, ana } = await setUp(t);
+  const { transact } = server.store;
+  const cutPoints = new Set();
+  let isCut = false;
+  t.mock.method(server.store, 'transact', async (work) => {
+    if (isCut) throw new Error('Cut off.');
+    const paths = [];
+    const noting =
+      (write) =>
+      (ref, ...data) => {
+        paths.push(ref.path);
+        return write(ref, ...data);
+      };
+    const result = await transact((tx) =>
+      work({
+        ...tx,
+        set: noting(tx.set),
+        update: noting(tx.update),
+        delete: noting(tx.delete),
+      }),
     );
-    await ana.send('deleteAccount', CONFIRMED);
-    outage.mock.restore();
-    if (left >= 0) return assert.ok(writes > 4);
+    isCut ||= paths.length > 0 && !cutPoints.has(paths.join());
+    cutPoints.add(paths.join());
+    return result;
+  });
 
-    server.advance(5 * MINUTE);
-    await sweep(server);
-    assert.deepEqual(await pathsNaming(server, ana), [], `after ${writes}`);
-    assert.equal((await server.store.get(deletionDoc(ana.uid))).dueAt, null);
+  await ana.send('deleteAccount', CONFIRMED);
+  let restarts = 0;
+  while ((await server.store.get(deletionDoc(ana.uid))).dueAt !== null) {
+    assert.ok(++restarts < 30);
+    isCut = false;
+    await finishDeletions(server, server.advance(5 * MINUTE));
   }
+  assert.ok(restarts > 4);
+  assert.deepEqual(await pathsNaming(server, ana), []);
 });
 
 test('a bill finalized in the middle of a deletion keeps no name', async (t) => {
@@ -323,9 +343,9 @@ test('a new name replaces the old one everywhere, even if it changes again midwa
     [members[ana.uid].name, bill.seats[0].name, review.authorName],
     ['Tasya', 'Tasya', 'Tasya'],
   );
-  // Her GCash account name is hers to edit, and a notice keeps the name that she had.
+  // Her GCash account name is hers to edit, and a notice or a file keeps the name that she had.
   const stale = (await pathsNaming(server, ana)).filter(
-    (path) => !/^users|^deliveries/.test(path),
+    (path) => !/^(users|deliveries|downloads)/.test(path),
   );
   assert.deepEqual(stale, []);
 });
