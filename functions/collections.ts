@@ -9,6 +9,7 @@ import {
   usageSchema,
 } from './account/refs';
 import { counterSchema, requestSchema } from './core/refs';
+import { downloadSchema } from './downloads/refs';
 import { departureSchema, storedInviteSchema } from './groups/refs';
 import { guestLinkSchema } from './ledger/refs';
 import { mailCountsSchema } from './notices/refs';
@@ -33,6 +34,7 @@ export const ALL_COLLECTIONS: Schemas = {
   deletions: deletionSchema,
   deliveries: deliverySchema,
   departures: departureSchema,
+  downloads: downloadSchema,
   format: formatSchema,
   guestLinks: guestLinkSchema,
   invites: storedInviteSchema,

@@ -10,6 +10,7 @@ import type { Call, Handlers, OpenCall } from './core/handler';
 import { oncePerRequest, refuseIfDeleted } from './core/once';
 import type { Server } from './core/server';
 import { sizeProblem } from './core/sizeProblem';
+import { createDownload } from './downloads';
 import { groupHandlers } from './groups';
 import { guestHandlers } from './guests';
 import { ledgerHandlers } from './ledger';
@@ -32,6 +33,7 @@ const HANDLERS: Handlers = {
   ...receiptHandlers,
   ...reviewHandlers,
   ...payQrHandlers,
+  createDownload,
   readClock: async (_input, { now }) => ({ now }),
 };
 

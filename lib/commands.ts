@@ -2,6 +2,7 @@ import type { z } from 'zod/v3';
 import { accountCommands } from './account/commands';
 import { billCommands } from './bills/commands';
 import { clockCommands } from './clock';
+import { downloadCommands } from './downloads';
 import { groupCommands } from './groups/commands';
 import { guestCommands } from './guests/commands';
 import { ledgerCommands } from './ledger/commands';
@@ -16,6 +17,7 @@ export const COMMANDS = {
   ...accountCommands,
   ...billCommands,
   ...clockCommands,
+  ...downloadCommands,
   ...groupCommands,
   ...guestCommands,
   ...ledgerCommands,

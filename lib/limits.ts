@@ -47,6 +47,9 @@ export const LIMITS = {
 
   mailsToOnePersonPerDay: 10,
 
+  downloadBytes: 750_000,
+  downloadMinutes: 5,
+  downloadsPerHour: 30,
   photoBytes: 8 * 1024 * 1024,
   photoPixels: 50_000_000,
   // Only a baseline JPEG can be shrunk as it is read. Any other may be held whole in memory.

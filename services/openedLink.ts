@@ -1,6 +1,7 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 import { z } from 'zod/v3';
+import { logError } from '@/lib/log';
 import { APP_SCHEME, appLinkPath } from '@/lib/paths';
 import { HOUR } from '@/lib/time';
 import { backend } from './backend';
@@ -24,7 +25,9 @@ export function continueAt(path: string | null): void {
 }
 
 export function watchLinks() {
-  void Linking.getInitialURL().then(keep);
+  Linking.getInitialURL().then(keep, (error) =>
+    logError('Could not read the launch link', error),
+  );
   // In a browser every link loads the page afresh.
   if (Platform.OS === 'web') return;
   const watch = Linking.addEventListener('url', ({ url }) => keep(url));

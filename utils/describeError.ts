@@ -10,7 +10,7 @@ const SENTENCES: Record<string, string> = {
   'auth/invalid-action-code': 'That code has been used. Send a new one.',
   'auth/expired-action-code': 'That code has expired. Send a new one.',
   'auth/popup-blocked':
-    'Your browser blocked the sign-in window. Allow pop-ups, or use an emailed code.',
+    'Your browser blocked the sign-in window. Tap again, allow pop-ups, or use an emailed code.',
   'auth/operation-not-allowed':
     'That way of signing in is not available. Use an emailed code.',
   'auth/invalid-credential':

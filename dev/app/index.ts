@@ -1,4 +1,4 @@
-import { connectAuthEmulator } from 'firebase/auth';
+import { connectAuthEmulator, type Auth } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { startApp } from '@/app/startApp';
 import { connectFirebase, type AppConfig } from '@/services/backend';
@@ -18,15 +18,21 @@ const config: AppConfig = {
   hasMapsKey: false,
 };
 
+function emulated(auth: Auth) {
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, {
+    disableWarnings: true,
+  });
+  return auth;
+}
+
 const firebase = connectFirebase(config);
-connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, {
-  disableWarnings: true,
-});
+emulated(firebase.auth);
 connectFunctionsEmulator(firebase.functions, host, ports.functions);
 
 startApp({
   config,
   ...firebase,
+  createAuth: (...parts) => emulated(firebase.createAuth(...parts)),
   ...withStandIns({
     clock: Date,
     push: createLocalPush(),

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/lib/limits';
 
-const UPLOAD_FIELDS = ['photo', 'photos'];
+const UPLOAD_FIELDS = ['photo', 'photos', 'file'];
 
 const figure = (count: number) => count.toLocaleString('en');
 

@@ -31,6 +31,7 @@ import type { Reader, Tx } from '../core/store';
 import { storeRoster } from '../groups/roster';
 import { storeDebts } from '../ledger/debts';
 import { debtsOfSeat } from '../ledger/refs';
+import { carryMentions } from '../notices/mentions';
 
 // These read after they write, so they run inside `writeLast`.
 
@@ -189,6 +190,8 @@ export async function moveSeat(
   move: SeatTransfer,
   heldBack?: boolean,
 ): Promise<void> {
+  const holder = seating.seats.find(({ id }) => id === move.seatId)?.uid;
+  if (holder && move.uid) await carryMentions(tx, holder, move.uid);
   const onDebts = new Map<string | null, SeatMove>();
   for (const { bill, seat } of bills) {
     const own = seat.uid ? await tx.get(claimsDoc(bill.id, seat.uid)) : null;

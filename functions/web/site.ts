@@ -3,6 +3,7 @@ import { html } from 'hono/html';
 import { logError } from '@/lib/log';
 import { Refusal } from '@/lib/refusal';
 import { accountPages } from '../account';
+import { downloadPages } from '../downloads';
 import { ledgerPages } from '../ledger';
 import { outingPages } from '../outings';
 import { appLinkFiles } from './appLinks';
@@ -27,6 +28,7 @@ export const site = createPages()
   })
   .route('/', accountPages)
   .route('/', appLinkFiles)
+  .route('/', downloadPages)
   .route('/', linkPages)
   .route('/', outingPages)
   .route('/', ledgerPages)

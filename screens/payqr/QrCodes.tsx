@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { useAttempt } from '@/hooks/useAttempt';
 import { formatPesos, type Centavos } from '@/lib/money';
 import { photoUri, type Photo } from '@/lib/photos';
-import { canSavePictures, SAVED_TO, savePicture } from '@/services/files';
+import { SAVED_TO, savePicture } from '@/services/files';
 import { colors, radius } from '@/theme';
 import { toastDone } from '@/utils/toasts';
 
@@ -31,21 +31,18 @@ function SaveCode({ fileName, draw, advice }: SaveCodeProps) {
 
   return (
     <>
-      {canSavePictures() && (
-        <Button
-          small
-          kind="tinted"
-          tone="sky"
-          icon="download"
-          label={`Save to ${SAVED_TO}`}
-          busy={busy}
-          onPress={() => run(save)}
-        />
-      )}
+      <Button
+        small
+        kind="tinted"
+        tone="sky"
+        icon="download"
+        label={`Save to ${SAVED_TO}`}
+        busy={busy}
+        onPress={() => run(save)}
+      />
       {!!problem && <Banner tone="red" message={problem} />}
       <Text variant="secondary" color="muted" centered>
-        Scan it, or {canSavePictures() ? 'save' : 'screenshot'} it and upload it
-        in your wallet. {advice}
+        Scan it, or save or screenshot it and upload it in your wallet. {advice}
       </Text>
     </>
   );

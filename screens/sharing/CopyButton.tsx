@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { copyText } from '@/services/sharing';
-import { toastDone } from '@/utils/toasts';
+import { toastDone, toastError } from '@/utils/toasts';
 
 type Props = {
   what: string;
@@ -19,10 +19,9 @@ export function CopyButton({ what, text, apart }: Props) {
       icon="content-copy"
       label={label}
       aria-label={apart ? label : `Copy the ${what}`}
-      onPress={() => {
-        copyText(text);
-        toastDone(`Copied the ${what}.`);
-      }}
+      onPress={() =>
+        copyText(text).then(() => toastDone(`Copied the ${what}.`), toastError)
+      }
     />
   );
 }

@@ -138,6 +138,7 @@ const TABLE = {
   'reviews/owner': readBy(SIGNED_IN),
   'reviews/owner/photos/x': { get: SIGNED_IN },
   'appleTokens/owner': {},
+  'downloads/hash': {},
   'bookingContacts/owner': {},
   'bookingRequests/owner': {},
   'catalogue/owner': {},

@@ -165,6 +165,12 @@ async function split({ server, step, people, lines, photo }, key) {
     { not: ben },
   );
   await step(ben, 'readClock', {}, FOR_ANYONE);
+  await step(
+    ben,
+    'createDownload',
+    { name: 'a.csv', file: 'YQ==' },
+    FOR_ANYONE,
+  );
   await step(ana, 'remindClaims', { billId });
   await step(
     ana,
