@@ -12,7 +12,7 @@ import { callerOf } from '@/lib/account/claims';
 import { REGION, type Callable } from '@/lib/command';
 import { Refusal } from '@/lib/refusal';
 import { accountTriggers } from './account';
-import { networkOf } from './core/networkOf';
+import { networkOf } from './core/allowance';
 import { billTriggers } from './bills/followClaims';
 import type { Server } from './core/server';
 import { sizeProblem } from './core/sizeProblem';

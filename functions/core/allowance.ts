@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { refuse } from '@/lib/refusal';
 import { HOUR, type Instant } from '@/lib/time';
 import { counterDoc } from './refs';
@@ -22,4 +23,12 @@ export async function checkAllowance(
   if (uses.length >= perHour) refuse('resource-exhausted', refusal);
   return () =>
     tx.set(counter, { uses: [...uses, now], expiresAt: new Date(now + HOUR) });
+}
+
+/** Who to count a request against. One IPv6 subscriber has a whole /64 to choose from. */
+export function networkOf(forwardedFor = ''): string {
+  // Google's front end adds the last entry. A caller can write the others.
+  const last = forwardedFor.slice(forwardedFor.lastIndexOf(',') + 1).trim();
+  if (!ipaddr.isValid(last)) return 'unknown';
+  return ipaddr.process(last).toByteArray().slice(0, 8).join('.');
 }

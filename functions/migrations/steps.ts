@@ -1,7 +1,6 @@
 import { billsStep } from './bills';
 import { accountOwners, qrPayloads } from './accounts';
-import { invitesApart } from './invites';
-import { planMembers } from './planMembers';
+import { invitesApart, planMembers } from './groups';
 import type { MigrationStep } from './step';
 
 /** In order. Once released, a step is never changed or removed. */

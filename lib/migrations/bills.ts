@@ -15,6 +15,7 @@ const oldClaim = z.object({
   madeAt: z.number().nullish().catch(null),
 });
 
+/** Format 1's name for an assignment: a line that whoever ran the bill gave to a diner. */
 const oldRuling = z.object({
   lineId: z.string(),
   /** Null gave the line to every diner. */

@@ -6,7 +6,7 @@ import { Refusal } from '@/lib/refusal';
 import { isDenial, type Database, type SendCommand } from './ports';
 
 /** `held` is a refused copy of a write that the server already has, as when its first answer was lost. */
-export type Delivery =
+export type SendResult =
   | { outcome: 'written' | 'held'; revision?: number; problem?: undefined }
   | { outcome: 'refused'; revision?: undefined; problem: string };
 
@@ -30,7 +30,7 @@ const MOST_CRASHES = 10;
 async function explainDenial(
   database: Database,
   { path, fields, at, ifRefused }: QueuedWrite,
-): Promise<Delivery> {
+): Promise<SendResult> {
   try {
     const held = await database.read(path);
     if (holdsPatch(held, fields)) return { outcome: 'held' };
@@ -47,7 +47,7 @@ async function explainDenial(
 async function send(
   { database, sendCommand }: Destinations,
   change: QueuedChange,
-): Promise<Delivery> {
+): Promise<SendResult> {
   if (change.kind === 'command') {
     const { revision } = await sendCommand(change);
     return { outcome: 'written', revision };
@@ -67,7 +67,7 @@ export async function deliverChange(
   destinations: Destinations,
   change: QueuedChange,
   earlierTries: number,
-): Promise<Delivery> {
+): Promise<SendResult> {
   try {
     return await send(destinations, change);
   } catch (error) {

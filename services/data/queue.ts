@@ -4,7 +4,7 @@ import { queuedChangeSchema, type QueuedChange } from '@/lib/queuedChange';
 import { createSignal, type Signal } from '@/lib/signal';
 import {
   deliverChange,
-  type Delivery,
+  type SendResult,
   type Destinations,
 } from './deliverChange';
 import { backoffMs, type DeviceStorage, type Launch } from './ports';
@@ -23,7 +23,7 @@ export type QueueState = {
 };
 
 export type QueueEvent = { change: QueuedChange } & (
-  Delivery | { outcome: 'queued'; revision?: undefined; problem?: undefined }
+  SendResult | { outcome: 'queued'; revision?: undefined; problem?: undefined }
 );
 
 export type QueueParts = Destinations & {
@@ -91,8 +91,8 @@ export function createQueue(parts: QueueParts) {
     if (inMemoryOnly !== current.inMemoryOnly) update({ inMemoryOnly });
   }
 
-  function finish(change: QueuedChange, delivery: Delivery) {
-    const { problem, revision } = delivery;
+  function finish(change: QueuedChange, result: SendResult) {
+    const { problem, revision } = result;
     const { waiting, failed, delivered } = current;
     update({
       waiting: waiting.filter((each) => each !== change),
@@ -105,7 +105,7 @@ export function createQueue(parts: QueueParts) {
           ? delivered
           : remember(delivered, { ...change, revision }),
     });
-    announce({ change, ...delivery });
+    announce({ change, ...result });
     void save();
   }
 
@@ -123,12 +123,12 @@ export function createQueue(parts: QueueParts) {
   async function send(change: QueuedChange) {
     sendingTo.add(change.path);
     const failures = attempts.get(change) ?? 0;
-    const delivery = await deliverChange(parts, change, failures).catch(
+    const result = await deliverChange(parts, change, failures).catch(
       () => null,
     );
     sendingTo.delete(change.path);
     if (closed) return;
-    if (delivery) finish(change, delivery);
+    if (result) finish(change, result);
     else pause(change, failures);
     sendNext();
   }

@@ -92,7 +92,7 @@ async function upgradeRead(storage: DeviceStorage, key: string) {
 }
 
 /** Home read each group's open plans and each answer apart, and now reads three lists. */
-async function gatherHome(storage: DeviceStorage, key: string) {
+async function rebuildHomeLists(storage: DeviceStorage, key: string) {
   const uid = uidIn(key);
   const saved = await savedReadsOf(storage, uid);
   const keep = (ref: Ref, data: unknown[]) =>
@@ -126,7 +126,7 @@ async function gatherHome(storage: DeviceStorage, key: string) {
 }
 
 /** A draft held every field of its form, and now holds those that differ from what is saved. */
-const keepChanges =
+const draftFromForm =
   (blank: Fields, savedIn?: (key: string) => [path: string, field?: string]) =>
   async (storage: DeviceStorage, key: string) => {
     const typed = await readOrFail(storage, key, fieldsSchema);
@@ -149,8 +149,8 @@ const rewrite =
   async (storage: DeviceStorage, key: string) =>
     move(storage, key, key, await readOrFail(storage, key, upgrade(idIn(key))));
 
-/** That sign-in is no longer accepted, so the account's data waits for the next. */
-async function keepHolder(storage: DeviceStorage, key: string) {
+/** A sign-in from format 1 is no longer accepted, so the account's data waits for the next. */
+async function keepLapsedAccount(storage: DeviceStorage, key: string) {
   const identity = await readOrFail(storage, key, fieldsSchema);
   await move(
     storage,
@@ -166,12 +166,12 @@ export const DEVICE_STEPS: DeviceStep[] = [
   savedShares,
   savedPaymentCopies,
   { to: 2, keys: /^[^:]+:read:/, migrate: upgradeRead },
-  { to: 2, keys: /^[^:]+:groupIds$/, migrate: gatherHome },
-  { to: 2, keys: /^[^:]+:new-plan:/, migrate: keepChanges({ title: '' }) },
+  { to: 2, keys: /^[^:]+:groupIds$/, migrate: rebuildHomeLists },
+  { to: 2, keys: /^[^:]+:new-plan:/, migrate: draftFromForm({ title: '' }) },
   {
     to: 2,
     keys: /^[^:]+:payment-details$/,
-    migrate: keepChanges(
+    migrate: draftFromForm(
       { gcash: '', maya: '', bankName: '', bankAccount: '', accountName: '' },
       (key) => [`users/${uidIn(key)}`, 'payment'],
     ),
@@ -179,7 +179,7 @@ export const DEVICE_STEPS: DeviceStep[] = [
   {
     to: 2,
     keys: /^[^:]+:review:/,
-    migrate: keepChanges(
+    migrate: draftFromForm(
       { food: 0, ambience: 0, service: 0, text: '', diets: [], photoIds: [] },
       (key) => [`reviews/${idIn(key)}`],
     ),
@@ -192,5 +192,5 @@ export const DEVICE_STEPS: DeviceStep[] = [
       z.unknown().transform((form) => upgradeNewBill(form, uuid.v4())),
     ),
   },
-  { to: 2, keys: /^signed-in$/, migrate: keepHolder },
+  { to: 2, keys: /^signed-in$/, migrate: keepLapsedAccount },
 ];

@@ -13,7 +13,7 @@ import { startFlakyApi } from './flakyApi';
 import { createHeadlessPhone } from './headlessPhone';
 import { assertMoneyKept } from './money';
 import { nextMove } from './nextMove';
-import * as promises from './promises';
+import * as invariants from './invariants';
 
 const PHONES = 20;
 const MOVES = Number(process.env.FAULT_MOVES ?? 400);
@@ -107,20 +107,20 @@ test(`${PHONES} phones make ${MOVES} moves through faults, seed ${SEED}`, async 
   );
 
   await t.test('every phone ends up agreeing with the server', () =>
-    pRetry(() => promises.assertPhonesAgree(server, phones), PATIENTLY),
+    pRetry(() => invariants.assertPhonesAgree(server, phones), PATIENTLY),
   );
-  const outcome = await promises.readOutcome(server, groupId);
+  const outcome = await invariants.readOutcome(server, groupId);
   await t.test('no acknowledged vote, RSVP or claim is lost', () =>
-    promises.assertChangesKept(server, phones),
+    invariants.assertChangesKept(server, phones),
   );
   await t.test('no acknowledged command is lost', () =>
-    promises.assertCommandsKept(outcome, replies()),
+    invariants.assertCommandsKept(outcome, replies()),
   );
   await t.test('nothing happens twice', () =>
-    promises.assertNothingTwice(server, outcome, actors),
+    invariants.assertNothingTwice(server, outcome, actors),
   );
   await t.test('every final bill adds up', () =>
-    promises.assertBillsAddUp(outcome),
+    invariants.assertBillsAddUp(outcome),
   );
   await t.test('no money is lost or doubled', () =>
     assertMoneyKept(server, outcome, replies()),
