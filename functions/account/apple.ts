@@ -1,8 +1,7 @@
 import { importPKCS8, SignJWT } from 'jose';
 import { refuse } from '@/lib/refusal';
 import type { Handler } from '../core/handler';
-import type { Server } from '../core/server';
-import type { ServerSettings } from '../core/settings';
+import type { Server, ServerSettings } from '../core/server';
 import { appleTokenDoc } from './refs';
 
 type AppleKey = NonNullable<ServerSettings['apple']>;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { networkOf } from '@/functions/core/networkOf';
+import { networkOf } from '@/functions/core/allowance';
 import { sizeProblem } from '@/functions/core/sizeProblem';
 import { openPhoto } from '@/functions/photos/encodePhoto';
 import { freeSlot, slotOf } from '@/lib/account/device';
