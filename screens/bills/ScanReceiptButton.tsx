@@ -32,7 +32,6 @@ export function NewBillButtons(scope: BillScope) {
   const { navigate } = useNavigation();
   return (
     <Column gap="xs">
-      {' '}
       <Row>
         <ScanReceiptButton grow small kind="tinted" params={scope} />
         <Button
