@@ -71,30 +71,28 @@ test('a name changed offline reaches the group and its bills', async ({
     });
 });
 
-test('every notification switch is stored', async ({ server, openPhone }) => {
-  const ana = await createActor(server, 'Ana');
-  const page = await openPhone(ana, '/profile');
-  await tap(page, 'Notifications');
-  await sees(page, 'Email me too');
-  await inspect(page, 'account-notifications');
-  for (const [kind, { label }] of Object.entries(NOTICE_KINDS)) {
-    await page.getByRole('switch', { name: label }).uncheck();
-    await profileOf(server, ana).toMatchObject({ notices: { [kind]: false } });
-  }
-  await page.getByRole('switch', { name: 'Email me too' }).uncheck();
-  await profileOf(server, ana).toMatchObject({ mailNotices: false });
-});
-
-test('signing out clears this device and its push token alone, and the next person starts at Home', async ({
+test('settings are stored; signing out clears this device and its push token alone, and the next person starts at Home', async ({
   server,
   openPhone,
 }) => {
   const ana = await createActor(server, 'Ana');
+  await ana.write(userDoc(ana.uid), { pushTokens: { a: 'her tablet' } });
   const page = await openPhone(ana, '/profile');
-  const token = expect.stringMatching(/./);
-  await profileOf(server, ana).toMatchObject({ pushTokens: { a: token } });
-  await openPhone(ana);
-  await profileOf(server, ana).toMatchObject({ pushTokens: { b: token } });
+  await tap(page, 'Notifications');
+  await sees(page, 'Email me too');
+  await inspect(page, 'account-notifications');
+  const notices = {};
+  for (const [kind, { label }] of Object.entries(NOTICE_KINDS)) {
+    await page.getByRole('switch', { name: label }).uncheck();
+    notices[kind] = false;
+  }
+  await page.getByRole('switch', { name: 'Email me too' }).uncheck();
+  await profileOf(server, ana).toMatchObject({
+    notices,
+    mailNotices: false,
+    pushTokens: { b: expect.stringMatching(/./) },
+  });
+  await tap(page, 'Back');
   await tap(page, 'Delete my reviews');
   await inspect(page, 'account-delete-reviews');
   await tap(page, 'Delete reviews');
@@ -105,7 +103,7 @@ test('signing out clears this device and its push token alone, and the next pers
   await tap(page, 'Sign out');
   await sees(page, 'Email me a code');
   await profileOf(server, ana).toMatchObject({
-    pushTokens: { a: '', b: token },
+    pushTokens: { a: 'her tablet', b: '' },
   });
   await expectNothingSavedOf(page, ana);
   await signUp(page, 'Ben');
