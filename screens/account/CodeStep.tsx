@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     letterSpacing: space.sm,
     textAlign: 'center',
   },
-  manyDigits: { fontSize: textStyles.heading.fontSize, letterSpacing: 1 },
+  manyDigits: { fontSize: textStyles.heading.fontSize, letterSpacing: 0 },
 });

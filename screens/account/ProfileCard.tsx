@@ -49,20 +49,22 @@ export function ProfileCard() {
   if (!user) return null;
   return (
     <Card>
-      <Row gap="lg">
-        <Column gap="none" grow>
-          <Text role="heading" aria-level={2} variant="title">
+      <Row gap="md">
+        <Avatar person={{ id: user.id, name: user.displayName }} size={48} />
+        <Column grow>
+          <Text role="heading" aria-level={2} variant="heading">
             {user.displayName}
           </Text>
-          <Text variant="secondary" color="muted">
-            {email}
-          </Text>
-          <Text variant="secondary" color="muted">
-            {user.phone ? formatPhone(user.phone) : 'No phone number'}
-          </Text>
         </Column>
-        <Avatar person={{ id: user.id, name: user.displayName }} size={64} />
       </Row>
+      <Column gap="none">
+        <Text variant="secondary" color="muted">
+          {email}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {user.phone ? formatPhone(user.phone) : 'No phone number'}
+        </Text>
+      </Column>
       {!!pending?.displayName && (
         <Row>
           <Pill tone="amber" icon="schedule" label="Pending" />

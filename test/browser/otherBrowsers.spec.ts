@@ -91,7 +91,7 @@ test('Safari loads Google’s script before the tap, and its popup signs in for 
   await tap(page, 'Continue with Google');
   await page.waitForFunction(() => !!window.popup);
   const profile = {
-    sub: 'g',
+    sub: crypto.randomUUID(),
     email: newAddress(),
     email_verified: true,
     name: 'Ana Cruz',
