@@ -8,6 +8,7 @@ import { readIcs } from '../support/outings';
 import { renderApp } from './renderApp';
 
 jest.mock('expo-calendar', () => ({
+  AlarmMethod: { ALERT: 'alert' },
   EntityTypes: { EVENT: 'event' },
   requestCalendarPermissions: jest.fn(),
   getCalendarPermissions: jest.fn(),
