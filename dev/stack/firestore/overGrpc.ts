@@ -62,9 +62,7 @@ function mirror(
   headers: IncomingHttpHeaders,
 ) {
   let trailers = {};
-  call
-    .on('error', ignore)
-    .on('wantTrailers', () => call.sendTrailers(trailers));
+  call.on('wantTrailers', () => call.sendTrailers(trailers));
   return emulator
     .request(headers)
     .on('error', (error) => call.destroy(error))
@@ -117,10 +115,12 @@ export const grpcRelay = createServer(ROOMY).on('session', (session) => {
   session.on('stream', (call, headers) => {
     const method = headers[':path'] ?? '';
     const database = String(headers['google-cloud-resource-prefix']);
+    call.on('error', ignore);
     async function relay() {
+      // A caller that dies before its turn, or midway, must not hold that turn for good.
+      if (call.destroyed) return;
       const onward = call.pipe(mirror(emulator, call, headers));
       onward.on('data', (chunk) => call.writable && call.write(chunk));
-      // A caller that dies midway must not hold its turn for good.
       call.once('close', () => onward.end());
       await closing(onward);
     }
