@@ -1,15 +1,16 @@
 import '@/dev/stack/noMetadata';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { inspect } from 'node:util';
 import { createAccount } from '@/dev/actors';
+import { askEmulator } from '@/dev/stack/emulators';
 import { meterStore } from '@/dev/stack/meter';
-import { functionUrl } from '@/dev/stack/place';
+import { firestoreUrl, functionUrl } from '@/dev/stack/place';
 import { deletionDoc } from '@/functions/account/refs';
 import { dispatch } from '@/functions/dispatch';
 import { COMMANDS } from '@/lib/commands';
 import { isPass } from '@/lib/guests/pass';
 import { Refusal } from '@/lib/refusal';
-import { everyDocument } from '../support/account';
 import { createActors, senderFor } from '../support/actors';
 import { sendEveryCommand } from '../support/everyCommand';
 import { COMBINING_MARKS, fuzzCommand, nested } from '../support/fuzzCommand';
@@ -38,6 +39,21 @@ function malformed(input) {
     ].map((junk) => ({ ...input, [field]: junk })),
   );
   return [undefined, null, 'text', [], ...withJunk];
+}
+
+/** Each document's name, and the time of its last change. */
+async function everyVersion({ projectId }) {
+  const found = await askEmulator(
+    'POST',
+    `${firestoreUrl}/v1/projects/${projectId}/databases/(default)/documents:runQuery`,
+    {
+      structuredQuery: {
+        from: [{ allDescendants: true }],
+        select: { fields: [{ fieldPath: '__name__' }] },
+      },
+    },
+  );
+  return JSON.parse(found).map(({ document }) => document);
 }
 
 test('every command refuses the wrong sender and malformed input, and is safe to repeat', async (t) => {
@@ -103,7 +119,7 @@ test('every command refuses the wrong sender and malformed input, and is safe to
         );
       for (const bad of malformed(input)) {
         await assertRefused(
-          `input ${JSON.stringify(bad)?.slice(0, 200)}`,
+          `input ${inspect(bad, { maxStringLength: 40 })}`,
           sender.send(name, bad),
           /invalid-argument/,
         );
@@ -137,14 +153,14 @@ test('every command refuses the wrong sender and malformed input, and is safe to
     const requestId = crypto.randomUUID();
     const reply = await sender.send(name, input, requestId);
     await t.test(`${name} has one effect when repeated`, async () => {
-      const before = await everyDocument(server);
+      const before = await everyVersion(server);
       const again = await sender.send(name, input, requestId);
       // A pass's token bears the time.
       assert.deepEqual(
         name === 'joinAsGuest' ? { ...again, token: reply.token } : again,
         reply,
       );
-      assert.deepEqual(await everyDocument(server), before);
+      assert.deepEqual(await everyVersion(server), before);
     });
     if (name === 'createGroup')
       outsiders = await setUpOutsiders(server, sender, reply.groupId);
