@@ -9,7 +9,7 @@ import { requireJava } from '@/dev/stack/preflight';
 import { sum } from '@/lib/money';
 import { refuse } from '@/lib/refusal';
 import { exitOnFailure } from '@/scripts/exitOnFailure';
-import { BROWSERS, runStage, STAGES } from './stages';
+import { runStage, STAGES, WORKERS } from './stages';
 import { installBrowser } from './support/chromium';
 import { forkStacks } from './support/stacks';
 
@@ -29,7 +29,7 @@ const LOG_CHECKS = {
 /** Each browser worker has a stack to itself. The other stages share one more, with a project for each test. */
 async function startStacks(names) {
   const needs = (kind) => names.some((name) => STAGES[name].stack === kind);
-  const browsers = needs('browser') ? BROWSERS : 0;
+  const browsers = needs('browser') ? WORKERS : 0;
   const count = browsers + Number(needs('server'));
   if (count === 0) return {};
   requireJava();

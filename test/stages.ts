@@ -6,20 +6,50 @@ import {
   openSync,
   readdirSync,
   readFileSync,
+  writeFileSync,
 } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join, resolve } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 
-export const BROWSERS = Math.min(availableParallelism(), 3);
-const WORKERS = Math.ceil(availableParallelism() / 2);
+/** Of each stage. */
+export const WORKERS = Math.min(availableParallelism(), 3);
+const BATCHES = 4;
 
-export function nodeTests(folder) {
-  const files = readdirSync(folder, { recursive: true })
+const testsIn = (folder) =>
+  readdirSync(folder, { recursive: true })
     .filter((file) => file.endsWith('.test.ts'))
     .map((file) => join(folder, file));
+
+const replacesModules = (file) =>
+  readFileSync(file, 'utf8').includes('require.cache');
+
+/**
+ * Node gives each file a process, and loading the server costs more than most files' tests.
+ * So this writes a few files that load the rest.
+ */
+export function batchesOf(folder, into = '.local/test-batches') {
+  const files = testsIn(folder);
+  const sharing = files.filter((file) => !replacesModules(file));
+  mkdirSync(into, { recursive: true });
+  const batches = sharing.slice(0, BATCHES).map((_, number) => {
+    const suites = sharing
+      .filter((_, index) => index % BATCHES === number)
+      .map(
+        (file) =>
+          `require('node:test').describe(${JSON.stringify(file)}, () => require(${JSON.stringify(resolve(file))}));`,
+      );
+    const batch = join(into, `${basename(folder)}-${number}.cjs`);
+    writeFileSync(batch, suites.join('\n'));
+    return batch;
+  });
+  return [...batches, ...files.filter(replacesModules)];
+}
+
+export function nodeTests(folder, filesIn = testsIn) {
   return {
-    command: `node --import tsx --test --test-reporter=spec --test-timeout=1500000 --test-concurrency=${WORKERS} ${files.join(' ')}`,
+    command: `node --import tsx --test --test-reporter=spec --test-timeout=1500000 --test-concurrency=${WORKERS}`,
+    files: () => filesIn(folder),
     total: /^ℹ tests (\d+)/m,
     passed: /^ℹ pass (\d+)/m,
   };
@@ -28,7 +58,7 @@ export function nodeTests(folder) {
 /** The longest first, so that none is left to run alone at the end. One with no patterns is a single check. */
 export const STAGES = {
   browser: {
-    command: `playwright test --forbid-only --workers ${BROWSERS}`,
+    command: `playwright test --forbid-only --workers ${WORKERS}`,
     total: /^Running (\d+) test/m,
     passed: /^ +(\d+) passed/m,
     stack: 'browser',
@@ -47,7 +77,7 @@ export const STAGES = {
     needsBrowser: true,
   },
   functions: {
-    ...nodeTests('test/functions'),
+    ...nodeTests('test/functions', batchesOf),
     stack: 'server',
     needsApp: true,
   },
@@ -62,12 +92,16 @@ export const STAGES = {
 };
 
 /** Whatever did not pass has failed: a skipped or interrupted test too. */
-export async function runStage({ command, total, passed }, logFile, env) {
+export async function runStage(
+  { command, files = () => [], total, passed },
+  logFile,
+  env,
+) {
   const start = Date.now();
   mkdirSync(dirname(logFile), { recursive: true });
   const log = openSync(logFile, 'w');
   const [code] = await once(
-    spawn(command, {
+    spawn([command, ...files()].join(' '), {
       shell: true,
       stdio: ['ignore', log, log],
       env: { ...process.env, ...env },
