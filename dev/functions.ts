@@ -1,4 +1,5 @@
 import './stack/noMetadata';
+import { existsSync } from 'node:fs';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 import type { Server } from '@/functions/core/server';
@@ -6,6 +7,7 @@ import { createFunctions } from '@/functions/createFunctions';
 import { localServer } from './stack/localServer';
 import { meterStore } from './stack/meter';
 import { sweepAndLookAhead } from './stack/nextDue';
+import { firestoreUrl, seedFile } from './stack/place';
 import { keepRequestsBehindTheirNames } from './stack/quirks';
 
 keepRequestsBehindTheirNames();
@@ -25,10 +27,13 @@ module.exports = {
   sweep: onRequest(async (_request, response) => {
     response.end(String(await sweepAndLookAhead(localServer())));
   }),
-  // Caches belong to a store, so with a new one a test finds nothing of the test before.
-  dropCaches: onRequest((_request, response) => {
+  // For `resetStack`. Functions run one at a time, so this cuts no late trigger's transaction short.
+  wipe: onRequest(async (_request, response) => {
+    if (!existsSync(seedFile)) return void response.sendStatus(403);
+    const { status } = await fetch(`${firestoreUrl}/reset`, { method: 'POST' });
+    // Search's index belongs to the store, and goes with it.
     metered = undefined;
-    response.end();
+    response.sendStatus(status);
   }),
   // For the benchmarks: the baseline of a call, and the price of a dinner.
   bareWrite: onRequest(async (_request, response) => {

@@ -56,12 +56,11 @@ export async function resetStack(): Promise<void> {
   if (!existsSync(seedFile))
     throw new Error('These ports belong to npm start, whose data is kept.');
   setClockOffset(0);
-  // Deleting is not enough. The emulator would go on scanning every deleted document, for every
-  // listener that it ever lost track of, at every commit. A reset also forgets the triggers.
-  await askEmulator('POST', `${firestoreUrl}/reset`);
+  // Deleting is not enough: the emulator would go on scanning each deleted document for every
+  // query. Wiping it also makes it forget the triggers.
+  await askEmulator('POST', functionUrl('wipe'));
   const seed = JSON.parse(readFileSync(seedFile, 'utf8'));
   await askEmulator('POST', `${DOCUMENTS}:commit`, seed);
   await registerTriggers();
   await askEmulator('DELETE', `${authUrl}/emulator/${PROJECT}/accounts`);
-  await askEmulator('POST', functionUrl('dropCaches'));
 }

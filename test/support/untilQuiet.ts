@@ -18,4 +18,5 @@ export async function untilQuiet({ store, clock }) {
     const unsent = await store.count(deliveriesDue(clock.now()));
     if (unsent === 0 && (await usage()) === before) return;
   }
+  console.warn(`The functions were still busy after ${PATIENCE_MS} ms.`);
 }
