@@ -8,7 +8,10 @@ import { session } from '@/services/session';
 import { renderApp } from './renderApp';
 
 jest.mock('@/services/commands');
-jest.mock('@/services/deviceLock');
+jest.mock('@/services/deviceLock', () => ({
+  readLockSetting: jest.fn(),
+  hideInAppSwitcher: () => () => {},
+}));
 jest.mock('@/services/pass', () => ({
   ...jest.requireActual('@/services/pass'),
   joinAsGuest: jest.fn(),
