@@ -1,6 +1,6 @@
 import { userDoc } from '@/lib/account/refs';
 import { billDoc, claimsDoc } from '@/lib/bills/refs';
-import { isPayer, seatHeldBy } from '@/lib/bills/seats';
+import { isPayer, runsBill, seatHeldBy } from '@/lib/bills/seats';
 import { findGuest, withGuest } from '@/lib/groups/guests';
 import type { SeatResult } from '@/lib/guests/commands';
 import { formerSeat, withSeatBack } from '@/lib/guests/moves';
@@ -8,7 +8,7 @@ import { hasOwnName, isPass } from '@/lib/guests/pass';
 import { seatRequestDoc } from '@/lib/guests/refs';
 import type { FirstTap, SeatRequest } from '@/lib/guests/request';
 import { offerOf, pathOfScope, type AnySeat } from '@/lib/guests/seats';
-import { dueFrom, SIDES } from '@/lib/ledger/debt';
+import { dueFrom, isOwedTo, SIDES } from '@/lib/ledger/debt';
 import { mention } from '@/lib/notices/notice';
 import { keyOfPlan } from '@/lib/plans/plan';
 import { openPlansOf, planDoc } from '@/lib/plans/refs';
@@ -62,6 +62,32 @@ const hasMoney = ({ bills, debts }: Holdings, uid: string) =>
       seat.uid !== uid && (bill.finalizedAt || isPayer(bill, seat.id)),
   ) ||
   debts.some(({ billId }) => !bills.some(({ bill }) => bill.id === billId));
+
+/**
+ * Whether `uid` owes, or is about to owe, the guest who holds this seat. A pass may be anyone's second
+ * browser, so they could move the seat to their own and confirm their own payment. Whoever runs the
+ * bill gains nothing by that, as they can correct it without a guest's consent.
+ */
+const owesHolder = ({ bills, debts }: Holdings, uid: string) =>
+  bills.some(({ bill, seat: { id, uid: holder } }) => {
+    if (!holder || runsBill(bill, uid)) return false;
+    if (bill.state === 'draft' && isPayer(bill, id))
+      return bill.peopleIds.includes(uid);
+    return debts.some(
+      (debt) =>
+        debt.billId === bill.id &&
+        isOwedTo(debt, holder) &&
+        debt.actorIds.includes(uid),
+    );
+  });
+
+function refuseIfOwing(holdings: Holdings, uid: string) {
+  if (owesHolder(holdings, uid))
+    refuse(
+      'permission-denied',
+      'You owe this guest money, so someone else must do that until it is settled.',
+    );
+}
 
 /** An account takes a seat by merging it, and so does a pass that has one here already. */
 async function giveSeat(
@@ -138,7 +164,13 @@ export async function askForSeat(
     tx.get(seatRequestDoc(requestId)),
   ]);
   const everyDecider = decidersOf(seating, seat);
-  const deciderIds = everyDecider.filter((other) => other !== uid);
+  const others = everyDecider.filter((other) => other !== uid);
+  const deciderIds = others.filter((other) => !owesHolder(holdings, other));
+  if (deciderIds.length === 0 && others.length > 0)
+    refuse(
+      'failed-precondition',
+      'Whoever could agree owes this guest money. Open that bill’s own link, and whoever runs it can let you in.',
+    );
   const isHeld = isHeldByAnother(seat, holdings, uid);
   if (deciderIds.length === 0 && isHeld)
     refuse(
@@ -304,6 +336,7 @@ export const answerSeatRequest: Handler<'answerSeatRequest'> = (
       // Roles may have changed since they were asked.
       if (!seating || !seat || !decidersOf(seating, seat).includes(uid))
         refuse('permission-denied', NOT_YOURS);
+      refuseIfOwing(await readHoldings(tx, seating, request.seatId), uid);
       if (wasTaken) return undoTaking(tx, seating, request);
       const wanted = guestSeatAt(seating, request.seatId);
       if (wanted.uid !== request.uid)
@@ -346,11 +379,8 @@ export const mergeGuests: Handler<'mergeGuests'> = (
         name: into.name,
         uid: into.uid,
       };
-      await moveSeat(
-        tx,
-        seating,
-        await readHoldings(tx, seating, from.id),
-        move,
-      );
+      const holdings = await readHoldings(tx, seating, from.id);
+      refuseIfOwing(holdings, uid);
+      await moveSeat(tx, seating, holdings, move);
     }),
   );

@@ -69,6 +69,7 @@ export const seatRequestSchema = z.object({
 
 /** Someone's word that a guest's seat is theirs. */
 export type SeatRequest = z.infer<typeof seatRequestSchema>;
+
 /** What its asker came for. */
 export const pathOfRequest = ({ scope, first }: SeatRequest) =>
   first && first.kind !== 'claim'
