@@ -7,15 +7,13 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ComponentType } from 'react';
 import { useIsGuest } from '@/hooks/useIsGuest';
-import { useSignal } from '@/hooks/useSignal';
 import { createSignal } from '@/lib/signal';
 import { useForgetLostGroups } from '@/screens/groups/useForgetLostGroups';
 import { NeedsAccountScreen } from '@/screens/guests/SignInOffer';
 import { useEndArrival } from '@/screens/links/Arrived';
 import type { Routes } from '@/screens/routes';
-import { openedLink } from '@/services/openedLink';
 import { colors } from '@/theme';
-import { createLinking, followLink } from './linking';
+import { createLinking, followLinks } from './linking';
 import { screenLayout } from './screenLayout';
 import { STACK_SCREENS } from './stackScreens';
 import { Tabs } from './Tabs';
@@ -44,10 +42,9 @@ export function Navigator() {
   const navigation = useNavigationContainerRef<Routes>();
   const [linking] = useState(createLinking);
   const [ready, setReady] = useState(false);
-  const link = useSignal(openedLink);
   useEffect(() => {
-    if (ready && link) followLink(navigation, link);
-  }, [navigation, ready, link]);
+    if (ready) return followLinks(navigation);
+  }, [navigation, ready]);
   useForgetLostGroups();
   useEndArrival();
   const rememberNavigation = () =>

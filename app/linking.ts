@@ -40,7 +40,7 @@ export function createLinking(): LinkingOptions<Routes> {
 const identify = (route?: { name: string; params?: object }) =>
   JSON.stringify([route?.name, route?.params]);
 
-export function followLink(
+function followLink(
   navigation: NavigationContainerRef<Routes>,
   path: string,
 ): void {
@@ -56,4 +56,14 @@ export function followLink(
       ? CommonActions.navigate(target.name, target.params)
       : StackActions.push(target.name, target.params),
   );
+}
+
+/** Opens the link that is waiting, and each one after it until the returned function is called. */
+export function followLinks(navigation: NavigationContainerRef<Routes>) {
+  function follow() {
+    const path = openedLink.get();
+    if (path) followLink(navigation, path);
+  }
+  follow();
+  return openedLink.subscribe(follow);
 }

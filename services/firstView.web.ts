@@ -3,6 +3,7 @@ import {
   SCROLLER_ID,
   type DrawnLink,
 } from '@/lib/links/firstView';
+import { createSignal } from '@/lib/signal';
 import { keepChoice } from './openedLink';
 
 const view = document.getElementById(FIRST_VIEW_ID);
@@ -10,6 +11,9 @@ const drawn: DrawnLink | null = JSON.parse(view?.dataset.link ?? 'null');
 
 /** The link that the server drew this page for. */
 export const drawnLink = () => drawn;
+
+/** While it is, it may hold a tap that the app has yet to hear of. */
+export const firstViewShown = createSignal(!!drawn);
 
 const nextFrame = () => new Promise(requestAnimationFrame);
 
@@ -27,4 +31,5 @@ export async function takeOver(): Promise<void> {
   const scroller = document.getElementById(SCROLLER_ID);
   if (scroller && top) scroller.scrollTop = top;
   if (view.dataset.choice) keepChoice(drawn.token, view.dataset.choice);
+  firstViewShown.set(false);
 }

@@ -68,3 +68,8 @@ export const choiceOn = (
   kept?.token === token && backend().clock.now() < kept.at + HOUR
     ? kept.id
     : undefined;
+
+export function dropOpenedLink(): void {
+  openedLink.set(null);
+  keptChoice.set(null);
+}

@@ -4,7 +4,7 @@ import { Hono } from 'hono';
 import { html, raw } from 'hono/html';
 import type { Server } from '../core/server';
 
-export type Markup = ReturnType<typeof html>;
+type Markup = ReturnType<typeof html>;
 
 /** A set of web routes, each of which finds the server in `c.env`. */
 export const createPages = () => new Hono<{ Bindings: Server }>();

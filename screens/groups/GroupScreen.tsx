@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Button } from '@/components/Button';
 import { showMenu } from '@/components/Dialogs';
 import { IconButton } from '@/components/IconButton';
@@ -35,6 +35,8 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
   const balances = useBalances(groupId).data ?? [];
   const { leave, leaving } = useLeaveGroup();
   const [renaming, setRenaming] = useState(false);
+  // A first render starts the reads that the top of the screen waits for, so the rest keeps out of it.
+  const showsRest = useDeferredValue(true, false);
   if (leaving)
     return (
       <Screen title="Leaving…">
@@ -97,9 +99,13 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
       <GroupMoney group={group} balances={balances} />
       <ActivePlans groupId={groupId} />
       <BillsSection group={group} />
-      <MembersSection group={group} />
-      <GuestsSection group={group} />
-      <PastOutings groupId={groupId} />
+      {showsRest && (
+        <>
+          <MembersSection group={group} />
+          <GuestsSection group={group} />
+          <PastOutings groupId={groupId} />
+        </>
+      )}
       {renaming && (
         <RenameGroupSheet group={group} onClose={() => setRenaming(false)} />
       )}

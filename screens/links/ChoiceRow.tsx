@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { listRowStyle } from '@/components/List';
 import { Touchable } from '@/components/Touchable';
 import { CHOICE_PREFIX } from '@/lib/links/firstView';
-import { colors, faded, radius, space } from '@/theme';
+import { colors, faded, radius } from '@/theme';
 
 export type ChoiceProps = { chosenId?: string; onChoose(id: string): void };
 
@@ -36,7 +37,7 @@ export function ChoiceRow({
       aria-checked={ticked}
       aria-label={label}
       disabled={disabled}
-      style={[styles.row, ticked && styles.tickedRow]}
+      style={[listRowStyle, ticked && styles.tickedRow]}
       {...choiceProps(id, choosing)}
     >
       {children}
@@ -51,14 +52,6 @@ export function ChoiceRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 56,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
   tickedRow: { backgroundColor: faded(colors.orange, 0.07) },
   ring: {
     width: 24,

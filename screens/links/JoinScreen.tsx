@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -18,7 +18,8 @@ import { isFull } from '@/lib/groups/roster';
 import { SIGN_IN } from '@/lib/links/choices';
 import { DEAD_LINK } from '@/lib/links/wording';
 import { invitePath } from '@/lib/paths';
-import { choiceOn, keptChoice, openedLink } from '@/services/openedLink';
+import { firstViewShown } from '@/services/firstView';
+import { choiceOn, dropOpenedLink, keptChoice } from '@/services/openedLink';
 import { haptics } from '@/utils/haptics';
 import type { ScreenProps } from '../routes';
 import { CodeField } from './CodeField';
@@ -28,11 +29,6 @@ import { SignedInLink } from './SignedInLink';
 import { useInvitePreview } from './useInvitePreview';
 
 const TITLE = 'Join a group';
-
-function dropOpenedLink() {
-  openedLink.set(null);
-  keptChoice.set(null);
-}
 
 /** The invite in a text. If that is a link which has been replaced, the code beside it. */
 function useInviteIn(text: string) {
@@ -68,12 +64,14 @@ function Join({ path }: { path?: string }) {
     link && (byLink || preview.data?.kind === 'bill') && preview.data;
   const chosenId = choiceOn(secret ?? '', useSignal(keptChoice));
   const hasTapToStore = !!page && !!chosenId && chosenId !== SIGN_IN;
-  const isThrough = joined || (!!isIn && !hasTapToStore);
+  const mayYetTap = useSignal(firstViewShown);
+  const isThrough = joined || (!!isIn && !hasTapToStore && !mayYetTap);
 
   const goOn = useEffectEvent(() => {
     // A bill was refused a moment ago, and its screen shares that read.
     recheck();
-    navigation.dispatch(arriveAt(landing));
+    // With a target it replaces this screen, even if another has opened above it.
+    navigation.dispatch(({ key }) => ({ ...arriveAt(landing), target: key }));
   });
   useEffect(() => {
     if (isThrough) goOn();
@@ -99,7 +97,7 @@ function Join({ path }: { path?: string }) {
       <SignedInLink
         token={link.token}
         preview={page}
-        isIn={!!isIn}
+        isIn={seemsIn}
         onJoined={() => setJoined(true)}
         onNotFound={preview.retry}
       />
@@ -159,7 +157,8 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
   const { token, ...landing } = route.params ?? {};
   const path = token && invitePath(token, landing);
   // Joining and backing out both answer the invite. A restart does neither.
-  useEffect(
+  // A layout effect, since a member is sent on by the first ordinary one.
+  useLayoutEffect(
     () => navigation.addListener('beforeRemove', dropOpenedLink),
     [navigation],
   );

@@ -191,6 +191,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     overflow: 'hidden',
   },
-  place: { paddingHorizontal: 14, paddingVertical: space.md },
+  place: { paddingHorizontal: space.lg, paddingVertical: space.md },
   outing: { padding: space.lg },
 });

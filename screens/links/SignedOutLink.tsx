@@ -179,7 +179,7 @@ export function SignedOutLink({ path }: { path: string }) {
         onNotFound={preview.retry}
       />
     );
-  const isDead = !link || refusal?.code === 'not-found';
+  const isDead = !link || !!refusal;
   return (
     <CenteredScreen>
       {isDead || preview.status === 'ready' ? (

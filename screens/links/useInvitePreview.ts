@@ -8,7 +8,7 @@ import { drawnLink } from '@/services/firstView';
 
 type Previewed = {
   preview: Loadable<LinkPreview>;
-  /** The server's no, as opposed to no answer. */
+  /** The server's no, as opposed to no answer or "not now". */
   refusal: Refusal | null;
 };
 
@@ -31,6 +31,8 @@ export function useInvitePreview(invite: Invite | null): Previewed {
       refusal: null,
     };
   }
-  const refusal = preview.error instanceof Refusal ? preview.error : null;
+  const { error } = preview;
+  const refusal =
+    error instanceof Refusal && error.code !== 'unavailable' ? error : null;
   return { preview, refusal };
 }

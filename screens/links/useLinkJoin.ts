@@ -9,7 +9,7 @@ import { Refusal } from '@/lib/refusal';
 import { choiceOn, keepChoice, keptChoice } from '@/services/openedLink';
 import { haptics } from '@/utils/haptics';
 
-export type Joiner = Pick<JoinInput, 'seatId' | 'isNew'> & { name: string };
+type Joiner = Pick<JoinInput, 'seatId' | 'isNew'> & { name: string };
 
 type Options = {
   token: string;

@@ -3,7 +3,7 @@ import { DAY } from '@/lib/time';
 import { groupDoc } from '@/lib/groups/refs';
 import { createActors } from '../support/actors';
 import { finalize, setUpBill } from '../support/bills';
-import { fillGroup, setUpGroup } from '../support/groups';
+import { fillGroup, readInviteOf, setUpGroup } from '../support/groups';
 import { setUpOuting, setUpVote } from '../support/plans';
 import {
   button,
@@ -26,7 +26,7 @@ async function choose(page, menu, item) {
   await tap(page, item);
 }
 
-test('a group of 200 shows its plans, past outings and members, and finds one by name', async ({
+test('a group of 200 shows its plans, past outings and members, and finds one by name to remove them', async ({
   server,
   openPhone,
 }) => {
@@ -69,7 +69,11 @@ test('a group of 200 shows its plans, past outings and members, and finds one by
   expect(await shown(page, /^Diner/).count()).toBeLessThan(50);
   await field(page, 'Find a member').fill('diner 200');
   await expect(button(page, 'Manage Diner 200')).toBeInViewport();
-  await field(page, 'Find a member').fill('Zed');
+  await field(page, 'Find a member').fill('consolación');
+  await choose(page, `Manage ${LONG_NAME}`, 'Remove from group');
+  await sees(page, 'You will organize any open plans of theirs');
+  await inspect(page, 'groups-remove');
+  await tap(page, 'Remove');
   await sees(page, 'Nobody by that name');
 });
 
@@ -132,22 +136,19 @@ test("a removed member's open screens and saved copies go, on an open phone and 
   const others = await billFor([ana.uid], 770_00);
   const secrets = [invite.token, 'Secret Garden', others];
 
-  const phones = [];
-  while (phones.length < 2) {
+  async function openBens() {
     const page = await openPhone(ben, billPath(others));
     // The query for its debts, which is the last to be read.
     await saved(page).toMatch(/billId\W+==/);
     await page.goto(planPath(key));
     for (const secret of secrets) await saved(page).toContain(secret);
-    phones.push(page);
+    return page;
   }
+  const phones = await Promise.all([openBens(), openBens()]);
   const [open, closed] = phones;
   await closed.goto('about:blank');
 
-  const anas = await openPhone(ana, groupPath(groupId));
-  await choose(anas, 'Manage Ben', 'Remove from group');
-  await inspect(anas, 'groups-remove');
-  await tap(anas, 'Remove');
+  await ana.send('removeMember', { groupId, memberId: ben.uid });
   await sees(open, 'Not available');
   await inspect(open, 'groups-removed');
   await tap(open, 'Back');
@@ -161,7 +162,7 @@ test("a removed member's open screens and saved copies go, on an open phone and 
   await open.goto(billPath(own));
   await sees(open, '₱450.00');
   await field(closed, 'Invite code').fill(
-    await anas.getByTestId('invite-code').innerText(),
+    (await readInviteOf(server, groupId)).code,
   );
   await tap(closed, 'Join group');
   await sees(closed, 'Active plans');

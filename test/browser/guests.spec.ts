@@ -1,6 +1,6 @@
 import { billDoc } from '@/lib/bills/refs';
 import { groupDoc } from '@/lib/groups/refs';
-import { billPath, groupPath, invitePath } from '@/lib/paths';
+import { billPath, invitePath, planPath } from '@/lib/paths';
 import { ballotsOf } from '@/lib/plans/refs';
 import { DAY } from '@/lib/time';
 import { createActors } from '../support/actors';
@@ -10,7 +10,13 @@ import { newDevice } from '../support/guests';
 import { ANAS_CODE, drawWalletScreen } from '../support/payqr';
 import { setUpVote } from '../support/plans';
 import { claim } from './bills';
-import { IN_APP_BROWSERS } from './links';
+import {
+  appHasTakenOver,
+  copied,
+  IN_APP_BROWSERS,
+  isAt,
+  sharedMessage,
+} from './links';
 import {
   button,
   expect,
@@ -33,7 +39,7 @@ async function tapOnLink(openPhone, link, row, name) {
   const page = await openPhone(null, link, {
     userAgent: IN_APP_BROWSERS.Messenger,
   });
-  await expect(page.locator('#first-view')).toHaveCount(0);
+  await appHasTakenOver(page);
   await option(page, row).click();
   await enterName(page, name);
   return page;
@@ -72,6 +78,8 @@ test('a guest votes, claims and pays, loses their browser, and then signs in to 
     hers.getByRole('img', { name: 'QR code of this bill’s link' }),
   ).toBeVisible();
   await inspect(hers, 'guests-table-qr');
+  const message = await sharedMessage(hers);
+  expect(message).toMatch(/“Merienda”.*₱420\.00.*Tap what you had/);
 
   const link = invitePath(invite.token, {
     group: groupId,
@@ -80,9 +88,8 @@ test('a guest votes, claims and pays, loses their browser, and then signs in to 
   const first = await tapOnLink(openPhone, link, 'Manam', 'Jun');
   await sees(first, 'Who voted');
   await inspect(first, 'guests-ballot');
-  const { token } = await ana.send('getBillLink', { billId });
-  await first.goto(invitePath(token, { bill: billId }));
-  await expect(first.locator('#first-view')).toHaveCount(0);
+  await first.goto(message.split(' ').at(-1));
+  await appHasTakenOver(first);
   await claim(first, 'Halo-halo');
   await sees(hers, '1 joined so far');
   await expect
@@ -92,12 +99,14 @@ test('a guest votes, claims and pays, loses their browser, and then signs in to 
   await tap(hers, 'Remind');
   await pick(hers, 'Remind guests in the chat');
   await expect
-    .poll(() => hers.evaluate(() => navigator.clipboard.readText()))
+    .poll(() => copied(hers))
     .toMatch(
       /^Jun \(₱120.00\), your share of “Merienda” is still open. http.*\/j\//,
     );
 
   const his = await tapOnLink(openPhone, link, 'Mesa', 'Jun');
+  await sees(his, 'Is that you?');
+  await inspect(his, 'links-namesake');
   await tap(his, 'Yes, that is me');
   await sees(his, 'Waiting for your host');
   await inspect(his, 'guests-waiting');
@@ -105,6 +114,7 @@ test('a guest votes, claims and pays, loses their browser, and then signs in to 
   await sees(hers, 'Is this Jun?');
   await inspect(hers, 'guests-request');
   await tap(hers, 'Let them in');
+  await isAt(his, planPath(plan.key));
   await expect(option(his, 'Manam')).toBeChecked();
   await expect(option(his, 'Mesa')).toBeChecked();
   await expect(first.getByRole('button', { name: /^I paid/ })).toBeHidden();
@@ -138,7 +148,7 @@ test('a guest votes, claims and pays, loses their browser, and then signs in to 
   await expect.poll(votes).toEqual([[account.uid, 3]]);
   await sees(hers, 'Jun Santos');
 
-  await hers.goto(groupPath(groupId));
+  await shown(hers, 'Office · 2 members').click();
   await tap(hers, 'Add a guest');
   await field(hers, 'Their name').fill('Lola');
   await hers.getByRole('button', { name: 'Who usually pays' }).click();

@@ -1,3 +1,6 @@
+import { appUrl } from '@/dev/stack/place';
+import { expect, sees, tap } from './phones';
+
 export const IN_APP_BROWSERS = {
   Messenger:
     'Mozilla/5.0 (iPhone; CPU iPhone OS 18_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Mobile/22F76 [FBAN/MessengerForiOS;FBAV/512.0.0.38.107;FBDV/iPhone15,2;FBSN/iOS;FBLC/en_PH]',
@@ -17,4 +20,18 @@ export async function recordTaps(page) {
     ),
   );
   return taps;
+}
+
+export const isAt = (page, path) => expect(page).toHaveURL(appUrl + path);
+
+export const appHasTakenOver = (page) =>
+  expect(page.locator('#first-view')).toHaveCount(0);
+
+export const copied = (page) =>
+  page.evaluate(() => navigator.clipboard.readText());
+
+export async function sharedMessage(page) {
+  await tap(page, 'Share link');
+  await sees(page, 'Paste it into your group chat');
+  return copied(page);
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { Refusal } from '@/lib/refusal';
 import { sendCommand } from '@/services/commands';
 import { readLockSetting } from '@/services/deviceLock';
 import { openedLink } from '@/services/openedLink';
@@ -67,6 +68,25 @@ test('a second invite, opened through the scheme while the app runs, replaces th
   fireEvent.press(screen.getByLabelText('Back'));
   expect(await screen.findByText('Join with code')).toBeOnTheScreen();
   expect(openedLink.get()).toBeNull();
+});
+
+test('a member’s link is done with once it has let them through, and works again', async () => {
+  renderApp({ documents: FAMILY });
+  await screen.findByText('Sunday lunch');
+  for (let time = 0; time < 2; time++) {
+    await openLink(`salusalo://j/${FIRST}?group=family`);
+    expect(await screen.findByText('Active plans')).toBeOnTheScreen();
+    expect(openedLink.get()).toBeNull();
+    fireEvent.press(screen.getByLabelText('Back'));
+    expect(screen.queryByText('Active plans')).toBeNull();
+  }
+});
+
+test('a link is not called dead, or dropped, while the server is unavailable', async () => {
+  sendCommand.mockRejectedValue(new Refusal('unavailable', 'Not now.'));
+  renderApp({ path: `/j/${FIRST}` });
+  expect(await screen.findByText('Try again')).toBeOnTheScreen();
+  expect(openedLink.get()).toBe(`/j/${FIRST}`);
 });
 
 test.each([
