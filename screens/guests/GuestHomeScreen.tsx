@@ -94,9 +94,7 @@ export function GuestHomeScreen() {
     <Screen
       tab
       title="Salusalo"
-      subtitle={
-        name ? `You are here as a guest, ${name}` : 'You are here as a guest'
-      }
+      subtitle={name ? `Guest · ${name}` : 'Guest'}
       actions={
         <IconButton icon="more-vert" label="Guest menu" onPress={openMenu} />
       }

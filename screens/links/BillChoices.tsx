@@ -56,9 +56,7 @@ export function BillChoices({
                   </Text>
                 }
               >
-                <Text variant="strong" numberOfLines={2}>
-                  {label}
-                </Text>
+                <Text variant="strong">{label}</Text>
                 {!!hint && (
                   <Text variant="pill" color="muted">
                     {hint}

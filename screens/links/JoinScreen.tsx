@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -9,6 +8,7 @@ import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useCommand } from '@/hooks/useCommand';
+import { useIsGuest } from '@/hooks/useIsGuest';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
@@ -20,6 +20,7 @@ import { DEAD_LINK } from '@/lib/links/wording';
 import { invitePath } from '@/lib/paths';
 import { firstViewShown } from '@/services/firstView';
 import { choiceOn, dropOpenedLink, keptChoice } from '@/services/openedLink';
+import { askToSignIn } from '@/services/pass';
 import { haptics } from '@/utils/haptics';
 import type { ScreenProps } from '../routes';
 import { CodeField } from './CodeField';
@@ -31,27 +32,35 @@ import { useInvitePreview } from './useInvitePreview';
 const TITLE = 'Join a group';
 
 /** The invite in a text. If that is a link which has been replaced, the code beside it. */
-function useInviteIn(text: string) {
+function useInviteIn(text: string, mayTryCodes: boolean) {
   const reading = readInvite(text);
   const invite = isInvite(reading) ? reading : null;
-  const first = useInvitePreview(invite);
+  const first = useInvitePreview(
+    mayTryCodes || 'token' in reading ? invite : null,
+  );
   const beside = 'token' in reading && first.refusal && readCode(text);
   const code = beside && isInvite(beside) ? beside : null;
-  const second = useInvitePreview(code);
+  const second = useInvitePreview(mayTryCodes ? code : null);
   return code ? { invite: code, ...second } : { invite, ...first };
 }
 
-function Join({ path }: { path?: string }) {
-  const navigation = useNavigation();
+type Props = Pick<ScreenProps<'Join'>, 'navigation'> & { path?: string };
+
+function Join({ navigation, path }: Props) {
+  const isGuest = useIsGuest();
   const { uid } = useSession();
   const { profile } = useProfile();
   const [typed, setTyped] = useState(() => {
     const opened = readInvite(path ?? '');
     return 'code' in opened ? opened.code : undefined;
   });
-  const { invite, preview, refusal } = useInviteIn(typed ?? path ?? '');
+  const { invite, preview, refusal } = useInviteIn(
+    typed ?? path ?? '',
+    !isGuest,
+  );
   const link = invite && 'token' in invite ? invite : null;
   const secret = invite && secretOf(invite);
+  const needsAccount = isGuest && !!secret && !link;
   const landing = landingOf(link ?? {}, preview.data, uid);
   const { isIn, seemsIn, recheck } = useAccess(landing);
   const command = useCommand('joinGroup', { inline: true });
@@ -85,6 +94,11 @@ function Join({ path }: { path?: string }) {
 
   async function join() {
     if (!secret) return;
+    if (needsAccount) {
+      // In the route, the code outlasts the sign-in.
+      navigation.setParams({ token: secret });
+      return askToSignIn('to join with a code');
+    }
     setTried(secret);
     // The invite may have died, or the group filled, since the preview.
     if (!(await command.run({ invite: secret })).ok) return preview.retry();
@@ -118,8 +132,8 @@ function Join({ path }: { path?: string }) {
       title={TITLE}
       footer={
         <Button
-          label="Join group"
-          disabled={!canJoin}
+          label={needsAccount ? 'Sign in to join' : 'Join group'}
+          disabled={!canJoin && !needsAccount}
           busy={command.busy}
           onPress={join}
         />
@@ -137,7 +151,13 @@ function Join({ path }: { path?: string }) {
       {!byLink && refusal?.code === 'not-found' && (
         <Banner message={ASK_AGAIN} />
       )}
-      {invite && !refusal && preview.status !== 'ready' && (
+      {needsAccount && (
+        <Banner
+          icon="lock-outline"
+          message="A code needs an account. To join as a guest, ask for the link."
+        />
+      )}
+      {invite && !needsAccount && !refusal && preview.status !== 'ready' && (
         <Unloaded state={preview} what="your invite" cards={1} />
       )}
       {group && <InviteCard preview={group} />}
@@ -162,5 +182,5 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
     () => navigation.addListener('beforeRemove', dropOpenedLink),
     [navigation],
   );
-  return <Join key={path} path={path} />;
+  return <Join key={path} navigation={navigation} path={path} />;
 }

@@ -54,9 +54,7 @@ function OptionList({ plan, ...choosing }: Props) {
       >
         {picture}
         <Column gap="xs" grow>
-          <Text variant="strong" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant="strong">{title}</Text>
           <Meter
             value={votes}
             of={most}

@@ -196,6 +196,13 @@ test('a guest takes the seat that was kept for them, is sent to sign in for more
     await tap(page, 'Back');
     await sees(page, next);
   }
+  await tap(page, 'Join with code');
+  await field(page, 'Invite code').fill(invite.code);
+  await tap(page, 'Sign in to join');
+  await isAt(page, invitePath(invite.code));
+  await tap(page, 'Stay a guest');
+  await sees(page, 'A code needs an account.');
+  await tap(page, 'Back');
   await tap(page, 'Guest menu');
   await pick(page, 'Leave and erase my name');
   await tap(page, 'Erase');

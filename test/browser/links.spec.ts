@@ -19,7 +19,8 @@ import {
 import { button, expect, field, inspect, sees, tap, test } from './phones';
 import { enterName } from './signIn';
 
-const evening = (days) => startOfManilaDay(Date.now()) + days * DAY + 19 * HOUR;
+const TODAY = startOfManilaDay(Date.now());
+const evening = (days) => TODAY + days * DAY + 19 * HOUR;
 const row = (page, name) => page.getByRole('checkbox', { name }).first();
 const planLink = ({ token }, { groupId, planId }) =>
   invitePath(token, { group: groupId, plan: planId });

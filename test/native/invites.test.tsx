@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { Refusal } from '@/lib/refusal';
 import { sendCommand } from '@/services/commands';
-import { readLockSetting } from '@/services/deviceLock';
+import { hideInAppSwitcher, readLockSetting } from '@/services/deviceLock';
 import { openedLink } from '@/services/openedLink';
 import { joinAsGuest } from '@/services/pass';
 import { session } from '@/services/session';
@@ -43,6 +43,7 @@ const openLink = (url) =>
 beforeEach(() => {
   openedLink.set(null);
   readLockSetting.mockReturnValue(false);
+  hideInAppSwitcher.mockReturnValue(() => {});
   sendCommand.mockImplementation(async (_name, { invite }) => ({
     kind: 'group',
     name: NAMES[invite],
@@ -71,6 +72,7 @@ test('a second invite, opened through the scheme while the app runs, replaces th
 });
 
 test('a member’s link is done with once it has let them through, and works again', async () => {
+  sendCommand.mockImplementation(() => new Promise(() => {}));
   renderApp({ documents: FAMILY });
   await screen.findByText('Sunday lunch');
   for (let time = 0; time < 2; time++) {
