@@ -142,3 +142,6 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: opacity.disabled },
 });
+
+/** For a row of a `List` that draws its own content. */
+export const listRowStyle = styles.row;

@@ -8,10 +8,8 @@ import { Logo } from '@/components/Logo';
 import { PlainList } from '@/components/PlainList';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useIsGuest } from '@/hooks/useIsGuest';
 import { describeGroup, GROUP_ICONS, type Group } from '@/lib/groups/group';
 import type { WithId } from '@/lib/refs';
-import { askToSignIn } from '@/services/pass';
 import { colors, radius, space, tones } from '@/theme';
 
 function IconTile({ icon }: { icon: IconName }) {
@@ -24,7 +22,6 @@ function IconTile({ icon }: { icon: IconName }) {
 
 export function GroupList({ groups }: { groups: WithId<Group>[] }) {
   const { navigate } = useNavigation();
-  const isGuest = useIsGuest();
   return (
     <Section title="Your groups">
       <PlainList>
@@ -49,9 +46,7 @@ export function GroupList({ groups }: { groups: WithId<Group>[] }) {
           grow
           kind="link"
           label="Join with code"
-          onPress={() =>
-            isGuest ? askToSignIn('to join with a code') : navigate('Join', {})
-          }
+          onPress={() => navigate('Join', {})}
         />
       </Row>
     </Section>

@@ -12,7 +12,7 @@ import {
 } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
 import { BackHandler, View } from 'react-native';
-import { Stage } from '@/app/AppFrame';
+import { AppFrame } from '@/app/AppFrame';
 import { screenLayout } from '@/app/screenLayout';
 import { Button } from '@/components/Button';
 import { askFirst } from '@/components/Dialogs';
@@ -22,7 +22,7 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 
 async function onStage(screens) {
-  render(screens, { wrapper: Stage });
+  render(screens, { wrapper: AppFrame });
   await screen.findByLabelText('Note');
 }
 
