@@ -23,6 +23,11 @@ const extra: AppConfig = {
   hasMapsKey: Boolean(settings.MAPS_KEY_ANDROID),
 };
 
+// The stores want a whole number that rises with each upload: 2.1.3 is 2001003.
+const buildNumber = version
+  .split('.')
+  .reduce((number, part) => number * 1000 + Number(part), 0);
+
 const FACE_ID = 'Salusalo uses Face ID to unlock the app, if you turn that on.';
 const PHOTOS =
   'Salusalo uses the photos that you choose for a receipt, a review or your payment QR code.';
@@ -58,6 +63,8 @@ const ACCESSED_APIS = {
 
 const plugins: NonNullable<ExpoConfig['plugins']> = [
   'expo-apple-authentication',
+  // An app built with the iOS 27 SDK is stopped at launch unless it uses scenes.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   [
     'expo-splash-screen',
     {
@@ -75,7 +82,9 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
         'Salusalo checks that you are at the restaurant when you check in. Your position is not stored.',
       locationAlwaysPermission: false,
       locationAlwaysAndWhenInUsePermission: false,
-      motionUsagePermission: false,
+      // The library links Core Motion, so Apple refuses an upload that lacks this text.
+      motionUsagePermission:
+        'Salusalo does not read your motion or fitness activity.',
     },
   ],
   [
@@ -130,6 +139,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: settings.APP_ID,
+    buildNumber: String(buildNumber),
     usesAppleSignIn: true,
     associatedDomains: [`applinks:${host}`],
     config: { usesNonExemptEncryption: false },
@@ -149,6 +159,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: settings.APP_ID,
+    versionCode: buildNumber,
     // A backup would carry the sign-in and the saved bills off the phone.
     allowBackup: false,
     adaptiveIcon: {

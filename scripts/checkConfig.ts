@@ -15,7 +15,7 @@ async function checkConfig() {
   const secrets = settings.APPLE_KEY_ID
     ? 'secrets SMTP_URL and APPLE_PRIVATE_KEY'
     : 'secret SMTP_URL';
-  console.log(`Deploying asks for the ${secrets} if the project lacks them.`);
+  console.log(`The project also needs the ${secrets}.`);
 }
 
 checkConfig().catch(exitOnFailure);

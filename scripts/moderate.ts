@@ -37,16 +37,21 @@ async function list({ store }: Operator) {
 
 async function savePhotos({ store }: Operator, id: string, folder: string) {
   const keys = photosOf(await existingReview(store, id));
-  const photos = await store.getAll(keys.map((key) => photoDoc(key, 'full')));
+  const found = await store.getAll(keys.map((key) => photoDoc(key, 'full')));
+  const photos = found.filter((photo) => photo !== null);
   await mkdir(folder, { recursive: true });
-  for (const photo of photos.filter((each) => each !== null))
+  for (const photo of photos)
     await writeFile(join(folder, `${photo.id}.jpg`), photo.jpeg, 'base64');
   console.log(`Saved ${countOf(photos.length, 'photo')} in ${folder}.`);
 }
 
-void operate(async (operator, [command, id = '', folder]) => {
+void operate(async (operator, args) => {
+  const [command, id = '', folder] = args;
   if (command === 'list') return list(operator);
-  if (!idField.safeParse(id).success) refuse('invalid-argument', USAGE);
+  // `remove A B` must not look as if it had removed both.
+  const expected = command === 'photos' ? 3 : 2;
+  if (args.length !== expected || !idField.safeParse(id).success)
+    refuse('invalid-argument', USAGE);
   if (command === 'photos' && folder) return savePhotos(operator, id, folder);
   if (command === 'remove') {
     await removeReview(operator, id);

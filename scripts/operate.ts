@@ -1,10 +1,10 @@
-import { existsSync } from 'node:fs';
 import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { Server } from '@/functions/core/server';
 import { createStore } from '@/functions/core/store';
 import { refuse } from '@/lib/refusal';
 import { exitOnFailure } from './exitOnFailure';
+import { readRawSettings } from './settings';
 
 export type Operator = Pick<Server, 'store' | 'clock'> & { app: App };
 
@@ -13,9 +13,8 @@ export async function operate(
   work: (operator: Operator, args: string[]) => Promise<void>,
 ) {
   try {
-    if (existsSync('.env')) process.loadEnvFile('.env');
     const projectId =
-      process.env.SALUSALO_PROJECT_ID ||
+      readRawSettings().PROJECT_ID ??
       refuse(
         'failed-precondition',
         'Set SALUSALO_PROJECT_ID in .env, or reach the emulators with: npm run local -- COMMAND …',

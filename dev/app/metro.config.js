@@ -1,8 +1,11 @@
-const { resolve } = require('node:path');
-const metroConfig = require('../../scripts/build/metroConfig');
+const config = require('../../metro.config');
+const { expo } = require('./app.json');
 
+// Otherwise the web build would read the release's config, which needs `.env`.
+process.env.APP_MANIFEST = JSON.stringify(expo);
+
+// The release's own set-up, so that the two builds share one cache. Only the entry point is here.
 module.exports = {
-  ...metroConfig(__dirname),
-  // This folder is only another entry point: the app's source is two levels up.
-  watchFolders: [resolve(__dirname, '../..')],
+  ...config,
+  server: { ...config.server, unstable_serverRoot: __dirname },
 };

@@ -11,10 +11,10 @@ import { basename, join, resolve, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { bundleFirstView } from './bundleFirstView';
-import { addIcons } from './icons';
+import { addIconFont } from './iconFont';
 
 const COMPRESSIBLE = /\.(js|css)$/;
-const SERVED_FOREVER = /^(_expo|assets)\/.*\.(js|css|png)$/;
+const KEPT_OFFLINE = /^(_expo|assets)\/.*\.(js|css|png)$/;
 
 export async function expo(
   project: string,
@@ -54,6 +54,7 @@ async function compress(file: string, quality: number) {
 }
 
 type Options = {
+  /** Brotli's, from 0 to 11. */
   quality?: number;
   /** A folder for the source maps, which are not served. */
   sourceMaps?: string;
@@ -73,12 +74,12 @@ export async function exportWeb(
     resolve(folder),
     ...(sourceMaps ? ['--source-maps'] : []),
   ]);
-  // `firebase deploy` leaves out any folder named node_modules. These hold only the
-  // pictures of React Navigation's own header, which the app never shows.
-  for (const name of await readdir(join(folder, 'assets')))
-    if (name.endsWith('node_modules'))
-      await rm(join(folder, 'assets', name), { recursive: true });
-  await Promise.all([addIcons(folder), bundleFirstView(folder)]);
+  // The pictures of React Navigation's own header, which the app never shows. `firebase deploy`
+  // leaves out any folder named node_modules, so the service worker must not ask for them.
+  await rm(join(folder, 'assets/node_modules/@react-navigation'), {
+    recursive: true,
+  });
+  await Promise.all([addIconFont(folder), bundleFirstView(folder)]);
   const files = (await readdir(folder, { recursive: true })).map((file) =>
     file.replaceAll(sep, '/'),
   );
@@ -91,7 +92,7 @@ export async function exportWeb(
 
   const worker = join(folder, 'service-worker.js');
   const assets = files
-    .filter((file) => SERVED_FOREVER.test(file))
+    .filter((file) => KEPT_OFFLINE.test(file))
     .map((file) => `/${file}`);
   await writeFile(
     worker,

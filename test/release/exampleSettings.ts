@@ -1,3 +1,7 @@
+export const FINGERPRINTS = ['AB', 'CD'].map((pair) =>
+  Array(32).fill(pair).join(':'),
+);
+
 export const EXAMPLE_SETTINGS = {
   SALUSALO_PROJECT_ID: 'demo-release',
   SALUSALO_FIREBASE_API_KEY: 'example-key',
@@ -8,7 +12,7 @@ export const EXAMPLE_SETTINGS = {
   SALUSALO_GOOGLE_IOS_CLIENT_ID: '1-ios.apps.googleusercontent.com',
   SALUSALO_APPLE_TEAM_ID: 'TEAM123456',
   SALUSALO_APPLE_KEY_ID: 'KEY1234567',
-  SALUSALO_ANDROID_CERT_FINGERPRINTS: 'AA:BB,CC:DD',
+  SALUSALO_ANDROID_CERT_FINGERPRINTS: FINGERPRINTS.join(','),
   SALUSALO_MAPS_KEY_ANDROID: 'android-maps',
   SALUSALO_MAPS_KEY_IOS: 'ios-maps',
 };

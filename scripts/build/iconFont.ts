@@ -23,7 +23,7 @@ async function quotedWords(): Promise<Set<string>> {
 }
 
 /** Gives the exported page a stylesheet for `Icon.web`, with only the icons that the source names. */
-export async function addIcons(folder: string) {
+export async function addIconFont(folder: string) {
   const named = await quotedWords();
   const glyphs = Object.entries<number>(
     JSON.parse(String(await readIconFile('glyphmaps/MaterialIcons.json'))),

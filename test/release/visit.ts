@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { UnsecuredJWT } from 'jose';
+import { claimsOf } from '@/dev/logins';
+import { firestoreUrl } from '@/dev/stack/place';
+import { REGION } from '@/lib/command';
+import { HOUR } from '@/lib/time';
+import { EXAMPLE_SETTINGS } from './exampleSettings';
+
+/** An ID token with no signature, which only the emulators accept. */
+export const idTokenOf = (projectId, uid) =>
+  new UnsecuredJWT(claimsOf(uid))
+    .setAudience(projectId)
+    .setIssuer(`https://securetoken.google.com/${projectId}`)
+    .setIssuedAt()
+    .setExpirationTime('1h')
+    .encode();
+
+// Runs in the page. Firestore's answers are streams, which Playwright's routes cannot pass on.
+function redirectOrigins(origins) {
+  const moved = (url) =>
+    String(url).replace(/^https:\/\/[^/]+/, (from) => origins[from] ?? from);
+  const [realFetch, RealRequest] = [window.fetch, window.Request];
+  const { open } = XMLHttpRequest.prototype;
+  window.fetch = (input, init) =>
+    realFetch(input instanceof RealRequest ? input : moved(input), init);
+  window.Request = class extends RealRequest {
+    constructor(url, init) {
+      super(moved(url), init);
+    }
+  };
+  XMLHttpRequest.prototype.open = function (method, url, ...rest) {
+    open.call(this, method, moved(url), ...rest);
+  };
+}
+
+/** The release calls Google's own addresses. Here they lead to the package at `url` and the Firestore emulator. */
+async function newPhone(browser, { url, projectId, uid }) {
+  const user = uid && {
+    uid,
+    emailVerified: true,
+    isAnonymous: false,
+    stsTokenManager: {
+      accessToken: idTokenOf(projectId, uid),
+      refreshToken: 'unused',
+      expirationTime: Date.now() + HOUR,
+    },
+  };
+  const name = `firebase:authUser:${EXAMPLE_SETTINGS.SALUSALO_FIREBASE_API_KEY}:[DEFAULT]`;
+  const localStorage = user ? [{ name, value: JSON.stringify(user) }] : [];
+  const context = await browser.newContext({
+    baseURL: url,
+    viewport: { width: 390, height: 844 },
+    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
+  });
+  context.setDefaultTimeout(120_000);
+  await context.addInitScript(redirectOrigins, {
+    [`https://${REGION}-${projectId}.cloudfunctions.net`]: `${url}/functions`,
+    'https://firestore.googleapis.com': firestoreUrl,
+  });
+  await context.route('**/accounts:lookup?*', (route) =>
+    route.fulfill({
+      json: { users: [{ localId: uid, email: claimsOf(uid).email }] },
+    }),
+  );
+  await context.route('https://apis.google.com/**', (route) =>
+    route.fulfill({ contentType: 'text/javascript', body: '' }),
+  );
+  return context;
+}
+
+/** Runs `steps` on a new phone, signed in if `site` has a `uid`. It fails at the first failed request or crash. */
+export async function visit(browser, site, steps) {
+  const context = await newPhone(browser, site);
+  const failure = new Promise((_resolve, reject) => {
+    function fail(why, { origin, href }) {
+      // Firestore's transport abandons requests as a matter of course.
+      if (origin !== firestoreUrl) reject(new Error(`${href} failed: ${why}`));
+    }
+    context.on('weberror', (crash) => reject(crash.error()));
+    context.on('requestfailed', (request) =>
+      fail(request.failure().errorText, new URL(request.url())),
+    );
+    context.on('response', (response) => {
+      if (response.status() >= 400)
+        fail(response.status(), new URL(response.url()));
+    });
+  });
+  try {
+    await Promise.race([failure, context.newPage().then(steps)]);
+  } finally {
+    await context.unrouteAll({ behavior: 'ignoreErrors' });
+    await context.close();
+  }
+}
+
+/** The worker takes control only once it has saved every file of the app. */
+export const untilWorkerInstalled = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller);
+
+/** Each icon on the page must come out unlike the box that stands for a missing glyph. */
+export async function assertIconsDrawn(page) {
+  const { count, undrawn } = await page.evaluate(async () => {
+    await document.fonts.load('24px icons');
+    const icons = [...document.querySelectorAll('[data-icon]')];
+    const missing = icons.filter((icon) => {
+      const { content } = getComputedStyle(icon, '::before');
+      const [drawn, fallback] = ['icons, serif', 'serif'].map((family) => {
+        const pen = document.createElement('canvas').getContext('2d');
+        pen.font = `24px ${family}`;
+        pen.fillText(content.slice(1, -1), 0, 24);
+        return pen.canvas.toDataURL();
+      });
+      return content === 'none' || drawn === fallback;
+    });
+    return {
+      count: icons.length,
+      undrawn: missing.map((icon) => icon.dataset.icon),
+    };
+  });
+  assert.ok(count > 0, 'The page has no icon to check.');
+  assert.deepEqual(undrawn, []);
+}
