@@ -41,8 +41,8 @@ async function main() {
   console.log(`
 Salusalo is running.
 
-  App           ${appUrl}
-  Try-out page  ${tryOutUrl}
+  Try-out page  ${tryOutUrl}   Start here: three phones, with samples
+  App alone     ${appUrl}
 
 Sign-in codes and other mail appear here and on the try-out page. Ctrl-C stops.`);
 

@@ -1,7 +1,10 @@
+import type { Mail } from '@/lib/gateways';
 import { createSignal } from '@/lib/signal';
 import { MINUTE } from '@/lib/time';
-import type { AppGateways, Position } from '@/services/backend';
-import { ports } from './addresses';
+import { backend, type AppGateways, type Position } from '@/services/backend';
+import { newRequestId, sendCommand } from '@/services/commands';
+import { awaitCodeFor, signInWithCode } from '@/services/signIn';
+import { ports, tryOutUrl } from './addresses';
 
 type Controls = {
   airplane: boolean;
@@ -21,6 +24,24 @@ function setVisibility(value: DocumentVisibilityState) {
   Reflect.deleteProperty(document, 'visibilityState');
 }
 
+/** Does what a person would: asks for a code, reads it in the mailbox, and enters it. */
+async function signInByMail(email: string) {
+  const { auth } = backend();
+  await auth.authStateReady();
+  if (auth.currentUser?.email === email) return;
+  if (auth.currentUser)
+    throw new Error(
+      'Someone else is signed in. Sign out there, and press again.',
+    );
+  await sendCommand('sendSignInCode', { email });
+  awaitCodeFor(email);
+  const mailbox = await fetch(`${tryOutUrl}/mails?to=${email}`);
+  const codes = ((await mailbox.json()) as Mail[]).flatMap(
+    ({ subject }) => subject.match(/^\d{6}\b/) ?? [],
+  );
+  await signInWithCode({ email, code: codes.at(-1) ?? '' }, newRequestId());
+}
+
 /** On the try-out page, the controls under each phone stand in for its radio, GPS and Face ID. */
 export function withStandIns(real: AppGateways): AppGateways {
   if (window.parent === window) return real;
@@ -30,8 +51,13 @@ export function withStandIns(real: AppGateways): AppGateways {
   );
   let setBack = 0;
 
-  window.addEventListener('message', ({ origin, data }) => {
+  window.addEventListener('message', ({ origin, data, ports: [reply] }) => {
     if (!origin.endsWith(`:${ports.tryOut}`)) return;
+    if (data.signInAs)
+      signInByMail(data.signInAs).then(
+        () => reply?.postMessage(null),
+        (error: Error) => reply?.postMessage(error.message),
+      );
     if (data.controls) {
       sessionStorage.setItem(KEY, JSON.stringify(data.controls));
       controls.set(data.controls);

@@ -7,9 +7,8 @@ import type { Plan } from '@/lib/plans/plan';
 import { queryRef } from '@/lib/refs';
 import { advanceClock } from '../stack/clock';
 import { clockOffset, localServer } from '../stack/localServer';
-import { listenHost, LOOPBACK, ports } from '../stack/place';
-import { drawSampleReceipt } from './sampleReceipt';
-import { loadSamples } from './samples';
+import { appUrl, listenHost, LOOPBACK, ports } from '../stack/place';
+import { drawSampleReceipt, loadSamples } from './samples';
 
 type Push = PushMessage & { userId: string };
 
@@ -38,9 +37,15 @@ export function startTryOut(print?: (text: string) => void) {
   const routes = new Hono()
     .get('/state', async (c) => {
       const now = localServer().clock.now();
-      return c.json({ now, phones, mails, ...(await describeOutings(now)) });
+      return c.json({
+        now,
+        appUrl,
+        phones,
+        mails,
+        ...(await describeOutings(now)),
+      });
     })
-    .get('/mails', (c) =>
+    .get('/mails', cors({ origin: phones }), (c) =>
       c.json(mails.filter(({ to }) => to === c.req.query('to'))),
     )
     .get('/pushes', cors(), (c) =>

@@ -1,7 +1,5 @@
 import { tryOutUrl } from '@/dev/stack/place';
-import { deliveriesDue } from '@/functions/notices/refs';
 import { expect, sees, shown, tap, test } from './phones';
-import { askForCode, enterCode } from './signIn';
 
 test('one person can try a group on the try-out page', async ({
   openPhone,
@@ -10,19 +8,18 @@ test('one person can try a group on the try-out page', async ({
   const page = await openPhone(null, tryOutUrl, {
     viewport: { width: 1440, height: 900 },
   });
-  await tap(page, 'Load sample people and groups');
-  await sees(page, 'Sign in as ana@sample.example');
-  await expect.poll(() => server.store.count(deliveriesDue(Infinity))).toBe(0);
+  await tap(page, 'Load samples and sign in');
+  // Some forty commands and three sign-ins, which is more than one step's usual wait.
+  await shown(page, 'Ana, Ben and Cai are signed in').waitFor({ timeout: 0 });
+  await expect(shown(page, /^\d{6} is your Salusalo code/)).not.toHaveCount(0);
+  await expect(
+    page.getByRole('link', { name: 'Open a vote as a guest' }),
+  ).toHaveAttribute('href', /\/j\/.+plan=/);
 
   const phones = [0, 1, 2].map((index) =>
     page.locator('iframe').nth(index).contentFrame(),
   );
-  for (const [index, name] of ['ana', 'ben', 'cai'].entries()) {
-    const code = await askForCode(phones[index], `${name}@sample.example`);
-    await sees(page, code);
-    await enterCode(phones[index], code);
-    await sees(phones[index], 'Payday dinner');
-  }
+  for (const phone of phones) await sees(phone, 'Payday dinner');
   await page.screenshot({ path: '.local/screens/try-out.png' });
   const [ana, ben] = phones;
   const controls = page.locator('form').first();

@@ -11,10 +11,17 @@
   <body>
     <aside>
       <h1>Try Salusalo</h1>
-      <p>
-        Each phone has its own sign-in. Use any address: its code arrives in the
-        mailbox below.
+      <button id="samples" class="main" disabled>
+        Load samples and sign in
+      </button>
+      <p id="status" role="status">
+        Or sign in on a phone with any address. Its code arrives in the mailbox
+        below.
       </p>
+      <nav>
+        <a id="guest" target="_blank" hidden>Open a vote as a guest</a>
+        <a href="sample-receipt.jpg" download>Download a sample receipt</a>
+      </nav>
       <section>
         <h2>Clock</h2>
         <p><strong id="time"></strong> in Manila</p>
@@ -24,12 +31,6 @@
           <button data-hours="24">+1 day</button>
           <button id="to-outing">To the next outing</button>
         </div>
-      </section>
-      <section>
-        <h2>Samples</h2>
-        <button id="samples" class="main">Load sample people and groups</button>
-        <p id="sample-people" role="status"></p>
-        <a href="sample-receipt.jpg" download>Download a sample receipt</a>
       </section>
       <section>
         <h2>Mailbox</h2>

@@ -60,7 +60,13 @@ select {
   font-weight: 600;
   cursor: pointer;
 }
+nav {
+  display: grid;
+  gap: 6px;
+}
 button.main {
+  min-height: 44px;
+  margin-top: 12px;
   width: 100%;
   background: #ff7a00;
   color: #0b0f14;

@@ -13,7 +13,12 @@ const MANILA = new Intl.DateTimeFormat('en-GB', {
 const find = (selector) => document.querySelector(selector);
 const copyOf = (template) =>
   find(template).content.firstElementChild.cloneNode(true);
-const ask = async (path, method) => (await fetch(path, { method })).json();
+
+async function ask(path, method) {
+  const response = await fetch(path, { method });
+  if (!response.ok) throw new Error('That failed. The terminal says why.');
+  return response.json();
+}
 
 let state = await ask('/state');
 
@@ -22,9 +27,29 @@ function addPhone(url, index) {
   const frame = form.querySelector('iframe');
   const { airplane, faceMatches, location, away, restart, open } =
     form.elements;
-  const tell = (message) => frame.contentWindow.postMessage(message, url);
+  const tell = (message, ...ports) =>
+    frame.contentWindow.postMessage(message, url, ports);
 
-  function sendControls() {
+  let loaded;
+  function load(path = '') {
+    loaded = new Promise((resolve) => (frame.onload = resolve));
+    frame.src = url + path;
+    void sendControls();
+  }
+
+  /** Gives the problem, if there was one. */
+  async function signInAs(email) {
+    await loaded;
+    const { port1, port2 } = new MessageChannel();
+    tell({ signInAs: email }, port2);
+    const { data } = await new Promise(
+      (resolve) => (port1.onmessage = resolve),
+    );
+    return data && `${frame.title}: ${data}`;
+  }
+
+  async function sendControls() {
+    await loaded;
     const position = {
       near: state.restaurant ?? ACROSS_TOWN,
       far: ACROSS_TOWN,
@@ -40,19 +65,18 @@ function addPhone(url, index) {
   }
 
   frame.title = `Phone ${index + 1}`;
-  frame.src = url;
-  frame.onload = sendControls;
+  load();
   form.onchange = sendControls;
   away.onclick = () => tell({ minutesAway: 6 });
-  restart.onclick = () => (frame.src = url);
+  restart.onclick = () => load();
   open.onclick = () => {
     const path = prompt('Paste the link, or the whole message')?.match(
       /https?:\/\/[^/]+(\S*)/,
     )?.[1];
-    if (path) frame.src = url + path;
+    if (path) load(path);
   };
   find('#phones').append(form);
-  return sendControls;
+  return { sendControls, signInAs };
 }
 
 function addMail({ to, subject, text }) {
@@ -80,15 +104,19 @@ const phones = state.phones.map(addPhone);
 async function refresh() {
   state = await ask('/state');
   find('#time').textContent = MANILA.format(state.now);
-  find('#to-outing').disabled = !state.nextOutingAt;
+  find('#to-outing').hidden = !state.nextOutingAt;
   state.mails.slice(find('#mails').childElementCount).forEach(addMail);
-  phones.forEach((sendControls) => sendControls());
+  phones.forEach((phone) => phone.sendControls());
 }
 
+const say = (text) => (find('#status').textContent = text);
+
 function onPress(button, work) {
+  button.disabled = false;
   button.onclick = async () => {
     button.disabled = true;
-    await work().finally(() => (button.disabled = false));
+    await work().catch((error) => say(error.message));
+    button.disabled = false;
     await refresh();
   };
 }
@@ -100,8 +128,19 @@ onPress(find('#to-outing'), () =>
   ask(`/clock/${state.nextOutingAt - state.now}`, 'POST'),
 );
 onPress(find('#samples'), async () => {
-  const emails = await ask('/samples', 'POST');
-  find('#sample-people').textContent = `Sign in as ${emails.join(', ')}.`;
+  say('Loading the samples…');
+  const { emails, guestPath } = await ask('/samples', 'POST');
+  find('#guest').hidden = !guestPath;
+  find('#guest').href = state.appUrl + guestPath;
+  say('Emailing each phone its code…');
+  const problems = await Promise.all(
+    phones.map((phone, index) => phone.signInAs(emails[index])),
+  );
+  say(
+    problems.filter(Boolean).join(' ') ||
+      'Ana, Ben and Cai are signed in, with the codes in the mailbox.',
+  );
 });
 
+await refresh();
 setInterval(refresh, 1000);
