@@ -1,5 +1,5 @@
-import { cp } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import { cp, readdir } from 'node:fs/promises';
+import { join, relative, resolve } from 'node:path';
 import { minimatch } from 'minimatch';
 import firebaseJson from '@/firebase.json';
 
@@ -10,19 +10,26 @@ const ALWAYS_IGNORED = [
   '.runtimeconfig.json',
 ];
 
-/** Copies what `firebase deploy` would upload, by the rules of firebase-tools' `prepareFunctionsUpload`. Returns the paths left out. */
+const isUploaded = (path) =>
+  ![...ignore, ...ALWAYS_IGNORED].some((glob) =>
+    minimatch(path, glob, { matchBase: true, dot: true }),
+  );
+
+const filesIn = async (folder) =>
+  (await readdir(folder, { recursive: true, withFileTypes: true }))
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => relative(folder, join(parentPath, name)));
+
+/**
+ * Copies what `firebase deploy` would upload, by the rules of firebase-tools'
+ * `prepareFunctionsUpload`. Returns the files that were left out.
+ */
 export async function packFunctions(folder) {
-  const leftOut = [];
   await cp(resolve(source), folder, {
     recursive: true,
     dereference: true,
-    filter(path) {
-      const ignored = [...ignore, ...ALWAYS_IGNORED].some((glob) =>
-        minimatch(path, glob, { matchBase: true, dot: true }),
-      );
-      if (ignored) leftOut.push(path);
-      return !ignored;
-    },
+    filter: isUploaded,
   });
-  return leftOut;
+  const packed = await filesIn(folder);
+  return (await filesIn(source)).filter((file) => !packed.includes(file));
 }

@@ -17,20 +17,24 @@ export const idTokenOf = (projectId, uid) =>
 
 // Runs in the page. Firestore's answers are streams, which Playwright's routes cannot pass on.
 function redirectOrigins(origins) {
-  const moved = (url) =>
-    String(url).replace(/^https:\/\/[^/]+/, (from) => origins[from] ?? from);
-  const [realFetch, RealRequest] = [window.fetch, window.Request];
-  const { open } = XMLHttpRequest.prototype;
-  window.fetch = (input, init) =>
-    realFetch(input instanceof RealRequest ? input : moved(input), init);
-  window.Request = class extends RealRequest {
-    constructor(url, init) {
-      super(moved(url), init);
-    }
-  };
-  XMLHttpRequest.prototype.open = function (method, url, ...rest) {
-    open.call(this, method, moved(url), ...rest);
-  };
+  for (const [owner, name] of [
+    [window, 'fetch'],
+    [window, 'Request'],
+    [XMLHttpRequest.prototype, 'open'],
+  ])
+    owner[name] = new Proxy(owner[name], {
+      redirect(arg) {
+        return typeof arg === 'string'
+          ? arg.replace(/^https:\/\/[^/]+/, (from) => origins[from] ?? from)
+          : arg;
+      },
+      apply(real, self, args) {
+        return real.apply(self, args.map(this.redirect));
+      },
+      construct(Real, args) {
+        return new Real(...args.map(this.redirect));
+      },
+    });
 }
 
 /** The release calls Google's own addresses. Here they lead to the package at `url` and the Firestore emulator. */
