@@ -24,6 +24,21 @@ function setVisibility(value: DocumentVisibilityState) {
   Reflect.deleteProperty(document, 'visibilityState');
 }
 
+/** A page's frames share one history, so Back on one phone would turn another's screen. */
+function keepOwnHistory() {
+  const earlier: { state: unknown; url: string }[] = [];
+  history.pushState = (...entry) => {
+    earlier.push({ state: history.state, url: location.href });
+    history.replaceState(...entry);
+  };
+  history.go = (steps = 0) => {
+    const [entry] = steps < 0 ? earlier.splice(steps) : [];
+    if (!entry) return;
+    history.replaceState(entry.state, '', entry.url);
+    window.dispatchEvent(new PopStateEvent('popstate', entry));
+  };
+}
+
 /** Does what a person would: asks for a code, reads it in the mailbox, and enters it. */
 async function signInByMail(email: string) {
   const { auth } = backend();
@@ -45,6 +60,7 @@ async function signInByMail(email: string) {
 /** On the try-out page, the controls under each phone stand in for its radio, GPS and Face ID. */
 export function withStandIns(real: AppGateways): AppGateways {
   if (window.parent === window) return real;
+  keepOwnHistory();
 
   const controls = createSignal<Partial<Controls>>(
     JSON.parse(sessionStorage.getItem(KEY) ?? '{}'),

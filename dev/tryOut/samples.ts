@@ -65,7 +65,7 @@ const seatEveryone = (people: People) =>
 async function addPeople(server: Server): Promise<People> {
   const add = (person: keyof People, name: string) =>
     createActor(server, name, emailOf(person));
-  const ana = await add('ana', 'Ana Reyes');
+  const ana = await add('ana', 'Ana');
   await ana.write(userDoc(ana.uid), {
     payment: { gcash: '09170000000', accountName: ana.name },
   });
@@ -73,9 +73,9 @@ async function addPeople(server: Server): Promise<People> {
   await ana.send('setPaymentQr', { photo: picture.toString('base64') });
   return {
     ana,
-    ben: await add('ben', 'Ben Santos'),
-    cai: await add('cai', 'Cai Villanueva'),
-    dodong: await add('dodong', 'Dodong Peña'),
+    ben: await add('ben', 'Ben'),
+    cai: await add('cai', 'Cai'),
+    dodong: await add('dodong', 'Dodong'),
   };
 }
 
