@@ -24,11 +24,20 @@ test('one person can try a group on the try-out page', async ({
   const [ana, ben] = phones;
   const controls = page.locator('form').first();
 
+  // Back on one phone leaves the others where they are.
+  for (const phone of [ana, ben]) {
+    await shown(phone, 'Kusina ni Lola').first().click();
+    await sees(phone, 'Crispy Sisig');
+  }
+  await tap(ana, 'Back');
+  await sees(ana, 'Payday dinner');
+
   await controls.getByLabel('Airplane mode').check();
   await tap(controls, 'Restart');
   await sees(ana, 'You are offline');
   await sees(ana, 'Payday dinner');
   await expect(shown(ben, 'You are offline')).toHaveCount(0);
+  await sees(ben, 'Crispy Sisig');
   await controls.getByLabel('Airplane mode').uncheck();
 
   await ana.getByRole('tab', { name: 'Profile' }).click();

@@ -97,3 +97,19 @@ test('previewing a catalogue needs no project, and importing one asks for it', (
   assert.equal(imported.status, 1);
   assert.match(imported.stderr, /^Set SALUSALO_PROJECT_ID/m);
 });
+
+test('the deployment guide covers each setting, and what the stores and Gmail ask for', () => {
+  const guide = readFileSync('docs/deploy.md', 'utf8');
+  const needed = [
+    ...Object.keys(EXAMPLE_SETTINGS).map((name) =>
+      name.replace('SALUSALO_', ''),
+    ),
+    'ordinary Google account',
+    'Hide My Email',
+    'DMARC',
+  ];
+  assert.deepEqual(
+    needed.filter((words) => !guide.includes(words)),
+    [],
+  );
+});
