@@ -8,7 +8,7 @@ import { EXAMPLE_SETTINGS } from './exampleSettings';
 
 /** An ID token with no signature, which only the emulators accept. */
 export const idTokenOf = (projectId, uid) =>
-  new UnsecuredJWT(claimsOf(uid))
+  new UnsecuredJWT({ ...claimsOf(uid), auth_time: 1 })
     .setAudience(projectId)
     .setIssuer(`https://securetoken.google.com/${projectId}`)
     .setIssuedAt()
@@ -66,8 +66,9 @@ async function newPhone(browser, { url, projectId, uid }) {
       json: { users: [{ localId: uid, email: claimsOf(uid).email }] },
     }),
   );
-  await context.route('https://apis.google.com/**', (route) =>
-    route.fulfill({ contentType: 'text/javascript', body: '' }),
+  // Google's sign-in script, and the picture that Firestore tests a slow connection with.
+  await context.route(/^https?:\/\/(apis|www)\.google\.com\//, (route) =>
+    route.fulfill({ body: '' }),
   );
   return context;
 }
