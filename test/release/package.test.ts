@@ -11,6 +11,7 @@ import { chromium } from '@playwright/test';
 import { LOOPBACK, ports } from '@/dev/stack/place';
 import firebaseJson from '@/firebase.json';
 import { billDoc } from '@/lib/bills/refs';
+import { FIRST_VIEW_ID } from '@/lib/links/firstView';
 import { invitePath } from '@/lib/paths';
 import { createActor } from '../support/actors';
 import { setUpBill } from '../support/bills';
@@ -186,7 +187,10 @@ test('the package that `firebase deploy` uploads', async (t) => {
   await t.test('draws a link’s page, which answers a tap', async () => {
     const { token } = await ana.send('getBillLink', { billId });
     await visit(browser, { url, projectId }, async (page) => {
-      await page.goto(invitePath(token));
+      const response = await page.goto(invitePath(token));
+      assert.match(await response.text(), />Sisig</);
+      // Until the app takes over from the server's drawing, the page holds each line twice.
+      await page.locator(`#${FIRST_VIEW_ID}`).waitFor({ state: 'detached' });
       await page.getByText('Sisig').click();
       await page.getByRole('textbox').waitFor();
     });
