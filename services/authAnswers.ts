@@ -13,9 +13,9 @@ export const accountIsGone = createSignal(false);
  */
 export function watchAuthAnswers(): void {
   const send = globalThis.fetch;
-  globalThis.fetch = (...request: Parameters<typeof fetch>) => {
-    const answer = send(...request);
-    return ACCOUNT_CHECK.test(String(request[0])) ? answer.then(check) : answer;
+  globalThis.fetch = (input, init) => {
+    const answer = send(input, init);
+    return ACCOUNT_CHECK.test(String(input)) ? answer.then(check) : answer;
   };
 }
 
