@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { Refusal } from '@/lib/refusal';
 import { sendCommand } from '@/services/commands';
-import { hideInAppSwitcher, readLockSetting } from '@/services/deviceLock';
+import { readLockSetting } from '@/services/deviceLock';
 import { openedLink } from '@/services/openedLink';
 import { joinAsGuest } from '@/services/pass';
 import { session } from '@/services/session';
@@ -43,7 +43,6 @@ const openLink = (url) =>
 beforeEach(() => {
   openedLink.set(null);
   readLockSetting.mockReturnValue(false);
-  hideInAppSwitcher.mockReturnValue(() => {});
   sendCommand.mockImplementation(async (_name, { invite }) => ({
     kind: 'group',
     name: NAMES[invite],
