@@ -2,7 +2,7 @@ import type { WithId } from '../../refs';
 import { withFamilies } from '../cuisines';
 import { VOCABULARY } from '../query/lexicon';
 import { scan } from '../query/scan';
-import { plays } from '../query/term';
+import { hasRole } from '../query/term';
 import { nameKeyOf, ownWords } from '../query/words';
 import type { PlaceFacts } from '../restaurant';
 
@@ -12,7 +12,7 @@ type Place = WithId<PlaceFacts>;
 const onlyDescribes = (words: string[], chain: Place) =>
   scan(words, VOCABULARY).every(
     (term) =>
-      plays(term, 'area') ||
+      hasRole(term, 'area') ||
       term.text === 'branch' ||
       withFamilies(chain.cuisines).some((cuisine) => cuisine === term.value),
   );

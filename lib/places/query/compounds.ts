@@ -1,5 +1,5 @@
 import { liesIn, type Area } from '../areas';
-import { plays, type Term } from './term';
+import { hasRole, type Term } from './term';
 
 const isPlainFood = ({ role, value, text }: Term) =>
   role === 'ingredient' ||
@@ -9,18 +9,18 @@ const isPlainFood = ({ role, value, text }: Term) =>
 
 /** Of two terms side by side that name one thing, the one that says what it is. */
 function headOf(first: Term, second: Term): Term | null {
-  const isCooking = (term: Term) => plays(term, 'cuisine', 'dish');
+  const isCooking = (term: Term) => hasRole(term, 'cuisine', 'dish');
   // "Korean fried chicken", "sushi bar", "sinigang na hipon"
   if (
-    plays(first, 'cuisine') &&
+    hasRole(first, 'cuisine') &&
     first.value !== 'cafe' &&
-    plays(second, 'dish')
+    hasRole(second, 'dish')
   )
     return first;
-  if (isCooking(first) && plays(second, 'venue')) return first;
-  if (plays(first, 'dish') && isPlainFood(second)) return first;
+  if (isCooking(first) && hasRole(second, 'venue')) return first;
+  if (hasRole(first, 'dish') && isPlainFood(second)) return first;
   // "Chicken inasal", "seafood paella"
-  return isPlainFood(first) && plays(second, 'dish') ? second : null;
+  return isPlainFood(first) && hasRole(second, 'dish') ? second : null;
 }
 
 /** Leaves one term for each dish that took two to say. */
@@ -30,19 +30,20 @@ export function joinDishes(terms: Term[]): Term[] {
     const last = joined.at(-1);
     // "No pork ramen" and "ramen seafood allergy" are two wishes each.
     const isAvoided =
-      (plays(last, 'ingredient') &&
-        plays(
+      (hasRole(last, 'ingredient') &&
+        hasRole(
           joined
             .slice(0, -1)
-            .findLast((each) => !plays(each, 'me', 'we', 'to')),
+            .findLast((each) => !hasRole(each, 'me', 'we', 'to')),
           'not',
           'refused',
           'allergy',
         )) ||
-      (plays(term, 'ingredient') && plays(terms[at + 1], 'refused', 'allergy'));
+      (hasRole(term, 'ingredient') &&
+        hasRole(terms[at + 1], 'refused', 'allergy'));
     // So is "ayoko ng korean ramen na lang".
     const startsAlternative =
-      plays(joined.at(-2), 'not', 'refused') &&
+      hasRole(joined.at(-2), 'not', 'refused') &&
       terms[at + 1]?.text === 'na lang';
     const head = last && !isAvoided && !startsAlternative && headOf(last, term);
     if (head)
@@ -62,7 +63,7 @@ function liesWithin(part: Term | undefined, area: Area): boolean {
 
 /** "Poblacion, Makati" is an address, and would otherwise widen to the whole city. */
 export function dropAddressCities(terms: Term[]): Term[] {
-  const close = terms.filter((term) => !plays(term, 'pause', 'filler'));
+  const close = terms.filter((term) => !hasRole(term, 'pause', 'filler'));
   const cities = close.filter(
     (term, at) =>
       term.role === 'area' &&
@@ -82,7 +83,7 @@ export function markPossessedNames(
     const owner = terms[at - 1];
     return owner?.role === 'unknown' &&
       possessives.includes(owner.text) &&
-      plays(term, 'cuisine', 'dish', 'hint', 'venue')
+      hasRole(term, 'cuisine', 'dish', 'hint', 'venue')
       ? { ...term, role: 'unknown', value: undefined }
       : term;
   });

@@ -4,7 +4,7 @@ import { markPossessedNames } from './compounds';
 import { isEverydayWord, VOCABULARY } from './lexicon';
 import { isFood } from './negation';
 import { scan } from './scan';
-import { plays, typedText, type Phrase, type Term } from './term';
+import { hasRole, typedText, type Phrase, type Term } from './term';
 import { createSpeller } from './typos';
 import { nameWords, ownWords, possessivesIn, queryWords } from './words';
 
@@ -20,7 +20,7 @@ function isUnmistakable(text: string, isChain: boolean): boolean {
   if (!text.includes(' ')) return !isEverydayWord(text);
   const terms = scan(text.split(' '), VOCABULARY);
   return (
-    terms.some((term) => plays(term, 'unknown')) ||
+    terms.some((term) => hasRole(term, 'unknown')) ||
     (isChain && terms.length > 1)
   );
 }
@@ -51,7 +51,7 @@ export function createScanner(
 
 export type Span = { start: number; end: number; text: string };
 
-const isStray = (term: Term) => plays(term, 'everyday', 'unknown');
+const isOutOfVocabulary = (term: Term) => hasRole(term, 'everyday', 'unknown');
 
 /**
  * The runs of terms that could be a name, longest first. Each holds every word
@@ -67,15 +67,17 @@ export function spansOf(
       const inside = terms.slice(start, end);
       const before = terms.slice(0, start);
       const outside = [...before, ...terms.slice(end)];
-      const isStrange = inside.some((term) => plays(term, 'unknown'));
-      const lead = before.findLast((term) => !plays(term, 'glue', 'filler'));
+      const isUnknown = inside.some((term) => hasRole(term, 'unknown'));
+      const lead = before.findLast((term) => !hasRole(term, 'glue', 'filler'));
       const text = typedText(inside);
       if (
-        !outside.some((term) => isStray(term) || plays(term, 'name')) &&
-        (isStrange || !outside.some(isFood)) &&
-        !plays(lead, 'with', 'for', 'we', 'not', 'refused', 'allergy') &&
+        !outside.some(
+          (term) => isOutOfVocabulary(term) || hasRole(term, 'name'),
+        ) &&
+        (isUnknown || !outside.some(isFood)) &&
+        !hasRole(lead, 'with', 'for', 'we', 'not', 'refused', 'allergy') &&
         // Some place is called "Japanese Restaurant", and nobody who types that means it.
-        (inside.some(isStray) ||
+        (inside.some(isOutOfVocabulary) ||
           (terms.length === 1 && isWholeName(text)) ||
           !VOCABULARY.has(ownWords(text).join(' ')))
       )

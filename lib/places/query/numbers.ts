@@ -1,5 +1,5 @@
 import { LIMITS } from '../../limits';
-import { asUnused, plays, type Term } from './term';
+import { asUnused, hasRole, type Term } from './term';
 
 /** Nobody books for this many, and no meal costs less. */
 const PESOS_FROM = 100;
@@ -34,7 +34,7 @@ export function joinNumbers(terms: Term[]): Term[] {
       /^\D/.test(term.text)
     ) {
       replace(1, last.value + term.value, term);
-    } else if (earlier?.role === 'number' && plays(last, 'to', 'or')) {
+    } else if (earlier?.role === 'number' && hasRole(last, 'to', 'or')) {
       replace(2, term.value, term);
     } else {
       joined.push(term);
@@ -49,31 +49,31 @@ type NumberUnit =
 
 function countedAt(terms: Term[], at: number, value: number): NumberUnit {
   const [before, after] = [terms[at - 1], terms[at + 1]];
-  if (plays(after, 'unit')) return 'other';
+  if (hasRole(after, 'unit')) return 'other';
   if (
     value <= 5 &&
-    (plays(after, 'star') || after?.value === 'starred') &&
-    !plays(before, 'for')
+    (hasRole(after, 'star') || after?.value === 'starred') &&
+    !hasRole(before, 'for')
   )
     return 'stars';
-  if (plays(before, 'peso') && value >= PESOS_FROM / 2) return 'pesos';
+  if (hasRole(before, 'peso') && value >= PESOS_FROM / 2) return 'pesos';
 
   const mayBeHeads =
     Number.isInteger(value) && value >= 1 && value <= LIMITS.partySize;
-  const besidesMe = plays(before, 'and') && plays(terms[at - 2], 'me');
-  if (mayBeHeads && (plays(after, 'companions') || besidesMe))
+  const besidesMe = hasRole(before, 'and') && hasRole(terms[at - 2], 'me');
+  if (mayBeHeads && (hasRole(after, 'companions') || besidesMe))
     return 'companions';
-  if (mayBeHeads && plays(after, 'people', 'we')) return 'everyone';
-  if (value >= PESOS_FROM / 2 && plays(after, 'peso', 'each')) return 'pesos';
+  if (mayBeHeads && hasRole(after, 'people', 'we')) return 'everyone';
+  if (value >= PESOS_FROM / 2 && hasRole(after, 'peso', 'each')) return 'pesos';
   if (value >= PESOS_FROM) return isYear(value) ? 'other' : 'pesos';
   if (
     !mayBeHeads ||
-    plays(before, 'label', 'date', 'hours') ||
+    hasRole(before, 'label', 'date', 'hours') ||
     before?.text === 'at'
   )
     return 'other';
-  if (plays(before, 'for', 'we')) return 'everyone';
-  return plays(after, 'diet', 'dish', 'everyday', 'unknown')
+  if (hasRole(before, 'for', 'we')) return 'everyone';
+  return hasRole(after, 'diet', 'dish', 'everyday', 'unknown')
     ? 'other'
     : 'unsaid';
 }

@@ -1,23 +1,24 @@
 import { sum } from '../../money';
 import type { NumberMatch } from './numbers';
-import { plays, type Term } from './term';
+import { hasRole, type Term } from './term';
 
 /** "Me and 3 friends", "my wife and I" and "with 2 kids" leave the speaker to be added. */
 function addsSpeaker(terms: Term[], companions: NumberMatch[]): boolean {
   const isCompany = (at: number) =>
-    plays(terms[at], 'relative') || companions.some((count) => count.at === at);
+    hasRole(terms[at], 'relative') ||
+    companions.some((count) => count.at === at);
   const joinsCompany = (at: number) =>
-    (plays(terms[at + 1], 'and', 'with', 'pause') && isCompany(at + 2)) ||
-    (plays(terms[at - 1], 'and') && (isCompany(at - 2) || isCompany(at - 3)));
+    (hasRole(terms[at + 1], 'and', 'with', 'pause') && isCompany(at + 2)) ||
+    (hasRole(terms[at - 1], 'and') && (isCompany(at - 2) || isCompany(at - 3)));
   return (
-    companions.some(({ at }) => plays(terms[at - 1], 'with')) ||
+    companions.some(({ at }) => hasRole(terms[at - 1], 'with')) ||
     terms.some(
       (term, at) =>
-        (plays(term, 'me') && joinsCompany(at)) ||
-        (plays(term, 'we') &&
+        (hasRole(term, 'me') && joinsCompany(at)) ||
+        (hasRole(term, 'we') &&
           isCompany(at + 1) &&
-          !plays(terms[at + 1], 'number')) ||
-        (plays(term, 'with') && isCompany(at + 1) && companions.length > 0),
+          !hasRole(terms[at + 1], 'number')) ||
+        (hasRole(term, 'with') && isCompany(at + 1) && companions.length > 0),
     )
   );
 }
@@ -27,9 +28,9 @@ const relativesListed = (terms: Term[]) =>
   sum(
     terms.map(({ role, value }, at) =>
       role === 'relative' &&
-      (plays(terms[at - 1], 'and', 'with', 'we') ||
-        plays(terms[at + 1], 'and') ||
-        (plays(terms[at + 1], 'pause') && plays(terms[at + 2], 'relative')))
+      (hasRole(terms[at - 1], 'and', 'with', 'we') ||
+        hasRole(terms[at + 1], 'and') ||
+        (hasRole(terms[at + 1], 'pause') && hasRole(terms[at + 2], 'relative')))
         ? value
         : 0,
     ),
@@ -48,7 +49,7 @@ export function readPartySize(
     sum(valuesOf('companions')) +
     Number(addsSpeaker(terms, countsOf('companions')));
   const listed = counted && counted + relativesListed(terms);
-  const alone = terms.some((term) => plays(term, 'alone')) ? 1 : 0;
+  const alone = terms.some((term) => hasRole(term, 'alone')) ? 1 : 0;
 
   // The largest, since "8 pax, 2 kids" and "one person is vegan" count parts of the whole.
   return (

@@ -7,7 +7,7 @@ import { findNegations } from './negation';
 import { countsIn, joinNumbers, type NumberMatch } from './numbers';
 import { readPartySize } from './party';
 import { readBudget } from './spending';
-import { asUnused, plays, type Term, type QueryWord } from './term';
+import { asUnused, hasRole, type Term, type QueryWord } from './term';
 
 export type ParsedQuery = {
   criteria: Criterion[];
@@ -17,7 +17,7 @@ export type ParsedQuery = {
   unused: QueryWord[];
 };
 
-function wishOf(
+function criterionOf(
   { role, value, text }: Term,
   isRefused: boolean,
 ): Criterion | null {
@@ -59,10 +59,10 @@ function wishOf(
 /** "Japanese, no sushi" and "ramen, not sushi" want Japanese. "Sushi again? Not japanese" does not. */
 function findOverruled(terms: Term[], refused: Set<Term>): Term[] {
   const weightOf = (term: Term) =>
-    (plays(term, 'cuisine') ? 2 : 0) + (refused.has(term) ? 0 : 1);
+    (hasRole(term, 'cuisine') ? 2 : 0) + (refused.has(term) ? 0 : 1);
   return terms.filter(
     (term) =>
-      plays(term, 'cuisine', 'dish') &&
+      hasRole(term, 'cuisine', 'dish') &&
       terms.some(
         (other) =>
           other.value === term.value && weightOf(other) > weightOf(term),
@@ -84,11 +84,11 @@ function readGuide(wanted: Term[], counts: NumberMatch[]): Criterion[] {
   return [...wishes].map((value) => ({ kind: 'guide', value }));
 }
 
-/** Joins what belongs together, finds what is refused, and disarms what is unclear. */
+/** Joins what belongs together, finds what is refused, and marks what is unclear as unused. */
 function parse(scanned: Term[]) {
   const aside = new Set(findAsides(scanned).flatMap(({ words }) => words));
   const joined = dropAddressCities(
-    joinDishes(joinNumbers(scanned.filter((term) => !plays(term, 'glue')))),
+    joinDishes(joinNumbers(scanned.filter((term) => !hasRole(term, 'glue')))),
   );
   const negations = findNegations(joined);
   const unclear = new Set(negations.flatMap((each) => each.unclear));
@@ -116,7 +116,7 @@ export function readTerms(scanned: Term[]): ParsedQuery {
   const criteria = withoutRepeats([
     ...terms
       .filter((term) => !overruled.includes(term))
-      .flatMap((term) => wishOf(term, refused.has(term)) ?? []),
+      .flatMap((term) => criterionOf(term, refused.has(term)) ?? []),
     ...budget,
     ...guide,
     ...(partySize ? [{ kind: 'party', value: partySize } as const] : []),
@@ -124,22 +124,24 @@ export function readTerms(scanned: Term[]): ParsedQuery {
 
   function isUnused(term: Term, at: number): boolean {
     const counted = counts.find((count) => count.at === at)?.of;
-    if (counted === 'stars' || plays(term, 'star')) return guide.length === 0;
+    if (counted === 'stars' || hasRole(term, 'star')) return guide.length === 0;
     if (counted === 'unsaid') return term.value !== partySize;
     if (counted) return counted === 'other';
-    if (plays(term, 'companions', 'relative')) return !partySize;
-    if (plays(term, 'cheap', 'fancy', 'guide') && refused.has(term))
+    if (hasRole(term, 'companions', 'relative')) return !partySize;
+    if (hasRole(term, 'cheap', 'fancy', 'guide') && refused.has(term))
       return true;
-    if (plays(term, 'cheap', 'costly', 'fancy', 'budget'))
+    if (hasRole(term, 'cheap', 'costly', 'fancy', 'budget'))
       return budget.length === 0;
-    if (plays(term, 'unit')) return /^\d/.test(terms[at - 1]?.text ?? '');
-    if (plays(term, 'cuisine', 'dish', 'ingredient', 'diet', 'hours', 'hint')) {
-      const wish = wishOf(term, refused.has(term));
+    if (hasRole(term, 'unit')) return /^\d/.test(terms[at - 1]?.text ?? '');
+    if (
+      hasRole(term, 'cuisine', 'dish', 'ingredient', 'diet', 'hours', 'hint')
+    ) {
+      const wish = criterionOf(term, refused.has(term));
       return !criteria.some(
         ({ kind, value }) => kind === wish?.kind && value === wish.value,
       );
     }
-    return plays(term, 'wish', 'date', 'here', 'everyday', 'unknown');
+    return hasRole(term, 'wish', 'date', 'here', 'everyday', 'unknown');
   }
 
   const unused = new Set(terms.filter(isUnused).flatMap(({ words }) => words));
@@ -153,7 +155,7 @@ export function readTerms(scanned: Term[]): ParsedQuery {
   return {
     criteria,
     dishes: scanned
-      .filter((term) => plays(term, 'dish') && !isLeftOver(term))
+      .filter((term) => hasRole(term, 'dish') && !isLeftOver(term))
       .filter(({ words }) => words.every((word) => wantedWords.has(word)))
       .map(({ text }) => text),
     unused: [...unused, ...idleCues],

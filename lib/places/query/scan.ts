@@ -6,7 +6,7 @@ const LONGEST_MISSPELT_PHRASE = 3;
 
 type Speller = (words: string) => Phrase | undefined;
 
-function meaningOfStray(word: string): Meaning {
+function fallbackMeaning(word: string): Meaning {
   if (/^[\d.]+$/.test(word)) return { role: 'number', value: Number(word) };
   if (/^\d/.test(word)) return { role: 'wish' };
   return { role: isEverydayWord(word) ? 'everyday' : 'unknown' };
@@ -19,21 +19,22 @@ export function scan(
   respell?: Speller,
 ): Term[] {
   const words = texts.map((text, at) => ({ text, at }));
-  const isStrange = texts.map(
-    (word) => meaningOfStray(word).role === 'unknown' && !lookUp(lexicon, word),
+  const isUnknown = texts.map(
+    (word) =>
+      fallbackMeaning(word).role === 'unknown' && !lookUp(lexicon, word),
   );
 
   function phraseOf(start: number, end: number): Phrase | undefined {
     const phrase = texts.slice(start, end).join(' ');
     const mayBeTypo =
       end - start <= LONGEST_MISSPELT_PHRASE &&
-      isStrange.slice(start, end).includes(true) &&
+      isUnknown.slice(start, end).includes(true) &&
       !phrase.includes(',');
     const known = lookUp(lexicon, phrase);
     const meant = !known && mayBeTypo ? respell?.(phrase) : undefined;
-    // Only a strange word can be the slip: "sa Las Piñas" is not SM Las Piñas.
+    // Only an unknown word can be the typo: "sa Las Piñas" is not SM Las Piñas.
     const isKept = (word: string, at: number) =>
-      isStrange[start + at] || meant?.text.includes(word);
+      isUnknown[start + at] || meant?.text.includes(word);
     return known ?? (texts.slice(start, end).every(isKept) ? meant : undefined);
   }
 
@@ -44,7 +45,7 @@ export function scan(
     let phrase = phraseOf(start, end);
     while (!phrase && end > start + 1) phrase = phraseOf(start, --end);
     terms.push({
-      ...(phrase ?? { ...meaningOfStray(text), text }),
+      ...(phrase ?? { ...fallbackMeaning(text), text }),
       words: words.slice(start, end),
     });
     start = end;

@@ -1,7 +1,7 @@
 import { tierOfPesos } from '../budget';
 import type { Criterion } from '../criteria';
 import type { NumberMatch } from './numbers';
-import { plays, type TermRole, type Term } from './term';
+import { hasRole, type TermRole, type Term } from './term';
 
 function readAmount(
   terms: Term[],
@@ -10,14 +10,15 @@ function readAmount(
 ): Criterion {
   const before = terms
     .slice(0, at)
-    .findLast((term) => !plays(term, 'peso', 'budget'));
+    .findLast((term) => !hasRole(term, 'peso', 'budget'));
   const after = terms
     .slice(at + 1)
-    .find((term) => !plays(term, 'peso', 'budget'));
+    .find((term) => !hasRole(term, 'peso', 'budget'));
   const isShared =
-    !plays(after, 'each') && (plays(before, 'total') || plays(after, 'total'));
+    !hasRole(after, 'each') &&
+    (hasRole(before, 'total') || hasRole(after, 'total'));
   const perHead = isShared ? value / (partySize ?? 1) : value;
-  return plays(before, 'above') || plays(after, 'upwards')
+  return hasRole(before, 'above') || hasRole(after, 'upwards')
     ? { kind: 'minBudget', value: tierOfPesos(perHead + 1) }
     : { kind: 'maxBudget', value: tierOfPesos(perHead) };
 }
@@ -30,7 +31,7 @@ export function readBudget(
   partySize: number | null,
 ): Criterion[] {
   const says = (...roles: TermRole[]) =>
-    terms.some((term) => plays(term, ...roles) && !refused.has(term));
+    terms.some((term) => hasRole(term, ...roles) && !refused.has(term));
   const fancy: Criterion[] = says('fancy', 'costly')
     ? [{ kind: 'minBudget', value: 3 }]
     : [];
@@ -48,13 +49,13 @@ export function readBudget(
   // Alone, "budget" means cheap. "Big budget" and "budget is no problem" do not.
   const saysBudget = terms.some(
     (term, at) =>
-      plays(term, 'budget') &&
-      !plays(terms[at - 1], 'not', 'wish', 'everyday', 'hint') &&
-      !plays(terms[at + 1], 'not', 'optional', 'everyday'),
+      hasRole(term, 'budget') &&
+      !hasRole(terms[at - 1], 'not', 'wish', 'everyday', 'hint') &&
+      !hasRole(terms[at + 1], 'not', 'optional', 'everyday'),
   );
   const isThrifty =
     says('cheap') ||
     (saysBudget && fancy.length === 0) ||
-    [...refused].some((term) => plays(term, 'costly'));
+    [...refused].some((term) => hasRole(term, 'costly'));
   return isThrifty ? [{ kind: 'maxBudget', value: 1 }] : fancy;
 }

@@ -41,7 +41,7 @@ export type QueryWord = { text: string; at: number };
 
 export type Term = Phrase & { words: QueryWord[] };
 
-export const plays = (term: Meaning | undefined, ...roles: TermRole[]) =>
+export const hasRole = (term: Meaning | undefined, ...roles: TermRole[]) =>
   term !== undefined && roles.includes(term.role);
 
 export const typedText = (terms: Term[]) =>

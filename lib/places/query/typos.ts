@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { pushUnder } from '../pushUnder';
 import { phrasesOf } from './lexicon';
-import { plays, type Phrase } from './term';
+import { hasRole, type Phrase } from './term';
 
 const SHORTEST_TYPO = 4;
 
@@ -55,7 +55,7 @@ function slipsBetween(
   if (edits === 2) {
     const isLong =
       letters.length >= TWO_SLIPS_FROM && letters.startsWith(typed.slice(0, 3));
-    return isLong && plays(term, 'area', 'cuisine', 'dish', 'diet')
+    return isLong && hasRole(term, 'area', 'cuisine', 'dish', 'diet')
       ? 2
       : Infinity;
   }

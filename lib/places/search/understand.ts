@@ -2,18 +2,18 @@ import type { Criterion } from '../criteria';
 import { replaceSpan, spansOf, type Span } from '../query/names';
 import { isFood } from '../query/negation';
 import { readTerms } from '../query/readQuery';
-import { plays, type TermRole, type Term } from '../query/term';
+import { hasRole, type TermRole, type Term } from '../query/term';
 import type { SearchIndex } from './searchIndex';
 
 /** The ways to take part of a search as a name, the likeliest first. */
 function* nameReadings({ names, isWholeName }: SearchIndex, terms: Term[]) {
   const inside = ({ start, end }: Span) => terms.slice(start, end);
   const has = (span: Span, role: TermRole) =>
-    inside(span).some((term) => plays(term, role));
+    inside(span).some((term) => hasRole(term, role));
   const isNamedAlready = (span: Span) =>
     has(span, 'name') &&
     inside(span).every((term) =>
-      plays(term, 'name', 'filler', 'glue', 'pause'),
+      hasRole(term, 'name', 'filler', 'glue', 'pause'),
     );
   const spans = spansOf(terms, isWholeName).filter(
     (span) => !isNamedAlready(span),
@@ -32,14 +32,16 @@ function* nameReadings({ names, isWholeName }: SearchIndex, terms: Term[]) {
     (span) =>
       inside(span).every(
         (term) =>
-          isFood(term) || !plays(term, 'area', 'landmark', 'for', 'pause'),
-      ) && terms.filter((term) => plays(term, 'filler', 'wish')).length <= 2,
+          isFood(term) || !hasRole(term, 'area', 'landmark', 'for', 'pause'),
+      ) && terms.filter((term) => hasRole(term, 'filler', 'wish')).length <= 2,
   );
-  const strange = parts.filter((span) => has(span, 'unknown'));
-  const part = strange.find(({ text }) => names.holding(text).length > 0);
+  const withUnknown = parts.filter((span) => has(span, 'unknown'));
+  const part = withUnknown.find(({ text }) => names.holding(text).length > 0);
   if (part) yield { terms: replaceSpan(terms, part, 'name') };
-  const slip = strange.find(({ text }) => names.resembling(text).length > 0);
-  if (slip) yield { terms: replaceSpan(terms, slip, 'guess') };
+  const misspelt = withUnknown.find(
+    ({ text }) => names.resembling(text).length > 0,
+  );
+  if (misspelt) yield { terms: replaceSpan(terms, misspelt, 'guess') };
   // An everyday word only moves to the front the places that have it in their name.
   const [all] = parts;
   if (
