@@ -125,6 +125,7 @@ export function readTerms(scanned: Term[]): ParsedQuery {
   function isUnused(term: Term, at: number): boolean {
     const counted = counts.find((count) => count.at === at)?.of;
     if (counted === 'stars' || hasRole(term, 'star')) return guide.length === 0;
+    if (counted === 'pesos') return budget.length === 0;
     if (counted === 'unsaid') return term.value !== partySize;
     if (counted) return counted === 'other';
     if (hasRole(term, 'companions', 'relative')) return !partySize;

@@ -3,11 +3,27 @@ import type { Criterion } from '../criteria';
 import type { NumberMatch } from './numbers';
 import { hasRole, type TermRole, type Term } from './term';
 
+const leadsToAmount = (term: Term) =>
+  hasRole(term, 'wanting', 'to', 'me', 'we') ||
+  /^(want|spend|pay|cost|be)$/.test(term.text);
+
+/** Which way "more than" points: "don't spend more than 600" sets a ceiling. Null when a refusal may or may not reach it. */
+function boundAfter(earlier: Term[]) {
+  const refuses = (term?: Term) => hasRole(term, 'not', 'refused');
+  const others = earlier.filter((term) => !leadsToAmount(term));
+  if (refuses(others.at(-1))) return 'maxBudget';
+  return refuses(
+    others.findLast((term) => !hasRole(term, 'filler', 'everyday', 'unknown')),
+  )
+    ? null
+    : 'minBudget';
+}
+
 function readAmount(
   terms: Term[],
   { at, value }: NumberMatch,
   partySize: number | null,
-): Criterion {
+): Criterion | null {
   const before = terms
     .slice(0, at)
     .findLast((term) => !hasRole(term, 'peso', 'budget'));
@@ -18,7 +34,12 @@ function readAmount(
     !hasRole(after, 'each') &&
     (hasRole(before, 'total') || hasRole(after, 'total'));
   const perHead = isShared ? value / (partySize ?? 1) : value;
-  return hasRole(before, 'above') || hasRole(after, 'upwards')
+  const bound =
+    before?.role === 'above'
+      ? boundAfter(terms.slice(0, terms.indexOf(before)))
+      : 'maxBudget';
+  if (!bound) return null;
+  return bound === 'minBudget' || hasRole(after, 'upwards')
     ? { kind: 'minBudget', value: tierOfPesos(perHead + 1) }
     : { kind: 'maxBudget', value: tierOfPesos(perHead) };
 }
@@ -41,6 +62,7 @@ export function readBudget(
     .sort((a, b) => b.value - a.value);
   if (largest) {
     const amount = readAmount(terms, largest, partySize);
+    if (!amount) return [];
     return amount.kind === 'maxBudget' && amount.value >= 3
       ? [amount, ...fancy]
       : [amount];

@@ -68,6 +68,11 @@ const READINGS = {
   '5k total for 10': 'maxBudget:1 party:10',
   'limang daan lang': 'maxBudget:1',
   'above 2500': 'minBudget:4',
+  "don't want to spend more than 600": 'maxBudget:2',
+  'we can not go above 1k each': 'maxBudget:2',
+  'ayoko ng over 500': 'maxBudget:1',
+  'not under 1000': 'minBudget:3',
+  'no pork over 1000': 'diet:no-pork minBudget:3',
   '10 pax including 2 kids': 'party:10',
   "mom's birthday, me and 3 friends": 'party:4',
   'pizza hut': 'name:Pizza Hut',
@@ -127,7 +132,7 @@ test('any text gives chips that can be shown, each once', () => {
   );
 });
 
-const phrasesThatPlay = (...roles) =>
+const phrasesWithRole = (...roles) =>
   fc.constantFrom(
     ...new Set(
       [...VOCABULARY.values()]
@@ -140,7 +145,7 @@ const SEEDED = { seed: 11, numRuns: 400 };
 
 test('whatever stands between a refusal and a cuisine, that cuisine is not asked for', () => {
   const between = fc.oneof(
-    phrasesThatPlay('wanting', 'optional'),
+    phrasesWithRole('wanting', 'optional'),
     fc.constantFrom(
       'particularly',
       'excited',
@@ -171,6 +176,7 @@ test('an unclear wish is named as not used', () => {
     "doesn't have to be filipino": 'doesnt have to filipino',
     'not particularly excited about thai': 'not particularly excited thai',
     'not allergic to seafood': 'allergic seafood',
+    'dont blow more than 600': 'dont blow 600',
     'we had samgyup last night': 'samgyup',
     'pet friendly, near me, 7:30': 'pet friendly near me 7:30',
   };
@@ -181,7 +187,7 @@ test('an unclear wish is named as not used', () => {
 });
 
 test('a word that means something makes a chip or is named as not used', () => {
-  const meaningful = phrasesThatPlay(
+  const meaningful = phrasesWithRole(
     ...'cuisine dish diet ingredient venue guide hours hint buffet wish date here cheap fancy'.split(
       ' ',
     ),

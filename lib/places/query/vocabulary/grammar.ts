@@ -71,7 +71,8 @@ export const GRAMMAR = {
     kada isa, kada ulo, bawat isa, bawat tao, isang tao`,
   total:
     'total, in all, altogether, lahat lahat, lahat na, for everyone, for all',
-  above: 'above, over, at least, more than, minimum, starting',
+  above: `above, over, at least, more than, minimum, starting, not under, not below, nothing under,
+    nothing below, no less than, not less than`,
   upwards: 'and up, and above, or more, pataas',
   budget: 'budget, badyet',
   cheap: `cheap, cheaper, cheapest, affordable, inexpensive, low cost, low price, mura,
