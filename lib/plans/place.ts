@@ -57,6 +57,16 @@ export type ListedPlace = { restaurantId: string; landmarkId?: string };
 /** The place that a new plan starts with, as a route carries it. */
 export type PlaceParams = Partial<ListedPlace> & { placeName?: string };
 
+/** The route parameters of a listed place's page. A chain opens on the mall that was chosen. */
+export const pageParamsOf = ({
+  restaurantId,
+  landmarkId,
+  address,
+}: NonNullable<PlanPlace['listing']>) => ({
+  restaurantId,
+  ...(landmarkId && address && { near: address }),
+});
+
 export const choiceOf = ({ name, listing, own }: PlanPlace): PlaceChoice =>
   listing
     ? {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
-import { partyOf } from '@/lib/outings/booking';
+import { openRequestOf, partyOf } from '@/lib/outings/booking';
 import type { Turnout } from '@/lib/outings/outing';
 import type { Booking, Party, PlanKey } from '@/lib/plans/plan';
 import { PartyFields } from './PartyFields';
@@ -34,7 +34,7 @@ export function ChangeBookingSheet(props: Props) {
       dirty={!!changed}
       busy={change.busy}
       problem={change.problem}
-      doneLabel={booking.request ? 'Send change' : 'Save change'}
+      doneLabel={openRequestOf(booking) ? 'Send change' : 'Save change'}
       onDone={submit}
       onClose={onClose}
     >

@@ -7,7 +7,7 @@ import { Pill } from '@/components/Pill';
 import { useCommand } from '@/hooks/useCommand';
 import type { NamedGuest, PlanKey } from '@/lib/plans/plan';
 import { colors } from '@/theme';
-import { toastUndo } from '@/utils/toasts';
+import { toastDone, toastUndo } from '@/utils/toasts';
 
 type Props = {
   planKey: PlanKey;
@@ -24,8 +24,11 @@ export function NamedGuestRow({ planKey, guest, isGoing, editable }: Props) {
   const { id: guestId, name } = guest;
 
   async function remove() {
-    if ((await removal.run({ ...planKey, guestId })).ok)
-      toastUndo(`Removed ${name}.`, () => addition.run({ ...planKey, name }));
+    if (!(await removal.run({ ...planKey, guestId })).ok) return;
+    const message = `Removed ${name}.`;
+    // Adding a guest counts them as going, so it cannot bring back one who has yet to answer.
+    if (isGoing) toastUndo(message, () => addition.run({ ...planKey, name }));
+    else toastDone(message);
   }
 
   return (

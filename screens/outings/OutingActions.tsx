@@ -4,7 +4,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { wayTo } from '@/lib/plans/place';
+import { pageParamsOf, wayTo } from '@/lib/plans/place';
 import type { Decision, Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { showTheWay } from '@/services/otherApps';
@@ -47,9 +47,7 @@ export function OutingActions({ plan, decision, started }: Props) {
         <Tile
           icon="storefront"
           label="Restaurant"
-          onPress={() =>
-            navigate('Restaurant', { restaurantId: listing.restaurantId })
-          }
+          onPress={() => navigate('Restaurant', pageParamsOf(listing))}
         />
       )}
     </Row>

@@ -31,14 +31,16 @@ export function TallyBar({
           <Text variant="label" grow>
             {restaurant.name}
           </Text>
+        </Row>
+        <Row wrap spread gap="xs">
+          <Text variant="secondary" color="muted">
+            {formatWhen(date.startsAt)}
+            {passed && ' (passed)'}
+          </Text>
           <Text variant="label" color={starred ? 'mint' : 'muted'} figures>
             {formatVotes(votes)}
           </Text>
         </Row>
-        <Text variant="secondary" color="muted">
-          {formatWhen(date.startsAt)}
-          {passed && ' (passed)'}
-        </Text>
         <ClosedNote place={restaurant} at={date.startsAt} />
       </Column>
       <Meter

@@ -70,6 +70,11 @@ function WhoGoes({ view: { group, plan }, turnout }: Props) {
   return (
     <Row gap="md" style={styles.people} testID="going">
       {going > 0 && <Faces people={faces.slice(0, MOST_FACES)} size={32} />}
+      {!turnout && (
+        <Text variant="secondary" color="muted">
+          The RSVPs have not loaded yet
+        </Text>
+      )}
       {turnout && (
         <Column gap="none" grow>
           <Text variant="label">

@@ -4,7 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { showMenu } from '@/components/Dialogs';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { addressOf, readLink, wayTo, type PlanPlace } from '@/lib/plans/place';
+import {
+  addressOf,
+  pageParamsOf,
+  readLink,
+  wayTo,
+  type PlanPlace,
+} from '@/lib/plans/place';
 import { openLink, showTheWay } from '@/services/otherApps';
 import { colors, radius } from '@/theme';
 import { toastError } from '@/utils/toasts';
@@ -22,7 +28,7 @@ export const AboutPlace = memo(function AboutPlace({ place, size }: Props) {
 
   const open = () =>
     listing
-      ? navigate('Restaurant', { restaurantId: listing.restaurantId })
+      ? navigate('Restaurant', pageParamsOf(listing))
       : showMenu(name, [
           way.by !== 'link' && {
             label: 'Find it on a map',

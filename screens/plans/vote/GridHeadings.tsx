@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   place: { padding: space.sm },
-  onRim: { position: 'absolute', top: -9 },
+  onRim: { position: 'absolute', bottom: '100%', marginBottom: -7 },
 });
