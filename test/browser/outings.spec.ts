@@ -4,11 +4,12 @@ import { rsvpDoc } from '@/lib/outings/refs';
 import { planPath } from '@/lib/paths';
 import { planDoc } from '@/lib/plans/refs';
 import { tallyOptions } from '@/lib/plans/voting';
-import { DAY, HOUR, startOfManilaDay } from '@/lib/time';
+import { DAY, HOUR } from '@/lib/time';
 import { createActors } from '../support/actors';
 import { setUpGroup } from '../support/groups';
 import { readIcs, replyPathIn } from '../support/outings';
 import { setUpOuting } from '../support/plans';
+import { evening, startOnMonday } from './monday';
 import {
   advanceClock,
   button,
@@ -31,7 +32,7 @@ const LONG_NAME = 'Maria Concepcion Dimaculangan-Villanueva';
 async function setUpDinner(server, options = {}) {
   const [ana, ben, maria] = await createActors(server, 'Ana', 'Ben', LONG_NAME);
   const { groupId } = await setUpGroup(server, [ana, ben, maria]);
-  const startsAt = startOfManilaDay(server.clock.now()) + 9 * DAY + 19.5 * HOUR;
+  const startsAt = evening(9) + HOUR / 2;
   const { key, optionId } = await setUpOuting(server, ana, groupId, {
     startsAt,
     ...options,
@@ -58,8 +59,7 @@ test('acceptance 4: a pending member gets one push after 24 hours, and 3 in 4 da
   server,
   openPhone,
 }) => {
-  const now = server.clock.now();
-  await advanceClock(startOfManilaDay(now) + DAY + 9 * HOUR - now);
+  startOnMonday();
   const { ana, ben, maria, answer } = await setUpDinner(server);
   await answer(ana, 'yes');
   await answer(maria, 'no');
@@ -67,14 +67,12 @@ test('acceptance 4: a pending member gets one push after 24 hours, and 3 in 4 da
     (await pushesTo(uid)).filter(
       ({ title }) => title === 'Team dinner: are you going?',
     ).length;
-  const page = await openPhone(ben, '/inbox');
 
   for (const expected of [1, 2, 3, 3]) {
     await advanceClock(DAY);
-    // Other tests' plans fall due too, and their notices may go first.
-    await expect.poll(() => nudgesTo(ben), { timeout: 120_000 }).toBe(expected);
+    await expect.poll(() => nudgesTo(ben)).toBe(expected);
   }
-  await page.reload();
+  const page = await openPhone(ben, '/inbox');
   await expect(shown(page, 'Team dinner: are you going?')).toHaveCount(3);
   expect(await Promise.all([ana, ben, maria].map(nudgesTo))).toEqual([0, 3, 0]);
 });
@@ -138,6 +136,7 @@ test('guests make up the party, and the restaurant confirms its table by mail', 
   server,
   openPhone,
 }) => {
+  startOnMonday();
   const { ana, ben, maria, answer, path } = await setUpDinner(server);
   const desk = newAddress();
   await setBookingRequests(server, 'helm', desk);
@@ -219,7 +218,6 @@ test('guests make up the party, and the restaurant confirms its table by mail', 
   await tap(staff, 'Decline');
   await sees(anas, 'The restaurant has no table for 9 at that time.');
   await inspect(anas, 'outings-declined');
-  await setBookingRequests(server, 'helm', null);
 });
 
 test('other places are called or looked up, then marked as booked', async ({
@@ -229,7 +227,6 @@ test('other places are called or looked up, then marked as booked', async ({
   const { ana, key, path } = await setUpDinner(server, {
     restaurantId: 'gallery-by-chele',
   });
-  await setBookingRequests(server, 'gallery-by-chele', null);
   const page = await openPhone(ana, `${path}/booking`);
   /** The address that a tap hands to the dialer or the maps app. */
   async function handedOver(name) {

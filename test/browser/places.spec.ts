@@ -35,7 +35,7 @@ async function choose(page, menu, choice) {
   await done.click();
 }
 
-test('acceptance 8: a search in plain language finds Japanese places in BGC, and filters narrow it', async ({
+test('acceptance 8: a search in plain language finds Japanese places in BGC, filters narrow it, and an empty one says which chip to drop', async ({
   server,
   openPhone,
 }) => {
@@ -64,14 +64,8 @@ test('acceptance 8: a search in plain language finds Japanese places in BGC, and
 
   await tap(page, 'Remove Vegetarian');
   await sees(page, /^5 places$/);
-});
 
-test('a search with no results says which chip to drop', async ({
-  server,
-  openPhone,
-}) => {
-  const [ana] = await createActors(server, 'Ana');
-  const page = await openPhone(ana, '/search');
+  await tap(page, /^Remove ₱500/);
   await searchFor(page, 'samgyup sa intramuros 8 pax');
   await sees(page, 'No places found');
   await inspect(page, 'places-search-none');
@@ -88,7 +82,7 @@ test('a search with no results says which chip to drop', async ({
   await inspect(page, 'places-search-gibberish');
 });
 
-test('Search and Guide say when they are loading, have failed or are offline', async ({
+test('Search and Guide say when they are loading, have failed or are offline, and a guide pick leads to directions', async ({
   server,
   openPhone,
 }) => {
@@ -117,14 +111,7 @@ test('Search and Guide say when they are loading, have failed or are offline', a
   await expect(heading(page, 'Needs connection')).toBeVisible();
   await goOnline(page);
   await expect(heading(page, 'Two stars')).toBeVisible();
-});
 
-test('guide picks are grouped by tier, filter, and open a restaurant with directions', async ({
-  server,
-  openPhone,
-}) => {
-  const [ana] = await createActors(server, 'Ana');
-  const page = await openPhone(ana, '/guide');
   await sees(page, '88 places');
   await expect(heading(page, 'One star')).toBeVisible();
   await inspect(page, 'places-guide');

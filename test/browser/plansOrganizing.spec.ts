@@ -1,14 +1,14 @@
-import { setClockOffset } from '@/dev/stack/clock';
 import { setBookingRequests } from '@/functions/outings/bookingContacts';
 import { groupDoc } from '@/lib/groups/refs';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { groupPath, planPath } from '@/lib/paths';
 import { ballotDoc, planDoc } from '@/lib/plans/refs';
 import { pairingsOf } from '@/lib/plans/voting';
-import { DAY, fromManila, HOUR } from '@/lib/time';
+import { DAY, formatDay, HOUR, toManila } from '@/lib/time';
 import { createActors } from '../support/actors';
 import { setUpGroup } from '../support/groups';
 import { setUpOuting } from '../support/plans';
+import { evening, MONDAY, startOnMonday } from './monday';
 import {
   advanceClock,
   button,
@@ -21,15 +21,14 @@ import {
   test,
 } from './phones';
 
-const MONDAY = fromManila('2027-02-01T09:00');
-const FRIDAY = fromManila('2027-02-05T19:00');
+const FRIDAY = evening(4);
 const MAP_LINK = 'https://maps.app.goo.gl/Ab12';
 
 const box = (page, name) => page.getByRole('checkbox', { name });
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 async function setUp(server) {
-  setClockOffset(MONDAY - Date.now());
+  startOnMonday();
   const people = await createActors(server, 'Ana Reyes', 'Ben', 'Carla');
   return { people, ...(await setUpGroup(server, people)) };
 }
@@ -75,7 +74,7 @@ test('a birthday at home is already decided, and moves in three taps', async ({
   await sees(ana, 'Copied.');
   const message = await ana.evaluate(() => navigator.clipboard.readText());
   expect(message).toMatch(
-    /^Lola truns 80\nTita Baby’s, Fri 5 Feb, 7:00 pm\n12 Mabini.*\nTower 2/,
+    /^Lola truns 80\nTita Baby’s, Fri \d+ \w+, 7:00 pm\n12 Mabini.*\nTower 2/,
   );
 
   const ben = await openPhone(people[1], message.match(/http\S+$/)[0]);
@@ -115,10 +114,14 @@ test('a birthday at home is already decided, and moves in three taps', async ({
   await expect(ana.getByTestId('going')).toContainText('2 going');
 
   await tap(ana, 'Change time or place');
-  await ana.getByLabel('Date', { exact: true }).fill('2027-02-06');
+  await ana
+    .getByLabel('Date', { exact: true })
+    .fill(toManila(evening(5)).slice(0, 10));
   await sees(ana, 'everyone is asked again');
   await tap(ana, 'Save and tell everyone');
-  await expect(invitation).toContainText(/Sat 6 Feb.*Nobody has said yes/);
+  await expect(invitation).toContainText(
+    new RegExp(`${formatDay(evening(5))}.*Nobody has said yes`),
+  );
   await expect(radio(ben, 'No')).not.toBeChecked();
   await button(ana, 'Lola is still going').scrollIntoViewIfNeeded();
   await inspect(ana, 'plans-guest-asked-again');
@@ -154,15 +157,17 @@ test('lunch today starts from past places, and an unanswered table is booked by 
   const taps = await tapsTo(ana, async () => {
     await tap(ana, 'New plan');
     await tap(ana, 'Lunch');
+    // "Today" is Monday only once the phone has the server's time.
+    await sees(ana, `${formatDay(MONDAY + DAY)}, 10:00 am`);
     for (const name of ['Helm', 'Gallery by Chele', 'Lunch today'])
       await box(ana, name).click();
     await expect(button(ana, /Voting closes/)).toContainText(
-      'Mon 1 Feb, 11:00 am',
+      `${formatDay(MONDAY)}, 11:00 am`,
     );
     await inspect(ana, 'plans-new-vote');
     await tap(ana, 'Create plan');
     await tap(ana, 'Tell the chat');
-    await sees(ana, 'Voting closes Mon 1 Feb, 11:00 am');
+    await sees(ana, `Voting closes ${formatDay(MONDAY)}, 11:00 am`);
   });
   expect(taps).toBe(7);
 
@@ -186,6 +191,8 @@ test('lunch today starts from past places, and an unanswered table is booked by 
   await inspect(ana, 'outings-silence');
   await tap(ana, 'Mark as booked');
   await sees(ana, 'Table for 3 booked');
+  await tap(ana, 'Change size or note');
+  await tap(ana, 'Save change');
   await tap(ana, 'Back');
 
   const toMove = await tapsTo(ana, async () => {
@@ -267,7 +274,7 @@ test('the vote shows people, as a list or a grid, among 3 and among 40', async (
     }
     await sees(ben, /^Over ₱2,500 est\. · /);
     if (options.length === 25)
-      await expect(box(ben, /Hawker.*, Sun 7 Feb/)).toContainText('Closed');
+      await expect(box(ben, /Hawker.*, Sun /)).toContainText('Closed');
     await inspect(ben, `plans-vote-${title}-of-3`);
     await tap(ben, 'Back');
   }
