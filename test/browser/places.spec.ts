@@ -21,7 +21,8 @@ import {
   test,
 } from './phones';
 
-const cards = (page) => page.getByTestId('place').filter({ visible: true });
+// By role, which leaves out the cards of a tab that lies behind.
+const cards = (page) => page.getByRole('button').and(page.getByTestId('place'));
 const searchFor = (page, text) => field(page, 'Search restaurants').fill(text);
 const heading = (page, name) =>
   page.getByRole('heading', { name, exact: true });
