@@ -26,3 +26,13 @@ export function holdsPatch(document: unknown, patch: Fields): boolean {
     )
   );
 }
+
+/** An empty map in a patch changes nothing, but Firestore would replace the stored map with it. */
+export const withoutEmptyMaps = (patch: Fields): Fields =>
+  Object.fromEntries(
+    Object.entries(patch).flatMap(([key, value]) => {
+      if (!isMap(value)) return [[key, value]];
+      const inner = withoutEmptyMaps(value);
+      return Object.keys(inner).length > 0 ? [[key, inner]] : [];
+    }),
+  );

@@ -1,5 +1,5 @@
 import { logError } from '@/lib/log';
-import { holdsPatch } from '@/lib/patch';
+import { holdsPatch, withoutEmptyMaps } from '@/lib/patch';
 import type { QueuedChange, QueuedWrite } from '@/lib/queuedChange';
 import { stampsOf } from '@/lib/refs';
 import { Refusal } from '@/lib/refusal';
@@ -54,7 +54,11 @@ async function send(
   }
   try {
     const { path, fields, at } = change;
-    await database.merge(path, { ...fields, at, ...stampsOf(path) });
+    await database.merge(path, {
+      ...withoutEmptyMaps(fields),
+      at,
+      ...stampsOf(path),
+    });
     return { outcome: 'written' };
   } catch (error) {
     if (!isDenial(error)) throw error;

@@ -259,3 +259,9 @@ test('with storage blocked, changes are still sent', async (t) => {
   assert.equal(phone.sent.length, 1);
   assert.equal(phone.queue.state.get().inMemoryOnly, true);
 });
+
+test('a write sends no empty map, which would erase the stored one', async (t) => {
+  const phone = await scriptedDevice(t).open();
+  await phone.vote({});
+  assert.deepEqual(Object.keys(phone.sent[0].fields), ['at', 'v', 'ownerId']);
+});
