@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -145,12 +146,11 @@ export function AverageRatings({ reviews }: { reviews: ReviewSummary }) {
   if (reviews.count === 0) return null;
   return (
     <Card>
-      <Row>
+      <Row wrap style={styles.averages}>
         {ASPECTS.map((aspect) => (
           <Column
             key={aspect}
             accessible
-            grow
             centered
             gap="none"
             testID={`average-${aspect}`}
@@ -173,3 +173,7 @@ export function AverageRatings({ reviews }: { reviews: ReviewSummary }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  averages: { justifyContent: 'space-around' },
+});

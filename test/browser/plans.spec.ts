@@ -292,7 +292,7 @@ test('25 options with long names fit a small phone', async ({
     /3 yet to answer.*Fe.*Gio.*Hana/,
   );
   await inspect(ana, 'plans-who-voted');
-  await ana.getByRole('button', { name: /Manam 5 votes/ }).click();
+  await ana.getByRole('button', { name: /Manam .* 5 votes/ }).click();
   await sees(ana, 'Works for (5)');
   await inspect(ana, 'plans-option');
   await tap(ana, 'Close');
