@@ -80,7 +80,8 @@ export const WHILE_READING = { timeout: 90_000 };
 export async function countTaps(page) {
   await page.evaluate(() => {
     window.taps = 0;
-    addEventListener('pointerdown', () => window.taps++, true);
+    // Playwright stops at the window a press that would miss, and presses again.
+    document.addEventListener('pointerdown', () => window.taps++, true);
   });
   return () => page.evaluate(() => window.taps);
 }

@@ -90,7 +90,8 @@ test('four people claim at once, one of them offline across a restart', async ({
   await goOffline(ben);
   await Promise.all([
     claim(ana, 'Kare-kare'),
-    claim(ben, 'Pancit', 'Lumpia', 'Halo-halo', 'Halo-halo'),
+    // They arrive in order, so once Ana has the last she has them all.
+    claim(ben, 'Halo-halo', 'Halo-halo', 'Pancit', 'Lumpia'),
     share(people[2], 'line-3', 'line-4'),
     share(people[3], 'line-4'),
   ]);

@@ -149,6 +149,7 @@ test('a family of 14, from photo to settled: two seniors, children, a deposit an
   await test.step('all three who paid are paid back', async () => {
     for (const amount of ['₱1,900.00', '₱270.00'])
       await tap(dee, new RegExp(`^I paid .*${amount}`));
+    await expect(button(dee, /^I paid/)).toHaveCount(0);
     await takeStepWith(server, people[2], 'markReceived', people[3]);
     await takeStepWith(server, people[1], 'markReceived', people[4]);
     for (const payer of people.slice(4))

@@ -148,6 +148,7 @@ test('from Home to a final bill in 6 taps, with a group to choose and three gues
   for (const name of ['Titas', 'Cousins', 'In-laws'])
     await people[0].send('createGroup', { name, type: 'family' });
   const ana = await openPhone(people[0]);
+  await sees(ana, 'In-laws');
   const taps = await countTaps(ana);
   await photograph(ana, 'Scan a receipt', await tenDishes());
   expect(await taps()).toBe(1);
@@ -263,6 +264,7 @@ test('an equal split is announced if left, fresh days later, and made once thoug
   await sees(ana, '3 treated');
   await tap(ana, 'Back');
   await advanceClock(6 * DAY);
+  await ana.waitForFunction((day) => localStorage['clock-skew'] > day, DAY);
   await ana.reload();
   await tap(ana, 'Split equally');
   await sees(ana, 'Each pays their own');
