@@ -116,6 +116,7 @@ test('signing out with unsent changes asks first, then discards them', async ({
 }) => {
   const ana = await createActor(server, 'Ana');
   const page = await openPhone(ana, '/profile');
+  await sees(page, 'No phone number');
   await goOffline(page);
   await rename(page, 'Anabel');
   await tap(page, 'Sign out');

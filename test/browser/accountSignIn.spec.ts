@@ -60,10 +60,12 @@ test('a new person gives an email, a code and a name, through mistakes and a rel
   await sees(page, 'Join with code');
 
   const { uid } = await server.auth.getUserByEmail(email);
-  expect(await server.store.get(userDoc(uid))).toMatchObject({
-    displayName: 'Niño Cruz',
-    phone: '+639171234567',
-  });
+  await expect
+    .poll(() => server.store.get(userDoc(uid)))
+    .toMatchObject({
+      displayName: 'Niño Cruz',
+      phone: '+639171234567',
+    });
   expect([...hosts]).toEqual(['127.0.0.1']);
 });
 

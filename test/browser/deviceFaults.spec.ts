@@ -82,8 +82,10 @@ test('an unsent vote outlasts an Auth outage and a lapsed sign-in, but not a del
     await answerLookupOnce(page, status, message);
     await page.goto(path);
     await expect.poll(bensVote).toBe(works);
+    await expect(option(page)).toBeChecked({ checked: works });
+    await stored(page).not.toContain(':queue:');
+    await expect.poll(() => noticesTo(server, ana, 'Everyone')).toHaveLength(1);
   }
-  await expect.poll(() => noticesTo(server, ana, 'Everyone')).toHaveLength(1);
 
   await voteOfflineAndQuit(page);
   await answerLookupOnce(page, 400, 'TOKEN_EXPIRED');

@@ -25,6 +25,7 @@ async function gather(openPhone, [organizer, byCode, ...byLink]) {
   await field(ana, 'Group name').fill('Office');
   await tap(ana, 'Create group');
   await tap(ana, 'Share invite');
+  await sees(ana, 'Paste it into your group chat');
   const [link] = (
     await ana.evaluate(() => navigator.clipboard.readText())
   ).match(/http\S+/);
@@ -125,7 +126,8 @@ async function settle(phones) {
     await button(ana, /^Received/)
       .first()
       .click();
-    await sees(page, `${index + 2} of ${phones.length} settled`);
+    for (const each of [page, ana])
+      await sees(each, `${index + 2} of ${phones.length} settled`);
   }
 }
 

@@ -224,9 +224,9 @@ test('any member shares the invite, whose whole message can be pasted; the organ
   const bens = await openPhone(ben, groupPath(groupId));
   await tap(bens, 'Invite');
   await tap(bens, 'Copy code');
-  expect(await copied(bens)).toBe(invite.code);
+  await expect.poll(() => copied(bens)).toBe(invite.code);
   await tap(bens, 'Copy link');
-  expect(await copied(bens)).toBe(link);
+  await expect.poll(() => copied(bens)).toBe(link);
   await expect(button(bens, 'Regenerate invite')).toHaveCount(0);
   await bens.evaluate(() => {
     navigator.share = async ({ text }) => void (window.shared = text);

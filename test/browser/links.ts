@@ -13,7 +13,7 @@ export async function recordTaps(page) {
   const taps = [];
   await page.exposeFunction('tapped', (name) => taps.push(name?.split(',')[0]));
   await page.addInitScript(() =>
-    addEventListener(
+    document.addEventListener(
       'pointerdown',
       ({ target }) => window.tapped(target.closest('[aria-label]')?.ariaLabel),
       true,

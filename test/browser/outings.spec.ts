@@ -17,6 +17,7 @@ import {
   field,
   goOffline,
   goOnline,
+  holdUndo,
   inspect,
   mailsTo,
   pushesTo,
@@ -160,9 +161,10 @@ test('guests make up the party, and the restaurant confirms its table by mail', 
   await field(anas, 'Their name').fill('Lola Iñez');
   await inspect(anas, 'outings-add-guest');
   await tap(anas, 'Add guest');
+  const undo = await holdUndo(anas);
   await tap(anas, 'Remove Lola Iñez');
   await sees(anas, '3 going');
-  await tap(anas, 'Undo');
+  await undo();
   await sees(anas, '4 going');
   await tap(anas, 'Remind');
   await sees(anas, 'Reminded 1 person.');

@@ -71,6 +71,20 @@ export const shown = (page, text) =>
 export const sees = (page, text) =>
   expect(shown(page, text).first()).toBeVisible();
 
+/** Keeps the next Undo from running out of its seven seconds. The returned function taps it. */
+export async function holdUndo(page) {
+  const release = await page.evaluateHandle(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (run, ms, ...rest) =>
+      ms === 7000 ? 0 : setTimeout(run, ms, ...rest);
+    return () => void (window.setTimeout = setTimeout);
+  });
+  return async () => {
+    await tap(page, 'Undo');
+    await release.evaluate((run) => run());
+  };
+}
+
 const ask = async (path) => (await fetch(tryOutUrl + path)).json();
 
 export const mailsTo = (email) => ask(`/mails?to=${encodeURIComponent(email)}`);

@@ -333,6 +333,9 @@ test('with no votes the organizer extends, picks, reopens and hands over, then c
   await box(ana, '3 days').click();
   await tap(ana, 'Save deadline');
   await cell(ana, 'Manam', EARLY).click();
+  await expect
+    .poll(() => server.store.get(ballotDoc(key, people[0].uid)))
+    .not.toBeNull();
 
   await tap(ana, 'Pick one');
   await tap(ana, `Pick this: Mesa, ${formatDayAndClock(LATE)}`);

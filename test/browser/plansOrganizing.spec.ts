@@ -37,7 +37,7 @@ async function tapsTo(page, act) {
   await page.evaluate(() => {
     window.taps = 0;
     window.countTap ??= () => window.taps++;
-    addEventListener('pointerdown', window.countTap, true);
+    document.addEventListener('pointerdown', window.countTap, true);
   });
   await act();
   return page.evaluate(() => window.taps);

@@ -17,6 +17,7 @@ import {
   field,
   goOffline,
   goOnline,
+  holdUndo,
   inspect,
   sees,
   shown,
@@ -96,15 +97,18 @@ test('a diner sees where to pay, pays in two parts, and the payer confirms', asy
   await stands(diner, /You owe Ana₱430\.00.*₱1,000\.00 sent/);
   await tap(row(payer, ben), 'Received ₱1,000.00');
   await expect(row(payer, ben)).toContainText(/₱430\.00 left.*₱1,430\.00/);
+  await expect(byId(diner, 'standing')).not.toContainText('₱1,000.00 sent');
   await tap(diner, 'I paid ₱430.00');
   await expect(row(payer, ben)).toContainText('Marked paid');
   await inspect(payer, 'settle-confirm');
   await tap(payer, 'Remind');
   await sees(payer, /1 person/);
+  const undo = await holdUndo(payer);
   await tap(row(payer, ben), 'Received ₱430.00');
   await stands(diner, 'You are settled');
+  await expect(row(payer, ben)).toContainText('Settled');
   await sees(payer, '₱430.00 received from Ben');
-  await tap(payer, 'Undo');
+  await undo();
   await stands(diner, 'Waiting for them to confirm');
   await tap(row(payer, ben), 'Received ₱430.00');
 
@@ -217,7 +221,8 @@ test('a correction needs the payer’s consent, and leaves only the difference',
   await sees(payer, '₱1,500.00 → ₱1,200.00');
   await inspect(payer, 'settle-consent');
   await tap(payer, 'Decline');
-  await sees(organizer, 'This bill is being corrected');
+  for (const page of [payer, organizer])
+    await sees(page, 'This bill is being corrected');
   await confirmShares(organizer);
   await tap(payer, 'Agree');
 
@@ -267,6 +272,7 @@ test('a debt opens offline, and outlives the group with a warning', async ({
     expect
       .poll(() => diner.evaluate(() => JSON.stringify(localStorage)))
       .toContain(text);
+  await sees(diner, 'Pay Ana');
   await hasSaved('Team dinner');
   await goOffline(diner);
   await diner.reload();

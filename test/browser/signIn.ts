@@ -3,13 +3,18 @@ import { expect, field, mailsTo, tap } from './phones';
 export const newAddress = () => `${crypto.randomUUID()}@example.com`;
 
 export async function askForCode(page, email) {
-  const earlier = (await mailsTo(email)).length;
+  // A notice may be mailed to the same person at any moment.
+  const codeMails = async () =>
+    (await mailsTo(email)).filter(({ subject }) =>
+      /Salusalo (backup )?code$/.test(subject),
+    );
+  const earlier = (await codeMails()).length;
   await field(page, 'Email').fill(email);
   await tap(page, 'Email me a code');
   await expect
-    .poll(async () => (await mailsTo(email)).length)
+    .poll(async () => (await codeMails()).length)
     .toBeGreaterThan(earlier);
-  return (await mailsTo(email)).at(-1).text.match(/\d{6}/)[0];
+  return (await codeMails()).at(-1).text.match(/\d{6}/)[0];
 }
 
 export const enterCode = (page, code) => field(page, '6-digit code').fill(code);

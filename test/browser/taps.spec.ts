@@ -56,6 +56,7 @@ test('what comes under a thumb does not take its next tap, and what stays there 
   await ben.send('leaveGroup', { groupId });
   await tap(page, 'Leave');
   await sees(page, 'You are now the last member');
+  await sees(page, 'Office · 1 member');
 
   await tap(page, 'Group menu');
   await drum(button(page, 'Leave group'), 2, 0.75);

@@ -54,6 +54,12 @@ test('a change is sent by the tab that made it, or by another once that has clos
 
   await goOffline(first);
   await first.getByRole('radio', { name: 'Yes' }).click();
+  // One tab's storage reaches another a moment later.
+  await second.waitForFunction(() =>
+    Object.entries(localStorage).some(
+      ([key, changes]) => key.includes(':queue:') && changes.includes('"yes"'),
+    ),
+  );
   await first.close();
   await goOnline(second);
   await expect.poll(async () => (await rsvp()).status).toBe('yes');

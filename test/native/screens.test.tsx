@@ -35,9 +35,7 @@ test.each(Object.entries(SCREENS))(
       documents,
       gateways: { clock: { now: () => now } },
     });
-    expect(
-      (await screen.findAllByText(words, {}, { timeout: 30_000 }))[0],
-    ).toBeOnTheScreen();
+    expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
     expect(screen.queryByText('Something went wrong')).toBeNull();
     expect([screen.toJSON()].flat().flatMap(strayStrings)).toEqual([]);
   },

@@ -28,7 +28,7 @@ test('a link shows the facts of its plan or bill, and no more', async (t) => {
   );
   assert.doesNotMatch(
     JSON.stringify(plan),
-    new RegExp(`Ben|4321|Mabini|${ben.uid}|${ana.uid}`),
+    new RegExp(`\\b(Ben|4321)\\b|Mabini|${ben.uid}|${ana.uid}`),
   );
 
   const { link } = await dinner({

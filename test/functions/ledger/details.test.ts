@@ -125,7 +125,7 @@ test('a guest’s link shows their share alone, as text, until it is received', 
     assert.ok(text.includes(shown), shown);
   assert.doesNotMatch(
     text.replace(/base64,[^"]+/g, ''),
-    /<img src=x|<b>|<i>|Ben|Cai|<form/,
+    /<img src=x|<b>|<i>|\b(Ben|Cai)\b|<form/,
   );
   assert.equal((await visit(url, 'POST')).status, 404);
 

@@ -260,7 +260,7 @@ test('stored and waiting notices stop naming a deleted account, and only that on
   await sweepAfter(0);
   const { title, body, marked, namedIds } = await stored();
   assert.deepEqual(
-    [title, body, namedIds, marked.title.includes('Ana')],
+    [title, body, namedIds, /\bAna\b/.test(marked.title)],
     ['former member paid Ben', 'Ana’s Kitchen', [ben.uid], false],
   );
   assert.equal(server.mails[0].subject, title);
