@@ -9,12 +9,23 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { TapShield } from '@/components/TapShield';
 import { SessionContext } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
+import { SignInScreen } from '@/screens/account/SignInScreen';
+import { SignedOutLink } from '@/screens/links/SignedOutLink';
 import { takeOver } from '@/services/firstView';
-import { watchLinks } from '@/services/openedLink';
+import { openedLink, watchLinks } from '@/services/openedLink';
 import { session, type Session } from '@/services/session';
 import { accountCode, startFailed } from './accountCode';
-import { SignedOut } from './SignedOut';
+import { AppFrame } from './AppFrame';
 import { Starting } from './Starting';
+
+export function SignedOut() {
+  const link = useSignal(openedLink);
+  return (
+    <AppFrame>
+      {link ? <SignedOutLink path={link} /> : <SignInScreen />}
+    </AppFrame>
+  );
+}
 
 function SessionRoot({ account }: { account: Session | null }) {
   const code = useSignal(accountCode);

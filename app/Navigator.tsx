@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ComponentType } from 'react';
-import { useIsGuest } from '@/hooks/useIsGuest';
+import { useIsGuest } from '@/hooks/useSession';
 import { createSignal } from '@/lib/signal';
 import { useForgetLostGroups } from '@/screens/groups/useForgetLostGroups';
 import { NeedsAccountScreen } from '@/screens/guests/SignInOffer';

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
-import { useIsGuest } from '@/hooks/useIsGuest';
 import { useIsSlow } from '@/hooks/useIsSlow';
-import { useSession } from '@/hooks/useSession';
+import { useIsGuest, useSession } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
 import { LockGate } from '@/screens/account/LockGate';
 import { ProfileGate } from '@/screens/account/ProfileGate';

@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { Button } from '@/components/Button';
 import { CenteredScreen } from '@/components/CenteredScreen';
-import { Splash } from '@/components/Splash';
+import { Splash } from '@/components/Logo';
 import { StatePanel } from '@/components/StatePanel';
 import { useSignal } from '@/hooks/useSignal';
 import { arrival, Arrived } from '@/screens/links/Arrived';

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useIsGuest } from '@/hooks/useIsGuest';
+import { useIsGuest } from '@/hooks/useSession';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { GuestHomeScreen } from '@/screens/guests/GuestHomeScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, tones, type Tone } from '@/theme';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -35,6 +36,22 @@ export function Banner({ title, message, tone = 'sky', icon, action }: Props) {
       </Column>
       {action}
     </Row>
+  );
+}
+
+type DraftNoteProps = { message: string; onDiscard(): void };
+
+/** Heads a form that has come back with unsent changes in it. */
+export function DraftNote({ message, onDiscard }: DraftNoteProps) {
+  return (
+    <Banner
+      tone="amber"
+      icon="edit-note"
+      message={message}
+      action={
+        <Button kind="link" tone="amber" label="Discard" onPress={onDiscard} />
+      }
+    />
   );
 }
 

@@ -118,6 +118,11 @@ export function SwitchRow({
   );
 }
 
+/** Rows straight on the page, for what should not compete with a screen's cards. */
+export function PlainList({ children }: { children: ReactNode }) {
+  return <View style={styles.list}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -141,6 +146,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   disabled: { opacity: opacity.disabled },
+  // A row's own padding stands in for the screen's gutter.
+  list: { marginHorizontal: -space.lg, marginVertical: -space.xs },
 });
 
 /** For a row of a `List` that draws its own content. */

@@ -1,4 +1,5 @@
-import { Image } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import { colors } from '@/theme';
 
 export function Logo({ size = 72 }: { size?: number }) {
   return (
@@ -10,3 +11,25 @@ export function Logo({ size = 72 }: { size?: number }) {
     />
   );
 }
+
+export function Splash() {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Opening Salusalo"
+      style={styles.page}
+    >
+      <Logo />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.page,
+  },
+});

@@ -1,8 +1,7 @@
 import { userDoc } from '@/lib/account/refs';
-import { useIsGuest } from './useIsGuest';
 import { useLive } from './useLive';
 import { useQueuedWrite } from './useQueuedWrite';
-import { useSession } from './useSession';
+import { useIsGuest, useSession } from './useSession';
 
 /** The signed-in person's own document, and the way to change it. A guest has none. */
 export function useProfile() {

@@ -3,8 +3,7 @@ import type { CommandInput } from '@/lib/commands';
 import type { Failure, QueuedChange } from '@/lib/queuedChange';
 import type { DocRef } from '@/lib/refs';
 import type { QueueableCommand } from '@/services/data/accountData';
-import { useFailedChanges } from './useFailedChanges';
-import { useQueue } from './useQueue';
+import { useFailedChanges, useQueue } from './useQueue';
 import { useSession } from './useSession';
 
 const commandsTo = <N extends QueueableCommand, C extends QueuedChange>(

@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 import { applyPatch, type Patch } from '@/lib/patch';
 import type { Failure } from '@/lib/queuedChange';
 import type { DocRef } from '@/lib/refs';
-import { useFailedChanges } from './useFailedChanges';
-import { useQueue } from './useQueue';
+import { useFailedChanges, useQueue } from './useQueue';
 import { useSession } from './useSession';
 
 /**

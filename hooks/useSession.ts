@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { isPass } from '@/lib/guests/pass';
 import type { Session } from '@/services/session';
 
 export const SessionContext = createContext<Session | null>(null);
@@ -9,3 +10,6 @@ export function useSession(): Session {
   if (!session) throw new Error('Nobody is signed in.');
   return session;
 }
+
+/** Whether this device holds a pass, and no account. */
+export const useIsGuest = () => isPass(useSession().uid);

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Splash } from '@/components/Splash';
+import { Splash } from '@/components/Logo';
 import { useSession } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
 import { createLock } from '@/services/lock';

@@ -5,9 +5,8 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CenteredScreen } from '@/components/CenteredScreen';
 import { Column } from '@/components/Layout';
-import { Logo } from '@/components/Logo';
+import { Logo, Splash } from '@/components/Logo';
 import { Skeleton } from '@/components/Skeleton';
-import { Splash } from '@/components/Splash';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
@@ -15,12 +14,11 @@ import { useCommand } from '@/hooks/useCommand';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { DELETE_ACCOUNT_PATH } from '@/lib/account/legal';
-import { profileForm } from './ProfileFields';
 import { heldPass } from '@/services/pass';
 import { serverNow } from '@/services/serverClock';
 import { suggestedName } from '@/services/signIn';
 import { leaveDeletedAccount, signOut } from '@/services/signOut';
-import { ProfileFields } from './ProfileFields';
+import { ProfileFields, profileForm } from './ProfileFields';
 
 function NameStep() {
   const { write, pending } = useProfile();

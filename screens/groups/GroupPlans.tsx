@@ -1,5 +1,5 @@
-import { PageEnd } from '@/components/PageEnd';
 import { Section } from '@/components/Section';
+import { PageEnd } from '@/components/ShowMore';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';
 import { useOpenPlans } from '@/hooks/useOpenPlans';

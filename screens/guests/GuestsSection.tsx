@@ -3,13 +3,11 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { askFirst, showMenu } from '@/components/Dialogs';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/List';
-import { PlainList } from '@/components/PlainList';
+import { ListRow, PlainList } from '@/components/List';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useCommand } from '@/hooks/useCommand';
-import { useIsGuest } from '@/hooks/useIsGuest';
-import { useSession } from '@/hooks/useSession';
+import { useIsGuest, useSession } from '@/hooks/useSession';
 import {
   memberName,
   organizesGroup,

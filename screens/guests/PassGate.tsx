@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { CenteredScreen } from '@/components/CenteredScreen';
-import { Splash } from '@/components/Splash';
+import { Splash } from '@/components/Logo';
 import { StatePanel } from '@/components/StatePanel';
 import { useSession } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';

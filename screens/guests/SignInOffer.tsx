@@ -5,7 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { Overlay } from '@/components/Overlay';
 import { Screen } from '@/components/Screen';
 import { StatePanel } from '@/components/StatePanel';
-import { useIsGuest } from '@/hooks/useIsGuest';
+import { useIsGuest } from '@/hooks/useSession';
 import { useSignal } from '@/hooks/useSignal';
 import { askToSignIn, signInReason } from '@/services/pass';
 import { awaitedCode } from '@/services/signIn';

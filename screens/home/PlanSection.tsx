@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PlainList } from '@/components/PlainList';
+import { PlainList } from '@/components/List';
 import { Section } from '@/components/Section';
 import { useFirstRows } from '@/components/ShowMore';
 import type { Group } from '@/lib/groups/group';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { List, ListRow } from '@/components/List';
-import { PageEnd } from '@/components/PageEnd';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { PageEnd } from '@/components/ShowMore';
 import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
 import { Unloaded } from '@/components/Unloaded';

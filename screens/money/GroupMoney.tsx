@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
-import { useIsGuest } from '@/hooks/useIsGuest';
 import { useLive } from '@/hooks/useLive';
+import { useIsGuest } from '@/hooks/useSession';
 import type { Group } from '@/lib/groups/group';
 import type { Balance } from '@/lib/ledger/balances';
 import { openDebtsOfGroup } from '@/lib/ledger/refs';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { DraftNote } from '@/components/DraftNote';
+import { DraftNote } from '@/components/Banner';
 import { FormField } from '@/components/FormField';
 import { Text } from '@/components/Text';
 import { useDraftForm, useFormDraft } from '@/hooks/useDraftForm';

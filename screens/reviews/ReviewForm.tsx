@@ -1,11 +1,10 @@
 import { useRef } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
-import { Banner } from '@/components/Banner';
+import { Banner, DraftNote } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { DraftNote } from '@/components/DraftNote';
 import { FormField } from '@/components/FormField';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';

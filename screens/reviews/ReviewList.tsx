@@ -1,4 +1,4 @@
-import { PageEnd } from '@/components/PageEnd';
+import { PageEnd } from '@/components/ShowMore';
 import { StatePanel } from '@/components/StatePanel';
 import { Text } from '@/components/Text';
 import { useLive } from '@/hooks/useLive';

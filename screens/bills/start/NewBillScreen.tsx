@@ -1,9 +1,8 @@
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { AmountField } from '@/components/AmountField';
-import { Banner } from '@/components/Banner';
+import { Banner, DraftNote } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { DraftNote } from '@/components/DraftNote';
 import { Row } from '@/components/Layout';
 import { List, ListRow } from '@/components/List';
 import { Screen } from '@/components/Screen';

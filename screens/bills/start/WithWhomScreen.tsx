@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Banner } from '@/components/Banner';
+import { Banner, DraftNote } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { DraftNote } from '@/components/DraftNote';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';

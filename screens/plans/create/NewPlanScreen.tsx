@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Banner } from '@/components/Banner';
+import { Banner, DraftNote } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { DraftNote } from '@/components/DraftNote';
 import { FormField } from '@/components/FormField';
 import { Row } from '@/components/Layout';
 import { List, ListRow } from '@/components/List';

@@ -1,8 +1,7 @@
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useIsGuest } from '@/hooks/useIsGuest';
-import { useSession } from '@/hooks/useSession';
+import { useIsGuest, useSession } from '@/hooks/useSession';
 import { memberName } from '@/lib/groups/group';
 import { isPass } from '@/lib/guests/pass';
 import { mayPropose, whyFull } from '@/lib/plans/proposals';
