@@ -16,9 +16,6 @@ import { appUrl, authUrl, functionUrl } from './stack/place';
 
 type Person = { uid: string; email: string };
 
-/** For `connectFirestoreEmulator`: a client that no rule applies to. */
-export const AS_ADMIN = { mockUserToken: 'owner' };
-
 /** What the token of a signed-in account says. */
 export function claimsOf(uid: string) {
   const email = `${uid}@example.com`.toLowerCase();

@@ -10,17 +10,17 @@ import { getFirestore as adminFirestore } from 'firebase-admin/firestore';
 import { deleteApp, initializeApp } from 'firebase/app';
 import {
   collection,
-  connectFirestoreEmulator,
   disableNetwork,
+  doc,
   enableNetwork,
-  getFirestore,
   onSnapshot,
   setLogLevel,
 } from 'firebase/firestore';
-import { AS_ADMIN, reimportAccount, signedInState } from '@/dev/logins';
+import { ADMIN_TOKEN, firestoreAs } from '@/dev/firestoreAs';
+import { reimportAccount, signedInState } from '@/dev/logins';
 import { localServer } from '@/dev/stack/localServer';
 import { sweepAndLookAhead } from '@/dev/stack/nextDue';
-import { authUrl, LOOPBACK, ports } from '@/dev/stack/place';
+import { authUrl } from '@/dev/stack/place';
 import { restoreSessions } from '@/dev/stack/savedData';
 import { createActor } from '../support/actors';
 import { setUpGroup } from '../support/groups';
@@ -28,6 +28,12 @@ import { setUpVote } from '../support/plans';
 import { createTestServer } from '../support/testServer';
 
 setLogLevel('silent');
+
+function connectPhone(t, projectId) {
+  const phone = initializeApp({ projectId }, crypto.randomUUID());
+  t.after(() => deleteApp(phone));
+  return firestoreAs(phone, ADMIN_TOKEN).listener;
+}
 
 test('a transaction that lost a race runs again, and any other failure does not', async (t) => {
   const { store } = createTestServer(t);
@@ -49,13 +55,9 @@ test('a transaction that lost a race runs again, and any other failure does not'
 test('listeners that start and end during commits miss none, and fail none', async (t) => {
   const { projectId, app } = createTestServer(t);
   const counter = adminFirestore(app).doc('rounds/last');
-  const [leaver, ...joiners] = Array.from({ length: 6 }, () => {
-    const phone = initializeApp({ projectId }, crypto.randomUUID());
-    t.after(() => deleteApp(phone));
-    const db = getFirestore(phone);
-    connectFirestoreEmulator(db, LOOPBACK, ports.firestore, AS_ADMIN);
-    return db;
-  });
+  const [leaver, ...joiners] = Array.from({ length: 6 }, () =>
+    connectPhone(t, projectId),
+  );
   onSnapshot(
     collection(leaver, 'rounds'),
     () => {},
@@ -82,6 +84,30 @@ test('listeners that start and end during commits miss none, and fail none', asy
     ]);
     await enableNetwork(leaver);
     await hear(leaver, round);
+  }
+});
+
+test('a listener that awaits a document hears of it, and of its deletion, among overlapping commits', async (t) => {
+  const { projectId, app } = createTestServer(t);
+  const db = connectPhone(t, projectId);
+
+  for (let round = 0; round < 20; round++) {
+    const paths = [...'abcdef'].map((id) => `round${round}/${id}`);
+    const stops = paths.map((path) => onSnapshot(doc(db, path), () => {}));
+    const news = new EventEmitter();
+    stops.push(
+      onSnapshot(collection(db, `round${round}`), ({ size }) =>
+        news.emit(`size ${size}`),
+      ),
+    );
+    const reaches = (size) =>
+      once(news, `size ${size}`, { signal: AbortSignal.timeout(30_000) });
+    const documents = paths.map((path) => adminFirestore(app).doc(path));
+
+    await reaches(0);
+    await Promise.all([reaches(6), ...documents.map((each) => each.set({}))]);
+    await Promise.all([reaches(0), ...documents.map((each) => each.delete())]);
+    stops.forEach((stop) => stop());
   }
 });
 

@@ -10,6 +10,7 @@ import {
 } from 'node:http2';
 import type { Readable } from 'node:stream';
 import { firestoreEmulatorUrl } from '../place';
+import { redateMessage } from './snapshotTimes';
 import { takeTurn } from './turnstile';
 
 const ROOMY = { maxSessionMemory: 200 };
@@ -89,7 +90,8 @@ function relayListen(
   onMessages(onward, (answers) => {
     for (const answer of answers) {
       if (answer.includes(PROBE_ENDED)) onProbed();
-      if (!answer.includes(PROBE_ID) && call.writable) call.write(answer);
+      if (!answer.includes(PROBE_ID) && call.writable)
+        call.write(redateMessage(database, answer));
     }
   });
   onMessages(call, (requests) =>

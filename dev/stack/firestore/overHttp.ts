@@ -10,6 +10,7 @@ import {
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { firestoreEmulatorUrl } from '../place';
+import { redateNews } from './snapshotTimes';
 import { takeTurn } from './turnstile';
 
 const ABANDONED_AFTER_MS = 3000;
@@ -106,7 +107,9 @@ async function relay(request: IncomingMessage, response: ServerResponse) {
   const ends = url.searchParams.get('TYPE') === 'terminate';
   if (method === 'OPTIONS' || (method === 'GET' && !ends)) {
     if (method === 'GET') endWhenAbandoned(sessionId, response);
-    return pipeline(await ask(), response);
+    const answer = await ask();
+    if (!listens) return pipeline(answer, response);
+    return pipeline(answer, (news) => redateNews(url.href, news), response);
   }
   await takeTurn(url.href, listens ? 'listener' : 'commit', async () => {
     if (ends) await removeListeners(sessionId);

@@ -2,7 +2,33 @@ import { countQuirk } from '../quirks';
 
 type Kind = 'commit' | 'listener';
 
-const turns = new Map<string, { kind: Kind; inside: Set<Promise<unknown>> }>();
+type Turn = {
+  kind: Kind;
+  inside: Set<Promise<unknown>>;
+  /** The latest stretches of time in which some commit was under way. */
+  busy: { from: number; to: number }[];
+};
+
+const STRETCHES_KEPT = 1000;
+
+const turns = new Map<string, Turn>();
+
+function turnOf(resource: string): Turn {
+  const project = /projects(?:\/|%2F)([\w-]+)/.exec(resource)?.[1] ?? '';
+  const turn = turns.get(project) ?? {
+    kind: 'commit',
+    inside: new Set(),
+    busy: [],
+  };
+  turns.set(project, turn);
+  return turn;
+}
+
+/** The last moment, up to `time`, at which the project had no commit under way. */
+export function lastQuietTime(resource: string, time: number): number {
+  const stretch = turnOf(resource).busy.findLast(({ from }) => from <= time);
+  return stretch && time <= stretch.to ? stretch.from : time;
+}
 
 /**
  * The emulator cannot start or end a listener during a commit. One that starts then never hears of
@@ -14,18 +40,23 @@ export async function takeTurn(
   kind: Kind,
   work: () => Promise<unknown>,
 ): Promise<void> {
-  const project = /projects(?:\/|%2F)([\w-]+)/.exec(resource)?.[1] ?? '';
-  const turn = turns.get(project) ?? { kind, inside: new Set() };
-  turns.set(project, turn);
+  const turn = turnOf(resource);
+  const { inside, busy } = turn;
 
-  const mustWait = () => turn.inside.size > 0 && turn.kind !== kind;
+  const mustWait = () => inside.size > 0 && turn.kind !== kind;
   if (mustWait()) countQuirk('a listener and a commit were kept apart');
-  while (mustWait()) await Promise.allSettled(turn.inside);
+  while (mustWait()) await Promise.allSettled(inside);
 
-  const running: Promise<unknown> = work().finally(() =>
-    turn.inside.delete(running),
-  );
+  if (kind === 'commit' && inside.size === 0)
+    busy.push({ from: Date.now(), to: Infinity });
+  if (busy.length > STRETCHES_KEPT) busy.shift();
+  const stretch = kind === 'commit' && busy.at(-1);
+
+  const running: Promise<unknown> = work().finally(() => {
+    inside.delete(running);
+    if (stretch && inside.size === 0) stretch.to = Date.now();
+  });
   turn.kind = kind;
-  turn.inside.add(running);
+  inside.add(running);
   await running;
 }
