@@ -5,6 +5,7 @@ import type { FirestoreSettings } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { REGION } from '@/lib/command';
 import type { Clock, PushGateway } from '@/lib/gateways';
+import type { Position } from '@/lib/places/landmarks';
 import { watchAuthAnswers } from './authAnswers';
 import { authPersistence } from './authPersistence';
 
@@ -25,8 +26,6 @@ export type Network = {
   /** Calls back with the present state, and on each change. */
   watch(onChange: (online: boolean) => void): void;
 };
-
-export type Position = { lat: number; lng: number };
 
 export type Locator = {
   /** Never prompts. */

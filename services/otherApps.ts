@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
+import type { Position } from '@/lib/places/landmarks';
 import type { Way } from '@/lib/plans/place';
 import { refuse } from '@/lib/refusal';
-import type { Position } from './backend';
 
 async function open(url: string, ifNoApp: string): Promise<void> {
   await Linking.openURL(url).catch(() => refuse('unavailable', ifNoApp));

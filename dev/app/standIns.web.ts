@@ -1,7 +1,8 @@
 import type { Mail } from '@/lib/gateways';
+import type { Position } from '@/lib/places/landmarks';
 import { createSignal } from '@/lib/signal';
 import { MINUTE } from '@/lib/time';
-import { backend, type AppGateways, type Position } from '@/services/backend';
+import { backend, type AppGateways } from '@/services/backend';
 import { newRequestId, sendCommand } from '@/services/commands';
 import { awaitCodeFor, signInWithCode } from '@/services/signIn';
 import { ports, tryOutUrl } from './addresses';
