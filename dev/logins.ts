@@ -10,6 +10,7 @@ import {
 } from 'firebase/auth';
 import { UnsecuredJWT, type JWTPayload } from 'jose';
 import type { Callable } from '@/lib/command';
+import { HOUR } from '@/lib/time';
 import { PROJECT_ID } from './ports';
 import { localServer } from './stack/localServer';
 import { appUrl, authUrl, functionUrl } from './stack/place';
@@ -21,6 +22,15 @@ export function claimsOf(uid: string) {
   const email = `${uid}@example.com`.toLowerCase();
   return { sub: uid, email, email_verified: true, provedEmail: email };
 }
+
+/** An ID token with no signature. */
+export const idTokenOf = (projectId: string, uid: string) =>
+  new UnsecuredJWT({ ...claimsOf(uid), auth_time: 1 })
+    .setAudience(projectId)
+    .setIssuer(`https://securetoken.google.com/${projectId}`)
+    .setIssuedAt()
+    .setExpirationTime('1h')
+    .encode();
 
 /** The Auth emulator takes plain JSON for Apple's or Google's ID token. */
 export const providerToken = (sub: string, email: string, claims = {}) =>
@@ -78,6 +88,17 @@ export const callOverHttp = (
     body: JSON.stringify({ data: { name, requestId: randomUUID(), input } }),
   });
 
+type Site = { origin: string; apiKey: string };
+
+function browserStateOf(user: object, { origin, apiKey }: Site) {
+  const name = `firebase:authUser:${apiKey}:[DEFAULT]`;
+  const value = JSON.stringify({ ...user, appName: '[DEFAULT]' });
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name, value }] }],
+  };
+}
+
 /** A browser's storage after this person has signed in, for tests that are not about signing in. */
 export async function signedInState(
   { uid, email }: Person,
@@ -87,15 +108,29 @@ export async function signedInState(
   const { user } = await (vetted
     ? signInVetted(auth, email)
     : signInUnvetted(auth, uid));
-  const value = JSON.stringify({ ...user.toJSON(), appName: '[DEFAULT]' });
+  const state = browserStateOf(user.toJSON(), {
+    origin: appUrl,
+    apiKey: 'local',
+  });
   await deleteApp(auth.app);
-  return {
-    cookies: [],
-    origins: [
-      {
-        origin: appUrl,
-        localStorage: [{ name: 'firebase:authUser:local:[DEFAULT]', value }],
-      },
-    ],
-  };
+  return state;
 }
+
+/** The same for a release's web app, which cannot reach the Auth emulator. */
+export const releaseSignedInState = (
+  uid: string,
+  site: Site & { projectId: string },
+) =>
+  browserStateOf(
+    {
+      uid,
+      emailVerified: true,
+      isAnonymous: false,
+      stsTokenManager: {
+        accessToken: idTokenOf(site.projectId, uid),
+        refreshToken: 'unused',
+        expirationTime: Date.now() + HOUR,
+      },
+    },
+    site,
+  );

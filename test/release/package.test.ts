@@ -1,3 +1,4 @@
+import { idTokenOf } from '@/dev/logins';
 import '@/dev/stack/noMetadata';
 import assert from 'node:assert/strict';
 import { exec, fork } from 'node:child_process';
@@ -22,12 +23,7 @@ import { createTestServer } from '../support/testServer';
 import { assertHoldsOnlyTheApp } from './bundleSources';
 import { EXAMPLE_SETTINGS, FINGERPRINTS } from './exampleSettings';
 import { packFunctions } from './pack';
-import {
-  assertIconsDrawn,
-  idTokenOf,
-  untilWorkerInstalled,
-  visit,
-} from './visit';
+import { assertIconsDrawn, untilWorkerInstalled, visit } from './visit';
 
 const run = (command, cwd, env) =>
   promisify(exec)(command, { cwd, env: { ...process.env, ...env } });

@@ -1,19 +1,8 @@
 import assert from 'node:assert/strict';
-import { UnsecuredJWT } from 'jose';
-import { claimsOf } from '@/dev/logins';
+import { claimsOf, releaseSignedInState } from '@/dev/logins';
 import { firestoreUrl } from '@/dev/stack/place';
 import { REGION } from '@/lib/command';
-import { HOUR } from '@/lib/time';
 import { EXAMPLE_SETTINGS } from './exampleSettings';
-
-/** An ID token with no signature, which only the emulators accept. */
-export const idTokenOf = (projectId, uid) =>
-  new UnsecuredJWT({ ...claimsOf(uid), auth_time: 1 })
-    .setAudience(projectId)
-    .setIssuer(`https://securetoken.google.com/${projectId}`)
-    .setIssuedAt()
-    .setExpirationTime('1h')
-    .encode();
 
 // Runs in the page. Firestore's answers are streams, which Playwright's routes cannot pass on.
 function redirectOrigins(origins) {
@@ -39,22 +28,12 @@ function redirectOrigins(origins) {
 
 /** The release calls Google's own addresses. Here they lead to the package at `url` and the Firestore emulator. */
 async function newPhone(browser, { url, projectId, uid }) {
-  const user = uid && {
-    uid,
-    emailVerified: true,
-    isAnonymous: false,
-    stsTokenManager: {
-      accessToken: idTokenOf(projectId, uid),
-      refreshToken: 'unused',
-      expirationTime: Date.now() + HOUR,
-    },
-  };
-  const name = `firebase:authUser:${EXAMPLE_SETTINGS.SALUSALO_FIREBASE_API_KEY}:[DEFAULT]`;
-  const localStorage = user ? [{ name, value: JSON.stringify(user) }] : [];
+  const apiKey = EXAMPLE_SETTINGS.SALUSALO_FIREBASE_API_KEY;
   const context = await browser.newContext({
     baseURL: url,
     viewport: { width: 390, height: 844 },
-    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
+    storageState:
+      uid && releaseSignedInState(uid, { origin: url, apiKey, projectId }),
   });
   context.setDefaultTimeout(120_000);
   await context.addInitScript(redirectOrigins, {

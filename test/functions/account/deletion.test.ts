@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import sharp from 'sharp';
-import { claimsOf } from '@/dev/logins';
+import { connectUnderRules } from '@/dev/firestoreAs';
 import { finishDeletions } from '@/functions/account/deletion';
 import { deletionDoc } from '@/functions/account/refs';
 import { spreadName } from '@/functions/account/spreadName';
@@ -300,14 +298,8 @@ test('the rules let a deleted account’s token read only what any account can',
   const world = await setUp(t);
   const { server, ana, billId } = world;
   await liveALittle(world);
-  const rules = await initializeTestEnvironment({
-    projectId: server.projectId,
-    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
-  });
-  t.after(() => rules.cleanup());
-  const phone = rules
-    .authenticatedContext(ana.uid, claimsOf(ana.uid))
-    .firestore();
+  const { phone, close } = await connectUnderRules(server.projectId, ana.uid);
+  t.after(close);
   const canRead = (path) =>
     isAllowed(phone.doc(path).get({ source: 'server' }));
   assert.equal(await canRead(billDoc(billId).path), true);

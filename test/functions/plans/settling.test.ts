@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
-import { claimsOf } from '@/dev/logins';
+import { connectUnderRules } from '@/dev/firestoreAs';
 import { sweep } from '@/functions/sweep';
 import { ballotDoc } from '@/lib/plans/refs';
 import { DAY, HOUR } from '@/lib/time';
@@ -122,14 +120,8 @@ test('close, pick, two sweeps and a last vote give one result and one notice eac
       { clock: { now: () => Date.now() + ahead } },
     );
   setLogLevel('silent');
-  const rules = await initializeTestEnvironment({
-    projectId: server.projectId,
-    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
-  });
-  t.after(() => rules.cleanup());
-  const phone = rules
-    .authenticatedContext(carla.uid, claimsOf(carla.uid))
-    .firestore();
+  const { phone, close } = await connectUnderRules(server.projectId, carla.uid);
+  t.after(close);
   const cast = (votes) =>
     setDoc(doc(phone, ballotDoc(key, carla.uid).path), {
       votes,
