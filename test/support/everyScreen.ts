@@ -17,7 +17,7 @@ export function everyScreen(ids) {
     Members: [`${group}/members`, /Señora Iñiga/],
     NewPlan: [`${group}/new-plan`, /Create plan/],
     Plan: [voting, /^Who voted$/],
-    PlanDecided: [outing, /RSVPs/],
+    PlanDecided: [outing, /^RSVPs$/],
     PlanDone: [past, /Helm/],
     Booking: [`${outing}/booking`, /A high chair/],
     Restaurant: ['/restaurants/helm', /We will be back/],
