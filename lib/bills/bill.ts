@@ -170,8 +170,7 @@ export const claimsSchema = z.object({
 
 export type Claims = z.infer<typeof claimsSchema>;
 
-const CHARGE_NAMES = ['serviceCharge', 'tax', 'tip'] as const;
-export type ChargeName = (typeof CHARGE_NAMES)[number];
+export type ChargeName = 'serviceCharge' | 'tax' | 'tip';
 
 export const CHARGE_LABELS: Record<ChargeName, string> = {
   serviceCharge: 'Service charge',

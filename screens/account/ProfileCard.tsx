@@ -10,9 +10,8 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { formatPhone } from '@/lib/account/phone';
-import { profileForm } from './ProfileFields';
+import { profileForm, ProfileFields } from './ProfileFields';
 import type { User } from '@/lib/account/user';
-import { ProfileFields } from './ProfileFields';
 
 type Props = { user: User; onClose(): void };
 

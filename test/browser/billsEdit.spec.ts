@@ -27,12 +27,6 @@ import {
 
 const total = (page) => page.getByTestId('editor-total');
 
-async function reprice(page, label, price) {
-  await tap(page, new RegExp(`^${label}`));
-  await field(page, 'Price').fill(price);
-  await tap(page, 'Done');
-}
-
 const twoDishes = (ana, ben) => ({
   lines: [
     { label: 'Kare-kare', total: 672_00, claims: { [ana]: 'share' } },

@@ -114,7 +114,7 @@ test('acceptance 12: with no calendar access, Add to calendar gives an .ics file
   const page = await openPhone(ben, path, {
     timezoneId: 'America/Los_Angeles',
   });
-  await sees(page, 'RSVPs');
+  await sees(page, /^RSVPs$/);
   await goOffline(page);
   expect(await downloadEvent(page)).toMatchObject({
     title,

@@ -44,7 +44,7 @@ test('one’s own write is drawn once, not again for its answer and its echo', a
 });
 
 test('an answer from before a write that the server has taken does not undo it', async (t) => {
-  const { open, launch, pass } = scriptedDevice(t);
+  const { open, pass } = scriptedDevice(t);
   const profile = docRef('users/ana');
   const before = await open();
   before.read(profile, null);
