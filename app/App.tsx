@@ -18,7 +18,7 @@ import { accountCode, startFailed } from './accountCode';
 import { AppFrame } from './AppFrame';
 import { Starting } from './Starting';
 
-export function SignedOut() {
+function SignedOut() {
   const link = useSignal(openedLink);
   return (
     <AppFrame>

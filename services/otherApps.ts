@@ -38,7 +38,7 @@ export async function openDirections({
 export const lookUpPlace = (name: string) =>
   searchMaps(`${name}, Metro Manila`);
 
-export async function searchMaps(text: string): Promise<void> {
+async function searchMaps(text: string): Promise<void> {
   const words = encodeURIComponent(text);
   await openMaps(
     Platform.select({

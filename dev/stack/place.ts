@@ -7,7 +7,7 @@ export const LOOPBACK = '127.0.0.1';
 export const ports = portsAround(Number(process.env.SALUSALO_PORT ?? 4700));
 
 /** The address that a phone reaches this computer at. Setting it opens the stack to the network. */
-export const publicHost = process.env.SALUSALO_HOST ?? LOOPBACK;
+const publicHost = process.env.SALUSALO_HOST ?? LOOPBACK;
 export const listenHost = publicHost === LOOPBACK ? LOOPBACK : '0.0.0.0';
 
 export const appUrl = `http://${publicHost}:${ports.app}`;

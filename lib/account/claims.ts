@@ -5,7 +5,7 @@ import { isPass } from '../guests/pass';
  * `provedEmail`, so a password's token, a pass, and any token issued while that
  * function is not deployed all fail. `firestore.rules` asks the same.
  */
-export const holdsAccount = (claims: Record<string, unknown>) =>
+const holdsAccount = (claims: Record<string, unknown>) =>
   typeof claims.email === 'string' && claims.provedEmail === claims.email;
 
 /** The uid behind a token that is an account's or a pass's, and otherwise null. */

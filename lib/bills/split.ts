@@ -32,7 +32,7 @@ export function sliceLine(line: ClaimedLine) {
   };
 }
 
-export function ownParts({ mode, diners, items }: ClaimedBill): OwnParts {
+function ownParts({ mode, diners, items }: ClaimedBill): OwnParts {
   if (mode === 'equal')
     return {
       parts: new Map(diners.map((each) => [each.id, BigInt(weightOf(each))])),

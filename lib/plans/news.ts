@@ -17,7 +17,7 @@ type NoticeText = (plan: Plan) => Omit<Notice, 'path'>;
 const closes = (plan: Plan) =>
   `Voting closes ${formatDayAndClock(plan.voteDeadline)}.`;
 
-export const whereAndWhen = ({ restaurant, startsAt }: Decision) =>
+const whereAndWhen = ({ restaurant, startsAt }: Decision) =>
   `${restaurant.name}, ${formatDayAndClock(startsAt)}`;
 
 const noteOf = ({ note }: Plan) => (note ? ` “${note}”` : '');

@@ -22,7 +22,7 @@ import {
   type SheetName,
 } from './useDraft';
 
-export function BreakdownSheet({ draft, onClose }: DraftSheetProps) {
+function BreakdownSheet({ draft, onClose }: DraftSheetProps) {
   const { dinerId, other } = draft;
   const table = useClaimedBill(draft);
   const rows = explainShare(withoutWideGap(table), dinerId);
