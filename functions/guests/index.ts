@@ -1,9 +1,10 @@
 import { erasePass } from '../account/deletion';
+import { answerSeatRequest, mergeGuests } from './decideSeat';
 import { joinAsGuest, joinByLink } from './joining';
 import * as manage from './manage';
 import { getBillLink, letIn, previewLink, replaceBillLink } from './links';
 import { keepPass } from './passes';
-import { answerSeatRequest, mergeGuests, takeSeat } from './seatRequests';
+import { takeSeat } from './takeSeat';
 
 export const guestHandlers = {
   ...manage,

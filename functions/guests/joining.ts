@@ -31,7 +31,7 @@ import { putInInbox } from '../notices/notify';
 import { keepFirstTap } from './firstTap';
 import { scopeOfLink } from './links';
 import { readSeating, type Seating } from './moveSeat';
-import { askForSeat, isAt, type Taker } from './seatRequests';
+import { askForSeat, isAt, type Taker } from './takeSeat';
 
 export const passIdOf = (key: string) => PASS_PREFIX + sha256(key).slice(0, 32);
 

@@ -1,9 +1,10 @@
-import type { Bill, Seat } from '@/lib/bills/bill';
+import type { Bill } from '@/lib/bills/bill';
 import { billDoc, billsWithGuest, claimsDoc } from '@/lib/bills/refs';
 import { runsBill, seatOfPerson } from '@/lib/bills/seats';
 import { organizerOf, type Group } from '@/lib/groups/group';
 import { findGuest } from '@/lib/groups/guests';
 import { groupDoc } from '@/lib/groups/refs';
+import type { Holdings } from '@/lib/guests/holdings';
 import {
   combineBallots,
   combineClaims,
@@ -16,7 +17,6 @@ import {
   type AnySeat,
   type Scope,
 } from '@/lib/guests/seats';
-import type { Debt } from '@/lib/ledger/debt';
 import { moveSeat as moveOnDebts, type SeatMove } from '@/lib/ledger/holders';
 import { stampOnBehalf } from '@/lib/outings/agenda';
 import { guestsGoing, isCurrent, rsvpTo } from '@/lib/outings/outing';
@@ -94,11 +94,6 @@ export function decidersOf(
     ]),
   ];
 }
-
-export type Holdings = {
-  bills: { bill: WithId<Bill>; seat: Seat }[];
-  debts: Debt[];
-};
 
 /** The bills and debts that name a seat, within the group or the one bill. */
 export async function readHoldings(
