@@ -3,7 +3,9 @@ import * as Calendar from 'expo-calendar';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { DAY, formatManila, fromManila, HOUR } from '@/lib/time';
+import { sendCommand } from '@/services/commands';
 import { session } from '@/services/session';
+import screens from '../fixtures/screens.json';
 import { readIcs } from '../support/outings';
 import { renderApp } from './renderApp';
 
@@ -15,6 +17,7 @@ jest.mock('expo-calendar', () => ({
   getCalendars: jest.fn(),
   getDefaultCalendarSync: jest.fn(),
 }));
+jest.mock('@/services/commands');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const TITLE = 'Niño’s birthday, part 2';
@@ -120,6 +123,7 @@ async function sharedEvent() {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  sendCommand.mockReturnValue(new Promise(() => {}));
   // As on Hermes.
   delete globalThis.crypto;
 });
@@ -215,4 +219,74 @@ test('the calendar default chooses the file, and no permission is asked for', as
     await press(label);
   expect((await sharedEvent()).alertMinutes).toEqual([-1440]);
   expect(Calendar.requestCalendarPermissions).not.toHaveBeenCalled();
+});
+
+const openWith = (changes, path = '/groups/g/plans/p', more = {}) =>
+  renderApp({
+    path,
+    documents: {
+      ...documents,
+      ...more,
+      'groups/g/plans/p': { ...documents['groups/g/plans/p'], ...changes },
+    },
+  });
+
+test('a named guest’s removal can be undone only if they were going', async () => {
+  sendCommand.mockResolvedValue(null);
+  openWith({
+    namedGuests: [
+      { id: 'lola', name: 'Lola', optionId: 'another_day' },
+      { id: 'tito', name: 'Tito' },
+    ],
+  });
+  fireEvent.press(await screen.findByLabelText('Remove Lola'));
+  await screen.findByText('Removed Lola.');
+  expect(screen.queryByText('Undo')).toBeNull();
+
+  fireEvent.press(screen.getByLabelText('Remove Tito'));
+  await press('Undo');
+  expect(sendCommand.mock.lastCall.slice(0, 2)).toEqual([
+    'addNamedGuest',
+    { groupId: 'g', planId: 'p', name: 'Tito' },
+  ]);
+});
+
+test.each([
+  ['the invitation', 'Restaurant', {}],
+  ['the vote', 'About Señora Luz', { state: 'voting', decision: null }],
+])(
+  'from %s, a chain’s page opens on the plan’s mall',
+  async (_, label, stage) => {
+    const atMall = {
+      ...restaurant,
+      listing: {
+        ...restaurant.listing,
+        landmarkId: 'trinoma',
+        address: 'TriNoma',
+      },
+    };
+    const { decision } = documents['groups/g/plans/p'];
+    const { lat, lng, ...facts } = screens.documents['restaurants/helm'];
+    openWith(
+      {
+        restaurants: [atMall],
+        decision: { ...decision, restaurant: atMall },
+        ...stage,
+      },
+      '/groups/g/plans/p',
+      { 'restaurants/luz': { ...facts, isChain: true } },
+    );
+    fireEvent.press(await screen.findByLabelText(label));
+    expect(
+      await screen.findByLabelText('Mall, campus or area'),
+    ).toHaveDisplayValue('TriNoma');
+  },
+);
+
+test('Home says that the restaurant has declined', async () => {
+  const booking = { status: 'declined', partySize: 4, note: '', updatedAt: 1 };
+  openWith({ booking }, '/');
+  expect(await screen.findByTestId('plan-p')).toHaveTextContent(
+    /Table declined/,
+  );
 });

@@ -1,7 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { newPlan } from '@/lib/plans/lifecycle';
 import { fromManila } from '@/lib/time';
+import { sendCommand } from '@/services/commands';
 import { renderApp } from './renderApp';
+
+jest.mock('@/services/commands');
+
+beforeEach(() => {
+  sendCommand.mockReset().mockReturnValue(new Promise(() => {}));
+});
 
 const now = fromManila('2027-02-01T09:00');
 const proposed = { addedBy: 'ana', addedAt: now };
@@ -66,4 +73,26 @@ test('the place picker opens over the vote, and leads to a place of our own', as
   fireEvent.press(await screen.findByLabelText('Use this link'));
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Lola’s');
   expect(screen.getByText('Leads to maps.app.goo.gl.')).toBeOnTheScreen();
+});
+
+test('a sentence sent from the place picker is searched for, and never proposed as a name', async () => {
+  const text = 'halal in bgc for 6';
+  openPlan();
+  fireEvent.press(await screen.findByLabelText('Add place'));
+  fireEvent.changeText(
+    await screen.findByLabelText('Search restaurants'),
+    text,
+  );
+  fireEvent(await screen.findByDisplayValue(text), 'submitEditing');
+  await waitFor(() =>
+    expect(sendCommand).toHaveBeenCalledWith(
+      'searchPlaces',
+      expect.objectContaining({ text }),
+    ),
+  );
+  fireEvent.press(screen.getByLabelText('Add our own place'));
+  await screen.findByLabelText('Name');
+  expect(sendCommand.mock.calls.map(([name]) => name)).not.toContain(
+    'proposePlace',
+  );
 });

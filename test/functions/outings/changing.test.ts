@@ -130,7 +130,7 @@ test('a check-in stops voting from reopening, and outlives a cancellation', asyn
   assert.deepEqual(Object.keys((await plan()).attendance), [ben.uid]);
 });
 
-test('so does a final bill', async (t) => {
+test('a final bill stops voting from reopening', async (t) => {
   const { server, ana, ben, key, refuses } = await setUp(t);
   const { billId } = await setUpBill(server, ana, key.groupId, {
     planId: key.planId,

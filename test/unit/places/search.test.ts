@@ -93,6 +93,28 @@ test('each place comes first for its own name', () => {
       );
 });
 
+test('the best-known chains are found as themselves, and not as a name like theirs', () => {
+  const chains = {
+    Jollibee: 'jollibee',
+    'Mang Inasal': 'mang-inasal',
+    "Shakey's": 'shakeys',
+    'Mary Grace': 'cafe-mary-grace',
+    'Din Tai Fung': 'din-tai-fung',
+    "Gerry's Grill": 'gerrys-grill',
+    'Tokyo Tokyo': 'tokyo-tokyo',
+  };
+  for (const [text, id] of Object.entries(chains))
+    assert.deepEqual(idsOf(all(text)), [`chain-${id}`]);
+});
+
+test('a sentence of wishes makes filters, and is not offered as a place’s name', () => {
+  const { understood, mayBeUnlisted } = page('halal in bgc for 6');
+  assert.deepEqual(
+    [understood.map(keyOf).sort(), mayBeUnlisted],
+    [['area:bgc', 'diet:halal', 'party:6'], false],
+  );
+});
+
 test('names are found half typed, misspelt, unaccented and run together', () => {
   const typed = {
     cantab: 'cantabria-by-chele-gonzalez',
