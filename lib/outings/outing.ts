@@ -9,6 +9,12 @@ import { instant } from '../stored';
 const rsvpStatusSchema = z.enum(['yes', 'maybe', 'no']);
 export type RsvpStatus = z.infer<typeof rsvpStatusSchema>;
 
+export const RSVP_ANSWERS = [
+  { value: 'yes', label: 'Yes', tone: 'mint' },
+  { value: 'maybe', label: 'Maybe', tone: 'amber' },
+  { value: 'no', label: 'No', tone: 'red' },
+] as const;
+
 export const rsvpSchema = z.object({
   status: rsvpStatusSchema,
   guests: z.number(),

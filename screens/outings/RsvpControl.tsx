@@ -10,13 +10,17 @@ import { useIsSlow } from '@/hooks/useIsSlow';
 import { useLive } from '@/hooks/useLive';
 import { useQueuedWrite } from '@/hooks/useQueuedWrite';
 import { useSession } from '@/hooks/useSession';
-import { isCurrent, rsvpTo, type RsvpStatus } from '@/lib/outings/outing';
+import {
+  isCurrent,
+  RSVP_ANSWERS,
+  rsvpTo,
+  type RsvpStatus,
+} from '@/lib/outings/outing';
 import { rsvpDoc } from '@/lib/outings/refs';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
 import { size, space } from '@/theme';
-import { ANSWERS } from './answers';
 import { RsvpSheet } from './RsvpSheet';
 
 export function useMyRsvp(plan: WithId<Plan>) {
@@ -73,7 +77,7 @@ export function RsvpControl({ plan }: { plan: WithId<Plan> }) {
       </Row>
       <Segmented
         label="Your RSVP"
-        choices={ANSWERS}
+        choices={RSVP_ANSWERS}
         value={status}
         onChange={(chosen) => answer(chosen)}
       />

@@ -9,20 +9,24 @@ import { Section } from '@/components/Section';
 import { useSession } from '@/hooks/useSession';
 import { memberName, type Group } from '@/lib/groups/group';
 import { remindOfPlan } from '@/lib/guests/reminders';
-import { guestsGoing, isUpcoming, type Turnout } from '@/lib/outings/outing';
+import {
+  guestsGoing,
+  isUpcoming,
+  RSVP_ANSWERS,
+  type Turnout,
+} from '@/lib/outings/outing';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import type { WithId } from '@/lib/refs';
 import { countOf } from '@/lib/text';
 import { RemindButton } from '../notices/RemindButton';
 import { AddGuestSheet } from './AddGuestSheet';
-import { ANSWERS } from './answers';
 import { NamedGuestRow } from './NamedGuestRow';
 
 const FIRST_ROWS = 8;
 const NO_ANSWER = { label: 'No answer', tone: 'neutral' } as const;
 
 const rowsOf = ({ answers, pendingIds }: Turnout) => [
-  ...ANSWERS.flatMap(({ value, label, tone }) =>
+  ...RSVP_ANSWERS.flatMap(({ value, label, tone }) =>
     answers
       .filter(({ status }) => status === value)
       .map(({ id, guests }) => ({ id, guests, label, tone })),

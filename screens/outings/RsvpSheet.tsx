@@ -6,8 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { LIMITS } from '@/lib/limits';
-import type { Rsvp, RsvpStatus } from '@/lib/outings/outing';
-import { ANSWERS } from './answers';
+import { RSVP_ANSWERS, type Rsvp, type RsvpStatus } from '@/lib/outings/outing';
 
 type Props = {
   current: Pick<Rsvp, 'status' | 'guests'>;
@@ -30,7 +29,7 @@ export function RsvpSheet({ current, onSave, onClose }: Props) {
     >
       <Segmented<RsvpStatus>
         label="Your answer"
-        choices={ANSWERS}
+        choices={RSVP_ANSWERS}
         value={status}
         onChange={setStatus}
       />

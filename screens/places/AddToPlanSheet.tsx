@@ -15,7 +15,7 @@ import type { ListedPlace } from '@/lib/plans/place';
 import { keyOfPlan, type Plan } from '@/lib/plans/plan';
 import { mayPropose, whyFull } from '@/lib/plans/proposals';
 import type { WithId } from '@/lib/refs';
-import { AddMark } from './AddMark';
+import { AddMark } from './PlaceCard';
 
 type RowProps = {
   plan: WithId<Plan>;

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { formatDistance } from '@/lib/places/landmarks';
 import { describePlace } from '@/lib/places/restaurant';
 import type { PlaceSummary } from '@/lib/places/search/reply';
 import { countOf } from '@/lib/text';
-import { space } from '@/theme';
+import { colors, space } from '@/theme';
 import { PlacePicture } from './PlacePicture';
 import { BudgetPill, DietPill, GuideBadge, RatingPill } from './PlacePills';
 
@@ -66,6 +68,14 @@ export function PlaceCard({ place, isLocated = false, onPress, mark }: Props) {
       </Column>
     </Card>
   );
+}
+
+/** Ends a row that adds a place to a plan. */
+export function AddMark({ added, busy }: { added: boolean; busy: boolean }) {
+  if (added) return <Pill tone="mint" label="Added" />;
+  if (busy)
+    return <ActivityIndicator aria-label="Adding" color={colors.orange} />;
+  return <Icon name="add-circle-outline" size={24} color={colors.orange} />;
 }
 
 const styles = StyleSheet.create({

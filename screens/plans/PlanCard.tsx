@@ -26,7 +26,7 @@ const PICTURE = 48;
 type Props = { plan: WithId<Plan>; groupName?: string };
 
 /** What a vote wants of me. */
-function MyPart({ plan, now }: Pick<Props, 'plan'> & { now: Instant }) {
+function MyVoteStatus({ plan, now }: Pick<Props, 'plan'> & { now: Instant }) {
   const { uid } = useSession();
   // Everyone's, so that the grid opens offline for a plan seen only as a card.
   const ballots = useLive(ballotsOf(keyOfPlan(plan)));
@@ -80,7 +80,7 @@ export function PlanRow({ plan, groupName }: Props) {
           </Text>
         </Column>
         <Row wrap gap="xs">
-          {plan.state === 'voting' && <MyPart plan={plan} now={now} />}
+          {plan.state === 'voting' && <MyVoteStatus plan={plan} now={now} />}
           {decision && <Pill label={formatWhen(decision.startsAt)} />}
           <Pill {...stageOf(plan, now)} />
         </Row>

@@ -25,13 +25,13 @@ export function AttendancePanel({ group, plan, decision }: Props) {
   const { uid } = useSession();
   const now = useNow(3000);
   const planKey = { groupId: group.id, planId: plan.id };
-  const window = checkInWindow(decision.startsAt, now);
+  const checkIn = checkInWindow(decision.startsAt, now);
   const isOrganizer = plan.organizerId === uid;
 
   // A place proposed by name has no position to check, and no page for reviews.
   if (!decision.restaurant.listing) return null;
 
-  if (window === 'early')
+  if (checkIn === 'early')
     return (
       <Section title={TITLE}>
         <Text variant="secondary" color="muted">
@@ -52,7 +52,7 @@ export function AttendancePanel({ group, plan, decision }: Props) {
       ) : (
         <GetVerified
           planKey={planKey}
-          checkInOpen={window === 'open'}
+          checkInOpen={checkIn === 'open'}
           isOrganizer={isOrganizer}
           asked={hasAsked(plan, uid)}
         />

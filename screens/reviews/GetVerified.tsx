@@ -51,7 +51,7 @@ export function GetVerified({
 }: Props) {
   const { checkIn, denied, busy, problem } = useCheckIn(planKey);
   const ask = useCommand('askToVerify');
-  const closed = checkInOpen
+  const whyNoCheckIn = checkInOpen
     ? denied && 'Location is off for Salusalo.'
     : 'Check-in has closed.';
   const otherWay = isOrganizer
@@ -60,12 +60,12 @@ export function GetVerified({
   return (
     <Card>
       <Text variant="secondary" color="muted">
-        {closed
-          ? `${closed} ${otherWay}`
+        {whyNoCheckIn
+          ? `${whyNoCheckIn} ${otherWay}`
           : `Check in within ${CHECK_IN_METRES} m of the restaurant, and you can review it. Your position is checked once and not kept.`}
       </Text>
-      {!!problem && !closed && <Banner tone="red" message={problem} />}
-      {!closed && denied === false && (
+      {!!problem && !whyNoCheckIn && <Banner tone="red" message={problem} />}
+      {!whyNoCheckIn && denied === false && (
         <Button
           small
           kind="tinted"
@@ -86,7 +86,7 @@ export function GetVerified({
       {!asked && !isOrganizer && (
         <Button
           small
-          kind={closed ? 'tinted' : 'link'}
+          kind={whyNoCheckIn ? 'tinted' : 'link'}
           tone="sky"
           label="Ask organizer to verify"
           busy={ask.busy}

@@ -12,8 +12,8 @@ type Props = { photos: PhotoKey[]; side: number };
 
 /** A sideways row of thumbnails, each of which opens large. */
 export function PhotoStrip({ photos, side }: Props) {
-  const [place, setPlace] = useState(-1);
-  const opened = photos[place];
+  const [openIndex, setOpenIndex] = useState(-1);
+  const opened = photos[openIndex];
   const nameOf = (index: number) => `Photo ${index + 1} of ${photos.length}`;
   return (
     <>
@@ -26,7 +26,7 @@ export function PhotoStrip({ photos, side }: Props) {
           <Touchable
             key={photo.photoId}
             aria-label={nameOf(index)}
-            onPress={() => setPlace(index)}
+            onPress={() => setOpenIndex(index)}
           >
             <StoredPhoto
               photo={photo}
@@ -38,7 +38,7 @@ export function PhotoStrip({ photos, side }: Props) {
         ))}
       </ScrollView>
       {opened && (
-        <Sheet title={nameOf(place)} onClose={() => setPlace(-1)}>
+        <Sheet title={nameOf(openIndex)} onClose={() => setOpenIndex(-1)}>
           <StoredPhoto
             photo={opened}
             size="full"
@@ -52,15 +52,15 @@ export function PhotoStrip({ photos, side }: Props) {
                 filled
                 icon="chevron-left"
                 label="Previous photo"
-                disabled={place === 0}
-                onPress={() => setPlace(place - 1)}
+                disabled={openIndex === 0}
+                onPress={() => setOpenIndex(openIndex - 1)}
               />
               <IconButton
                 filled
                 icon="chevron-right"
                 label="Next photo"
-                disabled={place === photos.length - 1}
-                onPress={() => setPlace(place + 1)}
+                disabled={openIndex === photos.length - 1}
+                onPress={() => setOpenIndex(openIndex + 1)}
               />
             </Row>
           )}

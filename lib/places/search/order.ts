@@ -18,18 +18,18 @@ export const preferring =
   (listing) =>
     Number(!test(listing));
 
-/** Each order has few values, so the places are dealt into piles, which keeps their ranking. */
+/** Each order has few values, so the places are sorted into buckets, which keeps their ranking. */
 export function sortBy(
   listings: Listing[],
   [order, ...rest]: SortKey[],
 ): Listing[] {
   if (!order || listings.length < 2) return listings;
-  const piles = new Map<number, Listing[]>();
-  for (const listing of listings) pushUnder(piles, order(listing), listing);
+  const buckets = new Map<number, Listing[]>();
+  for (const listing of listings) pushUnder(buckets, order(listing), listing);
   return ([] as Listing[]).concat(
-    ...[...piles]
+    ...[...buckets]
       .sort(([a], [b]) => a - b)
-      .map(([, pile]) => sortBy(pile, rest)),
+      .map(([, bucket]) => sortBy(bucket, rest)),
   );
 }
 

@@ -10,7 +10,7 @@ import { PlaceFacts } from '../place/PlaceFacts';
 import { AboutPlace } from './AboutPlace';
 import { NewMark, type Ticked } from './OptionControl';
 
-type Line = {
+type HeadingProps = {
   ticked: Ticked;
   isNew: boolean;
   disabled: boolean;
@@ -27,7 +27,7 @@ export const DateHeading = memo(function DateHeading({
   isNew,
   disabled,
   onToggle,
-}: Line & { date: PlanDate; passed: boolean }) {
+}: HeadingProps & { date: PlanDate; passed: boolean }) {
   const label = [
     `Any place on ${formatDayAndClock(startsAt)}`,
     passed && 'passed',
@@ -74,7 +74,7 @@ export const RestaurantHeading = memo(function RestaurantHeading({
   isNew,
   disabled,
   onToggle,
-}: Line & { restaurant: PlanRestaurant }) {
+}: HeadingProps & { restaurant: PlanRestaurant }) {
   return (
     <Row gap="md" style={styles.place}>
       <AboutPlace place={restaurant} size={44} />

@@ -89,8 +89,8 @@ const PollRow = memo(function PollRow({
   );
 }, isEqual);
 
-/** The half of the plan that is not in question. */
-const Given = memo(function Given({ plan }: { plan: Plan }) {
+/** The one place, or the one date, that every option shares. */
+const PollHeading = memo(function PollHeading({ plan }: { plan: Plan }) {
   const [place] = plan.restaurants;
   const [date, another] = plan.dates;
   if (!place || !date) return null;
@@ -118,7 +118,7 @@ const Given = memo(function Given({ plan }: { plan: Plan }) {
 export function Poll({ view, ballot }: { view: PlanView; ballot: OpenBallot }) {
   return (
     <>
-      <Given plan={view.plan} />
+      <PollHeading plan={view.plan} />
       <List>
         {ballot.options.map((option) => (
           <PollRow

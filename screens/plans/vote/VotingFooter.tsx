@@ -48,7 +48,7 @@ const SettlingButtons = memo(function SettlingButtons({
 
 type LeaderProps = { plan: Plan; name?: string; startsAt?: Instant };
 
-/** Names only what is in question. */
+/** Leaves out a place or date that every option shares. */
 const Leader = memo(function Leader({ plan, name, startsAt }: LeaderProps) {
   const [what, when] = startsAt
     ? [
@@ -72,13 +72,13 @@ const Leader = memo(function Leader({ plan, name, startsAt }: LeaderProps) {
   );
 });
 
-type MissingProps = { faces: Person[]; waiting: number; voters: number };
+type WaitingForProps = { faces: Person[]; waiting: number; voters: number };
 
-const Missing = memo(function Missing({
+const WaitingFor = memo(function WaitingFor({
   faces,
   waiting,
   voters,
-}: MissingProps) {
+}: WaitingForProps) {
   const { uid } = useSession();
   return (
     <Row>
@@ -124,7 +124,7 @@ export function VotingFooter(view: PlanView) {
           name={leader?.restaurant.name}
           startsAt={leader?.date.startsAt}
         />
-        <Missing
+        <WaitingFor
           faces={facesOf(group, answers.waiting, uid)}
           waiting={waiting}
           voters={voterIdsOf(group).length}
