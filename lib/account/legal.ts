@@ -1,6 +1,8 @@
-import { OSM_COPYRIGHT_URL, OSM_CREDIT } from '../places/credits';
-
 export type Passage = { heading: string; text: string };
+
+export const OSM_CREDIT = '© OpenStreetMap contributors';
+
+export const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 /** The link path of the screen that deletes an account. */
 export const DELETE_ACCOUNT_PATH = 'profile/delete';

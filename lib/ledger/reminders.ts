@@ -29,11 +29,14 @@ export function remindRound(open: Debt[], now: Instant) {
   );
   if (weekEndsAt > now) return { debts: withReminders(weekEndsAt, 0) };
 
-  const transfer = transfersDue(open).find(
-    ({ from }) =>
-      !open.some(
-        (debt) => debt.reminders.stopped && dueFromPerson(debt, from) > 0,
-      ),
-  );
+  const [transfer] = transfersDue(open);
+  const isStopped =
+    transfer &&
+    open.some(
+      (debt) =>
+        debt.reminders.stopped && dueFromPerson(debt, transfer.from) > 0,
+    );
+  // A later bill keeps its reminders for when they resume.
+  if (isStopped) return { debts: withReminders(now + REMIND_EVERY, 0) };
   return { transfer, debts: withReminders(now + REMIND_EVERY, 1) };
 }

@@ -4,7 +4,7 @@ import { Text } from '@/components/Text';
 import { ENTER, rsvpChoices, voteChoices } from '@/lib/links/choices';
 import type { LinkPreview } from '@/lib/links/preview';
 import { describeReach } from '@/lib/links/wording';
-import { ANSWERS } from '../outings/answers';
+import { RSVP_ANSWERS } from '@/lib/outings/outing';
 import { choiceProps, type ChoiceProps } from './ChoiceRow';
 
 type Props = ChoiceProps & { preview: LinkPreview; busy?: boolean };
@@ -43,7 +43,7 @@ function Buttons({ preview, busy, ...choosing }: Props) {
             grow
             small
             kind={status === 'yes' ? 'solid' : 'quiet'}
-            label={ANSWERS.find(({ value }) => value === status)!.label}
+            label={RSVP_ANSWERS.find(({ value }) => value === status)!.label}
             busy={isBusy(id)}
             {...choiceProps(id, choosing)}
           />

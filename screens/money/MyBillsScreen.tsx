@@ -3,7 +3,7 @@ import { Section } from '@/components/Section';
 import { StatePanel } from '@/components/StatePanel';
 import { Unloaded } from '@/components/Unloaded';
 import { usePaged } from '@/hooks/usePaged';
-import { useSession } from '@/hooks/useSession';
+import { useIsGuest, useSession } from '@/hooks/useSession';
 import { finalBillsOf } from '@/lib/bills/refs';
 import { openDebtsOf } from '@/lib/ledger/refs';
 import { BillList, DraftBills, useDraftBills } from '../bills/BillList';
@@ -15,6 +15,7 @@ const PAGE = 20;
 /** Every bill that I am on, whether or not I am still in its group. */
 export function MyBillsScreen() {
   const { uid } = useSession();
+  const isGuest = useIsGuest();
   const balances = useBalances();
   const drafts = useDraftBills();
   const bills = usePaged((limit) => finalBillsOf(uid, limit), PAGE);
@@ -31,7 +32,11 @@ export function MyBillsScreen() {
           <StatePanel
             icon="receipt-long"
             title="No bills yet"
-            message="After a meal, choose “Scan a receipt” on Home."
+            message={
+              isGuest
+                ? 'After a meal, ask whoever paid for the bill’s link.'
+                : 'After a meal, choose “Scan a receipt” on Home.'
+            }
           />
         )}
         <BillList {...bills} openDebts={openDebtsOf(uid)} />

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { accountTriggers } from '@/functions/account';
 import { meterStore } from '@/dev/stack/meter';
 import { spreadName } from '@/functions/account/spreadName';
 import { everyDebtOf } from '@/functions/ledger/refs';
@@ -123,7 +124,7 @@ test('a guest’s seat changes holder or is merged with no amount rewritten, and
   assert.deepEqual(await home(ben), { Ana: -500_00 });
 });
 
-test('Home, leaving and deleting an account cost no more with more settled bills', async (t) => {
+test('Home, a new GCash number, leaving and deleting an account cost no more with more settled bills', async (t) => {
   async function readsWith(settledBills) {
     const { server, ana, ben, cai, groupId, bill, step, ledger, lunch } =
       await setUpTable(t);
@@ -145,6 +146,14 @@ test('Home, leaving and deleting an account cost no more with more settled bills
     const usage = { reads: 0, writes: 0 };
     const metered = { ...server, store: meterStore(server.store, usage) };
     await homeOf(metered, ana);
+    const [before, after] = ['09170000000', '09171234567'].map(
+      (gcash) =>
+        new Map(Object.entries({ displayName: 'Ana', payment: { gcash } })),
+    );
+    await accountTriggers(() => metered).rename.run({
+      data: { before, after },
+      params: { uid: ana.uid },
+    });
     await senderFor(metered, ana.uid)('leaveGroup', { groupId });
     await senderFor(metered, ana.uid)('deleteAccount', { confirmed: true });
     await assert.rejects(server.auth.getUser(ana.uid));

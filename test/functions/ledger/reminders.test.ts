@@ -61,4 +61,11 @@ test('a new bill waits for the weekly reminder, which the one owed can stop and 
   assert.equal(await remindedAfter(14), 0);
   await takeStepWith(server, ana, 'resumeReminders', ben);
   assert.deepEqual([await remindedAfter(1), await remindedAfter(1)], [1, 0]);
+
+  // A bill made while they are stopped still has all three afterwards.
+  await takeStepWith(server, ana, 'stopReminders', ben);
+  await lunch([ana, ben], 200_00);
+  for (const days of [7, 7, 7]) assert.equal(await remindedAfter(days), 0);
+  await takeStepWith(server, ana, 'resumeReminders', ben);
+  for (const sent of [1, 1, 1, 0]) assert.equal(await remindedAfter(7), sent);
 });
