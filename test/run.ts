@@ -13,11 +13,14 @@ import { runStage, STAGES, WORKERS } from './stages';
 import { installBrowser } from './support/chromium';
 import { forkStacks } from './support/stacks';
 
-const STAGES_AT_ONCE = availableParallelism();
+const STAGES_AT_ONCE = availableParallelism() + 1;
 
 // Optimizing the emulator's code costs more than so short a run gains by it.
 process.env.JAVA_TOOL_OPTIONS ??=
   '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn200m';
+
+// More room for short-lived objects means fewer garbage collections.
+process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
 /** What the functions' log must never say. */
 const LOG_CHECKS = {

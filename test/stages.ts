@@ -55,6 +55,9 @@ export function nodeTests(folder, filesIn = testsIn) {
   };
 }
 
+// One thread's work for minutes, so it has a stage of its own that waits for nothing.
+const PHONE_BUNDLES = join('test/release', 'phones.test.ts');
+
 /** The longest first, so that none is left to run alone at the end. One with no patterns is a single check. */
 export const STAGES = {
   browser: {
@@ -70,23 +73,26 @@ export const STAGES = {
     total: /^Tests:.* (\d+) total/m,
     passed: /^Tests:.* (\d+) passed/m,
   },
-  release: {
-    ...nodeTests('test/release'),
-    stack: 'server',
-    needsApp: true,
-    needsBrowser: true,
-  },
+  phones: nodeTests('test/release', () => [PHONE_BUNDLES]),
   functions: {
     ...nodeTests('test/functions', batchesOf),
     stack: 'server',
     needsApp: true,
   },
+  release: {
+    ...nodeTests('test/release', (folder) =>
+      testsIn(folder).filter((file) => file !== PHONE_BUNDLES),
+    ),
+    stack: 'server',
+    needsApp: true,
+    needsBrowser: true,
+  },
+  unit: nodeTests('test/unit'),
   faults: { ...nodeTests('test/faults'), stack: 'server' },
   lint: {
     command:
       'npm run -s lint && prettier --check --cache --cache-location .local/prettier-cache .',
   },
-  unit: nodeTests('test/unit'),
   rules: { ...nodeTests('test/rules'), stack: 'server' },
   types: { command: 'tsc --noEmit' },
 };
