@@ -1,4 +1,5 @@
-import { LOOPBACK, ports } from '@/dev/stack/place';
+import { askEmulator } from '@/dev/stack/emulators';
+import { firestoreUrl } from '@/dev/stack/place';
 import { senderFor } from './actors';
 import { finalize, setUpBill } from './bills';
 import { setUpGroup } from './groups';
@@ -22,18 +23,15 @@ export const otherThan = (code) =>
 /** A test server's whole database by path. A query that names no collection reads them all. */
 export async function everyDocument({ projectId }) {
   const root = `projects/${projectId}/databases/(default)/documents`;
-  const response = await fetch(
-    `http://${LOOPBACK}:${ports.firestore}/v1/${root}:runQuery`,
+  const found = await askEmulator(
+    'POST',
+    `${firestoreUrl}/v1/${root}:runQuery`,
     {
-      method: 'POST',
-      headers: { Authorization: 'Bearer owner' },
-      body: JSON.stringify({
-        structuredQuery: { from: [{ allDescendants: true }] },
-      }),
+      structuredQuery: { from: [{ allDescendants: true }] },
     },
   );
   return Object.fromEntries(
-    (await response.json())
+    JSON.parse(found)
       .flatMap(({ document }) => document ?? [])
       .map(({ name, fields }) => [name.slice(root.length + 1), fields]),
   );
