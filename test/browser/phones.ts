@@ -131,7 +131,7 @@ async function savePictures(page, name) {
 }
 
 /** Runs in the page. */
-async function findFaults(controls) {
+async function findFaults() {
   const { axe } = window;
   await document.fonts.ready;
   const lesserRules = axe
@@ -145,30 +145,40 @@ async function findFaults(controls) {
     resultTypes: ['violations'],
     selectors: false,
   });
-  const all = (selector) => [...document.querySelectorAll(selector)];
   return {
     axe: violations.map(
       ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`,
     ),
-    'icons left out of the build': all('[data-icon]')
+    'icons left out of the build': [...document.querySelectorAll('[data-icon]')]
       .filter((icon) => getComputedStyle(icon, '::before').content === 'none')
       .map((icon) => icon.dataset.icon),
-    'controls too small or too wide': all(controls)
-      .filter((control) => {
-        const { width, height } = control.getBoundingClientRect();
-        return (
-          control.checkVisibility() &&
-          (Math.min(width, height) < 43.5 || width > innerWidth)
-        );
-      })
-      .map((control) => control.ariaLabel ?? control.textContent),
   };
 }
 
+/** Runs in the page. */
+const wrongSized = (controls) =>
+  controls
+    .filter((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      return (
+        control.checkVisibility() &&
+        (Math.min(width, height) < 43.5 || width > innerWidth)
+      );
+    })
+    .map((control) => control.ariaLabel ?? control.textContent);
+
 /** Checks a screen's access, icons, target sizes and overflow. */
 export async function inspect(page, name) {
+  // A list sizes its rows in script, some frames after its own size has changed.
+  await expect
+    .configure({ soft: true })
+    .poll(
+      () => page.locator(CONTROLS).evaluateAll(wrongSized),
+      `controls too small or too wide on ${name}`,
+    )
+    .toEqual([]);
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
-  const faults = await page.evaluate(findFaults, CONTROLS);
+  const faults = await page.evaluate(findFaults);
   await savePictures(page, name);
   for (const [kind, found] of Object.entries(faults))
     expect.soft(found, `${kind} on ${name}`).toEqual([]);

@@ -207,7 +207,7 @@ describe('the clipboard and the share sheet', () => {
 // React Native's Jest set-up replaces Linking whole, so it is the boundary here.
 describe('links', () => {
   test('with no app for a link, a call or directions, each says so', async () => {
-    const { callNumber, openLink, searchMaps } = loadOver(
+    const { callNumber, lookUpPlace, openLink } = loadOver(
       {},
       '@/services/otherApps',
     );
@@ -215,7 +215,7 @@ describe('links', () => {
     expect([
       await outcomeOf(openLink('https://helm.example')),
       await outcomeOf(callNumber('+639171234567')),
-      await outcomeOf(searchMaps('Helm')),
+      await outcomeOf(lookUpPlace('Helm')),
     ]).toEqual([
       'That link could not be opened.',
       'This device cannot make calls.',
