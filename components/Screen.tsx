@@ -8,6 +8,7 @@ import { Appear } from './Appear';
 import { Header, type HeaderProps } from './Header';
 import { InView } from './layers';
 import { shieldThumb } from './TapShield';
+import { useAvoidedByToasts } from './toastClearance';
 
 type Props = Omit<HeaderProps, 'onBack'> & {
   children: ReactNode;
@@ -19,6 +20,15 @@ type Props = Omit<HeaderProps, 'onBack'> & {
   list?: boolean;
   scrollRef?: Ref<ScrollView>;
 };
+
+function Footer({ tab, children }: Pick<Props, 'tab' | 'children'>) {
+  const onLayout = useAvoidedByToasts(tab ? size.tabBar : 0);
+  return (
+    <View style={styles.footer} onLayout={onLayout}>
+      <View style={[styles.column, styles.footerContent]}>{children}</View>
+    </View>
+  );
+}
 
 export function Screen({
   children,
@@ -55,11 +65,7 @@ export function Screen({
             <Appear style={[styles.column, styles.content]}>{children}</Appear>
           </ScrollView>
         )}
-        {!!footer && (
-          <View style={styles.footer}>
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
-          </View>
-        )}
+        {!!footer && <Footer tab={tab}>{footer}</Footer>}
       </AboveKeyboard>
     </SafeAreaView>
   );

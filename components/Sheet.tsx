@@ -9,6 +9,7 @@ import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
 import { noteTap, shieldThumb } from './TapShield';
 import { Text } from './Text';
+import { useAvoidedByToasts } from './toastClearance';
 
 type Props = {
   title: string;
@@ -23,6 +24,8 @@ type Props = {
  */
 export function Sheet({ title, onClose, children, footer }: Props) {
   const insets = useSafeAreaInsets();
+  const onLayout = useAvoidedByToasts();
+  const onFooterLayout = useAvoidedByToasts();
   useLayoutEffect(() => {
     shieldThumb();
     return shieldThumb;
@@ -43,6 +46,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
         />
         <Appear
           rise={space.section}
+          onLayout={onLayout}
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <Row style={styles.top}>
@@ -64,7 +68,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             {children}
           </ScrollView>
           {!!footer && (
-            <Column gap="sm" style={styles.footer}>
+            <Column gap="sm" style={styles.footer} onLayout={onFooterLayout}>
               {footer}
             </Column>
           )}

@@ -8,10 +8,8 @@ import { colors, radius, shadows, size, space } from '@/theme';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useToastClearance } from './toastClearance';
 import { TopLayer } from './TopLayer';
-
-// Above a tab bar or a screen's footer.
-const CLEARANCE = 96;
 
 type Props = ToastConfigParams<{ onUndo?(): void }> & { stripe: string };
 
@@ -23,9 +21,13 @@ function ToastCard({
   hide,
   stripe,
 }: Props) {
+  const marginBottom = useToastClearance();
   if (!isVisible) return null;
   return (
-    <Row role="alert" style={[styles.toast, { borderLeftColor: stripe }]}>
+    <Row
+      role="alert"
+      style={[styles.toast, { borderLeftColor: stripe, marginBottom }]}
+    >
       <Column gap="none" grow style={styles.words}>
         {!!text1 && <Text variant="label">{text1}</Text>}
         <Text variant="secondary">{text2}</Text>
@@ -58,7 +60,7 @@ export function Toaster() {
       <Toast
         config={CONFIG}
         position="bottom"
-        bottomOffset={insets.bottom + CLEARANCE}
+        bottomOffset={insets.bottom}
         swipeable={false}
       />
     </TopLayer>

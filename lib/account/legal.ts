@@ -104,7 +104,7 @@ const privacy = (contactEmail: string): Passage[] => [
 const credits = (): Passage[] => [
   {
     heading: 'Restaurants',
-    text: `${OSM_CREDIT}, under the Open Database License 1.0. See ${OSM_COPYRIGHT_URL}\nThe positions of a few malls are © Overture Maps Foundation.`,
+    text: `${OSM_CREDIT}, under the Open Database License 1.0 (${OSM_COPYRIGHT_URL}). The positions of a few malls are © Overture Maps Foundation.`,
   },
   {
     heading: 'Guide picks',

@@ -1,9 +1,10 @@
 import { groupDoc } from '@/lib/groups/refs';
-import { groupPath, planPath } from '@/lib/paths';
+import { billPath, groupPath, planPath } from '@/lib/paths';
 import { createActors } from '../support/actors';
 import { setUpGroup } from '../support/groups';
+import { setUpFinalBill, takeStep } from '../support/ledger';
 import { setUpOuting } from '../support/plans';
-import { button, expect, sees, tap, test } from './phones';
+import { button, expect, holdUndo, sees, tap, test } from './phones';
 
 /**
  * Taps one spot several times, 200 ms apart, whatever is there. The page's own
@@ -64,4 +65,32 @@ test('what comes under a thumb does not take its next tap, and what stays there 
   expect(await server.store.get(groupDoc(groupId))).not.toBeNull();
   await tap(page, 'Delete group');
   await sees(page, 'You left Office.');
+});
+
+test('a toast covers neither a sheet nor the main buttons', async ({
+  server,
+  openPhone,
+}) => {
+  const [ana, ben] = await createActors(server, 'Ana', 'Ben');
+  const { groupId } = await setUpGroup(server, [ana, ben]);
+  const billId = await setUpFinalBill(server, [ana, ben], groupId, 1000_00);
+  await takeStep(server, ben, 'markPaid', billId);
+  const page = await openPhone(ana, billPath(billId));
+  await holdUndo(page);
+  await tap(page, 'Received ₱500.00');
+
+  const toast = page.getByRole('alert', { includeHidden: true });
+  const isAbove = (control) =>
+    expect
+      .poll(async () => {
+        const { y, height } = await toast.boundingBox();
+        return (await control.boundingBox()).y - y - height;
+      })
+      .toBeGreaterThan(0);
+  await sees(page, 'Everyone is settled');
+  await tap(page, /^History/);
+  await isAbove(button(page, 'Close'));
+  await tap(page, 'Close');
+  await tap(page, 'Back');
+  await isAbove(button(page, 'Scan a receipt'));
 });

@@ -159,7 +159,7 @@ const styles = StyleSheet.create({
   face: {
     minWidth: 59,
     maxWidth: 92,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'flex-start',
   },
