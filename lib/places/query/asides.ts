@@ -3,6 +3,9 @@ import { hasRole, type Term } from './term';
 
 const isPlace = (term: Term | undefined) => hasRole(term, 'area', 'landmark');
 
+const withoutGlue = (terms: Term[]) =>
+  terms.filter((term) => !hasRole(term, 'glue'));
+
 const GUESTS =
   /^(friend|client|colleague|guests|visitors|tourist|expat|in laws)$/;
 
@@ -36,7 +39,7 @@ const nationalities = (terms: Term[]) =>
 
 /** "We're from Cubao, meeting in Makati". With no other place named, they want to stay near. */
 function origins(terms: Term[]): Term[] {
-  const close = terms.filter((term) => !hasRole(term, 'glue'));
+  const close = withoutGlue(terms);
   const found: Term[] = [];
   close.forEach((term, at) => {
     const goesOn =
@@ -47,9 +50,63 @@ function origins(terms: Term[]): Term[] {
   return found.length < terms.filter(isPlace).length ? found : [];
 }
 
+const isChoice = (term: Term | undefined) =>
+  isFood(term) || isPlace(term) || hasRole(term, 'name');
+
+const OPINION = /^((food|area|traffic) )?(is|are|was|sounds|seems) /;
+
+/** "Japanese food is overrated", "Makati is too far": we cannot tell praise from complaint. */
+const opinions = (terms: Term[]) =>
+  clausesOf(terms).flatMap((clause) => {
+    const [subject] = withoutGlue(clause);
+    if (!subject || !isChoice(subject)) return [];
+    const rest = terms.slice(terms.indexOf(subject) + 1);
+    const verb = OPINION.exec(rest.map(({ text }) => text).join(' '));
+    const [verdict] = verb ? withoutGlue(rest.slice(verb[1] ? 2 : 1)) : [];
+    if (verdict?.role === 'costly') return [subject, verdict];
+    return hasRole(verdict, 'everyday', 'unknown', 'wish', 'not')
+      ? subject
+      : [];
+  });
+
+/** "Thai over korean", "cheaper than Vikings" and "too hot for ramen" name only a yardstick. */
+const yardsticks = (terms: Term[]) =>
+  terms.filter((term, at) => {
+    const [first, second, link] = [terms[at - 3], terms[at - 2], terms[at - 1]];
+    const lead = terms
+      .slice(0, at)
+      .findLast((each) => !hasRole(each, 'glue', 'wanting', 'to', 'and'));
+    return (
+      isChoice(term) &&
+      (lead?.text.endsWith('than') ||
+        (link?.text === 'over' && isChoice(second)) ||
+        (link?.text === 'for' && first?.text === 'too'))
+    );
+  });
+
+/** "Ramen again? Pass", "we love thai, but not tonight": a bare refusal answers the clause before it. */
+function turnedDown(terms: Term[]): Term[] {
+  const clauses = clausesOf(terms)
+    .map(withoutGlue)
+    .filter(({ length }) => length > 0);
+  return clauses.flatMap(([cue, ...rest], at) =>
+    hasRole(cue, 'not', 'refused') &&
+    rest.every(
+      (term) =>
+        hasRole(term, 'instead') ||
+        /^(way|thanks|again|now|today|tonight)$/.test(term.text),
+    )
+      ? (clauses[at - 1]?.filter(isChoice) ?? [])
+      : [],
+  );
+}
+
 /** The terms that a search mentions without asking for them. */
 export const findAsides = (terms: Term[]) => [
   ...otherMeals(terms),
   ...nationalities(terms),
   ...origins(terms),
+  ...opinions(terms),
+  ...yardsticks(terms),
+  ...turnedDown(terms),
 ];

@@ -28,6 +28,10 @@ export const isFood = (term: Term | undefined) =>
 const setsNothing = (term: Term | undefined) =>
   hasRole(term, 'wish', 'everyday', 'unknown');
 
+const isAskedFor = (term: Term) => categoryOf(term) && !setsNothing(term);
+
+const POINTS_BACK = /^(it|there|dun|doon|dyan|diyan|yun|yan)$/;
+
 /** The list that these terms begin with: "korean, thai or indian", "malls or fast food". */
 function listAtHead([first, ...rest]: Term[]): Term[] {
   if (!first || !(categoryOf(first) || setsNothing(first))) return [];
@@ -76,7 +80,16 @@ const isPassedOver = (term: Term, before?: Term, after?: Term) =>
 function listBeyond(ahead: Term[], terms: Term[]): Term[] {
   const at = ahead.findIndex(
     (term) =>
-      !hasRole(term, 'everyday', 'unknown', 'filler', 'for', 'not', 'optional'),
+      !hasRole(
+        term,
+        'everyday',
+        'unknown',
+        'filler',
+        'for',
+        'not',
+        'optional',
+        'budget',
+      ) && term.value !== 'unli',
   );
   const reached = ahead[at];
   if (!reached || at === 0) return [];
@@ -85,6 +98,20 @@ function listBeyond(ahead: Term[], terms: Term[]): Term[] {
   return categoryOf(reached) !== 'area' || isDestination
     ? listAtHead(ahead.slice(at))
     : [];
+}
+
+/** "Allergy: peanuts, shrimp" may go on across its commas, so no shrimp is asked for. */
+function ingredientsAfter(ahead: Term[], refused: Term[]): Term[] {
+  const end = ahead.findIndex(
+    (term) =>
+      !hasRole(term, 'ingredient', 'pause', 'and', 'or') && !setsNothing(term),
+  );
+  return (end < 0 ? ahead : ahead.slice(0, end)).filter(
+    (term, at) =>
+      hasRole(term, 'ingredient') &&
+      !refused.includes(term) &&
+      !hasRole(ahead[at + 1], 'instead'),
+  );
 }
 
 /** A word of refusal, with what it surely refuses and what it only may. */
@@ -119,23 +146,32 @@ function negationAt(at: number, terms: Term[], all: Term[]) {
   // "Not allergic to seafood", "never tired of ramen"
   if (hasRole(earlier[0], 'not') && earlier[0]?.text !== cue?.text)
     return { unclear: ahead };
+  // "Nasa bgc ang ex ko, wag dun"
+  if (POINTS_BACK.test(next?.text ?? ''))
+    return { unclear: earlier.filter(isAskedFor).slice(0, 1) };
+  const ingredients = ingredientsAfter(later, ahead);
+  const reach = [...listBeyond(later, all), ...ingredients];
   if (hasRole(cue, 'not')) {
     if (endsThought) return { unclear: behind };
     // "No seafood allergies"
     if (hasRole(later[1], 'allergy')) return { unclear: ahead };
-    return { refused: ahead, unclear: listBeyond(later, all) };
+    return { refused: ahead, unclear: reach };
   }
 
   // "Peanut allergy japanese bgc" looks back, and "seafood bawal baboy" does not.
   const isAllergen =
     hasRole(behind[0], 'ingredient') || (hasRole(cue, 'allergy') && behind[0]);
-  if (endsThought || (isAllergen && !hasRole(ahead[0], 'ingredient'))) {
+  const looksBack = endsThought || /^(is|are) /.test(cue?.text ?? '');
+  if (looksBack || (isAllergen && !hasRole(ahead[0], 'ingredient'))) {
     const leadsOn = hasRole(all[all.indexOf(cue as Term) + 1], 'to');
     if (!leadsOn) return { refused: behind };
   }
   return hasRole(cue, 'allergy')
-    ? { refused: ahead.filter((each) => categoryOf(each) !== 'area') }
-    : { refused: ahead, unclear: listBeyond(later, all) };
+    ? {
+        refused: ahead.filter((each) => categoryOf(each) !== 'area'),
+        unclear: ingredients,
+      }
+    : { refused: ahead, unclear: reach };
 }
 
 export function findNegations(all: Term[]): Negation[] {

@@ -4,7 +4,8 @@ import { asUnused, hasRole, type Term } from './term';
 /** Nobody books for this many, and no meal costs less. */
 const PESOS_FROM = 100;
 
-const isYear = (value: number) => value > 2020 && value < 2040;
+const isYear = (value: number) =>
+  value > 1950 && value < 2040 && value !== 1999 && value !== 2000;
 
 /** Makes one number of "twenty five", "limang daan" and "6 to 8" (the upper end). */
 export function joinNumbers(terms: Term[]): Term[] {
@@ -60,6 +61,12 @@ function countedAt(terms: Term[], at: number, value: number): NumberUnit {
 
   const mayBeHeads =
     Number.isInteger(value) && value >= 1 && value <= LIMITS.partySize;
+  // "One of us" and "2 of us are vegan" count only some of the party.
+  const saysWhoDiffers =
+    !hasRole(before, 'for') &&
+    hasRole(terms[at + 2], 'diet', 'not', 'refused', 'allergy');
+  if (after?.text === 'of us' && (value === 1 || (value < 4 && saysWhoDiffers)))
+    return 'other';
   const besidesMe = hasRole(before, 'and') && hasRole(terms[at - 2], 'me');
   if (mayBeHeads && (hasRole(after, 'companions') || besidesMe))
     return 'companions';

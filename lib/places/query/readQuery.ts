@@ -100,7 +100,19 @@ function parse(scanned: Term[]) {
   const isUnclear = (term: Term) =>
     unclear.has(term) ||
     (!refused.has(term) && term.words.some((word) => aside.has(word)));
-  const terms = joined.map((term) => (isUnclear(term) ? asUnused(term) : term));
+  // "Makati aside from Little Tokyo" and "seafood but no dampa" are finer than our filters.
+  const isContradicted = (term: Term) =>
+    hasRole(term, 'area', 'ingredient') &&
+    joined.some(
+      (other) =>
+        !isUnclear(other) &&
+        other.role === term.role &&
+        other.value === term.value &&
+        refused.has(other) !== refused.has(term),
+    );
+  const terms = joined.map((term) =>
+    isUnclear(term) || isContradicted(term) ? asUnused(term) : term,
+  );
   return { terms, refused, negations };
 }
 

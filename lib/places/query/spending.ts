@@ -19,6 +19,25 @@ function boundAfter(earlier: Term[]) {
     : 'minBudget';
 }
 
+const CHEAPEST_MEAL = 250;
+
+/** "2k for two", or "8 people, 5k budget", which as a ceiling for one diner would rule out nothing. */
+function looksShared(
+  terms: Term[],
+  pesos: number,
+  after: Term | undefined,
+  diners: number,
+) {
+  if (terms.some((term) => hasRole(term, 'each', 'above', 'upwards')))
+    return false;
+  if (hasRole(after, 'for')) return pesos / diners >= CHEAPEST_MEAL;
+  return (
+    diners > 2 &&
+    tierOfPesos(pesos) === tierOfPesos(Infinity) &&
+    !terms.some((term) => hasRole(term, 'fancy', 'guide'))
+  );
+}
+
 function readAmount(
   terms: Term[],
   { at, value }: NumberMatch,
@@ -32,7 +51,9 @@ function readAmount(
     .find((term) => !hasRole(term, 'peso', 'budget'));
   const isShared =
     !hasRole(after, 'each') &&
-    (hasRole(before, 'total') || hasRole(after, 'total'));
+    (hasRole(before, 'total') ||
+      hasRole(after, 'total') ||
+      looksShared(terms, value, after, partySize ?? 1));
   const perHead = isShared ? value / (partySize ?? 1) : value;
   const bound =
     before?.role === 'above'

@@ -73,6 +73,9 @@ function slipsBetween(
 export function createSpeller(vocabulary: Map<string, Phrase>) {
   const byInitial = new Map<string | undefined, [Spelling, Phrase][]>();
   for (const [phrase, term] of vocabulary) {
+    // Filler goes unmentioned, so a wrong guess at it would hide a word: "PICC" is not "pick".
+    if (hasRole(term, 'filler', 'glue') && phrase.length <= SHORTEST_TYPO)
+      continue;
     const spelling = spellingOf(phrase);
     pushUnder(byInitial, spelling.sound[0], [spelling, term]);
   }

@@ -27,7 +27,8 @@ function asPhrases(words: QueryWord[]): string[] {
       inOrder[position - 1]?.at === at - 1 ? `${phrases.pop()} ${text}` : text,
     ),
   );
-  return phrases;
+  // The words of "40th" are "40" and "th".
+  return phrases.map((each) => each.replace(/(\d) (st|nd|rd|th)\b/g, '$1$2'));
 }
 
 /** Unknown words and little else are a name that we lack, and no other place would do. */

@@ -66,6 +66,32 @@ const READINGS = {
   '2 michelin stars': 'guide:star2',
   'bib gourmand': 'guide:value',
   '5k total for 10': 'maxBudget:1 party:10',
+  '8 people, 5k budget': 'maxBudget:2 party:8',
+  '8 people, 5k each': 'maxBudget:4 party:8',
+  'fine dining for 4 under 5k': 'maxBudget:4 minBudget:3 party:4',
+  'under 2k for two': 'maxBudget:2 party:2',
+  'under 800 for 6': 'maxBudget:2 party:6',
+  'makati is too far, thai is perfect': 'cuisine:thai',
+  'where in makati is quiet': 'area:makati',
+  'thai over korean': 'cuisine:thai',
+  'thai kesa sa korean': 'cuisine:thai notCuisine:korean',
+  'buffet cheaper than vikings': 'buffet:true maxBudget:1',
+  'japanese? pass. mexican? yes': 'cuisine:mexican',
+  'we love thai but not tonight': '',
+  'too hot for ramen': '',
+  'no budget for steak': '',
+  'umay na sa unli wings': '',
+  'makati traffic is hell, qc na lang': 'area:quezon-city',
+  'no pork, seafood is fine': 'cuisine:seafood diet:no-pork',
+  'samgyup, no time limit': 'cuisine:korean',
+  'thai that is pet friendly': 'cuisine:thai',
+  'thai in makati aside from little tokyo': 'cuisine:thai',
+  'seafood but no dampa': '',
+  'no shrimp, crab': 'diet:no-seafood',
+  'i work in bgc, meet at ortigas': 'area:ortigas',
+  'one of us is vegan': 'diet:vegan',
+  "2 of us don't eat pork": 'diet:no-pork',
+  '6 of us, no pork': 'diet:no-pork party:6',
   'limang daan lang': 'maxBudget:1',
   'above 2500': 'minBudget:4',
   "don't want to spend more than 600": 'maxBudget:2',
@@ -171,12 +197,36 @@ test('whatever stands between a refusal and a cuisine, that cuisine is not asked
   );
 });
 
+test('however a list of allergens is joined, none of it is asked for', () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom('allergy:', 'allergic to', 'no', 'bawal', 'cant eat'),
+      fc.shuffledSubarray(['peanuts', 'shrimp', 'egg', 'crab', 'pork', 'soy'], {
+        minLength: 2,
+      }),
+      fc.constantFrom(', ', ' ', ' and ', '/', '. '),
+      (no, allergens, link) =>
+        assert.doesNotMatch(
+          keysIn(`${no} ${allergens.join(link)}`),
+          /\bcuisine:/,
+        ),
+    ),
+    SEEDED,
+  );
+});
+
 test('an unclear wish is named as not used', () => {
   const unusedIn = {
     "doesn't have to be filipino": 'doesnt have to filipino',
     'not particularly excited about thai': 'not particularly excited thai',
     'not allergic to seafood': 'allergic seafood',
     'dont blow more than 600': 'dont blow 600',
+    'near PICC': 'near picc',
+    '40th birthday, batch 2005': '40th birthday batch 2005',
+    'japanese food is so overrated': 'japanese overrated',
+    'steak is too expensive': 'steak expensive',
+    'nasa bgc ang ex ko, wag dun': 'bgc ex wag',
+    'parking for 3 cars': 'parking 3 cars',
     'we had samgyup last night': 'samgyup',
     'pet friendly, near me, 7:30': 'pet friendly near me 7:30',
   };

@@ -6,6 +6,7 @@ export const FILLER = `
   lunch, dinner, supper, tanghalian, hapunan, certified, strictly, diet, table,
 
   good, best, better, great, nice, decent, tasty, yummy, delicious, authentic, legit, real, proper,
+  perfect, ideal, preferred, favorite, fave, welcome, alright, convenient, closest, easiest,
   rated, rating, review, recommended, must try, price, priced, cost, range, spend, masarap, sarap,
   pinakamasarap, solid, swak, pasok, now, soon, time, open, still, again,
 

@@ -94,7 +94,8 @@ export const HINTS = {
 export const PLAIN_HINTS = `brunch, salad, sandwich, pancake, waffle, crepe, french toast, lamb, kambing,
   wagyu, duck, tea, beer, wine, bistro, diner, fusion`;
 
-export const BUFFET_WORDS = 'buffet, eat all you can, all you can eat, ayce';
+export const BUFFET_WORDS =
+  'buffet, eat all you can, all you can eat, all you can, ayce';
 
 export const DIET_WORDS: Partial<Record<Diet, string>> = {
   vegetarian:

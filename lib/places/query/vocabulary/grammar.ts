@@ -10,16 +10,16 @@ export const GRAMMAR = {
   but: 'but, pero',
   anything: 'anything, everything, any cuisine, any food, whatever',
   not: `no, not, non, none, nothing, never, nowhere, nobody, no one, without, except, except for,
-    excluding, exclude, avoid, avoiding, skip, skipping, minus, neither, dont, doesnt, didnt, cant,
+    excluding, exclude, avoid, avoiding, skip, skipping, forget, quit, less of, minus, neither, dont, doesnt, didnt, cant,
     cannot, wont, isnt, arent, hate, dislike, tired of, sick of, sick and tired of, bored of,
     bored with, fed up with, done with, break from, change from, enough of, enough with, had enough,
     stay away from, steer clear of, other than, besides, aside from, apart from, instead of,
     rather than, alternative to, outside, out of, away from, far from, anywhere but, hindi, di, hnd,
     wala, walang, wag, huwag, maliban, bukod, iwas, malayo, labas, wag sana, huwag sana, hindi sana,
-    wala sanang, wag na lang, tama na`,
+    wala sanang, wag na lang, tama na, kesa, kaysa`,
   /** Refuses what follows it or, with nothing there, what came before. */
   refused: `bawal, ayoko, ayaw, yoko, pass, sawa, umay, nakakasawa, nakakaumay, nauumay, nagsawa,
-    not allowed, is out, are out, off the table`,
+    not allowed, is out, are out, off the table, sucks`,
   /** As `refused`, but only ever of food. */
   allergy: 'allergic, allergy, allergies, intolerant, intolerance',
   /** May stand between a refusal and what it refuses: "not really craving sushi". */
@@ -31,14 +31,14 @@ export const GRAMMAR = {
     not just, not only, kahit hindi, kahit di, kahit walang, hindi kailangan, di kailangan, hindi lang,
     di lang, unless, or not, dont care, doesnt matter`,
   /** Its clause tells of other meals than this one. */
-  past: `had, already, always, usually, yesterday, last night, last week, last time, all week,
+  past: `had, did, already, always, usually, yesterday, last night, last week, last time, all week,
     every day, too much, too many, been, tried, went, used to, kahapon, kagabi, kanina, lagi, palagi,
     kakakain, galing na, tapos na, araw araw`,
   /** What follows is where someone sets out from. */
-  from: 'from, galing, taga, manggagaling, live in, lives in, based in',
+  from: 'from, galing, taga, manggagaling, live in, lives in, work in, works in, based in',
   /** Ends a list that is wanted after all: "no korean, thai or indian instead". */
   instead:
-    'instead, na lang, nlng, sana, please, pls, ok, okay, is fine, this time',
+    'instead, na lang, nlng, sana, please, pls, ok, okay, is fine, are fine, this time',
   /** We may not ask the phone where it is. */
   here: `near me, near us, nearby, nearest, around me, around here, near here, close by, close to me,
     in my area, my location, malapit sa akin, malapit sakin, malapit sa amin, malapit dito`,
@@ -51,7 +51,7 @@ export const GRAMMAR = {
   alone: 'solo, alone, mag isa, just me, by myself, for myself, pang isang tao',
   /** Counts everybody. */
   people:
-    'pax, px,  people, ppl, person, persons, tao, katao, heads, guests, diners, seater',
+    'pax, px, people, ppl, person, persons, tao, katao, heads, guests, diners, seater, attendees, participants',
   /** Counts some of the party. */
   companions: `friend, other, other people, officemate, workmate, coworker, co worker,
     colleague, teammate, classmate, cousin, client, buddies, adult, kid, child, children,
@@ -60,7 +60,7 @@ export const GRAMMAR = {
   /** The number before it counts no people and no pesos. */
   unit: `am, pm, nn, oclock, ish, ng gabi, ng hapon, ng umaga, ng tanghali, st, nd, rd, th,
     hour, hr, minute, min, mins, day, week, month, year, yr, yo, km, meters, course, floor,
-    percent, stars rating, tables`,
+    percent, stars rating, tables, cars, vans, bottles`,
   /** Nor does the number after it. */
   label: `alas, top, until, till, by, after, before, project, terminal, level, tower, phase,
     past, lunch around, dinner around`,
