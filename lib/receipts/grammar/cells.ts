@@ -27,15 +27,16 @@ export const COLUMN_GAP = 1.7;
 // A count may have lost the space after it, as in "2Rice", and a unit price the one before it.
 const WORD =
   /(?<=^\s*)\d{1,3}(?:\.00)?(?:x|X(?=[A-Z][a-z]))?(?=[A-Z][A-Za-z]{2})|\(?[@$₱]?[^\s@$₱(]+|\(?\S/g;
-const COUNT = /^[x(]?(\d{1,3})(?:[.,]0{1,3})?[xX×)]?[.:]?$/;
+const COUNT = /^[x([*]?(\d{1,3})(?:[.,]0{1,3})?[xX×)\]]?[.:]?$/;
 const MISREAD_ONE = /^(?:[Iil|!]x?|\D\.00)$/;
 const MEASURE =
-  /^\(?(?:pcs?|pieces?|ea|each|nos?|units?|ord|orders?|srv|servings?|gls|glass|btls?|bottles?|cans?|cups?|plates?|bowls?|slices?|sets?|pax|pitcher|bucket|kgs?|kilo|gr?m?s?|oz|lbs?|ml|inch|dzn?|dozen|ct|porsi)[.)x]?$/i;
+  /^\(?(?:pcs?|pieces?|ea|each|nos?|units?|ord|orders?|srv|servings?|gls|glass|btls?|bottles?|cans?|cups?|plates?|bowls?|slices?|sets?|pax|pitcher|bucket|bkt|kgs?|kilo|gr?m?s?|oz|lbs?|ml|inch|dzn?|dozen|ct|porsi)[.)x]?$/i;
 const FIGURE = new RegExp(
   String.raw`^[(@xX×*=-]*(?:${CURRENCY})?\.?\d[\d,.]*(?:[xX×*](?:${CURRENCY})?[\d,.]*|/\w+|[Kk][Gg]|[Pp][Cc][Ss]?|[Ee][Aa])?[)=]?$`,
 );
+const UNIT_PRICE = new RegExp(String.raw`^@?(?:${CURRENCY})?\d[\d,]*\.\d\d$`);
 const SIGN = new RegExp(
-  String.raw`^(?:\(?[@xX×*=.]|[Qq][Tt][Yy]:?|${CURRENCY})$`,
+  String.raw`^(?:\(?[@xX×*=./]|[Qq][Tt][Yy]:?|P(?:rice|RICE):|${CURRENCY})$`,
 );
 /** Figures that no name holds: 60.00, @60, $5, x2, 2 @. */
 const PLAINLY_FIGURES = new RegExp(
@@ -95,15 +96,20 @@ export function cellsOf(
   const count = MISREAD_ONE.test(first?.text ?? '')
     ? 1
     : Number(COUNT.exec(first?.text ?? '')?.[1]);
-  const nameStart = count
-    ? isSign(second) && second!.text !== 'P'
-      ? 2
-      : 1
-    : 0;
-  // "2 Glass @ 50" has no name, but "2 Glass" may be all the name there is.
+  const afterCount = isSign(second) && second!.text !== 'P' ? 2 : 1;
+  const priceFollows = UNIT_PRICE.test(words[afterCount]?.text ?? '');
+  // "2 @ 12.95 Wings", but not "1 0.75 kg Crab".
+  const priceLeads =
+    priceFollows &&
+    afterCount + 1 < earliest &&
+    !isMeasure(words[afterCount + 1]);
+  const nameStart = count ? afterCount + Number(priceLeads) : 0;
+  // "2 Glass @ 50" and "2 @ 50 ea" have no name, but "2 Glass" may be all the name there is.
   if (
     earliest === 0 &&
-    (!words.some(isMeasure) || /^[@x×]/i.test(words[2]?.text ?? ''))
+    (!words.some(isMeasure) ||
+      /^[@x×]/i.test(words[2]?.text ?? '') ||
+      (count > 0 && priceFollows))
   )
     return { lead: null, name: [], figures: words };
 
@@ -139,7 +145,7 @@ export function tidyLabel(label: string): string {
     .replace(/(?<=[A-Za-z][a-z])1{1,2}(?=[a-z])(?!pc|oz|lb)/g, (ones) =>
       'l'.repeat(ones.length),
     )
-    .replace(/(?<=[A-Za-z][a-z])0(?![\d.])/g, 'o')
+    .replace(/(?<=[A-Za-z][a-z])0(?![\d.])|(?<=\d)0(?=z\b)/g, 'o')
     .replace(/(?<=[A-Z])0(?=[A-Z])|(?<=[A-Z]{2})0\b|\b0(?=[A-Za-z]{3})/g, 'O');
 }
 
@@ -172,8 +178,14 @@ export type Quantity = {
   proven: boolean;
 };
 
+/** How far the rounding of a unit price can put its multiple off. */
+const MOST_ROUNDING: Centavos = 25;
+
 /** Tills print the count and the unit price in either order, so the line's amount tells them apart. */
-export function quantityIn(figures: PlacedWord[], amount: Centavos): Quantity {
+export function quantityIn(
+  { lead, figures }: Omit<Cells, 'name'>,
+  amount: Centavos,
+): Quantity {
   const numbers = numbersIn(figures)
     .filter(({ size }) => size > 0)
     // "9.000" is no nine thousand beside an amount of 9.00.
@@ -190,7 +202,8 @@ export function quantityIn(figures: PlacedWord[], amount: Centavos): Quantity {
     const unit = numbers.find(
       (other) =>
         other !== number &&
-        Math.abs(other.size * count - amount) <= Math.ceil(count / 2),
+        Math.abs(other.size * count - amount) <=
+          Math.min(Math.ceil(count / 2), MOST_ROUNDING),
     );
     // What is sold by weight is one dish.
     if (unit)
@@ -198,6 +211,22 @@ export function quantityIn(figures: PlacedWord[], amount: Centavos): Quantity {
         ? { count, unitPrice: unit.size, proven: true }
         : { count: 1, unitPrice: amount, proven: true };
   }
+
+  // "1  400.00  80.00  320.00" has a column for the discount.
+  const [first, second, off] = numbers.slice(-3);
+  if (
+    off &&
+    Number.isInteger(first!.count) &&
+    first!.count! * second!.size - off.size === amount
+  )
+    return { count: first!.count, unitPrice: null, proven: true };
+
+  // In "12 Pork BBQ  85  1020", a price with no decimals looks like a count.
+  if (
+    lead &&
+    numbers.some(({ size, bare }) => bare && size * lead.count === amount)
+  )
+    return { count: lead.count, unitPrice: amount / lead.count, proven: true };
 
   // "4 150.00" and "4 @150.00" may be read as one number.
   for (const { size } of numbers) {

@@ -41,9 +41,11 @@ export function columnTestFor(lines: PricedRow[]) {
 
   const named = lines.filter(({ name }) => name.length > 0);
   const apart = named.flatMap((row) => {
+    const first =
+      row.name.find((word) => !/\d/.test(word.text) && !isMeasure(word)) ??
+      row.name[0]!;
     const words = wordsOf(row, row.tail.start).filter(
-      ({ at }) =>
-        at > (row.name.find(({ text }) => !/\d/.test(text)) ?? row.name[0]!).at,
+      ({ at }) => at > first.at,
     );
     return words
       .slice(words.findLastIndex((word) => !isCell(word)) + 1)
@@ -55,8 +57,14 @@ export function columnTestFor(lines: PricedRow[]) {
       apart.filter((other) => agree(place, other)).length >=
       Math.max(place.figure ? 1 : 2, 0.3 * named.length),
   );
+  // "Wings (6)" is a name, unless every line ends so.
+  const isBracketed = ({ text }: PlacedWord) => /^\(\d+\)$/.test(text);
+  const bracketsCount =
+    named.length > 1 && named.every(({ name }) => isBracketed(name.at(-1)!));
   return (row: PricedRow) => (word: PlacedWord) =>
-    isCell(word) && columns.some((column) => agree(column, placeOf(word, row)));
+    (bracketsCount && isBracketed(word)) ||
+    (isCell(word) &&
+      columns.some((column) => agree(column, placeOf(word, row))));
 }
 
 /** One line's cells, gathered from all its rows. */
@@ -75,7 +83,7 @@ export type LineCount = {
 export function leadColumnOf(lines: LineCells[]) {
   const leading = lines.filter(({ lead }) => lead);
   const counts = new Map(
-    lines.map((line) => [line, quantityIn(line.figures, line.amount).count]),
+    lines.map((line) => [line, quantityIn(line, line.amount).count]),
   );
   const contradicted = leading.filter(
     (line) => (counts.get(line) ?? line.lead!.count) !== line.lead!.count,
@@ -118,9 +126,7 @@ export function countsOf(lines: LineCells[], inPesos: boolean): LineCount[] {
     median(leading.map((lead) => lead.from)),
     median(leading.map((lead) => lead.to)),
   ];
-  const quantities = lines.map(({ figures, amount }) =>
-    quantityIn(figures, amount),
-  );
+  const quantities = lines.map((line) => quantityIn(line, line.amount));
   const countsFollow =
     quantities.filter(({ count }) => count).length > lines.length / 2 &&
     quantities.some(({ count }) => count === 1);

@@ -1,6 +1,6 @@
-import { sum } from '../../money';
+import { sum, type Centavos } from '../../money';
 import { similarity } from '../ocrText';
-import { likeliest, roundsTo } from './amounts';
+import { likeliest, roundsTo, vatIn } from './amounts';
 import { columnOf, hasWords } from './cells';
 import { isOneOf, kindOf, mentions, spellOut, type RowKind } from './kinds';
 import { isSum, type ParsedRow, type PricedRow } from './parseRows';
@@ -103,6 +103,33 @@ function kindAmongLines(
   return row.kind === 'deposit' ? 'deposit' : 'discount';
 }
 
+const signed = (row: PricedRow) =>
+  (row.tail.negative || isOneOf(row, 'discount', 'vatRelief') ? -1 : 1) *
+  likeliest(row);
+
+const MOST_CHARGES = 8;
+
+/** What a sum and the rows under it come to. With `orSome`, also the sum with any few of their charges. */
+function totalsAfter(
+  [first, ...rows]: PricedRow[],
+  orSome: boolean,
+): Centavos[] {
+  const charges = rows
+    .filter(
+      (row) =>
+        orSome &&
+        isOneOf(row, 'service', 'fee', 'tax', 'discount', 'vatRelief'),
+    )
+    .slice(-MOST_CHARGES);
+  return [
+    sum([first!, ...rows].map(signed)),
+    ...charges.reduce(
+      (totals, row) => totals.flatMap((total) => [total, total + signed(row)]),
+      [signed(first!)],
+    ),
+  ];
+}
+
 function kindBelowLines(
   row: PricedRow,
   earlier: PricedRow[],
@@ -121,6 +148,13 @@ function kindBelowLines(
     (each) => each.kind === 'total' && likeliest(each) > 0,
   );
 
+  // "VAT" is too short to survive a worn letter, but its size is known.
+  if (
+    kind === 'discount' &&
+    lastSum &&
+    likeliest(row) === vatIn(likeliest(lastSum))
+  )
+    return 'vatRelief';
   if (row.tail.negative) {
     if (isOneOf({ kind }, 'tax', 'aside', 'net')) return 'vatRelief';
     return kind;
@@ -159,20 +193,16 @@ function kindBelowLines(
     earlier.some((each) => each.kind === 'change')
   )
     return kind;
-  const since = earlier.slice(earlier.indexOf(lastSum));
-  const running = sum(
-    since.map(
-      (each) =>
-        (each.tail.negative || each.kind === 'discount' ? -1 : 1) *
-        likeliest(each),
-    ),
+  const totals = totalsAfter(
+    earlier.slice(earlier.indexOf(lastSum)),
+    kind === 'item',
   );
   const sumsUp = [...row.amounts.keys()]
     .slice(0, 2)
     .some(
       (amount) =>
-        roundsTo(running, amount) ||
-        (amount === running && amount !== likeliest(lastSum)),
+        roundsTo(totals[0]!, amount) ||
+        (totals.includes(amount) && amount !== likeliest(lastSum)),
     );
   // The last of several sums is the amount due, whatever the till calls it.
   const isLastSum =

@@ -75,14 +75,22 @@ const isAmbiguous = ({ row, amount }: RoleChoice) =>
   // A round sum taken off under unknown words: a voucher, or someone's deposit.
   (row.kind === 'item' && amount < 0 && amount % 500_00 === 0);
 
-/** The photo stops at a charge, so the total that includes it is missing. */
-function endsInCharge({ charges: { choices } }: Interpretation) {
-  const last = choices.findLast(({ row }) => row.regular && likeliest(row) > 0);
+/** The total that includes some charge is missing: the photo stops there, or its label cannot be read. */
+function endsInCharge({ charges: { choices }, total }: Interpretation) {
+  const printed = choices.filter(
+    ({ row }) => row.regular && likeliest(row) > 0,
+  );
+  const mayBeTotal = (next?: RoleChoice) =>
+    !next || (next.row.kind === 'item' && likeliest(next.row) > total);
   return (
-    last?.role === 'none' &&
-    isOneOf(last.row, 'service', 'fee') &&
     !choices.some(({ row }) => row.kind === 'payment') &&
-    !last.row.tail.negative
+    printed.some(
+      ({ role, row }, at) =>
+        role === 'none' &&
+        isOneOf(row, 'service', 'fee') &&
+        !row.tail.negative &&
+        mayBeTotal(printed[at + 1]),
+    )
   );
 }
 

@@ -2,6 +2,7 @@ import type { Centavos } from '../../money';
 import type { TextRow } from '../layout/boxes';
 import { ocrTextOf, type Spelling } from '../ocrText';
 import {
+  endsInPrice,
   isPrice,
   trailingAmountOf,
   type AmountChances,
@@ -65,6 +66,32 @@ function splitSums(row: TextRow): TextRow[] {
     { ...row, ...ocrTextOf([{ text: first, chance: 1 }], row.clarity) },
     { ...row, ...ocrTextOf(rest, row.clarity) },
   ];
+}
+
+/** A stock code, a flag or a time, before a count and a name. */
+const BEFORE_COUNT =
+  /^ *(?:[A-Z]{0,2}\d{2,}|[A-Z][A-Z\d]?|\d\d?:\d\d ?(?:[AP]M)?)(?= +\d\d? +(?![Pp][Cc])[A-Za-z]{2}.* \S*\d[.,]\d\d)/;
+
+/** Blanks a column that stands in front of the counts on most lines. */
+function withoutCodeColumn(rows: TextRow[]): TextRow[] {
+  const coded = rows.filter(({ text }) => BEFORE_COUNT.test(text));
+  if (coded.length < 2) return rows;
+  const others = rows.filter(
+    (row) =>
+      !coded.includes(row) &&
+      endsInPrice(row.text) &&
+      kindOf(row.text) === 'item',
+  );
+  if (coded.length < 2 * others.length) return rows;
+  const blank = ({ text, chance }: Spelling) => ({
+    text: text.replace(BEFORE_COUNT, ({ length }) => ' '.repeat(length)),
+    chance,
+  });
+  return rows.map((row) =>
+    coded.includes(row)
+      ? { ...row, ...ocrTextOf(row.spellings.map(blank), row.clarity) }
+      : row,
+  );
 }
 
 /** A figure that runs on from a dish's name, as in "Combo 12", is no amount. */
@@ -136,7 +163,9 @@ function printsThousands(rows: ParsedRow[]): boolean {
 }
 
 export function parseRows(printed: TextRow[]) {
-  const split = printed.slice(0, MOST_ROWS).flatMap(splitSums);
+  const split = withoutCodeColumn(printed.slice(0, MOST_ROWS)).flatMap(
+    splitSums,
+  );
   const rows = split.map((row, index) => parseRow(row, index));
   const thousands = printsThousands(rows);
   return {

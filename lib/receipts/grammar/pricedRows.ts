@@ -175,7 +175,7 @@ export function pricedRowsOf(
           median(near.map(({ tail }) => tail.digits.length)) - 3,
       thousands: row.kind !== 'item' || row.tail.digits.endsWith('00'),
     };
-    const quantity = quantityIn(row.figures, likeliest({ amounts }));
+    const quantity = quantityIn(row, likeliest({ amounts }));
     return {
       ...row,
       ...quantity,

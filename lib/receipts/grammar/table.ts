@@ -146,7 +146,10 @@ export function slotsOf(chosen: RoleChoice[], rows: ParsedRow[]): LineRows[] {
 export function unitRowsOf(slots: LineRows[]): (TableRow | undefined)[] {
   const explaining = (rows: TableRow[], { amount }: LineRows) =>
     rows.find((row) => {
-      const { proven, unitPrice } = quantityIn(wordsOf(row.row), amount);
+      const { proven, unitPrice } = quantityIn(
+        { lead: null, figures: wordsOf(row.row) },
+        amount,
+      );
       return (
         (!hasWords(row.text) || (!!row.lead && row.name.length === 1)) &&
         (proven ||

@@ -146,6 +146,8 @@ export function tillWordsIn(label: string) {
       .toLowerCase()
       .replace(/\(.\)/g, '')
       .replace(/\bw ?\/ ?[o0]/, 'without ')
+      // Its rate vouches for a worn "VAT".
+      .replace(/(?<=12 ?%) ?(?:\wat|v\wt|va\w)\b/, ' vat')
       .match(/[a-z\d]+/g) ?? []
   )
     .map((token) =>

@@ -54,7 +54,7 @@ export const WEIGHTS = {
     fee: { add: 0.3, none: 2.5, deduct: 3 },
     section: { none: 0, add: 2.5, deduct: 3.5 },
     void: { deduct: 0.5, none: 2 },
-    discount: { deduct: 0, none: 2, add: 4 },
+    discount: { deduct: 0, none: 2, add: 4.5 },
     vatRelief: { none: 0.2, deduct: 0.2, add: 4 },
     deposit: { deduct: 0, add: 2, none: 3 },
     service: { add: 0, none: 2.5, deduct: 3.5 },

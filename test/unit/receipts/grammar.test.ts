@@ -156,6 +156,15 @@ describe('doubt', () => {
     assert.equal(cutOff.confident, false);
   });
 
+  test('stays when a charge leads to a total that cannot be read', () => {
+    const reading = read(`
+      1 Sisig          560.00
+      Total            560.00
+      Service Charge    50.00
+      Xmqzkt           670.00`);
+    assert.equal(reading.confident, false);
+  });
+
   test('a card slip gives its total and no lines', () => {
     const reading = read(`
       VISA ************4242
