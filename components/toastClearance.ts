@@ -1,5 +1,9 @@
 import { use, useEffect, useRef, useSyncExternalStore } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import {
+  Keyboard,
+  useWindowDimensions,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { createSignal } from '@/lib/signal';
 import { space } from '@/theme';
 import { InView } from './layers';
@@ -28,6 +32,9 @@ export function useAvoidedByToasts(lift = 0) {
   };
 }
 
+const keyboardHeight = () =>
+  Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+
 /** How far up a toast sits. With no room above a sheet, it clears the sheet's footer. */
 export function useToastClearance(): number {
   const highest = useWindowDimensions().height - HEADROOM;
@@ -37,7 +44,7 @@ export function useToastClearance(): number {
       ...obstacles
         .get()
         .map(({ current }) => current + space.sm)
-        .filter((clearance) => clearance <= highest),
+        .filter((clearance) => clearance + keyboardHeight() <= highest),
     ),
   );
 }

@@ -57,10 +57,11 @@ export function columnTestFor(lines: PricedRow[]) {
       apart.filter((other) => agree(place, other)).length >=
       Math.max(place.figure ? 1 : 2, 0.3 * named.length),
   );
-  // "Wings (6)" is a name, unless every line ends so.
+  // "Wings (6)" is a name, unless every line ends so, and some in "(1)".
   const isBracketed = ({ text }: PlacedWord) => /^\(\d+\)$/.test(text);
   const bracketsCount =
-    named.length > 1 && named.every(({ name }) => isBracketed(name.at(-1)!));
+    named.some(({ name }) => name.at(-1)!.text === '(1)') &&
+    named.every(({ name }) => isBracketed(name.at(-1)!));
   return (row: PricedRow) => (word: PlacedWord) =>
     (bracketsCount && isBracketed(word)) ||
     (isCell(word) &&

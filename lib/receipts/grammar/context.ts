@@ -130,6 +130,17 @@ function totalsAfter(
   ];
 }
 
+/** A senior's share, which the next rows take VAT from, or a sum that they break down. */
+function headsDeductions(row: PricedRow, later: PricedRow[]): boolean {
+  const next = later.slice(0, 2);
+  const amounts = next.map(likeliest);
+  return (
+    amounts.includes(vatIn(likeliest(row))) ||
+    (sum(amounts) === likeliest(row) &&
+      next.some(({ label }) => mentions(label, 'senior', 'pwd')))
+  );
+}
+
 function kindBelowLines(
   row: PricedRow,
   earlier: PricedRow[],
@@ -150,7 +161,8 @@ function kindBelowLines(
 
   // "VAT" is too short to survive a worn letter, but its size is known.
   if (
-    kind === 'discount' &&
+    tillWordsIn(label).words.join() === 'less' &&
+    !/\d/.test(label) &&
     lastSum &&
     likeliest(row) === vatIn(likeliest(lastSum))
   )
@@ -159,6 +171,7 @@ function kindBelowLines(
     if (isOneOf({ kind }, 'tax', 'aside', 'net')) return 'vatRelief';
     return kind;
   }
+  if (kind === 'discount' && headsDeductions(row, later)) return 'aside';
   if (kind === 'heading' || (kind === 'detail' && row.recap)) return 'subtotal';
   // "Total qty 3" may share its row with the total itself.
   if (

@@ -34,7 +34,8 @@ const VOCABULARY = {
   promo: 'promo promotion comp comps reward rewards loyalty employee',
   off: 'off',
   saved: 'saved savings',
-  senior: 'senior snr sr citizen ctzn osca scd sndisc srdisc scdisc soloparent',
+  senior:
+    'senior snr sr citizen ctzn osca scd sndisc srdisc scdisc soloparent naac',
   pwd: 'pwd pwdisc disability',
   less: 'less',
   void: 'void voided cancel cancelled refund',
