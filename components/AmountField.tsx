@@ -1,14 +1,10 @@
 import { useImperativeHandle, useRef } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldValues,
-  type Path,
-} from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 import { isSum, parseAmount } from '@/lib/bills/amount';
 import { formatPesos } from '@/lib/money';
 import { colors, radius, space } from '@/theme';
+import type { FormFieldProps } from './FormField';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 import { Touchable } from './Touchable';
@@ -67,16 +63,11 @@ export function AmountField({ ref, hint, selectTextOnFocus, ...rest }: Props) {
   );
 }
 
-type FormProps<Values extends FieldValues, Checked> = TextFieldProps & {
-  control: Control<Values, unknown, Checked>;
-  name: Path<Values>;
-};
-
 export function FormAmountField<Values extends FieldValues, Checked>({
   control,
   name,
   ...rest
-}: FormProps<Values, Checked>) {
+}: FormFieldProps<Values, Checked>) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
   return (

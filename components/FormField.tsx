@@ -6,7 +6,10 @@ import {
 } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-type Props<Values extends FieldValues, Checked> = TextFieldProps & {
+export type FormFieldProps<
+  Values extends FieldValues,
+  Checked,
+> = TextFieldProps & {
   control: Control<Values, unknown, Checked>;
   name: Path<Values>;
 };
@@ -17,7 +20,7 @@ export function FormField<Values extends FieldValues, Checked>({
   name,
   problem,
   ...rest
-}: Props<Values, Checked>) {
+}: FormFieldProps<Values, Checked>) {
   return (
     <Controller
       control={control}

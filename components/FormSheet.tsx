@@ -14,7 +14,8 @@ type Props = {
   doneLabel?: string;
   onDone(): unknown;
   onClose(): void;
-  /** A second button, beside Done. */
+  onDelete?(): void;
+  /** Any other button beside Done. */
   action?: ReactNode;
   children: ReactNode;
 };
@@ -26,6 +27,7 @@ export function FormSheet({
   doneLabel = 'Done',
   onDone,
   onClose,
+  onDelete,
   action,
   ...sheet
 }: Props) {
@@ -50,6 +52,15 @@ export function FormSheet({
         <>
           {!!problem && <Banner tone="red" message={problem} />}
           <Row>
+            {onDelete && (
+              <Button
+                grow
+                kind="tinted"
+                tone="red"
+                label="Delete"
+                onPress={onDelete}
+              />
+            )}
             {action}
             <Button grow label={doneLabel} busy={busy} onPress={onDone} />
           </Row>

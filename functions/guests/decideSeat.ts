@@ -22,7 +22,7 @@ import {
   readSeating,
   type Seating,
 } from './moveSeat';
-import { giveSeat, isAt } from './takeSeat';
+import { giveSeat, isIn } from './takeSeat';
 
 /** Puts a seat back as it was before someone took it unasked. */
 async function undoTaking(
@@ -126,10 +126,7 @@ export const mergeGuests: Handler<'mergeGuests'> = (
   once((whole) =>
     writeLast(whole, async (tx) => {
       const seating = await readSeating(tx, scope);
-      if (
-        !seating ||
-        !(isAt(seating, uid) || seating.bill?.organizerId === uid)
-      )
+      if (!seating || !isIn(seating, uid))
         refuse('permission-denied', NOT_YOURS);
       const [first, second] = [
         guestSeatAt(seating, seatId),

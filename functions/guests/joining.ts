@@ -31,7 +31,7 @@ import { putInInbox } from '../notices/notify';
 import { keepFirstTap } from './firstTap';
 import { scopeOfLink } from './links';
 import { readSeating, type Seating } from './moveSeat';
-import { askForSeat, isAt, type Taker } from './takeSeat';
+import { askForSeat, isIn, type Taker } from './takeSeat';
 
 export const passIdOf = (key: string) => PASS_PREFIX + sha256(key).slice(0, 32);
 
@@ -93,9 +93,6 @@ async function seatInGroup(
   await storeRoster(tx, group, { guests: withGuest(group, guest) });
   notifyOfJoin(tx, now, group, uid, name);
 }
-
-const isIn = (seating: Seating, uid: string) =>
-  isAt(seating, uid) || seating.bill?.organizerId === uid;
 
 async function arrive(
   tx: Tx,

@@ -37,8 +37,11 @@ const REQUEST_LASTS = 7 * DAY;
 
 export type Taker = { uid: string; name: string; first?: FirstTap };
 
-export const isAt = ({ seats, group }: Seating, uid: string) =>
+const isAt = ({ seats, group }: Seating, uid: string) =>
   seats.some((seat) => seat.uid === uid) || !!group?.memberIds.includes(uid);
+
+export const isIn = (seating: Seating, uid: string) =>
+  isAt(seating, uid) || seating.bill?.organizerId === uid;
 
 /** An account takes a seat by merging it, and so does a pass that has one here already. */
 export async function giveSeat(

@@ -71,7 +71,7 @@ const recordSchema = z.object({
   date: instant,
   groupId: z.string().nullable(),
   groupName: z.string().nullable(),
-  /** As they were at first. A debt below zero is owed the other sign. */
+  /** As they were at first. A debt below zero is owed the other way. */
   debtor: debtSeatSchema,
   creditor: debtSeatSchema,
   entries: z.array(ledgerEntrySchema),
@@ -90,7 +90,7 @@ type DebtRecord = WithId<z.infer<typeof recordSchema>>;
 
 /** The fields added here follow from the rest, and are stored for the rules and queries. */
 export const debtSchema = recordSchema.extend({
-  /** The two people, whichever sign round. */
+  /** The two people, whichever way round. */
   pair: z.string(),
   seatIds: ids,
   /** Whoever holds either seat, or acts for it. */

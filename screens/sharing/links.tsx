@@ -3,10 +3,9 @@ import QRCode from 'react-native-qrcode-svg';
 import { IconButton } from '@/components/IconButton';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useLive } from '@/hooks/useLive';
-import { useSession } from '@/hooks/useSession';
+import { useIsGuest, useSession } from '@/hooks/useSession';
 import type { Bill } from '@/lib/bills/bill';
 import { groupsOf, inviteOf } from '@/lib/groups/refs';
-import { isPass } from '@/lib/guests/pass';
 import { maySendLink } from '@/lib/guests/seats';
 import { billMessage } from '@/lib/links/messages';
 import type { WithId } from '@/lib/refs';
@@ -16,8 +15,8 @@ import { shareMessage } from './shareMessage';
 
 /** A group's code and token. A guest is never given them. */
 export function useInvite(groupId: string | null | undefined) {
-  const { uid } = useSession();
-  return useLive(groupId && !isPass(uid) ? inviteOf(groupId) : null);
+  const isGuest = useIsGuest();
+  return useLive(groupId && !isGuest ? inviteOf(groupId) : null);
 }
 
 export function useMaySendLink(bill: Bill | null): boolean {

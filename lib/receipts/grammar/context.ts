@@ -109,26 +109,17 @@ const signed = (row: PricedRow) =>
 
 const MOST_CHARGES = 8;
 
-/** What a sum and the rows under it come to. With `orSome`, also the sum with any few of their charges. */
-function totalsAfter(
-  [first, ...rows]: PricedRow[],
-  orSome: boolean,
-): Centavos[] {
-  const charges = rows
-    .filter(
-      (row) =>
-        orSome &&
-        isOneOf(row, 'service', 'fee', 'tax', 'discount', 'vatRelief'),
+/** Each total that a sum makes with some of the charges under it. */
+const totalsWithSomeCharges = ([first, ...rows]: PricedRow[]): Centavos[] =>
+  rows
+    .filter((row) =>
+      isOneOf(row, 'service', 'fee', 'tax', 'discount', 'vatRelief'),
     )
-    .slice(-MOST_CHARGES);
-  return [
-    sum([first!, ...rows].map(signed)),
-    ...charges.reduce(
+    .slice(-MOST_CHARGES)
+    .reduce(
       (totals, row) => totals.flatMap((total) => [total, total + signed(row)]),
       [signed(first!)],
-    ),
-  ];
-}
+    );
 
 /** A senior's share, which the next rows take VAT from, or a sum that they break down. */
 function headsDeductions(row: PricedRow, later: PricedRow[]): boolean {
@@ -206,15 +197,15 @@ function kindBelowLines(
     earlier.some((each) => each.kind === 'change')
   )
     return kind;
-  const totals = totalsAfter(
-    earlier.slice(earlier.indexOf(lastSum)),
-    kind === 'item',
-  );
+  const since = earlier.slice(earlier.indexOf(lastSum));
+  const running = sum(since.map(signed));
+  const totals =
+    kind === 'item' ? [running, ...totalsWithSomeCharges(since)] : [running];
   const sumsUp = [...row.amounts.keys()]
     .slice(0, 2)
     .some(
       (amount) =>
-        roundsTo(totals[0]!, amount) ||
+        roundsTo(running, amount) ||
         (totals.includes(amount) && amount !== likeliest(lastSum)),
     );
   // The last of several sums is the amount due, whatever the till calls it.

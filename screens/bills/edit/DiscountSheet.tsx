@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
 import { List, SwitchRow } from '@/components/List';
@@ -64,17 +63,7 @@ export function DiscountSheet({
       dirty={formState.isDirty}
       onDone={save}
       onClose={onClose}
-      action={
-        discount && (
-          <Button
-            grow
-            kind="tinted"
-            tone="red"
-            label="Delete"
-            onPress={() => onDelete(discount)}
-          />
-        )
-      }
+      onDelete={discount && (() => onDelete(discount))}
     >
       <FigureField
         value={figure.value}

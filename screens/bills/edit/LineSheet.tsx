@@ -67,16 +67,9 @@ export function LineSheet({ bill, line, onSave, onDelete, onClose }: Props) {
       dirty={formState.isDirty}
       onDone={line || formState.isDirty ? save : onClose}
       onClose={onClose}
+      onDelete={line && (() => onDelete(line))}
       action={
-        line ? (
-          <Button
-            grow
-            kind="tinted"
-            tone="red"
-            label="Delete"
-            onPress={() => onDelete(line)}
-          />
-        ) : (
+        !line && (
           <Button grow kind="quiet" label="Add another" onPress={addAnother} />
         )
       }

@@ -197,17 +197,7 @@ export function FeeSheet({ fee, onSave, onDelete, onClose }: FeeSheetProps) {
       dirty={formState.isDirty}
       onDone={save}
       onClose={onClose}
-      action={
-        fee && (
-          <Button
-            grow
-            kind="tinted"
-            tone="red"
-            label="Delete"
-            onPress={() => onDelete(fee)}
-          />
-        )
-      }
+      onDelete={fee && (() => onDelete(fee))}
     >
       <FormField
         control={control}

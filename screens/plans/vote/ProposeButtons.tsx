@@ -3,7 +3,6 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useIsGuest, useSession } from '@/hooks/useSession';
 import { memberName } from '@/lib/groups/group';
-import { isPass } from '@/lib/guests/pass';
 import { mayPropose, whyFull } from '@/lib/plans/proposals';
 import { takesBallots, type Proposals } from '@/lib/plans/voting';
 import { formatWhen } from '@/lib/time';
@@ -44,6 +43,7 @@ export function ProposeButtons({
   onEdit,
 }: Props) {
   const { uid } = useSession();
+  const isGuest = useIsGuest();
   const organizer =
     plan.organizerId === uid ? 'you' : memberName(group, plan.organizerId);
   return (
@@ -54,7 +54,7 @@ export function ProposeButtons({
             <AddButton plan={plan} kind="restaurants" onAdd={onAdd} />
             <AddButton plan={plan} kind="dates" onAdd={onAdd} />
           </Row>
-          {!isPass(uid) && (
+          {!isGuest && (
             <Button kind="link" label="Remove a proposal" onPress={onEdit} />
           )}
         </>
