@@ -2,6 +2,7 @@ import type { Bill } from '@/lib/bills/bill';
 import { checkReceiptLimits } from '@/lib/bills/receipt';
 import { billDoc } from '@/lib/bills/refs';
 import { peopleOn } from '@/lib/bills/seats';
+import { currentSeatId } from '@/lib/ledger/debt';
 import { LIMITS } from '@/lib/limits';
 import type { WithId } from '@/lib/refs';
 import { refuse } from '@/lib/refusal';
@@ -43,8 +44,8 @@ export function checkCorrectable(bill: Bill): void {
 /** Every write of a whole bill goes through here, which keeps its limits and who may read it. */
 export function storeBill(tx: Tx, bill: WithId<Bill>): void {
   checkReceiptLimits(bill);
-  const guestSeatIds = bill.seats.flatMap(({ id, guest, mergedInto }) =>
-    guest ? (mergedInto ?? id) : [],
+  const guestSeatIds = bill.seats.flatMap((seat) =>
+    seat.guest ? currentSeatId(seat) : [],
   );
   tx.set(billDoc(bill.id), {
     ...bill,

@@ -5,6 +5,7 @@ import type { SeatTransfer } from '@/lib/guests/moves';
 import { FORMER_GUEST } from '@/lib/guests/pass';
 import { seatRequestDoc, seatRequestsBy } from '@/lib/guests/refs';
 import type { Scope } from '@/lib/guests/seats';
+import { currentSeatId } from '@/lib/ledger/debt';
 import { withHolder } from '@/lib/ledger/holders';
 import { refuse } from '@/lib/refusal';
 import { DAY } from '@/lib/time';
@@ -50,7 +51,7 @@ const passOnSeat = (
         tx,
         joined,
         { bills, debts: [] },
-        { ...holder, seatId: seat.mergedInto ?? seat.id },
+        { ...holder, seatId: currentSeatId(seat) },
       );
     }),
   );

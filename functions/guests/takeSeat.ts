@@ -13,6 +13,7 @@ import { hasOwnName, isPass } from '@/lib/guests/pass';
 import { seatRequestDoc } from '@/lib/guests/refs';
 import type { FirstTap } from '@/lib/guests/request';
 import { offerOf, pathOfScope, type AnySeat } from '@/lib/guests/seats';
+import { currentSeatId } from '@/lib/ledger/debt';
 import { mention } from '@/lib/notices/notice';
 import { openPlansOf } from '@/lib/plans/refs';
 import { refuse } from '@/lib/refusal';
@@ -59,7 +60,7 @@ export async function giveSeat(
       : { ...seating, group: await addMember(tx, now, seating.group, uid) };
   const move = isPass(uid)
     ? {
-        intoId: own && (own.mergedInto ?? own.id),
+        intoId: own && currentSeatId(own),
         name: own?.name ?? (hasOwnName(seat.name) ? seat.name : name),
       }
     : { intoId: uid, name };

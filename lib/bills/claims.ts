@@ -1,4 +1,5 @@
 import type { Roster } from '../groups/group';
+import { currentSeatId } from '../ledger/debt';
 import type { WithId } from '../refs';
 import type {
   Assignment,
@@ -153,7 +154,7 @@ export function claimsByLine(bill: Bill) {
     id: diner.id,
     weight: weightOf(diner),
     // A deleted account holds its seat no longer, but what it claimed stays.
-    uid: diner.guest ? diner.uid : (diner.mergedInto ?? diner.id),
+    uid: diner.guest ? diner.uid : currentSeatId(diner),
   }));
   const assignments = new Map<string, Map<string, Assignment>>();
   for (const each of bill.assignments)

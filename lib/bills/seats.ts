@@ -1,6 +1,7 @@
 import { memberName, type Roster } from '../groups/group';
 import { findGuest } from '../groups/guests';
 import { tellApart } from '../groups/names';
+import { currentSeatId } from '../ledger/debt';
 import type { WithId } from '../refs';
 import { refuse } from '../refusal';
 import type { Bill, Seat } from './bill';
@@ -22,7 +23,7 @@ export const seatHeldBy = ({ seats }: Seated, uid: string) =>
 
 /** Of the seats that count as this one, that which their holder claims with. */
 export function seatOfPerson({ seats }: Seated, id?: string) {
-  const own = seats.filter((seat) => (seat.mergedInto ?? seat.id) === id);
+  const own = seats.filter((seat) => currentSeatId(seat) === id);
   return (
     own.find(({ uid }) => uid) ?? own.find((seat) => seat.id === id) ?? own[0]
   );

@@ -108,7 +108,7 @@ export function groupCsv(bills: WithId<Bill>[], debts: Debt[]): string {
     ...bill,
     seats: bill.seats.map((seat) => ({
       ...seat,
-      name: nameOf(seat.uid ?? seat.mergedInto ?? seat.id) ?? seat.name,
+      name: nameOf(personIdOf(seat)) ?? seat.name,
     })),
   });
   const data = [

@@ -1,6 +1,12 @@
 import type { Bill, Seat } from '../bills/bill';
 import { isPayer, runsBill } from '../bills/seats';
-import { dueFrom, isOwedTo, SIDES, type Debt } from '../ledger/debt';
+import {
+  currentSeatId,
+  dueFrom,
+  isOwedTo,
+  SIDES,
+  type Debt,
+} from '../ledger/debt';
 import type { WithId } from '../refs';
 import { refuse } from '../refusal';
 import type { AnySeat } from './seats';
@@ -23,9 +29,7 @@ export const isOwed = ({ id }: AnySeat, { bills, debts }: Holdings) =>
   bills.some(({ bill, seat }) => isPayer(bill, seat.id)) ||
   debts.some((debt) =>
     SIDES.some(
-      (side) =>
-        (debt[side].mergedInto ?? debt[side].id) === id &&
-        dueFrom(debt, side) < 0,
+      (side) => currentSeatId(debt[side]) === id && dueFrom(debt, side) < 0,
     ),
   );
 

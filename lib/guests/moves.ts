@@ -10,6 +10,7 @@ import {
   withSeatFields,
   withSeatIds,
 } from '../bills/seats';
+import { currentSeatId } from '../ledger/debt';
 import type { Ballot } from '../plans/plan';
 import type { FormerSeat } from './request';
 
@@ -21,8 +22,6 @@ export type SeatTransfer = {
   /** The seat that it is merged into. An account's has its uid. */
   intoId?: string;
 };
-
-const personOf = (seat: Seat) => seat.mergedInto ?? seat.id;
 
 function combinePayers(paidBy: Payer[]): Payer[] {
   const combined = new Map<string, Payer>();
@@ -91,7 +90,7 @@ export const doubleSeats = (bill: Bill) =>
 export const withoutDoubleSeats = <B extends Bill>(bill: B): B =>
   doubleSeats(bill).reduce(
     (next, seat) =>
-      absorb(next, seat, seatOfPerson(next, personOf(seat)) ?? seat),
+      absorb(next, seat, seatOfPerson(next, currentSeatId(seat)) ?? seat),
     bill,
   );
 
@@ -127,7 +126,7 @@ function reseat<B extends Bill>(
   const other =
     held && held !== seat ? held : seatOfPerson(before, move.intoId);
   const uid = move.uid ?? (move.intoId ? (other?.uid ?? seat.uid) : null);
-  const intoId = other ? personOf(other) : move.intoId;
+  const intoId = other ? currentSeatId(other) : move.intoId;
   const onto = { name: move.name, uid, mergedInto: intoId };
   const asAccount = intoId === uid && { guest: undefined, hostId: undefined };
   // Seats that were merged into this one go along.
@@ -135,7 +134,7 @@ function reseat<B extends Bill>(
     ...before,
     seats: withDistinctNames(
       before.seats.map((each) =>
-        each !== seat && personOf(each) === personOf(seat)
+        each !== seat && currentSeatId(each) === currentSeatId(seat)
           ? {
               ...each,
               name: uid || intoId ? each.name : move.name,

@@ -107,9 +107,13 @@ const MOST_REMINDERS = 3;
 export const otherSide = (side: Side): Side =>
   side === 'debtor' ? 'creditor' : 'debtor';
 
+/** A merged seat counts as the one that it was merged into. */
+export const currentSeatId = (seat: Pick<DebtSeat, 'id' | 'mergedInto'>) =>
+  seat.mergedInto ?? seat.id;
+
 /** The seats that one person holds, or that were merged, count as one. */
-export const personIdOf = (seat: DebtSeat) =>
-  seat.uid ?? seat.mergedInto ?? seat.id;
+export const personIdOf = (seat: Pick<DebtSeat, 'id' | 'uid' | 'mergedInto'>) =>
+  seat.uid ?? currentSeatId(seat);
 
 export const nameOfSeat = ({ name, uid }: Pick<DebtSeat, 'name' | 'uid'>) =>
   shownName(name, uid);

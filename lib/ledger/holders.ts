@@ -2,6 +2,7 @@ import { FORMER_MEMBER } from '../groups/group';
 import { refuse } from '../refusal';
 import {
   actorsOf,
+  currentSeatId,
   otherSide,
   withDerivedFields,
   unconfirmedOn,
@@ -84,7 +85,7 @@ export const withHolder = (debt: Debt, passId: string, move: SeatMove) =>
 
 /** All of a guest seat's debts after it has moved. Seats that were merged into it go along. */
 export function moveSeat(debts: Debt[], seatId: string, move: SeatMove) {
-  const follows = (seat: DebtSeat) => (seat.mergedInto ?? seat.id) === seatId;
+  const follows = (seat: DebtSeat) => currentSeatId(seat) === seatId;
   // Its parts could end up between different people, and nobody could confirm it whole.
   if (debts.flatMap(unconfirmedOn).some(({ partCount }) => partCount > 1))
     refuse(

@@ -1,10 +1,7 @@
 import { isFood } from './negation';
-import { hasRole, type Term } from './term';
+import { hasRole, withoutGlue, type Term } from './term';
 
 const isPlace = (term: Term | undefined) => hasRole(term, 'area', 'landmark');
-
-const withoutGlue = (terms: Term[]) =>
-  terms.filter((term) => !hasRole(term, 'glue'));
 
 const GUESTS =
   /^(friend|client|colleague|guests|visitors|tourist|expat|in laws)$/;

@@ -7,7 +7,13 @@ import { findNegations } from './negation';
 import { countsIn, joinNumbers, type NumberMatch } from './numbers';
 import { readPartySize } from './party';
 import { readBudget } from './spending';
-import { asUnused, hasRole, type Term, type QueryWord } from './term';
+import {
+  asUnused,
+  hasRole,
+  withoutGlue,
+  type Term,
+  type QueryWord,
+} from './term';
 
 export type ParsedQuery = {
   criteria: Criterion[];
@@ -88,7 +94,7 @@ function readGuide(wanted: Term[], counts: NumberMatch[]): Criterion[] {
 function parse(scanned: Term[]) {
   const aside = new Set(findAsides(scanned).flatMap(({ words }) => words));
   const joined = dropAddressCities(
-    joinDishes(joinNumbers(scanned.filter((term) => !hasRole(term, 'glue')))),
+    joinDishes(joinNumbers(withoutGlue(scanned))),
   );
   const negations = findNegations(joined);
   const unclear = new Set(negations.flatMap((each) => each.unclear));

@@ -44,6 +44,9 @@ export type Term = Phrase & { words: QueryWord[] };
 export const hasRole = (term: Meaning | undefined, ...roles: TermRole[]) =>
   term !== undefined && roles.includes(term.role);
 
+export const withoutGlue = (terms: Term[]) =>
+  terms.filter((term) => !hasRole(term, 'glue'));
+
 export const typedText = (terms: Term[]) =>
   terms.flatMap(({ words }) => words.map(({ text }) => text)).join(' ');
 
