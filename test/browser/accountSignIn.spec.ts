@@ -6,6 +6,7 @@ import {
   button,
   expect,
   field,
+  goOnline,
   inspect,
   mailsTo,
   sees,
@@ -80,7 +81,7 @@ test('sign-in gets through a lost connection and lost replies, with one email', 
   await tap(page, 'Email me a code');
   await sees(page, 'Needs connection');
   await inspect(page, 'account-sign-in-offline');
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   const answered = new Set();
   await page.route('**/api', async (route) => {

@@ -27,6 +27,14 @@ function deferServiceWorker() {
   workers.register = (...given) => wanted.then(() => register(...given));
 }
 
+/** Chromium lifts its offline emulation from a page that is being replaced, which would then send its changes. */
+function hideFalseReconnects() {
+  addEventListener('offline', () => (window.mayReconnect = false));
+  addEventListener('online', (event) => {
+    if (!window.mayReconnect) event.stopImmediatePropagation();
+  });
+}
+
 export const test = base.extend({
   /** This worker's stack, emptied and at the real time, to set up what a test is not about. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -47,6 +55,7 @@ export const test = base.extend({
         crashes.push(failure.error().message),
       );
       await context.addInitScript(deferServiceWorker);
+      await context.addInitScript(hideFalseReconnects);
       const page = await context.newPage();
       await page.goto(path);
       return page;
@@ -98,7 +107,11 @@ export async function goOffline(page) {
   await sees(page, 'You are offline');
 }
 
-export const goOnline = (page) => page.context().setOffline(false);
+export async function goOnline(page) {
+  for (const tab of page.context().pages())
+    await tab.evaluate(() => (window.mayReconnect = true));
+  await page.context().setOffline(false);
+}
 
 const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const CONTROLS =
