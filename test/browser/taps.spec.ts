@@ -4,6 +4,7 @@ import { createActors } from '../support/actors';
 import { setUpGroup } from '../support/groups';
 import { setUpFinalBill, takeStep } from '../support/ledger';
 import { setUpOuting } from '../support/plans';
+import { setUpTable, typeLines } from './bills';
 import { button, expect, holdUndo, sees, tap, test } from './phones';
 
 /**
@@ -93,4 +94,24 @@ test('a toast covers neither a sheet nor the main buttons', async ({
   await tap(page, 'Close');
   await tap(page, 'Back');
   await isAbove(button(page, 'Scan a receipt'));
+});
+
+test('a button takes a tap from the moment that it is enabled', async ({
+  server,
+  openPhone,
+}) => {
+  const { people, path } = await setUpTable(server, ['Ana', 'Ben'], () => ({}));
+  const page = await openPhone(people[0], path);
+  await tap(page, 'Type the lines');
+  await typeLines(page, ['Platter', '1200']);
+  await tap(page, 'Start claiming');
+  await expect(button(page, 'Finalize')).toBeDisabled();
+  await button(page, 'Finalize').evaluate((finalize) =>
+    new MutationObserver(() => finalize.click()).observe(finalize, {
+      attributeFilter: ['disabled'],
+    }),
+  );
+  // By key, since the tap shield's own render would close the gap.
+  await button(page, 'Split the rest').press('Enter');
+  await expect(button(page, 'Confirm shares')).toBeVisible();
 });
